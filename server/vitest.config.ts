@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config';
+
+const TIME_ZONES = ['UTC', 'Asia/Kolkata', 'America/Los_Angeles'];
+const TIME_ZONE_TEST_PATTERN = 'test/**/*.timeZone.test.ts';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'server',
+          include: ['test/**/*.test.ts'],
+          exclude: [TIME_ZONE_TEST_PATTERN],
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+      ...TIME_ZONES.map((timeZone) => ({
+        test: {
+          name: `TZ=${timeZone}`,
+          include: [TIME_ZONE_TEST_PATTERN],
+          env: { TZ: timeZone },
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      })),
+    ],
+  },
+});

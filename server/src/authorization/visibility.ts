@@ -1,0 +1,49 @@
+/** SQL conditions for the rows that a user may read. Each refers to its table by the table's own name. */
+import sql, { type Sql } from 'sql-template-tag';
+
+import type { SessionUser } from './sessionUser.js';
+
+export function buildClubVisibility(user: SessionUser): Sql {
+  if (user.isStateAdmin) return sql`true`;
+  return sql`(
+    clubs.status IN ('approved', 'suspended')
+    OR clubs.applicant_user_id = ${user.id}
+    OR clubs.district_id = ANY(${user.officialDistrictIds})
+  )`;
+}
+
+export function buildEventManageability(user: SessionUser): Sql {
+  if (user.isStateAdmin) return sql`true`;
+  return sql`coalesce(events.district_id = ANY(${user.officialDistrictIds}), false)`;
+}
+
+export function buildSkaterVisibility(user: SessionUser): Sql {
+  if (user.isStateAdmin) return sql`true`;
+  return sql`(
+    skaters.owner_user_id = ${user.id}
+    OR (skaters.membership_status IN ('pending', 'approved') AND ${buildClubStaffCondition(user, sql`skaters.club_id`)})
+    OR EXISTS (
+      SELECT FROM entries AS skater_entries
+      JOIN events AS entered_events ON entered_events.id = skater_entries.event_id
+      WHERE skater_entries.skater_id = skaters.id AND entered_events.district_id = ANY(${user.officialDistrictIds})
+    )
+  )`;
+}
+
+/** Needs `events` joined to `entries`. */
+export function buildEntryVisibility(user: SessionUser): Sql {
+  if (user.isStateAdmin) return sql`true`;
+  return sql`(
+    entries.created_by = ${user.id}
+    OR ${buildClubStaffCondition(user, sql`entries.club_id`)}
+    OR ${buildEventManageability(user)}
+  )`;
+}
+
+/** True when `user` administers the club in `clubIdColumn`, or is an official of its district. */
+function buildClubStaffCondition(user: SessionUser, clubIdColumn: Sql): Sql {
+  return sql`(
+    ${clubIdColumn} = ANY(${user.adminClubIds})
+    OR ${clubIdColumn} IN (SELECT id FROM clubs WHERE district_id = ANY(${user.officialDistrictIds}))
+  )`;
+}

@@ -1,0 +1,13 @@
+import sql, { empty, type Sql } from 'sql-template-tag';
+
+/** Returns `AND condition`, or nothing when the query parameter `value` is absent. */
+export function buildOptionalFilter(value: unknown, condition: Sql): Sql {
+  return value === undefined ? empty : sql`AND ${condition}`;
+}
+
+/** Returns `AND expression contains search`, ignoring case, or nothing when `search` is empty. */
+export function buildSearchFilter(search: string | undefined, expression: Sql): Sql {
+  if (!search) return empty;
+  const pattern = `%${search.replace(/[\\%_]/g, '\\$&')}%`;
+  return sql`AND ${expression} ILIKE ${pattern}`;
+}

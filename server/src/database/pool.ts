@@ -1,0 +1,29 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+const { builtins } = pg.types;
+const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (value: string) => Date;
+
+// Rows hold the API's representations. pg's default for DATE is a local Date, which shifts the day when it
+// is serialized east of UTC.
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.DATE, (value) => value);
+types.setTypeParser(builtins.TIMESTAMPTZ, (value) => parseTimestamp(value).toISOString());
+types.setTypeParser(builtins.INT8, Number);
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: '-c TimeZone=UTC',
+    types,
+  });
+
+  // An 'error' event without a listener ends the process. The pool listens to idle clients only.
+  const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'Database connection lost');
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  pool.on('error', logConnectionError);
+  return pool;
+}

@@ -1,0 +1,8 @@
+import type { SessionUser } from '../authorization/sessionUser.js';
+
+declare module 'express-serve-static-core' {
+  interface Request {
+    /** Set by the authentication middleware; absent on public routes. */
+    user: SessionUser;
+  }
+}

@@ -1,0 +1,40 @@
+import type { RequestHandler } from 'express';
+
+import type { Dependencies } from '../dependencies.js';
+import { createAccountRouter } from '../features/account/routes.js';
+import { createSignInRouter, createSignOutRouter } from '../features/auth/routes.js';
+import { createClubRouter } from '../features/clubs/routes.js';
+import { createDistrictRouter } from '../features/districts/routes.js';
+import { createEntryRouter } from '../features/entries/routes.js';
+import { createEventRouter } from '../features/events/routes.js';
+import { createFileDownloadRouter, createFileUploadRouter } from '../features/files/routes.js';
+import { createMembershipRouter } from '../features/memberships/routes.js';
+import { createRoleRouter } from '../features/roles/routes.js';
+import { createSkaterRouter } from '../features/skaters/routes.js';
+import { createSystemRouter } from '../features/system/routes.js';
+import { parseJsonBody } from './bodyParsers.js';
+
+/** Routes that need no session. Each one parses its own body. */
+export function createPublicRouters(dependencies: Dependencies): RequestHandler[] {
+  return [
+    createFileDownloadRouter(dependencies),
+    createSignInRouter(dependencies),
+    createSystemRouter(dependencies),
+  ];
+}
+
+export function createSessionRouters(dependencies: Dependencies): RequestHandler[] {
+  return [
+    parseJsonBody,
+    createAccountRouter(dependencies),
+    createClubRouter(dependencies),
+    createDistrictRouter(dependencies),
+    createEntryRouter(dependencies),
+    createEventRouter(dependencies),
+    createFileUploadRouter(dependencies),
+    createMembershipRouter(dependencies),
+    createRoleRouter(dependencies),
+    createSignOutRouter(dependencies),
+    createSkaterRouter(dependencies),
+  ];
+}

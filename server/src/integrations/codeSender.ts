@@ -1,0 +1,46 @@
+import { createTransport } from 'nodemailer';
+
+import { isEmail } from '../http/contactFields.js';
+import { CODE_EMAIL } from '../locales/labels.js';
+import { type Language, renderTemplate } from '../locales/language.js';
+import type { Gateway } from './gateway.js';
+
+const SMTP_TIMEOUT_MS = 8000;
+
+export type CodeMessage = { contact: string; code: string; language: Language };
+
+export type CodeSender = {
+  isSmsEnabled: boolean;
+  send: (message: CodeMessage) => Promise<void>;
+};
+
+type Options = { smtpUrl: string; mailFrom: string; smsGateway: Gateway | null };
+
+export function createCodeSender({ smtpUrl, mailFrom, smsGateway }: Options): CodeSender {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+
+  async function sendEmail({ contact, code, language }: CodeMessage): Promise<void> {
+    const { subject, body } = CODE_EMAIL[language];
+    await transport.sendMail({
+      from: mailFrom,
+      to: contact,
+      subject: renderTemplate(subject, { code }),
+      text: renderTemplate(body, { code }),
+    });
+  }
+
+  async function sendSms({ contact, code, language }: CodeMessage): Promise<void> {
+    if (!smsGateway) throw new Error('Cannot send an SMS: SMS_GATEWAY_URL is not set');
+    await smsGateway.postJson('', { phone: contact, code, language });
+  }
+
+  return {
+    isSmsEnabled: smsGateway !== null,
+    send: (message) => (isEmail(message.contact) ? sendEmail(message) : sendSms(message)),
+  };
+}

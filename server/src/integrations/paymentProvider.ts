@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import type { Gateway } from './gateway.js';
+
+const orderResultSchema = z.object({
+  status: z.enum(['created', 'success', 'failed']),
+  providerTxnId: z.string().nullish(),
+  checkoutUrl: z.url({ protocol: /^https?$/ }).nullish(),
+});
+
+const refundResultSchema = z.object({ providerRefundId: z.string().min(1) });
+
+export type Order = { orderId: string; amountPaise: number };
+export type OrderResult = z.infer<typeof orderResultSchema>;
+
+/** A rejected promise means that the outcome is unknown, not that the payment or refund failed. */
+export type PaymentProvider = {
+  /** Creates the order; repeating the call returns its current status. */
+  submitOrder: (order: Order) => Promise<OrderResult>;
+  /** Idempotent per `orderId`. */
+  refundOrder: (order: Order) => Promise<z.infer<typeof refundResultSchema>>;
+  /** Returns the parsed body of a callback; throws when its signature is invalid. */
+  verifyCallback: Gateway['verifyMessage'];
+};
+
+export function createPaymentProvider(gateway: Gateway): PaymentProvider {
+  return {
+    submitOrder: async ({ orderId, amountPaise }) => {
+      const response = await gateway.postJson('/orders', { orderId, amountPaise });
+      return orderResultSchema.parse(await response.json());
+    },
+    refundOrder: async ({ orderId, amountPaise }) => {
+      const response = await gateway.postJson('/refunds', { orderId, amountPaise });
+      return refundResultSchema.parse(await response.json());
+    },
+    verifyCallback: gateway.verifyMessage,
+  };
+}

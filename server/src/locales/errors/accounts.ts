@@ -1,0 +1,29 @@
+import type { ErrorDefinition } from './definition.js';
+
+export const accountErrors = {
+  code_incorrect: {
+    status: 400,
+    en: 'That code is wrong or has expired',
+    kn: 'ಈ ಕೋಡ್ ತಪ್ಪಾಗಿದೆ ಅಥವಾ ಅವಧಿ ಮುಗಿದಿದೆ',
+  },
+  sms_unavailable: {
+    status: 400,
+    en: 'Codes cannot be sent by SMS. Use an e-mail address.',
+    kn: 'SMS ಮೂಲಕ ಕೋಡ್ ಕಳುಹಿಸಲು ಆಗುವುದಿಲ್ಲ. ಇ-ಮೇಲ್ ವಿಳಾಸ ಬಳಸಿ.',
+  },
+  retry_in_seconds: {
+    status: 429,
+    en: 'Please wait {secondCount} s and try again',
+    kn: '{secondCount} ಸೆಕೆಂಡ್ ನಂತರ ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ',
+  },
+  retry_in_minutes: {
+    status: 429,
+    en: 'Too many attempts. Try again in {minuteCount} minutes.',
+    kn: 'ಹಲವು ಬಾರಿ ಪ್ರಯತ್ನಿಸಿದ್ದೀರಿ. {minuteCount} ನಿಮಿಷದ ನಂತರ ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
+  },
+  code_not_sent: {
+    status: 503,
+    en: 'We could not send the code. Please try again.',
+    kn: 'ಕೋಡ್ ಕಳುಹಿಸಲು ಆಗಲಿಲ್ಲ. ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
+  },
+} satisfies Record<string, ErrorDefinition>;

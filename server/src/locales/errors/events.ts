@@ -1,0 +1,47 @@
+import type { ErrorDefinition } from './definition.js';
+
+export const eventErrors = {
+  age_range_reversed: {
+    status: 400,
+    en: 'The oldest age cannot be below the youngest',
+    kn: 'ಗರಿಷ್ಠ ವಯಸ್ಸು ಕನಿಷ್ಠ ವಯಸ್ಸಿಗಿಂತ ಕಡಿಮೆ ಇರಬಾರದು',
+  },
+  category_code_repeated: {
+    status: 400,
+    en: 'Two categories have the same code',
+    kn: 'ಎರಡು ವಿಭಾಗಗಳಿಗೆ ಒಂದೇ ಕೋಡ್ ಇದೆ',
+  },
+  end_before_start: {
+    status: 400,
+    en: 'The last day cannot be before the first day',
+    kn: 'ಕೊನೆಯ ದಿನ ಮೊದಲ ದಿನಕ್ಕಿಂತ ಮುಂಚೆ ಇರಬಾರದು',
+  },
+  deadline_after_event: {
+    status: 400,
+    en: 'Entries must close by the last day of the event',
+    kn: 'ಸ್ಪರ್ಧೆಯ ಕೊನೆಯ ದಿನದೊಳಗೆ ನೋಂದಣಿ ಮುಗಿಯಬೇಕು',
+  },
+  event_needs_category: { status: 409, en: 'Add at least one category', kn: 'ಕನಿಷ್ಠ ಒಂದು ವಿಭಾಗ ಸೇರಿಸಿ' },
+  event_needs_future_deadline: {
+    status: 409,
+    en: 'Move the entry deadline to the future first',
+    kn: 'ಮೊದಲು ನೋಂದಣಿಯ ಕೊನೆಯ ದಿನವನ್ನು ಮುಂದಕ್ಕೆ ಹಾಕಿ',
+  },
+  event_fee_unavailable: {
+    status: 409,
+    en: 'Payments are not set up, so only free events can be published',
+    kn: 'ಪಾವತಿ ವ್ಯವಸ್ಥೆ ಇಲ್ಲದ ಕಾರಣ ಉಚಿತ ಸ್ಪರ್ಧೆಗಳನ್ನು ಮಾತ್ರ ಪ್ರಕಟಿಸಬಹುದು',
+  },
+  event_not_published: { status: 409, en: 'This event is not published', kn: 'ಈ ಸ್ಪರ್ಧೆ ಪ್ರಕಟವಾಗಿಲ್ಲ' },
+  event_cancelled: { status: 409, en: 'This event was cancelled', kn: 'ಈ ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ' },
+  event_version_stale: {
+    status: 409,
+    en: 'Someone else changed this event while you were editing',
+    kn: 'ನೀವು ತಿದ್ದುತ್ತಿರುವಾಗ ಬೇರೊಬ್ಬರು ಈ ಸ್ಪರ್ಧೆಯನ್ನು ಬದಲಿಸಿದ್ದಾರೆ',
+  },
+  event_edit_breaks_entries: {
+    status: 409,
+    en: 'With this change these skaters would no longer fit their categories: {skaterNames}',
+    kn: 'ಈ ಬದಲಾವಣೆಯಿಂದ ಈ ಸ್ಕೇಟರ್‌ಗಳು ತಮ್ಮ ವಿಭಾಗಗಳಿಗೆ ಅರ್ಹರಾಗಿರುವುದಿಲ್ಲ: {skaterNames}',
+  },
+} satisfies Record<string, ErrorDefinition>;

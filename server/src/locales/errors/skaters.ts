@@ -1,0 +1,39 @@
+import type { ErrorDefinition } from './definition.js';
+
+export const skaterErrors = {
+  age_out_of_range: {
+    status: 400,
+    en: 'A skater must be {minAge} to {maxAge} years old',
+    kn: 'ಸ್ಕೇಟರ್ ವಯಸ್ಸು {minAge} ರಿಂದ {maxAge} ವರ್ಷ ಇರಬೇಕು',
+  },
+  guardian_consent_required: {
+    status: 400,
+    en: 'A skater under 18 needs a parent’s or guardian’s consent',
+    kn: '18 ವರ್ಷದೊಳಗಿನ ಸ್ಕೇಟರ್‌ಗೆ ಪೋಷಕರ ಒಪ್ಪಿಗೆ ಬೇಕು',
+  },
+  skater_limit_reached: {
+    status: 409,
+    en: 'An account can have up to {limit} skaters',
+    kn: 'ಒಂದು ಖಾತೆಯಲ್ಲಿ ಗರಿಷ್ಠ {limit} ಸ್ಕೇಟರ್‌ಗಳು ಇರಬಹುದು',
+  },
+  club_unavailable: {
+    status: 409,
+    en: 'This club is not taking new members',
+    kn: 'ಈ ಕ್ಲಬ್ ಹೊಸ ಸದಸ್ಯರನ್ನು ಸೇರಿಸಿಕೊಳ್ಳುತ್ತಿಲ್ಲ',
+  },
+  membership_exists: {
+    status: 409,
+    en: 'This skater has already joined or asked to join this club',
+    kn: 'ಈ ಸ್ಕೇಟರ್ ಈಗಾಗಲೇ ಈ ಕ್ಲಬ್ ಸೇರಿದ್ದಾರೆ ಅಥವಾ ಸೇರಲು ವಿನಂತಿಸಿದ್ದಾರೆ',
+  },
+  membership_has_pending_entries: {
+    status: 409,
+    en: 'An entry is still pending with this club. Withdraw it or wait for the decision first.',
+    kn: 'ಈ ಕ್ಲಬ್‌ನಲ್ಲಿ ಒಂದು ನೋಂದಣಿ ಇನ್ನೂ ಬಾಕಿ ಇದೆ. ಮೊದಲು ಅದನ್ನು ಹಿಂಪಡೆಯಿರಿ ಅಥವಾ ನಿರ್ಧಾರಕ್ಕಾಗಿ ಕಾಯಿರಿ.',
+  },
+  skater_edit_breaks_entries: {
+    status: 409,
+    en: 'With this change the skater would no longer fit their categories in: {eventTitles}',
+    kn: 'ಈ ಬದಲಾವಣೆಯಿಂದ ಸ್ಕೇಟರ್ ಈ ಸ್ಪರ್ಧೆಗಳ ವಿಭಾಗಗಳಿಗೆ ಅರ್ಹರಾಗಿರುವುದಿಲ್ಲ: {eventTitles}',
+  },
+} satisfies Record<string, ErrorDefinition>;

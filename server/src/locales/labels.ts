@@ -1,0 +1,15 @@
+import type { Localized } from './language.js';
+
+/** Stands for the name of a skater whose owner deleted their account. */
+export const REMOVED_SKATER_LABEL: Localized<string> = { en: 'Removed skater', kn: 'ತೆಗೆದುಹಾಕಿದ ಸ್ಕೇಟರ್' };
+
+export const CODE_EMAIL: Localized<{ subject: string; body: string }> = {
+  en: {
+    subject: '{code} is your Rollbook code',
+    body: 'Your Rollbook code is {code}. It works for 10 minutes.\n\nIf you did not ask for it, ignore this e-mail.',
+  },
+  kn: {
+    subject: '{code} ನಿಮ್ಮ Rollbook ಕೋಡ್',
+    body: 'ನಿಮ್ಮ Rollbook ಕೋಡ್ {code}. ಇದನ್ನು 10 ನಿಮಿಷದೊಳಗೆ ಬಳಸಿ.\n\nನೀವು ಕೋಡ್ ಕೇಳಿರದಿದ್ದರೆ ಈ ಇ-ಮೇಲ್ ಅನ್ನು ನಿರ್ಲಕ್ಷಿಸಿ.',
+  },
+};

@@ -1,0 +1,76 @@
+import type { NotificationDefinition } from './definition.js';
+
+export const entryNotifications = {
+  entry_pending_payment: {
+    topic: 'skaters',
+    targetType: 'entry',
+    en: { title: 'Payment due', body: 'Pay within 30 minutes to enter {skaterName} in {eventTitle}.' },
+    kn: { title: 'ಪಾವತಿ ಬಾಕಿ', body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ {skaterName} ಅವರನ್ನು ನೋಂದಾಯಿಸಲು 30 ನಿಮಿಷದೊಳಗೆ ಪಾವತಿಸಿ.' },
+  },
+  entry_pending_club: {
+    topic: 'skaters',
+    targetType: 'entry',
+    en: {
+      title: 'Entry sent to the club',
+      body: '{skaterName}’s entry for {eventTitle} is waiting for approval.',
+    },
+    kn: {
+      title: 'ನೋಂದಣಿ ಕ್ಲಬ್‌ಗೆ ಕಳುಹಿಸಲಾಗಿದೆ',
+      body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ {skaterName} ಅವರ ನೋಂದಣಿ ಅನುಮೋದನೆಗೆ ಕಾಯುತ್ತಿದೆ.',
+    },
+  },
+  entry_confirmed: {
+    topic: 'skaters',
+    targetType: 'entry',
+    en: { title: 'Entry confirmed', body: '{skaterName} is confirmed for {eventTitle}.' },
+    kn: { title: 'ನೋಂದಣಿ ದೃಢಪಟ್ಟಿದೆ', body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ {skaterName} ಅವರ ನೋಂದಣಿ ದೃಢಪಟ್ಟಿದೆ.' },
+  },
+  entry_rejected: {
+    topic: 'skaters',
+    targetType: 'entry',
+    en: { title: 'Entry rejected', body: '{skaterName}’s entry for {eventTitle} was rejected: {reason}' },
+    kn: { title: 'ನೋಂದಣಿ ತಿರಸ್ಕೃತ', body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ {skaterName} ಅವರ ನೋಂದಣಿ ತಿರಸ್ಕೃತವಾಗಿದೆ: {reason}' },
+  },
+  entry_withdrawn: {
+    topic: 'skaters',
+    targetType: 'entry',
+    en: { title: 'Entry withdrawn', body: '{skaterName} is withdrawn from {eventTitle}.' },
+    kn: { title: 'ನೋಂದಣಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ', body: '{eventTitle} ಸ್ಪರ್ಧೆಯಿಂದ {skaterName} ಅವರ ನೋಂದಣಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ.' },
+  },
+  entry_cancelled: {
+    topic: 'skaters',
+    targetType: 'entry',
+    en: {
+      title: 'Event cancelled',
+      body: '{eventTitle} is cancelled, and with it {skaterName}’s entry: {reason}',
+    },
+    kn: { title: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ', body: '{eventTitle} ರದ್ದಾಗಿದೆ, {skaterName} ಅವರ ನೋಂದಣಿಯೂ ರದ್ದಾಗಿದೆ: {reason}' },
+  },
+  entry_payment_expired: {
+    topic: 'skaters',
+    targetType: 'entry',
+    en: {
+      title: 'Payment time ran out',
+      body: '{skaterName}’s entry for {eventTitle} was not paid within 30 minutes.',
+    },
+    kn: { title: 'ಪಾವತಿ ಸಮಯ ಮುಗಿದಿದೆ', body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ {skaterName} ಅವರ ಶುಲ್ಕ 30 ನಿಮಿಷದೊಳಗೆ ಪಾವತಿಯಾಗಲಿಲ್ಲ.' },
+  },
+  entry_approval_expired: {
+    topic: 'skaters',
+    targetType: 'entry',
+    en: {
+      title: 'Not approved before the event',
+      body: 'The club did not decide {skaterName}’s entry for {eventTitle} in time.',
+    },
+    kn: {
+      title: 'ಸ್ಪರ್ಧೆಗೆ ಮುನ್ನ ಅನುಮೋದನೆ ಆಗಲಿಲ್ಲ',
+      body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ {skaterName} ಅವರ ನೋಂದಣಿಯನ್ನು ಕ್ಲಬ್ ಸಕಾಲದಲ್ಲಿ ಅನುಮೋದಿಸಲಿಲ್ಲ.',
+    },
+  },
+  entry_requested: {
+    topic: 'approvals',
+    targetType: 'club_entries',
+    en: { title: 'New entry to approve', body: '{skaterName} wants to enter {eventTitle}.' },
+    kn: { title: 'ಅನುಮೋದನೆಗೆ ಹೊಸ ನೋಂದಣಿ', body: '{skaterName} ಅವರು {eventTitle} ಸ್ಪರ್ಧೆಯಲ್ಲಿ ಭಾಗವಹಿಸಲು ಬಯಸುತ್ತಾರೆ.' },
+  },
+} satisfies Record<string, NotificationDefinition>;

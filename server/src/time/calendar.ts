@@ -1,0 +1,16 @@
+import { utc } from '@date-fns/utc';
+import { addMinutes, differenceInYears, formatISO } from 'date-fns';
+
+// Asia/Kolkata has had no daylight saving time since 1945, so a fixed offset is exact.
+const ASSOCIATION_UTC_OFFSET_MINUTES = 330;
+
+/** Returns the `YYYY-MM-DD` date of `instant` in the association's time zone. */
+export function getAssociationDate(instant: Date): string {
+  const shiftedInstant = addMinutes(instant, ASSOCIATION_UTC_OFFSET_MINUTES);
+  return formatISO(shiftedInstant, { representation: 'date', in: utc });
+}
+
+/** Returns the completed years from `dob` to `date`, both `YYYY-MM-DD`. */
+export function calculateAge(dob: string, date: string): number {
+  return differenceInYears(date, dob, { in: utc });
+}

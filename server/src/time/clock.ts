@@ -1,0 +1,3 @@
+export type Clock = { getCurrentTime: () => Date };
+
+export const systemClock: Clock = { getCurrentTime: () => new Date() };

@@ -1,0 +1,53 @@
+import {
+  OpenApiGeneratorV31,
+  OpenAPIRegistry,
+  type RouteConfig,
+  type ZodContentObject,
+} from '@asteasolutions/zod-to-openapi';
+import { z } from 'zod';
+
+import { errorBodySchema } from '../src/http/errorHandler.js';
+import type { Operation } from '../src/http/operation.js';
+import { OPERATIONS } from '../src/http/operations.js';
+
+function buildContent(body: z.ZodType | string): ZodContentObject {
+  return typeof body === 'string'
+    ? { [body]: { schema: { type: 'string', format: 'binary' } } }
+    : { 'application/json': { schema: body } };
+}
+
+function buildRouteConfig(operation: Operation): RouteConfig {
+  const { operationId, method, path, summary, isPublic, query, body, response, status = 200 } = operation;
+  const parameterNames = path.match(/(?<=\{)\w+/g) ?? [];
+  return {
+    operationId,
+    method,
+    path,
+    summary,
+    security: isPublic ? [] : [{ sessionToken: [] }],
+    request: {
+      params: z.object(Object.fromEntries(parameterNames.map((name) => [name, z.uuid()]))),
+      query,
+      body: body ? { required: true, content: buildContent(body) } : undefined,
+    },
+    responses: {
+      ...(response
+        ? { [status]: { description: 'Success', content: buildContent(response) } }
+        : { 204: { description: 'Success' } }),
+      default: { description: 'Error', content: buildContent(errorBodySchema) },
+    },
+  };
+}
+
+export function buildOpenApiDocument(): object {
+  const registry = new OpenAPIRegistry();
+  registry.registerComponent('securitySchemes', 'sessionToken', { type: 'http', scheme: 'bearer' });
+  for (const operation of OPERATIONS) registry.registerPath(buildRouteConfig(operation));
+
+  return new OpenApiGeneratorV31(registry.definitions, { sortComponents: 'alphabetically' }).generateDocument(
+    {
+      openapi: '3.1.0',
+      info: { title: 'Rollbook API', version: '1.0.0' },
+    },
+  );
+}

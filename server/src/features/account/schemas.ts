@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema, nameSchema, removeDuplicates } from '../../http/fields.js';
+import { languageSchema } from '../../locales/language.js';
+import { notificationTopicSchema } from '../../locales/notifications/definition.js';
+import { roleGrantSchema, roleSchema, selfServiceRoleSchema } from '../roles/schemas.js';
+
+export const userSchema = z
+  .object({
+    id: idSchema,
+    name: z.string().nullable().describe('null until Role Setup is complete'),
+    phone: z.string().nullable(),
+    email: z.string().nullable(),
+    language: languageSchema,
+    mutedTopics: z.array(notificationTopicSchema),
+    roles: z.array(roleSchema),
+    clubId: idSchema.nullable().describe('The first club that the user administers'),
+    districtId: idSchema.nullable().describe('The first district where the user is an official'),
+    roleGrants: z.array(roleGrantSchema),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'User' });
+
+export const accountChangesSchema = z
+  .object({
+    name: nameSchema,
+    roles: z
+      .array(selfServiceRoleSchema)
+      .max(10)
+      .overwrite(removeDuplicates)
+      .describe('Replaces the self-service roles'),
+    language: languageSchema,
+    mutedTopics: z.array(notificationTopicSchema).max(10).overwrite(removeDuplicates),
+  })
+  .partial();
+
+export type User = z.infer<typeof userSchema>;
+export type AccountChanges = z.infer<typeof accountChangesSchema>;

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+/** The first word names the table of the target ID; `membership_*` targets a skater, `role_*` a user. */
+export const auditActionSchema = z
+  .enum([
+    'circular_corrected',
+    'circular_published',
+    'circular_retracted',
+    'club_approved',
+    'club_reinstated',
+    'club_rejected',
+    'club_suspended',
+    'club_updated',
+    'district_created',
+    'district_updated',
+    'entry_confirmed',
+    'entry_rejected',
+    'event_cancelled',
+    'event_closed',
+    'event_created',
+    'event_published',
+    'event_reopened',
+    'event_updated',
+    'membership_approved',
+    'membership_rejected',
+    'membership_removed',
+    'refund_processed',
+    'role_granted',
+    'role_revoked',
+    'skater_id_number_viewed',
+  ])
+  .meta({ id: 'AuditAction' });
+
+export type AuditAction = z.infer<typeof auditActionSchema>;

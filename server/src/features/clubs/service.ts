@@ -1,0 +1,84 @@
+import {
+  assertAllowed,
+  assertClubOrDistrictScope,
+  assertDistrictScope,
+  hasDistrictScope,
+} from '../../authorization/scopes.js';
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { assertNotCreated } from '../../database/idempotency.js';
+import type { Queryable } from '../../database/query.js';
+import { runInTransaction } from '../../database/transaction.js';
+import type { Dependencies } from '../../dependencies.js';
+import { insertAuditRecords } from '../audit/records.js';
+import { assertDistrictActive } from '../districts/service.js';
+import { insertNotifications } from '../notifications/outbox.js';
+import { listRoleHolderIds } from '../roles/queries.js';
+import { getClub, insertClub, isClubVisible, lockClub, updateClub } from './queries.js';
+import type { ClubChanges, ClubDetail, NewClub } from './schemas.js';
+
+export async function readClub(database: Queryable, user: SessionUser, clubId: string): Promise<ClubDetail> {
+  const club = await getClub(database, clubId);
+  assertAllowed(await isClubVisible(database, user, clubId));
+
+  if (hasDistrictScope(user, club.districtId) || club.applicant?.id === user.id) return club;
+  return {
+    ...club,
+    applicant: null,
+    statusReason: club.adminUserIds.includes(user.id) ? club.statusReason : null,
+  };
+}
+
+export function applyForClub(
+  { pool, clock }: Dependencies,
+  user: SessionUser,
+  newClub: NewClub,
+): Promise<ClubDetail> {
+  return runInTransaction(pool, async (client) => {
+    await assertNotCreated(client, 'clubs', newClub.id);
+    await assertDistrictActive(client, newClub.districtId);
+    const now = clock.getCurrentTime();
+    await insertClub(client, newClub, user.id, now);
+
+    const approverIds = await listApplicationApproverIds(client, newClub.districtId);
+    await insertNotifications(
+      client,
+      approverIds.map((userId) => ({
+        recipient: { userId },
+        type: 'club_applied',
+        targetId: newClub.id,
+        parameters: { clubName: newClub.name },
+      })),
+      now,
+    );
+    return getClub(client, newClub.id);
+  });
+}
+
+/** A club admin may change the contact details; the approved name needs a district official. */
+export function editClub(
+  { pool, clock }: Dependencies,
+  user: SessionUser,
+  clubId: string,
+  changes: ClubChanges,
+): Promise<ClubDetail> {
+  return runInTransaction(pool, async (client) => {
+    const storedClub = await lockClub(client, clubId);
+    const club = { ...storedClub, ...changes };
+    assertClubOrDistrictScope(user, club);
+    if (club.name !== storedClub.name) assertDistrictScope(user, club.districtId);
+
+    await updateClub(client, club);
+    await insertAuditRecords(client, {
+      actorId: user.id,
+      action: 'club_updated',
+      targetIds: [clubId],
+      createdAt: clock.getCurrentTime(),
+    });
+    return readClub(client, user, clubId);
+  });
+}
+
+async function listApplicationApproverIds(database: Queryable, districtId: string): Promise<string[]> {
+  const officialIds = await listRoleHolderIds(database, { role: 'district_official', districtId });
+  return officialIds.length > 0 ? officialIds : listRoleHolderIds(database, { role: 'state_admin' });
+}

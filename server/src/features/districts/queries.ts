@@ -1,0 +1,64 @@
+import type { PoolClient } from 'pg';
+import sql from 'sql-template-tag';
+
+import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { executeStatement, type Queryable, queryExists, queryRow, queryRows } from '../../database/query.js';
+import { buildPage, type Page } from '../../http/pagination.js';
+import type { District, DistrictListQuery, NewDistrict } from './schemas.js';
+
+const DISTRICT_SELECTION = sql`
+  SELECT id, name, kannada_name AS "kannadaName", contact_phone AS "contactPhone", contact_email AS "contactEmail",
+    active,
+    ARRAY(
+      SELECT users.name FROM role_grants JOIN users ON users.id = role_grants.user_id
+      WHERE role_grants.district_id = districts.id AND users.name IS NOT NULL ORDER BY users.name
+    ) AS "officialNames",
+    (SELECT count(*) FROM clubs WHERE clubs.district_id = districts.id AND clubs.status = 'approved') AS "clubCount"
+  FROM districts`;
+
+export async function listDistricts(
+  database: Queryable,
+  { scope, search, cursor, limit }: DistrictListQuery,
+): Promise<Page<District>> {
+  const rows = await queryRows<District>(
+    database,
+    sql`
+      ${DISTRICT_SELECTION}
+      WHERE (active OR ${scope === 'all'})
+        ${buildSearchFilter(search, sql`concat_ws(' ', name, kannada_name)`)}
+        ${buildOptionalFilter(cursor, sql`(name, id) > (${cursor?.sortKey}, ${cursor?.id})`)}
+      ORDER BY name, id LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit, (district) => district.name);
+}
+
+export function getDistrict(database: Queryable, districtId: string): Promise<District> {
+  return queryRow<District>(database, sql`${DISTRICT_SELECTION} WHERE id = ${districtId}`);
+}
+
+export function lockDistrict(client: PoolClient, districtId: string): Promise<District> {
+  return queryRow<District>(client, sql`${DISTRICT_SELECTION} WHERE id = ${districtId} FOR NO KEY UPDATE`);
+}
+
+export function isDistrictActive(database: Queryable, districtId: string): Promise<boolean> {
+  return queryExists(database, sql`SELECT FROM districts WHERE id = ${districtId} AND active`);
+}
+
+export async function insertDistrict(database: Queryable, district: NewDistrict): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      INSERT INTO districts (id, name, kannada_name, contact_phone, contact_email)
+      VALUES (${district.id}, ${district.name}, ${district.kannadaName}, ${district.contactPhone}, ${district.contactEmail})`,
+  );
+}
+
+export async function updateDistrict(database: Queryable, district: District): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      UPDATE districts SET name = ${district.name}, kannada_name = ${district.kannadaName}, active = ${district.active},
+        contact_phone = ${district.contactPhone}, contact_email = ${district.contactEmail}
+      WHERE id = ${district.id}`,
+  );
+}

@@ -1,0 +1,60 @@
+import { assertDistrictScope, assertStateAdmin } from '../../authorization/scopes.js';
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { assertNotCreated } from '../../database/idempotency.js';
+import type { Queryable } from '../../database/query.js';
+import { runInTransaction } from '../../database/transaction.js';
+import type { Dependencies } from '../../dependencies.js';
+import { RequestError } from '../../http/RequestError.js';
+import { insertAuditRecords } from '../audit/records.js';
+import { getDistrict, insertDistrict, isDistrictActive, lockDistrict, updateDistrict } from './queries.js';
+import type { District, DistrictChanges, NewDistrict } from './schemas.js';
+
+export function createDistrict(
+  { pool, clock }: Dependencies,
+  user: SessionUser,
+  newDistrict: NewDistrict,
+): Promise<District> {
+  assertStateAdmin(user);
+
+  return runInTransaction(pool, async (client) => {
+    await assertNotCreated(client, 'districts', newDistrict.id);
+    await insertDistrict(client, newDistrict);
+    await insertAuditRecords(client, {
+      actorId: user.id,
+      action: 'district_created',
+      targetIds: [newDistrict.id],
+      createdAt: clock.getCurrentTime(),
+    });
+    return getDistrict(client, newDistrict.id);
+  });
+}
+
+/** A district official may change the contact details; every other field needs a state admin. */
+export function editDistrict(
+  { pool, clock }: Dependencies,
+  user: SessionUser,
+  districtId: string,
+  changes: DistrictChanges,
+): Promise<District> {
+  assertDistrictScope(user, districtId);
+  const { contactPhone, contactEmail, ...restrictedChanges } = changes;
+  if (Object.keys(restrictedChanges).length > 0) assertStateAdmin(user);
+
+  return runInTransaction(pool, async (client) => {
+    const district = { ...(await lockDistrict(client, districtId)), ...changes };
+    await updateDistrict(client, district);
+    await insertAuditRecords(client, {
+      actorId: user.id,
+      action: 'district_updated',
+      targetIds: [districtId],
+      createdAt: clock.getCurrentTime(),
+    });
+    return district;
+  });
+}
+
+export async function assertDistrictActive(database: Queryable, districtId: string): Promise<void> {
+  if (!(await isDistrictActive(database, districtId))) {
+    throw new RequestError('district_unavailable', { field: 'districtId' });
+  }
+}

@@ -1,0 +1,72 @@
+import { calculateAge } from '../../time/calendar.js';
+import type { Category, EntryCategory, EventSummary } from '../events/schemas.js';
+import type { Skater } from '../skaters/schemas.js';
+import type { RefusalCode } from './schemas.js';
+
+type EventStart = Pick<EventSummary, 'startDate'>;
+
+type EligibilityInput = {
+  event: Pick<EventSummary, 'startDate' | 'status' | 'regDeadline'> & { categories: EntryCategory[] };
+  skater: Pick<Skater, 'dob' | 'gender' | 'disciplines' | 'membershipStatus' | 'isClubSuspended'>;
+  hasActiveEntry: boolean;
+  now: Date;
+};
+
+function getEventYear({ startDate }: EventStart): number {
+  return Number(startDate.slice(0, 4));
+}
+
+/** Returns the completed years on 1 January of the event's year. */
+export function calculateCompetitionAge(dob: string, event: EventStart): number {
+  return calculateAge(dob, `${getEventYear(event)}-01-01`);
+}
+
+/** Adds the inclusive range of birth dates whose competition age is within the category's bounds. */
+export function addDobRange(category: EntryCategory, event: EventStart): Category {
+  const year = getEventYear(event);
+  return {
+    ...category,
+    earliestDob: `${year - category.maxAge - 1}-01-02`,
+    latestDob: `${year - category.minAge}-01-01`,
+  };
+}
+
+export function fitsCategory(
+  { dob, gender }: Pick<Skater, 'dob' | 'gender'>,
+  category: EntryCategory,
+  event: EventStart,
+): boolean {
+  const { earliestDob, latestDob } = addDobRange(category, event);
+  return earliestDob <= dob && dob <= latestDob && (category.gender === 'any' || category.gender === gender);
+}
+
+// regDeadline is exclusive: a request at exactly regDeadline is refused.
+export function isBeforeDeadline({ regDeadline }: Pick<EventSummary, 'regDeadline'>, now: Date): boolean {
+  return now < new Date(regDeadline);
+}
+
+/** The one rule behind both the explanation that the app shows and the write that creates an entry. */
+export function evaluateEligibility(input: EligibilityInput): {
+  categories: EntryCategory[];
+  refusalCode: RefusalCode | null;
+} {
+  const { event, skater } = input;
+  const isOwnDiscipline = (category: EntryCategory): boolean =>
+    skater.disciplines.includes(category.discipline);
+  const categories = event.categories
+    .filter((category) => fitsCategory(skater, category, event))
+    .sort((left, right) => Number(isOwnDiscipline(right)) - Number(isOwnDiscipline(left)));
+  return { categories, refusalCode: findRefusalCode(input, categories) };
+}
+
+function findRefusalCode(
+  { event, skater, hasActiveEntry, now }: EligibilityInput,
+  categories: EntryCategory[],
+): RefusalCode | null {
+  if (hasActiveEntry) return 'already_entered';
+  if (event.status !== 'published' || !isBeforeDeadline(event, now)) return 'registration_closed';
+  if (skater.membershipStatus === 'pending') return 'membership_pending';
+  if (skater.membershipStatus !== 'approved') return 'club_required';
+  if (skater.isClubSuspended) return 'club_suspended';
+  return categories.length === 0 ? 'no_eligible_category' : null;
+}

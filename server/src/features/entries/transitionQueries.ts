@@ -1,0 +1,63 @@
+import type { PoolClient } from 'pg';
+import sql from 'sql-template-tag';
+
+import { executeStatement } from '../../database/query.js';
+import type { EntryStatus, StatusCause } from './statuses.js';
+
+export type StatusChange = {
+  status: EntryStatus;
+  /** `null` when a job or the payment provider caused the change. */
+  actorId: string | null;
+  changedAt: Date;
+  cause?: StatusCause;
+  /** Why the club rejected the entry, or why the event was cancelled. */
+  reason?: string;
+  /** The payment that funds the entry, for the change from `pending_payment` to `pending_club`. */
+  paymentId?: string;
+};
+
+export async function updateEntryStatuses(
+  client: PoolClient,
+  entryIds: string[],
+  change: StatusChange,
+): Promise<void> {
+  const { status, actorId, changedAt, cause, reason, paymentId } = change;
+  const isDecision = status === 'confirmed' || status === 'rejected';
+  await executeStatement(
+    client,
+    sql`
+      UPDATE entries SET status = ${status}, status_cause = ${cause}, updated_at = ${changedAt},
+        reject_reason = coalesce(${status === 'rejected' ? reason : null}, reject_reason),
+        decided_by = coalesce(${isDecision ? actorId : null}, decided_by),
+        payment_id = coalesce(${paymentId}, payment_id)
+      WHERE id = ANY(${entryIds})`,
+  );
+}
+
+export async function insertHistoryRows(
+  client: PoolClient,
+  entryIds: string[],
+  change: StatusChange,
+): Promise<void> {
+  await executeStatement(
+    client,
+    sql`
+      INSERT INTO entry_history (entry_id, status, status_cause, actor_id, created_at)
+      SELECT unnest(${entryIds}::uuid[]), ${change.status}, ${change.cause}, ${change.actorId}, ${change.changedAt}`,
+  );
+}
+
+/** Flags each successful payment of the entries for refund, unless it is flagged already. */
+export async function insertEntryRefunds(
+  client: PoolClient,
+  entryIds: string[],
+  createdAt: Date,
+): Promise<void> {
+  await executeStatement(
+    client,
+    sql`
+      INSERT INTO refunds (payment_id, created_at)
+      SELECT id, ${createdAt} FROM payments WHERE entry_id = ANY(${entryIds}) AND status = 'success'
+      ON CONFLICT (payment_id) DO NOTHING`,
+  );
+}

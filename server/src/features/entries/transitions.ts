@@ -1,0 +1,76 @@
+import type { PoolClient } from 'pg';
+
+import { insertNotifications, type NotificationDraft } from '../notifications/outbox.js';
+import type { LockedEntry } from './locking.js';
+import { ALLOWED_TRANSITIONS, isActiveStatus } from './statuses.js';
+import {
+  insertEntryRefunds,
+  insertHistoryRows,
+  type StatusChange,
+  updateEntryStatuses,
+} from './transitionQueries.js';
+
+type EntryReference = Pick<LockedEntry, 'id' | 'skaterId' | 'clubId' | 'ownerUserId' | 'eventTitle'>;
+
+/** The only function that changes an entry's status. It also writes the history, notifications and refunds. */
+export async function transitionEntries(
+  client: PoolClient,
+  entries: LockedEntry[],
+  change: StatusChange,
+): Promise<void> {
+  if (entries.length === 0) return;
+  for (const entry of entries) {
+    if (!ALLOWED_TRANSITIONS[entry.status].includes(change.status)) {
+      throw new Error(
+        `Invalid entry transition: entryId=${entry.id} from=${entry.status} to=${change.status}`,
+      );
+    }
+  }
+
+  const entryIds = entries.map((entry) => entry.id);
+  await updateEntryStatuses(client, entryIds, change);
+  if (!isActiveStatus(change.status)) await insertEntryRefunds(client, entryIds, change.changedAt);
+  await recordStatusChange(client, entries, change);
+}
+
+/** Writes the history rows and notifications of a transition, or of a new entry's first status. */
+export async function recordStatusChange(
+  client: PoolClient,
+  entries: EntryReference[],
+  change: StatusChange,
+): Promise<void> {
+  await insertHistoryRows(
+    client,
+    entries.map((entry) => entry.id),
+    change,
+  );
+  await insertNotifications(
+    client,
+    entries.flatMap((entry) => buildNotifications(entry, change)),
+    change.changedAt,
+  );
+}
+
+function buildNotifications(
+  entry: EntryReference,
+  { status, cause, reason = '' }: StatusChange,
+): NotificationDraft[] {
+  const content = { skaterId: entry.skaterId, parameters: { eventTitle: entry.eventTitle, reason } };
+  const notifications: NotificationDraft[] = [
+    {
+      ...content,
+      recipient: { userId: entry.ownerUserId },
+      type: `entry_${cause ?? status}`,
+      targetId: entry.id,
+    },
+  ];
+  if (status === 'pending_club') {
+    notifications.push({
+      ...content,
+      recipient: { approversOfClubId: entry.clubId },
+      type: 'entry_requested',
+      targetId: entry.clubId,
+    });
+  }
+  return notifications;
+}

@@ -1,0 +1,168 @@
+import type { PoolClient } from 'pg';
+import sql, { type Sql } from 'sql-template-tag';
+
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { buildEventManageability } from '../../authorization/visibility.js';
+import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
+import { buildPage, type Page } from '../../http/pagination.js';
+import type { EntryCategory, Event, EventListQuery, EventStatus, EventSummary } from './schemas.js';
+
+export type EventRow = Omit<Event, 'categories' | 'documents'> & {
+  categories: EntryCategory[];
+  documents: string[];
+};
+
+/** The fields of an event that an organizer edits. */
+export type EventContent = Omit<
+  EventRow,
+  | 'districtName'
+  | 'districtKannadaName'
+  | 'disciplines'
+  | 'ageGroups'
+  | 'status'
+  | 'cancelReason'
+  | 'version'
+  | 'createdBy'
+>;
+
+const EVENT_SUMMARY_COLUMNS = sql`
+  events.id, events.title, events.level, events.district_id AS "districtId", districts.name AS "districtName",
+  districts.kannada_name AS "districtKannadaName", events.venue, events.start_date AS "startDate",
+  events.end_date AS "endDate", events.reg_deadline AS "regDeadline", events.fee_paise AS "feeInr",
+  events.disciplines, events.age_groups AS "ageGroups", events.status`;
+
+/** A JSON array of the `event_categories` rows that match `condition`, as `EntryCategory` objects. */
+export function buildCategoriesExpression(condition: Sql): Sql {
+  return sql`(
+    SELECT coalesce(
+      json_agg(
+        json_build_object(
+          'code', code, 'name', name, 'discipline', discipline, 'minAge', min_age, 'maxAge', max_age, 'gender', gender
+        )
+        ORDER BY sort_index
+      ),
+      '[]'
+    )
+    FROM event_categories WHERE ${condition}
+  )`;
+}
+
+function buildDateRangeCondition({ month, period }: EventListQuery, today: string): Sql {
+  if (month) {
+    const firstDay = `${month}-01`;
+    return sql`events.end_date >= ${firstDay} AND events.start_date < ${firstDay}::date + interval '1 month'`;
+  }
+  return period === 'past' ? sql`events.end_date < ${today}` : sql`events.end_date >= ${today}`;
+}
+
+export async function listEvents(
+  database: Queryable,
+  user: SessionUser,
+  query: EventListQuery,
+  today: string,
+): Promise<Page<EventSummary>> {
+  const { period, scope, level, districtId, discipline, search, cursor, limit } = query;
+  const [direction, comparison] = period === 'past' ? [sql`DESC`, sql`<`] : [sql`ASC`, sql`>`];
+  const rows = await queryRows<EventSummary>(
+    database,
+    sql`
+      SELECT ${EVENT_SUMMARY_COLUMNS} FROM events LEFT JOIN districts ON districts.id = events.district_id
+      WHERE ${scope === 'managed' ? buildEventManageability(user) : sql`events.status <> 'draft'`}
+        AND ${buildDateRangeCondition(query, today)}
+        ${buildOptionalFilter(level, sql`events.level = ${level}`)}
+        ${buildOptionalFilter(districtId, sql`events.district_id = ${districtId}`)}
+        ${buildOptionalFilter(discipline, sql`${discipline} = ANY(events.disciplines)`)}
+        ${buildSearchFilter(search, sql`concat_ws(' ', events.title, events.venue, districts.name, districts.kannada_name)`)}
+        ${buildOptionalFilter(cursor, sql`(events.start_date, events.id) ${comparison} (${cursor?.sortKey}, ${cursor?.id})`)}
+      ORDER BY events.start_date ${direction}, events.id ${direction} LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit, (event) => event.startDate);
+}
+
+export function getEvent(database: Queryable, eventId: string): Promise<EventRow> {
+  return queryRow<EventRow>(
+    database,
+    sql`
+      SELECT ${EVENT_SUMMARY_COLUMNS}, events.description, events.schedule, events.documents, events.version,
+        events.max_categories_per_entry AS "maxCategoriesPerEntry", events.cancel_reason AS "cancelReason",
+        events.created_by AS "createdBy", ${buildCategoriesExpression(sql`event_id = events.id`)} AS categories
+      FROM events LEFT JOIN districts ON districts.id = events.district_id
+      WHERE events.id = ${eventId}`,
+  );
+}
+
+export async function insertEvent(
+  client: PoolClient,
+  event: EventContent,
+  createdBy: string,
+  createdAt: Date,
+): Promise<void> {
+  await executeStatement(
+    client,
+    sql`
+      INSERT INTO events (
+        id, title, description, level, district_id, venue, start_date, end_date, reg_deadline, fee_paise,
+        max_categories_per_entry, schedule, documents, status, created_by, created_at
+      )
+      VALUES (
+        ${event.id}, ${event.title}, ${event.description}, ${event.level}, ${event.districtId}, ${event.venue},
+        ${event.startDate}, ${event.endDate}, ${event.regDeadline}, ${event.feeInr}, ${event.maxCategoriesPerEntry},
+        ${JSON.stringify(event.schedule)}, ${event.documents}, 'draft', ${createdBy}, ${createdAt}
+      )`,
+  );
+  await replaceCategories(client, event.id, event.categories);
+}
+
+export async function updateEvent(client: PoolClient, event: EventContent): Promise<void> {
+  await executeStatement(
+    client,
+    sql`
+      UPDATE events SET title = ${event.title}, description = ${event.description}, level = ${event.level},
+        district_id = ${event.districtId}, venue = ${event.venue}, start_date = ${event.startDate},
+        end_date = ${event.endDate}, reg_deadline = ${event.regDeadline}, fee_paise = ${event.feeInr},
+        max_categories_per_entry = ${event.maxCategoriesPerEntry}, schedule = ${JSON.stringify(event.schedule)},
+        documents = ${event.documents}, version = version + 1
+      WHERE id = ${event.id}`,
+  );
+  await replaceCategories(client, event.id, event.categories);
+}
+
+export async function updateEventStatus(
+  client: PoolClient,
+  eventId: string,
+  status: EventStatus,
+  cancelReason?: string,
+): Promise<void> {
+  await executeStatement(
+    client,
+    sql`UPDATE events SET status = ${status}, cancel_reason = ${cancelReason} WHERE id = ${eventId}`,
+  );
+}
+
+async function replaceCategories(
+  client: PoolClient,
+  eventId: string,
+  categories: EntryCategory[],
+): Promise<void> {
+  const records = categories.map((category, sortIndex) => ({ ...category, sortIndex }));
+  await executeStatement(client, sql`DELETE FROM event_categories WHERE event_id = ${eventId}`);
+  await executeStatement(
+    client,
+    sql`
+      WITH categories AS (
+        INSERT INTO event_categories (event_id, code, sort_index, name, discipline, min_age, max_age, gender)
+        SELECT ${eventId}, * FROM json_to_recordset(${JSON.stringify(records)}) AS records (
+          code text, "sortIndex" integer, name text, discipline text, "minAge" integer, "maxAge" integer, gender text
+        )
+        RETURNING *
+      )
+      UPDATE events SET
+        disciplines = ARRAY(SELECT discipline FROM categories GROUP BY discipline ORDER BY min(sort_index)),
+        age_groups = to_jsonb(ARRAY(
+          SELECT jsonb_build_object('minAge', min_age, 'maxAge', max_age) FROM categories
+          GROUP BY min_age, max_age ORDER BY min_age, max_age
+        ))
+      WHERE id = ${eventId}`,
+  );
+}

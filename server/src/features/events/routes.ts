@@ -1,0 +1,55 @@
+import { type Response, Router } from 'express';
+
+import type { Dependencies } from '../../dependencies.js';
+import { reasonBodySchema } from '../../http/fields.js';
+import type { Page } from '../../http/pagination.js';
+import { readEvent, readEvents } from './reads.js';
+import {
+  type Event,
+  eventChangesSchema,
+  eventListQuerySchema,
+  eventParamsSchema,
+  type EventSummary,
+  newEventSchema,
+} from './schemas.js';
+import { createEvent, editEvent } from './service.js';
+import { cancelEvent, closeEvent, publishEvent } from './statusChanges.js';
+
+export function createEventRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get('/events', async (req, res: Response<Page<EventSummary>>) => {
+    res.json(await readEvents(dependencies, req.user, eventListQuerySchema.parse(req.query)));
+  });
+
+  router.post('/events', async (req, res: Response<Event>) => {
+    res.status(201).json(await createEvent(dependencies, req.user, newEventSchema.parse(req.body)));
+  });
+
+  router.get('/events/:eventId', async (req, res: Response<Event>) => {
+    const { eventId } = eventParamsSchema.parse(req.params);
+    res.json(await readEvent(dependencies, req.user, eventId));
+  });
+
+  router.patch('/events/:eventId', async (req, res: Response<Event>) => {
+    const { eventId } = eventParamsSchema.parse(req.params);
+    res.json(await editEvent(dependencies, req.user, eventId, eventChangesSchema.parse(req.body)));
+  });
+
+  router.post('/events/:eventId/publish', async (req, res: Response<Event>) => {
+    const { eventId } = eventParamsSchema.parse(req.params);
+    res.json(await publishEvent(dependencies, req.user, eventId));
+  });
+
+  router.post('/events/:eventId/close', async (req, res: Response<Event>) => {
+    const { eventId } = eventParamsSchema.parse(req.params);
+    res.json(await closeEvent(dependencies, req.user, eventId));
+  });
+
+  router.post('/events/:eventId/cancel', async (req, res: Response<Event>) => {
+    const { eventId } = eventParamsSchema.parse(req.params);
+    res.json(await cancelEvent(dependencies, req.user, eventId, reasonBodySchema.parse(req.body).reason));
+  });
+
+  return router;
+}

@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+
+import type { PoolClient } from 'pg';
+
+import { assertAllowed, assertSkaterOwner, hasClubScope } from '../../authorization/scopes.js';
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { assertNotCreated } from '../../database/idempotency.js';
+import { runInTransaction } from '../../database/transaction.js';
+import type { Dependencies } from '../../dependencies.js';
+import { RequestError } from '../../http/RequestError.js';
+import { insertAuditRecords } from '../audit/records.js';
+import { findApprovedClub } from '../clubs/queries.js';
+import { listActiveEntriesOfSkaters } from '../entries/queries.js';
+import { insertNotifications } from '../notifications/outbox.js';
+import { lockSkater } from '../skaters/queries.js';
+import { clearMemberships, getMembershipRequest, insertMembershipRequest } from './queries.js';
+import type { MembershipRequest, NewMembershipRequest } from './schemas.js';
+
+export function requestMembership(
+  { pool, clock }: Dependencies,
+  user: SessionUser,
+  request: NewMembershipRequest,
+): Promise<MembershipRequest> {
+  return runInTransaction(pool, async (client) => {
+    const skater = await lockSkater(client, request.skaterId);
+    assertSkaterOwner(user, skater.ownerUserId);
+    await assertNotCreated(client, 'membership_requests', request.id);
+    if (skater.clubId === request.clubId && skater.membershipStatus !== 'rejected') {
+      throw new RequestError('membership_exists');
+    }
+
+    await endMembership(client, skater.id);
+    await openMembershipRequest(client, request, clock.getCurrentTime());
+    return getMembershipRequest(client, request.id);
+  });
+}
+
+export function leaveClub({ pool }: Dependencies, user: SessionUser, skaterId: string): Promise<void> {
+  return runInTransaction(pool, async (client) => {
+    const skater = await lockSkater(client, skaterId);
+    assertSkaterOwner(user, skater.ownerUserId);
+    await endMembership(client, skaterId);
+  });
+}
+
+/** The skater's entries keep their club, which can still decide them. */
+export function removeMember(
+  { pool, clock }: Dependencies,
+  user: SessionUser,
+  skaterId: string,
+  reason: string,
+): Promise<void> {
+  return runInTransaction(pool, async (client) => {
+    const { clubId, clubName, membershipStatus, ownerUserId } = await lockSkater(client, skaterId);
+    assertAllowed(clubId === null ? user.isStateAdmin : hasClubScope(user, clubId));
+    if (membershipStatus !== 'approved') throw new RequestError('not_found');
+
+    const createdAt = clock.getCurrentTime();
+    await clearMemberships(client, [skaterId], reason);
+    await insertAuditRecords(client, {
+      actorId: user.id,
+      action: 'membership_removed',
+      targetIds: [skaterId],
+      details: { clubId },
+      createdAt,
+    });
+    await insertNotifications(
+      client,
+      [
+        {
+          recipient: { userId: ownerUserId },
+          type: 'membership_removed',
+          targetId: skaterId,
+          skaterId,
+          parameters: { clubName: clubName ?? '', reason },
+        },
+      ],
+      createdAt,
+    );
+  });
+}
+
+/** Leaves the current club and, unless `clubId` is `null`, asks to join that one. The skater must be locked. */
+export async function changeClub(
+  client: PoolClient,
+  skaterId: string,
+  clubId: string | null,
+  now: Date,
+): Promise<void> {
+  await endMembership(client, skaterId);
+  if (clubId) await openMembershipRequest(client, { id: randomUUID(), skaterId, clubId }, now);
+}
+
+async function endMembership(client: PoolClient, skaterId: string): Promise<void> {
+  const entries = await listActiveEntriesOfSkaters(client, [skaterId]);
+  if (entries.some((entry) => entry.status !== 'confirmed')) {
+    throw new RequestError('membership_has_pending_entries', { field: 'clubId' });
+  }
+  await clearMemberships(client, [skaterId], null);
+}
+
+async function openMembershipRequest(
+  client: PoolClient,
+  request: NewMembershipRequest,
+  now: Date,
+): Promise<void> {
+  const { skaterId, clubId } = request;
+  const club = await findApprovedClub(client, clubId);
+  if (!club) throw new RequestError('club_unavailable', { field: 'clubId' });
+
+  await insertMembershipRequest(client, request, now);
+  await insertNotifications(
+    client,
+    [
+      {
+        recipient: { approversOfClubId: clubId },
+        type: 'membership_requested',
+        targetId: clubId,
+        skaterId,
+        parameters: { clubName: club.name },
+      },
+    ],
+    now,
+  );
+}

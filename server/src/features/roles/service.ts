@@ -1,0 +1,103 @@
+import type { PoolClient } from 'pg';
+
+import { assertStateAdmin } from '../../authorization/scopes.js';
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { lockName } from '../../database/locks.js';
+import { runInTransaction } from '../../database/transaction.js';
+import type { Dependencies } from '../../dependencies.js';
+import { RequestError } from '../../http/RequestError.js';
+import { findOrInsertUser, getUser, lockActiveUser } from '../account/queries.js';
+import type { User } from '../account/schemas.js';
+import { insertAuditRecords } from '../audit/records.js';
+import { getClub } from '../clubs/queries.js';
+import { assertDistrictActive } from '../districts/service.js';
+import { insertNotifications } from '../notifications/outbox.js';
+import { deleteRoleGrant, insertRoleGrant, listRoleHolderIds } from './queries.js';
+import type { StaffRole } from './schemas.js';
+
+export function grantRole(
+  { pool, clock }: Dependencies,
+  user: SessionUser,
+  userId: string,
+  staffRole: StaffRole,
+): Promise<User> {
+  assertStateAdmin(user);
+
+  return runInTransaction(pool, async (client) => {
+    await lockActiveUser(client, userId);
+    if (staffRole.role === 'district_official') await assertDistrictActive(client, staffRole.districtId);
+    if (staffRole.role === 'club_admin') await assertClubWasApproved(client, staffRole.clubId);
+
+    if (await insertRoleGrant(client, userId, staffRole)) {
+      const createdAt = clock.getCurrentTime();
+      await insertAuditRecords(client, {
+        actorId: user.id,
+        action: 'role_granted',
+        targetIds: [userId],
+        details: staffRole,
+        createdAt,
+      });
+      await insertNotifications(
+        client,
+        [{ recipient: { userId }, type: 'role_granted', targetId: userId, parameters: {} }],
+        createdAt,
+      );
+    }
+    return getUser(client, userId);
+  });
+}
+
+export function revokeRole(
+  { pool, clock }: Dependencies,
+  user: SessionUser,
+  userId: string,
+  grantId: string,
+): Promise<User> {
+  assertStateAdmin(user);
+
+  return runInTransaction(pool, async (client) => {
+    const stateAdminIds = await lockStateAdmins(client);
+    const scopedRole = await deleteRoleGrant(client, userId, grantId);
+    if (scopedRole.role === 'state_admin') assertNotLastStateAdmin(stateAdminIds, userId);
+
+    await insertAuditRecords(client, {
+      actorId: user.id,
+      action: 'role_revoked',
+      targetIds: [userId],
+      details: scopedRole,
+      createdAt: clock.getCurrentTime(),
+    });
+    return getUser(client, userId);
+  });
+}
+
+/** Creates the user if needed. This is how a new deployment gets its first state admin. */
+export function grantStateAdminByContact(
+  { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
+  contact: string,
+): Promise<void> {
+  return runInTransaction(pool, async (client) => {
+    const userId = await findOrInsertUser(client, {
+      contact,
+      language: 'en',
+      createdAt: clock.getCurrentTime(),
+    });
+    await insertRoleGrant(client, userId, { role: 'state_admin' });
+  });
+}
+
+/** Serializes the transactions that can remove a state admin, and returns the state admins' user IDs. */
+export async function lockStateAdmins(client: PoolClient): Promise<string[]> {
+  await lockName(client, 'state_admins');
+  return listRoleHolderIds(client, { role: 'state_admin' });
+}
+
+export function assertNotLastStateAdmin(stateAdminIds: string[], userId: string): void {
+  if (stateAdminIds.length === 1 && stateAdminIds[0] === userId) throw new RequestError('last_state_admin');
+}
+
+async function assertClubWasApproved(client: PoolClient, clubId: string): Promise<void> {
+  const { status } = await getClub(client, clubId);
+  if (status === 'pending' || status === 'rejected')
+    throw new RequestError('club_not_approved', { field: 'clubId' });
+}

@@ -1,0 +1,103 @@
+import type { PoolClient } from 'pg';
+import sql from 'sql-template-tag';
+
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { buildSkaterVisibility } from '../../authorization/visibility.js';
+import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
+import type { WithPhotoFileId } from '../files/signedUrls.js';
+import type { NewSkater, Skater, SkaterDetail } from './schemas.js';
+
+export type SkaterRow = WithPhotoFileId<Skater>;
+type SkaterDetailRow = SkaterRow &
+  Pick<SkaterDetail, 'owner'> & { encryptedIdNumber: Buffer | null; isVisible: boolean };
+type SkaterProfile = Pick<
+  NewSkater,
+  'id' | 'fullName' | 'dob' | 'gender' | 'disciplines' | 'districtId' | 'hasGuardianConsent'
+>;
+
+export const SKATER_COLUMNS = sql`
+  skaters.id, skaters.owner_user_id AS "ownerUserId", skaters.full_name AS "fullName", skaters.dob, skaters.gender,
+  skaters.disciplines, skaters.district_id AS "districtId", districts.name AS "districtName",
+  districts.kannada_name AS "districtKannadaName", skaters.club_id AS "clubId", clubs.name AS "clubName",
+  coalesce(clubs.status = 'suspended', false) AS "isClubSuspended", skaters.membership_status AS "membershipStatus",
+  skaters.membership_reason AS "membershipReason", skaters.registration_no AS "registrationNo",
+  skaters.guardian_consent_at IS NOT NULL AS "hasGuardianConsent",
+  skaters.encrypted_id_number IS NOT NULL AS "hasIdNumber", skaters.photo_file_id AS "photoFileId",
+  skaters.created_at AS "createdAt"`;
+
+export const SKATER_TABLES = sql`
+  skaters JOIN districts ON districts.id = skaters.district_id LEFT JOIN clubs ON clubs.id = skaters.club_id`;
+
+export function listSkatersByOwner(database: Queryable, ownerUserId: string): Promise<SkaterRow[]> {
+  return queryRows<SkaterRow>(
+    database,
+    sql`
+      SELECT ${SKATER_COLUMNS} FROM ${SKATER_TABLES}
+      WHERE skaters.owner_user_id = ${ownerUserId} AND skaters.deleted_at IS NULL
+      ORDER BY skaters.created_at, skaters.full_name`,
+  );
+}
+
+export function getSkaterDetail(
+  database: Queryable,
+  user: SessionUser,
+  skaterId: string,
+): Promise<SkaterDetailRow> {
+  return queryRow<SkaterDetailRow>(
+    database,
+    sql`
+      SELECT ${SKATER_COLUMNS}, skaters.encrypted_id_number AS "encryptedIdNumber",
+        json_build_object('name', users.name, 'phone', users.phone, 'email', users.email) AS owner,
+        ${buildSkaterVisibility(user)} AS "isVisible"
+      FROM ${SKATER_TABLES} JOIN users ON users.id = skaters.owner_user_id
+      WHERE skaters.id = ${skaterId} AND skaters.deleted_at IS NULL`,
+  );
+}
+
+export async function lockSkater(client: PoolClient, skaterId: string): Promise<SkaterRow> {
+  // A separate statement: after waiting for a lock, PostgreSQL does not reread the joined rows.
+  await executeStatement(client, sql`SELECT FROM skaters WHERE id = ${skaterId} FOR NO KEY UPDATE`);
+  return queryRow<SkaterRow>(
+    client,
+    sql`SELECT ${SKATER_COLUMNS} FROM ${SKATER_TABLES} WHERE skaters.id = ${skaterId} AND skaters.deleted_at IS NULL`,
+  );
+}
+
+export async function insertSkater(
+  database: Queryable,
+  skater: SkaterProfile,
+  ownerUserId: string,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      INSERT INTO skaters (id, owner_user_id, full_name, dob, gender, disciplines, district_id, guardian_consent_at, created_at)
+      VALUES (
+        ${skater.id}, ${ownerUserId}, ${skater.fullName}, ${skater.dob}, ${skater.gender}, ${skater.disciplines},
+        ${skater.districtId}, ${skater.hasGuardianConsent ? now : null}, ${now}
+      )`,
+  );
+}
+
+export async function updateSkater(database: Queryable, skater: SkaterProfile, now: Date): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      UPDATE skaters SET full_name = ${skater.fullName}, dob = ${skater.dob}, gender = ${skater.gender},
+        disciplines = ${skater.disciplines}, district_id = ${skater.districtId},
+        guardian_consent_at = coalesce(guardian_consent_at, ${skater.hasGuardianConsent ? now : null})
+      WHERE id = ${skater.id}`,
+  );
+}
+
+export async function updateEncryptedIdNumber(
+  database: Queryable,
+  skaterId: string,
+  encryptedIdNumber: Buffer | null,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`UPDATE skaters SET encrypted_id_number = ${encryptedIdNumber} WHERE id = ${skaterId}`,
+  );
+}

@@ -1,0 +1,39 @@
+import { assertAllowed } from '../../authorization/scopes.js';
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { Page } from '../../http/pagination.js';
+import { decryptText } from '../../security/encryption.js';
+import { addThumbnailUrl, buildFileUrl } from '../files/signedUrls.js';
+import { getSkaterDetail, listSkatersByOwner } from './queries.js';
+import type { Skater, SkaterDetail } from './schemas.js';
+
+/** One page always holds them, because an account has at most 10 skaters. */
+export async function readOwnSkaters(dependencies: Dependencies, user: SessionUser): Promise<Page<Skater>> {
+  const skaters = await listSkatersByOwner(dependencies.pool, user.id);
+  return { items: skaters.map((skater) => addThumbnailUrl(dependencies, skater)), nextCursor: null };
+}
+
+export async function readSkater(
+  dependencies: Dependencies,
+  user: SessionUser,
+  skaterId: string,
+): Promise<SkaterDetail> {
+  const { isVisible, encryptedIdNumber, ...skater } = await getSkaterDetail(
+    dependencies.pool,
+    user,
+    skaterId,
+  );
+  assertAllowed(isVisible);
+
+  const idNumber =
+    encryptedIdNumber && decryptText(dependencies.settings.secretKeys.idNumber, encryptedIdNumber);
+  return {
+    ...addThumbnailUrl(dependencies, skater),
+    photoUrl: skater.photoFileId && buildFileUrl(dependencies, skater.photoFileId, 'original'),
+    idNumber: idNumber && skater.ownerUserId !== user.id ? maskIdNumber(idNumber) : idNumber,
+  };
+}
+
+function maskIdNumber(idNumber: string): string {
+  return `•••• ${idNumber.replaceAll(' ', '').slice(-4)}`;
+}

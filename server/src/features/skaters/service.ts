@@ -1,0 +1,125 @@
+import type { PoolClient } from 'pg';
+
+import { assertSkaterOwner } from '../../authorization/scopes.js';
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { assertNotCreated } from '../../database/idempotency.js';
+import { lockEventsShared } from '../../database/locks.js';
+import { runInTransaction } from '../../database/transaction.js';
+import type { Dependencies, Settings } from '../../dependencies.js';
+import { RequestError } from '../../http/RequestError.js';
+import { encryptText } from '../../security/encryption.js';
+import { calculateAge, getAssociationDate } from '../../time/calendar.js';
+import { lockActiveUser } from '../account/queries.js';
+import { assertDistrictActive } from '../districts/service.js';
+import { fitsCategory } from '../entries/eligibility.js';
+import { listActiveEntriesOfSkaters } from '../entries/queries.js';
+import { changeClub } from '../memberships/service.js';
+import {
+  insertSkater,
+  listSkatersByOwner,
+  lockSkater,
+  type SkaterRow,
+  updateEncryptedIdNumber,
+  updateSkater,
+} from './queries.js';
+import { readSkater } from './reads.js';
+import type { NewSkater, SkaterChanges, SkaterDetail } from './schemas.js';
+
+const MAX_SKATERS_PER_OWNER = 10;
+const MIN_AGE = 3;
+const MAX_AGE = 80;
+const ADULT_AGE = 18;
+
+export async function createSkater(
+  dependencies: Dependencies,
+  user: SessionUser,
+  newSkater: NewSkater,
+): Promise<SkaterDetail> {
+  await runInTransaction(dependencies.pool, async (client) => {
+    await lockActiveUser(client, user.id);
+    await assertNotCreated(client, 'skaters', newSkater.id);
+    const now = dependencies.clock.getCurrentTime();
+    assertAgeRules(newSkater, now);
+    await assertDistrictActive(client, newSkater.districtId);
+    if ((await listSkatersByOwner(client, user.id)).length >= MAX_SKATERS_PER_OWNER) {
+      throw new RequestError('skater_limit_reached', { parameters: { limit: MAX_SKATERS_PER_OWNER } });
+    }
+
+    await insertSkater(client, newSkater, user.id, now);
+    if (newSkater.idNumber)
+      await saveIdNumber(client, dependencies.settings, newSkater.id, newSkater.idNumber);
+    if (newSkater.clubId) await changeClub(client, newSkater.id, newSkater.clubId, now);
+  });
+  return readSkater(dependencies, user, newSkater.id);
+}
+
+export async function editSkater(
+  dependencies: Dependencies,
+  user: SessionUser,
+  skaterId: string,
+  changes: SkaterChanges,
+): Promise<SkaterDetail> {
+  await runInTransaction(dependencies.pool, async (client) => {
+    const storedSkater = await lockSkater(client, skaterId);
+    assertSkaterOwner(user, storedSkater.ownerUserId);
+    const skater = { ...storedSkater, ...changes };
+    const now = dependencies.clock.getCurrentTime();
+
+    if (skater.dob !== storedSkater.dob || changes.hasGuardianConsent === false) assertAgeRules(skater, now);
+    if (skater.districtId !== storedSkater.districtId) await assertDistrictActive(client, skater.districtId);
+    if (skater.dob !== storedSkater.dob || skater.gender !== storedSkater.gender) {
+      await assertEntriesStayEligible(client, skater, now);
+    }
+
+    await updateSkater(client, skater, now);
+    if (changes.idNumber !== undefined)
+      await saveIdNumber(client, dependencies.settings, skaterId, changes.idNumber);
+    if (skater.clubId !== storedSkater.clubId) await changeClub(client, skaterId, skater.clubId, now);
+  });
+  return readSkater(dependencies, user, skaterId);
+}
+
+function assertAgeRules(
+  { dob, hasGuardianConsent }: Pick<NewSkater, 'dob' | 'hasGuardianConsent'>,
+  now: Date,
+): void {
+  const age = calculateAge(dob, getAssociationDate(now));
+  if (age < MIN_AGE || age > MAX_AGE) {
+    throw new RequestError('age_out_of_range', {
+      field: 'dob',
+      parameters: { minAge: MIN_AGE, maxAge: MAX_AGE },
+    });
+  }
+  if (age < ADULT_AGE && !hasGuardianConsent) {
+    throw new RequestError('guardian_consent_required', { field: 'hasGuardianConsent' });
+  }
+}
+
+/** Entries of finished events are history; they do not block the correction of a date of birth. */
+async function assertEntriesStayEligible(client: PoolClient, skater: SkaterRow, now: Date): Promise<void> {
+  const eventIds = (await listActiveEntriesOfSkaters(client, [skater.id])).map((entry) => entry.eventId);
+  await lockEventsShared(client, eventIds);
+
+  const ineligibleEntries = (await listActiveEntriesOfSkaters(client, [skater.id])).filter(
+    ({ event, categories }) =>
+      event.endDate >= getAssociationDate(now) &&
+      !categories.every((category) => fitsCategory(skater, category, event)),
+  );
+  if (ineligibleEntries.length > 0) {
+    const eventTitles = ineligibleEntries.map((entry) => entry.event.title).join(', ');
+    throw new RequestError('skater_edit_breaks_entries', { parameters: { eventTitles } });
+  }
+}
+
+function saveIdNumber(
+  client: PoolClient,
+  { secretKeys }: Settings,
+  skaterId: string,
+  idNumber: string | null,
+): Promise<void> {
+  return updateEncryptedIdNumber(
+    client,
+    skaterId,
+    idNumber === null ? null : encryptText(secretKeys.idNumber, idNumber),
+  );
+}

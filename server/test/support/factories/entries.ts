@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+
+import { decideEntry } from '../../../src/features/entries/decisions.js';
+import { createEntry } from '../../../src/features/entries/service.js';
+import { dependencies } from '../context.js';
+import { createClub, createDistrict } from './association.js';
+import { createEvent, type EventOptions } from './events.js';
+import { createSkater, type SkaterOptions } from './skaters.js';
+import { createClubAdmin, createUser, getSessionUser } from './users.js';
+
+export type EntryFixtureOptions = { event?: EventOptions; skater?: SkaterOptions };
+
+export function buildEntryBody(event: { id: string }, skater: { id: string }, categoryCodes = ['U14']) {
+  return { id: randomUUID(), eventId: event.id, skaterId: skater.id, categoryCodes };
+}
+
+/** Everything that an entry needs: an open event, and an eligible member of a club that has an admin. */
+export async function createEntryFixture(options: EntryFixtureOptions = {}) {
+  const district = await createDistrict();
+  const club = await createClub({ districtId: district.id });
+  const clubAdmin = await createClubAdmin(club);
+  const owner = await createUser();
+  const skater = await createSkater(owner, { districtId: district.id, clubId: club.id, ...options.skater });
+  const event = await createEvent(options.event);
+  return { district, club, clubAdmin, owner, skater, event };
+}
+
+export async function submitEntry(
+  owner: { token: string },
+  event: { id: string },
+  skater: { id: string },
+  categoryCodes?: string[],
+) {
+  return createEntry(dependencies, await getSessionUser(owner), buildEntryBody(event, skater, categoryCodes));
+}
+
+/** The entry is `pending_club`, or `pending_payment` when the event has a fee. */
+export async function createSubmittedEntryFixture(options?: EntryFixtureOptions) {
+  const fixture = await createEntryFixture(options);
+  return { ...fixture, entry: await submitEntry(fixture.owner, fixture.event, fixture.skater) };
+}
+
+export async function createConfirmedEntryFixture(options?: EntryFixtureOptions) {
+  const fixture = await createSubmittedEntryFixture(options);
+  const clubAdmin = await getSessionUser(fixture.clubAdmin);
+  return {
+    ...fixture,
+    entry: await decideEntry(dependencies, clubAdmin, fixture.entry.id, { decision: 'approve' }),
+  };
+}

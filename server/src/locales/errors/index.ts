@@ -1,20 +1,26 @@
 import { accountErrors } from './accounts.js';
+import { approvalErrors } from './approvals.js';
 import { associationErrors } from './association.js';
+import { circularErrors } from './circulars.js';
 import { entryErrors } from './entries.js';
 import { eventErrors } from './events.js';
 import { fieldErrors } from './fields.js';
 import { fileErrors } from './files.js';
+import { paymentErrors } from './payments.js';
 import { requestErrors } from './requests.js';
 import { skaterErrors } from './skaters.js';
 
 /** Every error that the API returns: its HTTP status and its message in each language. */
 export const ERROR_CATALOG = {
   ...accountErrors,
+  ...approvalErrors,
   ...associationErrors,
+  ...circularErrors,
   ...entryErrors,
   ...eventErrors,
   ...fieldErrors,
   ...fileErrors,
+  ...paymentErrors,
   ...requestErrors,
   ...skaterErrors,
 };

@@ -1,0 +1,7 @@
+import type { Job } from '../../jobs/job.js';
+import { expireUnapprovedEntries, expireUnpaidEntries } from './expiry.js';
+
+export const entryJobs: Job[] = [
+  { pattern: '*/5 * * * * *', run: expireUnpaidEntries },
+  { pattern: '0 */10 * * * *', run: expireUnapprovedEntries },
+];

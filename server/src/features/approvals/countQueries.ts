@@ -1,0 +1,28 @@
+import sql from 'sql-template-tag';
+
+import { type Queryable, queryRows } from '../../database/query.js';
+import type { ClubQueue } from './schemas.js';
+
+// Counts and lists share these conditions, so that a badge equals its queue. The statuses are literals, not
+// parameters, so that PostgreSQL can use the partial indexes.
+export const PENDING_REQUEST_CONDITION = sql`requests.status = 'pending'`;
+export const PENDING_ENTRY_CONDITION = sql`entries.status = 'pending_club'`;
+
+export const CLUB_QUEUE_COLUMNS = sql`
+  clubs.id AS "clubId", clubs.name AS "clubName",
+  (
+    SELECT count(*) FROM membership_requests AS requests
+    WHERE requests.club_id = clubs.id AND ${PENDING_REQUEST_CONDITION}
+  ) AS "membershipCount",
+  (SELECT count(*) FROM entries WHERE entries.club_id = clubs.id AND ${PENDING_ENTRY_CONDITION}) AS "entryCount"`;
+
+/** Lists the clubs whose requests the user decides, by name, including those with empty queues. */
+export function listClubQueues(database: Queryable, userId: string): Promise<ClubQueue[]> {
+  return queryRows<ClubQueue>(
+    database,
+    sql`
+      SELECT ${CLUB_QUEUE_COLUMNS} FROM clubs
+      WHERE clubs.id IN (SELECT club_id FROM club_approvers WHERE user_id = ${userId})
+      ORDER BY clubs.name, clubs.id`,
+  );
+}

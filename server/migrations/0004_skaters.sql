@@ -14,7 +14,7 @@ CREATE TABLE skaters (
     CHECK (membership_status IN ('none', 'pending', 'approved', 'rejected')),
   membership_reason text,
   registration_no text UNIQUE,
-  photo_file_id uuid REFERENCES files,
+  photo_file_id uuid REFERENCES files ON DELETE SET NULL,
   encrypted_id_number bytea,
   guardian_consent_at timestamptz(3),
   created_at timestamptz(3) NOT NULL,

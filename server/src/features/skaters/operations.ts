@@ -1,6 +1,12 @@
 import type { Operation } from '../../http/operation.js';
 import { createPageSchema } from '../../http/pagination.js';
-import { newSkaterSchema, skaterChangesSchema, skaterDetailSchema, skaterSchema } from './schemas.js';
+import {
+  newSkaterSchema,
+  revealedIdNumberSchema,
+  skaterChangesSchema,
+  skaterDetailSchema,
+  skaterSchema,
+} from './schemas.js';
 
 export const skaterOperations: Operation[] = [
   {
@@ -33,5 +39,32 @@ export const skaterOperations: Operation[] = [
     summary: 'Change a skater; a changed clubId leaves the club and creates a membership request',
     body: skaterChangesSchema,
     response: skaterDetailSchema,
+  },
+  {
+    operationId: 'deleteSkater',
+    method: 'delete',
+    path: '/skaters/{skaterId}',
+    summary: 'Delete a skater and withdraw the entries whose deadline has not passed',
+  },
+  {
+    operationId: 'replaceSkaterPhoto',
+    method: 'put',
+    path: '/skaters/{skaterId}/photo',
+    summary: 'Set a skater’s photo: a JPEG or PNG of at most 500 KB',
+    body: 'application/octet-stream',
+    response: skaterDetailSchema,
+  },
+  {
+    operationId: 'deleteSkaterPhoto',
+    method: 'delete',
+    path: '/skaters/{skaterId}/photo',
+    summary: 'Delete a skater’s photo',
+  },
+  {
+    operationId: 'revealSkaterIdNumber',
+    method: 'post',
+    path: '/skaters/{skaterId}/id-number/reveal',
+    summary: 'Get a skater’s full ID number and record that in the audit log',
+    response: revealedIdNumberSchema,
   },
 ];

@@ -54,13 +54,24 @@ export function getSkaterDetail(
   );
 }
 
-export async function lockSkater(client: PoolClient, skaterId: string): Promise<SkaterRow> {
-  // A separate statement: after waiting for a lock, PostgreSQL does not reread the joined rows.
-  await executeStatement(client, sql`SELECT FROM skaters WHERE id = ${skaterId} FOR NO KEY UPDATE`);
+export function getSkater(database: Queryable, skaterId: string): Promise<SkaterRow> {
   return queryRow<SkaterRow>(
-    client,
+    database,
     sql`SELECT ${SKATER_COLUMNS} FROM ${SKATER_TABLES} WHERE skaters.id = ${skaterId} AND skaters.deleted_at IS NULL`,
   );
+}
+
+export async function lockSkaters(client: PoolClient, skaterIds: string[]): Promise<void> {
+  await executeStatement(
+    client,
+    sql`SELECT FROM skaters WHERE id = ANY(${skaterIds}) ORDER BY id FOR NO KEY UPDATE`,
+  );
+}
+
+export async function lockSkater(client: PoolClient, skaterId: string): Promise<SkaterRow> {
+  // A separate statement: after waiting for a lock, PostgreSQL does not reread the joined rows.
+  await lockSkaters(client, [skaterId]);
+  return getSkater(client, skaterId);
 }
 
 export async function insertSkater(
@@ -99,5 +110,34 @@ export async function updateEncryptedIdNumber(
   await executeStatement(
     database,
     sql`UPDATE skaters SET encrypted_id_number = ${encryptedIdNumber} WHERE id = ${skaterId}`,
+  );
+}
+
+export async function updatePhotoFileId(
+  database: Queryable,
+  skaterId: string,
+  fileId: string,
+): Promise<void> {
+  await executeStatement(database, sql`UPDATE skaters SET photo_file_id = ${fileId} WHERE id = ${skaterId}`);
+}
+
+/** The foreign key clears `photo_file_id`. */
+export async function deletePhotoFiles(database: Queryable, skaterIds: string[]): Promise<void> {
+  await executeStatement(
+    database,
+    sql`DELETE FROM files WHERE id IN (SELECT photo_file_id FROM skaters WHERE id = ANY(${skaterIds}))`,
+  );
+}
+
+export async function markSkatersDeleted(
+  database: Queryable,
+  skaterIds: string[],
+  deletedAt: Date,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      UPDATE skaters SET deleted_at = coalesce(deleted_at, ${deletedAt}), encrypted_id_number = NULL
+      WHERE id = ANY(${skaterIds})`,
   );
 }

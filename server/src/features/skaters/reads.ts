@@ -1,11 +1,13 @@
-import { assertAllowed } from '../../authorization/scopes.js';
+import { assertAllowed, assertStateAdmin } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
+import { RequestError } from '../../http/RequestError.js';
 import { decryptText } from '../../security/encryption.js';
+import { insertAuditRecords } from '../audit/records.js';
 import { addThumbnailUrl, buildFileUrl } from '../files/signedUrls.js';
 import { getSkaterDetail, listSkatersByOwner } from './queries.js';
-import type { Skater, SkaterDetail } from './schemas.js';
+import type { RevealedIdNumber, Skater, SkaterDetail } from './schemas.js';
 
 /** One page always holds them, because an account has at most 10 skaters. */
 export async function readOwnSkaters(dependencies: Dependencies, user: SessionUser): Promise<Page<Skater>> {
@@ -32,6 +34,24 @@ export async function readSkater(
     photoUrl: skater.photoFileId && buildFileUrl(dependencies, skater.photoFileId, 'original'),
     idNumber: idNumber && skater.ownerUserId !== user.id ? maskIdNumber(idNumber) : idNumber,
   };
+}
+
+export async function revealIdNumber(
+  { pool, clock, settings }: Dependencies,
+  user: SessionUser,
+  skaterId: string,
+): Promise<RevealedIdNumber> {
+  assertStateAdmin(user);
+  const { encryptedIdNumber } = await getSkaterDetail(pool, user, skaterId);
+  if (!encryptedIdNumber) throw new RequestError('not_found');
+
+  await insertAuditRecords(pool, {
+    actorId: user.id,
+    action: 'skater_id_number_viewed',
+    targetIds: [skaterId],
+    createdAt: clock.getCurrentTime(),
+  });
+  return { idNumber: decryptText(settings.secretKeys.idNumber, encryptedIdNumber) };
 }
 
 function maskIdNumber(idNumber: string): string {

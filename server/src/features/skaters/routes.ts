@@ -1,10 +1,14 @@
 import { type Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
+import { createRawBodyParser, getRawBody } from '../../http/bodyParsers.js';
 import type { Page } from '../../http/pagination.js';
-import { readOwnSkaters, readSkater } from './reads.js';
+import { deleteSkater } from './deletion.js';
+import { deletePhoto, replacePhoto } from './photos.js';
+import { readOwnSkaters, readSkater, revealIdNumber } from './reads.js';
 import {
   newSkaterSchema,
+  type RevealedIdNumber,
   type Skater,
   skaterChangesSchema,
   type SkaterDetail,
@@ -31,6 +35,32 @@ export function createSkaterRouter(dependencies: Dependencies): Router {
   router.patch('/skaters/:skaterId', async (req, res: Response<SkaterDetail>) => {
     const { skaterId } = skaterParamsSchema.parse(req.params);
     res.json(await editSkater(dependencies, req.user, skaterId, skaterChangesSchema.parse(req.body)));
+  });
+
+  router.delete('/skaters/:skaterId', async (req, res) => {
+    const { skaterId } = skaterParamsSchema.parse(req.params);
+    await deleteSkater(dependencies, req.user, skaterId);
+    res.sendStatus(204);
+  });
+
+  router.put(
+    '/skaters/:skaterId/photo',
+    createRawBodyParser('500kb'),
+    async (req, res: Response<SkaterDetail>) => {
+      const { skaterId } = skaterParamsSchema.parse(req.params);
+      res.json(await replacePhoto(dependencies, req.user, skaterId, getRawBody(req)));
+    },
+  );
+
+  router.delete('/skaters/:skaterId/photo', async (req, res) => {
+    const { skaterId } = skaterParamsSchema.parse(req.params);
+    await deletePhoto(dependencies, req.user, skaterId);
+    res.sendStatus(204);
+  });
+
+  router.post('/skaters/:skaterId/id-number/reveal', async (req, res: Response<RevealedIdNumber>) => {
+    const { skaterId } = skaterParamsSchema.parse(req.params);
+    res.json(await revealIdNumber(dependencies, req.user, skaterId));
   });
 
   return router;

@@ -54,6 +54,8 @@ export const skaterDetailSchema = skaterSchema
   })
   .meta({ id: 'SkaterDetail' });
 
+export const revealedIdNumberSchema = z.object({ idNumber: z.string() });
+
 const skaterFieldsSchema = z.object({
   fullName: nameSchema,
   dob: calendarDateSchema,
@@ -73,5 +75,6 @@ export const skaterParamsSchema = z.object({ skaterId: idSchema });
 export type Discipline = z.infer<typeof disciplineSchema>;
 export type Skater = z.infer<typeof skaterSchema>;
 export type SkaterDetail = z.infer<typeof skaterDetailSchema>;
+export type RevealedIdNumber = z.infer<typeof revealedIdNumberSchema>;
 export type NewSkater = z.infer<typeof newSkaterSchema>;
 export type SkaterChanges = z.infer<typeof skaterChangesSchema>;

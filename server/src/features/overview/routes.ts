@@ -1,7 +1,19 @@
-import { Router } from 'express';
+import { type Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
+import type { Overview, WaitingCount } from './schemas.js';
+import { readOverview, readWaitingCount } from './service.js';
 
-export function createOverviewRouter(_dependencies: Dependencies): Router {
-  return Router();
+export function createOverviewRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get('/me/waiting-count', async (req, res: Response<WaitingCount>) => {
+    res.json(await readWaitingCount(dependencies, req.user));
+  });
+
+  router.get('/overview', async (req, res: Response<Overview>) => {
+    res.json(await readOverview(dependencies, req.user));
+  });
+
+  return router;
 }

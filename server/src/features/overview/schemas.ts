@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { instantSchema } from '../../http/fields.js';
+import { clubQueueSchema } from '../approvals/schemas.js';
+
+export const waitingCountSchema = z
+  .object({ waitingCount: z.int().describe('The number of rows in all of the user’s queues') })
+  .meta({ id: 'WaitingCount' });
+
+const associationQueuesSchema = z.object({
+  clubApplicationCount: z.int(),
+  oldestClubApplicationAt: instantSchema.nullable(),
+  clubWithoutAdminCount: z.int().describe('0 unless the user is a state admin'),
+  refundCount: z.int().describe('0 unless the user is a state admin'),
+  refundTotalPaise: z.int(),
+});
+
+const queuesSchema = associationQueuesSchema.extend({ clubQueues: z.array(clubQueueSchema) });
+
+const statisticsSchema = z.object({
+  memberCount: z.int().describe('Approved members of the clubs in the user’s scope'),
+  clubCount: z.int().describe('Approved clubs in the user’s scope'),
+  openEventCount: z.int().describe('Events that the user manages and that accept entries'),
+  draftEventCount: z.int(),
+  eventCount: z.int().describe('Events that the user manages, in any status'),
+  activeDistrictCount: z.int(),
+  districtOfficialCount: z.int(),
+});
+
+export const overviewSchema = z
+  .object({ queues: queuesSchema, statistics: statisticsSchema })
+  .meta({ id: 'Overview' });
+
+export type WaitingCount = z.infer<typeof waitingCountSchema>;
+export type AssociationQueues = z.infer<typeof associationQueuesSchema>;
+export type Queues = z.infer<typeof queuesSchema>;
+export type Statistics = z.infer<typeof statisticsSchema>;
+export type Overview = z.infer<typeof overviewSchema>;

@@ -1,0 +1,40 @@
+import { assertAllowed } from '../../authorization/scopes.js';
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import type { Queryable } from '../../database/query.js';
+import type { Dependencies } from '../../dependencies.js';
+import { listClubQueues } from '../approvals/countQueries.js';
+import { getAssociationQueues, getStatistics } from './queries.js';
+import type { Overview, Queues, WaitingCount } from './schemas.js';
+
+export async function readWaitingCount({ pool }: Dependencies, user: SessionUser): Promise<WaitingCount> {
+  if (!isStaff(user)) return { waitingCount: 0 };
+
+  const { clubQueues, clubApplicationCount, clubWithoutAdminCount, refundCount } = await getQueues(
+    pool,
+    user,
+  );
+  const requestCount = clubQueues.reduce((sum, queue) => sum + queue.membershipCount + queue.entryCount, 0);
+  return { waitingCount: requestCount + clubApplicationCount + clubWithoutAdminCount + refundCount };
+}
+
+export async function readOverview({ pool, clock }: Dependencies, user: SessionUser): Promise<Overview> {
+  assertAllowed(isStaff(user));
+
+  const [queues, statistics] = await Promise.all([
+    getQueues(pool, user),
+    getStatistics(pool, user, clock.getCurrentTime()),
+  ]);
+  return { queues, statistics };
+}
+
+async function getQueues(database: Queryable, user: SessionUser): Promise<Queues> {
+  const [associationQueues, clubQueues] = await Promise.all([
+    getAssociationQueues(database, user),
+    listClubQueues(database, user.id),
+  ]);
+  return { ...associationQueues, clubQueues };
+}
+
+function isStaff(user: SessionUser): boolean {
+  return user.isStateAdmin || user.officialDistrictIds.length > 0 || user.adminClubIds.length > 0;
+}

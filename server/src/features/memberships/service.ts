@@ -13,8 +13,11 @@ import { findApprovedClub } from '../clubs/queries.js';
 import { listActiveEntriesOfSkaters } from '../entries/queries.js';
 import { insertNotifications } from '../notifications/outbox.js';
 import { lockSkater } from '../skaters/queries.js';
+import type { Skater } from '../skaters/schemas.js';
 import { clearMemberships, getMembershipRequest, insertMembershipRequest } from './queries.js';
 import type { MembershipRequest, NewMembershipRequest } from './schemas.js';
+
+type Member = Pick<Skater, 'id' | 'clubId'>;
 
 export function requestMembership(
   { pool, clock }: Dependencies,
@@ -29,7 +32,7 @@ export function requestMembership(
       throw new RequestError('membership_exists');
     }
 
-    await endMembership(client, skater.id);
+    await endMembership(client, skater);
     await openMembershipRequest(client, request, clock.getCurrentTime());
     return getMembershipRequest(client, request.id);
   });
@@ -39,7 +42,7 @@ export function leaveClub({ pool }: Dependencies, user: SessionUser, skaterId: s
   return runInTransaction(pool, async (client) => {
     const skater = await lockSkater(client, skaterId);
     assertSkaterOwner(user, skater.ownerUserId);
-    await endMembership(client, skaterId);
+    await endMembership(client, skater);
   });
 }
 
@@ -83,20 +86,21 @@ export function removeMember(
 /** Leaves the current club and, unless `clubId` is `null`, asks to join that one. The skater must be locked. */
 export async function changeClub(
   client: PoolClient,
-  skaterId: string,
+  skater: Member,
   clubId: string | null,
   now: Date,
 ): Promise<void> {
-  await endMembership(client, skaterId);
-  if (clubId) await openMembershipRequest(client, { id: randomUUID(), skaterId, clubId }, now);
+  await endMembership(client, skater);
+  if (clubId) await openMembershipRequest(client, { id: randomUUID(), skaterId: skater.id, clubId }, now);
 }
 
-async function endMembership(client: PoolClient, skaterId: string): Promise<void> {
-  const entries = await listActiveEntriesOfSkaters(client, [skaterId]);
-  if (entries.some((entry) => entry.status !== 'confirmed')) {
+/** A pending entry of a club that has removed the skater does not block the change. */
+async function endMembership(client: PoolClient, skater: Member): Promise<void> {
+  const entries = await listActiveEntriesOfSkaters(client, [skater.id]);
+  if (entries.some((entry) => entry.clubId === skater.clubId && entry.status !== 'confirmed')) {
     throw new RequestError('membership_has_pending_entries', { field: 'clubId' });
   }
-  await clearMemberships(client, [skaterId], null);
+  await clearMemberships(client, [skater.id], null);
 }
 
 async function openMembershipRequest(

@@ -39,7 +39,8 @@ export async function createSkater(
     await lockActiveUser(client, user.id);
     await assertNotCreated(client, 'skaters', newSkater.id);
     const now = dependencies.clock.getCurrentTime();
-    assertAgeRules(newSkater, now);
+    assertAgeInRange(newSkater.dob, now);
+    assertGuardianConsent(newSkater, now);
     await assertDistrictActive(client, newSkater.districtId);
     if ((await listSkatersByOwner(client, user.id)).length >= MAX_SKATERS_PER_OWNER) {
       throw new RequestError('skater_limit_reached', { parameters: { limit: MAX_SKATERS_PER_OWNER } });
@@ -48,7 +49,7 @@ export async function createSkater(
     await insertSkater(client, newSkater, user.id, now);
     if (newSkater.idNumber)
       await saveIdNumber(client, dependencies.settings, newSkater.id, newSkater.idNumber);
-    if (newSkater.clubId) await changeClub(client, newSkater.id, newSkater.clubId, now);
+    if (newSkater.clubId) await changeClub(client, { id: newSkater.id, clubId: null }, newSkater.clubId, now);
   });
   return readSkater(dependencies, user, newSkater.id);
 }
@@ -65,7 +66,9 @@ export async function editSkater(
     const skater = { ...storedSkater, ...changes };
     const now = dependencies.clock.getCurrentTime();
 
-    if (skater.dob !== storedSkater.dob || changes.hasGuardianConsent === false) assertAgeRules(skater, now);
+    // A skater who has since passed MAX_AGE can still change the other fields.
+    if (skater.dob !== storedSkater.dob) assertAgeInRange(skater.dob, now);
+    assertGuardianConsent(skater, now);
     if (skater.districtId !== storedSkater.districtId) await assertDistrictActive(client, skater.districtId);
     if (skater.dob !== storedSkater.dob || skater.gender !== storedSkater.gender) {
       await assertEntriesStayEligible(client, skater, now);
@@ -74,15 +77,12 @@ export async function editSkater(
     await updateSkater(client, skater, now);
     if (changes.idNumber !== undefined)
       await saveIdNumber(client, dependencies.settings, skaterId, changes.idNumber);
-    if (skater.clubId !== storedSkater.clubId) await changeClub(client, skaterId, skater.clubId, now);
+    if (skater.clubId !== storedSkater.clubId) await changeClub(client, storedSkater, skater.clubId, now);
   });
   return readSkater(dependencies, user, skaterId);
 }
 
-function assertAgeRules(
-  { dob, hasGuardianConsent }: Pick<NewSkater, 'dob' | 'hasGuardianConsent'>,
-  now: Date,
-): void {
+function assertAgeInRange(dob: string, now: Date): void {
   const age = calculateAge(dob, getAssociationDate(now));
   if (age < MIN_AGE || age > MAX_AGE) {
     throw new RequestError('age_out_of_range', {
@@ -90,7 +90,13 @@ function assertAgeRules(
       parameters: { minAge: MIN_AGE, maxAge: MAX_AGE },
     });
   }
-  if (age < ADULT_AGE && !hasGuardianConsent) {
+}
+
+function assertGuardianConsent(
+  { dob, hasGuardianConsent }: Pick<NewSkater, 'dob' | 'hasGuardianConsent'>,
+  now: Date,
+): void {
+  if (calculateAge(dob, getAssociationDate(now)) < ADULT_AGE && !hasGuardianConsent) {
     throw new RequestError('guardian_consent_required', { field: 'hasGuardianConsent' });
   }
 }

@@ -1,14 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
+import sharp from 'sharp';
+
 import { runInTransaction } from '../../../src/database/transaction.js';
 import {
   insertMembershipRequest,
   updateMembershipDecisions,
 } from '../../../src/features/memberships/queries.js';
-import { insertSkater } from '../../../src/features/skaters/queries.js';
+import { replacePhoto } from '../../../src/features/skaters/photos.js';
+import { insertSkater, updateEncryptedIdNumber } from '../../../src/features/skaters/queries.js';
 import type { NewSkater } from '../../../src/features/skaters/schemas.js';
-import { clock, pool } from '../context.js';
-import { createDistrict } from './association.js';
+import { encryptText } from '../../../src/security/encryption.js';
+import { clock, dependencies, pool } from '../context.js';
+import { createClub, createDistrict } from './association.js';
+import { createClubAdmin, createUser, getSessionUser } from './users.js';
 
 export type SkaterOptions = Partial<NewSkater> & { membershipStatus?: 'pending' | 'approved' };
 
@@ -40,6 +45,10 @@ export async function createSkater(
 
   await runInTransaction(pool, async (client) => {
     await insertSkater(client, skater, owner.id, clock.getCurrentTime());
+    if (skater.idNumber) {
+      const encryptedIdNumber = encryptText(dependencies.settings.secretKeys.idNumber, skater.idNumber);
+      await updateEncryptedIdNumber(client, skater.id, encryptedIdNumber);
+    }
     if (!skater.clubId) return;
     await insertMembershipRequest(
       client,
@@ -54,4 +63,21 @@ export async function createSkater(
     });
   });
   return { ...skater, membershipRequestId };
+}
+
+/** A skater in a club that has an admin. */
+export async function createMembershipFixture(options: SkaterOptions = {}) {
+  const district = await createDistrict();
+  const club = await createClub({ districtId: district.id });
+  const clubAdmin = await createClubAdmin(club);
+  const owner = await createUser();
+  const skater = await createSkater(owner, { districtId: district.id, clubId: club.id, ...options });
+  return { district, club, clubAdmin, owner, skater };
+}
+
+export async function addSkaterPhoto(owner: { token: string }, skater: { id: string }) {
+  const image = await sharp({ create: { width: 400, height: 400, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+  return replacePhoto(dependencies, await getSessionUser(owner), skater.id, image);
 }

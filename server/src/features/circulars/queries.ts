@@ -1,0 +1,128 @@
+import type { PoolClient } from 'pg';
+import sql, { type Sql } from 'sql-template-tag';
+
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
+import { buildPage, type Page } from '../../http/pagination.js';
+import { type Audience, buildAudienceQuery } from '../notifications/broadcasts.js';
+import type { Circular, CircularListQuery, NewCircular } from './schemas.js';
+import { buildCircularManageability, buildCircularVisibility } from './visibility.js';
+
+export type CircularRow = Omit<Circular, 'attachments'> & { attachments: string[] };
+
+type CircularContent = Pick<CircularRow, 'id' | 'title' | 'body' | 'attachments'>;
+export type LockedCircular = CircularContent & Pick<CircularRow, 'districtId' | 'retractedAt'>;
+
+const CIRCULAR_TABLES = sql`
+  circulars
+  LEFT JOIN districts ON districts.id = circulars.district_id
+  LEFT JOIN events ON events.id = circulars.event_id`;
+
+function buildCircularColumns(user: SessionUser): Sql {
+  return sql`
+    circulars.id, circulars.circular_type AS "circularType", circulars.title, circulars.body, circulars.level,
+    circulars.district_id AS "districtId", districts.name AS "districtName",
+    districts.kannada_name AS "districtKannadaName", circulars.event_id AS "eventId", events.title AS "eventTitle",
+    circulars.attachments, circulars.author_id AS "authorId", circulars.published_at AS "publishedAt",
+    circulars.corrected_at AS "correctedAt", circulars.retracted_at AS "retractedAt",
+    ${buildCircularManageability(user)} AS "isManageable"`;
+}
+
+export async function listCirculars(
+  database: Queryable,
+  user: SessionUser,
+  { scope, level, circularType, eventId, search, cursor, limit }: CircularListQuery,
+): Promise<Page<CircularRow>> {
+  const scopeCondition =
+    scope === 'managed'
+      ? buildCircularManageability(user)
+      : sql`circulars.retracted_at IS NULL AND ${buildCircularVisibility(user)}`;
+  const rows = await queryRows<CircularRow>(
+    database,
+    sql`
+      SELECT ${buildCircularColumns(user)} FROM ${CIRCULAR_TABLES}
+      WHERE ${scopeCondition}
+        ${buildOptionalFilter(level, sql`circulars.level = ${level}`)}
+        ${buildOptionalFilter(circularType, sql`circulars.circular_type = ${circularType}`)}
+        ${buildOptionalFilter(eventId, sql`circulars.event_id = ${eventId}`)}
+        ${buildSearchFilter(search, sql`concat_ws(' ', circulars.title, circulars.body)`)}
+        ${buildOptionalFilter(cursor, sql`(circulars.published_at, circulars.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
+      ORDER BY circulars.published_at DESC, circulars.id DESC LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit, (circular) => circular.publishedAt);
+}
+
+export function getCircular(
+  database: Queryable,
+  user: SessionUser,
+  circularId: string,
+): Promise<CircularRow & { isVisible: boolean }> {
+  return queryRow(
+    database,
+    sql`
+      SELECT ${buildCircularColumns(user)}, ${buildCircularVisibility(user)} AS "isVisible"
+      FROM ${CIRCULAR_TABLES} WHERE circulars.id = ${circularId}`,
+  );
+}
+
+export function lockCircular(client: PoolClient, circularId: string): Promise<LockedCircular> {
+  return queryRow<LockedCircular>(
+    client,
+    sql`
+      SELECT id, title, body, attachments, district_id AS "districtId", retracted_at AS "retractedAt"
+      FROM circulars WHERE id = ${circularId} FOR NO KEY UPDATE`,
+  );
+}
+
+export async function countAudience(database: Queryable, audience: Audience): Promise<number> {
+  const { userCount } = await queryRow<{ userCount: number }>(
+    database,
+    sql`SELECT count(*) AS "userCount" FROM (${buildAudienceQuery(audience)}) AS audience`,
+  );
+  return userCount;
+}
+
+export async function insertCircular(
+  database: Queryable,
+  circular: CircularContent & Audience & Pick<NewCircular, 'circularType'>,
+  authorId: string,
+  publishedAt: Date,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      INSERT INTO circulars (
+        id, circular_type, title, body, level, district_id, event_id, attachments, author_id, published_at
+      )
+      VALUES (
+        ${circular.id}, ${circular.circularType}, ${circular.title}, ${circular.body},
+        ${circular.districtId ? 'district' : 'state'}, ${circular.districtId}, ${circular.eventId},
+        ${circular.attachments}, ${authorId}, ${publishedAt}
+      )`,
+  );
+}
+
+export async function updateCircularContent(
+  database: Queryable,
+  { id, title, body, attachments }: CircularContent,
+  correctedAt: Date,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      UPDATE circulars SET title = ${title}, body = ${body}, attachments = ${attachments}, corrected_at = ${correctedAt}
+      WHERE id = ${id}`,
+  );
+}
+
+export async function markCircularRetracted(
+  database: Queryable,
+  circularId: string,
+  retractedAt: Date,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`UPDATE circulars SET retracted_at = ${retractedAt} WHERE id = ${circularId}`,
+  );
+}

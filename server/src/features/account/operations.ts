@@ -1,5 +1,6 @@
 import type { Operation } from '../../http/operation.js';
-import { accountChangesSchema, userSchema } from './schemas.js';
+import { codeVerificationBodySchema } from '../auth/schemas.js';
+import { accountChangesSchema, privacyNoticeSchema, userSchema } from './schemas.js';
 
 export const accountOperations: Operation[] = [
   {
@@ -16,5 +17,21 @@ export const accountOperations: Operation[] = [
     summary: 'Change the signed-in user',
     body: accountChangesSchema,
     response: userSchema,
+  },
+  {
+    operationId: 'addContact',
+    method: 'post',
+    path: '/me/contacts',
+    summary: 'Add the second contact type, with a code from POST /auth/code',
+    body: codeVerificationBodySchema,
+    response: userSchema,
+  },
+  {
+    operationId: 'getPrivacyNotice',
+    method: 'get',
+    path: '/privacy-notice',
+    summary: 'Get the privacy notice in the language of Accept-Language',
+    isPublic: true,
+    response: privacyNoticeSchema,
   },
 ];

@@ -83,3 +83,17 @@ export async function updateUser(
       WHERE id = ${userId}`,
   );
 }
+
+/** Returns false when the user already has a contact of that type. */
+export async function updateMissingContact(
+  database: Queryable,
+  userId: string,
+  contact: string,
+): Promise<boolean> {
+  const contactColumn = getContactColumn(contact);
+  const updatedCount = await executeStatement(
+    database,
+    sql`UPDATE users SET ${contactColumn} = ${contact} WHERE id = ${userId} AND ${contactColumn} IS NULL`,
+  );
+  return updatedCount > 0;
+}

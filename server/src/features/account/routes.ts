@@ -1,9 +1,12 @@
 import { type Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
+import { getRequestLanguage } from '../../http/requestLanguage.js';
+import { renderPrivacyNotice } from '../../locales/privacyNotice.js';
+import { codeVerificationBodySchema } from '../auth/schemas.js';
 import { getUser } from './queries.js';
-import { accountChangesSchema, type User } from './schemas.js';
-import { updateAccount } from './service.js';
+import { accountChangesSchema, type PrivacyNotice, type User } from './schemas.js';
+import { addContact, updateAccount } from './service.js';
 
 export function createAccountRouter(dependencies: Dependencies): Router {
   const router = Router();
@@ -14,6 +17,20 @@ export function createAccountRouter(dependencies: Dependencies): Router {
 
   router.patch('/me', async (req, res: Response<User>) => {
     res.json(await updateAccount(dependencies, req.user, accountChangesSchema.parse(req.body)));
+  });
+
+  router.post('/me/contacts', async (req, res: Response<User>) => {
+    res.json(await addContact(dependencies, req.user, codeVerificationBodySchema.parse(req.body)));
+  });
+
+  return router;
+}
+
+export function createPrivacyNoticeRouter({ settings }: Dependencies): Router {
+  const router = Router();
+
+  router.get('/privacy-notice', (req, res: Response<PrivacyNotice>) => {
+    res.json(renderPrivacyNotice(getRequestLanguage(req), settings));
   });
 
   return router;

@@ -34,5 +34,13 @@ export const accountChangesSchema = z
   })
   .partial();
 
+export const privacyNoticeSchema = z
+  .object({
+    summary: z.string(),
+    sections: z.array(z.object({ heading: z.string(), paragraphs: z.array(z.string()) })),
+  })
+  .meta({ id: 'PrivacyNotice' });
+
+export type PrivacyNotice = z.infer<typeof privacyNoticeSchema>;
 export type User = z.infer<typeof userSchema>;
 export type AccountChanges = z.infer<typeof accountChangesSchema>;

@@ -26,4 +26,19 @@ export const accountErrors = {
     en: 'We could not send the code. Please try again.',
     kn: 'ಕೋಡ್ ಕಳುಹಿಸಲು ಆಗಲಿಲ್ಲ. ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
   },
+  contact_taken: {
+    status: 409,
+    en: 'Another Rollbook account already signs in with this',
+    kn: 'ಇದನ್ನು ಈಗಾಗಲೇ ಬೇರೊಂದು Rollbook ಖಾತೆ ಬಳಸುತ್ತಿದೆ',
+  },
+  phone_already_added: {
+    status: 409,
+    en: 'Your account already has a mobile number',
+    kn: 'ನಿಮ್ಮ ಖಾತೆಯಲ್ಲಿ ಈಗಾಗಲೇ ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಇದೆ',
+  },
+  email_already_added: {
+    status: 409,
+    en: 'Your account already has an e-mail address',
+    kn: 'ನಿಮ್ಮ ಖಾತೆಯಲ್ಲಿ ಈಗಾಗಲೇ ಇ-ಮೇಲ್ ವಿಳಾಸ ಇದೆ',
+  },
 } satisfies Record<string, ErrorDefinition>;

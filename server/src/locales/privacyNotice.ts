@@ -1,0 +1,136 @@
+import type { Settings } from '../dependencies.js';
+import type { PrivacyNotice } from '../features/account/schemas.js';
+import { type Language, type Localized, renderTemplate } from './language.js';
+
+const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
+  en: {
+    summary:
+      '{associationName} uses Rollbook to keep its register of skaters and to run its events. Rollbook shows no advertisements and does not sell your details.',
+    sections: [
+      {
+        heading: 'What we keep',
+        paragraphs: [
+          'About you: your name, your mobile number or e-mail address, your roles, language and notification choices, and a token that lets us send notifications to your phone.',
+          'About each skater: name, date of birth, gender, disciplines, district, club and registration number. A photo and an ID number are optional. The ID number is stored encrypted.',
+          'About events: entries, the club’s decisions and reasons, payments, refunds and the notifications we sent you. Rollbook never sees your card, UPI or bank sign-in details.',
+        ],
+      },
+      {
+        heading: 'Why we keep it',
+        paragraphs: [
+          'To sign you in, check membership and age groups, take entries and fees, return refunds, and tell you about decisions, events and circulars.',
+        ],
+      },
+      {
+        heading: 'Children',
+        paragraphs: [
+          'A skater under 18 is added by a parent or guardian, and we record when they gave consent. They can correct or delete the child’s profile in the app.',
+        ],
+      },
+      {
+        heading: 'Who can see it',
+        paragraphs: [
+          'A skater’s profile and photo, and your name and contact, are visible to the administrators of the skater’s club, the officials of that club’s district or of a district whose event the skater entered, and state administrators. A former club sees only its own entries. Other families see none of this.',
+          'Club and district staff see only the last 4 characters of an ID number. A state administrator can ask to see all of it, and each request is recorded.',
+        ],
+      },
+      {
+        heading: 'Services we use',
+        paragraphs: [
+          'The SMS or e-mail service gets your contact and sign-in code. The notification service gets your phone’s token and the text of each notification, which can name a skater. The payment service gets an order number and the amount.',
+          'If the app crashes, a report goes to Google’s Firebase Crashlytics. It holds the phone’s model, an installation ID and the error, without names or contacts.',
+        ],
+      },
+      {
+        heading: 'On your phone',
+        paragraphs: [
+          'The app saves your events, entries, skaters, circulars and notifications so that they open without a signal. ID numbers are never saved there. Signing out clears this copy.',
+        ],
+      },
+      {
+        heading: 'Deleting your details',
+        paragraphs: [
+          'We keep your details until you delete your account, which you can do in Profile. Deleting one skater hides the profile and keeps its entry history.',
+          'Deleting your account removes your name and contacts, and your skaters’ names, dates of birth, genders, photos, ID numbers and registration numbers. Entries, payments and refunds stay without names. The association’s backups hold a copy until they are replaced.',
+        ],
+      },
+      {
+        heading: 'Questions and complaints',
+        paragraphs: ['To ask for a copy of your details or to complain, contact {supportContact}.'],
+      },
+    ],
+  },
+  kn: {
+    summary:
+      '{associationName} ಸ್ಕೇಟರ್‌ಗಳ ದಾಖಲೆ ಇಡಲು ಮತ್ತು ಸ್ಪರ್ಧೆಗಳನ್ನು ನಡೆಸಲು Rollbook ಬಳಸುತ್ತದೆ. Rollbook ಜಾಹೀರಾತು ತೋರಿಸುವುದಿಲ್ಲ, ನಿಮ್ಮ ವಿವರಗಳನ್ನು ಮಾರುವುದಿಲ್ಲ.',
+    sections: [
+      {
+        heading: 'ನಾವು ಇಟ್ಟುಕೊಳ್ಳುವ ವಿವರಗಳು',
+        paragraphs: [
+          'ನಿಮ್ಮ ಬಗ್ಗೆ: ಹೆಸರು, ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಅಥವಾ ಇ-ಮೇಲ್ ವಿಳಾಸ, ಪಾತ್ರಗಳು, ಭಾಷೆ ಮತ್ತು ಅಧಿಸೂಚನೆಯ ಆಯ್ಕೆಗಳು, ಹಾಗೂ ನಿಮ್ಮ ಫೋನ್‌ಗೆ ಅಧಿಸೂಚನೆ ಕಳುಹಿಸಲು ಬೇಕಾದ ಟೋಕನ್.',
+          'ಪ್ರತಿ ಸ್ಕೇಟರ್ ಬಗ್ಗೆ: ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಲಿಂಗ, ಪ್ರಕಾರಗಳು, ಜಿಲ್ಲೆ, ಕ್ಲಬ್ ಮತ್ತು ನೋಂದಣಿ ಸಂಖ್ಯೆ. ಫೋಟೋ ಮತ್ತು ಗುರುತಿನ ಸಂಖ್ಯೆ ಕಡ್ಡಾಯವಲ್ಲ. ಗುರುತಿನ ಸಂಖ್ಯೆಯನ್ನು ಎನ್‌ಕ್ರಿಪ್ಟ್ ಮಾಡಿ ಇಡಲಾಗುತ್ತದೆ.',
+          'ಸ್ಪರ್ಧೆಗಳ ಬಗ್ಗೆ: ನೋಂದಣಿಗಳು, ಕ್ಲಬ್‌ನ ನಿರ್ಧಾರಗಳು ಮತ್ತು ಕಾರಣಗಳು, ಪಾವತಿಗಳು, ಮರುಪಾವತಿಗಳು ಹಾಗೂ ನಿಮಗೆ ಕಳುಹಿಸಿದ ಅಧಿಸೂಚನೆಗಳು. ನಿಮ್ಮ ಕಾರ್ಡ್, UPI ಅಥವಾ ಬ್ಯಾಂಕ್ ಸೈನ್ ಇನ್ ವಿವರಗಳು Rollbook ಗೆ ಎಂದಿಗೂ ತಲುಪುವುದಿಲ್ಲ.',
+        ],
+      },
+      {
+        heading: 'ಏಕೆ ಇಟ್ಟುಕೊಳ್ಳುತ್ತೇವೆ',
+        paragraphs: [
+          'ನಿಮ್ಮನ್ನು ಸೈನ್ ಇನ್ ಮಾಡಲು, ಸದಸ್ಯತ್ವ ಮತ್ತು ವಯೋಮಿತಿ ಪರಿಶೀಲಿಸಲು, ನೋಂದಣಿ ಮತ್ತು ಶುಲ್ಕ ಪಡೆಯಲು, ಮರುಪಾವತಿ ಮಾಡಲು, ಹಾಗೂ ನಿರ್ಧಾರಗಳು, ಸ್ಪರ್ಧೆಗಳು ಮತ್ತು ಸುತ್ತೋಲೆಗಳ ಬಗ್ಗೆ ತಿಳಿಸಲು.',
+        ],
+      },
+      {
+        heading: 'ಮಕ್ಕಳು',
+        paragraphs: [
+          '18 ವರ್ಷದೊಳಗಿನ ಸ್ಕೇಟರ್ ಅನ್ನು ಪೋಷಕರು ಸೇರಿಸುತ್ತಾರೆ. ಅವರು ಒಪ್ಪಿಗೆ ನೀಡಿದ ಸಮಯವನ್ನು ನಾವು ದಾಖಲಿಸುತ್ತೇವೆ. ಪೋಷಕರು ಮಗುವಿನ ಪ್ರೊಫೈಲ್ ಅನ್ನು ಆ್ಯಪ್‌ನಲ್ಲಿ ತಿದ್ದಬಹುದು ಅಥವಾ ಅಳಿಸಬಹುದು.',
+        ],
+      },
+      {
+        heading: 'ಯಾರು ನೋಡಬಹುದು',
+        paragraphs: [
+          'ಸ್ಕೇಟರ್‌ನ ಪ್ರೊಫೈಲ್, ಫೋಟೋ ಹಾಗೂ ನಿಮ್ಮ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕವನ್ನು ಸ್ಕೇಟರ್‌ನ ಕ್ಲಬ್ ನಿರ್ವಾಹಕರು, ಆ ಕ್ಲಬ್ ಇರುವ ಜಿಲ್ಲೆಯ ಅಥವಾ ಸ್ಕೇಟರ್ ನೋಂದಾಯಿಸಿದ ಸ್ಪರ್ಧೆಯ ಜಿಲ್ಲೆಯ ಅಧಿಕಾರಿಗಳು ಮತ್ತು ರಾಜ್ಯ ನಿರ್ವಾಹಕರು ನೋಡಬಹುದು. ಹಿಂದಿನ ಕ್ಲಬ್‌ಗೆ ತನ್ನ ನೋಂದಣಿಗಳು ಮಾತ್ರ ಕಾಣುತ್ತವೆ. ಬೇರೆ ಕುಟುಂಬಗಳಿಗೆ ಇವು ಯಾವುವೂ ಕಾಣುವುದಿಲ್ಲ.',
+          'ಕ್ಲಬ್ ಮತ್ತು ಜಿಲ್ಲಾ ಸಿಬ್ಬಂದಿಗೆ ಗುರುತಿನ ಸಂಖ್ಯೆಯ ಕೊನೆಯ 4 ಅಕ್ಷರಗಳು ಮಾತ್ರ ಕಾಣುತ್ತವೆ. ರಾಜ್ಯ ನಿರ್ವಾಹಕರು ಪೂರ್ಣ ಸಂಖ್ಯೆಯನ್ನು ಕೇಳಿ ನೋಡಬಹುದು; ಅಂತಹ ಪ್ರತಿ ವಿನಂತಿಯೂ ದಾಖಲಾಗುತ್ತದೆ.',
+        ],
+      },
+      {
+        heading: 'ನಾವು ಬಳಸುವ ಸೇವೆಗಳು',
+        paragraphs: [
+          'SMS ಅಥವಾ ಇ-ಮೇಲ್ ಸೇವೆಗೆ ನಿಮ್ಮ ಸಂಪರ್ಕ ಮತ್ತು ಸೈನ್ ಇನ್ ಕೋಡ್ ಹೋಗುತ್ತದೆ. ಅಧಿಸೂಚನೆ ಸೇವೆಗೆ ನಿಮ್ಮ ಫೋನ್‌ನ ಟೋಕನ್ ಮತ್ತು ಅಧಿಸೂಚನೆಯ ಪಠ್ಯ ಹೋಗುತ್ತದೆ; ಅದರಲ್ಲಿ ಸ್ಕೇಟರ್ ಹೆಸರು ಇರಬಹುದು. ಪಾವತಿ ಸೇವೆಗೆ ಆರ್ಡರ್ ಸಂಖ್ಯೆ ಮತ್ತು ಮೊತ್ತ ಹೋಗುತ್ತದೆ.',
+          'ಆ್ಯಪ್ ಕ್ರ್ಯಾಶ್ ಆದರೆ Google ನ Firebase Crashlytics ಗೆ ವರದಿ ಹೋಗುತ್ತದೆ. ಅದರಲ್ಲಿ ಫೋನ್ ಮಾದರಿ, ಇನ್‌ಸ್ಟಾಲೇಶನ್ ಗುರುತು ಮತ್ತು ದೋಷದ ವಿವರ ಇರುತ್ತದೆ; ಹೆಸರು ಅಥವಾ ಸಂಪರ್ಕ ಇರುವುದಿಲ್ಲ.',
+        ],
+      },
+      {
+        heading: 'ನಿಮ್ಮ ಫೋನ್‌ನಲ್ಲಿ',
+        paragraphs: [
+          'ಸಿಗ್ನಲ್ ಇಲ್ಲದಿದ್ದರೂ ತೆರೆಯುವಂತೆ ನಿಮ್ಮ ಸ್ಪರ್ಧೆಗಳು, ನೋಂದಣಿಗಳು, ಸ್ಕೇಟರ್‌ಗಳು, ಸುತ್ತೋಲೆಗಳು ಮತ್ತು ಅಧಿಸೂಚನೆಗಳನ್ನು ಆ್ಯಪ್ ಉಳಿಸಿಕೊಳ್ಳುತ್ತದೆ. ಗುರುತಿನ ಸಂಖ್ಯೆಗಳನ್ನು ಅಲ್ಲಿ ಎಂದಿಗೂ ಉಳಿಸುವುದಿಲ್ಲ. ಸೈನ್ ಔಟ್ ಮಾಡಿದರೆ ಈ ಪ್ರತಿ ಅಳಿಸಿಹೋಗುತ್ತದೆ.',
+        ],
+      },
+      {
+        heading: 'ನಿಮ್ಮ ವಿವರಗಳನ್ನು ಅಳಿಸುವುದು',
+        paragraphs: [
+          'ನೀವು ಖಾತೆಯನ್ನು ಅಳಿಸುವವರೆಗೆ ನಿಮ್ಮ ವಿವರಗಳನ್ನು ಇಟ್ಟುಕೊಳ್ಳುತ್ತೇವೆ. ಖಾತೆಯನ್ನು ಪ್ರೊಫೈಲ್‌ನಲ್ಲಿ ಅಳಿಸಬಹುದು. ಒಬ್ಬ ಸ್ಕೇಟರ್ ಅನ್ನು ಅಳಿಸಿದರೆ ಆ ಪ್ರೊಫೈಲ್ ಮರೆಯಾಗುತ್ತದೆ; ನೋಂದಣಿಗಳ ಇತಿಹಾಸ ಉಳಿಯುತ್ತದೆ.',
+          'ಖಾತೆಯನ್ನು ಅಳಿಸಿದರೆ ನಿಮ್ಮ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕಗಳು ಹಾಗೂ ನಿಮ್ಮ ಸ್ಕೇಟರ್‌ಗಳ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಲಿಂಗ, ಫೋಟೋ, ಗುರುತಿನ ಸಂಖ್ಯೆ ಮತ್ತು ನೋಂದಣಿ ಸಂಖ್ಯೆ ಅಳಿಸಿಹೋಗುತ್ತವೆ. ನೋಂದಣಿಗಳು, ಪಾವತಿಗಳು ಮತ್ತು ಮರುಪಾವತಿಗಳು ಹೆಸರಿಲ್ಲದೆ ಉಳಿಯುತ್ತವೆ. ಸಂಸ್ಥೆಯ ಬ್ಯಾಕಪ್‌ಗಳು ಬದಲಾಗುವವರೆಗೆ ಅವುಗಳಲ್ಲಿ ಒಂದು ಪ್ರತಿ ಇರುತ್ತದೆ.',
+        ],
+      },
+      {
+        heading: 'ಪ್ರಶ್ನೆಗಳು ಮತ್ತು ದೂರುಗಳು',
+        paragraphs: ['ನಿಮ್ಮ ವಿವರಗಳ ಪ್ರತಿ ಪಡೆಯಲು ಅಥವಾ ದೂರು ನೀಡಲು {supportContact} ಸಂಪರ್ಕಿಸಿ.'],
+      },
+    ],
+  },
+};
+
+export function renderPrivacyNotice(
+  language: Language,
+  { associationName, supportContact }: Settings,
+): PrivacyNotice {
+  const renderText = (template: string): string =>
+    renderTemplate(template, { associationName, supportContact });
+  const { summary, sections } = PRIVACY_NOTICE[language];
+  return {
+    summary: renderText(summary),
+    sections: sections.map(({ heading, paragraphs }) => ({
+      heading,
+      paragraphs: paragraphs.map(renderText),
+    })),
+  };
+}

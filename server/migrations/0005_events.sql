@@ -25,9 +25,10 @@ CREATE TABLE events (
 );
 CREATE INDEX ON events (start_date, id);
 CREATE INDEX ON events (end_date);
+CREATE INDEX ON events (district_id, start_date, id);
 
 CREATE TABLE event_categories (
-  event_id uuid NOT NULL REFERENCES events,
+  event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
   code text NOT NULL,
   sort_index integer NOT NULL,
   name text,
@@ -35,5 +36,7 @@ CREATE TABLE event_categories (
   min_age integer NOT NULL CHECK (min_age >= 0),
   max_age integer NOT NULL CHECK (max_age >= min_age),
   gender text NOT NULL CHECK (gender IN ('any', 'male', 'female')),
+  -- The event no longer offers the category. The row stays to describe the entries that hold its code.
+  is_removed boolean NOT NULL DEFAULT false,
   PRIMARY KEY (event_id, code)
 );

@@ -3,6 +3,7 @@ import type { Operation } from '../../http/operation.js';
 import { createPageSchema } from '../../http/pagination.js';
 import {
   eventChangesSchema,
+  eventEntryCountsSchema,
   eventListQuerySchema,
   eventSchema,
   eventSummarySchema,
@@ -41,6 +42,19 @@ export const eventOperations: Operation[] = [
     summary: 'Change an event',
     body: eventChangesSchema,
     response: eventSchema,
+  },
+  {
+    operationId: 'deleteDraftEvent',
+    method: 'delete',
+    path: '/events/{eventId}',
+    summary: 'Delete a draft event',
+  },
+  {
+    operationId: 'getEventEntryCounts',
+    method: 'get',
+    path: '/events/{eventId}/entry-counts',
+    summary: "Count an event's entries by status, with the amount that cancelling would refund",
+    response: eventEntryCountsSchema,
   },
   {
     operationId: 'publishEvent',

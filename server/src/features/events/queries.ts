@@ -6,6 +6,7 @@ import { buildEventManageability } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
 import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
+import { replaceCategories } from './categoryQueries.js';
 import type { EntryCategory, Event, EventListQuery, EventStatus, EventSummary } from './schemas.js';
 
 export type EventRow = Omit<Event, 'categories' | 'documents'> & {
@@ -48,11 +49,18 @@ export function buildCategoriesExpression(condition: Sql): Sql {
   )`;
 }
 
-function buildDateRangeCondition({ month, period }: EventListQuery, today: string): Sql {
+function buildScopeCondition(user: SessionUser, { scope }: EventListQuery): Sql {
+  if (scope === 'drafts') return sql`events.status = 'draft' AND ${buildEventManageability(user)}`;
+  if (scope === 'managed') return sql`events.status <> 'draft' AND ${buildEventManageability(user)}`;
+  return sql`events.status <> 'draft'`;
+}
+
+function buildDateRangeCondition({ month, period, scope }: EventListQuery, today: string): Sql {
   if (month) {
     const firstDay = `${month}-01`;
     return sql`events.end_date >= ${firstDay} AND events.start_date < ${firstDay}::date + interval '1 month'`;
   }
+  if (scope === 'drafts') return sql`true`;
   return period === 'past' ? sql`events.end_date < ${today}` : sql`events.end_date >= ${today}`;
 }
 
@@ -62,14 +70,13 @@ export async function listEvents(
   query: EventListQuery,
   today: string,
 ): Promise<Page<EventSummary>> {
-  const { period, scope, level, districtId, discipline, search, cursor, limit } = query;
+  const { period, level, districtId, discipline, search, cursor, limit } = query;
   const [direction, comparison] = period === 'past' ? [sql`DESC`, sql`<`] : [sql`ASC`, sql`>`];
   const rows = await queryRows<EventSummary>(
     database,
     sql`
       SELECT ${EVENT_SUMMARY_COLUMNS} FROM events LEFT JOIN districts ON districts.id = events.district_id
-      WHERE ${scope === 'managed' ? buildEventManageability(user) : sql`events.status <> 'draft'`}
-        AND ${buildDateRangeCondition(query, today)}
+      WHERE ${buildScopeCondition(user, query)} AND ${buildDateRangeCondition(query, today)}
         ${buildOptionalFilter(level, sql`events.level = ${level}`)}
         ${buildOptionalFilter(districtId, sql`events.district_id = ${districtId}`)}
         ${buildOptionalFilter(discipline, sql`${discipline} = ANY(events.disciplines)`)}
@@ -86,7 +93,8 @@ export function getEvent(database: Queryable, eventId: string): Promise<EventRow
     sql`
       SELECT ${EVENT_SUMMARY_COLUMNS}, events.description, events.schedule, events.documents, events.version,
         events.max_categories_per_entry AS "maxCategoriesPerEntry", events.cancel_reason AS "cancelReason",
-        events.created_by AS "createdBy", ${buildCategoriesExpression(sql`event_id = events.id`)} AS categories
+        events.created_by AS "createdBy",
+        ${buildCategoriesExpression(sql`event_id = events.id AND NOT is_removed`)} AS categories
       FROM events LEFT JOIN districts ON districts.id = events.district_id
       WHERE events.id = ${eventId}`,
   );
@@ -140,29 +148,6 @@ export async function updateEventStatus(
   );
 }
 
-async function replaceCategories(
-  client: PoolClient,
-  eventId: string,
-  categories: EntryCategory[],
-): Promise<void> {
-  const records = categories.map((category, sortIndex) => ({ ...category, sortIndex }));
-  await executeStatement(client, sql`DELETE FROM event_categories WHERE event_id = ${eventId}`);
-  await executeStatement(
-    client,
-    sql`
-      WITH categories AS (
-        INSERT INTO event_categories (event_id, code, sort_index, name, discipline, min_age, max_age, gender)
-        SELECT ${eventId}, * FROM json_to_recordset(${JSON.stringify(records)}) AS records (
-          code text, "sortIndex" integer, name text, discipline text, "minAge" integer, "maxAge" integer, gender text
-        )
-        RETURNING *
-      )
-      UPDATE events SET
-        disciplines = ARRAY(SELECT discipline FROM categories GROUP BY discipline ORDER BY min(sort_index)),
-        age_groups = to_jsonb(ARRAY(
-          SELECT jsonb_build_object('minAge', min_age, 'maxAge', max_age) FROM categories
-          GROUP BY min_age, max_age ORDER BY min_age, max_age
-        ))
-      WHERE id = ${eventId}`,
-  );
+export async function deleteEvent(client: PoolClient, eventId: string): Promise<void> {
+  await executeStatement(client, sql`DELETE FROM events WHERE id = ${eventId}`);
 }

@@ -6,8 +6,9 @@ import type { Page } from '../../http/pagination.js';
 import { getAssociationDate } from '../../time/calendar.js';
 import { addDobRange } from '../entries/eligibility.js';
 import { describeAttachments } from '../files/attachments.js';
+import { countEntriesByStatus, sumRefundablePayments } from './entryCountQueries.js';
 import { type EventRow, getEvent, listEvents } from './queries.js';
-import type { Event, EventListQuery, EventSummary } from './schemas.js';
+import type { Event, EventEntryCounts, EventListQuery, EventSummary } from './schemas.js';
 
 export function readEvents(
   { pool, clock }: Dependencies,
@@ -38,4 +39,17 @@ export async function readEvent(
     categories: event.categories.map((category) => addDobRange(category, event)),
     documents: await describeAttachments(dependencies, dependencies.pool, event.documents),
   };
+}
+
+export async function readEventEntryCounts(
+  { pool }: Dependencies,
+  user: SessionUser,
+  eventId: string,
+): Promise<EventEntryCounts> {
+  assertDistrictScope(user, (await getEvent(pool, eventId)).districtId);
+  const [countsByStatus, refundablePaise] = await Promise.all([
+    countEntriesByStatus(pool, eventId),
+    sumRefundablePayments(pool, eventId),
+  ]);
+  return { countsByStatus, refundablePaise };
 }

@@ -3,16 +3,17 @@ import { type Response, Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
 import { reasonBodySchema } from '../../http/fields.js';
 import type { Page } from '../../http/pagination.js';
-import { readEvent, readEvents } from './reads.js';
+import { readEvent, readEventEntryCounts, readEvents } from './reads.js';
 import {
   type Event,
   eventChangesSchema,
+  type EventEntryCounts,
   eventListQuerySchema,
   eventParamsSchema,
   type EventSummary,
   newEventSchema,
 } from './schemas.js';
-import { createEvent, editEvent } from './service.js';
+import { createEvent, deleteDraftEvent, editEvent } from './service.js';
 import { cancelEvent, closeEvent, publishEvent } from './statusChanges.js';
 
 export function createEventRouter(dependencies: Dependencies): Router {
@@ -34,6 +35,17 @@ export function createEventRouter(dependencies: Dependencies): Router {
   router.patch('/events/:eventId', async (req, res: Response<Event>) => {
     const { eventId } = eventParamsSchema.parse(req.params);
     res.json(await editEvent(dependencies, req.user, eventId, eventChangesSchema.parse(req.body)));
+  });
+
+  router.delete('/events/:eventId', async (req, res) => {
+    const { eventId } = eventParamsSchema.parse(req.params);
+    await deleteDraftEvent(dependencies, req.user, eventId);
+    res.status(204).end();
+  });
+
+  router.get('/events/:eventId/entry-counts', async (req, res: Response<EventEntryCounts>) => {
+    const { eventId } = eventParamsSchema.parse(req.params);
+    res.json(await readEventEntryCounts(dependencies, req.user, eventId));
   });
 
   router.post('/events/:eventId/publish', async (req, res: Response<Event>) => {

@@ -9,6 +9,7 @@ import {
   instantSchema,
 } from '../../http/fields.js';
 import { datePageQuerySchema } from '../../http/pagination.js';
+import { entryStatusSchema } from '../entries/statuses.js';
 import { attachmentSchema, attachmentSourcesSchema } from '../files/schemas.js';
 import { disciplineSchema } from '../skaters/schemas.js';
 
@@ -80,11 +81,20 @@ export const eventSchema = eventSummarySchema
   })
   .meta({ id: 'Event' });
 
+export const eventEntryCountsSchema = z
+  .object({
+    countsByStatus: z.record(entryStatusSchema, z.int()),
+    refundablePaise: z
+      .int()
+      .describe('The sum of the payments that cancelling the event would flag for refund'),
+  })
+  .meta({ id: 'EventEntryCounts' });
+
 const eventFieldsSchema = z.object({
   title: createTextSchema(2, 120),
   description: createMultilineTextSchema(0, 5000).nullish(),
   level: levelSchema,
-  districtId: idSchema.nullish(),
+  districtId: idSchema.nullish().describe('Required for a district event; a state event stores null'),
   venue: createTextSchema(2, 200),
   startDate: calendarDateSchema,
   endDate: calendarDateSchema,
@@ -119,9 +129,11 @@ export const eventListQuerySchema = datePageQuerySchema.extend({
     .default('upcoming')
     .describe('upcoming: soonest first. past: latest first.'),
   scope: z
-    .enum(['public', 'managed'])
+    .enum(['public', 'managed', 'drafts'])
     .default('public')
-    .describe('managed: the events that the user can edit, with drafts'),
+    .describe(
+      "managed: the public events that the user can edit. drafts: the user's editable drafts, of any date.",
+    ),
   level: levelSchema.optional(),
   districtId: idSchema.optional(),
   discipline: disciplineSchema.optional(),
@@ -135,6 +147,7 @@ export const eventListQuerySchema = datePageQuerySchema.extend({
 export type Category = z.infer<typeof categorySchema>;
 export type EntryCategory = z.infer<typeof entryCategorySchema>;
 export type Event = z.infer<typeof eventSchema>;
+export type EventEntryCounts = z.infer<typeof eventEntryCountsSchema>;
 export type EventStatus = z.infer<typeof eventStatusSchema>;
 export type EventSummary = z.infer<typeof eventSummarySchema>;
 export type NewEvent = z.infer<typeof newEventSchema>;

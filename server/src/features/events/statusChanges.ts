@@ -1,8 +1,4 @@
-import type { PoolClient } from 'pg';
-
-import { assertDistrictScope } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
-import { lockEventExclusive } from '../../database/locks.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
@@ -11,28 +7,11 @@ import { isBeforeDeadline } from '../entries/eligibility.js';
 import { lockEntriesOfEvent } from '../entries/locking.js';
 import { transitionEntries } from '../entries/transitions.js';
 import { insertBroadcast } from '../notifications/broadcasts.js';
-import { type EventContent, type EventRow, getEvent, updateEventStatus } from './queries.js';
+import { assertFeeCollectable, assertHasCategory } from './contentRules.js';
+import { lockManagedEvent } from './locking.js';
+import { updateEventStatus } from './queries.js';
 import { readEvent } from './reads.js';
 import type { Event } from './schemas.js';
-
-export async function lockManagedEvent(
-  client: PoolClient,
-  user: SessionUser,
-  eventId: string,
-): Promise<EventRow> {
-  // Checked before the lock too, so that a request without scope cannot hold up the event's entries.
-  assertDistrictScope(user, (await getEvent(client, eventId)).districtId);
-  await lockEventExclusive(client, eventId);
-  const event = await getEvent(client, eventId);
-  assertDistrictScope(user, event.districtId);
-  return event;
-}
-
-export function assertCanTakeEntries({ paymentProvider }: Dependencies, event: EventContent): void {
-  if (event.categories.length === 0) throw new RequestError('event_needs_category', { field: 'categories' });
-  if (event.feeInr > 0 && !paymentProvider)
-    throw new RequestError('event_fee_unavailable', { field: 'feeInr' });
-}
 
 /** Publishes a draft and notifies the event's scope, or reopens a closed event. */
 export async function publishEvent(
@@ -45,7 +24,8 @@ export async function publishEvent(
     if (event.status === 'published') return;
     if (event.status === 'cancelled') throw new RequestError('event_cancelled');
     const createdAt = dependencies.clock.getCurrentTime();
-    assertCanTakeEntries(dependencies, event);
+    assertHasCategory(event);
+    assertFeeCollectable(dependencies, event);
     if (!isBeforeDeadline(event, createdAt))
       throw new RequestError('event_needs_future_deadline', { field: 'regDeadline' });
 
@@ -76,7 +56,8 @@ export async function closeEvent(
   await runInTransaction(dependencies.pool, async (client) => {
     const event = await lockManagedEvent(client, user, eventId);
     if (event.status === 'closed') return;
-    if (event.status !== 'published') throw new RequestError('event_not_published');
+    if (event.status === 'cancelled') throw new RequestError('event_cancelled');
+    if (event.status === 'draft') throw new RequestError('event_not_published');
 
     await updateEventStatus(client, eventId, 'closed');
     await insertAuditRecords(client, {

@@ -33,6 +33,11 @@ export const eventErrors = {
     kn: 'ಪಾವತಿ ವ್ಯವಸ್ಥೆ ಇಲ್ಲದ ಕಾರಣ ಉಚಿತ ಸ್ಪರ್ಧೆಗಳನ್ನು ಮಾತ್ರ ಪ್ರಕಟಿಸಬಹುದು',
   },
   event_not_published: { status: 409, en: 'This event is not published', kn: 'ಈ ಸ್ಪರ್ಧೆ ಪ್ರಕಟವಾಗಿಲ್ಲ' },
+  event_not_draft: {
+    status: 409,
+    en: 'Only a draft can be deleted. Cancel this event instead.',
+    kn: 'ಕರಡನ್ನು ಮಾತ್ರ ಅಳಿಸಬಹುದು. ಬದಲಿಗೆ ಈ ಸ್ಪರ್ಧೆಯನ್ನು ರದ್ದುಮಾಡಿ.',
+  },
   event_cancelled: { status: 409, en: 'This event was cancelled', kn: 'ಈ ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ' },
   event_version_stale: {
     status: 409,
@@ -43,5 +48,10 @@ export const eventErrors = {
     status: 409,
     en: 'With this change these skaters would no longer fit their categories: {skaterNames}',
     kn: 'ಈ ಬದಲಾವಣೆಯಿಂದ ಈ ಸ್ಕೇಟರ್‌ಗಳು ತಮ್ಮ ವಿಭಾಗಗಳಿಗೆ ಅರ್ಹರಾಗಿರುವುದಿಲ್ಲ: {skaterNames}',
+  },
+  event_limit_breaks_entries: {
+    status: 409,
+    en: 'These skaters have already entered more categories than that: {skaterNames}',
+    kn: 'ಈ ಸ್ಕೇಟರ್‌ಗಳು ಈಗಾಗಲೇ ಅದಕ್ಕಿಂತ ಹೆಚ್ಚು ವಿಭಾಗಗಳಿಗೆ ನೋಂದಾಯಿಸಿದ್ದಾರೆ: {skaterNames}',
   },
 } satisfies Record<string, ErrorDefinition>;

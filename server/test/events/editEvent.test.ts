@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect, it } from 'vitest';
+
+import { createClient } from '../support/api.js';
+import { dependencies, runJobs } from '../support/context.js';
+import {
+  createEvent,
+  createStateAdmin,
+  createSubmittedEntryFixture,
+  createUser,
+} from '../support/factories/index.js';
+import { listNotificationTypes } from '../support/storedNotifications.js';
+
+async function patchEvent(event, changes) {
+  return createClient(await createStateAdmin())
+    .patch(`/events/${event.id}`)
+    .send(changes);
+}
+
+it('changes only the fields in the request', async () => {
+  const event = await createEvent({
+    description: 'Bring a helmet',
+    feeInr: 50_000,
+    maxCategoriesPerEntry: 2,
+  });
+
+  const response = await patchEvent(event, { venue: 'New Rink' });
+
+  expect(response.body).toMatchObject({ ...event, venue: 'New Rink' });
+});
+
+it('clears an optional field that is null', async () => {
+  const event = await createEvent({ description: 'Bring a helmet', maxCategoriesPerEntry: 2 });
+  const changes = { description: null, maxCategoriesPerEntry: null };
+
+  expect((await patchEvent(event, changes)).body).toMatchObject(changes);
+});
+
+it('validates a change against the stored fields', async () => {
+  const event = await createEvent({ endDate: '2027-02-14' });
+
+  expect((await patchEvent(event, { startDate: '2027-02-15' })).body.code).toBe('end_before_start');
+});
+
+it('answers 404 for an unknown event', async () => {
+  expect((await patchEvent({ id: randomUUID() }, { venue: 'New Rink' })).status).toBe(404);
+});
+
+it('refuses to edit a cancelled event', async () => {
+  const event = await createEvent({ status: 'cancelled' });
+
+  expect((await patchEvent(event, { venue: 'New Rink' })).body.code).toBe('event_cancelled');
+});
+
+it('refuses to remove the last category of a published event', async () => {
+  expect((await patchEvent(await createEvent(), { categories: [] })).body.code).toBe('event_needs_category');
+});
+
+describe('version', () => {
+  it('refuses an edit based on a stale version, and keeps the earlier edit', async () => {
+    const event = await createEvent();
+    await patchEvent(event, { venue: 'First Rink', version: 1 });
+
+    const response = await patchEvent(event, { venue: 'Second Rink', version: 1 });
+
+    const { body: storedEvent } = await createClient(await createUser()).get(`/events/${event.id}`);
+    expect(response).toMatchObject({ status: 409, body: { code: 'event_version_stale' } });
+    expect(storedEvent).toMatchObject({ venue: 'First Rink', version: 2 });
+  });
+
+  it('accepts one of several concurrent edits based on one version', async () => {
+    const event = await createEvent();
+    const client = createClient(await createStateAdmin());
+
+    const responses = await Promise.all(
+      ['Rink A', 'Rink B', 'Rink C', 'Rink D'].map((venue) =>
+        client.patch(`/events/${event.id}`).send({ venue, version: 1 }),
+      ),
+    );
+
+    expect(responses.map((response) => response.status).sort()).toEqual([200, 409, 409, 409]);
+  });
+});
+
+describe('while payments are off', () => {
+  it('refuses to add a fee to a published event', async () => {
+    dependencies.paymentProvider = null;
+
+    expect((await patchEvent(await createEvent(), { feeInr: 50_000 })).body.code).toBe(
+      'event_fee_unavailable',
+    );
+  });
+
+  it('accepts a fee on a draft', async () => {
+    dependencies.paymentProvider = null;
+
+    expect((await patchEvent(await createEvent({ status: 'draft' }), { feeInr: 50_000 })).status).toBe(200);
+  });
+
+  it('accepts a new venue for an event that already has a fee', async () => {
+    dependencies.paymentProvider = null;
+
+    expect((await patchEvent(await createEvent({ feeInr: 50_000 }), { venue: 'New Rink' })).status).toBe(200);
+  });
+});
+
+describe('notifications', () => {
+  it.each([
+    { startDate: '2027-02-13' },
+    { endDate: '2027-02-15' },
+    { venue: 'New Rink' },
+    { regDeadline: '2027-02-06T18:29:00Z' },
+    { schedule: [{ startsAt: '2027-02-12T01:00:00Z', title: 'Reporting' }] },
+  ])('notifies an entrant of %j', async (changes) => {
+    const { event, owner } = await createSubmittedEntryFixture();
+
+    await patchEvent(event, changes);
+    await runJobs();
+
+    expect(await listNotificationTypes(owner)).toEqual(['entry_pending_club', 'event_changed']);
+  });
+
+  it('notifies nobody when the whole event is sent with only a new description', async () => {
+    const schedule = [{ startsAt: '2027-02-12T01:00:00.000Z', title: 'Reporting' }];
+    const { event, owner } = await createSubmittedEntryFixture({ event: { schedule } });
+
+    await patchEvent(event, {
+      ...event,
+      regDeadline: '2027-02-05T23:59:00+05:30',
+      description: 'Bring water',
+    });
+    await runJobs();
+
+    expect(await listNotificationTypes(owner)).toEqual(['entry_pending_club']);
+  });
+
+  it('does not notify the owner of a withdrawn entry', async () => {
+    const { event, entry, owner } = await createSubmittedEntryFixture();
+    await createClient(owner).post(`/entries/${entry.id}/withdraw`);
+
+    await patchEvent(event, { venue: 'New Rink' });
+    await runJobs();
+
+    expect(await listNotificationTypes(owner)).not.toContain('event_changed');
+  });
+});

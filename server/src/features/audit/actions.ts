@@ -7,6 +7,7 @@ export const auditActionSchema = z
     'circular_published',
     'circular_retracted',
     'club_approved',
+    'club_members_reminded',
     'club_reinstated',
     'club_rejected',
     'club_suspended',

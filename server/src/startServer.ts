@@ -1,12 +1,17 @@
 import { once } from 'node:events';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
 
 import express, { type RequestHandler } from 'express';
 
 import type { Dependencies } from './dependencies.js';
+import { startSignalRelay } from './features/notifications/signalRelay.js';
+import { closeAllStreams } from './features/notifications/streams.js';
 import { createHttpApp } from './http/createHttpApp.js';
 import { scheduleJobs } from './jobs/scheduleJobs.js';
+
+const CONNECTION_SWEEP_INTERVAL_MS = 50;
 
 type Options = {
   /** 0 selects a free port. */
@@ -26,11 +31,21 @@ export async function startServer(
     .listen(port);
   await once(httpServer, 'listening');
   const stopJobs = scheduleJobs(dependencies);
+  const stopSignalRelay = startSignalRelay(dependencies);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     stop: async () => {
-      await Promise.all([promisify(httpServer.close.bind(httpServer))(), stopJobs()]);
+      await Promise.all([closeHttpServer(httpServer), stopJobs(), stopSignalRelay()]);
     },
   };
+}
+
+/** Waits for the requests in progress. Each can still open an event stream or leave an idle connection. */
+async function closeHttpServer(httpServer: Server): Promise<void> {
+  const sweepTimer = setInterval(() => {
+    closeAllStreams();
+    httpServer.closeIdleConnections();
+  }, CONNECTION_SWEEP_INTERVAL_MS);
+  await promisify(httpServer.close.bind(httpServer))().finally(() => clearInterval(sweepTimer));
 }

@@ -65,7 +65,7 @@ async function expandOldestBroadcast(client: PoolClient, createdAt: Date): Promi
   if (!broadcast) return false;
 
   const rowsQuery = sql`
-    SELECT audience.user_id, type, target_type, target_id, NULL::uuid, parameters
+    SELECT broadcasts.id, audience.user_id, type, target_type, target_id, NULL::uuid, parameters
     FROM (${buildAudienceQuery(broadcast)}) AS audience, broadcasts
     WHERE broadcasts.id = ${broadcast.id}`;
   await insertNotificationRows(client, rowsQuery, { isBroadcast: true, createdAt });

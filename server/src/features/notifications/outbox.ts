@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { PoolClient } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 
@@ -27,13 +29,14 @@ export async function insertNotifications(
   const records = drafts.map(({ recipient, ...draft }) => ({
     ...draft,
     ...recipient,
+    id: randomUUID(),
     targetType: NOTIFICATION_CATALOG[draft.type].targetType,
   }));
   const rowsQuery = sql`
-    SELECT recipients.user_id, type, "targetType", "targetId", "skaterId", parameters
+    SELECT drafts.id, recipients.user_id, type, "targetType", "targetId", "skaterId", parameters
     FROM json_to_recordset(${JSON.stringify(records)}) AS drafts (
-      "userId" uuid, "approversOfClubId" uuid, type text, "targetType" text, "targetId" uuid, "skaterId" uuid,
-      parameters jsonb
+      id uuid, "userId" uuid, "approversOfClubId" uuid, type text, "targetType" text, "targetId" uuid,
+      "skaterId" uuid, parameters jsonb
     )
     CROSS JOIN LATERAL (
       SELECT drafts."userId" AS user_id
@@ -44,21 +47,25 @@ export async function insertNotifications(
   await insertNotificationRows(client, rowsQuery, { isBroadcast: false, createdAt });
 }
 
-/** `rowsQuery` selects `user_id, type, target_type, target_id, skater_id, parameters`. */
+/** `rowsQuery` selects `id, user_id, type, target_type, target_id, skater_id, parameters`. */
 export async function insertNotificationRows(
   client: PoolClient,
   rowsQuery: Sql,
   { isBroadcast, createdAt }: { isBroadcast: boolean; createdAt: Date },
 ): Promise<void> {
+  const signalColumns = isBroadcast ? sql`'everyone', NULL::uuid` : sql`'user', user_id`;
   await executeStatement(
     client,
     sql`
       WITH inserted_notifications AS (
-        INSERT INTO notifications (user_id, type, target_type, target_id, skater_id, parameters, created_at)
+        INSERT INTO notifications (id, user_id, type, target_type, target_id, skater_id, parameters, created_at)
         SELECT *, ${createdAt}::timestamptz FROM (${rowsQuery}) AS notification_rows
-        RETURNING id
+        RETURNING id, user_id
+      ), inserted_signals AS (
+        INSERT INTO change_signals (audience, scope_id, notification_id)
+        SELECT DISTINCT ${signalColumns}, id FROM inserted_notifications
       )
-      INSERT INTO notification_outbox (notification_id, is_broadcast, available_at)
-      SELECT id, ${isBroadcast}, ${createdAt} FROM inserted_notifications`,
+      INSERT INTO notification_outbox (notification_id, user_id, is_broadcast, available_at)
+      SELECT id, user_id, ${isBroadcast}, ${createdAt} FROM inserted_notifications`,
   );
 }

@@ -1,0 +1,78 @@
+import sql from 'sql-template-tag';
+
+import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
+import type { PushToken } from '../../integrations/pushSender.js';
+import { getSessionExpiryThreshold } from '../auth/sessions.js';
+import { buildKeyQuery, type NotificationKey } from './queries.js';
+
+// Longer than the gateway timeout, so that no second instance sends a row that is still being sent.
+const INITIAL_LEASE_SECONDS = 30;
+
+export type OutboxLane = { isBroadcast: boolean; batchSize: number };
+export type OutboxRow = NotificationKey & { attemptCount: number };
+
+/**
+ * Leases the oldest available rows. A row that is not deleted becomes available again when its lease ends,
+ * whether the send failed or the process died. The lease doubles with each attempt, and so is the backoff too.
+ */
+export function claimOutboxRows(
+  database: Queryable,
+  { isBroadcast, batchSize }: OutboxLane,
+  now: Date,
+): Promise<OutboxRow[]> {
+  return queryRows<OutboxRow>(
+    database,
+    sql`
+      WITH available_rows AS MATERIALIZED (
+        SELECT notification_id, user_id FROM notification_outbox
+        WHERE is_broadcast = ${isBroadcast} AND available_at <= ${now}
+        ORDER BY available_at LIMIT ${batchSize} FOR UPDATE SKIP LOCKED
+      )
+      UPDATE notification_outbox SET attempt_count = attempt_count + 1,
+        available_at = ${now}::timestamptz + make_interval(secs => ${INITIAL_LEASE_SECONDS} * 2 ^ attempt_count)
+      WHERE (notification_id, user_id) IN (SELECT * FROM available_rows)
+      RETURNING notification_id AS id, user_id AS "userId", attempt_count AS "attemptCount"`,
+  );
+}
+
+export async function deleteOutboxRows(database: Queryable, keys: NotificationKey[]): Promise<void> {
+  await executeStatement(
+    database,
+    sql`DELETE FROM notification_outbox WHERE (notification_id, user_id) IN (${buildKeyQuery(keys)})`,
+  );
+}
+
+/** Returns the tokens of each user's unexpired sessions. */
+export async function getPushTokensByUserId(
+  database: Queryable,
+  userIds: string[],
+  now: Date,
+): Promise<Map<string, PushToken[]>> {
+  const rows = await queryRows<{ userId: string; tokens: PushToken[] }>(
+    database,
+    sql`
+      SELECT user_id AS "userId", json_agg(json_build_object('token', push_token, 'platform', push_platform)) AS tokens
+      FROM sessions
+      WHERE user_id = ANY(${userIds}) AND push_token IS NOT NULL AND last_used_at > ${getSessionExpiryThreshold(now)}
+      GROUP BY user_id`,
+  );
+  return new Map(rows.map((row) => [row.userId, row.tokens]));
+}
+
+export async function updatePushToken(
+  database: Queryable,
+  sessionId: string,
+  { token, platform }: PushToken,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`UPDATE sessions SET push_token = ${token}, push_platform = ${platform} WHERE id = ${sessionId}`,
+  );
+}
+
+export async function clearPushTokens(database: Queryable, tokens: string[]): Promise<void> {
+  await executeStatement(
+    database,
+    sql`UPDATE sessions SET push_token = NULL, push_platform = NULL WHERE push_token = ANY(${tokens})`,
+  );
+}

@@ -1,0 +1,86 @@
+import sql, { type Sql } from 'sql-template-tag';
+
+import { buildOptionalFilter } from '../../database/filters.js';
+import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
+import { buildPage, type Page } from '../../http/pagination.js';
+import type { Language, TemplateParameters } from '../../locales/language.js';
+import type { NotificationType } from '../../locales/notifications/index.js';
+import type { Notification, NotificationListQuery } from './schemas.js';
+
+/** Identifies one recipient's row of a notification. */
+export type NotificationKey = { id: string; userId: string };
+
+export type NotificationRow = NotificationKey &
+  Pick<Notification, 'targetType' | 'targetId' | 'read' | 'createdAt'> & {
+    type: NotificationType;
+    parameters: TemplateParameters;
+    /** `null` also after the owner's account is deleted. */
+    skaterName: string | null;
+    userLanguage: Language;
+    mutedTopics: string[];
+  };
+
+const NOTIFICATION_SELECTION = sql`
+  SELECT notifications.id, user_id AS "userId", type, target_type AS "targetType", target_id AS "targetId",
+    parameters, read, notifications.created_at AS "createdAt", skaters.full_name AS "skaterName",
+    users.language AS "userLanguage", users.muted_topics AS "mutedTopics"
+  FROM notifications
+  JOIN users ON users.id = notifications.user_id
+  LEFT JOIN skaters ON skaters.id = notifications.skater_id`;
+
+/** Selects `keys` as rows of notification ID and user ID. */
+export function buildKeyQuery(keys: NotificationKey[]): Sql {
+  return sql`SELECT * FROM unnest(${keys.map((key) => key.id)}::uuid[], ${keys.map((key) => key.userId)}::uuid[])`;
+}
+
+export async function listNotifications(
+  database: Queryable,
+  userId: string,
+  { cursor, limit }: NotificationListQuery,
+): Promise<Page<NotificationRow>> {
+  const rows = await queryRows<NotificationRow>(
+    database,
+    sql`
+      ${NOTIFICATION_SELECTION}
+      WHERE user_id = ${userId}
+        ${buildOptionalFilter(cursor, sql`(notifications.created_at, notifications.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
+      ORDER BY notifications.created_at DESC, notifications.id DESC LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit, (row) => row.createdAt);
+}
+
+/** Returns the rows that exist, oldest first. */
+export function listNotificationsByKey(
+  database: Queryable,
+  keys: NotificationKey[],
+): Promise<NotificationRow[]> {
+  return queryRows<NotificationRow>(
+    database,
+    sql`
+      ${NOTIFICATION_SELECTION}
+      WHERE (notifications.id, user_id) IN (${buildKeyQuery(keys)}) ORDER BY notifications.created_at`,
+  );
+}
+
+export async function countUnreadNotifications(database: Queryable, userId: string): Promise<number> {
+  const { count } = await queryRow<{ count: number }>(
+    database,
+    sql`SELECT count(*) FROM notifications WHERE user_id = ${userId} AND NOT read`,
+  );
+  return count;
+}
+
+/** Throws `not_found` when the user has no such notification. */
+export async function updateAsRead(database: Queryable, { id, userId }: NotificationKey): Promise<void> {
+  await queryRow(
+    database,
+    sql`UPDATE notifications SET read = true WHERE id = ${id} AND user_id = ${userId} RETURNING id`,
+  );
+}
+
+export async function updateAllAsRead(database: Queryable, userId: string): Promise<void> {
+  await executeStatement(
+    database,
+    sql`UPDATE notifications SET read = true WHERE user_id = ${userId} AND NOT read`,
+  );
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema } from '../../http/fields.js';
+import { instantPageQuerySchema } from '../../http/pagination.js';
+import { notificationTargetTypeSchema } from '../../locales/notifications/definition.js';
+
+const MAX_PUSH_TOKEN_LENGTH = 1024;
+
+export const notificationSchema = z
+  .object({
+    id: idSchema.describe('The same for every recipient of the notification, and in its push payload'),
+    type: z.string(),
+    title: z.string(),
+    body: z.string(),
+    targetType: notificationTargetTypeSchema,
+    targetId: idSchema,
+    read: z.boolean(),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'Notification' });
+
+export const unreadCountSchema = z.object({ unreadCount: z.int() }).meta({ id: 'UnreadCount' });
+
+export const notificationListQuerySchema = instantPageQuerySchema.omit({ search: true });
+export const notificationParamsSchema = z.object({ notificationId: idSchema });
+
+export const pushTokenSchema = z
+  .object({
+    token: z
+      .string()
+      .max(MAX_PUSH_TOKEN_LENGTH)
+      .regex(/^[!-~]+$/)
+      .describe('The device token from FCM or APNs'),
+    platform: z.enum(['android', 'ios']),
+  })
+  .meta({ id: 'PushToken' });
+
+export type Notification = z.infer<typeof notificationSchema>;
+export type UnreadCount = z.infer<typeof unreadCountSchema>;
+export type NotificationListQuery = z.infer<typeof notificationListQuerySchema>;

@@ -1,0 +1,56 @@
+import type { Queryable } from '../../database/query.js';
+import { listNotificationsByKey, type NotificationKey } from './queries.js';
+import { isMuted, renderNotification } from './rendering.js';
+import { listActiveSessionIds, type Signal } from './signalQueries.js';
+import { listOpenStreams, type Stream } from './streams.js';
+
+/** Sends each addressed stream its new notifications, then one `change` event if anything changed for it. */
+export async function dispatchSignals(database: Queryable, signals: Signal[], now: Date): Promise<void> {
+  const signaledUserIds = new Set(signals.map((signal) => signal.userId));
+  const signaledStreams = listOpenStreams().filter(
+    (stream) => signaledUserIds.has(null) || signaledUserIds.has(stream.userId),
+  );
+  if (signaledStreams.length === 0) return;
+
+  const streams = await closeStreamsOfEndedSessions(database, signaledStreams, now);
+  const streamsByUserId = new Map<string, Stream[]>();
+  for (const stream of streams) {
+    streamsByUserId.set(stream.userId, [...(streamsByUserId.get(stream.userId) ?? []), stream]);
+  }
+
+  const rows = await listNotificationsByKey(database, buildKeys(signals, new Set(streamsByUserId.keys())));
+  for (const row of rows.filter((candidate) => !isMuted(candidate))) {
+    for (const stream of streamsByUserId.get(row.userId) ?? []) {
+      stream.sendEvent('notification', renderNotification(row));
+    }
+  }
+
+  // A broadcast signals every user, but changes something only for those who got a row.
+  const changes = [...rows, ...signals.filter((signal) => !signal.notificationId)];
+  const changedUserIds = new Set(changes.map((change) => change.userId));
+  for (const stream of streams) {
+    if (changedUserIds.has(null) || changedUserIds.has(stream.userId)) stream.sendEvent('change');
+  }
+}
+
+/** Returns the streams that stay open. */
+async function closeStreamsOfEndedSessions(
+  database: Queryable,
+  streams: Stream[],
+  now: Date,
+): Promise<Stream[]> {
+  const sessionIds = streams.map((stream) => stream.sessionId);
+  const activeSessionIds = new Set(await listActiveSessionIds(database, sessionIds, now));
+  for (const stream of streams) {
+    if (!activeSessionIds.has(stream.sessionId)) stream.close();
+  }
+  return streams.filter((stream) => activeSessionIds.has(stream.sessionId));
+}
+
+function buildKeys(signals: Signal[], connectedUserIds: Set<string>): NotificationKey[] {
+  return signals.flatMap(({ notificationId: id, userId }) => {
+    if (!id) return [];
+    if (!userId) return [...connectedUserIds].map((connectedUserId) => ({ id, userId: connectedUserId }));
+    return connectedUserIds.has(userId) ? [{ id, userId }] : [];
+  });
+}

@@ -1,0 +1,50 @@
+import type { PoolClient } from 'pg';
+import sql, { raw } from 'sql-template-tag';
+
+import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
+import { getSessionExpiryThreshold } from '../auth/sessions.js';
+
+const SIGNAL_CHANNEL = 'change_signals';
+
+/** `userId` is `null` for every user, and `notificationId` for a change without an inbox row. */
+export type Signal = { userId: string | null; notificationId: string | null };
+
+export async function listenForSignals(
+  client: PoolClient,
+  onSignal: (signal: Signal) => void,
+): Promise<void> {
+  client.on('notification', ({ payload }) => {
+    if (payload) onSignal(JSON.parse(payload) as Signal);
+  });
+  await executeStatement(client, sql`LISTEN ${raw(SIGNAL_CHANNEL)}`);
+}
+
+/** Moves the committed rows of `change_signals` to every listening instance, resolving staff by current roles. */
+export async function publishSignals(database: Queryable): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      WITH deleted_signals AS (DELETE FROM change_signals RETURNING *),
+      staff_scopes AS (SELECT array_agg(DISTINCT scope_id) AS ids FROM deleted_signals WHERE audience = 'staff'),
+      signals AS (
+        SELECT scope_id AS "userId", notification_id AS "notificationId" FROM deleted_signals WHERE audience <> 'staff'
+        UNION
+        SELECT user_id, NULL FROM staff_scopes, role_grants
+        WHERE ids IS NOT NULL AND (role = 'state_admin' OR club_id = ANY(ids) OR district_id = ANY(ids))
+      )
+      SELECT pg_notify(${SIGNAL_CHANNEL}, to_json(signals)::text) FROM signals`,
+  );
+}
+
+/** Returns those of `sessionIds` that are neither deleted nor expired. */
+export async function listActiveSessionIds(
+  database: Queryable,
+  sessionIds: string[],
+  now: Date,
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    database,
+    sql`SELECT id FROM sessions WHERE id = ANY(${sessionIds}) AND last_used_at > ${getSessionExpiryThreshold(now)}`,
+  );
+  return rows.map((row) => row.id);
+}

@@ -1,6 +1,6 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
-import { type Queryable, queryRows } from '../../database/query.js';
+import { type Queryable, queryRow, queryRows } from '../../database/query.js';
 import type { ClubQueue } from './schemas.js';
 
 // Counts and lists share these conditions, so that a badge equals its queue. The statuses are literals, not
@@ -16,13 +16,24 @@ export const CLUB_QUEUE_COLUMNS = sql`
   ) AS "membershipCount",
   (SELECT count(*) FROM entries WHERE entries.club_id = clubs.id AND ${PENDING_ENTRY_CONDITION}) AS "entryCount"`;
 
+/** True when the user decides the requests of the club in `clubIdColumn`. */
+export function buildApproverCondition(clubIdColumn: Sql, userId: string): Sql {
+  return sql`${clubIdColumn} IN (SELECT club_id FROM club_approvers WHERE user_id = ${userId})`;
+}
+
 /** Lists the clubs whose requests the user decides, by name, including those with empty queues. */
 export function listClubQueues(database: Queryable, userId: string): Promise<ClubQueue[]> {
   return queryRows<ClubQueue>(
     database,
     sql`
-      SELECT ${CLUB_QUEUE_COLUMNS} FROM clubs
-      WHERE clubs.id IN (SELECT club_id FROM club_approvers WHERE user_id = ${userId})
+      SELECT ${CLUB_QUEUE_COLUMNS} FROM clubs WHERE ${buildApproverCondition(sql`clubs.id`, userId)}
       ORDER BY clubs.name, clubs.id`,
+  );
+}
+
+export function getClubQueue(database: Queryable, clubId: string): Promise<ClubQueue> {
+  return queryRow<ClubQueue>(
+    database,
+    sql`SELECT ${CLUB_QUEUE_COLUMNS} FROM clubs WHERE clubs.id = ${clubId}`,
   );
 }

@@ -1,3 +1,5 @@
 import type { Job } from '../../jobs/job.js';
+import { remindApprovers } from './reminders.js';
 
-export const approvalJobs: Job[] = [];
+// Hourly in the daytime, so that an outage at 09:00 delays the day's reminder and does not skip it.
+export const approvalJobs: Job[] = [{ pattern: '0 0 9-20 * * *', run: remindApprovers }];

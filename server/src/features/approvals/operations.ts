@@ -1,3 +1,86 @@
 import type { Operation } from '../../http/operation.js';
+import { createPageSchema, textPageQuerySchema } from '../../http/pagination.js';
+import {
+  bulkDecisionResultSchema,
+  bulkDecisionSchema,
+  clubQueueSchema,
+  entryQueueQuerySchema,
+  memberSchema,
+  membershipQueueQuerySchema,
+  openEventSchema,
+  pendingEntrySchema,
+  pendingMembershipSchema,
+  reminderResultSchema,
+} from './schemas.js';
 
-export const approvalOperations: Operation[] = [];
+export const approvalOperations: Operation[] = [
+  {
+    operationId: 'listMembershipQueue',
+    method: 'get',
+    path: '/membership-requests',
+    summary: 'List pending membership requests, oldest first',
+    query: membershipQueueQuerySchema,
+    response: createPageSchema(pendingMembershipSchema),
+  },
+  {
+    operationId: 'decideMembershipQueue',
+    method: 'post',
+    path: '/membership-requests/decisions',
+    summary: 'Approve or reject several membership requests, and report the outcome of each',
+    body: bulkDecisionSchema,
+    response: bulkDecisionResultSchema,
+  },
+  {
+    operationId: 'listEntryQueue',
+    method: 'get',
+    path: '/entry-requests',
+    summary: 'List the entries that wait for a club’s decision, by event and then by skater',
+    query: entryQueueQuerySchema,
+    response: createPageSchema(pendingEntrySchema),
+  },
+  {
+    operationId: 'decideEntryQueue',
+    method: 'post',
+    path: '/entry-requests/decisions',
+    summary: 'Confirm or reject several entries, and report the outcome of each',
+    body: bulkDecisionSchema,
+    response: bulkDecisionResultSchema,
+  },
+  {
+    operationId: 'getClubQueue',
+    method: 'get',
+    path: '/clubs/{clubId}/queue',
+    summary: 'Count a club’s waiting membership requests and entries',
+    response: clubQueueSchema,
+  },
+  {
+    operationId: 'listMembers',
+    method: 'get',
+    path: '/clubs/{clubId}/members',
+    summary: 'List a club’s roster by name, with each owner’s contact',
+    query: textPageQuerySchema,
+    response: createPageSchema(memberSchema),
+  },
+  {
+    operationId: 'listOpenEvents',
+    method: 'get',
+    path: '/clubs/{clubId}/open-events',
+    summary: 'List the events that take entries, each with the count of members who can enter and have not',
+    response: createPageSchema(openEventSchema),
+  },
+  {
+    operationId: 'listUnenteredMembers',
+    method: 'get',
+    path: '/clubs/{clubId}/open-events/{eventId}/unentered',
+    summary: 'List the members who can enter an event and have not',
+    query: textPageQuerySchema,
+    response: createPageSchema(memberSchema),
+  },
+  {
+    operationId: 'remindMembers',
+    method: 'post',
+    path: '/clubs/{clubId}/open-events/{eventId}/remind',
+    summary: 'Remind the members who can enter an event and have not, at most once a day',
+    response: reminderResultSchema,
+  },
+];

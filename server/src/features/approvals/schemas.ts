@@ -1,6 +1,16 @@
 import { z } from 'zod';
 
-import { idSchema } from '../../http/fields.js';
+import { decisionBodySchema, idSchema, instantSchema, removeDuplicates } from '../../http/fields.js';
+import { instantPageQuerySchema, textPageQuerySchema } from '../../http/pagination.js';
+import { entrySchema } from '../entries/schemas.js';
+import { skaterDetailSchema } from '../skaters/schemas.js';
+import { DECISION_OUTCOMES } from './decisionOutcomes.js';
+
+const MAX_BULK_ID_COUNT = 500;
+
+const hasDuplicateSchema = z
+  .boolean()
+  .describe('Another skater has the same normalized name and date of birth');
 
 export const clubQueueSchema = z
   .object({
@@ -11,4 +21,88 @@ export const clubQueueSchema = z
   })
   .meta({ id: 'ClubQueue' });
 
+const skaterSummarySchema = skaterDetailSchema
+  .pick({
+    fullName: true,
+    dob: true,
+    gender: true,
+    disciplines: true,
+    registrationNo: true,
+    thumbnailUrl: true,
+    owner: true,
+  })
+  .extend({ age: z.int().describe('Completed years today'), hasDuplicate: hasDuplicateSchema });
+
+export const memberSchema = skaterSummarySchema.extend({ id: idSchema }).meta({ id: 'Member' });
+
+export const pendingMembershipSchema = skaterSummarySchema
+  .extend({
+    id: idSchema.describe('The ID of the membership request'),
+    skaterId: idSchema,
+    clubId: idSchema,
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'PendingMembership' });
+
+export const pendingEntrySchema = entrySchema
+  .pick({ id: true, eventId: true, skaterId: true, skaterName: true, clubId: true, categories: true })
+  .extend({
+    eventTitle: z.string(),
+    eventEntryCount: z.int().describe('The rows of this event that match the query, on all pages'),
+    isPaid: z.boolean().describe('false for an entry without a fee'),
+    isProfileVisible: z.boolean().describe('false after the skater was deleted or removed from the club'),
+    age: z.int().nullable().describe('On 1 January of the event’s year; null unless isProfileVisible'),
+    thumbnailUrl: z.string().nullable(),
+    hasDuplicate: hasDuplicateSchema,
+  })
+  .meta({ id: 'PendingEntry' });
+
+export const openEventSchema = z
+  .object({
+    id: idSchema,
+    title: z.string(),
+    regDeadline: instantSchema,
+    unenteredCount: z.int().describe('The club’s members who can enter and have no active entry'),
+    isRemindedToday: z.boolean(),
+  })
+  .meta({ id: 'OpenEvent' });
+
+export const reminderResultSchema = z.object({ remindedCount: z.int() });
+
+export const bulkDecisionSchema = z
+  .intersection(
+    z.object({ ids: z.array(idSchema).min(1).max(MAX_BULK_ID_COUNT).overwrite(removeDuplicates) }),
+    decisionBodySchema,
+  )
+  .meta({ id: 'BulkDecision' });
+
+export const bulkDecisionResultSchema = z.object({
+  results: z.array(
+    z.object({ id: idSchema, outcome: z.enum(DECISION_OUTCOMES) }).meta({ id: 'DecisionResult' }),
+  ),
+});
+
+export const clubEventParamsSchema = z.object({ clubId: idSchema, eventId: idSchema });
+
+const queueClubIdSchema = idSchema
+  .optional()
+  .describe('Without it, every club whose requests the user decides');
+
+export const membershipQueueQuerySchema = instantPageQuerySchema.extend({ clubId: queueClubIdSchema });
+export const entryQueueQuerySchema = textPageQuerySchema.extend({
+  clubId: queueClubIdSchema,
+  eventId: idSchema.optional(),
+});
+
 export type ClubQueue = z.infer<typeof clubQueueSchema>;
+export type SkaterSummary = z.infer<typeof skaterSummarySchema>;
+export type Member = z.infer<typeof memberSchema>;
+export type PendingMembership = z.infer<typeof pendingMembershipSchema>;
+export type PendingEntry = z.infer<typeof pendingEntrySchema>;
+export type OpenEvent = z.infer<typeof openEventSchema>;
+export type ReminderResult = z.infer<typeof reminderResultSchema>;
+export type BulkDecision = z.infer<typeof bulkDecisionSchema>;
+export type BulkDecisionResult = z.infer<typeof bulkDecisionResultSchema>;
+export type ClubEventParams = z.infer<typeof clubEventParamsSchema>;
+export type MembershipQueueQuery = z.infer<typeof membershipQueueQuerySchema>;
+export type EntryQueueQuery = z.infer<typeof entryQueueQuerySchema>;

@@ -1,3 +1,21 @@
 import type { NotificationDefinition } from './definition.js';
 
-export const approvalNotifications = {} satisfies Record<string, NotificationDefinition>;
+const queueReminder = {
+  topic: 'approvals',
+  en: { title: 'Waiting for your decision', body: 'Requests waiting at {clubName}: {requestCount}' },
+  kn: { title: 'ನಿಮ್ಮ ನಿರ್ಧಾರಕ್ಕೆ ಕಾಯುತ್ತಿದೆ', body: '{clubName} ಕ್ಲಬ್‌ನಲ್ಲಿ ಬಾಕಿ ಇರುವ ವಿನಂತಿಗಳು: {requestCount}' },
+} as const;
+
+export const approvalNotifications = {
+  entry_queue_reminder: { ...queueReminder, targetType: 'club_entries' },
+  membership_queue_reminder: { ...queueReminder, targetType: 'club_memberships' },
+  member_reminder: {
+    topic: 'events',
+    targetType: 'event',
+    en: { title: 'Reminder from {clubName}', body: '{skaterName} can still enter {eventTitle}.' },
+    kn: {
+      title: '{clubName} ಕಡೆಯಿಂದ ಜ್ಞಾಪನೆ',
+      body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ {skaterName} ಅವರನ್ನು ಇನ್ನೂ ನೋಂದಾಯಿಸಬಹುದು.',
+    },
+  },
+} satisfies Record<string, NotificationDefinition>;

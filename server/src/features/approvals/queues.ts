@@ -1,0 +1,76 @@
+import { assertAllowed, assertClubScope } from '../../authorization/scopes.js';
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import type { Dependencies } from '../../dependencies.js';
+import { mapPage, type Page } from '../../http/pagination.js';
+import { decideEntries } from '../entries/decisions.js';
+import { calculateCompetitionAge } from '../entries/eligibility.js';
+import { addThumbnailUrl } from '../files/signedUrls.js';
+import { decideMembershipRequests } from '../memberships/decisions.js';
+import { getClubQueue } from './countQueries.js';
+import { listPendingEntries, listPendingMemberships } from './queueQueries.js';
+import type {
+  BulkDecision,
+  BulkDecisionResult,
+  ClubQueue,
+  EntryQueueQuery,
+  MembershipQueueQuery,
+  PendingEntry,
+  PendingMembership,
+} from './schemas.js';
+import { buildSkaterSummary } from './skaterSummaries.js';
+
+export function readClubQueue({ pool }: Dependencies, user: SessionUser, clubId: string): Promise<ClubQueue> {
+  assertClubScope(user, clubId);
+  return getClubQueue(pool, clubId);
+}
+
+export async function readMembershipQueue(
+  dependencies: Dependencies,
+  user: SessionUser,
+  query: MembershipQueueQuery,
+): Promise<Page<PendingMembership>> {
+  assertQueueScope(user, query.clubId);
+  const page = await listPendingMemberships(dependencies.pool, user, query);
+  return mapPage(page, (request) => buildSkaterSummary(dependencies, request));
+}
+
+export async function readEntryQueue(
+  dependencies: Dependencies,
+  user: SessionUser,
+  query: EntryQueueQuery,
+): Promise<Page<PendingEntry>> {
+  assertQueueScope(user, query.clubId);
+  const page = await listPendingEntries(dependencies.pool, user, query);
+  return mapPage(page, ({ dob, startDate, sortKey: _sortKey, ...entry }) => ({
+    ...addThumbnailUrl(dependencies, entry),
+    age: dob === null ? null : calculateCompetitionAge(dob, { startDate }),
+  }));
+}
+
+export async function decideMembershipQueue(
+  dependencies: Dependencies,
+  user: SessionUser,
+  { ids, ...decision }: BulkDecision,
+): Promise<BulkDecisionResult> {
+  assertApprover(user);
+  return { results: await decideMembershipRequests(dependencies, user, ids, decision) };
+}
+
+export async function decideEntryQueue(
+  dependencies: Dependencies,
+  user: SessionUser,
+  { ids, ...decision }: BulkDecision,
+): Promise<BulkDecisionResult> {
+  assertApprover(user);
+  return { results: await decideEntries(dependencies, user, ids, decision) };
+}
+
+function assertQueueScope(user: SessionUser, clubId: string | undefined): void {
+  assertApprover(user);
+  if (clubId) assertClubScope(user, clubId);
+}
+
+/** Passes the users who can decide the requests of some club. */
+function assertApprover(user: SessionUser): void {
+  assertAllowed(user.isStateAdmin || user.adminClubIds.length > 0);
+}

@@ -1,0 +1,78 @@
+import { assertClubOrDistrictScope, assertClubScope } from '../../authorization/scopes.js';
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import type { Dependencies } from '../../dependencies.js';
+import { mapPage, type Page, type PageQuery } from '../../http/pagination.js';
+import { getAssociationDate } from '../../time/calendar.js';
+import { getClub } from '../clubs/queries.js';
+import { evaluateEligibility } from '../entries/eligibility.js';
+import { getVisibleEvent } from '../events/reads.js';
+import {
+  type EntryCandidate,
+  listEntryCandidates,
+  listMembers,
+  listOpenEvents,
+  type OpenEventRow,
+} from './rosterQueries.js';
+import type { ClubEventParams, Member, OpenEvent } from './schemas.js';
+import { buildSkaterSummary } from './skaterSummaries.js';
+
+export async function readRoster(
+  dependencies: Dependencies,
+  user: SessionUser,
+  clubId: string,
+  query: PageQuery,
+): Promise<Page<Member>> {
+  assertClubOrDistrictScope(user, await getClub(dependencies.pool, clubId));
+  const page = await listMembers(dependencies.pool, clubId, query);
+  return mapPage(page, (member) => buildSkaterSummary(dependencies, member));
+}
+
+/** One page holds them, because few events take entries at the same time. */
+export async function readOpenEvents(
+  { pool, clock }: Dependencies,
+  user: SessionUser,
+  clubId: string,
+): Promise<Page<OpenEvent>> {
+  assertClubScope(user, clubId);
+  const now = clock.getCurrentTime();
+  const events = await listOpenEvents(pool, clubId, now, getAssociationDate(now));
+  const eventIds = events.map((event) => event.id);
+  const candidates = await listEntryCandidates(pool, clubId, eventIds);
+
+  const items = events.map((event) => ({
+    id: event.id,
+    title: event.title,
+    regDeadline: event.regDeadline,
+    isRemindedToday: event.isRemindedToday,
+    unenteredCount: filterUnenteredMembers(candidates, event, now).length,
+  }));
+  return { items, nextCursor: null };
+}
+
+export async function readUnenteredMembers(
+  dependencies: Dependencies,
+  user: SessionUser,
+  { clubId, eventId }: ClubEventParams,
+  query: PageQuery,
+): Promise<Page<Member>> {
+  const { pool, clock } = dependencies;
+  assertClubScope(user, clubId);
+  const event = await getVisibleEvent(pool, user, eventId);
+  const candidates = await listEntryCandidates(pool, clubId, [eventId]);
+  const skaterIds = filterUnenteredMembers(candidates, event, clock.getCurrentTime()).map(({ id }) => id);
+
+  const page = await listMembers(pool, clubId, { ...query, skaterIds });
+  return mapPage(page, (member) => buildSkaterSummary(dependencies, member));
+}
+
+/** Returns the `candidates` whose entry in `event` would be accepted at `now`. */
+export function filterUnenteredMembers(
+  candidates: EntryCandidate[],
+  event: Omit<OpenEventRow, 'isRemindedToday'>,
+  now: Date,
+): EntryCandidate[] {
+  return candidates.filter((skater) => {
+    const hasActiveEntry = skater.enteredEventIds.includes(event.id);
+    return evaluateEligibility({ event, skater, hasActiveEntry, now }).refusalCode === null;
+  });
+}

@@ -1,0 +1,85 @@
+import sql from 'sql-template-tag';
+
+import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { type Queryable, queryRows } from '../../database/query.js';
+import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
+import { ACTIVE_ENTRY_CONDITION } from '../entries/statuses.js';
+import { buildCategoriesExpression, type EventRow } from '../events/queries.js';
+import type { Skater } from '../skaters/schemas.js';
+import type { Member, OpenEvent } from './schemas.js';
+import {
+  SKATER_SEARCH_EXPRESSION,
+  SKATER_SUMMARY_COLUMNS,
+  SKATER_SUMMARY_TABLES,
+  type SkaterSummaryRow,
+} from './skaterSummaries.js';
+
+/** A member with the fields that decide eligibility. */
+export type EntryCandidate = Pick<
+  Skater,
+  'id' | 'ownerUserId' | 'dob' | 'gender' | 'disciplines' | 'membershipStatus' | 'isClubSuspended'
+> & { enteredEventIds: string[] };
+
+export type OpenEventRow = Omit<OpenEvent, 'unenteredCount'> &
+  Pick<EventRow, 'startDate' | 'status' | 'categories'>;
+
+const MEMBER_CONDITION = sql`skaters.membership_status = 'approved' AND skaters.deleted_at IS NULL`;
+
+export async function listMembers(
+  database: Queryable,
+  clubId: string,
+  { skaterIds, search, cursor, limit }: PageQuery & { skaterIds?: string[] },
+): Promise<Page<SkaterSummaryRow<Member>>> {
+  const rows = await queryRows<SkaterSummaryRow<Member>>(
+    database,
+    sql`
+      SELECT skaters.id, ${SKATER_SUMMARY_COLUMNS} FROM ${SKATER_SUMMARY_TABLES}
+      WHERE skaters.club_id = ${clubId} AND ${MEMBER_CONDITION}
+        ${buildOptionalFilter(skaterIds, sql`skaters.id = ANY(${skaterIds})`)}
+        ${buildSearchFilter(search, SKATER_SEARCH_EXPRESSION)}
+        ${buildOptionalFilter(cursor, sql`(skaters.full_name, skaters.id) > (${cursor?.sortKey}, ${cursor?.id})`)}
+      ORDER BY skaters.full_name, skaters.id LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit, (member) => member.fullName);
+}
+
+/** Lists every member of the club. `enteredEventIds` holds those of `eventIds` with an active entry. */
+export function listEntryCandidates(
+  database: Queryable,
+  clubId: string,
+  eventIds: string[],
+): Promise<EntryCandidate[]> {
+  return queryRows<EntryCandidate>(
+    database,
+    sql`
+      SELECT skaters.id, skaters.owner_user_id AS "ownerUserId", skaters.dob, skaters.gender, skaters.disciplines,
+        skaters.membership_status AS "membershipStatus", clubs.status = 'suspended' AS "isClubSuspended",
+        ARRAY(
+          SELECT event_id FROM entries
+          WHERE entries.skater_id = skaters.id AND entries.event_id = ANY(${eventIds}) AND ${ACTIVE_ENTRY_CONDITION}
+        ) AS "enteredEventIds"
+      FROM skaters JOIN clubs ON clubs.id = skaters.club_id
+      WHERE skaters.club_id = ${clubId} AND ${MEMBER_CONDITION}`,
+  );
+}
+
+/** Lists state events and those of the club's district first, then by deadline. */
+export function listOpenEvents(
+  database: Queryable,
+  clubId: string,
+  now: Date,
+  today: string,
+): Promise<OpenEventRow[]> {
+  return queryRows<OpenEventRow>(
+    database,
+    sql`
+      SELECT events.id, events.title, events.start_date AS "startDate", events.reg_deadline AS "regDeadline",
+        events.status, ${buildCategoriesExpression(sql`event_id = events.id AND NOT is_removed`)} AS categories,
+        EXISTS (
+          SELECT FROM member_reminders WHERE club_id = clubs.id AND event_id = events.id AND reminded_on >= ${today}
+        ) AS "isRemindedToday"
+      FROM events JOIN clubs ON clubs.id = ${clubId}
+      WHERE events.status = 'published' AND events.reg_deadline > ${now}
+      ORDER BY coalesce(events.district_id <> clubs.district_id, false), events.reg_deadline, events.id`,
+  );
+}

@@ -1,0 +1,74 @@
+import { expect, it } from 'vitest';
+
+import { createClient } from '../support/api.js';
+import {
+  createClubFixture,
+  createDistrictOfficial,
+  createMember,
+  createPendingMember,
+} from '../support/factories/index.js';
+
+function getRoster(user, club, query = {}) {
+  return createClient(user).get(`/clubs/${club.id}/members`).query(query);
+}
+
+it('lists approved members with the owner’s contact', async () => {
+  const { club, clubAdmin } = await createClubFixture();
+  const member = await createMember(club);
+  await createPendingMember(club);
+  await createMember((await createClubFixture()).club);
+
+  const response = await getRoster(clubAdmin, club);
+
+  expect(response.body.items).toMatchObject([
+    { id: member.id, registrationNo: 'RB-000001', age: 11, owner: { phone: member.owner.contact } },
+  ]);
+});
+
+it('pages through the members by name', async () => {
+  const { club, clubAdmin } = await createClubFixture();
+  for (const fullName of ['Charvi', 'Ananya', 'Bhavana']) await createMember(club, { fullName });
+
+  const { body: firstPage } = await getRoster(clubAdmin, club, { limit: 2 });
+  const { body: secondPage } = await getRoster(clubAdmin, club, { limit: 2, cursor: firstPage.nextCursor });
+
+  expect(firstPage.items).toMatchObject([{ fullName: 'Ananya' }, { fullName: 'Bhavana' }]);
+  expect(secondPage).toMatchObject({ items: [{ fullName: 'Charvi' }], nextCursor: null });
+});
+
+it('searches by registration number', async () => {
+  const { club, clubAdmin } = await createClubFixture();
+  await createMember(club);
+  const member = await createMember(club);
+
+  const response = await getRoster(clubAdmin, club, { search: 'rb-000002' });
+
+  expect(response.body.items).toMatchObject([{ id: member.id }]);
+});
+
+it('leaves out a deleted skater', async () => {
+  const { club, clubAdmin } = await createClubFixture();
+  const member = await createMember(club);
+  await createClient(member.owner).delete(`/skaters/${member.id}`).expect(204);
+
+  expect((await getRoster(clubAdmin, club)).body.items).toEqual([]);
+});
+
+it('is open to an official of the club’s district', async () => {
+  const { club, district } = await createClubFixture();
+  await createMember(club);
+
+  const response = await getRoster(await createDistrictOfficial(district), club);
+
+  expect(response.body.items).toHaveLength(1);
+});
+
+it('is refused to a member’s owner and to the staff of another club and district', async () => {
+  const { club } = await createClubFixture();
+  const { owner } = await createMember(club);
+  const { clubAdmin: otherAdmin, district: otherDistrict } = await createClubFixture();
+
+  for (const user of [owner, otherAdmin, await createDistrictOfficial(otherDistrict)]) {
+    expect((await getRoster(user, club)).status).toBe(403);
+  }
+});

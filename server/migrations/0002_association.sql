@@ -52,13 +52,16 @@ CREATE VIEW club_approvers AS
   WHERE clubs.status = 'suspended'
     OR (clubs.status = 'approved' AND NOT EXISTS (SELECT FROM role_grants AS admins WHERE admins.club_id = clubs.id));
 
--- Rows hold IDs only, so that account deletion leaves no personal field here.
+-- Rows hold no names, so that account deletion leaves no personal field here.
 CREATE TABLE audit_records (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   actor_id uuid NOT NULL REFERENCES users,
   action text NOT NULL,
+  subject text GENERATED ALWAYS AS (split_part(action, '_', 1)) STORED,
   target_id uuid NOT NULL,
   details jsonb NOT NULL,
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON audit_records (created_at, id);
+CREATE INDEX ON audit_records (subject, created_at, id);
+CREATE INDEX ON audit_records (actor_id, created_at, id);

@@ -29,6 +29,10 @@ if (!isEmail(contact) && !SMS_GATEWAY_URL) {
 }
 
 const pool = createPool(DATABASE_URL, pino());
-await grantStateAdminByContact({ pool, clock: systemClock }, contact);
+await grantStateAdminByContact({ pool, clock: systemClock }, contact).catch((error: NodeJS.ErrnoException) =>
+  exitWithError(
+    `Cannot write to the database (${error.message || error.code}). Check DATABASE_URL, and run "npm run migrate" first.`,
+  ),
+);
 await pool.end();
 console.log(`${contact} is a state administrator.`);

@@ -82,6 +82,14 @@ export function findApprovedClub(database: Queryable, clubId: string): Promise<{
   return queryOptionalRow(database, sql`SELECT name FROM clubs WHERE id = ${clubId} AND status = 'approved'`);
 }
 
+/** True for a suspended club too. */
+export function wasClubApproved(database: Queryable, clubId: string): Promise<boolean> {
+  return queryExists(
+    database,
+    sql`SELECT FROM clubs WHERE id = ${clubId} AND status IN ('approved', 'suspended')`,
+  );
+}
+
 export async function lockClub(client: PoolClient, clubId: string): Promise<ClubDetail> {
   await executeStatement(client, sql`SELECT FROM clubs WHERE id = ${clubId} FOR NO KEY UPDATE`);
   return getClub(client, clubId);

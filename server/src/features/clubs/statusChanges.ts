@@ -4,7 +4,6 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Decision } from '../../http/fields.js';
 import { RequestError } from '../../http/RequestError.js';
-import type { AuditAction } from '../audit/actions.js';
 import { insertAuditRecords } from '../audit/records.js';
 import { insertNotifications } from '../notifications/outbox.js';
 import { getClub, lockClub, updateClubStatus } from './queries.js';
@@ -12,8 +11,9 @@ import type { ClubDetail, ClubStatus } from './schemas.js';
 
 type StatusChange = {
   from: ClubStatus;
-  to: Exclude<ClubStatus, 'pending'>;
-  action: AuditAction;
+  to: ClubStatus;
+  /** The audit action and the notification type. */
+  action: 'club_approved' | 'club_rejected' | 'club_suspended' | 'club_reinstated';
   reason?: string;
 };
 
@@ -66,8 +66,9 @@ function changeClubStatus(
     const club = await lockClub(client, clubId);
     assertDistrictScope(user, club.districtId);
     if (club.status === to) return club;
-    if (club.status !== from)
+    if (club.status !== from) {
       throw new RequestError(from === 'pending' ? 'already_decided' : 'club_not_approved');
+    }
 
     const createdAt = clock.getCurrentTime();
     await updateClubStatus(client, clubId, to, reason ?? null);
@@ -78,7 +79,7 @@ function changeClubStatus(
       client,
       recipientIds.map((userId) => ({
         recipient: { userId },
-        type: `club_${to}`,
+        type: action,
         targetId: clubId,
         parameters: { clubName: club.name, reason: reason ?? '' },
       })),

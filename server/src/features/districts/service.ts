@@ -5,6 +5,7 @@ import type { Queryable } from '../../database/query.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
+import type { AuditAction } from '../audit/actions.js';
 import { insertAuditRecords } from '../audit/records.js';
 import { getDistrict, insertDistrict, isDistrictActive, lockDistrict, updateDistrict } from './queries.js';
 import type { District, DistrictChanges, NewDistrict } from './schemas.js';
@@ -41,11 +42,12 @@ export function editDistrict(
   if (Object.keys(restrictedChanges).length > 0) assertStateAdmin(user);
 
   return runInTransaction(pool, async (client) => {
-    const district = { ...(await lockDistrict(client, districtId)), ...changes };
+    const storedDistrict = await lockDistrict(client, districtId);
+    const district = { ...storedDistrict, ...changes };
     await updateDistrict(client, district);
     await insertAuditRecords(client, {
       actorId: user.id,
-      action: 'district_updated',
+      action: getEditAction(storedDistrict, district),
       targetIds: [districtId],
       createdAt: clock.getCurrentTime(),
     });
@@ -57,4 +59,9 @@ export async function assertDistrictActive(database: Queryable, districtId: stri
   if (!(await isDistrictActive(database, districtId))) {
     throw new RequestError('district_unavailable', { field: 'districtId' });
   }
+}
+
+function getEditAction(storedDistrict: District, district: District): AuditAction {
+  if (district.active === storedDistrict.active) return 'district_updated';
+  return district.active ? 'district_reactivated' : 'district_deactivated';
 }

@@ -1,7 +1,23 @@
-import { Router } from 'express';
+import { type Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
+import type { Page } from '../../http/pagination.js';
+import type { User } from '../account/schemas.js';
+import { userParamsSchema } from '../roles/schemas.js';
+import { userListQuerySchema } from './schemas.js';
+import { readUser, readUsers } from './service.js';
 
-export function createPeopleRouter(_dependencies: Dependencies): Router {
-  return Router();
+export function createPeopleRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get('/users', async (req, res: Response<Page<User>>) => {
+    res.json(await readUsers(dependencies, req.user, userListQuerySchema.parse(req.query)));
+  });
+
+  router.get('/users/:userId', async (req, res: Response<User>) => {
+    const { userId } = userParamsSchema.parse(req.params);
+    res.json(await readUser(dependencies, req.user, userId));
+  });
+
+  return router;
 }

@@ -20,11 +20,15 @@ export async function insertRoleGrant(
   return insertedCount > 0;
 }
 
-export function deleteRoleGrant(database: Queryable, userId: string, grantId: string): Promise<ScopedRole> {
+export function deleteStaffRoleGrant(
+  database: Queryable,
+  userId: string,
+  grantId: string,
+): Promise<ScopedRole> {
   return queryRow<ScopedRole>(
     database,
     sql`
-      DELETE FROM role_grants WHERE id = ${grantId} AND user_id = ${userId}
+      DELETE FROM role_grants WHERE id = ${grantId} AND user_id = ${userId} AND role <> ALL(${selfServiceRoleSchema.options})
       RETURNING role, club_id AS "clubId", district_id AS "districtId"`,
   );
 }

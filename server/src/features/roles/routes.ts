@@ -2,8 +2,13 @@ import { type Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import type { User } from '../account/schemas.js';
-import { roleGrantParamsSchema, staffRoleBodySchema, userParamsSchema } from './schemas.js';
-import { grantRole, revokeRole } from './service.js';
+import {
+  contactRoleBodySchema,
+  roleGrantParamsSchema,
+  staffRoleBodySchema,
+  userParamsSchema,
+} from './schemas.js';
+import { grantRole, grantRoleToContact, revokeRole } from './service.js';
 
 export function createRoleRouter(dependencies: Dependencies): Router {
   const router = Router();
@@ -13,6 +18,12 @@ export function createRoleRouter(dependencies: Dependencies): Router {
     res
       .status(201)
       .json(await grantRole(dependencies, req.user, userId, staffRoleBodySchema.parse(req.body)));
+  });
+
+  router.post('/role-grants', async (req, res: Response<User>) => {
+    res
+      .status(201)
+      .json(await grantRoleToContact(dependencies, req.user, contactRoleBodySchema.parse(req.body)));
   });
 
   router.delete('/users/:userId/roles/:grantId', async (req, res: Response<User>) => {

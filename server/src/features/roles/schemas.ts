@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { contactSchema } from '../../http/contactFields.js';
 import { idSchema } from '../../http/fields.js';
 
 export const selfServiceRoleSchema = z.enum(['skater', 'parent']);
@@ -28,8 +29,11 @@ export const staffRoleBodySchema = z
   ])
   .meta({ id: 'StaffRole' });
 
+export const contactRoleBodySchema = z.object({ contact: contactSchema, staffRole: staffRoleBodySchema });
+
 export const userParamsSchema = z.object({ userId: idSchema });
 export const roleGrantParamsSchema = userParamsSchema.extend({ grantId: idSchema });
 
 export type Role = z.infer<typeof roleSchema>;
+export type ContactRole = z.infer<typeof contactRoleBodySchema>;
 export type StaffRole = z.infer<typeof staffRoleBodySchema>;

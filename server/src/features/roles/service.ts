@@ -5,15 +5,18 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import { lockName } from '../../database/locks.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
+import { isEmail } from '../../http/contactFields.js';
 import { RequestError } from '../../http/RequestError.js';
 import { findOrInsertUser, getUser, lockActiveUser } from '../account/queries.js';
 import type { User } from '../account/schemas.js';
 import { insertAuditRecords } from '../audit/records.js';
-import { getClub } from '../clubs/queries.js';
+import { wasClubApproved } from '../clubs/queries.js';
 import { assertDistrictActive } from '../districts/service.js';
 import { insertNotifications } from '../notifications/outbox.js';
-import { deleteRoleGrant, insertRoleGrant, listRoleHolderIds } from './queries.js';
-import type { StaffRole } from './schemas.js';
+import { deleteStaffRoleGrant, insertRoleGrant, listRoleHolderIds } from './queries.js';
+import type { ContactRole, StaffRole } from './schemas.js';
+
+type Grant = { actorId: string; userId: string; staffRole: StaffRole; createdAt: Date };
 
 export function grantRole(
   { pool, clock }: Dependencies,
@@ -25,25 +28,25 @@ export function grantRole(
 
   return runInTransaction(pool, async (client) => {
     await lockActiveUser(client, userId);
-    if (staffRole.role === 'district_official') await assertDistrictActive(client, staffRole.districtId);
-    if (staffRole.role === 'club_admin') await assertClubWasApproved(client, staffRole.clubId);
+    return applyGrant(client, { actorId: user.id, userId, staffRole, createdAt: clock.getCurrentTime() });
+  });
+}
 
-    if (await insertRoleGrant(client, userId, staffRole)) {
-      const createdAt = clock.getCurrentTime();
-      await insertAuditRecords(client, {
-        actorId: user.id,
-        action: 'role_granted',
-        targetIds: [userId],
-        details: staffRole,
-        createdAt,
-      });
-      await insertNotifications(
-        client,
-        [{ recipient: { userId }, type: 'role_granted', targetId: userId, parameters: {} }],
-        createdAt,
-      );
-    }
-    return getUser(client, userId);
+/** Creates the user if needed, who then holds the role from their first sign-in. */
+export function grantRoleToContact(
+  { pool, clock, codeSender }: Dependencies,
+  user: SessionUser,
+  { contact, staffRole }: ContactRole,
+): Promise<User> {
+  assertStateAdmin(user);
+  if (!isEmail(contact) && !codeSender.isSmsEnabled) {
+    throw new RequestError('sms_unavailable', { field: 'contact' });
+  }
+
+  return runInTransaction(pool, async (client) => {
+    const createdAt = clock.getCurrentTime();
+    const userId = await findOrInsertUser(client, { contact, language: 'en', createdAt });
+    return applyGrant(client, { actorId: user.id, userId, staffRole, createdAt });
   });
 }
 
@@ -57,7 +60,7 @@ export function revokeRole(
 
   return runInTransaction(pool, async (client) => {
     const stateAdminIds = await lockStateAdmins(client);
-    const scopedRole = await deleteRoleGrant(client, userId, grantId);
+    const scopedRole = await deleteStaffRoleGrant(client, userId, grantId);
     if (scopedRole.role === 'state_admin') assertNotLastStateAdmin(stateAdminIds, userId);
 
     await insertAuditRecords(client, {
@@ -96,8 +99,29 @@ export function assertNotLastStateAdmin(stateAdminIds: string[], userId: string)
   if (stateAdminIds.length === 1 && stateAdminIds[0] === userId) throw new RequestError('last_state_admin');
 }
 
-async function assertClubWasApproved(client: PoolClient, clubId: string): Promise<void> {
-  const { status } = await getClub(client, clubId);
-  if (status === 'pending' || status === 'rejected')
+/** The caller holds the lock on the user's row. Repeating a grant changes nothing. */
+async function applyGrant(
+  client: PoolClient,
+  { actorId, userId, staffRole, createdAt }: Grant,
+): Promise<User> {
+  if (staffRole.role === 'district_official') await assertDistrictActive(client, staffRole.districtId);
+  if (staffRole.role === 'club_admin' && !(await wasClubApproved(client, staffRole.clubId))) {
     throw new RequestError('club_not_approved', { field: 'clubId' });
+  }
+
+  if (await insertRoleGrant(client, userId, staffRole)) {
+    await insertAuditRecords(client, {
+      actorId,
+      action: 'role_granted',
+      targetIds: [userId],
+      details: staffRole,
+      createdAt,
+    });
+    await insertNotifications(
+      client,
+      [{ recipient: { userId }, type: 'role_granted', targetId: userId, parameters: {} }],
+      createdAt,
+    );
+  }
+  return getUser(client, userId);
 }

@@ -25,6 +25,12 @@ export const associationNotifications = {
     en: { title: 'Club suspended', body: '{clubName} is suspended: {reason}' },
     kn: { title: 'ಕ್ಲಬ್ ಅಮಾನತುಗೊಂಡಿದೆ', body: '{clubName} ಅಮಾನತುಗೊಂಡಿದೆ: {reason}' },
   },
+  club_reinstated: {
+    topic: 'approvals',
+    targetType: 'club',
+    en: { title: 'Suspension ended', body: '{clubName} can take members and entries again.' },
+    kn: { title: 'ಅಮಾನತು ಕೊನೆಗೊಂಡಿದೆ', body: '{clubName} ಮತ್ತೆ ಸದಸ್ಯರನ್ನು ಮತ್ತು ನೋಂದಣಿಗಳನ್ನು ಸ್ವೀಕರಿಸಬಹುದು.' },
+  },
   role_granted: {
     topic: 'approvals',
     targetType: 'user',

@@ -1,0 +1,60 @@
+import sql from 'sql-template-tag';
+
+import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { type Queryable, queryRows } from '../../database/query.js';
+import { buildPage, type Page } from '../../http/pagination.js';
+import type { AuditListQuery, AuditRecord } from './schemas.js';
+
+// A user who has not completed Role Setup has no name yet.
+const USER_LABEL = sql`coalesce(users.name, users.phone, users.email)`;
+
+const TARGET_ENTRY_ID = sql`
+  CASE subject
+    WHEN 'entry' THEN target_id
+    WHEN 'refund' THEN (
+      SELECT entry_id FROM refunds JOIN payments ON payments.id = refunds.payment_id WHERE refunds.id = target_id
+    )
+  END`;
+
+const TARGET_NAME = sql`
+  CASE
+    WHEN subject = 'role' THEN (SELECT ${USER_LABEL} FROM users WHERE id = target_id)
+    WHEN subject = 'district' THEN (SELECT name FROM districts WHERE id = target_id)
+    WHEN subject = 'club' THEN (SELECT name FROM clubs WHERE id = target_id)
+    WHEN subject = 'event' THEN coalesce((SELECT title FROM events WHERE id = target_id), details ->> 'title')
+    WHEN subject = 'circular' THEN (SELECT title FROM circulars WHERE id = target_id)
+    WHEN subject IN ('membership', 'skater') THEN (SELECT full_name FROM skaters WHERE id = target_id)
+    WHEN subject IN ('entry', 'refund') THEN (SELECT full_name FROM skaters WHERE id = entries.skater_id)
+  END`;
+
+const CONTEXT_NAME = sql`
+  coalesce(
+    (SELECT title FROM events WHERE id = entries.event_id),
+    (SELECT name FROM clubs WHERE id = (details ->> 'clubId')::uuid),
+    (SELECT name FROM districts WHERE id = (details ->> 'districtId')::uuid)
+  )`;
+
+/** Lists the newest records first. `search` matches the actor's name. */
+export async function listAuditRecords(
+  database: Queryable,
+  { subject, search, cursor, limit }: AuditListQuery,
+): Promise<Page<AuditRecord>> {
+  const rows = await queryRows<AuditRecord>(
+    database,
+    sql`
+      WITH records AS (
+        SELECT audit_records.*, ${USER_LABEL} AS actor_name
+        FROM audit_records JOIN users ON users.id = audit_records.actor_id
+        WHERE true ${buildOptionalFilter(subject, sql`subject = ${subject}`)}
+          ${buildSearchFilter(search, sql`users.name`)}
+          ${buildOptionalFilter(cursor, sql`(audit_records.created_at, audit_records.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
+        ORDER BY audit_records.created_at DESC, audit_records.id DESC LIMIT ${limit + 1}
+      )
+      SELECT records.id, action, subject, actor_name AS "actorName", target_id AS "targetId",
+        ${TARGET_NAME} AS "targetName", details ->> 'role' AS role, ${CONTEXT_NAME} AS "contextName",
+        records.created_at AS "createdAt"
+      FROM records LEFT JOIN entries ON entries.id = ${TARGET_ENTRY_ID}
+      ORDER BY records.created_at DESC, records.id DESC`,
+  );
+  return buildPage(rows, limit, (record) => record.createdAt);
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema } from '../../http/fields.js';
+import { instantPageQuerySchema } from '../../http/pagination.js';
+import { roleSchema } from '../roles/schemas.js';
+import { auditActionSchema } from './actions.js';
+
+export const auditSubjectSchema = z
+  .enum(['role', 'district', 'club', 'membership', 'skater', 'event', 'entry', 'refund', 'circular'])
+  .meta({ id: 'AuditSubject', description: 'The first word of an AuditAction' });
+
+export const auditRecordSchema = z
+  .object({
+    id: idSchema,
+    action: auditActionSchema,
+    subject: auditSubjectSchema,
+    actorName: z.string().nullable().describe('null after the actor deleted their account'),
+    targetId: idSchema,
+    targetName: z.string().nullable().describe('null after the target was deleted or anonymized'),
+    role: roleSchema.nullable().describe('The role that was granted or revoked'),
+    contextName: z
+      .string()
+      .nullable()
+      .describe('The club or district of a role; the event of an entry or refund'),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'AuditRecord' });
+
+export const auditListQuerySchema = instantPageQuerySchema.extend({ subject: auditSubjectSchema.optional() });
+
+export type AuditRecord = z.infer<typeof auditRecordSchema>;
+export type AuditListQuery = z.infer<typeof auditListQuerySchema>;

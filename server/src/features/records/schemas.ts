@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema } from '../../http/fields.js';
+import { entrySchema } from '../entries/schemas.js';
+
+export const entryRecordSchema = entrySchema
+  .pick({
+    id: true,
+    skaterName: true,
+    registrationNo: true,
+    clubName: true,
+    status: true,
+    statusCause: true,
+    createdAt: true,
+  })
+  .extend({ eventTitle: z.string() })
+  .meta({ id: 'EntryRecord' });
+
+export const paymentRecordSchema = entryRecordSchema
+  .pick({ skaterName: true, eventTitle: true })
+  .extend({
+    id: idSchema,
+    entryId: idSchema,
+    orderId: z.string(),
+    providerTxnId: z.string().nullable(),
+    amountPaise: z.int(),
+    status: z.enum(['created', 'success', 'failed', 'refunded']),
+    isRefundDue: z.boolean(),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'PaymentRecord' });
+
+export type EntryRecord = z.infer<typeof entryRecordSchema>;
+export type PaymentRecord = z.infer<typeof paymentRecordSchema>;

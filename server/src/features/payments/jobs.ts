@@ -1,3 +1,4 @@
 import type { Job } from '../../jobs/job.js';
+import { reconcileOpenOrders } from './settlement.js';
 
-export const paymentJobs: Job[] = [];
+export const paymentJobs: Job[] = [{ pattern: '*/2 * * * * *', run: reconcileOpenOrders }];

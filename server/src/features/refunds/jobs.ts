@@ -1,3 +1,4 @@
 import type { Job } from '../../jobs/job.js';
+import { reconcileProcessingRefunds } from './service.js';
 
-export const refundJobs: Job[] = [];
+export const refundJobs: Job[] = [{ pattern: '*/10 * * * * *', run: reconcileProcessingRefunds }];

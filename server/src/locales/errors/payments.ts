@@ -1,3 +1,40 @@
 import type { ErrorDefinition } from './definition.js';
 
-export const paymentErrors = {} satisfies Record<string, ErrorDefinition>;
+export const paymentErrors = {
+  payments_unavailable: {
+    status: 409,
+    en: 'Online payment is not available at the moment',
+    kn: 'ಆನ್‌ಲೈನ್ ಪಾವತಿ ಸದ್ಯಕ್ಕೆ ಲಭ್ಯವಿಲ್ಲ',
+  },
+  payment_expired: { status: 409, en: 'Payment time ran out', kn: 'ಪಾವತಿ ಸಮಯ ಮುಗಿದಿದೆ' },
+  payment_not_due: {
+    status: 409,
+    en: 'There is nothing to pay for this entry',
+    kn: 'ಈ ನೋಂದಣಿಗೆ ಪಾವತಿಸಲು ಏನೂ ಬಾಕಿ ಇಲ್ಲ',
+  },
+  payment_amount_mismatch: {
+    status: 409,
+    en: 'The amount differs from the amount of the order',
+    kn: 'ಈ ಮೊತ್ತ ಆರ್ಡರ್‌ನ ಮೊತ್ತಕ್ಕೆ ಹೊಂದುವುದಿಲ್ಲ',
+  },
+  signature_invalid: {
+    status: 403,
+    en: 'The signature is missing, invalid or too old',
+    kn: 'ಸಹಿ ಇಲ್ಲ, ಸರಿಯಿಲ್ಲ ಅಥವಾ ತುಂಬಾ ಹಳೆಯದು',
+  },
+  refund_in_progress: {
+    status: 409,
+    en: 'This refund is already with the payment service',
+    kn: 'ಈ ಮರುಪಾವತಿಯನ್ನು ಈಗಾಗಲೇ ಪಾವತಿ ಸೇವೆಗೆ ಕಳುಹಿಸಲಾಗಿದೆ',
+  },
+  refund_already_processed: {
+    status: 409,
+    en: 'This payment was already refunded',
+    kn: 'ಈ ಮೊತ್ತವನ್ನು ಈಗಾಗಲೇ ಮರುಪಾವತಿಸಲಾಗಿದೆ',
+  },
+  refund_needs_provider: {
+    status: 409,
+    en: 'This account was deleted, so the money must go back to the original payment method',
+    kn: 'ಈ ಖಾತೆಯನ್ನು ಅಳಿಸಲಾಗಿದೆ, ಆದ್ದರಿಂದ ಹಣ ಮೂಲ ಪಾವತಿ ವಿಧಾನಕ್ಕೇ ಹಿಂತಿರುಗಬೇಕು',
+  },
+} satisfies Record<string, ErrorDefinition>;

@@ -2,6 +2,7 @@ import cors from 'cors';
 import { type RequestHandler, Router } from 'express';
 
 import type { FakeDependencies } from './fakeDependencies.js';
+import { createFakePaymentRouter } from './paymentRoutes.js';
 
 /** CORS for the browser preview, and the routes through which a developer reaches the fakes. */
 export function createDevelopmentMiddleware(dependencies: FakeDependencies): RequestHandler[] {
@@ -16,5 +17,5 @@ export function createDevelopmentMiddleware(dependencies: FakeDependencies): Req
     res.json(pushes.map((push) => push.payload));
   });
 
-  return [cors({ exposedHeaders: ['Date'], maxAge: 600 }), router];
+  return [cors({ exposedHeaders: ['Date'], maxAge: 600 }), router, createFakePaymentRouter(dependencies)];
 }

@@ -1,0 +1,103 @@
+import { expect, it } from 'vitest';
+
+import { reconcileOpenOrders } from '../../src/features/payments/settlement.js';
+import { startServer } from '../../src/startServer.js';
+import { createClient } from '../support/api.js';
+import { clock, dependencies, runJobs } from '../support/context.js';
+import {
+  buildEntryBody,
+  createOpenOrderFixture,
+  createUnpaidEntryFixture,
+  payEntry,
+} from '../support/factories/index.js';
+import { getStoredStatuses } from '../support/storedPayments.js';
+
+it.each([
+  ['success', 'pending_club'],
+  ['failed', 'pending_payment'],
+])('records status=%s of an order whose request timed out', async (status, expectedEntryStatus) => {
+  const { owner, entry } = await createUnpaidEntryFixture();
+  const payment = await payEntry(owner, entry, 'timeout');
+  dependencies.paymentProvider.settleOrder(payment.orderId, status);
+  clock.advanceSeconds(15);
+
+  await runJobs();
+
+  expect(await getStoredStatuses(entry)).toEqual({
+    entry: expectedEntryStatus,
+    payments: [status],
+    refunds: [],
+  });
+});
+
+it('settles one order while the provider times out for another', async () => {
+  const unanswered = await createUnpaidEntryFixture();
+  await payEntry(unanswered.owner, unanswered.entry, 'timeout');
+  const { entry, payment } = await createOpenOrderFixture();
+  dependencies.paymentProvider.settleOrder(payment.orderId, 'success');
+  clock.advanceSeconds(15);
+
+  await runJobs();
+
+  expect((await getStoredStatuses(entry)).payments).toEqual(['success']);
+  expect((await getStoredStatuses(unanswered.entry)).payments).toEqual(['created']);
+});
+
+it('does not call the provider during the lease of the request', async () => {
+  await createOpenOrderFixture();
+  clock.advanceSeconds(14);
+
+  await runJobs();
+
+  expect(dependencies.paymentProvider.submittedOrders).toHaveLength(1);
+});
+
+it('calls the provider once when several instances reconcile at once', async () => {
+  await createOpenOrderFixture();
+  clock.advanceSeconds(15);
+
+  await Promise.all(Array.from({ length: 4 }, () => reconcileOpenOrders(dependencies)));
+
+  expect(dependencies.paymentProvider.submittedOrders).toHaveLength(2);
+});
+
+it('calls the provider less often after the payment deadline', async () => {
+  await createOpenOrderFixture();
+  clock.advanceMinutes(30 + 60);
+  await runJobs();
+  clock.advanceMinutes(29);
+
+  await runJobs();
+
+  expect(dependencies.paymentProvider.submittedOrders).toHaveLength(2);
+});
+
+it('flags a refund for a success that it finds after the entry expired', async () => {
+  const { entry, payment } = await createOpenOrderFixture();
+  clock.advanceMinutes(30 + 60);
+  await runJobs();
+  dependencies.paymentProvider.settleOrder(payment.orderId, 'success');
+  clock.advanceMinutes(30);
+
+  await runJobs();
+
+  expect(await getStoredStatuses(entry)).toEqual({
+    entry: 'withdrawn',
+    payments: ['success'],
+    refunds: ['pending'],
+  });
+});
+
+it('lets the skater enter again after a newly started server expires an abandoned payment', async () => {
+  const { owner, event, skater, entry } = await createOpenOrderFixture();
+  clock.advanceMinutes(30);
+
+  const server = await startServer(dependencies, { port: 0 });
+  await expect
+    .poll(async () => (await getStoredStatuses(entry)).entry, { timeout: 30_000 })
+    .toBe('withdrawn');
+  await server.stop();
+
+  const response = await createClient(owner).post('/entries').send(buildEntryBody(event, skater));
+  expect(response.body.status).toBe('pending_payment');
+});

@@ -72,11 +72,12 @@ describe('version', () => {
   it('accepts one of several concurrent edits based on one version', async () => {
     const event = await createEvent();
     const client = createClient(await createStateAdmin());
+    const venues = ['Rink A', 'Rink B', 'Rink C', 'Rink D'];
+    // Opens the pool's connections first; otherwise the first edit commits while the others still connect.
+    await Promise.all(venues.map(() => client.get(`/events/${event.id}`)));
 
     const responses = await Promise.all(
-      ['Rink A', 'Rink B', 'Rink C', 'Rink D'].map((venue) =>
-        client.patch(`/events/${event.id}`).send({ venue, version: 1 }),
-      ),
+      venues.map((venue) => client.patch(`/events/${event.id}`).send({ venue, version: 1 })),
     );
 
     expect(responses.map((response) => response.status).sort()).toEqual([200, 409, 409, 409]);

@@ -1,0 +1,186 @@
+import { describe, expect, it } from 'vitest';
+
+import { createClient } from '../support/api.js';
+import { pool } from '../support/context.js';
+import {
+  buildEntryBody,
+  createEntryFixture,
+  createEvent,
+  createOpenOrderFixture,
+  createPaidEntryFixture,
+  createSkater,
+  createStateAdmin,
+  createSubmittedEntryFixture,
+  createUser,
+  payEntry,
+  settleOpenOrders,
+  submitEntry,
+} from '../support/factories/index.js';
+import { listNotificationTypes } from '../support/storedNotifications.js';
+
+const FEE_PAISE = 50_000;
+const ZERO_COUNTS = {
+  pending_payment: 0,
+  pending_club: 0,
+  confirmed: 0,
+  rejected: 0,
+  withdrawn: 0,
+  cancelled: 0,
+};
+
+async function cancelEvent(event, reason = 'The rink is flooded') {
+  return createClient(await createStateAdmin())
+    .post(`/events/${event.id}/cancel`)
+    .send({ reason });
+}
+
+async function getEntryCounts(event) {
+  return (await createClient(await createStateAdmin()).get(`/events/${event.id}/entry-counts`)).body;
+}
+
+async function listRefundedEntryIds() {
+  const { rows } = await pool.query(
+    'SELECT entry_id FROM refunds JOIN payments ON payments.id = refunds.payment_id',
+  );
+  return rows.map((row) => row.entry_id).sort();
+}
+
+async function createMember(club) {
+  const owner = await createUser();
+  return { owner, skater: await createSkater(owner, { clubId: club.id }) };
+}
+
+/** One entry in each status but `cancelled`. All except the `pending_payment` one were paid. */
+async function createMixedEntriesFixture() {
+  const { event, club, clubAdmin } = await createSubmittedEntryFixture({ event: { feeInr: FEE_PAISE } });
+  const createPaidEntry = async () => {
+    const { owner, skater } = await createMember(club);
+    const entry = await submitEntry(owner, event, skater);
+    await payEntry(owner, entry);
+    return { id: entry.id, owner };
+  };
+  const [waiting, confirmed, rejected, withdrawn] = await Promise.all(
+    Array.from({ length: 4 }, createPaidEntry),
+  );
+
+  const clubAdminClient = createClient(clubAdmin);
+  await clubAdminClient.post(`/entries/${confirmed.id}/decision`).send({ decision: 'approve' });
+  await clubAdminClient
+    .post(`/entries/${rejected.id}/decision`)
+    .send({ decision: 'reject', reason: 'Not ready' });
+  await createClient(withdrawn.owner).post(`/entries/${withdrawn.id}/withdraw`);
+  return {
+    event,
+    rejected,
+    paidEntryIds: [waiting, confirmed, rejected, withdrawn].map(({ id }) => id).sort(),
+  };
+}
+
+describe('entry counts', () => {
+  it('are zero for an event without entries', async () => {
+    await createPaidEntryFixture();
+
+    expect(await getEntryCounts(await createEvent())).toEqual({
+      countsByStatus: ZERO_COUNTS,
+      refundablePaise: 0,
+    });
+  });
+
+  it('count each status, and the payments that are not flagged for refund yet', async () => {
+    const { event } = await createMixedEntriesFixture();
+
+    expect(await getEntryCounts(event)).toEqual({
+      countsByStatus: {
+        pending_payment: 1,
+        pending_club: 1,
+        confirmed: 1,
+        rejected: 1,
+        withdrawn: 1,
+        cancelled: 0,
+      },
+      refundablePaise: 2 * FEE_PAISE,
+    });
+  });
+});
+
+it('cancels every entry, rejected and withdrawn ones too', async () => {
+  const { event } = await createMixedEntriesFixture();
+
+  await cancelEvent(event);
+
+  expect((await getEntryCounts(event)).countsByStatus).toEqual({ ...ZERO_COUNTS, cancelled: 5 });
+});
+
+it('leaves the entries of another event unchanged', async () => {
+  const { event } = await createSubmittedEntryFixture();
+
+  await cancelEvent(await createEvent());
+
+  expect((await getEntryCounts(event)).countsByStatus).toEqual({ ...ZERO_COUNTS, pending_club: 1 });
+});
+
+it('keeps the earlier status in the history', async () => {
+  const { event, rejected } = await createMixedEntriesFixture();
+
+  await cancelEvent(event);
+
+  const { body } = await createClient(rejected.owner).get(`/entries/${rejected.id}`);
+  expect(body.history.map((row) => row.status)).toEqual([
+    'pending_payment',
+    'pending_club',
+    'rejected',
+    'cancelled',
+  ]);
+});
+
+it('leaves each payment with exactly one refund', async () => {
+  const { event, paidEntryIds } = await createMixedEntriesFixture();
+
+  await Promise.all([cancelEvent(event), cancelEvent(event)]);
+
+  expect(await listRefundedEntryIds()).toEqual(paidEntryIds);
+});
+
+it('flags a payment that succeeds after the cancellation', async () => {
+  const { event, entry } = await createOpenOrderFixture();
+  await cancelEvent(event);
+
+  await settleOpenOrders('success');
+
+  expect(await listRefundedEntryIds()).toEqual([entry.id]);
+});
+
+it('notifies an owner once and keeps the first reason when repeated', async () => {
+  const { event, owner } = await createSubmittedEntryFixture();
+  await cancelEvent(event, 'First reason');
+
+  const response = await cancelEvent(event, 'Second reason');
+
+  expect(response.body.cancelReason).toBe('First reason');
+  expect(await listNotificationTypes(owner)).toEqual(['entry_cancelled', 'entry_pending_club']);
+});
+
+it.each([4, 301])('refuses a reason of %i characters', async (characterCount) => {
+  const response = await cancelEvent(await createEvent(), 'x'.repeat(characterCount));
+
+  expect(Object.keys(response.body.fieldErrors)).toEqual(['reason']);
+});
+
+it('leaves no active entry when it races with new entries', async () => {
+  const { event, club } = await createEntryFixture();
+  const members = await Promise.all(Array.from({ length: 30 }, () => createMember(club)));
+  const stateAdminClient = createClient(await createStateAdmin());
+  const postEntry = ({ owner, skater }) =>
+    createClient(owner).post('/entries').send(buildEntryBody(event, skater));
+
+  const responses = await Promise.all([
+    ...members.slice(0, 5).map(postEntry),
+    stateAdminClient.post(`/events/${event.id}/cancel`).send({ reason: 'The rink is flooded' }),
+    ...members.slice(5).map(postEntry),
+  ]);
+
+  const createdCount = responses.filter((response) => response.status === 201).length;
+  const refusedCount = responses.filter((response) => response.body.code === 'registration_closed').length;
+  expect(createdCount + refusedCount).toBe(members.length);
+  expect((await getEntryCounts(event)).countsByStatus).toEqual({ ...ZERO_COUNTS, cancelled: createdCount });
+});

@@ -12,6 +12,8 @@ import { createHttpApp } from './http/createHttpApp.js';
 import { scheduleJobs } from './jobs/scheduleJobs.js';
 
 const CONNECTION_SWEEP_INTERVAL_MS = 50;
+// Longer than a request that waits for a gateway timeout.
+const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 type Options = {
   /** 0 selects a free port. */
@@ -47,5 +49,11 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
     closeAllStreams();
     httpServer.closeIdleConnections();
   }, CONNECTION_SWEEP_INTERVAL_MS);
-  await promisify(httpServer.close.bind(httpServer))().finally(() => clearInterval(sweepTimer));
+  const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  try {
+    await promisify(httpServer.close.bind(httpServer))();
+  } finally {
+    clearInterval(sweepTimer);
+    clearTimeout(shutdownTimer);
+  }
 }

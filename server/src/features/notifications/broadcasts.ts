@@ -45,6 +45,21 @@ export async function insertBroadcast(
   );
 }
 
+/** Stops the remaining pushes of the broadcasts about `targetId`. Inbox rows that exist already stay. */
+export async function cancelBroadcast(client: PoolClient, targetId: string): Promise<void> {
+  // This waits for an expansion in progress, so that the next statement sees its outbox rows.
+  await executeStatement(client, sql`DELETE FROM broadcasts WHERE target_id = ${targetId}`);
+  await executeStatement(
+    client,
+    sql`
+      DELETE FROM notification_outbox WHERE (notification_id, user_id) IN (
+        SELECT notification_id, outbox.user_id FROM notification_outbox AS outbox
+        JOIN notifications ON notifications.id = notification_id AND notifications.user_id = outbox.user_id
+        WHERE is_broadcast AND target_id = ${targetId} FOR UPDATE OF outbox SKIP LOCKED
+      )`,
+  );
+}
+
 export async function expandBroadcasts({ pool, clock }: Dependencies): Promise<void> {
   let hasExpanded = true;
   while (hasExpanded) {

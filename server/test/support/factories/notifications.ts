@@ -1,6 +1,7 @@
 import { runInTransaction } from '../../../src/database/transaction.js';
 import { insertNotifications, type NotificationDraft } from '../../../src/features/notifications/outbox.js';
 import { registerPushToken } from '../../../src/features/notifications/service.js';
+import type { Language } from '../../../src/locales/language.js';
 import { clock, dependencies, pool } from '../context.js';
 import { getSessionUser } from './users.js';
 
@@ -29,4 +30,21 @@ export function listSentPushes(pushToken: string) {
   return dependencies.pushSender.sentPushes
     .filter((push) => push.token === pushToken)
     .map((push) => push.payload);
+}
+
+/** Creates `userCount` users with one push token each, and returns the tokens. */
+export async function createUsersWithPushTokens(
+  userCount: number,
+  language: Language = 'en',
+): Promise<string[]> {
+  const { rows } = await pool.query(
+    `WITH new_users AS (
+      INSERT INTO users (email, language, created_at)
+      SELECT gen_random_uuid() || '@example.org', $2, $3 FROM generate_series(1, $1) RETURNING id
+    )
+    INSERT INTO sessions (user_id, token_hash, push_token, push_platform, last_used_at)
+    SELECT id, uuid_send(id), 'device-' || id, 'android', $3 FROM new_users RETURNING push_token`,
+    [userCount, language, clock.getCurrentTime()],
+  );
+  return rows.map((row) => row.push_token);
 }

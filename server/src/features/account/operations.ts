@@ -19,6 +19,12 @@ export const accountOperations: Operation[] = [
     response: userSchema,
   },
   {
+    operationId: 'deleteAccount',
+    method: 'delete',
+    path: '/me',
+    summary: 'Delete the signed-in user and their skaters, and keep their entries anonymized',
+  },
+  {
     operationId: 'addContact',
     method: 'post',
     path: '/me/contacts',

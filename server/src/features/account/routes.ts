@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { getRequestLanguage } from '../../http/requestLanguage.js';
 import { renderPrivacyNotice } from '../../locales/privacyNotice.js';
 import { codeVerificationBodySchema } from '../auth/schemas.js';
+import { deleteAccount } from './deletion.js';
 import { getUser } from './queries.js';
 import { accountChangesSchema, type PrivacyNotice, type User } from './schemas.js';
 import { addContact, updateAccount } from './service.js';
@@ -17,6 +18,11 @@ export function createAccountRouter(dependencies: Dependencies): Router {
 
   router.patch('/me', async (req, res: Response<User>) => {
     res.json(await updateAccount(dependencies, req.user, accountChangesSchema.parse(req.body)));
+  });
+
+  router.delete('/me', async (req, res) => {
+    await deleteAccount(dependencies, req.user);
+    res.sendStatus(204);
   });
 
   router.post('/me/contacts', async (req, res: Response<User>) => {

@@ -16,3 +16,7 @@ CREATE TABLE circulars (
   CHECK ((level = 'district') = (district_id IS NOT NULL))
 );
 CREATE INDEX ON circulars (published_at, id);
+
+-- A new circular reaches its audience as a notification.
+CREATE TRIGGER signal_everyone AFTER UPDATE ON circulars
+  FOR EACH ROW EXECUTE FUNCTION insert_change_signal('everyone');

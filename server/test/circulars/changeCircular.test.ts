@@ -1,0 +1,120 @@
+import { describe, expect, it } from 'vitest';
+
+import { createClient } from '../support/api.js';
+import { pool, runJobs } from '../support/context.js';
+import {
+  createAttachment,
+  createCircular,
+  createDistrict,
+  createDistrictOfficial,
+  createStateAdmin,
+  createUser,
+} from '../support/factories/index.js';
+import { listNotificationTypes } from '../support/storedNotifications.js';
+import { INITIAL_TIME } from '../support/testClock.js';
+
+async function createCircularFixture() {
+  const [author, parent] = [await createStateAdmin(), await createUser()];
+  const circular = await createCircular({ author, attachments: [(await createAttachment(author)).source] });
+  return { parent, circular, authorClient: createClient(author), path: `/circulars/${circular.id}` };
+}
+
+describe('correction', () => {
+  it('changes only the given fields and records the time', async () => {
+    const { parent, circular, authorClient, path } = await createCircularFixture();
+
+    await authorClient.patch(path).send({ body: 'Corrected body' });
+
+    expect((await createClient(parent).get(path)).body).toEqual({
+      ...circular,
+      body: 'Corrected body',
+      correctedAt: INITIAL_TIME,
+      isManageable: false,
+    });
+  });
+
+  it('does not mark an unchanged circular as corrected', async () => {
+    const { circular, authorClient, path } = await createCircularFixture();
+
+    const response = await authorClient.patch(path).send({ title: circular.title });
+
+    expect(response.body.correctedAt).toBeNull();
+  });
+
+  it('lets another state admin keep the file of the author', async () => {
+    const { circular, path } = await createCircularFixture();
+    const attachments = [circular.attachments[0].source, 'https://example.org/'];
+
+    const response = await createClient(await createStateAdmin())
+      .patch(path)
+      .send({ attachments });
+
+    expect(response.body.attachments).toHaveLength(2);
+  });
+
+  it('refuses a retracted circular', async () => {
+    const { authorClient, path } = await createCircularFixture();
+    await authorClient.post(`${path}/retract`);
+
+    const response = await authorClient.patch(path).send({ body: 'Corrected body' });
+
+    expect(response.body.code).toBe('circular_retracted');
+  });
+});
+
+describe('retraction', () => {
+  it('hides the circular from its audience', async () => {
+    const { parent, authorClient, path } = await createCircularFixture();
+
+    await authorClient.post(`${path}/retract`);
+
+    expect((await createClient(parent).get(path)).status).toBe(404);
+    expect((await createClient(parent).get('/circulars')).body.items).toEqual([]);
+  });
+
+  it('keeps the circular in the managed list', async () => {
+    const { circular, authorClient, path } = await createCircularFixture();
+
+    await authorClient.post(`${path}/retract`);
+
+    const response = await authorClient.get('/circulars').query({ scope: 'managed' });
+    expect(response.body.items).toMatchObject([{ id: circular.id, retractedAt: INITIAL_TIME }]);
+  });
+});
+
+it('notifies nobody again of a correction or a retraction', async () => {
+  const { parent, authorClient, path } = await createCircularFixture();
+  await runJobs();
+
+  await authorClient.patch(path).send({ title: 'Corrected title' }).expect(200);
+  await runJobs();
+  await authorClient.post(`${path}/retract`).expect(200);
+  await runJobs();
+
+  expect(await listNotificationTypes(parent)).toEqual(['circular_published']);
+});
+
+it('audits each change once', async () => {
+  const { circular, authorClient, path } = await createCircularFixture();
+
+  await authorClient.patch(path).send({ title: 'Corrected title' });
+  await authorClient.post(`${path}/retract`);
+  await authorClient.post(`${path}/retract`).expect(200);
+
+  const { rows } = await pool.query('SELECT action FROM audit_records WHERE target_id = $1 ORDER BY action', [
+    circular.id,
+  ]);
+  expect(rows.map((row) => row.action)).toEqual([
+    'circular_corrected',
+    'circular_published',
+    'circular_retracted',
+  ]);
+});
+
+it('refuses a district official who changes a state circular', async () => {
+  const { path } = await createCircularFixture();
+  const officialClient = createClient(await createDistrictOfficial(await createDistrict()));
+
+  expect((await officialClient.patch(path).send({ title: 'Corrected title' })).status).toBe(403);
+  expect((await officialClient.post(`${path}/retract`)).status).toBe(403);
+});

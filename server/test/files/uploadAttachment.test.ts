@@ -1,0 +1,108 @@
+import sharp from 'sharp';
+import { expect, it } from 'vitest';
+
+import { createClient } from '../support/api.js';
+import { buildPdf, createStateAdmin, createUser } from '../support/factories/index.js';
+
+const MAX_BYTE_COUNT = 10 * 1024 * 1024;
+
+function createImage(width = 40, height = 20) {
+  return sharp({ create: { width, height, channels: 3, background: 'white' } });
+}
+
+async function uploadFile(content: Buffer, uploader?: { token: string }) {
+  return createClient(uploader ?? (await createStateAdmin()))
+    .post('/files')
+    .query({ name: 'Rules' })
+    .type('application/octet-stream')
+    .send(content);
+}
+
+async function uploadAndDownload(content: Buffer): Promise<Buffer> {
+  const { pathname, search } = new URL((await uploadFile(content)).body.url);
+  return (
+    await createClient()
+      .get(pathname + search)
+      .responseType('blob')
+  ).body;
+}
+
+it('describes an uploaded PDF', async () => {
+  const response = await uploadFile(buildPdf());
+
+  expect(response.body).toMatchObject({ name: 'Rules', type: 'pdf', byteCount: buildPdf().length });
+});
+
+it('stores a PDF unchanged', async () => {
+  expect(await uploadAndDownload(buildPdf())).toEqual(buildPdf());
+});
+
+it.each(['jpeg', 'png'] as const)('accepts a %s image', async (format) => {
+  const response = await uploadFile(await createImage().toFormat(format).toBuffer());
+
+  expect(response.body.type).toBe('image');
+});
+
+it('stores a photographed page upright and without metadata', async () => {
+  const photo = await createImage(40, 20).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+
+  const { width, height, exif } = await sharp(await uploadAndDownload(photo)).metadata();
+
+  expect({ width, height, exif }).toEqual({ width: 20, height: 40, exif: undefined });
+});
+
+it('scales a page down to 2,600 pixels', async () => {
+  const photo = await createImage(5200, 100).jpeg().toBuffer();
+
+  expect(await sharp(await uploadAndDownload(photo)).metadata()).toMatchObject({ width: 2600, height: 50 });
+});
+
+it.each([
+  ['an empty body', async () => Buffer.alloc(0)],
+  ['HTML', async () => Buffer.from('<html><body>Rules</body></html>')],
+  ['SVG', async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
+  ['GIF', () => createImage().gif().toBuffer()],
+])('refuses %s', async (_typeName, createContent) => {
+  const response = await uploadFile(await createContent());
+
+  expect(response.body.code).toBe('attachment_type_unsupported');
+});
+
+it.each([12, 60])('refuses a PNG that is truncated to %i bytes', async (byteCount) => {
+  const image = await createImage().png().toBuffer();
+
+  const response = await uploadFile(image.subarray(0, byteCount));
+
+  expect(response.status).toBe(400);
+});
+
+it('refuses a small image file with huge pixel dimensions', async () => {
+  const image = await createImage(6000, 6000).png().toBuffer();
+  expect(image.length).toBeLessThan(500 * 1024);
+
+  const response = await uploadFile(image);
+
+  expect(response.body).toEqual({
+    code: 'image_too_large',
+    message: 'This picture is too large. The limit is 25 megapixels.',
+  });
+});
+
+it('accepts a file of 10 MB', async () => {
+  const response = await uploadFile(Buffer.concat([buildPdf()], MAX_BYTE_COUNT));
+
+  expect(response.body.byteCount).toBe(MAX_BYTE_COUNT);
+});
+
+it('names the limit of a larger file', async () => {
+  const response = await uploadFile(Buffer.concat([buildPdf()], MAX_BYTE_COUNT + 1));
+
+  expect(response.status).toBe(413);
+  expect(response.body.message).toContain('10 MB');
+});
+
+it('refuses a parent', async () => {
+  const response = await uploadFile(buildPdf(), await createUser());
+
+  expect(response.status).toBe(403);
+});

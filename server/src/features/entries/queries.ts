@@ -1,5 +1,5 @@
 import type { PoolClient } from 'pg';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildEntryVisibility } from '../../authorization/visibility.js';
@@ -24,6 +24,31 @@ export const ENTRY_CATEGORIES_EXPRESSION = buildCategoriesExpression(
   sql`event_id = entries.event_id AND code = ANY(entries.category_codes)`,
 );
 
+/** Inside JSON, a timestamp bypasses the pool's type parser, so it needs the API's format here. */
+function buildInstantExpression(column: Sql): Sql {
+  return sql`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+const ENTRY_PAYMENTS_EXPRESSION = sql`(
+  SELECT coalesce(
+    json_agg(
+      json_build_object(
+        'id', payments.id, 'reference', coalesce(payments.provider_txn_id, payments.order_id),
+        'amountPaise', payments.amount_paise, 'paidAt', ${buildInstantExpression(sql`payments.paid_at`)},
+        'refund', CASE WHEN refunds.id IS NOT NULL THEN json_build_object(
+          'status', CASE refunds.status WHEN 'refunded' THEN 'refunded' ELSE 'due' END,
+          'createdAt', ${buildInstantExpression(sql`refunds.created_at`)},
+          'refundedAt', ${buildInstantExpression(sql`refunds.refunded_at`)}
+        ) END
+      )
+      ORDER BY payments.attempt_number
+    ),
+    '[]'
+  )
+  FROM payments LEFT JOIN refunds ON refunds.payment_id = payments.id
+  WHERE payments.entry_id = entries.id AND payments.status IN ('success', 'refunded')
+)`;
+
 export const ENTRY_COLUMNS = sql`
   entries.id, entries.event_id AS "eventId", entries.skater_id AS "skaterId", skaters.full_name AS "skaterName",
   skaters.registration_no AS "registrationNo", entries.club_id AS "clubId", clubs.name AS "clubName",
@@ -34,8 +59,10 @@ export const ENTRY_COLUMNS = sql`
   entries.updated_at AS "updatedAt",
   json_build_object(
     'title', events.title, 'venue', events.venue, 'startDate', events.start_date, 'endDate', events.end_date,
-    'regDeadline', to_char(events.reg_deadline, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    'regDeadline', ${buildInstantExpression(sql`events.reg_deadline`)}, 'status', events.status,
+    'cancelReason', events.cancel_reason
   ) AS event,
+  ${ENTRY_PAYMENTS_EXPRESSION} AS payments,
   (
     SELECT CASE bool_and(refunds.status = 'refunded') WHEN true THEN 'refunded' WHEN false THEN 'due' END
     FROM payments JOIN refunds ON refunds.payment_id = payments.id WHERE payments.entry_id = entries.id

@@ -8,19 +8,36 @@ import {
   removeDuplicates,
 } from '../../http/fields.js';
 import { instantPageQuerySchema } from '../../http/pagination.js';
-import { categorySchema, entryCategorySchema, eventSummarySchema } from '../events/schemas.js';
+import { categorySchema, entryCategorySchema, eventSchema } from '../events/schemas.js';
 import { entryStatusSchema, statusCauseSchema } from './statuses.js';
+
+const refundStatusSchema = z.enum(['due', 'refunded']);
+
+const entryPaymentSchema = z
+  .object({
+    id: idSchema,
+    reference: z.string().describe('The provider’s transaction ID, or the order ID when it sent none'),
+    amountPaise: z.int(),
+    paidAt: instantSchema,
+    refund: z
+      .object({ status: refundStatusSchema, createdAt: instantSchema, refundedAt: instantSchema.nullable() })
+      .nullable()
+      .describe('A refund always returns the full amountPaise'),
+  })
+  .meta({ id: 'EntryPayment' });
 
 export const entrySchema = z
   .object({
     id: idSchema,
     eventId: idSchema,
-    event: eventSummarySchema.pick({
+    event: eventSchema.pick({
       title: true,
       venue: true,
       startDate: true,
       endDate: true,
       regDeadline: true,
+      status: true,
+      cancelReason: true,
     }),
     skaterId: idSchema,
     skaterName: z.string().nullable().describe('null after the owner deleted their account'),
@@ -35,10 +52,8 @@ export const entrySchema = z
     feePaise: z.int(),
     paymentDeadline: instantSchema.nullable(),
     paymentId: idSchema.nullable(),
-    refundStatus: z
-      .enum(['due', 'refunded'])
-      .nullable()
-      .describe('due while any refund of the entry is unfinished'),
+    payments: z.array(entryPaymentSchema).describe('The successful payments, oldest first'),
+    refundStatus: refundStatusSchema.nullable().describe('due while any refund of the entry is unfinished'),
     createdBy: idSchema,
     decidedBy: idSchema.nullable(),
     createdAt: instantSchema,

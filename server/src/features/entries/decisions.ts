@@ -8,6 +8,7 @@ import {
   type DecisionResult,
 } from '../approvals/decisionOutcomes.js';
 import { insertAuditRecords } from '../audit/records.js';
+import { rejectUndecidedEntries } from './expiry.js';
 import { lockEntries } from './locking.js';
 import { getEntry } from './queries.js';
 import type { Entry } from './schemas.js';
@@ -23,13 +24,14 @@ export function decideEntries(
   const reason = decision.decision === 'reject' ? decision.reason : undefined;
 
   return runInTransaction(pool, async (client) => {
-    const entries = await lockEntries(client, entryIds);
+    const lockedEntries = await lockEntries(client, entryIds);
+    const changedAt = clock.getCurrentTime();
+    const entries = await rejectUndecidedEntries(client, lockedEntries, changedAt);
     const { results, decidableRequests } = classifyDecision(user, entryIds, entries, {
       pendingStatus: 'pending_club',
       decidedStatus: status,
     });
 
-    const changedAt = clock.getCurrentTime();
     await transitionEntries(client, decidableRequests, { status, actorId: user.id, reason, changedAt });
     await insertAuditRecords(client, {
       actorId: user.id,

@@ -1,12 +1,20 @@
+/** A job applies each timeout. The writes that depend on one apply it too, so no result depends on a job's timing. */
 import type { PoolClient } from 'pg';
-import sql, { type Sql } from 'sql-template-tag';
 
-import { type Queryable, queryRows } from '../../database/query.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { getAssociationDate } from '../../time/calendar.js';
 import { type LockedEntry, lockEntries } from './locking.js';
+import type { Entry } from './schemas.js';
+import { listUnapprovedEntryIds, listUnpaidEntryIds } from './transitionQueries.js';
 import { transitionEntries } from './transitions.js';
+
+export function isPaymentOverdue(
+  { status, paymentDeadline }: Pick<Entry, 'status' | 'paymentDeadline'>,
+  now: Date,
+): boolean {
+  return status === 'pending_payment' && paymentDeadline !== null && new Date(paymentDeadline) <= now;
+}
 
 /** Withdraws those of the locked `entries` whose payment window has ended, and returns them. */
 export async function expireOverdueEntries(
@@ -14,10 +22,7 @@ export async function expireOverdueEntries(
   entries: LockedEntry[],
   now: Date,
 ): Promise<LockedEntry[]> {
-  const overdueEntries = entries.filter(
-    ({ status, paymentDeadline }) =>
-      status === 'pending_payment' && paymentDeadline && new Date(paymentDeadline) <= now,
-  );
+  const overdueEntries = entries.filter((entry) => isPaymentOverdue(entry, now));
   await transitionEntries(client, overdueEntries, {
     status: 'withdrawn',
     cause: 'payment_expired',
@@ -27,12 +32,30 @@ export async function expireOverdueEntries(
   return overdueEntries;
 }
 
+/**
+ * Rejects those of the locked `entries` that their club had not decided when the event ended, which flags
+ * their refunds. Returns all of `entries`, each with its resulting status.
+ */
+export async function rejectUndecidedEntries(
+  client: PoolClient,
+  entries: LockedEntry[],
+  now: Date,
+): Promise<LockedEntry[]> {
+  const today = getAssociationDate(now);
+  const isOverdue = (entry: LockedEntry): boolean => entry.status === 'pending_club' && entry.endDate < today;
+  await transitionEntries(client, entries.filter(isOverdue), {
+    status: 'rejected',
+    cause: 'approval_expired',
+    actorId: null,
+    reason: 'Not approved before the event',
+    changedAt: now,
+  });
+  return entries.map((entry) => (isOverdue(entry) ? { ...entry, status: 'rejected' } : entry));
+}
+
 export async function expireUnpaidEntries({ pool, clock }: Dependencies): Promise<void> {
   const now = clock.getCurrentTime();
-  const entryIds = await listEntryIds(
-    pool,
-    sql`entries.status = 'pending_payment' AND entries.payment_deadline <= ${now}`,
-  );
+  const entryIds = await listUnpaidEntryIds(pool, now);
   if (entryIds.length === 0) return;
 
   await runInTransaction(pool, async (client) =>
@@ -40,36 +63,12 @@ export async function expireUnpaidEntries({ pool, clock }: Dependencies): Promis
   );
 }
 
-/** Rejects the entries that their club had not decided when the event ended, which flags their refunds. */
 export async function expireUnapprovedEntries({ pool, clock }: Dependencies): Promise<void> {
   const now = clock.getCurrentTime();
-  const today = getAssociationDate(now);
-  const entryIds = await listEntryIds(
-    pool,
-    sql`entries.status = 'pending_club' AND events.end_date < ${today}`,
-  );
+  const entryIds = await listUnapprovedEntryIds(pool, getAssociationDate(now));
   if (entryIds.length === 0) return;
 
-  await runInTransaction(pool, async (client) => {
-    const entries = await lockEntries(client, entryIds);
-    await transitionEntries(
-      client,
-      entries.filter((entry) => entry.status === 'pending_club' && entry.endDate < today),
-      {
-        status: 'rejected',
-        cause: 'approval_expired',
-        actorId: null,
-        reason: 'Not approved before the event',
-        changedAt: now,
-      },
-    );
-  });
-}
-
-async function listEntryIds(database: Queryable, condition: Sql): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
-    database,
-    sql`SELECT entries.id FROM entries JOIN events ON events.id = entries.event_id WHERE ${condition}`,
+  await runInTransaction(pool, async (client) =>
+    rejectUndecidedEntries(client, await lockEntries(client, entryIds), now),
   );
-  return rows.map((row) => row.id);
 }

@@ -5,6 +5,7 @@ import { lockEventsShared } from '../../database/locks.js';
 import { queryRows } from '../../database/query.js';
 import { RequestError } from '../../http/RequestError.js';
 import type { Entry } from './schemas.js';
+import { ACTIVE_ENTRY_CONDITION } from './statuses.js';
 
 /** An entry whose row is locked, with the fields that its rules and notifications need. */
 export type LockedEntry = Pick<
@@ -39,6 +40,18 @@ export async function lockEntry(client: PoolClient, entryId: string): Promise<Lo
 /** The caller holds the event's exclusive lock. */
 export function lockEntriesOfEvent(client: PoolClient, eventId: string): Promise<LockedEntry[]> {
   return lockEntryRows(client, sql`entries.event_id = ${eventId}`);
+}
+
+/** The caller holds the event's shared lock. */
+export function lockActiveEntriesOfSkater(
+  client: PoolClient,
+  skaterId: string,
+  eventId: string,
+): Promise<LockedEntry[]> {
+  return lockEntryRows(
+    client,
+    sql`entries.event_id = ${eventId} AND entries.skater_id = ${skaterId} AND ${ACTIVE_ENTRY_CONDITION}`,
+  );
 }
 
 function lockEntryRows(client: PoolClient, condition: Sql): Promise<LockedEntry[]> {

@@ -8,6 +8,7 @@ import { getAssociationDate } from '../../time/calendar.js';
 import { getVisibleEvent } from '../events/reads.js';
 import { readOwnSkaters } from '../skaters/reads.js';
 import { addDobRange, calculateCompetitionAge, evaluateEligibility } from './eligibility.js';
+import { isPaymentOverdue } from './expiry.js';
 import {
   getEntryWithVisibility,
   listActiveEntriesOfSkaters,
@@ -51,7 +52,9 @@ export async function readEligibility(
   const now = clock.getCurrentTime();
 
   const items = skaters.map((skater): Eligibility => {
-    const activeEntry = activeEntries.find((entry) => entry.skaterId === skater.id);
+    const activeEntry = activeEntries.find(
+      (entry) => entry.skaterId === skater.id && !isPaymentOverdue(entry, now),
+    );
     const { categories, refusalCode } = evaluateEligibility({
       event,
       skater,

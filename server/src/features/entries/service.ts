@@ -11,8 +11,9 @@ import { type EventRow, getEvent } from '../events/queries.js';
 import type { EntryCategory } from '../events/schemas.js';
 import { lockSkater } from '../skaters/queries.js';
 import { evaluateEligibility, isBeforeDeadline } from './eligibility.js';
-import { lockEntry } from './locking.js';
-import { getEntry, insertEntry, listActiveEntriesOfSkaters } from './queries.js';
+import { expireOverdueEntries } from './expiry.js';
+import { lockActiveEntriesOfSkater, lockEntry } from './locking.js';
+import { getEntry, insertEntry } from './queries.js';
 import type { Entry, NewEntry } from './schemas.js';
 import { isActiveStatus } from './statuses.js';
 import { recordStatusChange, transitionEntries } from './transitions.js';
@@ -32,13 +33,14 @@ export function createEntry(
     await assertNotCreated(client, 'entries', id);
     await lockEventsShared(client, [eventId]);
     const event = await getEvent(client, eventId);
-    const activeEntries = await listActiveEntriesOfSkaters(client, [skaterId], eventId);
+    const activeEntries = await lockActiveEntriesOfSkater(client, skaterId, eventId);
 
     const now = clock.getCurrentTime();
+    const expiredEntries = await expireOverdueEntries(client, activeEntries, now);
     const { categories, refusalCode } = evaluateEligibility({
       event,
       skater,
-      hasActiveEntry: activeEntries.length > 0,
+      hasActiveEntry: activeEntries.length > expiredEntries.length,
       now,
     });
     if (refusalCode || !skater.clubId) throw new RequestError(refusalCode ?? 'club_required');

@@ -1,7 +1,7 @@
 import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 
-import { executeStatement } from '../../database/query.js';
+import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
 import type { EntryStatus, StatusCause } from './statuses.js';
 
 export type StatusChange = {
@@ -60,4 +60,22 @@ export async function insertEntryRefunds(
       SELECT id, ${createdAt} FROM payments WHERE entry_id = ANY(${entryIds}) AND status = 'success'
       ON CONFLICT (payment_id) DO NOTHING`,
   );
+}
+
+export async function listUnpaidEntryIds(database: Queryable, now: Date): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    database,
+    sql`SELECT id FROM entries WHERE status = 'pending_payment' AND payment_deadline <= ${now}`,
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function listUnapprovedEntryIds(database: Queryable, today: string): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    database,
+    sql`
+      SELECT entries.id FROM entries JOIN events ON events.id = entries.event_id
+      WHERE entries.status = 'pending_club' AND events.end_date < ${today}`,
+  );
+  return rows.map((row) => row.id);
 }

@@ -166,3 +166,28 @@ it('refuses the owner of the entry', async () => {
 
   expect((await postRefund(refund, {}, owner)).status).toBe(403);
 });
+
+describe('after the owner deleted their account', () => {
+  it('lists the refund without personal fields', async () => {
+    const { owner } = await createRefundFixture();
+    await createClient(owner).delete('/me');
+
+    const response = await createClient(await createStateAdmin()).get('/refunds');
+
+    expect(response.body.items).toMatchObject([{ skaterName: null, ownerName: null, ownerContact: null }]);
+  });
+
+  it('returns the money to the original payment method', async () => {
+    const { owner, refund } = await createRefundFixture();
+    await createClient(owner).delete('/me');
+
+    expect((await postRefund(refund)).body.status).toBe('refunded');
+  });
+
+  it('refuses a bank transfer', async () => {
+    const { owner, refund } = await createRefundFixture();
+    await createClient(owner).delete('/me');
+
+    expect((await postRefund(refund, BANK_TRANSFER)).body.code).toBe('refund_needs_provider');
+  });
+});

@@ -1,0 +1,77 @@
+import { ALLOWED_TRANSITIONS } from '../../src/features/entries/statuses.js';
+import { dependencies, pool } from '../support/context.js';
+
+const ACTIVE_STATUSES = `('pending_payment', 'pending_club', 'confirmed')`;
+const ALLOWED_TRANSITION_PAIRS = Object.entries(ALLOWED_TRANSITIONS)
+  .flatMap(([from, statuses]) => statuses.map((to) => `('${from}', '${to}')`))
+  .join(', ');
+
+/** Each query selects the rows that violate its invariant. */
+const VIOLATION_QUERIES = {
+  'a successful payment funds one entry or has one refund, and no other payment does either': `
+    SELECT id, status FROM payments
+    WHERE (status IN ('success', 'refunded'))::integer <>
+      (SELECT count(*) FROM entries WHERE payment_id = payments.id AND status IN ('pending_club', 'confirmed'))
+      + (SELECT count(*) FROM refunds WHERE payment_id = payments.id)`,
+
+  'a payment is refunded exactly when its refund is': `
+    SELECT payments.id FROM payments LEFT JOIN refunds ON refunds.payment_id = payments.id
+    WHERE (payments.status = 'refunded') <> coalesce(refunds.status = 'refunded', false)`,
+
+  'a skater has at most one active entry in an event': `
+    SELECT event_id, skater_id FROM entries WHERE status IN ${ACTIVE_STATUSES}
+    GROUP BY event_id, skater_id HAVING count(*) > 1`,
+
+  'every entry of a cancelled event is cancelled': `
+    SELECT entries.id, entries.status FROM entries JOIN events ON events.id = entries.event_id
+    WHERE events.status = 'cancelled' AND entries.status <> 'cancelled'`,
+
+  // No generated sequence reaches regDeadline, after which deletion leaves an entry active.
+  'a deleted skater has no active entry': `
+    SELECT entries.id, entries.status FROM entries JOIN skaters ON skaters.id = entries.skater_id
+    WHERE skaters.deleted_at IS NOT NULL AND entries.status IN ${ACTIVE_STATUSES}`,
+
+  'the history of an entry holds allowed transitions only': `
+    SELECT * FROM (
+      SELECT entry_id, lag(status) OVER (PARTITION BY entry_id ORDER BY id) AS previous_status, status
+      FROM entry_history
+    ) AS transitions
+    WHERE previous_status IS NOT NULL AND (previous_status, status) NOT IN (${ALLOWED_TRANSITION_PAIRS})`,
+
+  // Account deletion removes the owner's notifications.
+  'the owner has one notification per status change and per finished refund': `
+    SELECT * FROM (
+      SELECT entries.id,
+        ARRAY(
+          SELECT 'entry_' || coalesce(status_cause, status) FROM entry_history WHERE entry_id = entries.id
+          UNION ALL
+          SELECT 'refund_completed' FROM payments WHERE entry_id = entries.id AND status = 'refunded'
+          ORDER BY 1
+        ) AS expected_types,
+        ARRAY(
+          SELECT type FROM notifications
+          WHERE user_id = users.id AND target_id = entries.id AND type <> 'refund_due' ORDER BY 1
+        ) AS actual_types
+      FROM entries JOIN users ON users.id = entries.created_by WHERE users.deleted_at IS NULL
+    ) AS notification_types
+    WHERE expected_types <> actual_types`,
+
+  'a refund is processed by one request': `
+    SELECT target_id FROM audit_records WHERE action = 'refund_processed' GROUP BY target_id HAVING count(*) > 1`,
+};
+
+export async function listInvariantViolations() {
+  const violations = [];
+  for (const [invariant, query] of Object.entries(VIOLATION_QUERIES)) {
+    const { rows } = await pool.query(query);
+    violations.push(...rows.map((row) => ({ invariant, ...row })));
+  }
+
+  const { rows } = await pool.query(
+    `SELECT order_id FROM payments LEFT JOIN refunds ON refunds.payment_id = payments.id
+     WHERE order_id = ANY($1) AND (refunds.id IS NULL OR refunds.bank_reference IS NOT NULL)`,
+    [dependencies.paymentProvider.refundedOrders.map((order) => order.orderId)],
+  );
+  const invariant = 'the provider refunds only an order that has a refund without a bank transfer';
+  return [...violations, ...rows.map((row) => ({ invariant, ...row }))];
+}

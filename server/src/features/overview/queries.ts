@@ -16,11 +16,7 @@ export function getAssociationQueues(database: Queryable, user: SessionUser): Pr
       ) AS club_applications, (
         SELECT count(*) AS "clubWithoutAdminCount" FROM clubs
         WHERE ${user.isStateAdmin} AND status = 'approved' AND ${buildClubScopeCondition(user, 'without_admin')}
-      ) AS clubs_without_admin, (
-        SELECT count(*) AS "refundCount", coalesce(sum(payments.amount_paise), 0) AS "refundTotalPaise"
-        FROM refunds JOIN payments ON payments.id = refunds.payment_id
-        WHERE ${user.isStateAdmin} AND refunds.status <> 'refunded'
-      ) AS unfinished_refunds`,
+      ) AS clubs_without_admin`,
   );
 }
 

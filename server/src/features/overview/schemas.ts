@@ -11,11 +11,13 @@ const associationQueuesSchema = z.object({
   clubApplicationCount: z.int(),
   oldestClubApplicationAt: instantSchema.nullable(),
   clubWithoutAdminCount: z.int().describe('0 unless the user is a state admin'),
+});
+
+const queuesSchema = associationQueuesSchema.extend({
+  clubQueues: z.array(clubQueueSchema),
   refundCount: z.int().describe('0 unless the user is a state admin'),
   refundTotalPaise: z.int(),
 });
-
-const queuesSchema = associationQueuesSchema.extend({ clubQueues: z.array(clubQueueSchema) });
 
 const statisticsSchema = z.object({
   memberCount: z.int().describe('Approved members of the clubs in the user’s scope'),

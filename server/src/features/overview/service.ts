@@ -3,6 +3,7 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Queryable } from '../../database/query.js';
 import type { Dependencies } from '../../dependencies.js';
 import { listClubQueues } from '../approvals/countQueries.js';
+import { getRefundQueueSummary } from '../refunds/queries.js';
 import { getAssociationQueues, getStatistics } from './queries.js';
 import type { Overview, Queues, WaitingCount } from './schemas.js';
 
@@ -28,11 +29,12 @@ export async function readOverview({ pool, clock }: Dependencies, user: SessionU
 }
 
 async function getQueues(database: Queryable, user: SessionUser): Promise<Queues> {
-  const [associationQueues, clubQueues] = await Promise.all([
+  const [associationQueues, clubQueues, { refundCount, totalPaise }] = await Promise.all([
     getAssociationQueues(database, user),
     listClubQueues(database, user.id),
+    user.isStateAdmin ? getRefundQueueSummary(database) : { refundCount: 0, totalPaise: 0 },
   ]);
-  return { ...associationQueues, clubQueues };
+  return { ...associationQueues, clubQueues, refundCount, refundTotalPaise: totalPaise };
 }
 
 function isStaff(user: SessionUser): boolean {

@@ -1,4 +1,4 @@
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
 import { type Queryable, queryRows } from '../../database/query.js';
@@ -11,19 +11,27 @@ const SKATER_SEARCH_TEXT = sql`(coalesce(skaters.full_name, '') || ' ' || coales
 const PAYMENT_SEARCH_TEXT = sql`(payments.order_id || ' ' || coalesce(payments.provider_txn_id, ''))`;
 
 /**
- * Keeps the rows whose `idColumn`, of `entries` or `payments`, belongs to a matching skater or payment. A UNION
- * lets each branch use its trigram index, which an OR across two tables would not.
+ * Selects the IDs of the newest rows of `table` that meet any of `searchConditions`. Each condition gets its
+ * own limited subquery, so that PostgreSQL can read the trigram index for a rare text and the date index for a
+ * common one. An OR across two tables would allow neither.
  */
-function buildRecordSearchFilter(search: string | undefined, idColumn: Sql): Sql {
-  if (!search) return empty;
-  return sql`AND ${idColumn} IN (
-    SELECT ${idColumn} FROM skaters
-    JOIN entries ON entries.skater_id = skaters.id LEFT JOIN payments ON payments.entry_id = entries.id
-    WHERE true ${buildSearchFilter(search, SKATER_SEARCH_TEXT)}
-    UNION
-    SELECT ${idColumn} FROM payments JOIN entries ON entries.id = payments.entry_id
-    WHERE true ${buildSearchFilter(search, PAYMENT_SEARCH_TEXT)}
-  )`;
+function buildNewestIdsQuery(table: Sql, searchConditions: Sql[], { search, cursor, limit }: PageQuery): Sql {
+  const subqueries = (search ? searchConditions : [sql`true`]).map(
+    (condition) => sql`(
+      SELECT id FROM ${table}
+      WHERE ${condition} ${buildOptionalFilter(cursor, sql`(created_at, id) < (${cursor?.sortKey}, ${cursor?.id})`)}
+      ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}
+    )`,
+  );
+  return join(subqueries, ' UNION ');
+}
+
+function buildSkaterCondition(search: string | undefined): Sql {
+  return sql`skater_id IN (SELECT id FROM skaters WHERE true ${buildSearchFilter(search, SKATER_SEARCH_TEXT)})`;
+}
+
+function buildPaymentCondition(search: string | undefined): Sql {
+  return sql`true ${buildSearchFilter(search, PAYMENT_SEARCH_TEXT)}`;
 }
 
 export async function listSkaterRecords(
@@ -41,10 +49,12 @@ export async function listSkaterRecords(
   return buildPage(rows, limit, (skater) => skater.fullName);
 }
 
-export async function listEntryRecords(
-  database: Queryable,
-  { search, cursor, limit }: PageQuery,
-): Promise<Page<EntryRecord>> {
+export async function listEntryRecords(database: Queryable, query: PageQuery): Promise<Page<EntryRecord>> {
+  const { search, limit } = query;
+  const searchConditions = [
+    buildSkaterCondition(search),
+    sql`id IN (SELECT entry_id FROM payments WHERE ${buildPaymentCondition(search)})`,
+  ];
   const rows = await queryRows<EntryRecord>(
     database,
     sql`
@@ -52,8 +62,7 @@ export async function listEntryRecords(
         clubs.name AS "clubName", events.title AS "eventTitle", entries.status,
         entries.status_cause AS "statusCause", entries.created_at AS "createdAt"
       FROM ${ENTRY_TABLES}
-      WHERE true ${buildRecordSearchFilter(search, sql`entries.id`)}
-        ${buildOptionalFilter(cursor, sql`(entries.created_at, entries.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
+      WHERE entries.id IN (${buildNewestIdsQuery(sql`entries`, searchConditions, query)})
       ORDER BY entries.created_at DESC, entries.id DESC LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit, (entry) => entry.createdAt);
@@ -61,8 +70,13 @@ export async function listEntryRecords(
 
 export async function listPaymentRecords(
   database: Queryable,
-  { search, cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<PaymentRecord>> {
+  const { search, limit } = query;
+  const searchConditions = [
+    sql`entry_id IN (SELECT id FROM entries WHERE ${buildSkaterCondition(search)})`,
+    buildPaymentCondition(search),
+  ];
   const rows = await queryRows<PaymentRecord>(
     database,
     sql`
@@ -71,8 +85,7 @@ export async function listPaymentRecords(
         EXISTS (SELECT FROM refunds WHERE payment_id = payments.id AND status <> 'refunded') AS "isRefundDue",
         payments.created_at AS "createdAt", skaters.full_name AS "skaterName", events.title AS "eventTitle"
       FROM ${ENTRY_TABLES} JOIN payments ON payments.entry_id = entries.id
-      WHERE true ${buildRecordSearchFilter(search, sql`payments.id`)}
-        ${buildOptionalFilter(cursor, sql`(payments.created_at, payments.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
+      WHERE payments.id IN (${buildNewestIdsQuery(sql`payments`, searchConditions, query)})
       ORDER BY payments.created_at DESC, payments.id DESC LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit, (payment) => payment.createdAt);

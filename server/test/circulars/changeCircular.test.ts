@@ -72,6 +72,15 @@ describe('retraction', () => {
     expect((await createClient(parent).get('/circulars')).body.items).toEqual([]);
   });
 
+  it('cancels the notifications that are still queued', async () => {
+    const { parent, authorClient, path } = await createCircularFixture();
+
+    await authorClient.post(`${path}/retract`);
+    await runJobs();
+
+    expect(await listNotificationTypes(parent)).toEqual([]);
+  });
+
   it('keeps the circular in the managed list', async () => {
     const { circular, authorClient, path } = await createCircularFixture();
 

@@ -8,7 +8,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { insertAuditRecords } from '../audit/records.js';
 import { assertAttachable } from '../files/attachments.js';
-import { insertBroadcast } from '../notifications/broadcasts.js';
+import { cancelBroadcast, insertBroadcast } from '../notifications/broadcasts.js';
 import { resolveAudience } from './audience.js';
 import { insertCircular, lockCircular, markCircularRetracted, updateCircularContent } from './queries.js';
 import { readCircular } from './reads.js';
@@ -88,6 +88,7 @@ export async function retractCircular(
 
     const createdAt = dependencies.clock.getCurrentTime();
     await markCircularRetracted(client, circularId, createdAt);
+    await cancelBroadcast(client, circularId);
     await insertAuditRecords(client, {
       actorId: user.id,
       action: 'circular_retracted',

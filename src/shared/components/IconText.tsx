@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorToken, colorTokens } from '../theme';
+import { Typography } from './Typography';
+
+type Props = { icon: LucideIcon; text: string; color?: ColorToken; weight?: 'regular' | 'semibold' };
+
+/** One line of detail in a card, such as a date or a venue. */
+export function IconText({ icon: Icon, text, color = 'secondaryText', weight }: Props): ReactElement {
+  return (
+    <View style={styles.line}>
+      <View style={styles.icon}>
+        <Icon size={16} color={colorTokens[color]} />
+      </View>
+      <Typography variant="small" color={color} weight={weight} style={styles.text}>
+        {text}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexShrink: 1, flexDirection: 'row', gap: 6 },
+  icon: { paddingTop: 2 },
+  text: { flexShrink: 1 },
+});

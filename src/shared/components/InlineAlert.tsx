@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { borderRadii, colorTokens, getTint, spacingScale } from '../theme';
+import { Typography } from './Typography';
+
+type Props = {
+  message: string;
+  title?: string;
+  tone?: 'danger' | 'warning' | 'success' | 'accent';
+  icon?: LucideIcon;
+  /** An action below the message. */
+  children?: ReactNode;
+};
+
+export function InlineAlert({
+  message,
+  title,
+  tone = 'danger',
+  icon: Icon = CircleAlert,
+  children,
+}: Props): ReactElement {
+  return (
+    <View role="alert" aria-live="polite" style={[styles.alert, { backgroundColor: getTint(tone) }]}>
+      <Icon size={20} color={colorTokens[tone]} />
+      <View style={styles.text}>
+        {title ? (
+          <Typography variant="small" weight="semibold" color={tone}>
+            {title}
+          </Typography>
+        ) : null}
+        <Typography variant="small">{message}</Typography>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  alert: {
+    flexDirection: 'row',
+    gap: spacingScale.md,
+    padding: spacingScale.md,
+    borderRadius: borderRadii.medium,
+  },
+  text: { flex: 1, alignItems: 'flex-start' },
+});

@@ -1,0 +1,32 @@
+import { getI18n } from 'react-i18next';
+
+export function containsKannada(text: string): boolean {
+  return /[\u0C80-\u0CFF]/.test(text);
+}
+
+/** Joins the present `parts` with a middle dot. */
+export function joinDetails(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** `+91 81234 56789` for a mobile number; any other contact is returned unchanged. */
+export function formatContact(contact: string): string {
+  return contact.replace(/^\+91([6-9]\d{4})(\d{5})$/, '+91 $1 $2');
+}
+
+export function formatDistrictName(name: string, kannadaName: string | null): string {
+  return (getI18n().language === 'kn' && kannadaName) || name;
+}
+
+/** Returns the first word of `fullName` that is not an initial: `Test` for `A. B. Test`. */
+export function getShortName(fullName: string): string {
+  return fullName.split(' ').find((word) => word.replaceAll('.', '').length > 2) ?? fullName;
+}
+
+/** Returns the first letters of the first and last word. A Kannada name gives one letter. */
+export function getInitials(fullName: string): string {
+  const letters = fullName.split(' ').map((word) => [...word][0] ?? '');
+  const initials =
+    letters.length === 1 || containsKannada(fullName) ? [letters[0]] : [letters[0], letters.at(-1)];
+  return initials.join('').toUpperCase();
+}

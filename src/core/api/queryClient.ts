@@ -1,0 +1,64 @@
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { showToast } from '@/shared/state/toastStore';
+
+import { ApiError, hasErrorCode } from './ApiError';
+import { getServices } from '../device/services';
+import { i18n } from '../i18n/i18n';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { isCachedOffline?: boolean };
+    mutationMeta: { hasInlineError?: boolean };
+  }
+}
+
+/** The `meta` of a query whose data is kept on the phone. It must hold no ID number and no staff data. */
+export const OFFLINE_CACHE = { isCachedOffline: true };
+
+/** The `meta` of a mutation whose screen shows the error itself, instead of a toast. */
+export const INLINE_ERROR = { hasInlineError: true };
+
+export const ACCOUNT_QUERY_KEY = ['account'];
+
+const STALE_TIME_MS = 10_000;
+
+function shouldRetry(failureCount: number, error: Error): boolean {
+  // The retry of an offline query waits until the connection is back.
+  if (hasErrorCode(error, 'offline')) return failureCount < 5;
+  return error instanceof ApiError && error.status >= 500 && failureCount < 1;
+}
+
+function reportUnexpectedError(error: Error): void {
+  if (!(error instanceof ApiError)) getServices().crashReporter.recordError(error);
+}
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof ApiError ? error.message : i18n.t('common.errors.unknown');
+}
+
+export const queryClient: QueryClient = new QueryClient({
+  defaultOptions: {
+    // A collected query would also drop out of the offline cache.
+    queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: shouldRetry },
+    // A write is never queued for later: it is sent now, or fails visibly.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+  queryCache: new QueryCache({
+    onError: (error) => {
+      reportUnexpectedError(error);
+      // A 403 can mean that a role was revoked; the route guards follow the account's roles.
+      if (hasErrorCode(error, 'forbidden'))
+        void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+    },
+  }),
+  mutationCache: new MutationCache({
+    onError: (error, _variables, _context, mutation) => {
+      reportUnexpectedError(error);
+      if (!mutation.meta?.hasInlineError && !hasErrorCode(error, 'session_changed'))
+        showToast(getErrorMessage(error), 'danger');
+    },
+    // One write changes lists, details and badges alike, and a refusal shows that the screen was out of date.
+    onSettled: () => void queryClient.invalidateQueries(),
+  }),
+});

@@ -1,0 +1,72 @@
+import type { ComponentType } from 'react';
+
+import type { PushGateway } from '../push/pushGateway';
+
+export type TokenStore = {
+  getToken: () => Promise<string | null>;
+  setToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+};
+
+export type CacheStore = {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  clear: () => Promise<void>;
+};
+
+export type CrashReporter = { recordError: (error: Error) => void };
+
+export type PickedFile = { name: string; uri: string; bytes: Uint8Array<ArrayBuffer> };
+export type PickResult =
+  { status: 'picked'; file: PickedFile } | { status: 'cancelled' | 'permission_denied' | 'too_large' };
+export type ImageOptions = {
+  source: 'camera' | 'library';
+  maxEdgePixels: number;
+  maxByteCount: number;
+  isSquare?: boolean;
+};
+
+export type FileService = {
+  /** Returns a JPEG that is resized and compressed to within the limits of `options`. */
+  pickImage: (options: ImageOptions) => Promise<PickResult>;
+  pickPdf: (options: { maxByteCount: number }) => Promise<PickResult>;
+  /** Prints `html` to an A4 PDF and opens the share sheet. `fileName` includes the extension. */
+  sharePdf: (options: { html: string; fileName: string }) => Promise<void>;
+  /** Deletes the picked and printed files. */
+  deleteTemporaryFiles: () => void;
+};
+
+/** Open while it is mounted. Values are `YYYY-MM-DD` in `date` mode and `HH:mm` in `time` mode. */
+export type DatePickerProps = {
+  title: string;
+  mode: 'date' | 'time';
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  onConfirm: (value: string) => void;
+  onClose: () => void;
+};
+
+/** Everything that differs between a release, a development build, the browser preview and a test. */
+export type Services = {
+  apiBaseUrl: string;
+  fetch: (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
+  tokenStore: TokenStore;
+  cacheStore: CacheStore;
+  pushGateway: PushGateway;
+  crashReporter: CrashReporter;
+  fileService: FileService;
+  openSystemSettings: () => Promise<void>;
+  DatePicker: ComponentType<DatePickerProps>;
+};
+
+let installedServices: Services | undefined;
+
+export function installServices(services: Services): void {
+  installedServices = services;
+}
+
+export function getServices(): Services {
+  if (!installedServices) throw new Error('getServices was called before installServices');
+  return installedServices;
+}

@@ -1,0 +1,44 @@
+import { useStore } from '@tanstack/react-form';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '@/shared/components/ActionBar';
+import { Button } from '@/shared/components/Button';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+
+import { useFormContext } from './formContexts';
+
+type ButtonProps = Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'icon' | 'changesData'> & {
+  /** Says that a field is invalid, for a form whose fields can be scrolled out of view. */
+  hasErrorSummary?: boolean;
+};
+
+/** Submits the form, and shows the error that belongs to no field. */
+export function SubmitButton({ hasErrorSummary, ...buttonProps }: ButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useFormContext();
+  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+  const hasFieldError = useStore(form.store, (state) => !state.isFieldsValid);
+  const formError = useStore(form.store, (state) => state.errorMap.onServer as string | undefined);
+  const errorMessage = formError ?? (hasErrorSummary && hasFieldError ? t('common.form.invalid') : undefined);
+
+  return (
+    <>
+      {errorMessage ? <InlineAlert message={errorMessage} /> : null}
+      <Button
+        changesData
+        {...buttonProps}
+        isLoading={isSubmitting}
+        onPress={() => void form.handleSubmit()}
+      />
+    </>
+  );
+}
+
+export function SubmitBar({ hint, ...buttonProps }: ButtonProps & { hint?: string }): ReactElement {
+  return (
+    <ActionBar hint={hint}>
+      <SubmitButton hasErrorSummary {...buttonProps} />
+    </ActionBar>
+  );
+}

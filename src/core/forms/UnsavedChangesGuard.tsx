@@ -1,0 +1,36 @@
+import { useStore } from '@tanstack/react-form';
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
+
+import { useFormContext } from './formContexts';
+
+/** Asks before Back discards a changed form. Leaving from the submission's `onSuccess` is not blocked. */
+export function UnsavedChangesGuard(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useFormContext();
+  const hasUnsavedChanges = useStore(
+    form.store,
+    (state) => !state.isDefaultValue && !state.isSubmitting && !(state.isSubmitSuccessful && state.isValid),
+  );
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmationSheet
+      title={t('common.form.discardTitle')}
+      message={t('common.form.discardMessage')}
+      confirmLabel={t('common.form.discard')}
+      cancelLabel={t('common.form.keepEditing')}
+      isDestructive
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(undefined)}
+    />
+  );
+}

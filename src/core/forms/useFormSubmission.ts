@@ -1,0 +1,40 @@
+import type { AnyFormApi } from '@tanstack/react-form';
+import { useMutation } from '@tanstack/react-query';
+
+import { ApiError } from '../api/ApiError';
+import { getErrorMessage, INLINE_ERROR } from '../api/queryClient';
+
+type Options<Values, Result> = {
+  mutationFn: (values: Values) => Promise<Result>;
+  onSuccess?: (result: Result, values: Values) => void;
+};
+
+/** Returns a form's `onSubmit`. A failure keeps the input, and shows each error beside its field. */
+export function useFormSubmission<Values, Result>(
+  options: Options<Values, Result>,
+): (submission: { value: Values; formApi: AnyFormApi }) => Promise<void> {
+  const { mutateAsync } = useMutation({ ...options, meta: INLINE_ERROR });
+
+  return async ({ value, formApi }) => {
+    try {
+      await mutateAsync(value);
+    } catch (error) {
+      showServerError(formApi, error);
+    }
+  };
+}
+
+/** An error that belongs to no mounted field is shown above the submit button. */
+function showServerError(formApi: AnyFormApi, error: unknown): void {
+  const fields: Record<string, string> = {};
+  const formMessages: string[] = [];
+  const fieldErrors = Object.entries(error instanceof ApiError ? error.fieldErrors : {});
+
+  for (const [path, message] of fieldErrors) {
+    const [fieldName = path] = path.split('.');
+    if (formApi.getFieldInfo(fieldName).instance) fields[fieldName] ??= message;
+    else formMessages.push(message);
+  }
+  const form = fieldErrors.length > 0 ? formMessages[0] : getErrorMessage(error);
+  formApi.setErrorMap({ onServer: { form, fields } });
+}

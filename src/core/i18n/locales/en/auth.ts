@@ -1,0 +1,22 @@
+export const auth = {
+  appName: 'Rollbook',
+  tagline: 'Your club, your events and your entries, in one place.',
+  language: 'Language',
+  contact: 'Mobile number or e-mail',
+  email: 'E-mail address',
+  contactRequired: 'Enter your mobile number or e-mail address',
+  emailRequired: 'Enter your e-mail address',
+  sendCode: 'Send code',
+  codeExplanation: 'We will send you a 6-digit code.',
+  privacyNotice: 'Privacy notice',
+  verify: {
+    title: 'Enter your code',
+    sentTo: 'We sent a 6-digit code to {{contact}}. It works for 10 minutes.',
+    code: '6-digit code',
+    codeIncomplete: 'Enter all 6 digits',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'You can ask for a new code in {{secondCount}} s',
+    resent: 'A new code is on its way',
+  },
+} as const;

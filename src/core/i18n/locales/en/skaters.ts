@@ -1,0 +1,1 @@
+export const skaters = {} as const;

@@ -1,0 +1,4 @@
+import type { attachments as englishAttachments } from '../en/attachments';
+import type { Translations } from '../translations';
+
+export const attachments: Translations<typeof englishAttachments> = {};

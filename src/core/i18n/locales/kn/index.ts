@@ -1,0 +1,49 @@
+import { account } from './account';
+import { approvals } from './approvals';
+import { attachments } from './attachments';
+import { audit } from './audit';
+import { auth } from './auth';
+import { circulars } from './circulars';
+import { clubAdministration } from './clubAdministration';
+import { common } from './common';
+import { directory } from './directory';
+import { districts } from './districts';
+import { entries } from './entries';
+import { eventEditor } from './eventEditor';
+import { events } from './events';
+import { home } from './home';
+import { manage } from './manage';
+import { notifications } from './notifications';
+import { onboarding } from './onboarding';
+import { payments } from './payments';
+import { people } from './people';
+import { receipts } from './receipts';
+import { records } from './records';
+import { refunds } from './refunds';
+import { skaters } from './skaters';
+
+export const kn = {
+  account,
+  approvals,
+  attachments,
+  audit,
+  auth,
+  circulars,
+  clubAdministration,
+  common,
+  directory,
+  districts,
+  entries,
+  eventEditor,
+  events,
+  home,
+  manage,
+  notifications,
+  onboarding,
+  payments,
+  people,
+  receipts,
+  records,
+  refunds,
+  skaters,
+};

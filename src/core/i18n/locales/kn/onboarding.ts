@@ -1,0 +1,13 @@
+import type { onboarding as englishOnboarding } from '../en/onboarding';
+import type { Translations } from '../translations';
+
+export const onboarding: Translations<typeof englishOnboarding> = {
+  title: 'Rollbook ಗೆ ಸ್ವಾಗತ',
+  roleQuestion: 'ಯಾರು ಸ್ಕೇಟ್ ಮಾಡುತ್ತಾರೆ?',
+  roleRequired: 'ಪೋಷಕರು ಅಥವಾ ಸ್ಕೇಟರ್ ಆರಿಸಿ',
+  roleDescription: { parent: 'ನಾನು ಮಕ್ಕಳ ಪರವಾಗಿ ನಿರ್ವಹಿಸುತ್ತೇನೆ', skater: 'ನನಗೆ 18 ತುಂಬಿದೆ, ನಾನೇ ಸ್ಕೇಟ್ ಮಾಡುತ್ತೇನೆ' },
+  staffNote: 'ತರಬೇತುದಾರರೇ ಅಥವಾ ಅಧಿಕಾರಿಯೇ? ಯಾವುದಾದರೂ ಒಂದನ್ನು ಆರಿಸಿ. ನಿಮ್ಮ ಪಾತ್ರವನ್ನು ರಾಜ್ಯ ಸಂಸ್ಥೆ ನೀಡುತ್ತದೆ.',
+  name: 'ನಿಮ್ಮ ಹೆಸರು',
+  nameHint: 'ಮಗುವಿನ ಹೆಸರಲ್ಲ, ನಿಮ್ಮದೇ ಹೆಸರು.',
+  signOut: 'ಬೇರೆ ಸಂಖ್ಯೆ ಅಥವಾ ಇ-ಮೇಲ್ ಬಳಸಿ',
+};

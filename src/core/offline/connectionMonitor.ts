@@ -1,0 +1,40 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { selectIsOffline, useConnectionStore } from '@/shared/state/connectionStore';
+
+import { callApi } from '../api/apiClient';
+
+const HEALTH_CHECK_INTERVAL_MS = 3000;
+
+/** Tracks the connection and the app's focus for React Query. Returns a function that stops doing so. */
+export function monitorConnection(): () => void {
+  // NetInfo's own reachability check calls a Google address; the health check below replaces it.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const unsubscribeFromDevice = NetInfo.addEventListener(({ isConnected }) => {
+    useConnectionStore.setState({ isDeviceConnected: isConnected !== false });
+  });
+
+  const unsubscribeFromStore = useConnectionStore.subscribe((state) =>
+    onlineManager.setOnline(!selectIsOffline(state)),
+  );
+  onlineManager.setOnline(!selectIsOffline(useConnectionStore.getState()));
+  const appStateSubscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+
+  // Any response marks the server as reachable again.
+  const intervalId = setInterval(() => {
+    const { isDeviceConnected, isServerReachable } = useConnectionStore.getState();
+    if (!isDeviceConnected || isServerReachable) return;
+    callApi((apiClient) => apiClient.GET('/health')).catch(() => undefined);
+  }, HEALTH_CHECK_INTERVAL_MS);
+
+  return () => {
+    clearInterval(intervalId);
+    appStateSubscription.remove();
+    unsubscribeFromStore();
+    unsubscribeFromDevice();
+  };
+}

@@ -1,0 +1,92 @@
+import { dehydrate, type DehydratedState, hydrate, type InfiniteData } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+
+import { queryClient } from '../api/queryClient';
+import { getServices } from '../device/services';
+import { useSessionStore } from '../session/sessionStore';
+
+const CACHE_KEY = 'queries';
+const SAVE_DELAY_MS = 500;
+const MAX_CACHE_LENGTH = 2_000_000;
+const MAX_PAGE_COUNT = 5;
+
+type CachedQuery = DehydratedState['queries'][number];
+type StoredCache = { owner: string; queries: CachedQuery[] };
+
+/** A cache is read only by the user and the app version that wrote it. */
+function getCacheOwner(): string | undefined {
+  const { user } = useSessionStore.getState();
+  return user ? `${user.id} ${Constants.expoConfig?.version}` : undefined;
+}
+
+export async function restoreQueries(): Promise<void> {
+  const json = await getServices().cacheStore.getItem(CACHE_KEY);
+  if (!json) return;
+  const { owner, queries } = JSON.parse(json) as StoredCache;
+  if (owner === getCacheOwner()) hydrate(queryClient, { queries, mutations: [] });
+}
+
+/** Saves the `OFFLINE_CACHE` queries shortly after each fetch. Returns a function that stops doing so. */
+export function persistQueryChanges(): () => void {
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || !event.query.meta?.isCachedOffline || timeoutId) return;
+    timeoutId = setTimeout(() => {
+      timeoutId = undefined;
+      saveQueries().catch(getServices().crashReporter.recordError);
+    }, SAVE_DELAY_MS);
+  });
+
+  return () => {
+    clearTimeout(timeoutId);
+    unsubscribe();
+  };
+}
+
+async function saveQueries(): Promise<void> {
+  const owner = getCacheOwner();
+  if (!owner) return;
+
+  const { queries } = dehydrate(queryClient, {
+    shouldDehydrateQuery: ({ meta, state }) =>
+      Boolean(meta?.isCachedOffline) && state.data !== undefined && !isRefusal(state.error),
+  });
+  const storedCache: StoredCache = { owner, queries: selectRecentQueries(queries.map(simplifyQuery)) };
+  await getServices().cacheStore.setItem(CACHE_KEY, JSON.stringify(storedCache));
+}
+
+/** A record that the server no longer shows to the user must not reappear offline. */
+function isRefusal(error: Error | null): boolean {
+  return error !== null && 'status' in error && (error.status === 403 || error.status === 404);
+}
+
+/** Keeps the first pages of the last good data, and marks it for a refetch. */
+function simplifyQuery(query: CachedQuery): CachedQuery {
+  const { data } = query.state;
+  const storedData = isPagedData(data)
+    ? { pages: data.pages.slice(0, MAX_PAGE_COUNT), pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT) }
+    : data;
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: storedData,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
+  };
+}
+
+function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data;
+}
+
+function selectRecentQueries(queries: CachedQuery[]): CachedQuery[] {
+  let totalLength = 0;
+  return queries
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .filter((query) => (totalLength += JSON.stringify(query).length) <= MAX_CACHE_LENGTH);
+}

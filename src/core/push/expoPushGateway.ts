@@ -1,0 +1,5 @@
+import type { PushGateway } from './pushGateway';
+
+export function createExpoPushGateway(): PushGateway {
+  return { registerToken: () => Promise.resolve(null), onReceive: () => () => undefined };
+}

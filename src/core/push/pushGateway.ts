@@ -1,0 +1,4 @@
+export type PushGateway = {
+  registerToken: () => Promise<null>;
+  onReceive: (handler: () => void) => () => void;
+};

@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+
+import type { Role, User } from '../api/types';
+
+/** `token` and `user` are both set or both `null`. Setting them to `null` signs the phone out. */
+type SessionState = { token: string | null; user: User | null };
+
+export const useSessionStore = create<SessionState>(() => ({ token: null, user: null }));
+
+export function hasAnyRole(user: User | null, roles: Role[]): boolean {
+  return user !== null && user.roles.some((role) => roles.includes(role));
+}
+
+export function isStaff(user: User | null): boolean {
+  return hasAnyRole(user, ['club_admin', 'district_official', 'state_admin']);
+}
+
+/** Stores the user that a response returned, unless the session has ended since. */
+export function updateCurrentUser(user: User): void {
+  if (useSessionStore.getState().user?.id === user.id) useSessionStore.setState({ user });
+}

@@ -1,0 +1,66 @@
+const { readdirSync } = require('node:fs');
+
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+const featureNames = readdirSync(`${__dirname}/src/features`);
+
+/** Imports go app → features → core → shared, and one feature reaches another through its index.ts only. */
+const IMPORT_ZONES = [
+  { target: './src/shared', from: ['./src/core', './src/features', './src/app'] },
+  { target: './src/core', from: ['./src/features', './src/app'] },
+  { target: './src/features', from: './src/app' },
+  { target: ['./src', './index.ts'], from: ['./dev', './test', './e2e', './server'] },
+  ...featureNames.map((featureName) => ({
+    target: `./src/features/${featureName}`,
+    from: './src/features',
+    except: [`./${featureName}`, ...featureNames.map((otherName) => `./${otherName}/index.ts`)],
+  })),
+];
+
+module.exports = defineConfig([
+  { ignores: ['server', '**/dist', '**/.expo', '**/android', '**/ios', 'src/core/api/generated'] },
+  expoConfig,
+  {
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/ignore': ['node_modules'],
+    },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
+    files: ['index.ts', '{src,dev}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: ['lucide-react-native', 'date-fns'].map((name) => ({
+            name,
+            allowTypeImports: true,
+            message: 'Import by path: Metro bundles the whole index.',
+          })),
+        },
+      ],
+      'react/jsx-no-literals': 'error',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Playwright's fixture callback `use` is not React's hook.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);

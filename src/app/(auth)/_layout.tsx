@@ -1,0 +1,3 @@
+export { ScreenStack as default } from '@/core/navigation/ScreenStack';
+
+export const unstable_settings = { anchor: 'sign-in' };

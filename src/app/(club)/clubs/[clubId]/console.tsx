@@ -1,0 +1,1 @@
+export { ClubConsoleScreen as default } from '@/features/approvals/screens/ClubConsoleScreen';

@@ -1,0 +1,1 @@
+export { ManagedEventListScreen as default } from '@/features/eventEditor/screens/ManagedEventListScreen';

@@ -1,0 +1,1 @@
+export { AddSkaterScreen as default } from '@/features/skaters/screens/AddSkaterScreen';

@@ -1,0 +1,1 @@
+export { RoleSetupScreen as default } from '@/features/onboarding/screens/RoleSetupScreen';

@@ -1,0 +1,1 @@
+export { MyEntriesScreen as default } from '@/features/entries/screens/MyEntriesScreen';

@@ -1,0 +1,2 @@
+export { CodeForm } from './components/CodeForm';
+export { requestCode } from './requestCode';

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useConfigQuery } from '@/core/api/referenceQueries';
+import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
+import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { Touchable } from '@/shared/components/Touchable';
+import { Typography } from '@/shared/components/Typography';
+import { MIN_TOUCH_SIZE, spacingScale } from '@/shared/theme';
+
+import { LanguageChips } from '../components/LanguageChips';
+import { WelcomeHero } from '../components/WelcomeHero';
+import { requestCode } from '../requestCode';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isEmailOnly = useConfigQuery().data?.isSmsEnabled === false;
+  const onSubmit = useFormSubmission({
+    mutationFn: ({ contact }: { contact: string }) => requestCode(contact),
+    onSuccess: (params) => router.push({ pathname: '/verify', params }),
+  });
+  const form = useAppForm({ ...FORM_OPTIONS, defaultValues: { contact: '' }, onSubmit });
+  const requiredMessage = t(isEmailOnly ? 'auth.emailRequired' : 'auth.contactRequired');
+
+  return (
+    <Screen header={<LanguageChips />}>
+      <ScrollContent style={styles.content}>
+        <WelcomeHero />
+        <View style={styles.form}>
+          <form.AppField
+            name="contact"
+            validators={{ onDynamic: ({ value }) => (value.trim() ? undefined : requiredMessage) }}
+          >
+            {(field) => (
+              <field.FormTextInput
+                label={t(isEmailOnly ? 'auth.email' : 'auth.contact')}
+                icon={isEmailOnly || /[a-z@]/i.test(field.state.value) ? Mail : Smartphone}
+                inputMode="email"
+                autoComplete={isEmailOnly ? 'email' : 'username'}
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="send"
+                onSubmitEditing={() => void form.handleSubmit()}
+              />
+            )}
+          </form.AppField>
+          <form.AppForm>
+            <form.SubmitButton label={t('auth.sendCode')} />
+          </form.AppForm>
+          <Typography variant="small" color="secondaryText" align="center">
+            {t('auth.codeExplanation')}
+          </Typography>
+        </View>
+        <Touchable role="link" onPress={() => router.push('/privacy')} style={styles.privacyLink}>
+          <Typography variant="small" color="secondaryText" style={styles.underlined}>
+            {t('auth.privacyNotice')}
+          </Typography>
+        </Touchable>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    justifyContent: 'space-between',
+    paddingHorizontal: spacingScale.xl,
+    paddingBottom: spacingScale.sm,
+  },
+  form: { gap: spacingScale.md },
+  privacyLink: { minHeight: MIN_TOUCH_SIZE, alignSelf: 'center', justifyContent: 'center' },
+  underlined: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { callApi } from '@/core/api/apiClient';
+import { useSessionStore } from '@/core/session/sessionStore';
+import { Screen } from '@/shared/components/Screen';
+
+import { CodeForm } from '../components/CodeForm';
+
+export function VerifyCodeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { contact = '', resendAfterSeconds = '0' } = useLocalSearchParams<{
+    contact?: string;
+    resendAfterSeconds?: string;
+  }>();
+
+  return (
+    <Screen>
+      <CodeForm
+        contact={contact}
+        resendAfterSeconds={Number(resendAfterSeconds)}
+        submitLabel={t('auth.verify.submit')}
+        verifyCode={(code) =>
+          callApi((apiClient) => apiClient.POST('/auth/verify', { body: { contact, code } }))
+        }
+        onSuccess={({ token, user }) => useSessionStore.setState({ token, user })}
+      />
+    </Screen>
+  );
+}

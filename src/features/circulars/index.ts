@@ -1,0 +1,1 @@
+export { LatestCircularSection } from './components/LatestCircularSection';

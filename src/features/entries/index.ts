@@ -1,0 +1,3 @@
+export { HomeEntriesSection } from './components/HomeEntriesSection';
+export { PaymentDueCards } from './components/PaymentDueCards';
+export { SkaterEntryHistory } from './components/SkaterEntryHistory';

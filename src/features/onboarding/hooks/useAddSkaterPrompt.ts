@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+let isPromptScheduled = false;
+
+/** Add Skater sits behind the guard that Role Setup opens, so it can be shown only once the tabs are mounted. */
+export function scheduleAddSkaterPrompt(): void {
+  isPromptScheduled = true;
+}
+
+export function useAddSkaterPrompt(): void {
+  useEffect(() => {
+    if (!isPromptScheduled) return;
+    isPromptScheduled = false;
+    router.push('/skaters/new?source=onboarding');
+  }, []);
+}

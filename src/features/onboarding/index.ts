@@ -1,0 +1,1 @@
+export { useAddSkaterPrompt } from './hooks/useAddSkaterPrompt';

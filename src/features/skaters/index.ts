@@ -1,0 +1,1 @@
+export { OwnSkatersSection } from './components/OwnSkatersSection';

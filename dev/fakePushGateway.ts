@@ -1,0 +1,5 @@
+import type { PushGateway } from '@/core/push/pushGateway';
+
+export function createFakePushGateway(_apiBaseUrl: string): PushGateway {
+  return { registerToken: () => Promise.resolve(null), onReceive: () => () => undefined };
+}

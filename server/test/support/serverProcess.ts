@@ -10,7 +10,11 @@ const controlRouter = Router().post(
   '/test/:controlName',
   express.json({ limit: '20mb' }),
   async (req, res) => {
-    res.json({ result: await controls[req.params.controlName](...req.body) });
+    try {
+      res.json({ result: await controls[req.params.controlName](...req.body) });
+    } catch (error) {
+      res.status(500).json({ error: error.stack });
+    }
   },
 );
 

@@ -1,0 +1,27 @@
+import { test } from '../support/screenshotFixtures';
+
+test('sign-in and Role Setup', async ({ page, server, openApp, capture, t }) => {
+  await openApp('/');
+  await page.getByLabel(t('auth.contact')).fill('81234');
+  await page.getByRole('button', { name: t('auth.sendCode') }).click();
+  await page.getByRole('alert').waitFor();
+  await capture('sign-in-invalid');
+
+  await page.getByLabel(t('auth.contact')).fill('81234 56789');
+  await capture('sign-in');
+  await page.getByRole('button', { name: t('auth.sendCode') }).click();
+  await page.getByLabel(t('auth.verify.code')).fill('482');
+  await capture('verify-code');
+
+  await page.getByLabel(t('auth.verify.code')).fill(await server.call('getLastCode'));
+  await page.getByRole('button', { name: t('common.continue') }).click();
+  await capture('role-setup-invalid');
+  await page.getByLabel(t('onboarding.name')).fill('Lakshmi Rao');
+  await page.getByRole('radio', { name: t('common.role.parent') }).click();
+  await capture('role-setup');
+});
+
+test('unknown link', async ({ server, openApp, capture }) => {
+  await openApp('/unknown', await server.call('createUser'));
+  await capture('not-found');
+});

@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText, press } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { server } from '../support/server';
+
+async function requestCode(contact) {
+  await enterText('Mobile number or e-mail', contact);
+  await press('Send code');
+  await screen.findByText('Enter your code');
+}
+
+it('opens the tabs for a known user after the sixth digit', async () => {
+  const user = await server.call('createUser');
+  await renderApp();
+  await requestCode(user.contact);
+
+  await enterText('6-digit code', await server.call('getLastCode'));
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+it('opens Role Setup for a new user', async () => {
+  await renderApp();
+  await requestCode('new@example.org');
+
+  await enterText('6-digit code', await server.call('getLastCode'));
+
+  expect(await screen.findByText('Who is skating?')).toBeOnTheScreen();
+});
+
+it('shows the server’s message beside an invalid contact and keeps the text', async () => {
+  await renderApp();
+  await enterText('Mobile number or e-mail', '81234');
+
+  await press('Send code');
+
+  expect(
+    await screen.findByText('Enter a 10-digit Indian mobile number or an e-mail address'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Mobile number or e-mail')).toHaveDisplayValue('81234');
+});
+
+it('accepts the right code after a wrong one', async () => {
+  await renderApp();
+  await requestCode('8123456789');
+  const code = await server.call('getLastCode');
+  await enterText('6-digit code', code === '000000' ? '111111' : '000000');
+  await screen.findByText('That code is wrong or has expired');
+
+  await enterText('6-digit code', `Code: ${code}`);
+
+  expect(await screen.findByText('Who is skating?')).toBeOnTheScreen();
+});
+
+it('submits an unchanged form again after a refusal', async () => {
+  await server.request({}, 'POST', '/auth/code', { contact: '8123456789' });
+  await renderApp();
+  await enterText('Mobile number or e-mail', '8123456789');
+  await press('Send code');
+  await screen.findByText('Please wait 30 s and try again');
+  await server.call('advanceSeconds', 30);
+
+  await press('Send code');
+
+  expect(await screen.findByText('Enter your code')).toBeOnTheScreen();
+});
+
+it('keeps the language chosen before sign-in across a restart', async () => {
+  const phone = await renderApp();
+  await press('ಕನ್ನಡ', 'radio');
+  await screen.findByText('ಕೋಡ್ ಕಳುಹಿಸಿ');
+
+  await renderApp({ phone });
+
+  expect(await screen.findByText('ಕೋಡ್ ಕಳುಹಿಸಿ')).toBeOnTheScreen();
+});

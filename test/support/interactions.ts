@@ -1,0 +1,29 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+/** Presses the control once it is present and enabled. A sheet's control comes after the screen's, and wins. */
+export async function press(name: string | RegExp, role = 'button') {
+  const control = await waitFor(() => {
+    const lastControl = screen.getAllByRole(role, { name }).at(-1);
+    expect(lastControl).toBeEnabled();
+    return lastControl;
+  });
+  fireEvent.press(control);
+}
+
+export async function enterText(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Chooses `YYYY-MM-DD` or `HH:mm` in the system picker of the field whose label starts with `label`. */
+export async function pickDate(label: string, value: string) {
+  await press(new RegExp(`^${label}(,|$)`));
+  const picker = await waitFor(() => screen.UNSAFE_getByType('DateTimePicker'));
+  fireEvent(
+    picker,
+    'valueChange',
+    {},
+    new Date(value.includes(':') ? `2000-01-15T${value}` : `${value}T12:00`),
+  );
+  if (Platform.OS === 'ios') await press('Done');
+}

@@ -1,0 +1,50 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act } from '@testing-library/react-native';
+
+import { NativeDatePicker } from '@/core/device/NativeDatePicker';
+
+import { server } from './server';
+import { createFakePushGateway } from '../../dev/fakePushGateway';
+
+/** A phone's storage and device services. Passing the same phone to `renderApp` again is a cold start. */
+export function createPhone() {
+  const storage = { token: null, cache: new Map() };
+  const network = { isConnected: true, isServerReachable: true };
+
+  const services = {
+    apiBaseUrl: server.url,
+    fetch: jest.fn((request, init) =>
+      network.isConnected && network.isServerReachable
+        ? fetch(request, init)
+        : Promise.reject(new TypeError('Network request failed')),
+    ),
+    tokenStore: {
+      getToken: async () => storage.token,
+      setToken: async (token) => void (storage.token = token),
+      deleteToken: async () => void (storage.token = null),
+    },
+    cacheStore: {
+      getItem: async (key) => storage.cache.get(key) ?? null,
+      setItem: async (key, value) => void storage.cache.set(key, value),
+      clear: async () => storage.cache.clear(),
+    },
+    pushGateway: createFakePushGateway(server.url),
+    crashReporter: { recordError: jest.fn((error) => console.error(error)) },
+    fileService: {
+      pickImage: jest.fn(),
+      pickPdf: jest.fn(),
+      sharePdf: jest.fn(async () => {}),
+      deleteTemporaryFiles: jest.fn(),
+    },
+    openSystemSettings: jest.fn(async () => {}),
+    DatePicker: NativeDatePicker,
+  };
+
+  function setAirplaneMode(isEnabled) {
+    network.isConnected = !isEnabled;
+    const [listener] = NetInfo.addEventListener.mock.lastCall;
+    act(() => listener({ isConnected: !isEnabled }));
+  }
+
+  return { storage, network, services, setAirplaneMode };
+}

@@ -1,0 +1,81 @@
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Image from 'lucide-react-native/icons/image';
+import Link from 'lucide-react-native/icons/link';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import type { Attachment } from '@/core/api/types';
+import { RetryAlert } from '@/core/components/QueryContent';
+import { getServices } from '@/core/device/services';
+import { Button } from '@/shared/components/Button';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { colorTokens } from '@/shared/theme';
+
+import { formatFileSize } from '../formatFileSize';
+import { useAttachmentUpload } from '../hooks/useAttachmentUpload';
+
+const FILE_SOURCES = [
+  { source: 'pdf', icon: FileText },
+  { source: 'camera', icon: Camera },
+  { source: 'library', icon: Image },
+] as const;
+
+type Props = { pageNumber: number; onAdd: (attachment: Attachment) => void; onSelectLink: () => void };
+
+export function AttachmentSourceList({ pageNumber, onAdd, onSelectLink }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { pickAndUpload, pickFailure, uploadingFile, uploadError, retryUpload } = useAttachmentUpload(
+    pageNumber,
+    onAdd,
+  );
+
+  if (uploadingFile) {
+    const uploadLabel = t('attachments.uploading', { size: formatFileSize(uploadingFile.bytes.length) });
+    return (
+      <ScrollContent>
+        <ListGroup>
+          <ListRow
+            leading={<ActivityIndicator aria-label={uploadLabel} color={colorTokens.accent} />}
+            title={uploadingFile.name}
+            subtitle={uploadLabel}
+          />
+        </ListGroup>
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <ScrollContent>
+      {uploadError && <RetryAlert error={uploadError} onRetry={retryUpload} />}
+      {pickFailure && (
+        <InlineAlert message={t(`attachments.pickFailure.${pickFailure}`)}>
+          {pickFailure === 'permission_denied' && (
+            <Button
+              variant="link"
+              isCompact
+              label={t('common.openSettings')}
+              onPress={() => void getServices().openSystemSettings()}
+            />
+          )}
+        </InlineAlert>
+      )}
+      <ListGroup>
+        {FILE_SOURCES.map(({ source, icon }) => (
+          <ListRow
+            key={source}
+            icon={icon}
+            title={t(`attachments.source.${source}`)}
+            changesData
+            onPress={() => void pickAndUpload(source)}
+          />
+        ))}
+        <ListRow icon={Link} title={t('attachments.source.link')} onPress={onSelectLink} />
+      </ListGroup>
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,2 @@
+export { AttachmentList } from './components/AttachmentList';
+export { FormAttachmentsInput } from './components/FormAttachmentsInput';

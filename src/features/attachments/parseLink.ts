@@ -1,0 +1,12 @@
+import type { Attachment } from '@/core/api/types';
+
+const LINK_PATTERN = /^(?:https:\/\/)?((?:[^\s./:?#@]+\.)+[^\s./:?#@]+)((?::\d+)?(?:[/?#]\S*)?)$/i;
+
+/** Returns the attachment for an https address, whose scheme may be omitted, or `undefined` for other text. */
+export function parseLink(text: string): Attachment | undefined {
+  const [, hostname, suffix = ''] = LINK_PATTERN.exec(text.trim()) ?? [];
+  if (!hostname) return undefined;
+  const name = hostname.toLowerCase();
+  const url = `https://${name}${suffix}`;
+  return { source: url, name, type: 'link', byteCount: null, url };
+}

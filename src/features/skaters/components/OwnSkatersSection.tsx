@@ -1,5 +1,49 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function OwnSkatersSection(): ReactElement | null {
-  return null;
+import { QuerySectionContent } from '@/core/components/QueryContent';
+import { Avatar } from '@/shared/components/Avatar';
+import { IconTile } from '@/shared/components/IconTile';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { Section } from '@/shared/components/SectionHeading';
+import { calculateAge } from '@/shared/formatting/dates';
+
+import { useOwnSkatersQuery } from '../hooks/skaterQueries';
+import { MembershipStatusChip } from './MembershipStatusChip';
+
+export function OwnSkatersSection(): ReactElement {
+  const { t } = useTranslation();
+  const query = useOwnSkatersQuery();
+
+  return (
+    <Section title={t('skaters.yourSkaters')}>
+      <QuerySectionContent query={query} placeholder="rows">
+        {(skaters) => (
+          <ListGroup>
+            {skaters.map((skater) => (
+              <ListRow
+                key={skater.id}
+                leading={<Avatar name={skater.fullName} photoUrl={skater.thumbnailUrl} />}
+                title={skater.fullName}
+                subtitle={skater.clubName ?? t('common.age', { age: calculateAge(skater.dob) })}
+                trailing={<MembershipStatusChip skater={skater} />}
+                onPress={() => router.push(`/skaters/${skater.id}`)}
+              />
+            ))}
+            <ListRow
+              changesData
+              leading={<IconTile icon={Plus} size={40} isRound />}
+              title={t('skaters.add')}
+              titleColor="accent"
+              subtitle={skaters.length === 0 ? t('skaters.addHint') : null}
+              onPress={() => router.push('/skaters/new')}
+            />
+          </ListGroup>
+        )}
+      </QuerySectionContent>
+    </Section>
+  );
 }

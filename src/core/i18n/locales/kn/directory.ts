@@ -1,4 +1,65 @@
 import type { directory as englishDirectory } from '../en/directory';
 import type { Translations } from '../translations';
 
-export const directory: Translations<typeof englishDirectory> = {};
+export const directory: Translations<typeof englishDirectory> = {
+  title: 'ಕ್ಲಬ್ ಮತ್ತು ಜಿಲ್ಲೆಗಳು',
+  clubs: 'ಕ್ಲಬ್‌ಗಳು',
+  districts: 'ಜಿಲ್ಲೆಗಳು',
+  searchClubs: 'ಕ್ಲಬ್ ಅಥವಾ ಜಿಲ್ಲೆ ಹುಡುಕಿ',
+  searchDistricts: 'ಜಿಲ್ಲೆ ಹುಡುಕಿ',
+  chooseClubFor: '{{name}} ಅವರಿಗೆ ಕ್ಲಬ್ ಆರಿಸಿ',
+  yourApplications: 'ನಿಮ್ಮ ಅರ್ಜಿಗಳು',
+  memberCount_one: '{{count}} ಸ್ಕೇಟರ್',
+  memberCount_other: '{{count}} ಸ್ಕೇಟರ್‌ಗಳು',
+  clubCount_one: '{{count}} ಕ್ಲಬ್',
+  clubCount_other: '{{count}} ಕ್ಲಬ್‌ಗಳು',
+  noClubs: { title: 'ಇನ್ನೂ ಕ್ಲಬ್‌ಗಳಿಲ್ಲ', message: 'ಜಿಲ್ಲೆ ಅನುಮೋದಿಸಿದ ನಂತರ ಕ್ಲಬ್‌ಗಳು ಇಲ್ಲಿ ಕಾಣುತ್ತವೆ.' },
+  noDistricts: { title: 'ಇನ್ನೂ ಜಿಲ್ಲೆಗಳಿಲ್ಲ', message: 'ರಾಜ್ಯ ಸಂಸ್ಥೆ ಇನ್ನೂ ಜಿಲ್ಲೆಗಳನ್ನು ಸೇರಿಸಿಲ್ಲ.' },
+  clubStatus: { pending: 'ಅನುಮೋದನೆ ಬಾಕಿ', approved: 'ಅನುಮೋದಿತ', rejected: 'ತಿರಸ್ಕೃತ', suspended: 'ಅಮಾನತು' },
+  picker: {
+    title: 'ಕ್ಲಬ್ ಆರಿಸಿ',
+    search: 'ಎಲ್ಲಾ ಕ್ಲಬ್‌ಗಳಲ್ಲಿ ಹುಡುಕಿ',
+    emptyTitle: 'ಇಲ್ಲಿ ಇನ್ನೂ ಕ್ಲಬ್‌ಗಳಿಲ್ಲ',
+    emptyMessage: 'ಬೇರೆ ಜಿಲ್ಲೆಯ ಕ್ಲಬ್‌ಗಾಗಿ ಹುಡುಕಿ.',
+  },
+  contact: {
+    title: 'ಸಂಪರ್ಕ',
+    call: 'ಕರೆ ಮಾಡಿ',
+    email: 'ಇ-ಮೇಲ್ ಕಳುಹಿಸಿ',
+    none: 'ಇನ್ನೂ ಸಂಪರ್ಕ ವಿವರಗಳಿಲ್ಲ',
+    noApp: 'ಇದಕ್ಕೆ ಬೇಕಾದ ಆ್ಯಪ್ ಈ ಫೋನ್‌ನಲ್ಲಿ ಇಲ್ಲ',
+  },
+  club: {
+    title: 'ಕ್ಲಬ್',
+    address: 'ತರಬೇತಿ ಸ್ಥಳ',
+    district: 'ಜಿಲ್ಲಾ ಸಂಸ್ಥೆ',
+    yourSkaters: 'ಇಲ್ಲಿರುವ ನಿಮ್ಮ ಸ್ಕೇಟರ್‌ಗಳು',
+    notice: {
+      pending: 'ಜಿಲ್ಲೆ ಈ ಅರ್ಜಿಯನ್ನು ಪರಿಶೀಲಿಸುತ್ತಿದೆ. ಅನುಮೋದನೆಯ ನಂತರ ಸ್ಕೇಟರ್‌ಗಳು ಸೇರಬಹುದು.',
+      rejected: 'ಈ ಅರ್ಜಿ ತಿರಸ್ಕೃತವಾಗಿದೆ. ಅದೇ ಹೆಸರಿನಲ್ಲಿ ಮತ್ತೆ ಅರ್ಜಿ ಸಲ್ಲಿಸಬಹುದು.',
+      suspended: 'ಈ ಕ್ಲಬ್ ಅಮಾನತಿನಲ್ಲಿದೆ. ಹೊಸ ಸದಸ್ಯರನ್ನು ಅಥವಾ ನೋಂದಣಿಗಳನ್ನು ಸ್ವೀಕರಿಸುವುದಿಲ್ಲ.',
+    },
+    reason: 'ಕಾರಣ: {{reason}}',
+    applyAgain: 'ಮತ್ತೆ ಅರ್ಜಿ ಸಲ್ಲಿಸಿ',
+  },
+  join: {
+    action: 'ಸೇರಲು ವಿನಂತಿಸಿ',
+    needsSkater: 'ಮೊದಲು ಸ್ಕೇಟರ್ ಸೇರಿಸಿ, ನಂತರ ವಿನಂತಿಸಿ.',
+    title: 'ಯಾರು ಸೇರಬೇಕು?',
+    message: '{{clubName}} ಸ್ಕೇಟರ್‌ನ ಪ್ರೊಫೈಲ್ ಮತ್ತು ನಿಮ್ಮ ಸಂಪರ್ಕ ವಿವರಗಳನ್ನು ನೋಡಿ ನಿರ್ಧರಿಸುತ್ತದೆ.',
+    confirm: 'ವಿನಂತಿ ಕಳುಹಿಸಿ',
+  },
+  district: { title: 'ಜಿಲ್ಲೆ' },
+  registration: {
+    title: 'ಕ್ಲಬ್ ನೋಂದಾಯಿಸಿ',
+    introduction:
+      'ಪ್ರತಿ ಅರ್ಜಿಯನ್ನು ಜಿಲ್ಲಾ ಸಂಸ್ಥೆ ಪರಿಶೀಲಿಸುತ್ತದೆ. ಅನುಮೋದನೆಯ ನಂತರ ಕ್ಲಬ್ ಪಟ್ಟಿಯಲ್ಲಿ ಕಾಣುತ್ತದೆ ಮತ್ತು ರಾಜ್ಯ ಸಂಸ್ಥೆ ಅದರ ನಿರ್ವಾಹಕರನ್ನು ನೇಮಿಸುತ್ತದೆ.',
+    name: 'ಕ್ಲಬ್ ಹೆಸರು',
+    district: 'ಜಿಲ್ಲೆ',
+    phone: 'ಸಾರ್ವಜನಿಕ ದೂರವಾಣಿ ಸಂಖ್ಯೆ',
+    email: 'ಸಾರ್ವಜನಿಕ ಇ-ಮೇಲ್ ವಿಳಾಸ',
+    publicHint: 'Rollbook ಬಳಸುವ ಎಲ್ಲರಿಗೂ ಇದು ಕಾಣುತ್ತದೆ.',
+    submit: 'ಅರ್ಜಿ ಕಳುಹಿಸಿ',
+    sent: 'ಅರ್ಜಿ ಕಳುಹಿಸಲಾಗಿದೆ',
+  },
+};

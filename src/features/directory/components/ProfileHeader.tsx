@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/shared/components/Card';
+import { RinkIllustration } from '@/shared/components/RinkIllustration';
+import { ChipRow } from '@/shared/components/StatusChip';
+import { Typography } from '@/shared/components/Typography';
+import { type ColorToken, spacingScale } from '@/shared/theme';
+
+type Props = {
+  /** An `Avatar` or an `IconTile`. */
+  image: ReactNode;
+  name: string;
+  subtitle: string;
+  color?: ColorToken;
+  /** `StatusChip`s below the subtitle. */
+  children?: ReactNode;
+};
+
+/** The card at the top of a skater's, a club's or a district's screen. */
+export function ProfileHeader({ image, name, subtitle, color, children }: Props): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <RinkIllustration width={240} color={color} style={styles.rink} />
+      {image}
+      <View>
+        <Typography role="heading" variant="title">
+          {name}
+        </Typography>
+        <Typography color="secondaryText">{subtitle}</Typography>
+      </View>
+      {children ? <ChipRow>{children}</ChipRow> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacingScale.md },
+  rink: { position: 'absolute', top: -76, right: -64 },
+});

@@ -1,0 +1,41 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from '@/core/api/apiClient';
+import type { Club, ClubDetail, District, operations } from '@/core/api/types';
+import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+
+type ListFilters<OperationId extends 'listClubs' | 'listDistricts'> = Omit<
+  NonNullable<operations[OperationId]['parameters']['query']>,
+  'cursor'
+>;
+
+export function useClubListQuery(filters: ListFilters<'listClubs'>): PagedQuery<Club> {
+  return usePagedQuery({
+    queryKey: ['clubs', filters],
+    requestPage: (apiClient, cursor) =>
+      apiClient.GET('/clubs', { params: { query: { ...filters, cursor } } }),
+  });
+}
+
+export function useClubQuery(clubId: string): UseQueryResult<ClubDetail> {
+  return useQuery({
+    queryKey: ['club', clubId],
+    queryFn: () => callApi((apiClient) => apiClient.GET('/clubs/{clubId}', { params: { path: { clubId } } })),
+  });
+}
+
+export function useDistrictListQuery(filters: ListFilters<'listDistricts'>): PagedQuery<District> {
+  return usePagedQuery({
+    queryKey: ['districts', filters],
+    requestPage: (apiClient, cursor) =>
+      apiClient.GET('/districts', { params: { query: { ...filters, cursor } } }),
+  });
+}
+
+export function useDistrictQuery(districtId: string): UseQueryResult<District> {
+  return useQuery({
+    queryKey: ['district', districtId],
+    queryFn: () =>
+      callApi((apiClient) => apiClient.GET('/districts/{districtId}', { params: { path: { districtId } } })),
+  });
+}

@@ -1,0 +1,65 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { callApi } from '@/core/api/apiClient';
+import { INLINE_ERROR } from '@/core/api/queryClient';
+import { Button } from '@/shared/components/Button';
+import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
+import { getShortName } from '@/shared/formatting/text';
+import { showToast } from '@/shared/state/toastStore';
+
+import { describeMembershipEnd, type SkaterWithMembership } from '../membership';
+
+/** Cancels a pending request or leaves the club, after a confirmation. */
+export function EndMembershipButton({ skater }: { skater: SkaterWithMembership }): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Button
+        variant="danger"
+        isCompact
+        changesData
+        label={t(`skaters.membership.end.${skater.membershipStatus}.action`)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <EndMembershipSheet skater={skater} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+function EndMembershipSheet({
+  skater,
+  onClose,
+}: {
+  skater: SkaterWithMembership;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const textKey = `skaters.membership.end.${skater.membershipStatus}` as const;
+  const mutation = useMutation({
+    mutationFn: () =>
+      callApi((apiClient) =>
+        apiClient.DELETE('/skaters/{skaterId}/membership', { params: { path: { skaterId: skater.id } } }),
+      ),
+    onSuccess: () => {
+      onClose();
+      showToast(t(`${textKey}.done`, { name: getShortName(skater.fullName), clubName: skater.clubName }));
+    },
+    meta: INLINE_ERROR,
+  });
+
+  return (
+    <ConfirmationSheet
+      title={t(`${textKey}.title`)}
+      message={describeMembershipEnd(skater)}
+      confirmLabel={t(`${textKey}.action`)}
+      isDestructive
+      mutation={mutation}
+      onConfirm={() => mutation.mutate()}
+      onClose={onClose}
+    />
+  );
+}

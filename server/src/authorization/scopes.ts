@@ -5,6 +5,10 @@ export function assertAllowed(isAllowed: boolean): void {
   if (!isAllowed) throw new RequestError('forbidden');
 }
 
+export function isStaff(user: SessionUser): boolean {
+  return user.isStateAdmin || user.officialDistrictIds.length > 0 || user.adminClubIds.length > 0;
+}
+
 export function hasClubScope(user: SessionUser, clubId: string): boolean {
   return user.isStateAdmin || user.adminClubIds.includes(clubId);
 }
@@ -21,6 +25,11 @@ export function assertStateAdmin(user: SessionUser): void {
 /** Passes the users who can create events and circulars somewhere. */
 export function assertOrganizer(user: SessionUser): void {
   assertAllowed(user.isStateAdmin || user.officialDistrictIds.length > 0);
+}
+
+/** Passes the users who can decide the requests of some club. */
+export function assertApprover(user: SessionUser): void {
+  assertAllowed(user.isStateAdmin || user.adminClubIds.length > 0);
 }
 
 export function assertClubScope(user: SessionUser, clubId: string): void {

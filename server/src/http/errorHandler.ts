@@ -59,6 +59,9 @@ function convertToRequestError(error: unknown): RequestError {
 function convertUniqueViolation({ constraint }: pg.DatabaseError): RequestError {
   if (constraint === 'districts_name_key') return new RequestError('district_name_taken', { field: 'name' });
   if (constraint === 'clubs_name_key') return new RequestError('club_name_taken', { field: 'name' });
+  if (constraint === 'users_phone_key' || constraint === 'users_email_key') {
+    return new RequestError('contact_taken', { field: 'contact' });
+  }
   // Concurrent create requests with one client-generated ID both pass assertNotCreated.
   return new RequestError(constraint?.endsWith('_pkey') ? 'already_created' : 'internal_error');
 }

@@ -1,7 +1,7 @@
 import type { RequestHandler } from 'express';
 
 import type { Dependencies } from '../dependencies.js';
-import { createAccountRouter } from '../features/account/routes.js';
+import { createAccountRouter, createPrivacyNoticeRouter } from '../features/account/routes.js';
 import { createApprovalRouter } from '../features/approvals/routes.js';
 import { createAuditRouter } from '../features/audit/routes.js';
 import { createSignInRouter, createSignOutRouter } from '../features/auth/routes.js';
@@ -28,6 +28,7 @@ export function createPublicRouters(dependencies: Dependencies): RequestHandler[
   return [
     createFileDownloadRouter(dependencies),
     createPaymentCallbackRouter(dependencies),
+    createPrivacyNoticeRouter(dependencies),
     createSignInRouter(dependencies),
     createSystemRouter(dependencies),
   ];

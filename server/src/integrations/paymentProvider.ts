@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
+import { createTextSchema } from '../http/fields.js';
 import type { Gateway } from './gateway.js';
 
 const orderResultSchema = z.object({
   status: z.enum(['created', 'success', 'failed']),
-  providerTxnId: z.string().nullish(),
+  providerTxnId: createTextSchema(1, 200).nullish(),
   checkoutUrl: z.url({ protocol: /^https?$/ }).nullish(),
 });
 
-const refundResultSchema = z.object({ providerRefundId: z.string().min(1) });
+const refundResultSchema = z.object({ providerRefundId: createTextSchema(1, 200) });
 
 export type Order = { orderId: string; amountPaise: number };
 export type OrderResult = z.infer<typeof orderResultSchema>;

@@ -7,7 +7,14 @@ export const MAX_TOKENS_PER_PUSH = 500;
 export type PushToken = { token: string; platform: 'android' | 'ios' };
 
 /** Holds nothing specific to one recipient's inbox row, so that one payload serves a batch of tokens. */
-export type PushPayload = { type: string; title: string; body: string; targetType: string; targetId: string };
+export type PushPayload = {
+  id: string;
+  type: string;
+  title: string;
+  body: string;
+  targetType: string;
+  targetId: string;
+};
 
 export type PushSender = {
   /** `tokens` holds at most `MAX_TOKENS_PER_PUSH` elements. */

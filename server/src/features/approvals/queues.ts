@@ -1,4 +1,4 @@
-import { assertAllowed, assertClubScope } from '../../authorization/scopes.js';
+import { assertApprover, assertClubScope } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import { mapPage, type Page } from '../../http/pagination.js';
@@ -68,9 +68,4 @@ export async function decideEntryQueue(
 function assertQueueScope(user: SessionUser, clubId: string | undefined): void {
   assertApprover(user);
   if (clubId) assertClubScope(user, clubId);
-}
-
-/** Passes the users who can decide the requests of some club. */
-function assertApprover(user: SessionUser): void {
-  assertAllowed(user.isStateAdmin || user.adminClubIds.length > 0);
 }

@@ -2,12 +2,12 @@ import type { PoolClient } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
+import { buildCircularManageability, buildCircularVisibility } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
 import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import { type Audience, buildAudienceQuery } from '../notifications/broadcasts.js';
 import type { Circular, CircularListQuery, NewCircular } from './schemas.js';
-import { buildCircularManageability, buildCircularVisibility } from './visibility.js';
 
 export type CircularRow = Omit<Circular, 'attachments'> & { attachments: string[] };
 

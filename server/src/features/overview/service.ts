@@ -1,4 +1,4 @@
-import { assertAllowed } from '../../authorization/scopes.js';
+import { assertAllowed, isStaff } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Queryable } from '../../database/query.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -35,8 +35,4 @@ async function getQueues(database: Queryable, user: SessionUser): Promise<Queues
     user.isStateAdmin ? getRefundQueueSummary(database) : { refundCount: 0, totalPaise: 0 },
   ]);
   return { ...associationQueues, clubQueues, refundCount, refundTotalPaise: totalPaise };
-}
-
-function isStaff(user: SessionUser): boolean {
-  return user.isStateAdmin || user.officialDistrictIds.length > 0 || user.adminClubIds.length > 0;
 }

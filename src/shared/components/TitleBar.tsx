@@ -43,7 +43,7 @@ export function TitleBar({ title, hasBackButton = true, action }: TitleBarProps)
 
 const styles = StyleSheet.create({
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacingScale.xs },
-  side: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
   action: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { EventSummary } from '@/core/api/types';
 import { i18n } from '@/core/i18n/i18n';
 import { formatRupees } from '@/shared/formatting/numbers';
+import { formatDistrictName } from '@/shared/formatting/text';
 import { type ColorToken, disciplineColors } from '@/shared/theme';
 
 export function getEventColor({ disciplines: [discipline = 'speed'] }: EventSummary): ColorToken {
@@ -9,4 +10,9 @@ export function getEventColor({ disciplines: [discipline = 'speed'] }: EventSumm
 
 export function formatFee({ feeInr }: EventSummary): string {
   return feeInr > 0 ? formatRupees(feeInr) : i18n.t('common.free');
+}
+
+/** `State`, or the district's name. */
+export function formatLevel({ districtName, districtKannadaName }: EventSummary): string {
+  return districtName ? formatDistrictName(districtName, districtKannadaName) : i18n.t('common.level.state');
 }

@@ -1,3 +1,4 @@
 export { EventCard } from './components/EventCard';
-export { useEligibilityQuery, useEventQuery } from './hooks/eventQueries';
+export { UpcomingEventsSection } from './components/UpcomingEventsSection';
+export { useEligibilityQuery, useEventListQuery, useEventQuery } from './hooks/eventQueries';
 export { useRegistrationStatus } from './hooks/useRegistrationStatus';

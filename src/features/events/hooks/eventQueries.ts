@@ -1,8 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type InfiniteData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
-import { OFFLINE_CACHE } from '@/core/api/queryClient';
-import type { Eligibility, Event, EventSummary, operations } from '@/core/api/types';
+import { OFFLINE_CACHE, queryClient } from '@/core/api/queryClient';
+import type { Eligibility, Event, EventSummary, operations, Page } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 
 export type EventFilters = Pick<
@@ -19,11 +19,21 @@ export function useEventListQuery(filters: EventFilters): PagedQuery<EventSummar
   });
 }
 
+export function findListedEvent(eventId: string): EventSummary | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<EventSummary>>>({ queryKey: ['events'] })
+    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
+    .find((event) => event.id === eventId);
+}
+
+export function fetchEvent(eventId: string): Promise<Event> {
+  return callApi((apiClient) => apiClient.GET('/events/{eventId}', { params: { path: { eventId } } }));
+}
+
 export function useEventQuery(eventId: string): UseQueryResult<Event> {
   return useQuery({
     queryKey: ['event', eventId],
-    queryFn: () =>
-      callApi((apiClient) => apiClient.GET('/events/{eventId}', { params: { path: { eventId } } })),
+    queryFn: () => fetchEvent(eventId),
     meta: OFFLINE_CACHE,
   });
 }

@@ -11,17 +11,21 @@ const URGENT_DAY_COUNT = 7;
 type RegistrationStatus = { isOpen: boolean; label: string; color: ColorToken };
 type EventTiming = Pick<EventSummary, 'status' | 'regDeadline' | 'endDate'>;
 
+export function isRegistrationOpen({ status, regDeadline }: EventTiming, now: Date): boolean {
+  return status === 'published' && now < new Date(regDeadline);
+}
+
 /** Follows the server's clock, so an open screen changes at the deadline. */
 export function useRegistrationStatus(event: EventTiming): RegistrationStatus {
   const { t } = useTranslation();
-  const hasDeadlinePassed = useServerTime((now) => now >= new Date(event.regDeadline));
+  const isOpen = useServerTime((now) => isRegistrationOpen(event, now));
   const today = getAssociationDate();
 
   if (event.status === 'cancelled')
     return { isOpen: false, label: t('events.registration.cancelled'), color: 'danger' };
   if (event.status === 'draft')
     return { isOpen: false, label: t('events.registration.draft'), color: 'secondaryText' };
-  if (event.status === 'closed' || hasDeadlinePassed) {
+  if (!isOpen) {
     const label = t(event.endDate < today ? 'events.registration.finished' : 'events.registration.closed');
     return { isOpen: false, label, color: 'secondaryText' };
   }

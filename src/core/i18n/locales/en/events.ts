@@ -1,5 +1,6 @@
 export const events = {
   title: 'Events',
+  upcoming: 'Upcoming events',
   search: 'Search events',
   searchPlaceholder: 'Event, venue or district',
   closeSearch: 'Close search',
@@ -35,6 +36,8 @@ export const events = {
     share: 'Share event',
     shareMessage:
       '{{title}}\n{{dates}}, {{venue}}\nEntries close {{deadline}}. Enter in the Rollbook app:\n{{url}}',
+    deadline: 'Deadline: {{deadline}}',
+    noMapApp: 'This phone has no maps app',
     map: 'Map',
     openMap: 'Open the venue in maps',
     cancelled: 'This event was cancelled',
@@ -51,13 +54,10 @@ export const events = {
     ageRule: 'Age is counted on 1 January {{year}}.',
     categoryLimit_one: 'A skater can enter {{count}} category.',
     categoryLimit_other: 'A skater can enter up to {{count}} categories.',
-    categoryCount_one: '{{count}} category',
-    categoryCount_other: '{{count}} categories',
     categoryGender: { any: 'Open to all', female: 'Female', male: 'Male' },
     perSkater: 'per skater',
     enter: 'Enter skater',
     joinClub: 'Join a club first',
     offlineHint: 'You can enter once you are back online.',
-    allEntered: 'See my entries',
   },
 } as const;

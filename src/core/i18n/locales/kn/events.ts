@@ -3,6 +3,7 @@ import type { Translations } from '../translations';
 
 export const events: Translations<typeof englishEvents> = {
   title: 'ಸ್ಪರ್ಧೆಗಳು',
+  upcoming: 'ಮುಂಬರುವ ಸ್ಪರ್ಧೆಗಳು',
   search: 'ಸ್ಪರ್ಧೆಗಳನ್ನು ಹುಡುಕಿ',
   searchPlaceholder: 'ಸ್ಪರ್ಧೆ, ಸ್ಥಳ ಅಥವಾ ಜಿಲ್ಲೆ',
   closeSearch: 'ಹುಡುಕಾಟ ಮುಚ್ಚಿ',
@@ -28,6 +29,8 @@ export const events: Translations<typeof englishEvents> = {
     share: 'ಸ್ಪರ್ಧೆಯನ್ನು ಹಂಚಿಕೊಳ್ಳಿ',
     shareMessage:
       '{{title}}\n{{dates}}, {{venue}}\nನೋಂದಣಿಗೆ ಕೊನೆಯ ದಿನ {{deadline}}. Rollbook ಆ್ಯಪ್‌ನಲ್ಲಿ ನೋಂದಾಯಿಸಿ:\n{{url}}',
+    deadline: 'ಕೊನೆಯ ದಿನ: {{deadline}}',
+    noMapApp: 'ಈ ಫೋನ್‌ನಲ್ಲಿ ನಕ್ಷೆಯ ಆ್ಯಪ್ ಇಲ್ಲ',
     map: 'ನಕ್ಷೆ',
     openMap: 'ಸ್ಥಳವನ್ನು ನಕ್ಷೆಯಲ್ಲಿ ತೆರೆಯಿರಿ',
     cancelled: 'ಈ ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ',
@@ -44,13 +47,10 @@ export const events: Translations<typeof englishEvents> = {
     ageRule: '1 ಜನವರಿ {{year}} ರಂದು ಇರುವ ವಯಸ್ಸನ್ನು ಪರಿಗಣಿಸಲಾಗುತ್ತದೆ.',
     categoryLimit_one: 'ಒಬ್ಬ ಸ್ಕೇಟರ್ {{count}} ವಿಭಾಗದಲ್ಲಿ ಭಾಗವಹಿಸಬಹುದು.',
     categoryLimit_other: 'ಒಬ್ಬ ಸ್ಕೇಟರ್ ಗರಿಷ್ಠ {{count}} ವಿಭಾಗಗಳಲ್ಲಿ ಭಾಗವಹಿಸಬಹುದು.',
-    categoryCount_one: '{{count}} ವಿಭಾಗ',
-    categoryCount_other: '{{count}} ವಿಭಾಗಗಳು',
     categoryGender: { any: 'ಎಲ್ಲರಿಗೂ ಮುಕ್ತ', female: 'ಹೆಣ್ಣು', male: 'ಗಂಡು' },
     perSkater: 'ಪ್ರತಿ ಸ್ಕೇಟರ್‌ಗೆ',
     enter: 'ನೋಂದಾಯಿಸಿ',
     joinClub: 'ಮೊದಲು ಕ್ಲಬ್ ಸೇರಿ',
     offlineHint: 'ಸಂಪರ್ಕ ಬಂದ ನಂತರ ನೋಂದಾಯಿಸಬಹುದು.',
-    allEntered: 'ನನ್ನ ನೋಂದಣಿಗಳನ್ನು ನೋಡಿ',
   },
 };

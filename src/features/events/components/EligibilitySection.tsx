@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Eligibility, EventSummary } from '@/core/api/types';
+import { EntryStatusChip } from '@/core/components/EntryStatusChip';
+import { QuerySectionContent } from '@/core/components/QueryContent';
+import { Avatar } from '@/shared/components/Avatar';
+import { IconTile } from '@/shared/components/IconTile';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { Section } from '@/shared/components/SectionHeading';
+
+import { useEligibilityQuery } from '../hooks/eventQueries';
+import { useRegistrationStatus } from '../hooks/useRegistrationStatus';
+
+/** Once registration is closed, it lists the entered skaters only. */
+export function EligibilitySection({ event }: { event: EventSummary }): ReactElement | null {
+  const { t } = useTranslation();
+  const query = useEligibilityQuery(event.id);
+  const { isOpen: isRegistrationOpen } = useRegistrationStatus(event);
+  const isListed = (skater: Eligibility): boolean => isRegistrationOpen || skater.activeEntry !== null;
+  if (!isRegistrationOpen && !query.data?.some(isListed)) return null;
+
+  return (
+    <Section title={t('events.detail.yourSkaters')}>
+      <QuerySectionContent query={query} placeholder="rows">
+        {(skaters) => (
+          <ListGroup>
+            {skaters.filter(isListed).map((skater) => (
+              <EligibilityRow key={skater.skaterId} eventId={event.id} skater={skater} />
+            ))}
+            {skaters.length === 0 && (
+              <ListRow
+                changesData
+                leading={<IconTile icon={UserRoundPlus} size={40} isRound />}
+                title={t('events.detail.addSkater')}
+                subtitle={t('events.detail.addSkaterHint')}
+                onPress={() => router.push('/skaters/new')}
+              />
+            )}
+          </ListGroup>
+        )}
+      </QuerySectionContent>
+    </Section>
+  );
+}
+
+function EligibilityRow({ eventId, skater }: { eventId: string; skater: Eligibility }): ReactElement {
+  const { t } = useTranslation();
+  const { skaterId, fullName, thumbnailUrl, activeEntry, refusal, categories } = skater;
+  const rowProps = { title: fullName, leading: <Avatar name={fullName} photoUrl={thumbnailUrl} /> };
+
+  if (activeEntry) {
+    return (
+      <ListRow
+        {...rowProps}
+        trailing={<EntryStatusChip status={activeEntry.status} />}
+        onPress={() => router.push(`/entries/${activeEntry.id}`)}
+      />
+    );
+  }
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={refusal?.message ?? t('events.detail.canEnter', { count: categories.length })}
+      onPress={() => router.push(`/events/${eventId}/enter?skaterId=${skaterId}`)}
+    />
+  );
+}

@@ -37,3 +37,8 @@ export async function renderApp({ user = undefined, path = '/', phone = createPh
   );
   return phone;
 }
+
+/** Waits until the phone's offline cache contains `text`. */
+export async function waitForCache(phone, text) {
+  await waitFor(() => expect(phone.storage.cache.get('queries')).toContain(text));
+}

@@ -1,0 +1,134 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { queryClient } from '@/core/api/queryClient';
+import { signOut } from '@/core/session/signOut';
+
+import { enterText, press } from '../support/interactions';
+import { createPhone } from '../support/phone';
+import { renderApp, waitForCache } from '../support/renderApp';
+import { server } from '../support/server';
+
+async function renderWithCachedEntry() {
+  const fixture = await server.call('createConfirmedEntryFixture', { skater: { fullName: 'Ananya Rao' } });
+  const phone = await renderApp({ user: fixture.owner, path: '/entries' });
+  await waitForCache(phone, fixture.entry.id);
+  return { ...fixture, phone };
+}
+
+describe('an unreachable server', () => {
+  it('counts as offline and leaves the user signed in on cached data', async () => {
+    const { phone } = await renderWithCachedEntry();
+    phone.network.isServerReachable = false;
+
+    await renderApp({ phone, path: '/entries' });
+
+    expect(await screen.findByText('Cannot reach Rollbook')).toBeOnTheScreen();
+    expect(screen.getByText('Ananya Rao')).toBeOnTheScreen();
+  });
+
+  it('recovers without an action by the user', async () => {
+    await server.call('createEvent', { title: 'State Championship' });
+    const phone = createPhone();
+    phone.network.isServerReachable = false;
+    await renderApp({ user: await server.call('createUser'), phone, path: '/events' });
+    await screen.findByText('Not saved on this phone');
+
+    phone.network.isServerReachable = true;
+
+    expect(await screen.findByText('State Championship')).toBeOnTheScreen();
+  });
+});
+
+describe('a request without a response', () => {
+  async function renderWithHeldRequests() {
+    const timeoutController = new AbortController();
+    const timeoutSpy = jest.spyOn(AbortSignal, 'timeout').mockReturnValue(timeoutController.signal);
+    const phone = createPhone();
+    const sendRequest = phone.services.fetch.getMockImplementation();
+    phone.services.fetch.mockImplementation(
+      (_request, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
+    await renderApp({ user: await server.call('createUser'), phone, path: '/events' });
+    await screen.findByRole('progressbar');
+
+    const requestedTimeouts = timeoutSpy.mock.calls.flat();
+    timeoutSpy.mockRestore();
+    phone.services.fetch.mockImplementation(sendRequest);
+    timeoutController.abort();
+    return requestedTimeouts;
+  }
+
+  it('times out after 15 seconds', async () => {
+    const requestedTimeouts = await renderWithHeldRequests();
+
+    expect(new Set(requestedTimeouts)).toEqual(new Set([15_000]));
+    expect(await screen.findByText('This is taking too long. Please try again.')).toBeOnTheScreen();
+  });
+
+  it('loads the screen on Retry', async () => {
+    await server.call('createEvent', { title: 'State Championship' });
+    await renderWithHeldRequests();
+
+    await press('Retry');
+
+    expect(await screen.findByText('State Championship')).toBeOnTheScreen();
+  });
+});
+
+describe('the end of a session', () => {
+  async function expectEmptyPhone(phone) {
+    await screen.findByText('Send code');
+    await waitFor(() => expect(phone.storage).toEqual({ token: null, cache: new Map([['language', 'en']]) }));
+  }
+
+  it('signs out and clears the phone on a 401', async () => {
+    const { phone, owner } = await renderWithCachedEntry();
+    await server.request(owner, 'DELETE', '/auth/sessions');
+
+    void queryClient.invalidateQueries();
+
+    await expectEmptyPhone(phone);
+  });
+
+  it('signs out and clears the phone while offline', async () => {
+    const { phone } = await renderWithCachedEntry();
+    phone.setAirplaneMode(true);
+
+    act(signOut);
+
+    await expectEmptyPhone(phone);
+  });
+
+  it('leaves nothing of user A after user B signs in, even when A’s responses arrive late', async () => {
+    const { phone, owner, skater } = await renderWithCachedEntry();
+    const userB = await server.call('createUser');
+    await server.call('createSkater', userB, { fullName: 'Dhruv Shetty' });
+    const { promise: releasePromise, resolve: releaseResponses } = createDeferred();
+    phone.services.fetch.mockImplementation(async (request, init) => {
+      const response = await fetch(request, init);
+      if (request.headers.get('Authorization') === `Bearer ${owner.token}`) await releasePromise;
+      return response;
+    });
+    void queryClient.invalidateQueries();
+    act(signOut);
+    await enterText('Mobile number or e-mail', userB.contact);
+    await press('Send code');
+    await screen.findByText('Enter your code');
+    await enterText('6-digit code', await server.call('getLastCode'));
+    await press('Entries', 'tab');
+
+    releaseResponses();
+    await waitForCache(phone, 'Dhruv Shetty');
+
+    expect(screen.queryByText(/Ananya/, { includeHiddenElements: true })).toBeNull();
+    expect(JSON.stringify([...phone.storage.cache])).not.toMatch(
+      new RegExp(`Ananya|${skater.id}|${owner.contact.slice(1)}`),
+    );
+  });
+});
+
+function createDeferred() {
+  let resolve;
+  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}

@@ -7,6 +7,7 @@ import {
   createEvent,
   createMemberEntries,
   createMemberEntry,
+  createPaidEntryFixture,
   createSkater,
   createSubmittedEntryFixture,
   createUser,
@@ -32,6 +33,12 @@ it('describes an entry with its event, categories and competition age', async ()
       isProfileVisible: true,
     },
   ]);
+});
+
+it('marks a paid entry', async () => {
+  const { clubAdmin } = await createPaidEntryFixture();
+
+  expect((await listQueue(clubAdmin)).items).toMatchObject([{ isPaid: true }]);
 });
 
 it('leaves out an entry that awaits payment', async () => {

@@ -96,6 +96,15 @@ describe('reminder', () => {
     expect(await listNotificationTypes(entry.owner)).not.toContain('member_reminder');
   });
 
+  it('is recorded in the audit log', async () => {
+    const fixture = await createEntryFixture();
+
+    await sendReminder(fixture);
+
+    const response = await createClient(await createStateAdmin()).get('/audit-records');
+    expect(response.body.items).toMatchObject([{ action: 'club_members_reminded' }]);
+  });
+
   it('is refused a second time until midnight in India', async () => {
     const fixture = await createEntryFixture();
     await sendReminder(fixture);

@@ -6,6 +6,7 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { getAssociationDate } from '../../time/calendar.js';
+import { insertAuditRecords } from '../audit/records.js';
 import { getClub } from '../clubs/queries.js';
 import { getVisibleEvent } from '../events/reads.js';
 import { insertNotifications } from '../notifications/outbox.js';
@@ -34,6 +35,13 @@ export function remindMembers(
     const isClaimed = await claimMemberReminder(client, { clubId, eventId }, getAssociationDate(now));
     if (!isClaimed) throw new RequestError('already_reminded');
 
+    await insertAuditRecords(client, {
+      actorId: user.id,
+      action: 'club_members_reminded',
+      targetIds: [clubId],
+      details: { eventId },
+      createdAt: now,
+    });
     await insertNotifications(
       client,
       members.map((member) => ({

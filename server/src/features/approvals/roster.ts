@@ -39,12 +39,9 @@ export async function readOpenEvents(
   const eventIds = events.map((event) => event.id);
   const candidates = await listEntryCandidates(pool, clubId, eventIds);
 
-  const items = events.map((event) => ({
-    id: event.id,
-    title: event.title,
-    regDeadline: event.regDeadline,
-    isRemindedToday: event.isRemindedToday,
-    unenteredCount: filterUnenteredMembers(candidates, event, now).length,
+  const items = events.map(({ categories, ...event }) => ({
+    ...event,
+    unenteredCount: filterUnenteredMembers(candidates, { ...event, categories }, now).length,
   }));
   return { items, nextCursor: null };
 }

@@ -20,8 +20,7 @@ export type EntryCandidate = Pick<
   'id' | 'ownerUserId' | 'dob' | 'gender' | 'disciplines' | 'membershipStatus' | 'isClubSuspended'
 > & { enteredEventIds: string[] };
 
-export type OpenEventRow = Omit<OpenEvent, 'unenteredCount'> &
-  Pick<EventRow, 'startDate' | 'status' | 'categories'>;
+export type OpenEventRow = Omit<OpenEvent, 'unenteredCount'> & Pick<EventRow, 'categories'>;
 
 const MEMBER_CONDITION = sql`skaters.membership_status = 'approved' AND skaters.deleted_at IS NULL`;
 
@@ -73,8 +72,9 @@ export function listOpenEvents(
   return queryRows<OpenEventRow>(
     database,
     sql`
-      SELECT events.id, events.title, events.start_date AS "startDate", events.reg_deadline AS "regDeadline",
-        events.status, ${buildCategoriesExpression(sql`event_id = events.id AND NOT is_removed`)} AS categories,
+      SELECT events.id, events.title, events.start_date AS "startDate", events.end_date AS "endDate",
+        events.reg_deadline AS "regDeadline", events.status,
+        ${buildCategoriesExpression(sql`event_id = events.id AND NOT is_removed`)} AS categories,
         EXISTS (
           SELECT FROM member_reminders WHERE club_id = clubs.id AND event_id = events.id AND reminded_on >= ${today}
         ) AS "isRemindedToday"

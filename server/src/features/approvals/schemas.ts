@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { decisionBodySchema, idSchema, instantSchema, removeDuplicates } from '../../http/fields.js';
 import { instantPageQuerySchema, textPageQuerySchema } from '../../http/pagination.js';
 import { entrySchema } from '../entries/schemas.js';
+import { eventSummarySchema } from '../events/schemas.js';
 import { skaterDetailSchema } from '../skaters/schemas.js';
 import { DECISION_OUTCOMES } from './decisionOutcomes.js';
 
@@ -57,11 +58,9 @@ export const pendingEntrySchema = entrySchema
   })
   .meta({ id: 'PendingEntry' });
 
-export const openEventSchema = z
-  .object({
-    id: idSchema,
-    title: z.string(),
-    regDeadline: instantSchema,
+export const openEventSchema = eventSummarySchema
+  .pick({ id: true, title: true, startDate: true, endDate: true, regDeadline: true, status: true })
+  .extend({
     unenteredCount: z.int().describe('The club’s members who can enter and have no active entry'),
     isRemindedToday: z.boolean(),
   })

@@ -63,3 +63,7 @@ export async function createRefundFixture(options?: EntryFixtureOptions) {
   const { rows } = await pool.query('SELECT id FROM refunds WHERE payment_id = $1', [fixture.payment.id]);
   return { ...fixture, entry, refund: await getRefund(pool, rows[0].id) };
 }
+
+export function getStoredRefund(refund: { id: string }) {
+  return getRefund(pool, refund.id);
+}

@@ -1,1 +1,43 @@
-export const refunds = {} as const;
+export const refunds = {
+  title: 'Refunds',
+  searchPlaceholder: 'Skater, parent or event',
+  totalLabel: 'To return',
+  count_one: '{{formattedCount}} refund',
+  count_other: '{{formattedCount}} refunds, oldest first',
+  empty: {
+    title: 'No refunds due',
+    message: 'A paid entry shows up here when it is rejected, withdrawn or cancelled.',
+  },
+  reasons: {
+    rejected: 'Entry rejected',
+    withdrawn: 'Entry withdrawn',
+    cancelled: 'Event cancelled',
+    late_payment: 'Paid too late',
+    duplicate_payment: 'Paid twice',
+  },
+  processing: {
+    title: 'Processing',
+    message:
+      'The payment service has not confirmed this refund yet. Rollbook keeps asking, so do not return the money another way.',
+  },
+  sheetTitle: 'Refund {{amount}}',
+  accountDeleted: 'Account deleted',
+  paymentReference: 'Payment {{reference}}',
+  methods: {
+    provider: {
+      title: 'Original payment method',
+      description: 'The payment service returns the money.',
+      action: 'Refund {{amount}}',
+    },
+    bankTransfer: {
+      title: 'Bank transfer',
+      description: 'Record a transfer that you already made.',
+      action: 'Mark as refunded',
+    },
+  },
+  bankReference: 'Bank reference',
+  bankReferenceHint: 'The UTR or transaction number from your bank',
+  irreversible: 'The payer is notified. This cannot be undone.',
+  refunded: '{{amount}} refunded',
+  sent: 'Sent to the payment service. It stays in the list until they confirm.',
+} as const;

@@ -1,4 +1,46 @@
 import type { refunds as englishRefunds } from '../en/refunds';
 import type { Translations } from '../translations';
 
-export const refunds: Translations<typeof englishRefunds> = {};
+export const refunds: Translations<typeof englishRefunds> = {
+  title: 'ಮರುಪಾವತಿಗಳು',
+  searchPlaceholder: 'ಸ್ಕೇಟರ್, ಪೋಷಕರು, ಸ್ಪರ್ಧೆ',
+  totalLabel: 'ಹಿಂತಿರುಗಿಸಬೇಕಾದ ಮೊತ್ತ',
+  count_one: '{{formattedCount}} ಮರುಪಾವತಿ',
+  count_other: '{{formattedCount}} ಮರುಪಾವತಿಗಳು, ಹಳೆಯದು ಮೊದಲು',
+  empty: {
+    title: 'ಮರುಪಾವತಿ ಬಾಕಿ ಇಲ್ಲ',
+    message: 'ಪಾವತಿಸಿದ ನೋಂದಣಿ ತಿರಸ್ಕೃತವಾದರೆ, ಹಿಂಪಡೆದರೆ ಅಥವಾ ರದ್ದಾದರೆ ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತದೆ.',
+  },
+  reasons: {
+    rejected: 'ನೋಂದಣಿ ತಿರಸ್ಕೃತ',
+    withdrawn: 'ಹಿಂಪಡೆಯಲಾಗಿದೆ',
+    cancelled: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ',
+    late_payment: 'ತಡವಾದ ಪಾವತಿ',
+    duplicate_payment: 'ಎರಡು ಬಾರಿ ಪಾವತಿ',
+  },
+  processing: {
+    title: 'ಪ್ರಕ್ರಿಯೆಯಲ್ಲಿದೆ',
+    message:
+      'ಪಾವತಿ ಸೇವೆ ಈ ಮರುಪಾವತಿಯನ್ನು ಇನ್ನೂ ದೃಢಪಡಿಸಿಲ್ಲ. Rollbook ವಿಚಾರಿಸುತ್ತಲೇ ಇರುತ್ತದೆ, ಆದ್ದರಿಂದ ಬೇರೆ ರೀತಿಯಲ್ಲಿ ಹಣ ಹಿಂತಿರುಗಿಸಬೇಡಿ.',
+  },
+  sheetTitle: '{{amount}} ಮರುಪಾವತಿ',
+  accountDeleted: 'ಖಾತೆ ಅಳಿಸಲಾಗಿದೆ',
+  paymentReference: 'ಪಾವತಿ {{reference}}',
+  methods: {
+    provider: {
+      title: 'ಮೂಲ ಪಾವತಿ ವಿಧಾನ',
+      description: 'ಪಾವತಿ ಸೇವೆ ಹಣ ಹಿಂತಿರುಗಿಸುತ್ತದೆ.',
+      action: '{{amount}} ಮರುಪಾವತಿಸಿ',
+    },
+    bankTransfer: {
+      title: 'ಬ್ಯಾಂಕ್ ವರ್ಗಾವಣೆ',
+      description: 'ಈಗಾಗಲೇ ಮಾಡಿದ ವರ್ಗಾವಣೆಯನ್ನು ದಾಖಲಿಸಿ.',
+      action: 'ಮರುಪಾವತಿ ದಾಖಲಿಸಿ',
+    },
+  },
+  bankReference: 'ಬ್ಯಾಂಕ್ ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ',
+  bankReferenceHint: 'ಬ್ಯಾಂಕ್ ನೀಡಿದ UTR ಅಥವಾ ವಹಿವಾಟು ಸಂಖ್ಯೆ',
+  irreversible: 'ಪಾವತಿಸಿದವರಿಗೆ ತಿಳಿಸಲಾಗುತ್ತದೆ. ಇದನ್ನು ರದ್ದುಮಾಡಲು ಆಗುವುದಿಲ್ಲ.',
+  refunded: '{{amount}} ಮರುಪಾವತಿಸಲಾಗಿದೆ',
+  sent: 'ಪಾವತಿ ಸೇವೆಗೆ ಕಳುಹಿಸಲಾಗಿದೆ. ಅವರು ದೃಢಪಡಿಸುವವರೆಗೆ ಪಟ್ಟಿಯಲ್ಲಿರುತ್ತದೆ.',
+};

@@ -1,0 +1,88 @@
+import { test } from '../support/screenshotFixtures';
+
+const LONG_NAME = 'Venkatanarasimharajuvaripeta Lakshminarayana Subrahmanyeshwara Krishnamurthy Rao';
+
+async function findUnpaidEntry(server, parent) {
+  const { items } = await server.request(parent, 'GET', '/entries');
+  return items.find((entry) => entry.status === 'pending_payment');
+}
+
+test('payment', async ({ page, server, logins, openApp, capture, captureStates, t }) => {
+  const entry = await findUnpaidEntry(server, logins.parent);
+  const path = `/entries/${entry.id}/payment`;
+  const captureStep = async (step) => {
+    await page.getByRole('heading', { name: t(`payments.titles.${step}`) }).waitFor();
+    await capture(`payment-${step}`);
+  };
+  await captureStates('payment', { path, user: logins.parent, apiPath: `/entries/${entry.id}/checkout` });
+
+  await openApp(path, logins.parent);
+  await capture('payment');
+
+  await server.call('setNextPaymentResult', 'timeout');
+  await page.getByRole('button', { name: t('payments.pay', { amount: '₹750' }) }).click();
+  await captureStep('checking');
+
+  await server.call('settleOpenOrders', 'failed');
+  await captureStep('failed');
+
+  await server.call('payEntry', logins.parent, entry, {
+    status: 'created',
+    checkoutUrl: `${server.url}/dev/payments`,
+  });
+  await captureStep('checkout');
+
+  await server.call('settleOpenOrders', 'success');
+  await captureStep('paid');
+
+  await server.request(logins.parent, 'POST', `/entries/${entry.id}/withdraw`);
+  await openApp(path, logins.parent);
+  await captureStep('inactive');
+});
+
+test('payment that cannot be made', async ({ page, server, openApp, capture, t }) => {
+  const { owner, entry } = await server.call('createUnpaidEntryFixture', { skater: { fullName: LONG_NAME } });
+  const path = `/entries/${entry.id}/payment`;
+  await openApp(path, owner);
+  await capture('payment-long-name');
+
+  await server.call('disablePayments');
+  await openApp(path, owner);
+  await page.getByRole('heading', { name: t('payments.titles.unavailable') }).waitFor();
+  await capture('payment-unavailable');
+
+  await server.call('advanceMinutes', 30);
+  await page.getByRole('heading', { name: t('payments.titles.expired') }).waitFor();
+  await capture('payment-expired');
+});
+
+test('refund queue', async ({ page, server, logins, openApp, capture, captureStates, t }) => {
+  await server.call('createRefundFixture', { skater: { fullName: LONG_NAME }, event: { feeInr: 9950 } });
+  await openApp('/refunds', logins.stateAdmin);
+  await capture('refunds');
+
+  const refundRow = page.getByRole('button', { name: 'Tejas Murthy' });
+  await refundRow.click();
+  await capture('refund-sheet');
+
+  await page.getByRole('radio', { name: t('refunds.methods.bankTransfer.title') }).click();
+  await page.getByRole('button', { name: t('refunds.methods.bankTransfer.action') }).click();
+  await page.getByText(t('common.form.required')).waitFor();
+  await capture('refund-sheet-bank-transfer');
+
+  await server.call('setNextRefundResult', 'timeout');
+  await page.getByRole('radio', { name: t('refunds.methods.provider.title') }).click();
+  await page.getByRole('button', { name: t('refunds.methods.provider.action', { amount: '₹750' }) }).click();
+  await refundRow.getByText(t('refunds.processing.title')).waitFor();
+  await capture('refunds-processing');
+
+  await refundRow.click();
+  await capture('refund-sheet-processing');
+
+  await captureStates('refunds', { path: '/refunds', user: logins.stateAdmin, apiPath: '/refunds' });
+});
+
+test('empty refund queue', async ({ server, openApp, capture }) => {
+  await openApp('/refunds', await server.call('createStateAdmin'));
+  await capture('refunds-empty');
+});

@@ -1,0 +1,50 @@
+import Flag from 'lucide-react-native/icons/flag';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Checkout } from '@/core/api/types';
+import { getCategoryName } from '@/core/formatting/categories';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { formatDateRange } from '@/shared/formatting/dates';
+import { formatRupees } from '@/shared/formatting/numbers';
+import { joinDetails } from '@/shared/formatting/text';
+
+import type { PaymentStep } from '../paymentStep';
+
+type Props = { step: PaymentStep; checkout: Checkout };
+
+/** What the payment is for. */
+export function PaymentSummary({ step, checkout: { entry, payment } }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListGroup>
+      <ListRow
+        icon={UserRound}
+        title={entry.skaterName ?? t('common.removedSkater')}
+        subtitle={entry.clubName}
+      />
+      <ListRow
+        icon={Trophy}
+        title={entry.event.title}
+        subtitle={joinDetails([formatDateRange(entry.event), entry.event.venue])}
+      />
+      {step === 'due' ? (
+        <ListRow
+          icon={Flag}
+          title={t('payments.categories', { count: entry.categories.length })}
+          subtitle={entry.categories.map(getCategoryName).join('\n')}
+        />
+      ) : (
+        <ListRow
+          icon={ReceiptIndianRupee}
+          title={joinDetails([t('payments.entryFee'), formatRupees(entry.feePaise)])}
+          subtitle={payment?.providerTxnId && t('payments.reference', { reference: payment.providerTxnId })}
+        />
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,58 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfigQuery } from '@/core/api/referenceQueries';
+import type { Checkout, PublicConfig } from '@/core/api/types';
+import { QueryContent } from '@/core/components/QueryContent';
+import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+
+import { AmountDueCard } from '../components/AmountDueCard';
+import { PaymentActionBar } from '../components/PaymentActionBar';
+import { PaymentResult } from '../components/PaymentResult';
+import { PaymentSummary } from '../components/PaymentSummary';
+import { useCheckoutQuery } from '../hooks/paymentQueries';
+import { usePaymentMinutesLeft } from '../hooks/usePaymentMinutesLeft';
+import { getPaymentStep } from '../paymentStep';
+
+export function PaymentScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { entryId } = useLocalSearchParams<{ entryId: string }>();
+  const query = useCheckoutQuery(entryId);
+  const { data: config } = useConfigQuery();
+
+  return (
+    <Screen title={t('payments.title')} updatedAt={query.dataUpdatedAt}>
+      <QueryContent query={query} placeholder="detail">
+        {(checkout) => <PaymentContent checkout={checkout} config={config} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+type ContentProps = { checkout: Checkout; config: PublicConfig | undefined };
+
+function PaymentContent({ checkout, config }: ContentProps): ReactElement {
+  const { entry } = checkout;
+  const minutesLeft = usePaymentMinutesLeft(entry);
+  const step = getPaymentStep(checkout, {
+    isPaymentEnabled: config?.isPaymentEnabled ?? true,
+    isPastPaymentDeadline: minutesLeft === 0,
+  });
+  if (entry.feePaise === 0) return <Redirect href={`/entries/${entry.id}`} />;
+
+  return (
+    <>
+      <ScrollContent>
+        {step === 'due' ? (
+          <AmountDueCard amountPaise={entry.feePaise} minutesLeft={minutesLeft} />
+        ) : (
+          <PaymentResult step={step} checkout={checkout} supportContact={config?.supportContact} />
+        )}
+        <PaymentSummary step={step} checkout={checkout} />
+      </ScrollContent>
+      <PaymentActionBar step={step} checkout={checkout} minutesLeft={minutesLeft} />
+    </>
+  );
+}

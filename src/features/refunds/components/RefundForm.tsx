@@ -1,0 +1,91 @@
+import { useStore } from '@tanstack/react-form';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { callApi } from '@/core/api/apiClient';
+import type { Refund } from '@/core/api/types';
+import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
+import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { createLengthValidator } from '@/core/forms/validators';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { SelectionMark } from '@/shared/components/SelectionMark';
+import { formatRupees } from '@/shared/formatting/numbers';
+import { showToast } from '@/shared/state/toastStore';
+
+import { RefundDetails } from './RefundDetails';
+
+type Method = 'provider' | 'bankTransfer';
+type Values = { method: Method; bankReference: string };
+type Props = { refund: Refund; isPaymentEnabled: boolean; onProcessed: () => void };
+
+const validateBankReference = createLengthValidator(4, 60);
+
+export function RefundForm({ refund, isPaymentEnabled, onProcessed }: Props): ReactElement {
+  const { t } = useTranslation();
+  const amount = formatRupees(refund.amountPaise);
+  const methods = listMethods(refund, isPaymentEnabled);
+  const onSubmit = useFormSubmission({
+    mutationFn: ({ method, bankReference }: Values) =>
+      callApi((apiClient) =>
+        apiClient.POST('/refunds/{refundId}/process', {
+          params: { path: { refundId: refund.id } },
+          body: method === 'bankTransfer' ? { bankReference } : {},
+        }),
+      ),
+    onSuccess: ({ status }) => {
+      onProcessed();
+      showToast(t(status === 'refunded' ? 'refunds.refunded' : 'refunds.sent', { amount }));
+    },
+  });
+  const defaultValues: Values = { method: methods[0], bankReference: '' };
+  const form = useAppForm({ ...FORM_OPTIONS, defaultValues, onSubmit });
+  const selectedMethod = useStore(form.store, (state) => state.values.method);
+
+  return (
+    <>
+      <ScrollContent>
+        <RefundDetails refund={refund} />
+        <ListGroup>
+          {methods.map((method) => (
+            <ListRow
+              key={method}
+              role="radio"
+              aria-checked={method === selectedMethod}
+              leading={<SelectionMark shape="radio" isSelected={method === selectedMethod} />}
+              title={t(`refunds.methods.${method}.title`)}
+              subtitle={t(`refunds.methods.${method}.description`)}
+              onPress={() => form.setFieldValue('method', method)}
+            />
+          ))}
+        </ListGroup>
+        {selectedMethod === 'bankTransfer' && (
+          <form.AppField name="bankReference" validators={{ onDynamic: validateBankReference }}>
+            {(field) => (
+              <field.FormTextInput
+                label={t('refunds.bankReference')}
+                hint={t('refunds.bankReferenceHint')}
+                autoCapitalize="characters"
+                autoCorrect={false}
+              />
+            )}
+          </form.AppField>
+        )}
+      </ScrollContent>
+      <form.AppForm>
+        <form.SubmitBar
+          label={t(`refunds.methods.${selectedMethod}.action`, { amount })}
+          hint={t('refunds.irreversible')}
+          hasErrorSummary={false}
+        />
+      </form.AppForm>
+    </>
+  );
+}
+
+/** The money of a deleted account goes back to the original payment method. */
+function listMethods({ ownerContact }: Refund, isPaymentEnabled: boolean): [Method, ...Method[]] {
+  if (!isPaymentEnabled) return ['bankTransfer'];
+  return ownerContact ? ['provider', 'bankTransfer'] : ['provider'];
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/shared/components/Card';
+import { RinkIllustration } from '@/shared/components/RinkIllustration';
+import { Typography } from '@/shared/components/Typography';
+import { formatCount, formatRupees } from '@/shared/formatting/numbers';
+
+type Props = { refundCount: number; totalPaise: number };
+
+export function RefundTotalCard({ refundCount, totalPaise }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <RinkIllustration width={220} color="accent" style={styles.rink} />
+      <Typography variant="small" weight="semibold" color="secondaryText">
+        {t('refunds.totalLabel')}
+      </Typography>
+      <Typography variant="display">{formatRupees(totalPaise)}</Typography>
+      <Typography variant="small" color="secondaryText">
+        {t('refunds.count', { count: refundCount, formattedCount: formatCount(refundCount) })}
+      </Typography>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  rink: { position: 'absolute', top: -72, right: -96 },
+});

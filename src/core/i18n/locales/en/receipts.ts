@@ -1,1 +1,21 @@
-export const receipts = {} as const;
+export const receipts = {
+  action: 'Receipt',
+  download: 'Download receipt',
+  title: 'Entry receipt',
+  status: 'Status',
+  skater: 'Skater',
+  registrationNo: 'Registration no.',
+  club: 'Club',
+  categories: 'Categories',
+  enteredOn: 'Entered on',
+  fee: 'Entry fee',
+  payment: 'Payment',
+  amountPaid: 'Amount paid',
+  paidOn: 'Paid on',
+  reference: 'Reference',
+  refund: 'Refund',
+  refundDue: 'Refund due: {{amount}}',
+  refunded: 'Refunded {{amount}} on {{date}}',
+  support: 'Questions? Contact {{supportContact}}',
+  lastChanged: 'Issued by Rollbook. The entry’s status last changed on {{date}}.',
+} as const;

@@ -1,4 +1,24 @@
 import type { receipts as englishReceipts } from '../en/receipts';
 import type { Translations } from '../translations';
 
-export const receipts: Translations<typeof englishReceipts> = {};
+export const receipts: Translations<typeof englishReceipts> = {
+  action: 'ರಸೀದಿ',
+  download: 'ರಸೀದಿ ಡೌನ್‌ಲೋಡ್ ಮಾಡಿ',
+  title: 'ನೋಂದಣಿ ರಸೀದಿ',
+  status: 'ಸ್ಥಿತಿ',
+  skater: 'ಸ್ಕೇಟರ್',
+  registrationNo: 'ನೋಂದಣಿ ಸಂಖ್ಯೆ',
+  club: 'ಕ್ಲಬ್',
+  categories: 'ವಿಭಾಗಗಳು',
+  enteredOn: 'ನೋಂದಾಯಿಸಿದ ದಿನ',
+  fee: 'ನೋಂದಣಿ ಶುಲ್ಕ',
+  payment: 'ಪಾವತಿ',
+  amountPaid: 'ಪಾವತಿಸಿದ ಮೊತ್ತ',
+  paidOn: 'ಪಾವತಿಸಿದ ದಿನ',
+  reference: 'ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ',
+  refund: 'ಮರುಪಾವತಿ',
+  refundDue: 'ಮರುಪಾವತಿ ಬಾಕಿ: {{amount}}',
+  refunded: '{{date}} ರಂದು {{amount}} ಮರುಪಾವತಿಯಾಗಿದೆ',
+  support: 'ಪ್ರಶ್ನೆಗಳಿದ್ದರೆ ಸಂಪರ್ಕಿಸಿ: {{supportContact}}',
+  lastChanged: 'Rollbook ನೀಡಿದ ರಸೀದಿ. ನೋಂದಣಿಯ ಸ್ಥಿತಿ ಕೊನೆಯದಾಗಿ {{date}} ರಂದು ಬದಲಾಗಿದೆ.',
+};

@@ -1,0 +1,1 @@
+export { hasReceipt, useReceiptSharing } from './hooks/useReceiptSharing';

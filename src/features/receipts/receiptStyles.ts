@@ -1,0 +1,75 @@
+import { colorTokens } from '@/shared/theme';
+
+import { html } from './markup';
+
+// System fonts only, so that printing loads nothing: Android ships Noto Sans Kannada, and iOS Kannada Sangam MN.
+// The margin is the body's padding, because iOS ignores the margin of @page.
+export const RECEIPT_STYLES = html`<style>
+  @page {
+    margin: 0;
+  }
+  body {
+    margin: 0;
+    padding: 48px;
+    color: ${colorTokens.onAccent};
+    font:
+      14px/1.6 -apple-system,
+      Roboto,
+      'Noto Sans',
+      'Noto Sans Kannada',
+      'Kannada Sangam MN',
+      sans-serif;
+    overflow-wrap: break-word;
+    -webkit-print-color-adjust: exact;
+  }
+  header {
+    padding: 24px 28px;
+    border-radius: 16px;
+    background: ${colorTokens.accent};
+  }
+  p {
+    margin: 0;
+  }
+  h1 {
+    margin: 0;
+    font-size: 30px;
+    line-height: 1.5;
+  }
+  h2 {
+    margin: 28px 0 0;
+    font-size: 19px;
+  }
+  section {
+    break-inside: avoid;
+  }
+  table {
+    width: 100%;
+    margin-top: 8px;
+    border-collapse: collapse;
+    table-layout: fixed;
+  }
+  th,
+  td {
+    padding: 8px 0;
+    border-bottom: 1px solid #dddcd6;
+    text-align: left;
+    vertical-align: top;
+  }
+  th {
+    width: 32%;
+    font-weight: 400;
+  }
+  td,
+  header p {
+    font-weight: 600;
+  }
+  th,
+  section p,
+  footer {
+    color: #55554f;
+  }
+  footer {
+    margin-top: 32px;
+    font-size: 12px;
+  }
+</style>`;

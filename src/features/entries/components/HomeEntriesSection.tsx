@@ -1,5 +1,64 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useConfigQuery } from '@/core/api/referenceQueries';
+import { EntryStatusChip } from '@/core/components/EntryStatusChip';
+import { QuerySectionContent } from '@/core/components/QueryContent';
+import { useOwnSkatersQuery } from '@/features/skaters';
+import { Avatar } from '@/shared/components/Avatar';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { Section } from '@/shared/components/SectionHeading';
+import { getShortName } from '@/shared/formatting/text';
+
+import { getSkaterName, sortUpcomingEntries } from '../entryState';
+import { useOwnEntriesQuery } from '../hooks/entryQueries';
+import { NoEntriesRow } from './NoEntriesRow';
+
+const MAX_ROW_COUNT = 4;
+
+/** Renders nothing for a user without skaters. */
 export function HomeEntriesSection(): ReactElement | null {
-  return null;
+  const { t } = useTranslation();
+  const entriesQuery = useOwnEntriesQuery('upcoming');
+  const { data: skaters } = useOwnSkatersQuery();
+  // Loaded with the entries, so that a receipt that is opened offline names the association.
+  useConfigQuery();
+  if (skaters?.length === 0) return null;
+
+  return (
+    <Section
+      title={t('entries.homeTitle')}
+      action={{ label: t('common.seeAll'), onPress: () => router.navigate('/entries') }}
+    >
+      <QuerySectionContent query={entriesQuery} placeholder="rows">
+        {(entries) =>
+          entries.length === 0 ? (
+            <NoEntriesRow message={t('entries.noUpcomingEntries')} />
+          ) : (
+            <ListGroup>
+              {sortUpcomingEntries(entries)
+                .slice(0, MAX_ROW_COUNT)
+                .map((entry) => (
+                  <ListRow
+                    key={entry.id}
+                    leading={
+                      <Avatar
+                        name={getSkaterName(entry)}
+                        photoUrl={skaters?.find(({ id }) => id === entry.skaterId)?.thumbnailUrl}
+                      />
+                    }
+                    title={getShortName(getSkaterName(entry))}
+                    subtitle={entry.event.title}
+                    trailing={<EntryStatusChip status={entry.status} statusCause={entry.statusCause} />}
+                    onPress={() => router.push(`/entries/${entry.id}`)}
+                  />
+                ))}
+            </ListGroup>
+          )
+        }
+      </QuerySectionContent>
+    </Section>
+  );
 }

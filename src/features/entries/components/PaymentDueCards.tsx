@@ -1,5 +1,63 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-export function PaymentDueCards(): ReactElement | null {
-  return null;
+import type { Entry } from '@/core/api/types';
+import { Touchable } from '@/shared/components/Touchable';
+import { Typography } from '@/shared/components/Typography';
+import { formatRupees } from '@/shared/formatting/numbers';
+import { getShortName } from '@/shared/formatting/text';
+import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
+
+import { getSkaterName } from '../entryState';
+import { useOwnEntriesQuery } from '../hooks/entryQueries';
+import { usePaymentMinutesLeft } from '../hooks/usePaymentMinutesLeft';
+
+export function PaymentDueCards(): ReactElement[] {
+  const { data: entries = [] } = useOwnEntriesQuery('upcoming');
+  return entries
+    .filter((entry) => entry.status === 'pending_payment')
+    .map((entry) => <PaymentDueCard key={entry.id} entry={entry} />);
 }
+
+function PaymentDueCard({ entry }: { entry: Entry }): ReactElement | null {
+  const { t } = useTranslation();
+  const minutesLeft = usePaymentMinutesLeft(entry);
+  if (minutesLeft === 0) return null;
+
+  return (
+    <Touchable changesData onPress={() => router.push(`/entries/${entry.id}/payment`)} style={styles.card}>
+      <View style={styles.icon}>
+        <Wallet size={22} color={colorTokens.accent} />
+      </View>
+      <View style={styles.text}>
+        <Typography weight="bold" color="onAccent">
+          {t('entries.payToEnter', {
+            amount: formatRupees(entry.feePaise),
+            name: getShortName(getSkaterName(entry)),
+          })}
+        </Typography>
+        <Typography variant="small" color="onAccent">
+          {t('entries.minutesLeft', { count: minutesLeft })}
+        </Typography>
+      </View>
+      <ChevronRight size={20} color={colorTokens.onAccent} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.md,
+    padding: spacingScale.md,
+    borderRadius: borderRadii.large,
+    backgroundColor: colorTokens.accent,
+  },
+  icon: { padding: 11, borderRadius: borderRadii.medium, backgroundColor: colorTokens.onAccent },
+  text: { flex: 1 },
+});

@@ -1,0 +1,24 @@
+import type { Entry } from '@/core/api/types';
+import { getCategoryName } from '@/core/formatting/categories';
+import { i18n } from '@/core/i18n/i18n';
+
+export function isActiveEntry({ status }: Entry): boolean {
+  return status === 'pending_payment' || status === 'pending_club' || status === 'confirmed';
+}
+
+export function getSkaterName({ skaterName }: Entry): string {
+  return skaterName ?? i18n.t('common.removedSkater');
+}
+
+export function formatCategoryNames({ categories }: Entry): string {
+  return categories.map(getCategoryName).join(', ');
+}
+
+/** Returns the active entries before the others, and each of the two by its event's date. */
+export function sortUpcomingEntries(entries: Entry[]): Entry[] {
+  return [...entries].sort(
+    (left, right) =>
+      Number(isActiveEntry(right)) - Number(isActiveEntry(left)) ||
+      left.event.startDate.localeCompare(right.event.startDate),
+  );
+}

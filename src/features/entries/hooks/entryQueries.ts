@@ -1,0 +1,58 @@
+import { type InfiniteData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from '@/core/api/apiClient';
+import { OFFLINE_CACHE, queryClient } from '@/core/api/queryClient';
+import type { Entry, EntryDetail, Page } from '@/core/api/types';
+import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+
+// Upcoming entries are grouped and sorted on the phone, so they are loaded in the largest page.
+const PAGE_SIZES = { upcoming: 100, past: 20 };
+
+export function useOwnEntriesQuery(period: 'upcoming' | 'past'): PagedQuery<Entry> {
+  return usePagedQuery({
+    queryKey: ['entries', period],
+    requestPage: (apiClient, cursor) =>
+      apiClient.GET('/entries', { params: { query: { period, limit: PAGE_SIZES[period], cursor } } }),
+    meta: OFFLINE_CACHE,
+  });
+}
+
+/** Staff read other families' skaters too; only the entries of the user's own are kept on the phone. */
+export function useSkaterEntriesQuery(skaterId: string, isOwnSkater: boolean): PagedQuery<Entry> {
+  return usePagedQuery({
+    queryKey: ['entries', { skaterId }],
+    requestPage: (apiClient, cursor) =>
+      apiClient.GET('/entries', { params: { query: { skaterId, cursor } } }),
+    meta: isOwnSkater ? OFFLINE_CACHE : undefined,
+  });
+}
+
+/** Starts from the entry's row in a loaded list, which is what opens offline. */
+export function useEntryQuery(entryId: string): UseQueryResult<EntryDetail> {
+  return useQuery({
+    queryKey: ['entry', entryId],
+    queryFn: () =>
+      callApi((apiClient) => apiClient.GET('/entries/{entryId}', { params: { path: { entryId } } })),
+    initialData: () => findListedEntry(entryId)?.entry,
+    initialDataUpdatedAt: () => findListedEntry(entryId)?.updatedAt,
+    staleTime: 0,
+  });
+}
+
+/** A list row has no history, so the result's history holds the current status alone. */
+function findListedEntry(entryId: string): { entry: EntryDetail; updatedAt: number } | undefined {
+  const listStates = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['entries'] })
+    .map((query) => query.state)
+    .sort((left, right) => right.dataUpdatedAt - left.dataUpdatedAt);
+
+  for (const { data, dataUpdatedAt } of listStates) {
+    const pages = (data as InfiniteData<Page<Entry>> | undefined)?.pages ?? [];
+    const entry = pages.flatMap((page) => page.items).find(({ id }) => id === entryId);
+    if (!entry) continue;
+    const history = [{ status: entry.status, statusCause: entry.statusCause, createdAt: entry.updatedAt }];
+    return { entry: { ...entry, history }, updatedAt: dataUpdatedAt };
+  }
+  return undefined;
+}

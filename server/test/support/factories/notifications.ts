@@ -48,3 +48,10 @@ export async function createUsersWithPushTokens(
   );
   return rows.map((row) => row.push_token);
 }
+
+/** Returns the push token of the user's session, or `null`. */
+export async function getPushToken(user: { token: string }) {
+  const { sessionId } = await getSessionUser(user);
+  const { rows } = await pool.query('SELECT push_token FROM sessions WHERE id = $1', [sessionId]);
+  return rows[0].push_token;
+}

@@ -1,5 +1,26 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function InboxButton(): ReactElement | null {
-  return null;
+import { IconButton } from '@/shared/components/IconButton';
+
+import { useInboxQuery, useUnreadCount } from '../hooks/inboxQueries';
+
+export function InboxButton(): ReactElement {
+  const { t } = useTranslation();
+  const unreadCount = useUnreadCount();
+  // Keeps the inbox on the phone, so that what the count announces can be read offline.
+  useInboxQuery();
+
+  return (
+    <IconButton
+      icon={Bell}
+      count={unreadCount}
+      label={
+        unreadCount > 0 ? t('notifications.openWithUnread', { count: unreadCount }) : t('notifications.title')
+      }
+      onPress={() => router.push('/notifications')}
+    />
+  );
 }

@@ -1,0 +1,21 @@
+const INITIAL_DELAY_MS = 1000;
+const MAX_DELAY_MS = 30_000;
+
+/** Doubles with each failure. The jitter spreads out the phones that lost one server at the same moment. */
+export function calculateBackoffMs(failureCount: number): number {
+  const delayMs = Math.min(INITIAL_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS);
+  return delayMs * (0.5 + Math.random() / 2);
+}
+
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const finishWaiting = (): void => {
+      clearTimeout(timeoutId);
+      signal.removeEventListener('abort', finishWaiting);
+      resolve();
+    };
+    const timeoutId = setTimeout(finishWaiting, signal.aborted ? 0 : delayMs);
+    signal.addEventListener('abort', finishWaiting);
+  });
+}

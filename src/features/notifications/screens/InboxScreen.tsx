@@ -1,0 +1,96 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { callApi } from '@/core/api/apiClient';
+import { PagedList } from '@/core/components/PagedList';
+import { Button } from '@/shared/components/Button';
+import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
+import { Screen } from '@/shared/components/Screen';
+import { Typography } from '@/shared/components/Typography';
+import { countDaysBetween, formatWeekdayDate, getAssociationDate } from '@/shared/formatting/dates';
+import { useServerTime } from '@/shared/state/serverTime';
+import { showToast } from '@/shared/state/toastStore';
+import { spacingScale } from '@/shared/theme';
+
+import { NotificationCard } from '../components/NotificationCard';
+import { useInboxQuery, useUnreadCount } from '../hooks/inboxQueries';
+
+export function InboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useInboxQuery();
+  const unreadCount = useUnreadCount();
+  const today = useServerTime(getAssociationDate);
+
+  const formatDay = (date: string): string => {
+    const dayCount = countDaysBetween(date, today);
+    if (dayCount === 0) return t('notifications.today');
+    return dayCount === 1 ? t('notifications.yesterday') : formatWeekdayDate(date);
+  };
+
+  return (
+    <Screen title={t('notifications.title')} updatedAt={query.dataUpdatedAt}>
+      <PagedList
+        query={query}
+        layout="cards"
+        header={unreadCount > 0 && <UnreadSummary unreadCount={unreadCount} />}
+        getSectionKey={(notification) => formatDay(getAssociationDate(notification.createdAt))}
+        renderItem={(notification) => <NotificationCard notification={notification} />}
+        emptyMessage={
+          <EmptyListMessage
+            icon={Bell}
+            title={t('notifications.empty.title')}
+            message={t('notifications.empty.message')}
+          >
+            <Button
+              variant="secondary"
+              label={t('notifications.empty.action')}
+              onPress={() => router.dismissTo('/events')}
+            />
+          </EmptyListMessage>
+        }
+      />
+    </Screen>
+  );
+}
+
+function UnreadSummary({ unreadCount }: { unreadCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const markAllRead = useMutation({
+    mutationFn: () => callApi((apiClient) => apiClient.POST('/notifications/read')),
+    onSuccess: () => showToast(t('notifications.allMarkedRead')),
+  });
+
+  return (
+    <View style={styles.summary}>
+      <Typography variant="small" weight="semibold" color="secondaryText">
+        {t('notifications.unreadCount', { count: unreadCount })}
+      </Typography>
+      <Button
+        variant="link"
+        isCompact
+        changesData
+        label={t('notifications.markAllRead')}
+        isLoading={markAllRead.isPending}
+        onPress={() => markAllRead.mutate()}
+        style={styles.markAllButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacingScale.md,
+    paddingHorizontal: spacingScale.xs,
+    // The first day's heading has its own touch height.
+    marginBottom: -spacingScale.md,
+  },
+  markAllButton: { flexShrink: 1 },
+});

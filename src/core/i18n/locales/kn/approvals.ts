@@ -1,4 +1,129 @@
 import type { approvals as englishApprovals } from '../en/approvals';
 import type { Translations } from '../translations';
 
-export const approvals: Translations<typeof englishApprovals> = {};
+export const approvals: Translations<typeof englishApprovals> = {
+  approve: 'ಅನುಮೋದಿಸಿ',
+  approveSelected: '{{count}} ಅನುಮೋದಿಸಿ',
+  reject: 'ತಿರಸ್ಕರಿಸಿ',
+  selectAll: 'ಎಲ್ಲಾ ಆರಿಸಿ',
+  selectAllCounted: 'ಎಲ್ಲಾ {{count}} ಆರಿಸಿ',
+  deselectAll: 'ಆಯ್ಕೆ ತೆಗೆಯಿರಿ',
+  selecting: 'ಆರಿಸಲಾಗುತ್ತಿದೆ…',
+  selectionHint: 'ಮೊದಲು ಸ್ಕೇಟರ್‌ಗಳನ್ನು ಆರಿಸಿ.',
+  memberships: {
+    tab: 'ಸದಸ್ಯತ್ವ',
+    heading: 'ಸೇರಲು ಕೇಳಿದವರು',
+    searchPlaceholder: 'ಸ್ಕೇಟರ್ ಅಥವಾ ಪೋಷಕರು',
+    askedOn: 'ವಿನಂತಿ {{date}}',
+    rejectTitle_one: '{{name}} ಅವರ ವಿನಂತಿ ತಿರಸ್ಕರಿಸಬೇಕೇ?',
+    rejectTitle_other: '{{count}} ವಿನಂತಿಗಳನ್ನು ತಿರಸ್ಕರಿಸಬೇಕೇ?',
+    rejectMessage: 'ನೀವು ನೀಡುವ ಕಾರಣ ಕುಟುಂಬಕ್ಕೆ ಕಾಣುತ್ತದೆ. ಅವರು ಮತ್ತೆ ವಿನಂತಿಸಬಹುದು.',
+    commonReasons: {
+      notTraining: 'ನಮ್ಮಲ್ಲಿ ತರಬೇತಿ ಪಡೆಯುತ್ತಿಲ್ಲ',
+      wrongDetails: 'ಹೆಸರು ಅಥವಾ ಜನ್ಮ ದಿನಾಂಕ ತಪ್ಪಾಗಿದೆ',
+      duplicate: 'ಈಗಾಗಲೇ ದಾಖಲಾಗಿದ್ದಾರೆ',
+      full: 'ಸದ್ಯಕ್ಕೆ ಸ್ಥಳಾವಕಾಶ ಇಲ್ಲ',
+    },
+    decided: {
+      approve_one: '{{count}} ಸ್ಕೇಟರ್ ಕ್ಲಬ್‌ಗೆ ಸೇರಿದ್ದಾರೆ',
+      approve_other: '{{count}} ಸ್ಕೇಟರ್‌ಗಳು ಕ್ಲಬ್‌ಗೆ ಸೇರಿದ್ದಾರೆ',
+      reject_one: '{{count}} ವಿನಂತಿ ತಿರಸ್ಕರಿಸಲಾಗಿದೆ',
+      reject_other: '{{count}} ವಿನಂತಿಗಳನ್ನು ತಿರಸ್ಕರಿಸಲಾಗಿದೆ',
+    },
+    empty: {
+      title: 'ಯಾರೂ ಕಾಯುತ್ತಿಲ್ಲ',
+      message: 'ಸ್ಕೇಟರ್ ಸೇರಲು ಕೇಳಿದಾಗ ನಿಮಗೆ ಅಧಿಸೂಚನೆ ಬರುತ್ತದೆ.',
+      action: 'ಸದಸ್ಯರನ್ನು ನೋಡಿ',
+    },
+  },
+  entries: {
+    tab: 'ನೋಂದಣಿ',
+    searchPlaceholder: 'ಸ್ಕೇಟರ್ ಅಥವಾ ಸ್ಪರ್ಧೆ',
+    paid: 'ಪಾವತಿಸಿದೆ',
+    categoryCount_one: '{{count}} ವಿಭಾಗ',
+    categoryCount_other: '{{count}} ವಿಭಾಗಗಳು',
+    rejectTitle_one: '{{name}} ಅವರ ನೋಂದಣಿ ತಿರಸ್ಕರಿಸಬೇಕೇ?',
+    rejectTitle_other: '{{count}} ನೋಂದಣಿಗಳನ್ನು ತಿರಸ್ಕರಿಸಬೇಕೇ?',
+    rejectMessage:
+      'ನೀವು ನೀಡುವ ಕಾರಣ ಕುಟುಂಬಕ್ಕೆ ಕಾಣುತ್ತದೆ. ಕೊನೆಯ ದಿನದವರೆಗೆ ಮತ್ತೆ ನೋಂದಾಯಿಸಬಹುದು. ಪಾವತಿಸಿದ ಶುಲ್ಕ ಮರುಪಾವತಿಯಾಗುತ್ತದೆ.',
+    commonReasons: {
+      wrongCategory: 'ತಪ್ಪು ವಿಭಾಗ ಆರಿಸಲಾಗಿದೆ',
+      notReady: 'ಈ ಸ್ಪರ್ಧೆಗೆ ಇನ್ನೂ ಸಿದ್ಧರಿಲ್ಲ',
+      notSelected: 'ಕ್ಲಬ್ ಟ್ರಯಲ್ಸ್‌ನಲ್ಲಿ ಆಯ್ಕೆಯಾಗಿಲ್ಲ',
+      feesDue: 'ಕ್ಲಬ್ ಶುಲ್ಕ ಬಾಕಿ ಇದೆ',
+    },
+    decided: {
+      approve_one: '{{count}} ನೋಂದಣಿ ದೃಢಪಟ್ಟಿದೆ',
+      approve_other: '{{count}} ನೋಂದಣಿಗಳು ದೃಢಪಟ್ಟಿವೆ',
+      reject_one: '{{count}} ನೋಂದಣಿ ತಿರಸ್ಕರಿಸಲಾಗಿದೆ',
+      reject_other: '{{count}} ನೋಂದಣಿಗಳನ್ನು ತಿರಸ್ಕರಿಸಲಾಗಿದೆ',
+    },
+    empty: { title: 'ಏನೂ ಬಾಕಿ ಇಲ್ಲ', message: 'ನಿಮ್ಮ ಸ್ಕೇಟರ್‌ಗಳ ಹೊಸ ನೋಂದಣಿಗಳು ಇಲ್ಲಿ ಕಾಣುತ್ತವೆ.' },
+  },
+  roster: {
+    tab: 'ಸದಸ್ಯರು',
+    heading: 'ಸದಸ್ಯರು',
+    searchPlaceholder: 'ಹೆಸರು ಅಥವಾ RB ಸಂಖ್ಯೆ',
+    memberCount_one: '{{count}} ಸದಸ್ಯ',
+    memberCount_other: '{{count}} ಸದಸ್ಯರು',
+    empty: {
+      title: 'ಇನ್ನೂ ಸದಸ್ಯರಿಲ್ಲ',
+      message: 'Rollbook ನಲ್ಲಿ ನಿಮ್ಮ ಕ್ಲಬ್ ಆರಿಸಲು ಕುಟುಂಬಗಳಿಗೆ ತಿಳಿಸಿ. ನೀವು ಅನುಮೋದಿಸಿದವರು ಇಲ್ಲಿ ಕಾಣುತ್ತಾರೆ.',
+    },
+  },
+  failures: {
+    summary_one: '{{count}} ವಿನಂತಿ ಬದಲಾಗಲಿಲ್ಲ',
+    summary_other: '{{count}} ವಿನಂತಿಗಳು ಬದಲಾಗಲಿಲ್ಲ',
+    open: 'ಕಾರಣ ನೋಡಿ',
+    outcome: {
+      already_decided: 'ಹಿಂಪಡೆಯಲಾಗಿದೆ, ರದ್ದಾಗಿದೆ ಅಥವಾ ಬೇರೆಯವರು ನಿರ್ಧರಿಸಿದ್ದಾರೆ',
+      forbidden: 'ಈ ಕ್ಲಬ್‌ಗಾಗಿ ನಿರ್ಧರಿಸಲು ನಿಮಗೆ ಈಗ ಅನುಮತಿ ಇಲ್ಲ',
+      not_found: 'ಈಗ ಲಭ್ಯವಿಲ್ಲ',
+    },
+  },
+  duplicate: {
+    title: 'ನಕಲು ಇರಬಹುದು',
+    message: 'ಇದೇ ಹೆಸರು ಮತ್ತು ಜನ್ಮ ದಿನಾಂಕದ ಇನ್ನೊಬ್ಬ ಸ್ಕೇಟರ್ ಇದ್ದಾರೆ. ಎರಡು ಬಾರಿ ದಾಖಲಿಸಿದ್ದಾರೆಯೇ ಎಂದು ಕುಟುಂಬವನ್ನು ಕೇಳಿ.',
+  },
+  details: {
+    open: '{{name}} ಅವರ ವಿವರಗಳು',
+    openProfile: 'ಪ್ರೊಫೈಲ್ ತೆರೆಯಿರಿ',
+    newSkater: 'ಸಂಸ್ಥೆಗೆ ಹೊಸಬರು',
+    formerMember: 'ಈ ಸ್ಕೇಟರ್ ಈಗ ಕ್ಲಬ್‌ನಲ್ಲಿ ಇಲ್ಲ. ಆದರೂ ನೀವು ಈ ನೋಂದಣಿಯ ಬಗ್ಗೆ ನಿರ್ಧರಿಸಬಹುದು.',
+  },
+  owner: {
+    call: '{{name}} ಅವರಿಗೆ ಕರೆ ಮಾಡಿ',
+    write: '{{name}} ಅವರಿಗೆ ಇ-ಮೇಲ್ ಮಾಡಿ',
+    noApp: '{{contact}} ತೆರೆಯಬಲ್ಲ ಆ್ಯಪ್ ಈ ಫೋನ್‌ನಲ್ಲಿ ಇಲ್ಲ',
+  },
+  removal: {
+    open: 'ಕ್ಲಬ್‌ನಿಂದ ತೆಗೆದುಹಾಕಿ',
+    title: '{{name}} ಅವರನ್ನು ತೆಗೆದುಹಾಕಬೇಕೇ?',
+    message: 'ನೀವು ನೀಡುವ ಕಾರಣ ಕುಟುಂಬಕ್ಕೆ ಕಾಣುತ್ತದೆ. ಈಗಿರುವ ನೋಂದಣಿಗಳು ಉಳಿಯುತ್ತವೆ. ಹೊಸ ನೋಂದಣಿಗೆ ಮೊದಲು ಕ್ಲಬ್ ಸೇರಬೇಕು.',
+    commonReasons: {
+      stopped: 'ಈಗ ನಮ್ಮಲ್ಲಿ ತರಬೇತಿ ಪಡೆಯುತ್ತಿಲ್ಲ',
+      moved: 'ಬೇರೆ ಕ್ಲಬ್‌ಗೆ ಹೋಗಿದ್ದಾರೆ',
+      duplicate: 'ಎರಡು ಬಾರಿ ದಾಖಲಾಗಿದ್ದಾರೆ',
+    },
+    done: '{{name}} ಅವರನ್ನು ಕ್ಲಬ್‌ನಿಂದ ತೆಗೆದುಹಾಕಲಾಗಿದೆ',
+  },
+  reminders: {
+    heading: 'ಇನ್ನೂ ನೋಂದಾಯಿಸದವರು',
+    unentered_one: '{{count}} ಅರ್ಹ ಸ್ಕೇಟರ್ ನೋಂದಾಯಿಸಿಲ್ಲ',
+    unentered_other: '{{count}} ಅರ್ಹರು ನೋಂದಾಯಿಸಿಲ್ಲ',
+    remind: 'ನೆನಪಿಸಿ',
+    remindCounted_one: '{{count}} ಸ್ಕೇಟರ್‌ಗೆ ನೆನಪಿಸಿ',
+    remindCounted_other: '{{count}} ಸ್ಕೇಟರ್‌ಗಳಿಗೆ ನೆನಪಿಸಿ',
+    hint: 'ಅವರ ಕುಟುಂಬಗಳಿಗೆ ಅಧಿಸೂಚನೆ ಹೋಗುತ್ತದೆ. ದಿನಕ್ಕೆ ಒಮ್ಮೆ ಕಳುಹಿಸಬಹುದು.',
+    sentToday: 'ಇಂದು ಕಳುಹಿಸಿದೆ',
+    sentTodayHint: 'ಇಂದು ನೆನಪಿಸಲಾಗಿದೆ. ನಾಳೆ ಮತ್ತೆ ಕಳುಹಿಸಬಹುದು.',
+    sent_one: '{{count}} ಸ್ಕೇಟರ್‌ಗೆ ಜ್ಞಾಪನೆ ಕಳುಹಿಸಲಾಗಿದೆ',
+    sent_other: '{{count}} ಸ್ಕೇಟರ್‌ಗಳಿಗೆ ಜ್ಞಾಪನೆ ಕಳುಹಿಸಲಾಗಿದೆ',
+    empty: { title: 'ನೆನಪಿಸಲು ಯಾರೂ ಇಲ್ಲ', message: 'ಈ ಸ್ಪರ್ಧೆಗೆ ನೋಂದಾಯಿಸಬಹುದಾದ ಸದಸ್ಯರು ಯಾರೂ ಉಳಿದಿಲ್ಲ.' },
+  },
+  contact: {
+    title: 'ಕ್ಲಬ್ ಸಂಪರ್ಕ ವಿವರಗಳು',
+    summary: 'ಡೈರೆಕ್ಟರಿಯಲ್ಲಿ ಕುಟುಂಬಗಳಿಗೆ ಕಾಣುವುದು',
+    introduction: 'Rollbook ಬಳಸುವ ಎಲ್ಲರಿಗೂ ಈ ವಿವರಗಳು {{clubName}} ಪುಟದಲ್ಲಿ ಕಾಣುತ್ತವೆ.',
+  },
+};

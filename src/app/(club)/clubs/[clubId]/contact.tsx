@@ -1,0 +1,1 @@
+export { ClubContactScreen as default } from '@/features/approvals/screens/ClubContactScreen';

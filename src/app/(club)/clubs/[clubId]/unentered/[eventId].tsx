@@ -1,0 +1,1 @@
+export { UnenteredMembersScreen as default } from '@/features/approvals/screens/UnenteredMembersScreen';

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { callApi } from '@/core/api/apiClient';
+import type { ClubDetail } from '@/core/api/types';
+import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
+import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { createLengthValidator } from '@/core/forms/validators';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { Typography } from '@/shared/components/Typography';
+import { formatContact } from '@/shared/formatting/text';
+import { navigateBack } from '@/shared/navigation';
+import { showToast } from '@/shared/state/toastStore';
+
+type Values = { address: string; contactPhone: string; contactEmail: string };
+
+const validateAddress = createLengthValidator(2, 200, { isOptional: true });
+
+export function ClubContactForm({ club }: { club: ClubDetail }): ReactElement {
+  const { t } = useTranslation();
+  const onSubmit = useFormSubmission({
+    mutationFn: ({ address, contactPhone, contactEmail }: Values) =>
+      callApi((apiClient) =>
+        apiClient.PATCH('/clubs/{clubId}', {
+          params: { path: { clubId: club.id } },
+          body: {
+            address: address.trim() || null,
+            contactPhone: contactPhone.trim() || null,
+            contactEmail: contactEmail.trim() || null,
+          },
+        }),
+      ),
+    onSuccess: () => {
+      showToast(t('common.saved'));
+      navigateBack();
+    },
+  });
+  const defaultValues: Values = {
+    address: club.address ?? '',
+    contactPhone: formatContact(club.contactPhone ?? ''),
+    contactEmail: club.contactEmail ?? '',
+  };
+  const form = useAppForm({ ...FORM_OPTIONS, defaultValues, onSubmit });
+
+  return (
+    <form.AppForm>
+      <ScrollContent>
+        <Typography color="secondaryText">
+          {t('approvals.contact.introduction', { clubName: club.name })}
+        </Typography>
+        <form.AppField name="address" validators={{ onDynamic: validateAddress }}>
+          {(field) => (
+            <field.FormTextInput label={t('directory.club.address')} isOptional autoCapitalize="words" />
+          )}
+        </form.AppField>
+        <form.AppField name="contactPhone">
+          {(field) => (
+            <field.FormTextInput label={t('directory.registration.phone')} isOptional inputMode="tel" />
+          )}
+        </form.AppField>
+        <form.AppField name="contactEmail">
+          {(field) => (
+            <field.FormTextInput
+              label={t('directory.registration.email')}
+              isOptional
+              inputMode="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+          )}
+        </form.AppField>
+      </ScrollContent>
+      <form.SubmitBar label={t('common.save')} />
+      <form.UnsavedChangesGuard />
+    </form.AppForm>
+  );
+}

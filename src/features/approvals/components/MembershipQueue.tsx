@@ -1,0 +1,103 @@
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PendingMembership } from '@/core/api/types';
+import { PagedList } from '@/core/components/PagedList';
+import { Button } from '@/shared/components/Button';
+import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
+import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
+import { joinDetails } from '@/shared/formatting/text';
+
+import { DecisionBar } from './DecisionBar';
+import { QueueHeading } from './QueueHeading';
+import { RequestRow } from './RequestRow';
+import { SkaterDetails } from './SkaterDetails';
+import { SkaterSheet } from './SkaterSheet';
+import { type ClubListFilters, useMembershipQueueQuery } from '../hooks/clubQueries';
+import { listAllItems } from '../queueRequests';
+import { createSelectionStore, type SelectedRequest } from '../selectionStore';
+
+type Props = ClubListFilters & { requestCount: number | undefined; onOpenRoster: () => void };
+
+function describeRequest({ id, fullName, clubId }: PendingMembership): SelectedRequest {
+  return { id, skaterName: fullName, sectionId: clubId };
+}
+
+export function MembershipQueue({ clubId, search, requestCount, onOpenRoster }: Props): ReactElement {
+  const { t } = useTranslation();
+  const query = useMembershipQueueQuery({ clubId, search });
+  const [selectionStore] = useState(createSelectionStore);
+  const [openRequest, setOpenRequest] = useState<PendingMembership>();
+
+  const listRequests = async (): Promise<SelectedRequest[]> => {
+    const requests = await listAllItems((apiClient, page) =>
+      apiClient.GET('/membership-requests', { params: { query: { clubId, search, ...page } } }),
+    );
+    return requests.map(describeRequest);
+  };
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        layout="rows"
+        search={search}
+        getSectionKey={(request) => request.clubId}
+        renderSectionHeading={() => (
+          <QueueHeading
+            title={t('approvals.memberships.heading')}
+            sectionId={clubId}
+            rowCount={search ? undefined : requestCount}
+            hasSearch={Boolean(search)}
+            selectionStore={selectionStore}
+            listRequests={listRequests}
+          />
+        )}
+        renderItem={(request) => (
+          <RequestRow
+            request={describeRequest(request)}
+            selectionStore={selectionStore}
+            subtitle={joinDetails([
+              t('common.age', { age: request.age }),
+              t('approvals.memberships.askedOn', {
+                date: formatShortDate(getAssociationDate(request.createdAt)),
+              }),
+            ])}
+            thumbnailUrl={request.thumbnailUrl}
+            hasDuplicate={request.hasDuplicate}
+            onOpenDetails={() => setOpenRequest(request)}
+          />
+        )}
+        emptyMessage={
+          <EmptyListMessage
+            icon={UserRoundCheck}
+            title={t('approvals.memberships.empty.title')}
+            message={t('approvals.memberships.empty.message')}
+          >
+            <Button
+              variant="secondary"
+              label={t('approvals.memberships.empty.action')}
+              onPress={onOpenRoster}
+            />
+          </EmptyListMessage>
+        }
+      />
+      <DecisionBar
+        queueName="memberships"
+        selectionStore={selectionStore}
+        hasRows={Boolean(query.data?.length)}
+      />
+      {openRequest && (
+        <SkaterSheet
+          name={openRequest.fullName}
+          skaterId={openRequest.skaterId}
+          hasDuplicate={openRequest.hasDuplicate}
+          onClose={() => setOpenRequest(undefined)}
+        >
+          <SkaterDetails skater={openRequest} />
+        </SkaterSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { SectionHeading } from '@/shared/components/SectionHeading';
+
+import type { SelectedRequest, SelectionStore } from '../selectionStore';
+
+type Props = {
+  title: string;
+  sectionId: string;
+  /** The section's rows on all pages, when known. */
+  rowCount: number | undefined;
+  hasSearch: boolean;
+  selectionStore: SelectionStore;
+  /** Loads all of the section's rows, including those that the list has not loaded. */
+  listRequests: () => Promise<SelectedRequest[]>;
+};
+
+export function QueueHeading(props: Props): ReactElement {
+  const { title, sectionId, rowCount, hasSearch, selectionStore, listRequests } = props;
+  const { t } = useTranslation();
+  const { selectRequests, deselectRequests } = selectionStore.getState();
+  const isInSection = (request: SelectedRequest): boolean => request.sectionId === sectionId;
+  const selectedCount = useStore(
+    selectionStore,
+    (state) => [...state.requestsById.values()].filter(isInSection).length,
+  );
+  const selection = useMutation({ mutationFn: listRequests, onSuccess: selectRequests });
+
+  if (selection.isPending)
+    return <SectionHeading title={title} action={{ label: t('approvals.selecting') }} />;
+
+  // During a search, selectedCount can include rows that rowCount does not.
+  const isFullySelected = !hasSearch && rowCount !== undefined && selectedCount >= rowCount;
+  const selectLabel =
+    rowCount === undefined ? t('approvals.selectAll') : t('approvals.selectAllCounted', { count: rowCount });
+  return (
+    <SectionHeading
+      title={title}
+      action={
+        isFullySelected
+          ? { label: t('approvals.deselectAll'), onPress: () => deselectRequests(isInSection) }
+          : { label: selectLabel, onPress: () => selection.mutate() }
+      }
+    />
+  );
+}

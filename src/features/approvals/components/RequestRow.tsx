@@ -1,0 +1,73 @@
+import { selectionAsync } from 'expo-haptics';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Avatar } from '@/shared/components/Avatar';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListRow } from '@/shared/components/ListRow';
+import { SelectionMark } from '@/shared/components/SelectionMark';
+import { spacingScale } from '@/shared/theme';
+
+import { DuplicateLabel } from './DuplicateLabel';
+import type { SelectedRequest, SelectionStore } from '../selectionStore';
+
+type Props = {
+  request: SelectedRequest;
+  selectionStore: SelectionStore;
+  subtitle: string;
+  thumbnailUrl: string | null;
+  hasDuplicate: boolean;
+  trailing?: ReactNode;
+  onOpenDetails: () => void;
+};
+
+/** A press selects the row; the chevron opens its details. */
+export function RequestRow(props: Props): ReactElement {
+  const { request, selectionStore, subtitle, thumbnailUrl, hasDuplicate, trailing, onOpenDetails } = props;
+  const { t } = useTranslation();
+  const isSelected = useStore(selectionStore, (state) => state.requestsById.has(request.id));
+
+  const toggleSelection = (): void => {
+    const { selectRequests, deselectRequests } = selectionStore.getState();
+    if (isSelected) deselectRequests(({ id }) => id === request.id);
+    else selectRequests([request]);
+    void selectionAsync();
+  };
+
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
+      onPress={toggleSelection}
+      leading={
+        <>
+          <SelectionMark isSelected={isSelected} />
+          <Avatar name={request.skaterName} photoUrl={thumbnailUrl} />
+        </>
+      }
+      title={request.skaterName}
+      subtitle={subtitle}
+      trailing={trailing}
+      action={
+        <View style={styles.detailsButton}>
+          <IconButton
+            icon={ChevronRight}
+            color="secondaryText"
+            label={t('approvals.details.open', { name: request.skaterName })}
+            onPress={onOpenDetails}
+          />
+        </View>
+      }
+    >
+      {hasDuplicate && <DuplicateLabel />}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch area extends over the row's padding, which leaves the width to the text.
+  detailsButton: { marginHorizontal: -spacingScale.lg },
+});

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import Contact from 'lucide-react-native/icons/contact';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Member } from '@/core/api/types';
+import { PagedList } from '@/core/components/PagedList';
+import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+
+import { MemberRow } from './MemberRow';
+import { MemberSheet } from './MemberSheet';
+import { type ClubListFilters, useRosterQuery } from '../hooks/clubQueries';
+
+type Props = ClubListFilters & { memberCount: number | undefined; canRemove: boolean };
+
+export function Roster({ clubId, search, memberCount, canRemove }: Props): ReactElement {
+  const { t } = useTranslation();
+  const query = useRosterQuery({ clubId, search });
+  const [openMember, setOpenMember] = useState<Member>();
+  const heading =
+    search || memberCount === undefined
+      ? t('approvals.roster.heading')
+      : t('approvals.roster.memberCount', { count: memberCount });
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        layout="rows"
+        search={search}
+        header={
+          !search && (
+            <ListGroup>
+              <ListRow
+                icon={Contact}
+                title={t('approvals.contact.title')}
+                subtitle={t('approvals.contact.summary')}
+                onPress={() => router.push(`/clubs/${clubId}/contact`)}
+              />
+            </ListGroup>
+          )
+        }
+        getSectionKey={() => heading}
+        renderItem={(member) => <MemberRow member={member} onPress={() => setOpenMember(member)} />}
+        emptyMessage={
+          <EmptyListMessage
+            icon={UsersRound}
+            title={t('approvals.roster.empty.title')}
+            message={t('approvals.roster.empty.message')}
+          />
+        }
+      />
+      {openMember && (
+        <MemberSheet member={openMember} canRemove={canRemove} onClose={() => setOpenMember(undefined)} />
+      )}
+    </>
+  );
+}

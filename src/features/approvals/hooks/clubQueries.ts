@@ -1,0 +1,62 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from '@/core/api/apiClient';
+import type { ClubQueue, Member, OpenEvent, PendingEntry, PendingMembership } from '@/core/api/types';
+import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+
+export type ClubListFilters = { clubId: string; search: string | undefined };
+
+export function useQueueCountQuery(
+  clubId: string,
+  { enabled }: { enabled: boolean },
+): UseQueryResult<ClubQueue> {
+  return useQuery({
+    queryKey: ['queueCounts', clubId],
+    queryFn: () =>
+      callApi((apiClient) => apiClient.GET('/clubs/{clubId}/queue', { params: { path: { clubId } } })),
+    enabled,
+  });
+}
+
+export function useMembershipQueueQuery(filters: ClubListFilters): PagedQuery<PendingMembership> {
+  return usePagedQuery({
+    queryKey: ['membershipQueue', filters],
+    requestPage: (apiClient, cursor) =>
+      apiClient.GET('/membership-requests', { params: { query: { ...filters, cursor } } }),
+  });
+}
+
+export function useEntryQueueQuery(filters: ClubListFilters): PagedQuery<PendingEntry> {
+  return usePagedQuery({
+    queryKey: ['entryQueue', filters],
+    requestPage: (apiClient, cursor) =>
+      apiClient.GET('/entry-requests', { params: { query: { ...filters, cursor } } }),
+  });
+}
+
+export function useRosterQuery({ clubId, search }: ClubListFilters): PagedQuery<Member> {
+  return usePagedQuery({
+    queryKey: ['roster', clubId, search],
+    requestPage: (apiClient, cursor) =>
+      apiClient.GET('/clubs/{clubId}/members', { params: { path: { clubId }, query: { search, cursor } } }),
+  });
+}
+
+export function useOpenEventsQuery(clubId: string): UseQueryResult<OpenEvent[]> {
+  return useQuery({
+    queryKey: ['openEvents', clubId],
+    queryFn: () =>
+      callApi((apiClient) => apiClient.GET('/clubs/{clubId}/open-events', { params: { path: { clubId } } })),
+    select: (page) => page.items,
+  });
+}
+
+export function useUnenteredMembersQuery(path: { clubId: string; eventId: string }): PagedQuery<Member> {
+  return usePagedQuery({
+    queryKey: ['unenteredMembers', path],
+    requestPage: (apiClient, cursor) =>
+      apiClient.GET('/clubs/{clubId}/open-events/{eventId}/unentered', {
+        params: { path, query: { cursor } },
+      }),
+  });
+}

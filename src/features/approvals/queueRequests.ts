@@ -1,0 +1,45 @@
+import { type ApiClient, type ApiResult, callApi } from '@/core/api/apiClient';
+import type { Decision, DecisionResult, Page } from '@/core/api/types';
+
+// The server's limits for one request.
+const MAX_PAGE_SIZE = 100;
+const MAX_BULK_ID_COUNT = 500;
+
+const DECISION_PATHS = {
+  memberships: '/membership-requests/decisions',
+  entries: '/entry-requests/decisions',
+} as const;
+
+export type QueueName = keyof typeof DECISION_PATHS;
+
+/** Loads every page of a list. */
+export async function listAllItems<Item>(
+  requestPage: (
+    apiClient: ApiClient,
+    page: { cursor?: string; limit: number },
+  ) => Promise<ApiResult<Page<Item>>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await callApi((apiClient) => requestPage(apiClient, { cursor, limit: MAX_PAGE_SIZE }));
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}
+
+/** Decides any number of requests. After a failure it can be repeated: a decided ID is reported as `unchanged`. */
+export async function sendDecisions(
+  queueName: QueueName,
+  ids: string[],
+  decision: Decision,
+): Promise<DecisionResult[]> {
+  const results: DecisionResult[] = [];
+  for (let startIndex = 0; startIndex < ids.length; startIndex += MAX_BULK_ID_COUNT) {
+    const body = { ...decision, ids: ids.slice(startIndex, startIndex + MAX_BULK_ID_COUNT) };
+    const response = await callApi((apiClient) => apiClient.POST(DECISION_PATHS[queueName], { body }));
+    results.push(...response.results);
+  }
+  return results;
+}

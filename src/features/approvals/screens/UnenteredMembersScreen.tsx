@@ -1,0 +1,60 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PagedList } from '@/core/components/PagedList';
+import { ActionBar } from '@/shared/components/ActionBar';
+import { Button } from '@/shared/components/Button';
+import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
+import { Screen } from '@/shared/components/Screen';
+import { navigateBack } from '@/shared/navigation';
+
+import { MemberRow } from '../components/MemberRow';
+import { useOpenEventsQuery, useUnenteredMembersQuery } from '../hooks/clubQueries';
+import { useReminderMutation } from '../hooks/useReminderMutation';
+
+export function UnenteredMembersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { clubId, eventId } = useLocalSearchParams<{ clubId: string; eventId: string }>();
+  const query = useUnenteredMembersQuery({ clubId, eventId });
+  const event = useOpenEventsQuery(clubId).data?.find(({ id }) => id === eventId);
+  const reminder = useReminderMutation({ clubId, eventId });
+
+  return (
+    <Screen title={t('approvals.reminders.heading')} updatedAt={query.dataUpdatedAt}>
+      <PagedList
+        query={query}
+        layout="rows"
+        getSectionKey={event && (() => event.title)}
+        renderItem={(member) => (
+          <MemberRow member={member} onPress={() => router.push(`/skaters/${member.id}`)} />
+        )}
+        emptyMessage={
+          <EmptyListMessage
+            icon={UserRoundCheck}
+            title={t('approvals.reminders.empty.title')}
+            message={t('approvals.reminders.empty.message')}
+          >
+            <Button variant="secondary" label={t('common.goBack')} onPress={navigateBack} />
+          </EmptyListMessage>
+        }
+      />
+      {event && event.unenteredCount > 0 && (
+        <ActionBar
+          hint={t(event.isRemindedToday ? 'approvals.reminders.sentTodayHint' : 'approvals.reminders.hint')}
+        >
+          <Button
+            icon={BellRing}
+            label={t('approvals.reminders.remindCounted', { count: event.unenteredCount })}
+            changesData
+            disabled={event.isRemindedToday}
+            isLoading={reminder.isPending}
+            onPress={() => reminder.mutate()}
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}

@@ -1,7 +1,77 @@
-import type { ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { callApi } from '@/core/api/apiClient';
+import { useRecordCreation } from '@/core/api/useRecordCreation';
+import { QueryContent } from '@/core/components/QueryContent';
+import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { useCurrentUser } from '@/core/session/useCurrentUser';
+import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
+import { navigateBack } from '@/shared/navigation';
+import { showToast } from '@/shared/state/toastStore';
+
+import { SkaterAddedMessage } from '../components/SkaterAddedMessage';
+import { SkaterForm } from '../components/SkaterForm';
+import { useOwnSkatersQuery } from '../hooks/skaterQueries';
+import { savePhoto } from '../savePhoto';
+import {
+  buildNewSkaterValues,
+  buildSiblingValues,
+  buildSkaterBody,
+  type SkaterFormValues,
+} from '../skaterFormValues';
 
 export function AddSkaterScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const { source } = useLocalSearchParams<{ source?: 'onboarding' }>();
+  const user = useCurrentUser();
+  const ownSkatersQuery = useOwnSkatersQuery();
+  const createRecord = useRecordCreation();
+  const [addedSkater, setAddedSkater] = useState<{ values: SkaterFormValues; isPhotoSaved: boolean }>();
+  const [siblingValues, setSiblingValues] = useState<SkaterFormValues>();
+
+  const onSubmit = useFormSubmission({
+    mutationFn: async (values: SkaterFormValues) => {
+      const creation = await createRecord((id) =>
+        callApi((apiClient) => apiClient.POST('/skaters', { body: { ...buildSkaterBody(values), id } })),
+      );
+      return { ...creation, isPhotoSaved: await savePhoto(creation.id, values.photo) };
+    },
+    onSuccess: ({ id, wasAlreadySaved, isPhotoSaved }, values) => {
+      if (wasAlreadySaved) {
+        showToast(t('common.alreadySaved'));
+        router.replace(`/skaters/${id}`);
+      } else {
+        setAddedSkater({ values, isPhotoSaved });
+        setSiblingValues(buildSiblingValues(values));
+      }
+    },
+  });
+
+  return (
+    <Screen
+      title={t('skaters.form.addTitle')}
+      action={
+        source === 'onboarding' &&
+        !addedSkater && (
+          <Button variant="link" isCompact label={t('skaters.form.skip')} onPress={navigateBack} />
+        )
+      }
+    >
+      {addedSkater ? (
+        <SkaterAddedMessage {...addedSkater} onAddAnother={() => setAddedSkater(undefined)} />
+      ) : (
+        <QueryContent query={ownSkatersQuery} placeholder="rows">
+          {(ownSkaters) => (
+            <SkaterForm
+              initialValues={siblingValues ?? buildNewSkaterValues(user, ownSkaters)}
+              onSubmit={onSubmit}
+            />
+          )}
+        </QueryContent>
+      )}
+    </Screen>
+  );
 }

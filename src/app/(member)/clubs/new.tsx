@@ -1,0 +1,1 @@
+export { RegisterClubScreen as default } from '@/features/directory/screens/RegisterClubScreen';

@@ -1,0 +1,1 @@
+export { EditSkaterScreen as default } from '@/features/skaters/screens/EditSkaterScreen';

@@ -1,0 +1,1 @@
+export { SkaterProfileScreen as default } from '@/features/skaters/screens/SkaterProfileScreen';

@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Club, Skater } from '@/core/api/types';
+import { describeMembershipEnd, hasActiveMembership, useMembershipRequestMutation } from '@/features/skaters';
+import { Avatar } from '@/shared/components/Avatar';
+import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { SelectionMark } from '@/shared/components/SelectionMark';
+
+type Props = { club: Club; skaters: Skater[]; initialSkaterId: string | undefined; onClose: () => void };
+
+export function JoinRequestSheet({ club, skaters, initialSkaterId, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const mutation = useMembershipRequestMutation(club.id);
+  const [skaterId, setSkaterId] = useState(initialSkaterId);
+  const selectedSkater =
+    skaters.find(({ id }) => id === skaterId) ??
+    skaters.find((skater) => !hasActiveMembership(skater)) ??
+    skaters[0];
+
+  return (
+    <ConfirmationSheet
+      title={t('directory.join.title')}
+      message={t('directory.join.message', { clubName: club.name })}
+      confirmLabel={t('directory.join.confirm')}
+      mutation={mutation}
+      onConfirm={() => selectedSkater && mutation.mutate(selectedSkater.id, { onSuccess: onClose })}
+      onClose={onClose}
+    >
+      {selectedSkater && hasActiveMembership(selectedSkater) && (
+        <InlineAlert tone="warning" message={describeMembershipEnd(selectedSkater)} />
+      )}
+      <ListGroup>
+        {skaters.map((skater) => (
+          <ListRow
+            key={skater.id}
+            role="radio"
+            aria-checked={skater === selectedSkater}
+            leading={<Avatar name={skater.fullName} photoUrl={skater.thumbnailUrl} />}
+            title={skater.fullName}
+            subtitle={hasActiveMembership(skater) ? skater.clubName : t('skaters.membership.noClub')}
+            trailing={<SelectionMark shape="radio" isSelected={skater === selectedSkater} />}
+            onPress={() => setSkaterId(skater.id)}
+          />
+        ))}
+      </ListGroup>
+    </ConfirmationSheet>
+  );
+}

@@ -1,0 +1,103 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Building2 from 'lucide-react-native/icons/building-2';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Club, ClubDetail } from '@/core/api/types';
+import { QueryContent } from '@/core/components/QueryContent';
+import { useOwnSkatersQuery } from '@/features/skaters';
+import { Avatar } from '@/shared/components/Avatar';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { Section } from '@/shared/components/SectionHeading';
+import { formatDistrictName, joinDetails } from '@/shared/formatting/text';
+
+import { ClubActionBar } from '../components/ClubActionBar';
+import { ClubStatusChip } from '../components/ClubStatusChip';
+import { ContactGroup } from '../components/ContactGroup';
+import { OwnMembersSection } from '../components/OwnMembersSection';
+import { ProfileHeader } from '../components/ProfileHeader';
+import { useClubQuery } from '../hooks/directoryQueries';
+
+const NOTICE_TONES = { pending: 'accent', rejected: 'danger', suspended: 'warning' } as const;
+
+export function ClubScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { clubId, skaterId } = useLocalSearchParams<{ clubId: string; skaterId?: string }>();
+  const clubQuery = useClubQuery(clubId);
+  const { data: ownSkaters, refetch: refetchOwnSkaters } = useOwnSkatersQuery();
+
+  return (
+    <Screen title={t('directory.club.title')} updatedAt={clubQuery.dataUpdatedAt}>
+      <QueryContent query={clubQuery} placeholder="detail">
+        {(club) => (
+          <>
+            <ScrollContent onRefresh={() => Promise.all([clubQuery.refetch(), refetchOwnSkaters()])}>
+              <ClubSummary club={club} />
+              {ownSkaters && <OwnMembersSection clubId={club.id} ownSkaters={ownSkaters} />}
+              <ClubContactSection club={club} />
+            </ScrollContent>
+            {ownSkaters && <ClubActionBar club={club} ownSkaters={ownSkaters} initialSkaterId={skaterId} />}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function ClubSummary({ club }: { club: ClubDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { name, status, statusReason, memberCount } = club;
+
+  return (
+    <>
+      <ProfileHeader
+        image={<Avatar name={name} size={64} />}
+        name={name}
+        subtitle={joinDetails([
+          formatDistrictName(club.districtName, club.districtKannadaName),
+          memberCount > 0 && t('directory.memberCount', { count: memberCount }),
+        ])}
+      >
+        <ClubStatusChip status={status} />
+      </ProfileHeader>
+      {status !== 'approved' && (
+        <InlineAlert
+          tone={NOTICE_TONES[status]}
+          title={statusReason ? t('directory.club.reason', { reason: statusReason }) : undefined}
+          message={t(`directory.club.notice.${status}`)}
+        />
+      )}
+    </>
+  );
+}
+
+function ClubContactSection({ club }: { club: Club }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Section title={t('directory.contact.title')}>
+      <ContactGroup
+        names={club.adminNames}
+        roleLabel={t('common.role.club_admin')}
+        phone={club.contactPhone}
+        email={club.contactEmail}
+      />
+      <ListGroup>
+        {club.address && (
+          <ListRow icon={MapPin} title={club.address} subtitle={t('directory.club.address')} />
+        )}
+        <ListRow
+          icon={Building2}
+          title={formatDistrictName(club.districtName, club.districtKannadaName)}
+          subtitle={t('directory.club.district')}
+          onPress={() => router.push(`/districts/${club.districtId}`)}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

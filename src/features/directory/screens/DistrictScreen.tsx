@@ -1,0 +1,80 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { District } from '@/core/api/types';
+import { PagedList } from '@/core/components/PagedList';
+import { QueryContent } from '@/core/components/QueryContent';
+import { IconTile } from '@/shared/components/IconTile';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { Screen } from '@/shared/components/Screen';
+import { Section } from '@/shared/components/SectionHeading';
+import { formatDistrictName } from '@/shared/formatting/text';
+
+import { ClubRow } from '../components/ClubRow';
+import { ContactGroup } from '../components/ContactGroup';
+import { ProfileHeader } from '../components/ProfileHeader';
+import { useClubListQuery, useDistrictQuery } from '../hooks/directoryQueries';
+
+export function DistrictScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { districtId, skaterId } = useLocalSearchParams<{ districtId: string; skaterId?: string }>();
+  const districtQuery = useDistrictQuery(districtId);
+  const clubsQuery = useClubListQuery({ districtId });
+
+  return (
+    <Screen title={t('directory.district.title')} updatedAt={districtQuery.dataUpdatedAt}>
+      <QueryContent query={districtQuery} placeholder="detail">
+        {(district) => (
+          <PagedList
+            query={clubsQuery}
+            layout="rows"
+            header={<DistrictSummary district={district} />}
+            getSectionKey={() => t('directory.clubs')}
+            renderItem={(club) => <ClubRow club={club} skaterId={skaterId} />}
+            emptyMessage={
+              <Section title={t('directory.clubs')}>
+                <ListGroup>
+                  <ListRow
+                    changesData
+                    icon={Plus}
+                    title={t('directory.registration.title')}
+                    titleColor="accent"
+                    subtitle={t('directory.noClubs.title')}
+                    onPress={() => router.push(`/clubs/new?districtId=${districtId}`)}
+                  />
+                </ListGroup>
+              </Section>
+            }
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function DistrictSummary({ district }: { district: District }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <ProfileHeader
+        image={<IconTile icon={MapPin} color="violet" size={64} isRound />}
+        name={formatDistrictName(district.name, district.kannadaName)}
+        subtitle={t('directory.clubCount', { count: district.clubCount })}
+        color="violet"
+      />
+      <Section title={t('directory.contact.title')}>
+        <ContactGroup
+          names={district.officialNames}
+          roleLabel={t('common.role.district_official')}
+          phone={district.contactPhone}
+          email={district.contactEmail}
+        />
+      </Section>
+    </>
+  );
+}

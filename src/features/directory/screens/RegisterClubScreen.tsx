@@ -1,0 +1,110 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { callApi } from '@/core/api/apiClient';
+import { useDistrictOptions } from '@/core/api/referenceQueries';
+import { useRecordCreation } from '@/core/api/useRecordCreation';
+import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
+import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { createLengthValidator, validateName, validateRequired } from '@/core/forms/validators';
+import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { Typography } from '@/shared/components/Typography';
+import { showToast } from '@/shared/state/toastStore';
+
+const validateAddress = createLengthValidator(2, 200, { isOptional: true });
+
+type Values = {
+  name: string;
+  districtId: string;
+  address: string;
+  contactPhone: string;
+  contactEmail: string;
+};
+
+export function RegisterClubScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { name = '', districtId = '' } = useLocalSearchParams<{ name?: string; districtId?: string }>();
+  const districtOptions = useDistrictOptions();
+  const createRecord = useRecordCreation();
+
+  const onSubmit = useFormSubmission({
+    mutationFn: (values: Values) => {
+      const body = {
+        ...values,
+        address: values.address.trim() || null,
+        contactPhone: values.contactPhone.trim() || null,
+        contactEmail: values.contactEmail.trim() || null,
+      };
+      return createRecord((id) =>
+        callApi((apiClient) => apiClient.POST('/clubs', { body: { ...body, id } })),
+      );
+    },
+    onSuccess: ({ id, wasAlreadySaved }) => {
+      showToast(t(wasAlreadySaved ? 'common.alreadySaved' : 'directory.registration.sent'));
+      router.replace(`/clubs/${id}`);
+    },
+  });
+  // The contact fields are public, so they take neither the user's sign-in contact nor autofill.
+  const defaultValues: Values = { name, districtId, address: '', contactPhone: '', contactEmail: '' };
+  const form = useAppForm({ ...FORM_OPTIONS, defaultValues, onSubmit });
+
+  return (
+    <Screen title={t('directory.registration.title')}>
+      <ScrollContent>
+        <Typography color="secondaryText">{t('directory.registration.introduction')}</Typography>
+        <form.AppField name="name" validators={{ onDynamic: validateName }}>
+          {(field) => <field.FormTextInput label={t('directory.registration.name')} autoCapitalize="words" />}
+        </form.AppField>
+        <form.AppField name="districtId" validators={{ onDynamic: validateRequired }}>
+          {(field) => (
+            <field.FormSelect
+              label={t('directory.registration.district')}
+              icon={MapPin}
+              options={districtOptions}
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="address" validators={{ onDynamic: validateAddress }}>
+          {(field) => (
+            <field.FormTextInput label={t('directory.club.address')} isOptional autoCapitalize="words" />
+          )}
+        </form.AppField>
+        <form.AppField name="contactPhone">
+          {(field) => (
+            <field.FormTextInput
+              label={t('directory.registration.phone')}
+              hint={t('directory.registration.publicHint')}
+              isOptional
+              icon={Phone}
+              inputMode="tel"
+              autoComplete="off"
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="contactEmail">
+          {(field) => (
+            <field.FormTextInput
+              label={t('directory.registration.email')}
+              hint={t('directory.registration.publicHint')}
+              isOptional
+              icon={Mail}
+              inputMode="email"
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+            />
+          )}
+        </form.AppField>
+      </ScrollContent>
+      <form.AppForm>
+        <form.SubmitBar label={t('directory.registration.submit')} />
+        <form.UnsavedChangesGuard />
+      </form.AppForm>
+    </Screen>
+  );
+}

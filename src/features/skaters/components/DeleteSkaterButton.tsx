@@ -1,0 +1,54 @@
+import { useMutation } from '@tanstack/react-query';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { callApi } from '@/core/api/apiClient';
+import { INLINE_ERROR } from '@/core/api/queryClient';
+import type { Skater } from '@/core/api/types';
+import { Button } from '@/shared/components/Button';
+import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
+import { getShortName } from '@/shared/formatting/text';
+import { navigateBack } from '@/shared/navigation';
+import { showToast } from '@/shared/state/toastStore';
+
+export function DeleteSkaterButton({ skater }: { skater: Skater }): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const name = getShortName(skater.fullName);
+  const mutation = useMutation({
+    mutationFn: () =>
+      callApi((apiClient) =>
+        apiClient.DELETE('/skaters/{skaterId}', { params: { path: { skaterId: skater.id } } }),
+      ),
+    onSuccess: () => {
+      setIsSheetOpen(false);
+      showToast(t('skaters.deletion.done', { name }));
+      navigateBack();
+    },
+    meta: INLINE_ERROR,
+  });
+
+  return (
+    <>
+      <Button
+        variant="danger"
+        icon={Trash2}
+        changesData
+        label={t('skaters.deletion.action')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <ConfirmationSheet
+          title={t('skaters.deletion.title', { name })}
+          message={t('skaters.deletion.message')}
+          confirmLabel={t('skaters.deletion.action')}
+          isDestructive
+          mutation={mutation}
+          onConfirm={() => mutation.mutate()}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/core/api/queryClient';
+import type { Skater } from '@/core/api/types';
+import { Button } from '@/shared/components/Button';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { Section } from '@/shared/components/SectionHeading';
+
+import { useMembershipRequestMutation } from '../hooks/useMembershipRequestMutation';
+import { hasActiveMembership } from '../membership';
+import { EndMembershipButton } from './EndMembershipButton';
+import { MembershipStatusChip } from './MembershipStatusChip';
+
+export function MembershipSection({ skater, isOwner }: { skater: Skater; isOwner: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { clubId, clubName, membershipStatus, membershipReason, isClubSuspended } = skater;
+
+  return (
+    <Section title={t('skaters.form.club')}>
+      <ListGroup>
+        {clubName ? (
+          <ListRow
+            icon={UsersRound}
+            title={clubName}
+            trailing={<MembershipStatusChip skater={skater} />}
+            hasChevron
+            onPress={() => router.push(`/clubs/${clubId}`)}
+          />
+        ) : (
+          <ListRow
+            icon={UsersRound}
+            title={t('skaters.membership.noClub')}
+            subtitle={t('skaters.membership.noClubHint')}
+          />
+        )}
+      </ListGroup>
+      {isClubSuspended && <InlineAlert tone="warning" message={t('skaters.membership.suspendedMessage')} />}
+      {isOwner && membershipReason && (
+        <InlineAlert
+          title={t(
+            membershipStatus === 'rejected'
+              ? 'skaters.membership.rejectionTitle'
+              : 'skaters.membership.removalTitle',
+          )}
+          message={membershipReason}
+        />
+      )}
+      {isOwner && hasActiveMembership(skater) && <EndMembershipButton skater={skater} />}
+      {isOwner && clubId && membershipStatus === 'rejected' && !isClubSuspended && (
+        <AskAgainButton skaterId={skater.id} clubId={clubId} />
+      )}
+    </Section>
+  );
+}
+
+function AskAgainButton({ skaterId, clubId }: { skaterId: string; clubId: string }): ReactElement {
+  const { t } = useTranslation();
+  const mutation = useMembershipRequestMutation(clubId);
+
+  return (
+    <>
+      {mutation.error && <InlineAlert message={getErrorMessage(mutation.error)} />}
+      <Button
+        variant="secondary"
+        isCompact
+        changesData
+        label={t('skaters.membership.askAgain')}
+        isLoading={mutation.isPending}
+        onPress={() => mutation.mutate(skaterId)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Gender } from '@/core/api/types';
+import { withForm } from '@/core/forms/useAppForm';
+import { validateName, validateRequired } from '@/core/forms/validators';
+import { getAssociationDate } from '@/shared/formatting/dates';
+
+import { EMPTY_VALUES, isMinor } from '../skaterFormValues';
+
+const GENDERS: Gender[] = ['female', 'male', 'other'];
+// The date picker opens near a typical date of birth, not at today.
+const TYPICAL_AGES = { child: 10, adult: 25 };
+
+export const PersonalFields = withForm({
+  defaultValues: EMPTY_VALUES,
+  props: { isAdultOnly: false },
+  render: function PersonalFields({ form, isAdultOnly }): ReactElement {
+    const { t } = useTranslation();
+    const today = getAssociationDate();
+    const typicalBirthYear = Number(today.slice(0, 4)) - TYPICAL_AGES[isAdultOnly ? 'adult' : 'child'];
+
+    const validateDob = (field: { value: string }): string | undefined =>
+      isAdultOnly && isMinor(field.value) ? t('skaters.form.askParent') : validateRequired(field);
+
+    return (
+      <>
+        <form.AppField name="fullName" validators={{ onDynamic: validateName }}>
+          {(field) => (
+            <field.FormTextInput
+              label={t('skaters.form.fullName')}
+              hint={t('skaters.form.fullNameHint')}
+              autoCapitalize="words"
+              autoComplete="off"
+              autoCorrect={false}
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="dob" validators={{ onChange: validateDob }}>
+          {(field) => (
+            <field.FormDateInput
+              label={t('skaters.form.dob')}
+              hint={t('skaters.form.dobHint')}
+              maximumDate={today}
+              initialValue={`${typicalBirthYear}-01-01`}
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="gender" validators={{ onDynamic: validateRequired }}>
+          {(field) => (
+            <field.FormChoiceChips
+              label={t('skaters.form.gender')}
+              options={GENDERS.map((value) => ({ value, label: t(`common.gender.${value}`) }))}
+            />
+          )}
+        </form.AppField>
+      </>
+    );
+  },
+});

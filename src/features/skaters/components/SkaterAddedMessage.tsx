@@ -1,0 +1,51 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from '@/core/session/useCurrentUser';
+import { ActionBar } from '@/shared/components/ActionBar';
+import { Button } from '@/shared/components/Button';
+import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { getShortName } from '@/shared/formatting/text';
+import { navigateBack } from '@/shared/navigation';
+
+import type { SkaterFormValues } from '../skaterFormValues';
+
+type Props = { values: SkaterFormValues; isPhotoSaved: boolean; onAddAnother: () => void };
+
+export function SkaterAddedMessage({
+  values: { fullName, clubName },
+  isPhotoSaved,
+  onAddAnother,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const isParent = useCurrentUser().roles.includes('parent');
+
+  return (
+    <>
+      <ScrollContent>
+        <EmptyListMessage
+          icon={CircleCheck}
+          color="success"
+          title={t('skaters.saved.title', { name: getShortName(fullName.trim()) })}
+          message={clubName ? t('skaters.saved.withClub', { clubName }) : t('skaters.saved.withoutClub')}
+        />
+      </ScrollContent>
+      <ActionBar>
+        {!isPhotoSaved && <InlineAlert tone="warning" message={t('skaters.photo.notSaved')} />}
+        {isParent && (
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label={t('skaters.saved.addAnother')}
+            onPress={onAddAnother}
+          />
+        )}
+        <Button label={t('common.done')} onPress={navigateBack} />
+      </ActionBar>
+    </>
+  );
+}

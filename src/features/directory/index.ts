@@ -2,9 +2,11 @@ export { ClubPickerSheet } from './components/ClubPickerSheet';
 export { ClubStatusChip } from './components/ClubStatusChip';
 export { ContactGroup } from './components/ContactGroup';
 export { ProfileHeader } from './components/ProfileHeader';
+export { PublicEmailInput, PublicPhoneInput } from './components/PublicContactInputs';
 export {
   useClubListQuery,
   useClubQuery,
   useDistrictListQuery,
   useDistrictQuery,
 } from './hooks/directoryQueries';
+export { openContactUrl } from './openContactUrl';

@@ -12,9 +12,9 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/SectionHeading';
 import { formatDistrictName, getShortName } from '@/shared/formatting/text';
 
-import { useClubListQuery } from '../hooks/directoryQueries';
 import { ClubRow } from './ClubRow';
 import { ClubStatusChip } from './ClubStatusChip';
+import { useClubListQuery } from '../hooks/directoryQueries';
 
 type Props = { search: string | undefined; skaterId: string | undefined };
 

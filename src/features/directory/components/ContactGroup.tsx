@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -8,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatContact } from '@/shared/formatting/text';
-import { showToast } from '@/shared/state/toastStore';
+
+import { openContactUrl } from '../openContactUrl';
 
 type Props = {
   /** The people to contact, who all have the role in `roleLabel`. */
@@ -20,9 +20,6 @@ type Props = {
 
 export function ContactGroup({ names, roleLabel, phone, email }: Props): ReactElement {
   const { t } = useTranslation();
-  const openContactUrl = (url: string): void => {
-    openURL(url).catch(() => showToast(t('directory.contact.noApp'), 'danger'));
-  };
 
   return (
     <ListGroup>

@@ -1,7 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +13,8 @@ import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
 import { showToast } from '@/shared/state/toastStore';
+
+import { PublicEmailInput, PublicPhoneInput } from '../components/PublicContactInputs';
 
 const validateAddress = createLengthValidator(2, 200, { isOptional: true });
 
@@ -49,7 +49,7 @@ export function RegisterClubScreen(): ReactElement {
       router.replace(`/clubs/${id}`);
     },
   });
-  // The contact fields are public, so they take neither the user's sign-in contact nor autofill.
+  // The contact fields are public, so the user's sign-in contact is never prefilled.
   const defaultValues: Values = { name, districtId, address: '', contactPhone: '', contactEmail: '' };
   const form = useAppForm({ ...FORM_OPTIONS, defaultValues, onSubmit });
 
@@ -74,32 +74,8 @@ export function RegisterClubScreen(): ReactElement {
             <field.FormTextInput label={t('directory.club.address')} isOptional autoCapitalize="words" />
           )}
         </form.AppField>
-        <form.AppField name="contactPhone">
-          {(field) => (
-            <field.FormTextInput
-              label={t('directory.registration.phone')}
-              hint={t('directory.registration.publicHint')}
-              isOptional
-              icon={Phone}
-              inputMode="tel"
-              autoComplete="off"
-            />
-          )}
-        </form.AppField>
-        <form.AppField name="contactEmail">
-          {(field) => (
-            <field.FormTextInput
-              label={t('directory.registration.email')}
-              hint={t('directory.registration.publicHint')}
-              isOptional
-              icon={Mail}
-              inputMode="email"
-              autoCapitalize="none"
-              autoComplete="off"
-              autoCorrect={false}
-            />
-          )}
-        </form.AppField>
+        <form.AppField name="contactPhone">{() => <PublicPhoneInput />}</form.AppField>
+        <form.AppField name="contactEmail">{() => <PublicEmailInput />}</form.AppField>
       </ScrollContent>
       <form.AppForm>
         <form.SubmitBar label={t('directory.registration.submit')} />

@@ -11,8 +11,8 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/SectionHeading';
 import { calculateAge } from '@/shared/formatting/dates';
 
-import { useOwnSkatersQuery } from '../hooks/skaterQueries';
 import { MembershipStatusChip } from './MembershipStatusChip';
+import { useOwnSkatersQuery } from '../hooks/skaterQueries';
 
 export function OwnSkatersSection(): ReactElement {
   const { t } = useTranslation();

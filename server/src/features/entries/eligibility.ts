@@ -21,14 +21,17 @@ export function calculateCompetitionAge(dob: string, event: EventStart): number 
   return calculateAge(dob, `${getEventYear(event)}-01-01`);
 }
 
-/** Adds the inclusive range of birth dates whose competition age is within the category's bounds. */
-export function addDobRange(category: EntryCategory, event: EventStart): Category {
+/** Returns the inclusive range of birth dates whose competition age is within the category's bounds. */
+function getDobRange(
+  { minAge, maxAge }: EntryCategory,
+  event: EventStart,
+): Pick<Category, 'earliestDob' | 'latestDob'> {
   const year = getEventYear(event);
-  return {
-    ...category,
-    earliestDob: `${year - category.maxAge - 1}-01-02`,
-    latestDob: `${year - category.minAge}-01-01`,
-  };
+  return { earliestDob: `${year - maxAge - 1}-01-02`, latestDob: `${year - minAge}-01-01` };
+}
+
+export function addDobRange(category: EntryCategory, event: EventStart): Category {
+  return { ...category, ...getDobRange(category, event) };
 }
 
 export function fitsCategory(
@@ -36,8 +39,9 @@ export function fitsCategory(
   category: EntryCategory,
   event: EventStart,
 ): boolean {
-  const { earliestDob, latestDob } = addDobRange(category, event);
-  return earliestDob <= dob && dob <= latestDob && (category.gender === 'any' || category.gender === gender);
+  if (category.gender !== 'any' && category.gender !== gender) return false;
+  const { earliestDob, latestDob } = getDobRange(category, event);
+  return earliestDob <= dob && dob <= latestDob;
 }
 
 // regDeadline is exclusive: a request at exactly regDeadline is refused.

@@ -13,8 +13,8 @@ import { Section } from '@/shared/components/SectionHeading';
 import { getShortName } from '@/shared/formatting/text';
 
 import { getSkaterName, sortUpcomingEntries } from '../entryState';
-import { useOwnEntriesQuery } from '../hooks/entryQueries';
 import { NoEntriesRow } from './NoEntriesRow';
+import { useOwnEntriesQuery } from '../hooks/entryQueries';
 
 const MAX_ROW_COUNT = 4;
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { Typography } from '@/shared/components/Typography';
 import { borderRadii, colorTokens, MIN_TOUCH_SIZE, spacingScale } from '@/shared/theme';
+
+import { openEventList } from '../openEventList';
 
 type Props = { message: string; hasEventsLink?: boolean };
 
@@ -17,12 +18,7 @@ export function NoEntriesRow({ message, hasEventsLink = true }: Props): ReactEle
         {message}
       </Typography>
       {hasEventsLink && (
-        <Button
-          variant="link"
-          isCompact
-          label={t('entries.browseEvents')}
-          onPress={() => router.navigate('/events')}
-        />
+        <Button variant="link" isCompact label={t('entries.browseEvents')} onPress={openEventList} />
       )}
     </View>
   );

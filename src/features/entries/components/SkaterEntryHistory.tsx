@@ -5,9 +5,9 @@ import { useOwnSkatersQuery } from '@/features/skaters';
 import { Section } from '@/shared/components/SectionHeading';
 
 import { formatCategoryNames } from '../entryState';
-import { useSkaterEntriesQuery } from '../hooks/entryQueries';
 import { EntryHistoryList } from './EntryHistoryList';
 import { NoEntriesRow } from './NoEntriesRow';
+import { useSkaterEntriesQuery } from '../hooks/entryQueries';
 
 /** The skater's entries that the user may read, newest first, under their own heading. */
 export function SkaterEntryHistory({ skaterId }: { skaterId: string }): ReactElement {

@@ -99,6 +99,7 @@ export const entries = {
     entered: 'Entered',
     paid: 'Paid {{amount}}',
     confirmed: 'Approved by club',
+    payment: 'Payment of {{amount}}',
     approval: 'Club approval',
     event: 'Event day',
     refundDue: 'Refund of {{amount}}',

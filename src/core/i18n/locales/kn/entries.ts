@@ -102,6 +102,7 @@ export const entries: Translations<typeof englishEntries> = {
     entered: 'ನೋಂದಾಯಿಸಲಾಗಿದೆ',
     paid: '{{amount}} ಪಾವತಿಯಾಗಿದೆ',
     confirmed: 'ಕ್ಲಬ್ ಅನುಮೋದಿಸಿದೆ',
+    payment: '{{amount}} ಪಾವತಿ',
     approval: 'ಕ್ಲಬ್ ಅನುಮೋದನೆ',
     event: 'ಸ್ಪರ್ಧೆಯ ದಿನ',
     refundDue: '{{amount}} ಮರುಪಾವತಿ',

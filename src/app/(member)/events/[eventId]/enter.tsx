@@ -1,0 +1,1 @@
+export { EnterSkaterScreen as default } from '@/features/entries/screens/EnterSkaterScreen';

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { callApi } from '@/core/api/apiClient';
+import type { Eligibility, Event } from '@/core/api/types';
+import { useRecordCreation } from '@/core/api/useRecordCreation';
+import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
+import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { Card } from '@/shared/components/Card';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { Typography } from '@/shared/components/Typography';
+import { formatRupees } from '@/shared/formatting/numbers';
+import { showToast } from '@/shared/state/toastStore';
+
+import { CategoryField, filterOfferedCodes } from './CategoryField';
+import { StepRow } from './StepRow';
+
+type Props = { event: Event; skater: Eligibility; skaterPicker: ReactNode };
+type Values = { categoryCodes: string[] };
+
+const DEFAULT_VALUES: Values = { categoryCodes: [] };
+
+/** Key it by skater: the chosen categories and the ID that a retry reuses belong to one skater. */
+export function EntryForm({ event, skater, skaterPicker }: Props): ReactElement {
+  const { t } = useTranslation();
+  const createRecord = useRecordCreation();
+  const hasFee = event.feeInr > 0;
+
+  const onSubmit = useFormSubmission({
+    mutationFn: ({ categoryCodes }: Values) => {
+      const body = {
+        eventId: event.id,
+        skaterId: skater.skaterId,
+        categoryCodes: filterOfferedCodes(categoryCodes, skater.categories),
+        expectedFeePaise: event.feeInr,
+      };
+      return createRecord((id) =>
+        callApi((apiClient) => apiClient.POST('/entries', { body: { id, ...body } })),
+      );
+    },
+    onSuccess: ({ id, wasAlreadySaved }) => {
+      if (hasFee && !wasAlreadySaved) return router.replace(`/entries/${id}/payment`);
+      showToast(t(wasAlreadySaved ? 'common.alreadySaved' : 'entries.form.done'));
+      router.replace(`/entries/${id}`);
+    },
+  });
+  const form = useAppForm({ ...FORM_OPTIONS, defaultValues: DEFAULT_VALUES, onSubmit });
+
+  return (
+    <>
+      <ScrollContent>
+        {skaterPicker}
+        <form.AppField
+          name="categoryCodes"
+          validators={{
+            onDynamic: ({ value }) => (value.length > 0 ? undefined : t('entries.form.categoryRequired')),
+          }}
+        >
+          {() => <CategoryField categories={skater.categories} limit={event.maxCategoriesPerEntry} />}
+        </form.AppField>
+        <Card>
+          <Typography role="heading" weight="bold">
+            {t('entries.form.nextSteps')}
+          </Typography>
+          {hasFee && <StepRow icon={Wallet} label={t('entries.form.payStep')} />}
+          <StepRow icon={Users} label={t('entries.form.approvalStep')} />
+          <StepRow icon={Ticket} label={t('entries.form.receiptStep')} />
+        </Card>
+      </ScrollContent>
+      <form.AppForm>
+        <form.SubmitBar
+          hint={t(hasFee ? 'entries.form.paidHint' : 'entries.form.freeHint')}
+          label={
+            hasFee
+              ? t('entries.form.submitPaid', { amount: formatRupees(event.feeInr) })
+              : t('entries.form.submitFree')
+          }
+        />
+      </form.AppForm>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Entry, EntryPayment } from '@/core/api/types';
+import { ENTRY_STATUS_APPEARANCES } from '@/core/components/EntryStatusChip';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+import { formatShortDate, formatTime, getAssociationDate } from '@/shared/formatting/dates';
+import { formatRupees } from '@/shared/formatting/numbers';
+
+import { usePaymentMinutesLeft } from '../hooks/usePaymentMinutesLeft';
+
+type Props = { entry: Entry; isOwner: boolean };
+
+/** Explains the entry's status and refunds. What the owner must do or wait for is not shown to staff. */
+export function EntryNotices({ entry, isOwner }: Props): ReactElement {
+  return (
+    <>
+      <EndReasonNotice entry={entry} />
+      {isOwner && <PendingNotice entry={entry} />}
+      {isOwner && entry.payments.map((payment) => <RefundNotice key={payment.id} payment={payment} />)}
+    </>
+  );
+}
+
+function EndReasonNotice({ entry }: { entry: Entry }): ReactElement | null {
+  const { t } = useTranslation();
+  const { status, statusCause, rejectReason, event } = entry;
+  if (statusCause) return <InlineAlert tone="warning" message={t(`entries.detail.${statusCause}`)} />;
+  if (status === 'rejected' && rejectReason)
+    return <InlineAlert title={t('entries.detail.rejected')} message={rejectReason} />;
+  if (status === 'cancelled' && event.cancelReason)
+    return <InlineAlert title={t('entries.detail.cancelled')} message={event.cancelReason} />;
+  return null;
+}
+
+function PendingNotice({ entry }: { entry: Entry }): ReactElement | null {
+  const { t } = useTranslation();
+  const minutesLeft = usePaymentMinutesLeft(entry);
+  const { status, paymentDeadline, clubName } = entry;
+  const { icon } = ENTRY_STATUS_APPEARANCES[status];
+
+  if (status === 'pending_club')
+    return <InlineAlert tone="accent" icon={icon} message={t('entries.detail.waiting', { clubName })} />;
+  if (status !== 'pending_payment' || !paymentDeadline) return null;
+  if (minutesLeft === 0)
+    return <InlineAlert tone="warning" message={t('common.entryStatus.payment_expired')} />;
+  return (
+    <InlineAlert
+      tone="warning"
+      icon={icon}
+      title={t('entries.minutesLeft', { count: minutesLeft })}
+      message={t('entries.detail.payBy', { time: formatTime(paymentDeadline) })}
+    />
+  );
+}
+
+function RefundNotice({ payment: { amountPaise, refund } }: { payment: EntryPayment }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!refund) return null;
+
+  const amount = formatRupees(amountPaise);
+  const message = refund.refundedAt
+    ? t('entries.detail.refunded', { amount, date: formatShortDate(getAssociationDate(refund.refundedAt)) })
+    : t('entries.detail.refundDue', { amount });
+  return (
+    <InlineAlert
+      tone={refund.status === 'due' ? 'warning' : 'success'}
+      icon={IndianRupee}
+      title={t(`entries.refundStatus.${refund.status}`)}
+      message={message}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Eligibility, Event } from '@/core/api/types';
+import { Avatar } from '@/shared/components/Avatar';
+import { IconText } from '@/shared/components/IconText';
+import { Section } from '@/shared/components/SectionHeading';
+import { Touchable } from '@/shared/components/Touchable';
+import { Typography } from '@/shared/components/Typography';
+import { getShortName } from '@/shared/formatting/text';
+import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
+
+type Props = {
+  event: Event;
+  skaters: Eligibility[];
+  selectedSkaterId: string;
+  onSelect: (skaterId: string) => void;
+};
+
+/** A skater who cannot enter can still be selected, to show why. */
+export function SkaterPicker({ event, skaters, selectedSkaterId, onSelect }: Props): ReactElement {
+  const { t } = useTranslation();
+  const hasUniqueShortNames =
+    new Set(skaters.map(({ fullName }) => getShortName(fullName))).size === skaters.length;
+
+  return (
+    <Section title={t('entries.form.who')}>
+      <View role="radiogroup" aria-label={t('entries.form.who')} style={styles.cards}>
+        {skaters.map(({ skaterId, fullName, thumbnailUrl, age, refusal }) => (
+          <Touchable
+            key={skaterId}
+            role="radio"
+            aria-checked={skaterId === selectedSkaterId}
+            onPress={() => onSelect(skaterId)}
+            style={[styles.card, skaterId === selectedSkaterId && styles.selectedCard]}
+          >
+            <Avatar name={fullName} photoUrl={thumbnailUrl} />
+            <View style={styles.text}>
+              <Typography weight="semibold" color={refusal ? 'secondaryText' : 'text'}>
+                {hasUniqueShortNames ? getShortName(fullName) : fullName}
+              </Typography>
+              <Typography variant="small" color="secondaryText">
+                {refusal ? t(`entries.refusal.${refusal.code}.label`) : t('common.age', { age })}
+              </Typography>
+            </View>
+          </Touchable>
+        ))}
+      </View>
+      <IconText icon={Info} text={t('events.detail.ageRule', { year: event.startDate.slice(0, 4) })} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.md },
+  card: {
+    flexGrow: 1,
+    minWidth: '45%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.md,
+    padding: spacingScale.md,
+    borderWidth: 1,
+    borderColor: colorTokens.cardBorder,
+    borderRadius: borderRadii.large,
+    backgroundColor: colorTokens.card,
+  },
+  selectedCard: { borderColor: colorTokens.accent, boxShadow: `inset 0 0 0 1px ${colorTokens.accent}` },
+  text: { flexShrink: 1 },
+});

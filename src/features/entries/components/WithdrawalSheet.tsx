@@ -1,0 +1,54 @@
+import { useMutation } from '@tanstack/react-query';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { callApi } from '@/core/api/apiClient';
+import { INLINE_ERROR } from '@/core/api/queryClient';
+import type { Entry } from '@/core/api/types';
+import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+import { formatRupees } from '@/shared/formatting/numbers';
+import { getShortName } from '@/shared/formatting/text';
+import { showToast } from '@/shared/state/toastStore';
+
+import { getSkaterName } from '../entryState';
+
+type Props = { entry: Entry; onClose: () => void };
+
+export function WithdrawalSheet({ entry, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const name = getShortName(getSkaterName(entry));
+  const mutation = useMutation({
+    mutationFn: () =>
+      callApi((apiClient) =>
+        apiClient.POST('/entries/{entryId}/withdraw', { params: { path: { entryId: entry.id } } }),
+      ),
+    meta: INLINE_ERROR,
+    onSuccess: () => {
+      onClose();
+      showToast(t('entries.withdrawal.done'));
+    },
+  });
+
+  return (
+    <ConfirmationSheet
+      title={t('entries.withdrawal.title', { name })}
+      message={t('entries.withdrawal.message', { name, eventTitle: entry.event.title })}
+      confirmLabel={t('entries.withdrawal.action')}
+      cancelLabel={t('entries.withdrawal.keep')}
+      isDestructive
+      mutation={mutation}
+      onConfirm={() => mutation.mutate()}
+      onClose={onClose}
+    >
+      {entry.paymentId ? (
+        <InlineAlert
+          tone="success"
+          icon={IndianRupee}
+          message={t('entries.withdrawal.refund', { amount: formatRupees(entry.feePaise) })}
+        />
+      ) : null}
+    </ConfirmationSheet>
+  );
+}

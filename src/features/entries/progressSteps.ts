@@ -1,0 +1,77 @@
+import type { EntryDetail, EntryHistoryRow, EntryPayment } from '@/core/api/types';
+import { i18n } from '@/core/i18n/i18n';
+import { formatDateTime, formatShortDate } from '@/shared/formatting/dates';
+import { formatRupees } from '@/shared/formatting/numbers';
+
+import { isActiveEntry } from './entryState';
+
+export type ProgressStep = {
+  type: 'completed' | 'payment' | 'approval' | 'event' | 'refund' | 'rejected' | 'withdrawn' | 'cancelled';
+  label: string;
+  /** When the step happened or will happen, as text. */
+  detail?: string;
+};
+
+type PastStep = Omit<ProgressStep, 'detail'> & { time: string };
+
+/** Returns what has happened to the entry in time order, then what is still to come. */
+export function buildProgressSteps(entry: EntryDetail): ProgressStep[] {
+  const pastSteps: PastStep[] = [
+    { type: 'completed', label: i18n.t('entries.progress.entered'), time: entry.createdAt },
+    ...entry.payments.map(buildPaymentStep),
+    ...entry.history.flatMap(buildStatusSteps),
+    ...entry.payments.flatMap(buildRefundedSteps),
+  ];
+  return [
+    ...pastSteps
+      .sort((left, right) => left.time.localeCompare(right.time))
+      .map(({ time, ...step }) => ({ ...step, detail: formatDateTime(time) })),
+    ...buildFutureSteps(entry),
+  ];
+}
+
+function buildPaymentStep({ amountPaise, paidAt }: EntryPayment): PastStep {
+  const label = i18n.t('entries.progress.paid', { amount: formatRupees(amountPaise) });
+  return { type: 'completed', label, time: paidAt };
+}
+
+function buildStatusSteps({ status, statusCause, createdAt: time }: EntryHistoryRow): PastStep[] {
+  // The steps of the entry's creation and payment already stand for these two.
+  if (status === 'pending_payment' || status === 'pending_club') return [];
+  if (status === 'confirmed')
+    return [{ type: 'completed', label: i18n.t('entries.progress.confirmed'), time }];
+  return [{ type: status, label: i18n.t(`common.entryStatus.${statusCause ?? status}`), time }];
+}
+
+function buildRefundedSteps({ amountPaise, refund }: EntryPayment): PastStep[] {
+  if (!refund?.refundedAt) return [];
+  const label = i18n.t('entries.progress.refunded', { amount: formatRupees(amountPaise) });
+  return [{ type: 'completed', label, time: refund.refundedAt }];
+}
+
+function buildFutureSteps(entry: EntryDetail): ProgressStep[] {
+  const { status, feePaise, payments, event } = entry;
+  const steps: ProgressStep[] = [];
+  const waitingText = i18n.t('entries.progress.pending');
+
+  for (const { amountPaise, refund } of payments) {
+    const label = i18n.t('entries.progress.refundDue', { amount: formatRupees(amountPaise) });
+    if (refund?.status === 'due') steps.push({ type: 'refund', label, detail: waitingText });
+  }
+  if (status === 'pending_payment') {
+    const label = i18n.t('entries.progress.payment', { amount: formatRupees(feePaise) });
+    steps.push({ type: 'payment', label, detail: waitingText });
+    steps.push({ type: 'approval', label: i18n.t('entries.progress.approval') });
+  }
+  if (status === 'pending_club') {
+    steps.push({ type: 'approval', label: i18n.t('entries.progress.approval'), detail: waitingText });
+  }
+  if (isActiveEntry(entry)) {
+    steps.push({
+      type: 'event',
+      label: i18n.t('entries.progress.event'),
+      detail: formatShortDate(event.startDate),
+    });
+  }
+  return steps;
+}

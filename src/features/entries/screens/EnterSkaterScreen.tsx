@@ -1,0 +1,62 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Eligibility, Event } from '@/core/api/types';
+import { QueryContent } from '@/core/components/QueryContent';
+import { useEligibilityQuery, useEventQuery } from '@/features/events';
+import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+
+import { EntryForm } from '../components/EntryForm';
+import { EntryRefusal } from '../components/EntryRefusal';
+import { NoSkatersMessage } from '../components/NoSkatersMessage';
+import { SkaterPicker } from '../components/SkaterPicker';
+
+export function EnterSkaterScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { eventId, skaterId } = useLocalSearchParams<{ eventId: string; skaterId?: string }>();
+  const eventQuery = useEventQuery(eventId);
+  const eligibilityQuery = useEligibilityQuery(eventId);
+
+  return (
+    <Screen title={t('entries.form.title')} updatedAt={eligibilityQuery.dataUpdatedAt}>
+      <QueryContent query={eventQuery} placeholder="rows">
+        {(event) => (
+          <QueryContent query={eligibilityQuery} placeholder="rows">
+            {(skaters) => <EnterSkaterContent event={event} skaters={skaters} initialSkaterId={skaterId} />}
+          </QueryContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+type ContentProps = { event: Event; skaters: Eligibility[]; initialSkaterId: string | undefined };
+
+function EnterSkaterContent({ event, skaters, initialSkaterId }: ContentProps): ReactElement {
+  // Chosen once, so that a refetch that refuses this skater shows why instead of selecting a sibling.
+  const [selectedSkaterId, setSelectedSkaterId] = useState(
+    initialSkaterId ?? skaters.find(({ refusal }) => !refusal)?.skaterId,
+  );
+  const skater = skaters.find(({ skaterId }) => skaterId === selectedSkaterId) ?? skaters[0];
+  if (!skater) {
+    return (
+      <ScrollContent>
+        <NoSkatersMessage />
+      </ScrollContent>
+    );
+  }
+
+  const skaterPicker = (
+    <SkaterPicker
+      event={event}
+      skaters={skaters}
+      selectedSkaterId={skater.skaterId}
+      onSelect={setSelectedSkaterId}
+    />
+  );
+  if (skater.refusal)
+    return <EntryRefusal skater={skater} refusal={skater.refusal} skaterPicker={skaterPicker} />;
+  return <EntryForm key={skater.skaterId} event={event} skater={skater} skaterPicker={skaterPicker} />;
+}

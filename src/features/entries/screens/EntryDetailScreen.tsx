@@ -1,0 +1,96 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Entry, EntryDetail } from '@/core/api/types';
+import { QueryContent } from '@/core/components/QueryContent';
+import { hasReceipt, useReceiptSharing } from '@/features/receipts';
+import { ActionBar } from '@/shared/components/ActionBar';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { formatDeadline } from '@/shared/formatting/dates';
+
+import { EnterAgainButton, PayButton } from '../components/EntryButtons';
+import { EntryNotices } from '../components/EntryNotices';
+import { EntryProgress } from '../components/EntryProgress';
+import { EntryTicket } from '../components/EntryTicket';
+import { WithdrawalSheet } from '../components/WithdrawalSheet';
+import { isActiveEntry } from '../entryState';
+import { useEntryQuery } from '../hooks/entryQueries';
+import { useEntryActions } from '../hooks/useEntryActions';
+
+export function EntryDetailScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { entryId } = useLocalSearchParams<{ entryId: string }>();
+  const entryQuery = useEntryQuery(entryId);
+  const { data } = entryQuery;
+
+  return (
+    <Screen
+      title={t('entries.detail.title')}
+      updatedAt={entryQuery.dataUpdatedAt}
+      action={data && hasReceipt(data) && <ReceiptIconButton entry={data} />}
+    >
+      <QueryContent query={entryQuery} placeholder="detail">
+        {(entry) => <EntryDetailContent entry={entry} onRefresh={entryQuery.refetch} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function ReceiptIconButton({ entry }: { entry: Entry }): ReactElement {
+  const { t } = useTranslation();
+  const { shareReceipt, isBusy } = useReceiptSharing(entry);
+  return (
+    <IconButton icon={Download} label={t('receipts.download')} disabled={isBusy} onPress={shareReceipt} />
+  );
+}
+
+type ContentProps = { entry: EntryDetail; onRefresh: () => Promise<unknown> };
+
+function EntryDetailContent({ entry, onRefresh }: ContentProps): ReactElement {
+  const { t } = useTranslation();
+  const { isOwner, canPay, canWithdraw, canEnterAgain } = useEntryActions(entry);
+  const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
+  const withdrawalHint = canWithdraw
+    ? t('entries.withdrawal.openUntil', { deadline: formatDeadline(entry.event.regDeadline) })
+    : t('entries.withdrawal.closed');
+
+  return (
+    <>
+      <ScrollContent onRefresh={onRefresh}>
+        <EntryTicket entry={entry} />
+        <EntryNotices entry={entry} isOwner={isOwner} />
+        <EntryProgress entry={entry} />
+        <ListGroup>
+          <ListRow
+            icon={Trophy}
+            title={t('entries.detail.event')}
+            onPress={() => router.push(`/events/${entry.eventId}`)}
+          />
+          {isOwner && isActiveEntry(entry) && (
+            <ListRow
+              changesData
+              icon={Undo2}
+              title={t('entries.withdrawal.rowTitle')}
+              titleColor={canWithdraw ? 'danger' : 'secondaryText'}
+              subtitle={withdrawalHint}
+              hasChevron={false}
+              onPress={canWithdraw ? () => setIsWithdrawalOpen(true) : undefined}
+            />
+          )}
+        </ListGroup>
+      </ScrollContent>
+      {(canPay || canEnterAgain) && (
+        <ActionBar>{canPay ? <PayButton entry={entry} /> : <EnterAgainButton entry={entry} />}</ActionBar>
+      )}
+      {isWithdrawalOpen && <WithdrawalSheet entry={entry} onClose={() => setIsWithdrawalOpen(false)} />}
+    </>
+  );
+}

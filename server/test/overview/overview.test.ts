@@ -4,6 +4,7 @@ import { updateClubStatus } from '../../src/features/clubs/queries.js';
 import { createClient } from '../support/api.js';
 import { clock, pool } from '../support/context.js';
 import {
+  createCircular,
   createClub,
   createClubApplicationFixture,
   createDistrictOfficial,
@@ -113,6 +114,15 @@ describe('overview', () => {
     await createEntryFixture();
 
     expect((await getOverview(clubAdmin)).statistics.memberCount).toBe(1);
+  });
+
+  it('gives an official the time of their district’s last circular', async () => {
+    const { district, official } = await createClubApplicationFixture();
+    await createCircular({ districtId: district.id });
+    clock.advanceMinutes(1);
+    await createCircular();
+
+    expect((await getOverview(official)).statistics.lastCircularAt).toBe(INITIAL_TIME);
   });
 
   it('does not count an event as open at its deadline', async () => {

@@ -1,7 +1,13 @@
 import { expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
-import { createClub, createClubAdmin, createStateAdmin, createUser } from '../support/factories/index.js';
+import {
+  createClub,
+  createClubAdmin,
+  createDistrictOfficial,
+  createStateAdmin,
+  createUser,
+} from '../support/factories/index.js';
 
 async function listUserIds(stateAdmin, query) {
   const response = await createClient(stateAdmin).get('/users').query(query);
@@ -41,6 +47,19 @@ it('lists only the holders of a staff role with scope=staff', async () => {
   const userIds = await listUserIds(stateAdmin, { scope: 'staff' });
 
   expect(userIds.sort()).toEqual([stateAdmin.id, clubAdmin.id].sort());
+});
+
+it('lists the admins of one club, and the officials of one district', async () => {
+  const club = await createClub();
+  const [clubAdmin, official] = [
+    await createClubAdmin(club),
+    await createDistrictOfficial({ id: club.districtId }),
+  ];
+  await createClubAdmin(await createClub());
+  const stateAdmin = await createStateAdmin();
+
+  expect(await listUserIds(stateAdmin, { clubId: club.id })).toEqual([clubAdmin.id]);
+  expect(await listUserIds(stateAdmin, { districtId: club.districtId })).toEqual([official.id]);
 });
 
 it('continues the list after a user without a name', async () => {

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
-import { buildEventManageability } from '../../authorization/visibility.js';
+import { buildCircularManageability, buildEventManageability } from '../../authorization/visibility.js';
 import { type Queryable, queryRow } from '../../database/query.js';
 import { buildClubScopeCondition } from '../clubs/queries.js';
 import type { AssociationQueues, Statistics } from './schemas.js';
@@ -37,6 +37,7 @@ export function getStatistics(database: Queryable, user: SessionUser, now: Date)
         count(*) FILTER (WHERE status = 'published' AND reg_deadline > ${now}) AS "openEventCount",
         count(*) FILTER (WHERE status = 'draft') AS "draftEventCount",
         count(*) AS "eventCount",
+        (SELECT max(published_at) FROM circulars WHERE ${buildCircularManageability(user)}) AS "lastCircularAt",
         (SELECT count(*) FROM districts WHERE active) AS "activeDistrictCount",
         (SELECT count(DISTINCT user_id) FROM role_grants WHERE district_id IS NOT NULL) AS "districtOfficialCount"
       FROM events WHERE ${buildEventManageability(user)}`,

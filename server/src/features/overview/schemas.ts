@@ -25,6 +25,7 @@ const statisticsSchema = z.object({
   openEventCount: z.int().describe('Events that the user manages and that accept entries'),
   draftEventCount: z.int(),
   eventCount: z.int().describe('Events that the user manages, in any status'),
+  lastCircularAt: instantSchema.nullable().describe('Of the circulars that the user manages'),
   activeDistrictCount: z.int(),
   districtOfficialCount: z.int(),
 });

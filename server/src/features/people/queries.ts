@@ -26,13 +26,15 @@ function buildUserSearchFilter(search = ''): Sql {
 
 export async function listUsers(
   database: Queryable,
-  { scope, search, cursor, limit }: UserListQuery,
+  { scope, clubId, districtId, search, cursor, limit }: UserListQuery,
 ): Promise<Page<User>> {
   const rows = await queryRows<User>(
     database,
     sql`
       ${USER_SELECTION}
       WHERE users.deleted_at IS NULL AND ${scope === 'staff' ? STAFF_CONDITION : sql`true`}
+        ${buildOptionalFilter(clubId, sql`users.id IN (SELECT user_id FROM role_grants WHERE club_id = ${clubId})`)}
+        ${buildOptionalFilter(districtId, sql`users.id IN (SELECT user_id FROM role_grants WHERE district_id = ${districtId})`)}
         ${buildUserSearchFilter(search)}
         ${buildOptionalFilter(cursor, sql`(${SORT_KEY}, users.id) > (${cursor?.sortKey}, ${cursor?.id})`)}
       ORDER BY ${SORT_KEY}, users.id LIMIT ${limit + 1}`,

@@ -1,1 +1,41 @@
-export const people = {} as const;
+export const people = {
+  title: 'People and roles',
+  searchPlaceholder: 'Name, mobile number or e-mail',
+  staff: 'People with a role',
+  everyone: 'Everyone',
+  notSignedUp: 'Has not signed up yet',
+  joinedOn: 'On Rollbook since {{date}}',
+  roles: 'Roles',
+  noRoles: 'No staff role',
+  noRolesHint: 'Sees only their own skaters and entries',
+  access: {
+    club_admin: 'Approves one club’s members and entries',
+    district_official: 'Runs one district’s clubs, events and circulars',
+    state_admin: 'Sees every record, sends refunds and changes anyone’s roles',
+  },
+  holders: {
+    club_admin: { title: 'Administrators', add: 'Add an administrator' },
+    district_official: { title: 'Officials', add: 'Add an official' },
+  },
+  grant: {
+    title: 'Give a role',
+    person: 'Person',
+    personHint: 'You can choose someone who has not signed up yet.',
+    newContactHint: 'Whoever signs in with this gets the role, so check it carefully.',
+    useContact: 'Use {{contact}}',
+    unknownContact: 'Nobody has signed up with this yet.',
+    unknownName: 'Nobody matches. For someone new, type their full mobile number or e-mail address.',
+    role: 'Role',
+    submit: 'Give this role',
+    done: '{{name}} now has this role',
+  },
+  revoke: {
+    label: 'Remove role: {{role}}',
+    title: 'Remove this role?',
+    message: '{{name}} loses this access at once. Their account and past decisions stay.',
+    ownMessage:
+      'This is your own role. You lose this access at once, and only a state administrator can give it back.',
+    confirm: 'Remove role',
+    done: 'Role removed',
+  },
+} as const;

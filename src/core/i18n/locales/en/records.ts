@@ -1,1 +1,27 @@
-export const records = {} as const;
+export const records = {
+  title: 'All records',
+  searchPlaceholder: 'Name, RB number or order ID',
+  skaters: {
+    title: 'Skaters',
+    noClub: 'Not in a club',
+    emptyTitle: 'No skaters yet',
+    emptyMessage: 'Skaters show up here as families add them.',
+  },
+  entries: {
+    title: 'Entries',
+    emptyTitle: 'No entries yet',
+    emptyMessage: 'Publish an event, and its entries show up here.',
+  },
+  payments: {
+    title: 'Payments',
+    emptyTitle: 'No payments yet',
+    emptyMessage: 'Every attempt to pay an entry fee shows up here.',
+    status: {
+      created: 'In progress',
+      success: 'Paid',
+      failed: 'Failed',
+      refund_due: 'Refund due',
+      refunded: 'Refunded',
+    },
+  },
+} as const;

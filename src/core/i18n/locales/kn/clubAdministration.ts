@@ -1,4 +1,65 @@
 import type { clubAdministration as englishClubAdministration } from '../en/clubAdministration';
 import type { Translations } from '../translations';
 
-export const clubAdministration: Translations<typeof englishClubAdministration> = {};
+export const clubAdministration: Translations<typeof englishClubAdministration> = {
+  title: 'ಕ್ಲಬ್‌ಗಳು',
+  club: 'ಕ್ಲಬ್',
+  searchPlaceholder: 'ಕ್ಲಬ್ ಅಥವಾ ಜಿಲ್ಲೆ',
+  register: 'ಕ್ಲಬ್ ನೋಂದಾಯಿಸಿ',
+  applicant: 'ಅರ್ಜಿದಾರರು',
+  appliedOn: 'ಅರ್ಜಿ {{date}}',
+  memberCount_one: '{{count}} ಸದಸ್ಯ',
+  memberCount_other: '{{count}} ಸದಸ್ಯರು',
+  filters: {
+    pending: 'ಹೊಸ',
+    approved: 'ಅನುಮೋದಿತ',
+    without_admin: 'ನಿರ್ವಾಹಕರಿಲ್ಲ',
+    suspended: 'ಅಮಾನತು',
+    rejected: 'ತಿರಸ್ಕೃತ',
+  },
+  empty: {
+    pending: { title: 'ಯಾವ ಕ್ಲಬ್ ಬಾಕಿ ಇಲ್ಲ', message: 'ತರಬೇತುದಾರರು ಡೈರೆಕ್ಟರಿಯಿಂದ ಅರ್ಜಿ ಸಲ್ಲಿಸಿದಾಗ ಅದು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತದೆ.' },
+    approved: { title: 'ಅನುಮೋದಿತ ಕ್ಲಬ್‌ಗಳು ಇನ್ನೂ ಇಲ್ಲ', message: 'ಹೊಸ ಕ್ಲಬ್ ಅನುಮೋದಿಸಿ, ಅಥವಾ ನೀವೇ ನೋಂದಾಯಿಸಿ.' },
+    without_admin: {
+      title: 'ಪ್ರತಿ ಕ್ಲಬ್‌ಗೂ ನಿರ್ವಾಹಕರಿದ್ದಾರೆ',
+      message: 'ಹೊಸದಾಗಿ ಅನುಮೋದಿಸಿದ ಕ್ಲಬ್, ನಿರ್ವಾಹಕರನ್ನು ನೇಮಿಸುವವರೆಗೆ ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತದೆ.',
+    },
+    suspended: { title: 'ಅಮಾನತಾದ ಕ್ಲಬ್‌ಗಳಿಲ್ಲ', message: 'ಅಮಾನತು ಮಾಡಿದ ಕ್ಲಬ್, ಅಮಾನತು ಹಿಂಪಡೆಯುವವರೆಗೆ ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತದೆ.' },
+    rejected: { title: 'ತಿರಸ್ಕೃತ ಅರ್ಜಿಗಳಿಲ್ಲ', message: 'ತಿರಸ್ಕೃತ ಅರ್ಜಿಗಳು ಕಾರಣ ಸಹಿತ ಇಲ್ಲಿ ಉಳಿಯುತ್ತವೆ.' },
+  },
+  withoutAdmin: {
+    stateMessage: 'ನಿರ್ವಾಹಕರನ್ನು ನೇಮಿಸುವವರೆಗೆ ಇದರ ಸದಸ್ಯತ್ವ ಮತ್ತು ನೋಂದಣಿ ವಿನಂತಿಗಳು ನಿಮಗೆ ಬರುತ್ತವೆ.',
+    districtMessage: 'ರಾಜ್ಯ ನಿರ್ವಾಹಕರು ಒಬ್ಬರನ್ನು ನೇಮಿಸುತ್ತಾರೆ. ಅಲ್ಲಿಯವರೆಗೆ ಕ್ಲಬ್‌ನ ವಿನಂತಿಗಳನ್ನು ಅವರೇ ನಿರ್ಧರಿಸುತ್ತಾರೆ.',
+    applicantHint: 'ಈ ಕ್ಲಬ್‌ಗೆ {{name}} ಅರ್ಜಿ ಸಲ್ಲಿಸಿದ್ದರು.',
+    action: 'ನಿರ್ವಾಹಕರನ್ನು ನೇಮಿಸಿ',
+  },
+  approve: { action: 'ಅನುಮೋದಿಸಿ', done: '{{clubName}} ಅನುಮೋದಿಸಲಾಗಿದೆ' },
+  reject: {
+    action: 'ತಿರಸ್ಕರಿಸಿ',
+    title: '{{clubName}} ತಿರಸ್ಕರಿಸಬೇಕೇ?',
+    message: 'ಅರ್ಜಿದಾರರಿಗೆ ನಿಮ್ಮ ಕಾರಣ ಕಾಣಿಸುತ್ತದೆ. ಅವರು ಮತ್ತೆ ಅರ್ಜಿ ಸಲ್ಲಿಸಬಹುದು.',
+    confirm: 'ಅರ್ಜಿ ತಿರಸ್ಕರಿಸಿ',
+    done: '{{clubName}} ತಿರಸ್ಕರಿಸಲಾಗಿದೆ',
+    commonReasons: {
+      affiliation: 'ಇನ್ನೂ ಸಂಯೋಜನೆ ಆಗಿಲ್ಲ',
+      duplicate: 'ಈಗಾಗಲೇ ನೋಂದಾಯಿಸಲಾಗಿದೆ',
+      district: 'ಜಿಲ್ಲೆ ತಪ್ಪಾಗಿದೆ',
+    },
+  },
+  suspend: {
+    action: 'ಕ್ಲಬ್ ಅಮಾನತು ಮಾಡಿ',
+    title: '{{clubName}} ಅಮಾನತು ಮಾಡಬೇಕೇ?',
+    message:
+      'ಕ್ಲಬ್ ಹೊಸ ಸದಸ್ಯರನ್ನು ಅಥವಾ ನೋಂದಣಿಗಳನ್ನು ಸ್ವೀಕರಿಸುವುದಿಲ್ಲ. ಅದರ ನಿರ್ವಾಹಕರ ಅನುಮತಿ ನಿಲ್ಲುತ್ತದೆ ಮತ್ತು ಅವರಿಗೆ ನಿಮ್ಮ ಕಾರಣ ಕಾಣಿಸುತ್ತದೆ. ದೃಢಪಟ್ಟ ನೋಂದಣಿಗಳು ಉಳಿಯುತ್ತವೆ. ಬಾಕಿ ವಿನಂತಿಗಳು ರಾಜ್ಯ ನಿರ್ವಾಹಕರಿಗೆ ಹೋಗುತ್ತವೆ.',
+    confirm: 'ಅಮಾನತು ಮಾಡಿ',
+    done: '{{clubName}} ಅಮಾನತುಗೊಂಡಿದೆ',
+    commonReasons: { fee: 'ವಾರ್ಷಿಕ ಶುಲ್ಕ ಬಾಕಿ ಇದೆ', inquiry: 'ವಿಚಾರಣೆ ನಡೆಯುತ್ತಿದೆ', closed: 'ಕ್ಲಬ್ ಮುಚ್ಚಿದೆ' },
+  },
+  reinstate: {
+    action: 'ಅಮಾನತು ಹಿಂಪಡೆಯಿರಿ',
+    title: '{{clubName}} ಅಮಾನತು ಹಿಂಪಡೆಯಬೇಕೇ?',
+    message: 'ಕ್ಲಬ್ ಮತ್ತೆ ಸದಸ್ಯರನ್ನು ಮತ್ತು ನೋಂದಣಿಗಳನ್ನು ಸ್ವೀಕರಿಸುತ್ತದೆ. ಅದರ ನಿರ್ವಾಹಕರಿಗೆ ಅನುಮತಿ ಮರಳುತ್ತದೆ.',
+    confirm: 'ಹಿಂಪಡೆಯಿರಿ',
+    done: '{{clubName}} ಅಮಾನತು ಹಿಂಪಡೆಯಲಾಗಿದೆ',
+  },
+};

@@ -1,4 +1,75 @@
 import type { manage as englishManage } from '../en/manage';
 import type { Translations } from '../translations';
 
-export const manage: Translations<typeof englishManage> = {};
+export const manage: Translations<typeof englishManage> = {
+  figures: {
+    skaters_one: 'ಸ್ಕೇಟರ್',
+    skaters_other: 'ಸ್ಕೇಟರ್‌ಗಳು',
+    clubs_one: 'ಕ್ಲಬ್',
+    clubs_other: 'ಕ್ಲಬ್‌ಗಳು',
+    openEvents_one: 'ತೆರೆದ ಸ್ಪರ್ಧೆ',
+    openEvents_other: 'ತೆರೆದ ಸ್ಪರ್ಧೆಗಳು',
+    members_one: 'ಸದಸ್ಯರು',
+    members_other: 'ಸದಸ್ಯರು',
+    requests_one: 'ಸೇರುವ ವಿನಂತಿ',
+    requests_other: 'ಸೇರುವ ವಿನಂತಿ',
+    entries_one: 'ಬಾಕಿ ನೋಂದಣಿ',
+    entries_other: 'ಬಾಕಿ ನೋಂದಣಿ',
+  },
+  suspension: {
+    title: '{{clubName}} ಅಮಾನತುಗೊಂಡಿದೆ',
+    message:
+      'ಜಿಲ್ಲೆಯು ಅಮಾನತು ಹಿಂಪಡೆಯುವವರೆಗೆ ಕ್ಲಬ್ ಹೊಸ ಸದಸ್ಯರನ್ನು ಅಥವಾ ನೋಂದಣಿಗಳನ್ನು ಸ್ವೀಕರಿಸುವುದಿಲ್ಲ. ನೀವು ಅದರ ಅನುಮೋದನೆಗಳನ್ನು ಮತ್ತು ಸದಸ್ಯರ ಪಟ್ಟಿಯನ್ನು ತೆರೆಯಲು ಆಗುವುದಿಲ್ಲ. ಬಾಕಿ ವಿನಂತಿಗಳನ್ನು ರಾಜ್ಯ ನಿರ್ವಾಹಕರು ನಿರ್ಧರಿಸುತ್ತಾರೆ.',
+    action: 'ಜಿಲ್ಲೆಯನ್ನು ಸಂಪರ್ಕಿಸಿ',
+  },
+  setup: {
+    title: 'ಆರಂಭಿಸಿ',
+    progress: '{{stepCount}} ರಲ್ಲಿ {{doneCount}} ಆಗಿದೆ',
+    districts: { title: 'ಜಿಲ್ಲೆಗಳನ್ನು ಸೇರಿಸಿ', message: 'ಪ್ರತಿ ಸ್ಕೇಟರ್ ಮತ್ತು ಕ್ಲಬ್ ಒಂದು ಜಿಲ್ಲೆಗೆ ಸೇರಿರಬೇಕು' },
+    officials: { title: 'ಜಿಲ್ಲಾ ಅಧಿಕಾರಿಗಳನ್ನು ನೇಮಿಸಿ', message: 'ಅವರು ಕ್ಲಬ್‌ಗಳನ್ನು ಅನುಮೋದಿಸಿ, ಜಿಲ್ಲಾ ಸ್ಪರ್ಧೆ ನಡೆಸುತ್ತಾರೆ' },
+    clubs: {
+      title: 'ಮೊದಲ ಕ್ಲಬ್ ಅನುಮೋದಿಸಿ',
+      message: 'ತರಬೇತುದಾರರು ಆ್ಯಪ್‌ನಲ್ಲಿ ಅರ್ಜಿ ಸಲ್ಲಿಸಬಹುದು, ಅಥವಾ ನೀವೇ ನೋಂದಾಯಿಸಬಹುದು',
+    },
+    events: { title: 'ಮೊದಲ ಸ್ಪರ್ಧೆ ರಚಿಸಿ', message: 'ನೀವು ಪ್ರಕಟಿಸುವವರೆಗೆ ಅದು ಕರಡಾಗಿರುತ್ತದೆ' },
+  },
+  waiting: {
+    title: 'ನಿಮಗಾಗಿ ಕಾಯುತ್ತಿವೆ',
+    memberships: 'ಸದಸ್ಯತ್ವ ವಿನಂತಿಗಳು',
+    entries: 'ನೋಂದಣಿ ವಿನಂತಿಗಳು',
+    refunds: 'ಮರುಪಾವತಿಗಳು',
+    refundTotal: '{{amount}} ಮರಳಿಸಬೇಕಿದೆ',
+    newClubs: 'ಹೊಸ ಕ್ಲಬ್‌ಗಳು',
+    oldest_one: 'ಹಳೆಯ ಅರ್ಜಿ {{count}} ದಿನದಿಂದ ಬಾಕಿ',
+    oldest_other: 'ಹಳೆಯ ಅರ್ಜಿ {{count}} ದಿನಗಳಿಂದ ಬಾಕಿ',
+    appliedToday: 'ಇಂದು ಅರ್ಜಿ ಬಂದಿದೆ',
+    withoutAdmin: 'ನಿರ್ವಾಹಕರಿಲ್ಲದ ಕ್ಲಬ್‌ಗಳು',
+    withoutAdminHint: 'ಅವುಗಳ ವಿನಂತಿಗಳು ನಿಮಗೆ ಬರುತ್ತವೆ',
+    empty: { title: 'ಏನೂ ಬಾಕಿ ಇಲ್ಲ', message: 'ಹೊಸ ವಿನಂತಿಗಳು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತವೆ' },
+  },
+  contactDetails: 'ಸಂಪರ್ಕ ವಿವರಗಳು',
+  club: {
+    approvals: 'ಅನುಮೋದನೆಗಳು',
+    approvalsHint: 'ಸದಸ್ಯತ್ವ, ನೋಂದಣಿ ಮತ್ತು ಜ್ಞಾಪನೆಗಳು',
+    roster: 'ಸದಸ್ಯರ ಪಟ್ಟಿ',
+    rosterHint: 'ಸ್ಕೇಟರ್‌ಗಳು ಮತ್ತು ಪೋಷಕರ ಸಂಖ್ಯೆಗಳು',
+    contactHint: 'ಡೈರೆಕ್ಟರಿಯಲ್ಲಿ ಕುಟುಂಬಗಳಿಗೆ ಕಾಣುವ ವಿವರ',
+  },
+  association: {
+    title: 'ಸಂಸ್ಥೆ',
+    openEventCount_one: '{{count}} ತೆರೆದಿದೆ',
+    openEventCount_other: '{{count}} ತೆರೆದಿವೆ',
+    draftCount_one: '{{count}} ಕರಡು',
+    draftCount_other: '{{count}} ಕರಡುಗಳು',
+    circulars: 'ಸುತ್ತೋಲೆಗಳು ಮತ್ತು ಪ್ರಕಟಣೆಗಳು',
+    lastSent: 'ಕೊನೆಯದಾಗಿ ಕಳುಹಿಸಿದ್ದು {{date}}',
+    noneSent: 'ಇನ್ನೂ ಏನೂ ಕಳುಹಿಸಿಲ್ಲ',
+    clubCount_one: '{{count}} ಅನುಮೋದಿತ',
+    clubCount_other: '{{count}} ಅನುಮೋದಿತ',
+    districtCount_one: '{{count}} ಸಕ್ರಿಯ',
+    districtCount_other: '{{count}} ಸಕ್ರಿಯ',
+    peopleHint: 'ಅನುಮತಿ ನೀಡಿ ಅಥವಾ ತೆಗೆಯಿರಿ',
+    recordsHint: 'ಸ್ಕೇಟರ್, ನೋಂದಣಿ ಮತ್ತು ಪಾವತಿಗಳು',
+    auditHint: 'ಯಾರು ಏನು ಮಾಡಿದರು, ಯಾವಾಗ',
+  },
+};

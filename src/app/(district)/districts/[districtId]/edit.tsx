@@ -1,0 +1,1 @@
+export { EditDistrictScreen as default } from '@/features/districts/screens/EditDistrictScreen';

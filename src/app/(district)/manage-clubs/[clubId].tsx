@@ -1,0 +1,1 @@
+export { ManagedClubScreen as default } from '@/features/clubAdministration/screens/ManagedClubScreen';

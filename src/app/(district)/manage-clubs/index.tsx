@@ -1,0 +1,1 @@
+export { ManagedClubListScreen as default } from '@/features/clubAdministration/screens/ManagedClubListScreen';

@@ -1,0 +1,1 @@
+export { ManagedDistrictListScreen as default } from '@/features/districts/screens/ManagedDistrictListScreen';

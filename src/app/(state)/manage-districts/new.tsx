@@ -1,0 +1,1 @@
+export { AddDistrictScreen as default } from '@/features/districts/screens/AddDistrictScreen';

@@ -1,0 +1,1 @@
+export { GrantRoleScreen as default } from '@/features/people/screens/GrantRoleScreen';

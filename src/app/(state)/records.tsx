@@ -1,0 +1,1 @@
+export { RecordSearchScreen as default } from '@/features/records/screens/RecordSearchScreen';

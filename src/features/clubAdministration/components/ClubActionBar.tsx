@@ -1,0 +1,84 @@
+import { useMutation } from '@tanstack/react-query';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ClubDetail } from '@/core/api/types';
+import { ActionBar } from '@/shared/components/ActionBar';
+import { Button } from '@/shared/components/Button';
+import { ButtonRow } from '@/shared/components/ButtonRow';
+import { showToast } from '@/shared/state/toastStore';
+
+import { decideClub } from '../clubStatusRequests';
+import type { ClubSheetName } from './ClubStatusSheet';
+
+type Props = { club: ClubDetail; isStateAdmin: boolean; onOpenSheet: (name: ClubSheetName) => void };
+
+/** The next step for a club that waits for a decision, a reinstatement or an admin. */
+export function ClubActionBar({ club, isStateAdmin, onOpenSheet }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const approval = useMutation({
+    mutationFn: () => decideClub(club.id, { decision: 'approve' }),
+    onSuccess: () => {
+      void notificationAsync(NotificationFeedbackType.Success);
+      showToast(t('clubAdministration.approve.done', { clubName: club.name }));
+    },
+  });
+
+  if (club.status === 'pending') {
+    return (
+      <ActionBar>
+        <ButtonRow>
+          <Button
+            variant="danger"
+            label={t('clubAdministration.reject.action')}
+            changesData
+            disabled={approval.isPending}
+            onPress={() => onOpenSheet('reject')}
+          />
+          <Button
+            icon={Check}
+            label={t('clubAdministration.approve.action')}
+            changesData
+            isLoading={approval.isPending}
+            onPress={() => approval.mutate()}
+          />
+        </ButtonRow>
+      </ActionBar>
+    );
+  }
+  if (club.status === 'suspended') {
+    return (
+      <ActionBar>
+        <Button
+          label={t('clubAdministration.reinstate.action')}
+          changesData
+          onPress={() => onOpenSheet('reinstate')}
+        />
+      </ActionBar>
+    );
+  }
+  if (club.status === 'rejected' || club.adminUserIds.length > 0 || !isStateAdmin) return null;
+
+  const { applicant } = club;
+  const params = { role: 'club_admin', clubId: club.id, ...(applicant && { userId: applicant.id }) };
+  return (
+    <ActionBar
+      hint={
+        applicant?.name
+          ? t('clubAdministration.withoutAdmin.applicantHint', { name: applicant.name })
+          : undefined
+      }
+    >
+      <Button
+        icon={UserPlus}
+        label={t('clubAdministration.withoutAdmin.action')}
+        changesData
+        onPress={() => router.push({ pathname: '/people/grant', params })}
+      />
+    </ActionBar>
+  );
+}

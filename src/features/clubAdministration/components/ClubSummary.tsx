@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ClubDetail } from '@/core/api/types';
+import { ClubStatusChip, ProfileHeader } from '@/features/directory';
+import { Avatar } from '@/shared/components/Avatar';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+import { formatDistrictName, joinDetails } from '@/shared/formatting/text';
+
+export function ClubSummary({ club }: { club: ClubDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { name, status, statusReason } = club;
+  const districtName = formatDistrictName(club.districtName, club.districtKannadaName);
+
+  return (
+    <>
+      <ProfileHeader
+        image={<Avatar name={name} size={64} />}
+        name={name}
+        subtitle={joinDetails([districtName, club.address])}
+      >
+        <ClubStatusChip status={status} />
+      </ProfileHeader>
+      {statusReason ? (
+        <InlineAlert
+          tone={status === 'rejected' ? 'danger' : 'warning'}
+          title={t('common.form.reason')}
+          message={statusReason}
+        />
+      ) : null}
+    </>
+  );
+}

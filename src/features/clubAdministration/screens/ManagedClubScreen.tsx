@@ -1,0 +1,62 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent } from '@/core/components/QueryContent';
+import { hasAnyRole } from '@/core/session/sessionStore';
+import { useCurrentUser } from '@/core/session/useCurrentUser';
+import { ContactGroup, useClubQuery } from '@/features/directory';
+import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { Section } from '@/shared/components/SectionHeading';
+
+import { ApplicantSection } from '../components/ApplicantSection';
+import { ClubActionBar } from '../components/ClubActionBar';
+import { ClubManagementSections } from '../components/ClubManagementSections';
+import { type ClubSheetName, ClubStatusSheet } from '../components/ClubStatusSheet';
+import { ClubSummary } from '../components/ClubSummary';
+
+export function ManagedClubScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { clubId } = useLocalSearchParams<{ clubId: string }>();
+  const isStateAdmin = hasAnyRole(useCurrentUser(), ['state_admin']);
+  const query = useClubQuery(clubId);
+  const [openSheet, setOpenSheet] = useState<ClubSheetName>();
+
+  return (
+    <Screen title={t('clubAdministration.club')}>
+      <QueryContent query={query} placeholder="detail">
+        {(club) => (
+          <>
+            <ScrollContent onRefresh={query.refetch}>
+              <ClubSummary club={club} />
+              {club.status === 'pending' || club.status === 'rejected' ? (
+                <>
+                  <ApplicantSection club={club} />
+                  <Section title={t('manage.contactDetails')}>
+                    <ContactGroup
+                      names={[]}
+                      roleLabel=""
+                      phone={club.contactPhone}
+                      email={club.contactEmail}
+                    />
+                  </Section>
+                </>
+              ) : (
+                <ClubManagementSections
+                  club={club}
+                  isStateAdmin={isStateAdmin}
+                  onSuspend={() => setOpenSheet('suspend')}
+                />
+              )}
+            </ScrollContent>
+            <ClubActionBar club={club} isStateAdmin={isStateAdmin} onOpenSheet={setOpenSheet} />
+            {openSheet && (
+              <ClubStatusSheet name={openSheet} club={club} onClose={() => setOpenSheet(undefined)} />
+            )}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import Ban from 'lucide-react-native/icons/ban';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { INLINE_ERROR } from '@/core/api/queryClient';
+import type { District } from '@/core/api/types';
+import { Button } from '@/shared/components/Button';
+import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+import { formatDistrictName } from '@/shared/formatting/text';
+import { showToast } from '@/shared/state/toastStore';
+
+import { updateDistrict } from '../updateDistrict';
+
+/** Deactivates an active district or reactivates an inactive one, after a confirmation. */
+export function DistrictActivation({ district }: { district: District }): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const textKey = district.active ? 'districts.deactivate' : 'districts.reactivate';
+  const name = formatDistrictName(district.name, district.kannadaName);
+  const mutation = useMutation({
+    mutationFn: () => updateDistrict(district.id, { active: !district.active }),
+    meta: INLINE_ERROR,
+    onSuccess: () => {
+      setIsSheetOpen(false);
+      showToast(t(`${textKey}.done`, { name }));
+    },
+  });
+
+  return (
+    <>
+      {!district.active && (
+        <InlineAlert
+          tone="warning"
+          icon={Ban}
+          title={t('districts.inactive')}
+          message={t('districts.inactiveMessage')}
+        />
+      )}
+      <Button
+        variant={district.active ? 'danger' : 'secondary'}
+        label={t(`${textKey}.action`)}
+        changesData
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <ConfirmationSheet
+          title={t(`${textKey}.title`, { name })}
+          message={t(`${textKey}.message`)}
+          confirmLabel={t(`${textKey}.confirm`)}
+          isDestructive={district.active}
+          mutation={mutation}
+          onConfirm={() => mutation.mutate()}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { callApi } from '@/core/api/apiClient';
+import { useRecordCreation } from '@/core/api/useRecordCreation';
+import { Screen } from '@/shared/components/Screen';
+
+import { type DistrictFields, DistrictForm } from '../components/DistrictForm';
+
+export function AddDistrictScreen(): ReactElement {
+  const { t } = useTranslation();
+  const createRecord = useRecordCreation();
+
+  const addDistrict = async (fields: DistrictFields): Promise<string> => {
+    const { wasAlreadySaved } = await createRecord((id) =>
+      callApi((apiClient) => apiClient.POST('/districts', { body: { ...fields, id } })),
+    );
+    return wasAlreadySaved ? t('common.alreadySaved') : t('districts.added', { name: fields.name });
+  };
+
+  return (
+    <Screen title={t('districts.add')}>
+      <DistrictForm hasNameFields saveDistrict={addDistrict} />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import MapIcon from 'lucide-react-native/icons/map';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PagedList } from '@/core/components/PagedList';
+import { useDistrictListQuery } from '@/features/directory';
+import { ActionBar } from '@/shared/components/ActionBar';
+import { Button } from '@/shared/components/Button';
+import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
+import { ListRow } from '@/shared/components/ListRow';
+import { Screen } from '@/shared/components/Screen';
+import { SearchField } from '@/shared/components/SearchField';
+import { StatusChip } from '@/shared/components/StatusChip';
+import { formatDistrictName, joinDetails } from '@/shared/formatting/text';
+import { useSearchText } from '@/shared/hooks/useSearchText';
+
+export function ManagedDistrictListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [search, setSearchText] = useSearchText();
+  const query = useDistrictListQuery({ scope: 'all', search });
+
+  return (
+    <Screen title={t('districts.title')}>
+      <SearchField placeholder={t('districts.searchPlaceholder')} onChangeText={setSearchText} />
+      <PagedList
+        query={query}
+        layout="rows"
+        search={search}
+        renderItem={(district) => (
+          <ListRow
+            title={formatDistrictName(district.name, district.kannadaName)}
+            subtitle={joinDetails([
+              t('districts.clubCount', { count: district.clubCount }),
+              district.officialNames.join(', '),
+            ])}
+            trailing={!district.active && <StatusChip icon={Ban} label={t('districts.inactive')} />}
+            hasChevron
+            onPress={() => router.push(`/districts/${district.id}/edit`)}
+          />
+        )}
+        emptyMessage={
+          <EmptyListMessage
+            icon={MapIcon}
+            title={t('districts.empty.title')}
+            message={t('districts.empty.message')}
+          />
+        }
+      />
+      <ActionBar>
+        <Button
+          icon={Plus}
+          label={t('districts.add')}
+          changesData
+          onPress={() => router.push('/manage-districts/new')}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import Building2 from 'lucide-react-native/icons/building-2';
+import MapIcon from 'lucide-react-native/icons/map';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Phone from 'lucide-react-native/icons/phone';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Search from 'lucide-react-native/icons/search';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Overview, RoleGrant } from '@/core/api/types';
+import { formatGrantScope } from '@/features/people';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { Section } from '@/shared/components/SectionHeading';
+import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
+import { joinDetails } from '@/shared/formatting/text';
+
+type Props = { grants: RoleGrant[]; statistics: Overview['statistics']; isStateAdmin: boolean };
+
+const STATE_LINKS = [
+  { name: 'people', icon: UserRoundCog, path: '/people' },
+  { name: 'records', icon: Search, path: '/records' },
+  { name: 'audit', icon: ScrollText, path: '/audit-log' },
+] as const;
+
+/** The console of a district official, and the state admin's additions to it. */
+export function AssociationSection({ grants, statistics, isStateAdmin }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { openEventCount, draftEventCount, lastCircularAt, clubCount, activeDistrictCount } = statistics;
+
+  return (
+    <Section title={t(isStateAdmin ? 'manage.association.title' : 'common.level.district')}>
+      <ListGroup>
+        <ListRow
+          icon={Trophy}
+          title={t('common.tabs.events')}
+          subtitle={joinDetails([
+            t('manage.association.openEventCount', { count: openEventCount }),
+            draftEventCount > 0 && t('manage.association.draftCount', { count: draftEventCount }),
+          ])}
+          onPress={() => router.push('/manage-events')}
+        />
+        <ListRow
+          icon={Megaphone}
+          title={t('manage.association.circulars')}
+          subtitle={
+            lastCircularAt
+              ? t('manage.association.lastSent', {
+                  date: formatShortDate(getAssociationDate(lastCircularAt)),
+                })
+              : t('manage.association.noneSent')
+          }
+          onPress={() => router.push('/manage-circulars')}
+        />
+        <ListRow
+          icon={Building2}
+          title={t('clubAdministration.title')}
+          subtitle={t('manage.association.clubCount', { count: clubCount })}
+          onPress={() => router.push('/manage-clubs')}
+        />
+        {isStateAdmin && (
+          <ListRow
+            icon={MapIcon}
+            title={t('districts.title')}
+            subtitle={t('manage.association.districtCount', { count: activeDistrictCount })}
+            onPress={() => router.push('/manage-districts')}
+          />
+        )}
+        {isStateAdmin
+          ? STATE_LINKS.map(({ name, icon, path }) => (
+              <ListRow
+                key={name}
+                icon={icon}
+                title={t(`${name}.title`)}
+                subtitle={t(`manage.association.${name}Hint`)}
+                onPress={() => router.push(path)}
+              />
+            ))
+          : grants
+              .filter((grant) => grant.role === 'district_official')
+              .map((grant) => (
+                <ListRow
+                  key={grant.id}
+                  icon={Phone}
+                  title={t('manage.contactDetails')}
+                  subtitle={formatGrantScope(grant)}
+                  onPress={() => router.push(`/districts/${grant.districtId}/edit`)}
+                />
+              ))}
+      </ListGroup>
+    </Section>
+  );
+}

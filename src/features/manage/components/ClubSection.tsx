@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Phone from 'lucide-react-native/icons/phone';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { Section } from '@/shared/components/SectionHeading';
+
+export function ClubSection({ clubId, clubName }: { clubId: string; clubName: string }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Section title={clubName}>
+      <ListGroup>
+        <ListRow
+          icon={ClipboardCheck}
+          title={t('manage.club.approvals')}
+          subtitle={t('manage.club.approvalsHint')}
+          onPress={() => router.push(`/clubs/${clubId}/console?tab=entries`)}
+        />
+        <ListRow
+          icon={Users}
+          title={t('manage.club.roster')}
+          subtitle={t('manage.club.rosterHint')}
+          onPress={() => router.push(`/clubs/${clubId}/console?tab=roster`)}
+        />
+        <ListRow
+          icon={Phone}
+          title={t('manage.contactDetails')}
+          subtitle={t('manage.club.contactHint')}
+          onPress={() => router.push(`/clubs/${clubId}/contact`)}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

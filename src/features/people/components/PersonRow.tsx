@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { User } from '@/core/api/types';
+import { ListRow } from '@/shared/components/ListRow';
+import { Typography } from '@/shared/components/Typography';
+import { joinDetails } from '@/shared/formatting/text';
+
+import { formatPersonName, formatPrimaryContact } from '../personNames';
+import { formatGrantScope, isStaffGrant } from '../roleGrants';
+import { PersonAvatar } from './PersonAvatar';
+
+type Props = { person: User; hasRoles?: boolean; onPress: () => void };
+
+export function PersonRow({ person, hasRoles = true, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const grants = hasRoles ? person.roleGrants.filter(isStaffGrant) : [];
+
+  return (
+    <ListRow
+      leading={<PersonAvatar name={person.name} />}
+      title={formatPersonName(person)}
+      subtitle={person.name ? formatPrimaryContact(person) : t('people.notSignedUp')}
+      onPress={onPress}
+    >
+      {grants.map((grant) => (
+        <Typography key={grant.id} variant="small" color="accent">
+          {joinDetails([t(`common.role.${grant.role}`), formatGrantScope(grant)])}
+        </Typography>
+      ))}
+    </ListRow>
+  );
+}

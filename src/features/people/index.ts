@@ -1,0 +1,2 @@
+export { RoleHolderSection } from './components/RoleHolderSection';
+export { formatGrantScope, isStaffGrant } from './roleGrants';

@@ -1,0 +1,123 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RoleGrant, User } from '@/core/api/types';
+import { QueryContent } from '@/core/components/QueryContent';
+import { ContactGroup, ProfileHeader } from '@/features/directory';
+import { ActionBar } from '@/shared/components/ActionBar';
+import { Button } from '@/shared/components/Button';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { Section } from '@/shared/components/SectionHeading';
+import { StatusChip } from '@/shared/components/StatusChip';
+import { formatFullDate, getAssociationDate } from '@/shared/formatting/dates';
+import { joinDetails } from '@/shared/formatting/text';
+
+import { PersonAvatar } from '../components/PersonAvatar';
+import { RevokeRoleSheet } from '../components/RevokeRoleSheet';
+import { useUserQuery } from '../hooks/userQueries';
+import { formatPersonName } from '../personNames';
+import { formatGrantScope, isStaffGrant, isStaffRoleName } from '../roleGrants';
+
+export function PersonScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { userId } = useLocalSearchParams<{ userId: string }>();
+  const query = useUserQuery(userId);
+
+  return (
+    <Screen title={t('people.grant.person')}>
+      <QueryContent query={query} placeholder="detail">
+        {(person) => (
+          <>
+            <ScrollContent onRefresh={query.refetch}>
+              <PersonSummary person={person} />
+              <RolesSection person={person} />
+            </ScrollContent>
+            <ActionBar>
+              <Button
+                icon={UserPlus}
+                label={t('people.grant.title')}
+                changesData
+                onPress={() => router.push(`/people/grant?userId=${userId}`)}
+              />
+            </ActionBar>
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function PersonSummary({ person }: { person: User }): ReactElement {
+  const { t } = useTranslation();
+  const { name, phone, email, roles, createdAt } = person;
+  const selfServiceRoles = roles.filter((role) => !isStaffRoleName(role));
+
+  return (
+    <>
+      <ProfileHeader
+        image={<PersonAvatar name={name} size={64} />}
+        name={formatPersonName(person)}
+        subtitle={
+          name
+            ? t('people.joinedOn', { date: formatFullDate(getAssociationDate(createdAt)) })
+            : t('people.notSignedUp')
+        }
+      >
+        {selfServiceRoles.length > 0 &&
+          selfServiceRoles.map((role) => <StatusChip key={role} label={t(`common.role.${role}`)} />)}
+      </ProfileHeader>
+      <ContactGroup names={[]} roleLabel="" phone={phone} email={email} />
+    </>
+  );
+}
+
+function RolesSection({ person }: { person: User }): ReactElement {
+  const { t } = useTranslation();
+  const [grantToRevoke, setGrantToRevoke] = useState<RoleGrant>();
+  const grants = person.roleGrants.filter(isStaffGrant);
+
+  return (
+    <Section title={t('people.roles')}>
+      <ListGroup>
+        {grants.map((grant) => {
+          const title = t(`common.role.${grant.role}`);
+          const scope = formatGrantScope(grant);
+          return (
+            <ListRow
+              key={grant.id}
+              icon={ShieldCheck}
+              iconColor="accent"
+              title={title}
+              subtitle={joinDetails([
+                scope,
+                grant.isClubSuspended && t('clubAdministration.filters.suspended'),
+              ])}
+              trailing={
+                <Button
+                  variant="danger"
+                  isCompact
+                  label={t('common.remove')}
+                  aria-label={t('people.revoke.label', { role: joinDetails([title, scope]) })}
+                  changesData
+                  onPress={() => setGrantToRevoke(grant)}
+                />
+              }
+            />
+          );
+        })}
+        {grants.length === 0 && (
+          <ListRow icon={ShieldCheck} title={t('people.noRoles')} subtitle={t('people.noRolesHint')} />
+        )}
+      </ListGroup>
+      {grantToRevoke && (
+        <RevokeRoleSheet person={person} grant={grantToRevoke} onClose={() => setGrantToRevoke(undefined)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import Ticket from 'lucide-react-native/icons/ticket';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { EntryRecord } from '@/core/api/types';
+import { usePagedQuery } from '@/core/api/usePagedQuery';
+import { EntryStatusChip } from '@/core/components/EntryStatusChip';
+import { PagedList } from '@/core/components/PagedList';
+import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
+import { ListRow } from '@/shared/components/ListRow';
+import { formatWeekdayDate, getAssociationDate } from '@/shared/formatting/dates';
+import { joinDetails } from '@/shared/formatting/text';
+import { spacingScale } from '@/shared/theme';
+
+export function EntryRecordList({ search }: { search: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const query = usePagedQuery<EntryRecord>({
+    queryKey: ['entryRecords', search],
+    requestPage: (apiClient, cursor) =>
+      apiClient.GET('/records/entries', { params: { query: { search, cursor } } }),
+  });
+
+  return (
+    <PagedList
+      query={query}
+      layout="rows"
+      search={search}
+      getSectionKey={(entry) => formatWeekdayDate(getAssociationDate(entry.createdAt))}
+      renderItem={(entry) => (
+        <ListRow
+          title={entry.skaterName ?? t('common.removedSkater')}
+          subtitle={`${entry.eventTitle}\n${joinDetails([entry.registrationNo, entry.clubName])}`}
+          onPress={() => router.push(`/entries/${entry.id}`)}
+        >
+          <View style={styles.status}>
+            <EntryStatusChip status={entry.status} statusCause={entry.statusCause} />
+          </View>
+        </ListRow>
+      )}
+      emptyMessage={
+        <EmptyListMessage
+          icon={Ticket}
+          title={t('records.entries.emptyTitle')}
+          message={t('records.entries.emptyMessage')}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ status: { alignItems: 'flex-start', marginTop: spacingScale.xs } });

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Skater } from '@/core/api/types';
+import { usePagedQuery } from '@/core/api/usePagedQuery';
+import { PagedList } from '@/core/components/PagedList';
+import { Avatar } from '@/shared/components/Avatar';
+import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
+import { ListRow } from '@/shared/components/ListRow';
+import { joinDetails } from '@/shared/formatting/text';
+
+export function SkaterRecordList({ search }: { search: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const query = usePagedQuery<Skater>({
+    queryKey: ['skaterRecords', search],
+    requestPage: (apiClient, cursor) =>
+      apiClient.GET('/records/skaters', { params: { query: { search, cursor } } }),
+  });
+
+  return (
+    <PagedList
+      query={query}
+      layout="rows"
+      search={search}
+      renderItem={(skater) => (
+        <ListRow
+          leading={<Avatar name={skater.fullName} photoUrl={skater.thumbnailUrl} />}
+          title={skater.fullName}
+          subtitle={joinDetails([
+            skater.registrationNo,
+            skater.membershipStatus === 'approved' ? skater.clubName : t('records.skaters.noClub'),
+          ])}
+          onPress={() => router.push(`/skaters/${skater.id}`)}
+        />
+      )}
+      emptyMessage={
+        <EmptyListMessage
+          icon={Users}
+          title={t('records.skaters.emptyTitle')}
+          message={t('records.skaters.emptyMessage')}
+        />
+      }
+    />
+  );
+}

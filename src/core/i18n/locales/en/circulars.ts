@@ -1,1 +1,66 @@
-export const circulars = {} as const;
+export const circulars = {
+  title: 'Circulars',
+  latest: 'Latest circular',
+  search: 'Search circulars',
+  level: 'Level',
+  typeLabel: 'Type',
+  type: { circular: 'Circular', announcement: 'Announcement' },
+  districtAudience: '{{districtName}} district',
+  eventAudience: 'Entrants of {{eventTitle}}',
+  attachments: 'Attachments',
+  attachmentCount_one: '{{count}} attachment',
+  attachmentCount_other: '{{count}} attachments',
+  correctedAt: 'Corrected {{time}}',
+  retracted: 'Retracted',
+  empty: {
+    title: 'No circulars yet',
+    message: 'Notices from the state and your district will show up here.',
+  },
+  emptyFiltered: {
+    title: 'No circulars match',
+    message: 'Try another level or type.',
+    action: 'Clear filters',
+  },
+  managed: {
+    title: 'Published circulars',
+    emptyTitle: 'Nothing published yet',
+    emptyMessage: 'Write once, and every family and club that it concerns is notified.',
+  },
+  form: {
+    audience: 'Send to',
+    audienceType: { state: 'Whole state', district: 'One district', event: 'Event entrants' },
+    audienceHint: {
+      state: 'Everyone who uses Rollbook.',
+      district: 'The district’s families, club administrators and officials.',
+      event: 'Families with a confirmed or waiting entry.',
+    },
+    event: 'Event',
+    title: 'Title',
+    body: 'Message',
+    bodyHint: 'Write in English, Kannada or both. Leave an empty line between paragraphs.',
+  },
+  composer: {
+    title: 'New circular',
+    preview: 'Preview',
+    publish_one: 'Publish to {{formattedCount}} person',
+    publish_other: 'Publish to {{formattedCount}} people',
+    publishHint: 'They are notified once. You can correct or retract it later.',
+    noRecipients: 'Nobody will be notified. Those who join later can still read it.',
+    success: 'Published',
+  },
+  correction: {
+    action: 'Correct',
+    title: 'Correct circular',
+    submit: 'Save correction',
+    hint: 'Readers see that it was corrected. Nobody is notified again.',
+    success: 'Correction saved',
+  },
+  retraction: {
+    action: 'Retract',
+    title: 'Retract this circular?',
+    message:
+      'Readers will no longer be able to open it, though its title stays in their notifications. Nobody is notified again. This cannot be undone.',
+    success: 'Circular retracted',
+    notice: 'Hidden from readers since {{time}}.',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { CorrectCircularScreen as default } from '@/features/circulars/screens/CorrectCircularScreen';

@@ -1,0 +1,1 @@
+export { ManagedCircularListScreen as default } from '@/features/circulars/screens/ManagedCircularListScreen';

@@ -1,0 +1,1 @@
+export { ComposeCircularScreen as default } from '@/features/circulars/screens/ComposeCircularScreen';

@@ -1,0 +1,1 @@
+export { CircularReaderScreen as default } from '@/features/circulars/screens/CircularReaderScreen';

@@ -1,0 +1,1 @@
+export { CircularListScreen as default } from '@/features/circulars/screens/CircularListScreen';

@@ -1,0 +1,42 @@
+import type { Attachment, CircularChanges, CircularType, NewCircular } from '@/core/api/types';
+
+export type AudienceType = 'state' | 'district' | 'event';
+export type AudienceSelection = Pick<NewCircular, 'level'> & { districtId?: string; eventId?: string };
+
+export type CircularValues = {
+  circularType: CircularType;
+  audienceType: AudienceType;
+  districtId: string;
+  eventId: string;
+  title: string;
+  body: string;
+  attachments: Attachment[];
+};
+
+export const EMPTY_CIRCULAR_VALUES: CircularValues = {
+  circularType: 'circular',
+  audienceType: 'state',
+  districtId: '',
+  eventId: '',
+  title: '',
+  body: '',
+  attachments: [],
+};
+
+/** With an `eventId`, the server replaces `level` with the event's. */
+export function buildAudienceSelection({
+  audienceType,
+  districtId,
+  eventId,
+}: CircularValues): AudienceSelection {
+  if (audienceType === 'district') return { level: 'district', districtId };
+  return { level: 'state', eventId: audienceType === 'event' ? eventId : undefined };
+}
+
+export function buildCircularContent({
+  title,
+  body,
+  attachments,
+}: CircularValues): Required<CircularChanges> {
+  return { title, body, attachments: attachments.map(({ source }) => source) };
+}

@@ -1,0 +1,51 @@
+import { openURL } from 'expo-linking';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { getErrorMessage } from '@/core/api/queryClient';
+import { Typography } from '@/shared/components/Typography';
+import { showToast } from '@/shared/state/toastStore';
+import { colorTokens, spacingScale } from '@/shared/theme';
+
+const PARAGRAPH_SEPARATOR = /\n\s*\n/;
+// The capture group makes split() return the URLs at the odd indexes. Closing punctuation is left out.
+const URL_PATTERN = /(https:\/\/\S*[^\s.,;:!?)])/;
+
+/** Each paragraph is its own text, so that it gets the font and line height of its own script. */
+export function CircularBody({ body }: { body: string }): ReactElement {
+  return (
+    <View style={styles.body}>
+      {body
+        .trim()
+        .split(PARAGRAPH_SEPARATOR)
+        .map((paragraph, index) => (
+          <Typography key={index} selectable style={styles.paragraph}>
+            {renderTextWithLinks(paragraph)}
+          </Typography>
+        ))}
+    </View>
+  );
+}
+
+function renderTextWithLinks(text: string): ReactNode[] {
+  return text.split(URL_PATTERN).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <Text
+        key={index}
+        role="link"
+        style={styles.link}
+        onPress={() => void openURL(part).catch((error) => showToast(getErrorMessage(error), 'danger'))}
+      >
+        {part}
+      </Text>
+    ),
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacingScale.lg },
+  paragraph: { lineHeight: 26 },
+  link: { color: colorTokens.accent, textDecorationLine: 'underline' },
+});

@@ -1,0 +1,101 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { callApi } from '@/core/api/apiClient';
+import type { User } from '@/core/api/types';
+import { useRecordCreation } from '@/core/api/useRecordCreation';
+import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
+import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { hasAnyRole } from '@/core/session/sessionStore';
+import { useCurrentUser } from '@/core/session/useCurrentUser';
+import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { navigateBack } from '@/shared/navigation';
+import { showToast } from '@/shared/state/toastStore';
+
+import { getCircularTypeOptions } from '../circularAppearance';
+import {
+  buildAudienceSelection,
+  buildCircularContent,
+  type CircularValues,
+  EMPTY_CIRCULAR_VALUES,
+} from '../circularForm';
+import { AudienceFields } from '../components/AudienceFields';
+import { CircularContentFields } from '../components/CircularContentFields';
+import { CircularPreviewSheet } from '../components/CircularPreviewSheet';
+
+/** The first submission opens the preview; a submission from the preview publishes. */
+export function ComposeCircularScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { eventId } = useLocalSearchParams<{ eventId?: string }>();
+  const user = useCurrentUser();
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const createRecord = useRecordCreation();
+  const submitCircular = useFormSubmission({
+    mutationFn: (values: CircularValues) => createRecord((id) => publishCircular(id, values)),
+    onSuccess: ({ id, wasAlreadySaved }) => {
+      setIsPreviewOpen(false);
+      showToast(t(wasAlreadySaved ? 'common.alreadySaved' : 'circulars.composer.success'));
+      navigateBack();
+      if (wasAlreadySaved) router.push(`/circulars/${id}`);
+    },
+  });
+  const form = useAppForm({
+    ...FORM_OPTIONS,
+    defaultValues: buildDefaultValues(user, eventId),
+    onSubmit: (submission) => (isPreviewOpen ? submitCircular(submission) : openPreview()),
+  });
+
+  const openPreview = (): void => {
+    Keyboard.dismiss();
+    setIsPreviewOpen(true);
+  };
+  const closePreview = (): void => {
+    setIsPreviewOpen(false);
+    // Opening the preview counts as a successful submission, which turns UnsavedChangesGuard off.
+    if (form.state.isValid) form.reset(form.state.values, { keepDefaultValues: true });
+  };
+
+  return (
+    <Screen title={t('circulars.composer.title')}>
+      <ScrollContent>
+        <form.AppField name="circularType">
+          {(field) => (
+            <field.FormChoiceChips label={t('circulars.typeLabel')} options={getCircularTypeOptions()} />
+          )}
+        </form.AppField>
+        <AudienceFields form={form} />
+        <CircularContentFields form={form} />
+      </ScrollContent>
+      <form.AppForm>
+        <form.SubmitBar icon={Eye} label={t('circulars.composer.preview')} />
+        <form.UnsavedChangesGuard />
+        {isPreviewOpen && <CircularPreviewSheet values={form.state.values} onClose={closePreview} />}
+      </form.AppForm>
+    </Screen>
+  );
+}
+
+function buildDefaultValues(user: User, eventId = ''): CircularValues {
+  const widestAudienceType = hasAnyRole(user, ['state_admin']) ? 'state' : 'district';
+  return {
+    ...EMPTY_CIRCULAR_VALUES,
+    circularType: eventId ? 'announcement' : 'circular',
+    audienceType: eventId ? 'event' : widestAudienceType,
+    districtId: user.districtId ?? '',
+    eventId,
+  };
+}
+
+function publishCircular(id: string, values: CircularValues): Promise<unknown> {
+  const body = {
+    id,
+    circularType: values.circularType,
+    ...buildAudienceSelection(values),
+    ...buildCircularContent(values),
+  };
+  return callApi((apiClient) => apiClient.POST('/circulars', { body }));
+}

@@ -1,1 +1,100 @@
-export const account = {} as const;
+export const account = {
+  details: 'Account',
+  preferences: 'Preferences',
+  name: { label: 'Name', title: 'Change your name', hint: 'Your club and the association see this name.' },
+  phone: {
+    label: 'Mobile number',
+    add: 'Add a mobile number',
+    invalid: 'Enter a 10-digit mobile number',
+    success: 'Mobile number added',
+  },
+  email: {
+    label: 'E-mail address',
+    add: 'Add an e-mail address',
+    invalid: 'Enter a valid e-mail address',
+    success: 'E-mail address added',
+  },
+  contact: {
+    benefit: 'A second way to sign in',
+    explanation: 'You will be able to sign in with either your mobile number or your e-mail address.',
+    verify: 'Verify',
+  },
+  addRole: {
+    confirm: 'Add role',
+    parent: {
+      title: 'Add the Parent role',
+      message: 'You will be able to add your children as skaters and enter them in events.',
+      success: 'You can now add your children',
+    },
+    skater: {
+      title: 'Add the Skater role',
+      message:
+        'You will be able to add a skater profile for yourself and enter events. You must be 18 or older.',
+      success: 'You can now add yourself as a skater',
+    },
+  },
+  notifications: {
+    title: 'Notifications',
+    subtitle: 'Choose what alerts you',
+    explanation: 'Choose what alerts you on your phone. Everything still arrives in your inbox in Rollbook.',
+    pushDisabled: 'The association has not set up phone alerts yet. Your choices will apply once it does.',
+    topic: {
+      skaters: { title: 'Your skaters', subtitle: 'Membership, entries, payments and refunds' },
+      events: { title: 'Events', subtitle: 'New events, changes and reminders' },
+      circulars: { title: 'Circulars', subtitle: 'Circulars and announcements' },
+      approvals: {
+        title: 'Club and staff work',
+        subtitle: 'Requests to approve, club applications and roles',
+      },
+    },
+    systemSettings: 'Phone settings',
+    systemSettingsHint: 'Not getting alerts? Allow notifications for Rollbook.',
+  },
+  about: {
+    title: 'Help and about',
+    support: 'Contact the association',
+    supportUnavailable: 'This phone has no app that can open it',
+    version: 'Rollbook {{version}}',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of this phone?',
+    message:
+      'The copies saved on this phone are removed. Your records stay in your account, and you can sign in again with a new code.',
+  },
+  signOutEverywhere: {
+    action: 'Sign out on all devices',
+    title: 'Sign out on all devices?',
+    message:
+      'Every phone, including this one, is signed out and stops getting your notifications. Do this if you have lost a phone.',
+  },
+  deletion: {
+    title: 'Delete account',
+    heading: 'Before you delete your account',
+    details: {
+      title: 'Personal details are erased',
+      message:
+        'Your name and contacts, and your skaters’ profiles, photos, ID numbers and registration numbers.',
+    },
+    entries: {
+      title: 'Open entries are withdrawn',
+      message:
+        'If an entry’s deadline has not passed, it is withdrawn and its fee goes back to the way you paid. After the deadline, deleting gives no refund.',
+    },
+    access: {
+      title: 'Memberships and roles end',
+      message: 'Your skaters leave their clubs, you lose any staff role, and every phone is signed out.',
+    },
+    records: {
+      title: 'Records stay without names',
+      message:
+        'The association keeps entries, payments and refunds. Download any receipts that you need first.',
+    },
+    action: 'Delete my account',
+    confirmTitle: 'Delete your account?',
+    confirmMessage: 'You and your skaters will be removed from Rollbook. This cannot be undone.',
+    confirm: 'Delete for good',
+    keep: 'Keep account',
+    success: 'Your account was deleted',
+  },
+} as const;

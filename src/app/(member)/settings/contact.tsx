@@ -1,0 +1,1 @@
+export { AddContactScreen as default } from '@/features/account/screens/AddContactScreen';

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfigQuery } from '@/core/api/referenceQueries';
+import type { User } from '@/core/api/types';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { Section } from '@/shared/components/SectionHeading';
+import { formatContact } from '@/shared/formatting/text';
+
+import { AddRoleRow } from './AddRoleRow';
+import { SELF_SERVICE_ROLES } from '../selfServiceRoles';
+
+export function AccountDetailsSection({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation();
+  const isSmsEnabled = useConfigQuery().data?.isSmsEnabled;
+
+  return (
+    <Section title={t('account.details')}>
+      <ListGroup>
+        <ListRow
+          icon={UserRound}
+          title={t('account.name.label')}
+          subtitle={user.name}
+          changesData
+          onPress={() => router.push('/settings/name')}
+        />
+        {(user.phone !== null || isSmsEnabled) && <ContactRow contactType="phone" contact={user.phone} />}
+        <ContactRow contactType="email" contact={user.email} />
+        {SELF_SERVICE_ROLES.filter((role) => !user.roles.includes(role)).map((role) => (
+          <AddRoleRow key={role} role={role} currentRoles={user.roles} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+function ContactRow({
+  contactType,
+  contact,
+}: {
+  contactType: 'phone' | 'email';
+  contact: string | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const icon = contactType === 'phone' ? Smartphone : Mail;
+  if (contact)
+    return (
+      <ListRow icon={icon} title={t(`account.${contactType}.label`)} subtitle={formatContact(contact)} />
+    );
+
+  return (
+    <ListRow
+      icon={icon}
+      title={t(`account.${contactType}.add`)}
+      subtitle={t('account.contact.benefit')}
+      changesData
+      onPress={() => router.push('/settings/contact')}
+    />
+  );
+}

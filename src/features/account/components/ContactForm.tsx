@@ -1,0 +1,58 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
+import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { requestCode } from '@/features/auth';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { Typography } from '@/shared/components/Typography';
+
+const INPUT_PROPS = {
+  phone: { icon: Smartphone, inputMode: 'tel', autoComplete: 'tel' },
+  email: { icon: Mail, inputMode: 'email', autoComplete: 'email' },
+} as const;
+
+export type SentCode = Awaited<ReturnType<typeof requestCode>>;
+
+type Props = { contactType: keyof typeof INPUT_PROPS; onCodeSent: (sentCode: SentCode) => void };
+
+export function ContactForm({ contactType, onCodeSent }: Props): ReactElement {
+  const { t } = useTranslation();
+  const onSubmit = useFormSubmission({
+    mutationFn: ({ contact }: { contact: string }) => requestCode(contact),
+    onSuccess: onCodeSent,
+  });
+  const form = useAppForm({ ...FORM_OPTIONS, defaultValues: { contact: '' }, onSubmit });
+
+  // POST /auth/code takes either type, so the wrong one is caught before a code is sent.
+  const validateContactType = ({ value }: { value: string }): string | undefined =>
+    value.trim() && value.includes('@') === (contactType === 'email')
+      ? undefined
+      : t(`account.${contactType}.invalid`);
+
+  return (
+    <>
+      <ScrollContent>
+        <Typography color="secondaryText">{t('account.contact.explanation')}</Typography>
+        <form.AppField name="contact" validators={{ onDynamic: validateContactType }}>
+          {(field) => (
+            <field.FormTextInput
+              {...INPUT_PROPS[contactType]}
+              label={t(`account.${contactType}.label`)}
+              autoFocus
+              autoCapitalize="none"
+              autoCorrect={false}
+              enterKeyHint="send"
+              onSubmitEditing={() => void form.handleSubmit()}
+            />
+          )}
+        </form.AppField>
+      </ScrollContent>
+      <form.AppForm>
+        <form.SubmitBar label={t('auth.sendCode')} hint={t('auth.codeExplanation')} hasErrorSummary={false} />
+      </form.AppForm>
+    </>
+  );
+}

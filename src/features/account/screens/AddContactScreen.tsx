@@ -1,0 +1,43 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { callApi } from '@/core/api/apiClient';
+import { updateCurrentUser } from '@/core/session/sessionStore';
+import { useCurrentUser } from '@/core/session/useCurrentUser';
+import { CodeForm } from '@/features/auth';
+import { Screen } from '@/shared/components/Screen';
+import { navigateBack } from '@/shared/navigation';
+import { showToast } from '@/shared/state/toastStore';
+
+import { ContactForm, type SentCode } from '../components/ContactForm';
+
+export function AddContactScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { phone } = useCurrentUser();
+  // Fixed at mount, because the user has both types while the screen closes.
+  const [contactType] = useState<'phone' | 'email'>(phone ? 'email' : 'phone');
+  const [sentCode, setSentCode] = useState<SentCode>();
+
+  return (
+    <Screen title={t(`account.${contactType}.add`)}>
+      {sentCode ? (
+        <CodeForm
+          {...sentCode}
+          submitLabel={t('account.contact.verify')}
+          verifyCode={(code) =>
+            callApi((apiClient) =>
+              apiClient.POST('/me/contacts', { body: { contact: sentCode.contact, code } }),
+            )
+          }
+          onSuccess={(user) => {
+            updateCurrentUser(user);
+            showToast(t(`account.${contactType}.success`));
+            navigateBack();
+          }}
+        />
+      ) : (
+        <ContactForm contactType={contactType} onCodeSent={setSentCode} />
+      )}
+    </Screen>
+  );
+}

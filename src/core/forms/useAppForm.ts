@@ -9,7 +9,7 @@ import { FormTextInput } from './FormTextInput';
 import { SubmitBar, SubmitButton } from './SubmitBar';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
-export const { useAppForm, withForm } = createFormHook({
+export const { useAppForm, withFieldGroup, withForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: {

@@ -1,0 +1,214 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { press } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { server } from '../support/server';
+
+async function renderEntryForm(options = {}) {
+  const fixture = await server.call('createEntryFixture', options);
+  await renderApp({ user: fixture.owner, path: `/events/${fixture.event.id}/enter` });
+  return fixture;
+}
+
+async function listEntries(owner) {
+  return (await server.request(owner, 'GET', '/entries')).items;
+}
+
+describe('Enter skater', () => {
+  it('asks for a category before it submits', async () => {
+    await renderEntryForm();
+
+    await press('Submit entry');
+
+    expect(await screen.findByText('Choose at least one category')).toBeOnTheScreen();
+  });
+
+  it('disables the other categories at the event’s limit', async () => {
+    const categories = await Promise.all(
+      ['200m', '500m'].map((code) => server.call('buildCategory', { code })),
+    );
+    await renderEntryForm({ event: { categories, maxCategoriesPerEntry: 1 } });
+
+    await press(/^200m/, 'checkbox');
+
+    await screen.findByText('1 of 1 chosen');
+    expect(screen.getByRole('checkbox', { name: /^500m/ })).toBeDisabled();
+  });
+
+  it('explains why the selected skater cannot enter, with the next step', async () => {
+    const { owner, event } = await server.call('createEntryFixture');
+    await server.call('createSkater', owner, { fullName: 'Meera Rao' });
+    await renderApp({ user: owner, path: `/events/${event.id}/enter` });
+
+    await press(/Meera/, 'radio');
+
+    expect(await screen.findByText('Join a club first')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Find a club' })).toBeEnabled();
+  });
+
+  it('continues to Payment when the event has a fee', async () => {
+    await renderEntryForm({ event: { feeInr: 75_000 } });
+
+    await press(/^U14/, 'checkbox');
+    await press('Continue to pay ₹750');
+
+    expect(await screen.findByRole('heading', { name: 'Payment' })).toBeOnTheScreen();
+  });
+
+  it('shows a changed fee and keeps the chosen category', async () => {
+    const { event } = await renderEntryForm({ event: { feeInr: 75_000 } });
+    await press(/^U14/, 'checkbox');
+
+    await server.request(await server.call('createStateAdmin'), 'PATCH', `/events/${event.id}`, {
+      feeInr: 90_000,
+    });
+
+    await screen.findByRole('button', { name: 'Continue to pay ₹900' });
+    expect(screen.getByRole('checkbox', { name: /^U14/ })).toBeChecked();
+  });
+});
+
+describe('My entries', () => {
+  it('withdraws a paid entry after stating its refund', async () => {
+    const { owner } = await server.call('createPaidEntryFixture');
+    await renderApp({ user: owner, path: '/entries' });
+    await press('Withdraw');
+    await screen.findByText('The ₹750 you paid will be refunded in full.');
+
+    await press('Withdraw');
+
+    expect(await screen.findByText('Refund due')).toBeOnTheScreen();
+    expect(await listEntries(owner)).toMatchObject([{ status: 'withdrawn' }]);
+  });
+
+  it('offers no withdrawal after the deadline', async () => {
+    const { owner, event } = await server.call('createConfirmedEntryFixture');
+    await server.call('setCurrentTime', event.regDeadline);
+
+    await renderApp({ user: owner, path: '/entries' });
+
+    await screen.findByText('Confirmed');
+    expect(screen.queryByRole('button', { name: 'Withdraw' })).toBeNull();
+  });
+
+  it('enters a withdrawn skater again', async () => {
+    const { owner } = await server.call('createRefundFixture');
+    await renderApp({ user: owner, path: '/entries' });
+
+    await press('Enter again');
+    await press(/^U14/, 'checkbox');
+    await press('Continue to pay ₹750');
+
+    await screen.findByRole('heading', { name: 'Payment' });
+    expect((await listEntries(owner)).map(({ status }) => status).sort()).toEqual([
+      'pending_payment',
+      'withdrawn',
+    ]);
+  });
+
+  it('lists the entry of a finished event under past entries', async () => {
+    const { owner, event } = await server.call('createConfirmedEntryFixture');
+    await server.call('setCurrentTime', '2027-03-01T04:00:00Z');
+
+    await renderApp({ user: owner, path: '/entries' });
+
+    await screen.findByText('Past entries');
+    expect(screen.getByText(event.title)).toBeOnTheScreen();
+    expect(screen.getByText('No upcoming entries')).toBeOnTheScreen();
+  });
+
+  it('keeps the entry of a deleted skater with its refund', async () => {
+    const { owner, skater } = await server.call('createPaidEntryFixture');
+    await server.request(owner, 'DELETE', `/skaters/${skater.id}`);
+
+    await renderApp({ user: owner, path: '/entries' });
+
+    expect(await screen.findByText('Refund due')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Enter again' })).toBeNull();
+  });
+});
+
+describe('Entry', () => {
+  it('shows the club’s reason for a rejection', async () => {
+    const { owner, clubAdmin, entry } = await server.call('createSubmittedEntryFixture');
+    const decision = { decision: 'reject', reason: 'Not training this season' };
+    await server.request(clubAdmin, 'POST', `/entries/${entry.id}/decision`, decision);
+
+    await renderApp({ user: owner, path: `/entries/${entry.id}` });
+
+    expect(await screen.findByText(decision.reason)).toBeOnTheScreen();
+  });
+
+  it('lists the steps of a refunded entry in order', async () => {
+    const { owner, entry, refund } = await server.call('createRefundFixture');
+    await server.request(await server.call('createStateAdmin'), 'POST', `/refunds/${refund.id}/process`, {});
+
+    await renderApp({ user: owner, path: `/entries/${entry.id}` });
+
+    const steps = await screen.findAllByText(/^(Entered|Paid ₹750|Refunded ₹750|Event day)$/);
+    expect(steps.map((step) => step.props.children)).toEqual(['Entered', 'Paid ₹750', 'Refunded ₹750']);
+  });
+
+  it('offers staff none of the owner’s actions', async () => {
+    const { clubAdmin, entry } = await server.call('createUnpaidEntryFixture');
+
+    await renderApp({ user: clubAdmin, path: `/entries/${entry.id}` });
+
+    await screen.findByText('Payment due');
+    expect(screen.queryByRole('button', { name: /Pay ₹750|Withdraw/ })).toBeNull();
+  });
+
+  it('opens with its receipt after a cold start offline, when only Home was loaded', async () => {
+    const { owner, entry, payment } = await server.call('createPaidEntryFixture');
+    const phone = await renderApp({ user: owner });
+    await waitFor(() => {
+      expect(phone.storage.cache.get('queries')).toContain(entry.id);
+      expect(phone.storage.cache.get('queries')).toContain('associationName');
+    });
+    phone.network.isConnected = false;
+    await renderApp({ phone, path: `/entries/${entry.id}` });
+
+    await press('Download receipt');
+
+    await waitFor(() => expect(phone.services.fileService.sharePdf).toHaveBeenCalled());
+    const [{ html }] = phone.services.fileService.sharePdf.mock.lastCall;
+    expect(html).toContain(payment.providerTxnId);
+    expect(html).toContain('support@example.org');
+  });
+});
+
+describe('embedded sections', () => {
+  it('shows an unpaid entry on Home with its time left, and opens Payment', async () => {
+    const { owner } = await server.call('createUnpaidEntryFixture', { skater: { fullName: 'Arjun Rao' } });
+    await server.call('advanceMinutes', 6);
+    await renderApp({ user: owner });
+    await screen.findByText('24 minutes left');
+
+    await press('Pay ₹750 to enter Arjun');
+
+    expect(await screen.findByRole('heading', { name: 'Payment' })).toBeOnTheScreen();
+  });
+
+  it('keeps another family’s entry history out of a staff phone’s cache', async () => {
+    const { clubAdmin, skater, event, entry } = await server.call('createConfirmedEntryFixture');
+    const phone = await renderApp({ user: clubAdmin, path: `/skaters/${skater.id}` });
+
+    await press(event.title);
+    await press('Event details');
+
+    await waitFor(() => expect(phone.storage.cache.get('queries')).toContain('eligibility'));
+    expect(phone.storage.cache.get('queries')).not.toContain(entry.id);
+  });
+
+  it.each([
+    ['My entries', () => '/entries'],
+    ['a skater’s profile', (skater) => `/skaters/${skater.id}`],
+  ])('leads from %s without entries to the event list', async (_description, getPath) => {
+    const { owner, skater } = await server.call('createEntryFixture');
+    await renderApp({ user: owner, path: getPath(skater) });
+
+    await press('Browse events');
+
+    expect(await screen.findByRole('button', { name: 'Search events' })).toBeOnTheScreen();
+  });
+});

@@ -83,7 +83,7 @@ export const eventSchema = eventSummarySchema
 
 export const eventEntryCountsSchema = z
   .object({
-    countsByStatus: z.record(entryStatusSchema, z.int()),
+    countsByStatus: z.record(entryStatusSchema, z.int()).meta({ required: entryStatusSchema.options }),
     refundablePaise: z
       .int()
       .describe('The sum of the payments that cancelling the event would flag for refund'),

@@ -1,7 +1,61 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { PagedList } from '@/core/components/PagedList';
+import { EventCard } from '@/features/events';
+import { ActionBar } from '@/shared/components/ActionBar';
+import { Button } from '@/shared/components/Button';
+import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { Screen } from '@/shared/components/Screen';
+import { SearchField } from '@/shared/components/SearchField';
+import { SegmentedTabs } from '@/shared/components/SegmentedTabs';
+import { useSearchText } from '@/shared/hooks/useSearchText';
+
+import { type ManagedEventTab, useManagedEventListQuery } from '../hooks/managedEventQueries';
+
+const TABS: ManagedEventTab[] = ['upcoming', 'drafts', 'past'];
 
 export function ManagedEventListScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<ManagedEventTab>('upcoming');
+  const [search, setSearchText] = useSearchText();
+  const query = useManagedEventListQuery(tab, search);
+
+  return (
+    <Screen title={t('eventEditor.list.title')} updatedAt={query.dataUpdatedAt}>
+      <SegmentedTabs
+        tabs={TABS.map((value) => ({ value, label: t(`eventEditor.list.${value}.tab`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      <SearchField placeholder={t('events.searchPlaceholder')} onChangeText={setSearchText} />
+      <PagedList
+        key={tab}
+        query={query}
+        layout="cards"
+        search={search}
+        renderItem={(event) => (
+          <EventCard event={event} onPress={() => router.push(`/manage-events/${event.id}`)} />
+        )}
+        emptyMessage={
+          <EmptyListMessage
+            icon={Trophy}
+            title={t(`eventEditor.list.${tab}.emptyTitle`)}
+            message={t(`eventEditor.list.${tab}.emptyMessage`)}
+          />
+        }
+      />
+      <ActionBar>
+        <Button
+          changesData
+          icon={Plus}
+          label={t('eventEditor.newEvent')}
+          onPress={() => router.push('/manage-events/new')}
+        />
+      </ActionBar>
+    </Screen>
+  );
 }

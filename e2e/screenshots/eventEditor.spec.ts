@@ -1,0 +1,125 @@
+import { expect, test } from '../support/screenshotFixtures';
+
+const LONG_TITLE = 'Karnataka State Inter-District Sub-Junior and Cadet Speed Skating Championship 27';
+
+/** A sheet's control comes after the screen's. */
+function clickButton(page, name) {
+  return page.getByRole('button', { name }).filter({ visible: true }).last().click();
+}
+
+async function findEventPath(server, user, query) {
+  const { items } = await server.request(user, 'GET', `/events?${query}`);
+  return `/manage-events/${items[0].id}`;
+}
+
+test('managed event list', async ({ page, logins, openApp, capture, captureStates, t }) => {
+  await openApp('/manage-events', logins.stateAdmin);
+  await capture('manage-events');
+  await page.getByRole('tab', { name: t('eventEditor.list.drafts.tab') }).click();
+  await capture('manage-events-drafts');
+  await captureStates('manage-events', {
+    path: '/manage-events',
+    user: logins.stateAdmin,
+    apiPath: '/events',
+  });
+});
+
+test('empty managed event list', async ({ server, openApp, capture }) => {
+  await openApp('/manage-events', await server.call('createStateAdmin'));
+  await capture('manage-events-empty');
+});
+
+test('published event', async ({ page, server, logins, openApp, capture, captureStates, t }) => {
+  const path = await findEventPath(server, logins.stateAdmin, 'search=State Speed');
+  await captureStates('manage-event', {
+    path,
+    user: logins.stateAdmin,
+    apiPath: path.replace('manage-', ''),
+  });
+  await openApp(path, logins.stateAdmin);
+  await capture('manage-event-published');
+
+  await clickButton(page, t('eventEditor.close.action'));
+  await capture('manage-event-close');
+  await clickButton(page, t('eventEditor.close.action'));
+  await clickButton(page, t('eventEditor.reopen.action'));
+  await page.getByText(t('eventEditor.reopen.title')).waitFor();
+  await capture('manage-event-reopen');
+  await clickButton(page, t('common.notNow'));
+
+  await clickButton(page, t('eventEditor.cancel.action'));
+  await page.getByRole('radio', { name: t('eventEditor.cancel.reasons.weather') }).click();
+  await capture('manage-event-cancel');
+  await clickButton(page, t('eventEditor.cancel.action'));
+  await page.getByText(t('events.detail.cancelled')).waitFor();
+  await capture('manage-event-cancelled');
+});
+
+test('draft event', async ({ page, server, openApp, capture, t }) => {
+  const event = await server.call('createEvent', { title: LONG_TITLE, status: 'draft' });
+  await openApp(`/manage-events/${event.id}`, await server.call('createStateAdmin'));
+  await capture('manage-event-draft');
+  await clickButton(page, t('eventEditor.publish.action'));
+  await capture('manage-event-publish');
+  await clickButton(page, t('common.notNow'));
+  await clickButton(page, t('eventEditor.delete.action'));
+  await capture('manage-event-delete');
+});
+
+test('new event form', async ({ page, logins, openApp, capture, t }) => {
+  await openApp('/manage-events/new', logins.districtOfficial);
+  await capture('event-form-new');
+  await clickButton(page, t('eventEditor.form.saveDraft'));
+  await capture('event-form-invalid', { height: 2000 });
+
+  await clickButton(page, t('eventEditor.generator.title'));
+  await page.getByLabel(t('eventEditor.generator.races')).fill('Rink 500 m\nRink 1,000 m\nRoad 3,000 m');
+  await capture('event-form-generator');
+  await clickButton(page, t('eventEditor.generator.addAgeGroup'));
+  await capture('event-form-age-group');
+});
+
+test('edit and copy forms', async ({ page, server, logins, openApp, capture, captureStates, t }) => {
+  const user = logins.stateAdmin;
+  const path = await findEventPath(server, user, 'search=State Speed');
+  const apiPath = path.replace('manage-', '');
+  await captureStates('event-form', { path: `${path}/edit`, user, apiPath });
+  await openApp(path, user);
+  await clickButton(page, t('eventEditor.manage.copy'));
+  await capture('event-form-copy', { height: 2000 });
+
+  await openApp(`${path}/edit`, user);
+  await capture('event-form-edit', { height: 2000 });
+  await clickButton(page, /^Reporting and age check/);
+  await capture('event-form-schedule-item');
+  await clickButton(page, t('common.close'));
+  await clickButton(page, t('eventEditor.categories.review'));
+  await capture('event-form-categories');
+  await clickButton(page, t('eventEditor.categories.removeShown', { count: 36 }));
+  await capture('event-form-categories-remove');
+  await clickButton(page, t('common.notNow'));
+  await clickButton(page, /^6–7 Girls · Rink 500 m/);
+  await capture('event-form-category');
+
+  await openApp(`${path}/edit`, user);
+  await page.getByLabel(t('eventEditor.fields.venue')).fill('Chamundi Vihar Stadium, Mysuru');
+  await server.request(user, 'PATCH', apiPath, { venue: 'City Rink, Mysuru', feeInr: 80_000 });
+  await clickButton(page, t('eventEditor.form.saveChanges'));
+  await page.getByText(t('eventEditor.conflict.title')).waitFor();
+  await capture('event-form-conflict');
+});
+
+test('list of 300 categories', async ({ page, server, openApp, capture, t }) => {
+  const category = await server.call('buildCategory');
+  const categories = Array.from({ length: 300 }, (_, index) => ({ ...category, code: `Race ${index + 1}` }));
+  const event = await server.call('createEvent', { categories });
+  const rows = page.getByText(/^Race \d+$/).filter({ visible: true });
+  await openApp(`/manage-events/${event.id}/edit`, await server.call('createStateAdmin'));
+
+  await clickButton(page, t('eventEditor.categories.review'));
+  await capture('event-form-categories-300');
+  expect(await rows.count()).toBeLessThan(50);
+
+  await page.getByLabel(t('eventEditor.categories.search')).fill('299');
+  await expect(rows).toHaveText(['Race 299']);
+});

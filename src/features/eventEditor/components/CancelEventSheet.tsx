@@ -1,0 +1,55 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { callApi } from '@/core/api/apiClient';
+import type { Event } from '@/core/api/types';
+import { QuerySectionContent } from '@/core/components/QueryContent';
+import { ReasonSheet } from '@/core/components/ReasonSheet';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+import { formatRupees } from '@/shared/formatting/numbers';
+import { showToast } from '@/shared/state/toastStore';
+
+import { EntryCountsCard } from './EntryCountsCard';
+import { useEntryCountsQuery } from '../hooks/managedEventQueries';
+
+type Props = { event: Event; onClose: () => void };
+
+export function CancelEventSheet({ event, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const countsQuery = useEntryCountsQuery(event.id);
+
+  return (
+    <ReasonSheet
+      title={t('eventEditor.cancel.title')}
+      message={t('eventEditor.cancel.message')}
+      confirmLabel={t('eventEditor.cancel.action')}
+      commonReasons={[t('eventEditor.cancel.reasons.weather'), t('eventEditor.cancel.reasons.venue')]}
+      mutationFn={(reason) =>
+        callApi((apiClient) =>
+          apiClient.POST('/events/{eventId}/cancel', {
+            params: { path: { eventId: event.id } },
+            body: { reason },
+          }),
+        )
+      }
+      onSuccess={() => showToast(t('eventEditor.cancel.done'))}
+      onClose={onClose}
+    >
+      <QuerySectionContent query={countsQuery} placeholder="cards">
+        {(counts) => (
+          <>
+            <EntryCountsCard counts={counts} />
+            {counts.refundablePaise > 0 && (
+              <InlineAlert
+                tone="warning"
+                icon={Undo2}
+                message={t('eventEditor.cancel.refund', { amount: formatRupees(counts.refundablePaise) })}
+              />
+            )}
+          </>
+        )}
+      </QuerySectionContent>
+    </ReasonSheet>
+  );
+}

@@ -1,0 +1,74 @@
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import List from 'lucide-react-native/icons/list';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { EntryCategory } from '@/core/api/types';
+import { useFieldContext } from '@/core/forms/formContexts';
+import { FormField } from '@/core/forms/FormField';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+
+import { CategoryGeneratorSheet } from './CategoryGeneratorSheet';
+import { CategoryListSheet } from './CategoryListSheet';
+import { CategorySheet } from './CategorySheet';
+import { addCategoryCode, type CategoryFields, MAX_CATEGORY_COUNT } from '../categories';
+
+/** Shows a summary only: the rows are in a virtualized list, because an event can have 300. */
+export function CategoriesField(): ReactElement {
+  const { t } = useTranslation();
+  const field = useFieldContext<EntryCategory[]>();
+  const categories = field.state.value;
+  const [openSheet, setOpenSheet] = useState<'list' | 'generator' | 'single'>();
+  const isFull = categories.length >= MAX_CATEGORY_COUNT;
+
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const addCategories = (newCategories: CategoryFields[]): void =>
+    field.handleChange([...categories, ...newCategories.map(addCategoryCode)]);
+
+  return (
+    <FormField
+      hint={t(isFull ? 'eventEditor.categories.limit' : 'eventEditor.categories.hint', {
+        limit: MAX_CATEGORY_COUNT,
+      })}
+    >
+      <ListGroup>
+        {categories.length > 0 && (
+          <ListRow
+            icon={List}
+            title={t('eventEditor.categories.count', { count: categories.length })}
+            subtitle={t('eventEditor.categories.review')}
+            onPress={() => setOpenSheet('list')}
+          />
+        )}
+        <ListRow
+          icon={Grid3x3}
+          title={t('eventEditor.generator.title')}
+          subtitle={t('eventEditor.generator.summary')}
+          titleColor="accent"
+          hasChevron={false}
+          disabled={isFull}
+          onPress={() => setOpenSheet('generator')}
+        />
+        <ListRow
+          icon={Plus}
+          title={t('eventEditor.categories.addOne')}
+          titleColor="accent"
+          hasChevron={false}
+          disabled={isFull}
+          onPress={() => setOpenSheet('single')}
+        />
+      </ListGroup>
+      {openSheet === 'list' && (
+        <CategoryListSheet categories={categories} onChange={field.handleChange} onClose={closeSheet} />
+      )}
+      {openSheet === 'generator' && (
+        <CategoryGeneratorSheet existingCategories={categories} onAdd={addCategories} onClose={closeSheet} />
+      )}
+      {openSheet === 'single' && (
+        <CategorySheet onSave={(fields) => addCategories([fields])} onClose={closeSheet} />
+      )}
+    </FormField>
+  );
+}

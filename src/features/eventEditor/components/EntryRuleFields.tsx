@@ -1,0 +1,46 @@
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import { useTranslation } from 'react-i18next';
+
+import { useConfigQuery } from '@/core/api/referenceQueries';
+import { withForm } from '@/core/forms/useAppForm';
+import { Section } from '@/shared/components/SectionHeading';
+
+import { MAX_CATEGORY_COUNT } from '../categories';
+import { EMPTY_EVENT_VALUES } from '../eventFormValues';
+import { createIntegerValidator, validateFee } from '../numberFields';
+
+const validateCategoryLimit = createIntegerValidator(1, MAX_CATEGORY_COUNT, { isOptional: true });
+
+export const EntryRuleFields = withForm({
+  defaultValues: EMPTY_EVENT_VALUES,
+  render: function EntryRuleFields({ form }) {
+    const { t } = useTranslation();
+    const isPaymentDisabled = useConfigQuery().data?.isPaymentEnabled === false;
+
+    return (
+      <Section title={t('eventEditor.manage.entries')}>
+        <form.AppField name="feeInr" validators={{ onDynamic: validateFee }}>
+          {(field) => (
+            <field.FormTextInput
+              label={t('eventEditor.fields.feeInr')}
+              hint={t(isPaymentDisabled ? 'eventEditor.form.paymentsOffHint' : 'eventEditor.form.feeHint')}
+              icon={IndianRupee}
+              inputMode="decimal"
+              isOptional
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="maxCategoriesPerEntry" validators={{ onDynamic: validateCategoryLimit }}>
+          {(field) => (
+            <field.FormTextInput
+              label={t('eventEditor.fields.maxCategoriesPerEntry')}
+              hint={t('eventEditor.form.categoryLimitHint')}
+              inputMode="numeric"
+              isOptional
+            />
+          )}
+        </form.AppField>
+      </Section>
+    );
+  },
+});

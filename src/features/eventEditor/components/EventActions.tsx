@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import Copy from 'lucide-react-native/icons/copy';
+import Eye from 'lucide-react-native/icons/eye';
+import Lock from 'lucide-react-native/icons/lock';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Event } from '@/core/api/types';
+import { useRegistrationStatus } from '@/features/events';
+import { ActionBar } from '@/shared/components/ActionBar';
+import { Button } from '@/shared/components/Button';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+
+import type { ConfirmedAction } from './EventConfirmationSheet';
+
+export type SheetAction = ConfirmedAction | 'cancel';
+
+type Props = { event: Event; onOpenSheet: (action: SheetAction) => void };
+
+function openEditForm(event: Event): void {
+  router.push(`/manage-events/${event.id}/edit`);
+}
+
+function openCopyForm(event: Event): void {
+  router.push(`/manage-events/new?sourceEventId=${event.id}`);
+}
+
+/** The actions other than the one in `EventActionBar`. */
+export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { isOpen } = useRegistrationStatus(event);
+  const { status } = event;
+  const destructiveAction = status === 'draft' ? 'delete' : 'cancel';
+
+  return (
+    <>
+      <ListGroup>
+        {(status === 'draft' || status === 'closed') && (
+          <ListRow
+            changesData
+            icon={Pencil}
+            title={t('eventEditor.manage.edit')}
+            onPress={() => openEditForm(event)}
+          />
+        )}
+        <ListRow
+          icon={Eye}
+          title={t('eventEditor.manage.preview')}
+          subtitle={t('eventEditor.manage.previewHint')}
+          onPress={() => router.push(`/events/${event.id}`)}
+        />
+        {status !== 'cancelled' && (
+          <ListRow
+            changesData
+            icon={Copy}
+            title={t('eventEditor.manage.copy')}
+            subtitle={t('eventEditor.manage.copyHint')}
+            onPress={() => openCopyForm(event)}
+          />
+        )}
+        {(status === 'published' || status === 'closed') && (
+          <ListRow
+            changesData
+            icon={Megaphone}
+            title={t('eventEditor.manage.messageEntrants')}
+            onPress={() => router.push(`/manage-circulars/new?eventId=${event.id}`)}
+          />
+        )}
+        {isOpen && (
+          <ListRow
+            changesData
+            icon={Lock}
+            title={t('eventEditor.close.action')}
+            onPress={() => onOpenSheet('close')}
+          />
+        )}
+      </ListGroup>
+      {status !== 'cancelled' && (
+        <ListGroup>
+          <ListRow
+            changesData
+            icon={destructiveAction === 'delete' ? Trash : Ban}
+            title={t(`eventEditor.${destructiveAction}.action`)}
+            titleColor="danger"
+            hasChevron={false}
+            onPress={() => onOpenSheet(destructiveAction)}
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+/** The next step for an event in its status. */
+export function EventActionBar({ event, onOpenSheet }: Props): ReactElement {
+  const { t } = useTranslation();
+  const buttonProps = {
+    draft: { label: t('eventEditor.publish.action'), onPress: () => onOpenSheet('publish') },
+    published: { label: t('eventEditor.manage.edit'), onPress: () => openEditForm(event) },
+    closed: { label: t('eventEditor.reopen.action'), onPress: () => onOpenSheet('reopen') },
+    cancelled: { label: t('eventEditor.manage.copy'), onPress: () => openCopyForm(event) },
+  }[event.status];
+
+  return (
+    <ActionBar hint={event.status === 'draft' ? t('eventEditor.manage.draftHint') : undefined}>
+      <Button changesData {...buttonProps} />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,112 @@
+import { utc } from '@date-fns/utc';
+import { addDays } from 'date-fns/addDays';
+
+import type { Attachment, EntryCategory, Event, Level, NewEvent } from '@/core/api/types';
+import {
+  buildInstant,
+  countDaysBetween,
+  formatDatePattern,
+  getAssociationDate,
+  getAssociationTime,
+} from '@/shared/formatting/dates';
+
+import { formatFeeInput, parseFee, parseInteger } from './numberFields';
+
+/** Relative to the event's first day, so that the schedule follows a postponed or copied event. */
+export type ScheduleItem = { dayOffset: number; time: string; title: string };
+
+export type EventFormValues = {
+  title: string;
+  level: Level;
+  districtId: string;
+  venue: string;
+  description: string;
+  startDate: string;
+  endDate: string;
+  /** The calendar date of the deadline, in the association's time zone. */
+  regDeadline: string;
+  deadlineTime: string;
+  /** Rupees, as typed. */
+  feeInr: string;
+  categories: EntryCategory[];
+  maxCategoriesPerEntry: string;
+  schedule: ScheduleItem[];
+  documents: Attachment[];
+};
+
+export type EventFieldName = keyof EventFormValues;
+
+export const EMPTY_EVENT_VALUES: EventFormValues = {
+  title: '',
+  level: 'state',
+  districtId: '',
+  venue: '',
+  description: '',
+  startDate: '',
+  endDate: '',
+  regDeadline: '',
+  deadlineTime: '23:59',
+  feeInr: '',
+  categories: [],
+  maxCategoriesPerEntry: '',
+  schedule: [],
+  documents: [],
+};
+
+export function getScheduleDate(startDate: string, { dayOffset }: ScheduleItem): string {
+  return formatDatePattern(addDays(startDate, dayOffset, { in: utc }), 'yyyy-MM-dd');
+}
+
+export function buildFormValues(event: Event): EventFormValues {
+  return {
+    title: event.title,
+    level: event.level,
+    districtId: event.districtId ?? '',
+    venue: event.venue,
+    description: event.description ?? '',
+    startDate: event.startDate,
+    endDate: event.endDate,
+    regDeadline: getAssociationDate(event.regDeadline),
+    deadlineTime: getAssociationTime(event.regDeadline),
+    feeInr: formatFeeInput(event.feeInr),
+    categories: event.categories.map(({ earliestDob, latestDob, ...category }) => category),
+    maxCategoriesPerEntry: event.maxCategoriesPerEntry?.toString() ?? '',
+    schedule: event.schedule.map(({ startsAt, title }) => ({
+      dayOffset: countDaysBetween(event.startDate, getAssociationDate(startsAt)),
+      time: getAssociationTime(startsAt),
+      title,
+    })),
+    documents: event.documents,
+  };
+}
+
+/** Leaves out the dates, and the documents, which state them. */
+export function buildCopyValues(event: Event): EventFormValues {
+  return { ...buildFormValues(event), startDate: '', endDate: '', regDeadline: '', documents: [] };
+}
+
+/** `values` has passed the form's validators. */
+export function buildEventBody({ deadlineTime, ...values }: EventFormValues): NewEvent {
+  return {
+    ...values,
+    districtId: values.level === 'district' ? values.districtId : null,
+    regDeadline: buildInstant(values.regDeadline, deadlineTime),
+    feeInr: parseFee(values.feeInr),
+    maxCategoriesPerEntry: parseInteger(values.maxCategoriesPerEntry) ?? null,
+    schedule: values.schedule.map((item) => ({
+      startsAt: buildInstant(getScheduleDate(values.startDate, item), item.time),
+      title: item.title,
+    })),
+    documents: values.documents.map((document) => document.source),
+  };
+}
+
+export function listChangedFields(values: EventFormValues, baseValues: EventFormValues): EventFieldName[] {
+  const fieldNames = Object.keys(EMPTY_EVENT_VALUES) as EventFieldName[];
+  return fieldNames.filter((name) => serializeField(values, name) !== serializeField(baseValues, name));
+}
+
+function serializeField(values: EventFormValues, name: EventFieldName): string {
+  // A document's signed URL differs between responses.
+  return JSON.stringify(name === 'documents' ? values.documents.map(({ source }) => source) : values[name]);
+}

@@ -1,0 +1,23 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent } from '@/core/components/QueryContent';
+import { useEventQuery } from '@/features/events';
+import { Screen } from '@/shared/components/Screen';
+
+import { EditEventForm } from '../components/EditEventForm';
+
+export function EditEventScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { eventId } = useLocalSearchParams<{ eventId: string }>();
+  const query = useEventQuery(eventId);
+
+  return (
+    <Screen title={t('eventEditor.manage.edit')}>
+      <QueryContent query={query} placeholder="rows">
+        {(event) => <EditEventForm latestEvent={event} />}
+      </QueryContent>
+    </Screen>
+  );
+}

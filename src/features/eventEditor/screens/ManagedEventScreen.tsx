@@ -1,0 +1,58 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent, QuerySectionContent } from '@/core/components/QueryContent';
+import { useEventQuery } from '@/features/events';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+import { Screen } from '@/shared/components/Screen';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { Section } from '@/shared/components/SectionHeading';
+
+import { CancelEventSheet } from '../components/CancelEventSheet';
+import { EntryCountsCard } from '../components/EntryCountsCard';
+import { EventActionBar, EventActionList, type SheetAction } from '../components/EventActions';
+import { EventConfirmationSheet } from '../components/EventConfirmationSheet';
+import { EventOverviewCard } from '../components/EventOverviewCard';
+import { useEntryCountsQuery } from '../hooks/managedEventQueries';
+
+export function ManagedEventScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { eventId } = useLocalSearchParams<{ eventId: string }>();
+  const eventQuery = useEventQuery(eventId);
+  const countsQuery = useEntryCountsQuery(eventId);
+  const [sheetAction, setSheetAction] = useState<SheetAction>();
+  const closeSheet = (): void => setSheetAction(undefined);
+
+  return (
+    <Screen title={t('eventEditor.manage.title')} updatedAt={eventQuery.dataUpdatedAt}>
+      <QueryContent query={eventQuery} placeholder="detail">
+        {(event) => (
+          <>
+            <ScrollContent onRefresh={() => Promise.all([eventQuery.refetch(), countsQuery.refetch()])}>
+              <EventOverviewCard event={event} />
+              {event.cancelReason !== null && (
+                <InlineAlert title={t('events.detail.cancelled')} message={event.cancelReason} />
+              )}
+              {event.status !== 'draft' && (
+                <Section title={t('eventEditor.manage.entries')}>
+                  <QuerySectionContent query={countsQuery} placeholder="cards">
+                    {(counts) => (
+                      <EntryCountsCard counts={counts} isCancelled={event.status === 'cancelled'} />
+                    )}
+                  </QuerySectionContent>
+                </Section>
+              )}
+              <EventActionList event={event} onOpenSheet={setSheetAction} />
+            </ScrollContent>
+            <EventActionBar event={event} onOpenSheet={setSheetAction} />
+            {sheetAction === 'cancel' && <CancelEventSheet event={event} onClose={closeSheet} />}
+            {sheetAction && sheetAction !== 'cancel' && (
+              <EventConfirmationSheet event={event} action={sheetAction} onClose={closeSheet} />
+            )}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent } from '@/core/components/QueryContent';
+import { hasAnyRole } from '@/core/session/sessionStore';
+import { useCurrentUser } from '@/core/session/useCurrentUser';
+import { useEventQuery } from '@/features/events';
+import { Screen } from '@/shared/components/Screen';
+
+import { NewEventForm } from '../components/NewEventForm';
+import { buildCopyValues, EMPTY_EVENT_VALUES } from '../eventFormValues';
+
+export function NewEventScreen(): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { sourceEventId } = useLocalSearchParams<{ sourceEventId?: string }>();
+  if (sourceEventId) return <CopyEventScreen sourceEventId={sourceEventId} />;
+
+  const level = hasAnyRole(user, ['state_admin']) ? 'state' : 'district';
+  return (
+    <Screen title={t('eventEditor.newEvent')}>
+      <NewEventForm defaultValues={{ ...EMPTY_EVENT_VALUES, level, districtId: user.districtId ?? '' }} />
+    </Screen>
+  );
+}
+
+function CopyEventScreen({ sourceEventId }: { sourceEventId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useEventQuery(sourceEventId);
+
+  return (
+    <Screen title={t('eventEditor.manage.copy')}>
+      <QueryContent query={query} placeholder="rows">
+        {(event) => (
+          <NewEventForm defaultValues={buildCopyValues(event)} notice={t('eventEditor.form.copyNotice')} />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { signOut } from '@/core/session/signOut';
@@ -102,6 +102,19 @@ describe('inbox', () => {
     await screen.findByRole('heading', { name: 'Mysuru Open' });
     await press('Back');
     expect(await screen.findByText('1 unread')).toBeOnTheScreen();
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    const user = await server.call('createUser');
+    for (let index = 0; index < 21; index += 1) await server.call('createNotification', user);
+    await renderApp({ user, path: '/notifications' });
+    await screen.findByText('Today');
+
+    await waitFor(() => {
+      const list = screen.UNSAFE_getAllByProps({ onEndReachedThreshold: 1 })[0];
+      fireEvent(list, 'endReached');
+      expect(list.props.data.length).toBe(21);
+    });
   });
 
   it('marks all as read', async () => {

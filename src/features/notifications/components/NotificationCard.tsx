@@ -6,7 +6,7 @@ import type { Notification } from '@/core/api/types';
 import { Card } from '@/shared/components/Card';
 import { Typography } from '@/shared/components/Typography';
 import { formatTime } from '@/shared/formatting/dates';
-import { borderRadii, colorTokens, getTint, spacingScale } from '@/shared/theme';
+import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
 
 import { NotificationIcon } from './NotificationIcon';
 import { openNotification } from '../openNotification';
@@ -43,7 +43,7 @@ export const NotificationCard = memo(function NotificationCard({ notification }:
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacingScale.md },
-  unreadCard: { borderColor: `${colorTokens.accent}66`, backgroundColor: getTint('accent') },
+  unreadCard: { borderColor: `${colorTokens.accent}4D`, backgroundColor: `${colorTokens.accent}17` },
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', gap: spacingScale.sm },
   title: { flex: 1 },

@@ -41,7 +41,10 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { backgroundColor: '#0E0E0D', image: './assets/splash-icon.png', imageWidth: 128 },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#FFC82C' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: '#FFC82C', defaultChannel: 'updates' },
+    ],
     [
       'expo-image-picker',
       {

@@ -18,6 +18,7 @@ import { refundOperations } from '../features/refunds/operations.js';
 import { roleOperations } from '../features/roles/operations.js';
 import { skaterOperations } from '../features/skaters/operations.js';
 import { systemOperations } from '../features/system/operations.js';
+import { webPageOperations } from '../features/webPages/operations.js';
 import type { Operation } from './operation.js';
 
 export const OPERATIONS: Operation[] = [
@@ -41,4 +42,5 @@ export const OPERATIONS: Operation[] = [
   ...roleOperations,
   ...skaterOperations,
   ...systemOperations,
+  ...webPageOperations,
 ];

@@ -21,6 +21,7 @@ import { createRefundRouter } from '../features/refunds/routes.js';
 import { createRoleRouter } from '../features/roles/routes.js';
 import { createSkaterRouter } from '../features/skaters/routes.js';
 import { createSystemRouter } from '../features/system/routes.js';
+import { createWebPageRouter } from '../features/webPages/routes.js';
 import { parseJsonBody } from './bodyParsers.js';
 
 /** Routes that need no session. Each one parses its own body. */
@@ -31,6 +32,7 @@ export function createPublicRouters(dependencies: Dependencies): RequestHandler[
     createPrivacyNoticeRouter(dependencies),
     createSignInRouter(dependencies),
     createSystemRouter(dependencies),
+    createWebPageRouter(dependencies),
   ];
 }
 

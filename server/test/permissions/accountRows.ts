@@ -16,6 +16,12 @@ export const ACCOUNT_ROWS: PermissionTable = {
   getHealth: { allowedActors: EVERYONE },
   getConfig: { allowedActors: EVERYONE },
   getPrivacyNotice: { allowedActors: EVERYONE },
+  getPrivacyPage: { allowedActors: EVERYONE },
+  getDeletionPage: { allowedActors: EVERYONE },
+  submitDeletionPage: {
+    allowedActors: EVERYONE,
+    buildRequest: () => ({ body: Buffer.from(`contact=${CONTACT}`) }),
+  },
   sendCode: { allowedActors: EVERYONE, buildRequest: () => ({ body: { contact: CONTACT } }) },
   signIn: { allowedActors: EVERYONE, buildRequest: buildVerificationRequest },
   signOut: { allowedActors: SIGNED_IN_USERS },

@@ -18,7 +18,7 @@ import {
 import { getUser, lockActiveUser } from './queries.js';
 
 /** Removes every personal field of the user and their skaters. Entries, payments and refunds stay. */
-export function deleteAccount({ pool, clock }: Dependencies, user: SessionUser): Promise<void> {
+export function deleteAccount({ pool, clock }: Dependencies, user: Pick<SessionUser, 'id'>): Promise<void> {
   return runInTransaction(pool, async (client) => {
     assertNotLastStateAdmin(await lockStateAdmins(client), user.id);
     await lockActiveUser(client, user.id);

@@ -1,0 +1,34 @@
+import sql from 'sql-template-tag';
+
+import { queryOptionalRow } from '../../database/query.js';
+import type { Dependencies } from '../../dependencies.js';
+import { contactSchema, verificationCodeSchema } from '../../http/contactFields.js';
+import { RequestError } from '../../http/RequestError.js';
+import type { Language } from '../../locales/language.js';
+import { deleteAccount } from '../account/deletion.js';
+import { getContactColumn } from '../account/queries.js';
+import { consumeCode, sendCode } from '../auth/service.js';
+import type { DeletionPageState } from './pages.js';
+import type { DeletionForm } from './schemas.js';
+
+/** Carries out the form's step, and returns the next one. Throws a `RequestError` to refuse it. */
+export async function advanceDeletion(
+  dependencies: Dependencies,
+  form: DeletionForm,
+  requester: { language: Language; clientAddress: string },
+): Promise<DeletionPageState> {
+  const { data: contact } = contactSchema.safeParse(form.contact);
+  if (!contact) throw new RequestError('contact_invalid');
+  if (form.code === undefined) {
+    await sendCode(dependencies, { contact, ...requester });
+    return { step: 'code', contact };
+  }
+
+  await consumeCode(dependencies, { contact, code: verificationCodeSchema.catch('').parse(form.code) });
+  const user = await queryOptionalRow<{ id: string }>(
+    dependencies.pool,
+    sql`SELECT id FROM users WHERE ${getContactColumn(contact)} = ${contact}`,
+  );
+  if (user) await deleteAccount(dependencies, user);
+  return { step: user ? 'deleted' : 'noAccount', contact };
+}

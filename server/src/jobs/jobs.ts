@@ -1,5 +1,7 @@
 import { approvalJobs } from '../features/approvals/jobs.js';
+import { authJobs } from '../features/auth/jobs.js';
 import { entryJobs } from '../features/entries/jobs.js';
+import { fileJobs } from '../features/files/jobs.js';
 import { notificationJobs } from '../features/notifications/jobs.js';
 import { paymentJobs } from '../features/payments/jobs.js';
 import { refundJobs } from '../features/refunds/jobs.js';
@@ -11,4 +13,6 @@ export const JOBS: Job[] = [
   ...entryJobs,
   ...approvalJobs,
   ...notificationJobs,
+  ...authJobs,
+  ...fileJobs,
 ];

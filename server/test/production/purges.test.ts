@@ -1,0 +1,66 @@
+import { expect, it } from 'vitest';
+
+import { createClient } from '../support/api.js';
+import { clock, pool, runJobs } from '../support/context.js';
+import {
+  addSkaterPhoto,
+  createAttachment,
+  createCircular,
+  createEvent,
+  createSkater,
+  createStateAdmin,
+  createUser,
+} from '../support/factories/index.js';
+
+const MINUTES_PER_DAY = 24 * 60;
+
+async function countRows(tableName) {
+  const { rows } = await pool.query(`SELECT count(*) FROM ${tableName}`);
+  return rows[0].count;
+}
+
+async function runJobsAfterDays(dayCount) {
+  clock.advanceMinutes(dayCount * MINUTES_PER_DAY);
+  await runJobs();
+}
+
+it.each(['verification_codes', 'rate_limit_hits'])('purges the expired rows of %s', async (tableName) => {
+  await createClient().post('/auth/code').send({ contact: '8123456789' });
+
+  await runJobsAfterDays(1);
+
+  expect(await countRows(tableName)).toBe(0);
+});
+
+it.each([
+  [89, 1],
+  [90, 0],
+])('after %i idle days keeps %i sessions', async (dayCount, expectedCount) => {
+  await createUser();
+
+  await runJobsAfterDays(dayCount);
+
+  expect(await countRows('sessions')).toBe(expectedCount);
+});
+
+it.each([
+  [6, 1],
+  [7, 0],
+])('after %i days keeps %i unreferenced attachments', async (dayCount, expectedCount) => {
+  await createAttachment(await createStateAdmin());
+
+  await runJobsAfterDays(dayCount);
+
+  expect(await countRows('files')).toBe(expectedCount);
+});
+
+it('keeps the files of skaters, events and circulars', async () => {
+  const author = await createStateAdmin();
+  await addSkaterPhoto(author, await createSkater(author));
+  await createEvent({ documents: [(await createAttachment(author)).source] });
+  await createCircular({ author, attachments: [(await createAttachment(author)).source] });
+
+  await runJobsAfterDays(7);
+
+  expect(await countRows('files')).toBe(3);
+});

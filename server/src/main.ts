@@ -1,11 +1,10 @@
-import { pino } from 'pino';
-
 import { readConfigurationOrExit, serverConfigurationSchema } from './configuration.js';
 import { createPool } from './database/pool.js';
 import { createCodeSender } from './integrations/codeSender.js';
 import { createGateway, type Gateway } from './integrations/gateway.js';
 import { createPaymentProvider } from './integrations/paymentProvider.js';
 import { createPushSender } from './integrations/pushSender.js';
+import { createLogger } from './logger.js';
 import { deriveSecretKeys } from './security/secretKeys.js';
 import { startServer } from './startServer.js';
 import { systemClock } from './time/clock.js';
@@ -16,7 +15,7 @@ function createOptionalGateway(url: string | undefined): Gateway | null {
   return url && configuration.GATEWAY_SECRET ? createGateway(url, configuration.GATEWAY_SECRET) : null;
 }
 
-const logger = pino();
+const logger = createLogger();
 const pool = createPool(configuration.DATABASE_URL, logger);
 const pushGateway = createOptionalGateway(configuration.PUSH_GATEWAY_URL);
 const paymentGateway = createOptionalGateway(configuration.PAYMENT_GATEWAY_URL);

@@ -1,10 +1,10 @@
-import { pino } from 'pino';
 import { z } from 'zod';
 
 import { databaseConfigurationSchema, readConfigurationOrExit } from '../configuration.js';
 import { createPool } from '../database/pool.js';
 import { grantStateAdminByContact } from '../features/roles/service.js';
 import { contactSchema, isEmail } from '../http/contactFields.js';
+import { createLogger } from '../logger.js';
 import { systemClock } from '../time/clock.js';
 
 function exitWithError(message: string): never {
@@ -28,7 +28,7 @@ if (!isEmail(contact) && !SMS_GATEWAY_URL) {
   exitWithError(`${contact} could not sign in, because SMS_GATEWAY_URL is not set. Use an e-mail address.`);
 }
 
-const pool = createPool(DATABASE_URL, pino());
+const pool = createPool(DATABASE_URL, createLogger());
 await grantStateAdminByContact({ pool, clock: systemClock }, contact).catch((error: NodeJS.ErrnoException) =>
   exitWithError(
     `Cannot write to the database (${error.message || error.code}). Check DATABASE_URL, and run "npm run migrate" first.`,

@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 
+import { isDatabaseUnavailable } from '../database/connectionErrors.js';
 import { ERROR_CATALOG, isErrorCode } from '../locales/errors/index.js';
 import type { Language } from '../locales/language.js';
 import { RequestError } from './RequestError.js';
@@ -31,7 +32,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
 
     const requestError = convertToRequestError(error);
-    if (requestError.code === 'internal_error') logger.error({ err: error }, 'Unhandled request error');
+    if (requestError !== error && ERROR_CATALOG[requestError.code].status >= 500) {
+      logger.error({ requestId: req.requestId, err: error }, 'Unhandled request error');
+    }
 
     const { field, retryAfterSeconds } = requestError.options;
     if (retryAfterSeconds) res.set('Retry-After', String(retryAfterSeconds));
@@ -46,6 +49,8 @@ function convertToRequestError(error: unknown): RequestError {
   if (error instanceof RequestError) return error;
   if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION)
     return convertUniqueViolation(error);
+
+  if (isDatabaseUnavailable(error)) return new RequestError('service_unavailable');
 
   // Express and its body parsers throw http-errors objects.
   const { status, limit } = error as { status?: number; limit?: number };

@@ -5,7 +5,7 @@ import { CODE_EMAIL } from '../locales/labels.js';
 import { type Language, renderTemplate } from '../locales/language.js';
 import type { Gateway } from './gateway.js';
 
-const SMTP_TIMEOUT_MS = 8000;
+const DEFAULT_SMTP_TIMEOUT_MS = 8000;
 
 export type CodeMessage = { contact: string; code: string; language: Language };
 
@@ -14,14 +14,19 @@ export type CodeSender = {
   send: (message: CodeMessage) => Promise<void>;
 };
 
-type Options = { smtpUrl: string; mailFrom: string; smsGateway: Gateway | null };
+type Options = { smtpUrl: string; smtpTimeoutMs?: number; mailFrom: string; smsGateway: Gateway | null };
 
-export function createCodeSender({ smtpUrl, mailFrom, smsGateway }: Options): CodeSender {
+export function createCodeSender({
+  smtpUrl,
+  smtpTimeoutMs = DEFAULT_SMTP_TIMEOUT_MS,
+  mailFrom,
+  smsGateway,
+}: Options): CodeSender {
   const transport = createTransport({
     url: smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: smtpTimeoutMs,
+    greetingTimeout: smtpTimeoutMs,
+    socketTimeout: smtpTimeoutMs,
   });
 
   async function sendEmail({ contact, code, language }: CodeMessage): Promise<void> {

@@ -174,6 +174,14 @@ describe('POST /auth/verify', () => {
     expect(response.status).toBe(429);
   });
 
+  it('checks only 5 of 20 parallel wrong codes', async () => {
+    await receiveCode();
+
+    const responses = await Promise.all(Array.from({ length: 20 }, () => submitCode('0')));
+
+    expect(responses.filter((response) => response.status === 400)).toHaveLength(5);
+  });
+
   it('writes its message in the language of Accept-Language', async () => {
     const response = await submitCode('0').set('Accept-Language', 'kn-IN');
 

@@ -1,5 +1,6 @@
 import { assertSkaterOwner } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
+import { assertNotCreated } from '../../database/idempotency.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
@@ -36,6 +37,7 @@ export async function createPayment(
   const { entry, payment } = await runInTransaction(pool, async (client): Promise<Checkout> => {
     const lockedEntry = await lockEntry(client, entryId);
     assertSkaterOwner(user, lockedEntry.ownerUserId);
+    await assertNotCreated(client, 'payments', id);
     const now = clock.getCurrentTime();
     await expireOverdueEntries(client, [lockedEntry], now);
     const entry = await getEntry(client, entryId);

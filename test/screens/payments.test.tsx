@@ -87,6 +87,15 @@ describe('Payment', () => {
     expect(screen.queryByRole('button', { name: 'Pay ₹750' })).toBeNull();
   });
 
+  it('leads from a received payment to the entry', async () => {
+    await startPayment({ status: 'success' });
+    await screen.findByText('Payment received');
+
+    await press('View entry');
+
+    expect(await screen.findByText('Waiting for club')).toBeOnTheScreen();
+  });
+
   it('disables paying while offline', async () => {
     const phone = await renderPayment(await server.call('createUnpaidEntryFixture'));
     await screen.findByRole('button', { name: 'Pay ₹750' });

@@ -12,8 +12,8 @@ export function getPaymentStep(
   if (entry.status === 'pending_club' || entry.status === 'confirmed') return 'paid';
   if (entry.statusCause === 'payment_expired') return 'expired';
   if (entry.status !== 'pending_payment') return 'inactive';
-  // The server's expiry job follows within seconds.
-  if (isPastPaymentDeadline) return 'expired';
+  // An open order may have succeeded in time, so only the server can say that its entry expired.
+  if (isPastPaymentDeadline) return payment?.status === 'created' ? 'checking' : 'expired';
   if (!isPaymentEnabled) return 'unavailable';
   if (!payment) return 'due';
   if (payment.status === 'failed') return 'failed';

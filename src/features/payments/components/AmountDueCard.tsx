@@ -21,10 +21,10 @@ export function AmountDueCard({ amountPaise, minutesLeft }: Props): ReactElement
       </Typography>
       <Typography variant="display">{formatRupees(amountPaise)}</Typography>
       <ChipRow>
-        <StatusChip icon={Clock} color="warning" label={t('payments.minutesLeft', { count: minutesLeft })} />
+        <StatusChip icon={Clock} color="warning" label={t('entries.minutesLeft', { count: minutesLeft })} />
       </ChipRow>
       <Typography variant="small" color="secondaryText">
-        {t('payments.due.message')}
+        {t('payments.dueMessage')}
       </Typography>
     </Card>
   );

@@ -21,11 +21,11 @@ export function PaymentActionBar({ step, checkout: { entry, payment }, minutesLe
   const mutation = usePaymentMutation(entry.id);
   const isBeforeDeadline = useServerTime((now) => isBefore(now, entry.event.regDeadline));
   const amount = formatRupees(entry.feePaise);
-  const timeLeft = t('payments.minutesLeft', { count: minutesLeft });
+  const timeLeft = minutesLeft > 0 ? t('entries.minutesLeft', { count: minutesLeft }) : undefined;
   const checkoutUrl = payment?.checkoutUrl;
 
   if (step === 'due' || step === 'failed') {
-    const refundHint = isBeforeDeadline ? t('payments.due.hint') : undefined;
+    const refundHint = isBeforeDeadline ? t('entries.form.paidHint') : undefined;
     return (
       <ActionBar hint={step === 'due' ? refundHint : timeLeft}>
         <Button
@@ -63,7 +63,7 @@ export function PaymentActionBar({ step, checkout: { entry, payment }, minutesLe
   }
 
   return (
-    <ActionBar hint={step === 'checking' || step === 'unavailable' ? timeLeft : undefined}>
+    <ActionBar hint={timeLeft}>
       <Button
         variant={step === 'paid' ? 'primary' : 'secondary'}
         label={t('payments.viewEntry')}

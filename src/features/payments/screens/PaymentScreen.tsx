@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfigQuery } from '@/core/api/referenceQueries';
 import type { Checkout, PublicConfig } from '@/core/api/types';
 import { QueryContent } from '@/core/components/QueryContent';
+import { usePaymentMinutesLeft } from '@/features/entries';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 
@@ -13,7 +14,6 @@ import { PaymentActionBar } from '../components/PaymentActionBar';
 import { PaymentResult } from '../components/PaymentResult';
 import { PaymentSummary } from '../components/PaymentSummary';
 import { useCheckoutQuery } from '../hooks/paymentQueries';
-import { usePaymentMinutesLeft } from '../hooks/usePaymentMinutesLeft';
 import { getPaymentStep } from '../paymentStep';
 
 export function PaymentScreen(): ReactElement {

@@ -1,3 +1,4 @@
+import Contact from 'lucide-react-native/icons/contact';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -20,12 +21,8 @@ export function RefundDetails({ refund }: { refund: Refund }): ReactElement {
         icon={Trophy}
         text={joinDetails([refund.eventTitle, t(`refunds.reasons.${refund.reason}`)])}
       />
-      <IconText
-        icon={UserRound}
-        text={
-          ownerContact ? joinDetails([ownerName, formatContact(ownerContact)]) : t('refunds.accountDeleted')
-        }
-      />
+      <IconText icon={UserRound} text={ownerName ?? t('refunds.accountDeleted')} />
+      {ownerContact && <IconText icon={Contact} text={formatContact(ownerContact)} />}
       <IconText
         icon={ReceiptIndianRupee}
         text={t('refunds.paymentReference', { reference: refund.providerTxnId ?? refund.orderId })}

@@ -7,6 +7,7 @@ import type { Refund } from '@/core/api/types';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { createLengthValidator } from '@/core/forms/validators';
+import { ActionBar } from '@/shared/components/ActionBar';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { ScrollContent } from '@/shared/components/ScrollContent';
@@ -60,26 +61,26 @@ export function RefundForm({ refund, isPaymentEnabled, onProcessed }: Props): Re
             />
           ))}
         </ListGroup>
+      </ScrollContent>
+      {/* The field sits in the bar so that it stays above the keyboard on a small phone. */}
+      <ActionBar hint={selectedMethod === 'provider' ? t('refunds.irreversible') : undefined}>
         {selectedMethod === 'bankTransfer' && (
           <form.AppField name="bankReference" validators={{ onDynamic: validateBankReference }}>
             {(field) => (
               <field.FormTextInput
                 label={t('refunds.bankReference')}
-                hint={t('refunds.bankReferenceHint')}
+                placeholder={t('refunds.bankReferencePlaceholder')}
+                hint={t('refunds.irreversible')}
                 autoCapitalize="characters"
                 autoCorrect={false}
               />
             )}
           </form.AppField>
         )}
-      </ScrollContent>
-      <form.AppForm>
-        <form.SubmitBar
-          label={t(`refunds.methods.${selectedMethod}.action`, { amount })}
-          hint={t('refunds.irreversible')}
-          hasErrorSummary={false}
-        />
-      </form.AppForm>
+        <form.AppForm>
+          <form.SubmitButton label={t(`refunds.methods.${selectedMethod}.action`, { amount })} />
+        </form.AppForm>
+      </ActionBar>
     </>
   );
 }

@@ -13,7 +13,7 @@ export function RefundTotalCard({ refundCount, totalPaise }: Props): ReactElemen
   const { t } = useTranslation();
   return (
     <Card>
-      <RinkIllustration width={220} color="accent" style={styles.rink} />
+      <RinkIllustration width={180} color="accent" style={styles.rink} />
       <Typography variant="small" weight="semibold" color="secondaryText">
         {t('refunds.totalLabel')}
       </Typography>
@@ -26,5 +26,5 @@ export function RefundTotalCard({ refundCount, totalPaise }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  rink: { position: 'absolute', top: -72, right: -96 },
+  rink: { position: 'absolute', top: -56, right: -96 },
 });

@@ -4,19 +4,14 @@ export const payments = {
   categories_one: '{{count}} category',
   categories_other: '{{count}} categories',
   reference: 'Reference {{reference}}',
-  minutesLeft_one: '{{count}} minute left',
-  minutesLeft_other: '{{count}} minutes left',
   pay: 'Pay {{amount}}',
   retry: 'Try again',
   openCheckout: 'Open payment page',
   enterAgain: 'Enter again',
   viewEntry: 'View entry',
   browserFailed: 'The payment page could not be opened. Check that this phone has a browser.',
-  due: {
-    message:
-      'Once you pay, the entry goes to your club for approval. Unpaid, it is withdrawn when the time is up.',
-    hint: 'Withdraw before the deadline for a full refund.',
-  },
+  dueMessage:
+    'Once you pay, the entry goes to your club for approval. Unpaid, it is withdrawn when the time is up.',
   titles: {
     checkout: 'Finish in your browser',
     checking: 'Checking your payment',

@@ -36,7 +36,7 @@ export const refunds = {
     },
   },
   bankReference: 'Bank reference',
-  bankReferenceHint: 'The UTR or transaction number from your bank',
+  bankReferencePlaceholder: 'UTR or transaction number',
   irreversible: 'The payer is notified. This cannot be undone.',
   refunded: '{{amount}} refunded',
   sent: 'Sent to the payment service. It stays in the list until they confirm.',

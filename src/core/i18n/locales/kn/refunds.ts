@@ -39,7 +39,7 @@ export const refunds: Translations<typeof englishRefunds> = {
     },
   },
   bankReference: 'ಬ್ಯಾಂಕ್ ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ',
-  bankReferenceHint: 'ಬ್ಯಾಂಕ್ ನೀಡಿದ UTR ಅಥವಾ ವಹಿವಾಟು ಸಂಖ್ಯೆ',
+  bankReferencePlaceholder: 'UTR ಅಥವಾ ವಹಿವಾಟು ಸಂಖ್ಯೆ',
   irreversible: 'ಪಾವತಿಸಿದವರಿಗೆ ತಿಳಿಸಲಾಗುತ್ತದೆ. ಇದನ್ನು ರದ್ದುಮಾಡಲು ಆಗುವುದಿಲ್ಲ.',
   refunded: '{{amount}} ಮರುಪಾವತಿಸಲಾಗಿದೆ',
   sent: 'ಪಾವತಿ ಸೇವೆಗೆ ಕಳುಹಿಸಲಾಗಿದೆ. ಅವರು ದೃಢಪಡಿಸುವವರೆಗೆ ಪಟ್ಟಿಯಲ್ಲಿರುತ್ತದೆ.',

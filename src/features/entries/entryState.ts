@@ -1,5 +1,4 @@
 import type { Entry } from '@/core/api/types';
-import { getCategoryName } from '@/core/formatting/categories';
 import { i18n } from '@/core/i18n/i18n';
 
 export function isActiveEntry({ status }: Entry): boolean {
@@ -8,10 +7,6 @@ export function isActiveEntry({ status }: Entry): boolean {
 
 export function getSkaterName({ skaterName }: Entry): string {
   return skaterName ?? i18n.t('common.removedSkater');
-}
-
-export function formatCategoryNames({ categories }: Entry): string {
-  return categories.map(getCategoryName).join(', ');
 }
 
 /** Returns the active entries before the others, and each of the two by its event's date. */

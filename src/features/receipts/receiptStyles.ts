@@ -10,7 +10,7 @@ export const RECEIPT_STYLES = html`<style>
   }
   body {
     margin: 0;
-    padding: 48px;
+    padding: 36px;
     color: ${colorTokens.onAccent};
     font:
       14px/1.6 -apple-system,
@@ -50,7 +50,7 @@ export const RECEIPT_STYLES = html`<style>
   }
   th,
   td {
-    padding: 8px 0;
+    padding: 6px 0;
     border-bottom: 1px solid #dddcd6;
     text-align: left;
     vertical-align: top;

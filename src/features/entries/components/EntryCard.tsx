@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
+import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Entry } from '@/core/api/types';
+import { getCategoryName } from '@/core/formatting/categories';
 import { hasReceipt, useReceiptSharing } from '@/features/receipts';
 import { Button } from '@/shared/components/Button';
 import { ButtonRow } from '@/shared/components/ButtonRow';
@@ -18,7 +20,6 @@ import { formatDateRange } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
 import { colorTokens, spacingScale } from '@/shared/theme';
 
-import { formatCategoryNames } from '../entryState';
 import { EnterAgainButton, PayButton } from './EntryButtons';
 import { EntryChips } from './EntryChips';
 import { WithdrawalSheet } from './WithdrawalSheet';
@@ -41,10 +42,8 @@ export function EntryCard({ entry }: { entry: Entry }): ReactElement {
           </Typography>
           <ChevronRight size={18} color={colorTokens.secondaryText} />
         </View>
-        <IconText
-          icon={Calendar}
-          text={joinDetails([formatDateRange(entry.event), formatCategoryNames(entry)])}
-        />
+        <IconText icon={Calendar} text={joinDetails([formatDateRange(entry.event), entry.event.venue])} />
+        <IconText icon={Flag} text={entry.categories.map(getCategoryName).join('\n')} />
         <EntryChips entry={entry}>
           {entry.status === 'pending_payment' && (
             <Typography variant="small" color="secondaryText">

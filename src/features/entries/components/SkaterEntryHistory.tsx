@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useOwnSkatersQuery } from '@/features/skaters';
 import { Section } from '@/shared/components/SectionHeading';
 
-import { formatCategoryNames } from '../entryState';
 import { EntryHistoryList } from './EntryHistoryList';
 import { NoEntriesRow } from './NoEntriesRow';
 import { useSkaterEntriesQuery } from '../hooks/entryQueries';
@@ -21,7 +20,7 @@ export function SkaterEntryHistory({ skaterId }: { skaterId: string }): ReactEle
       {entriesQuery.data?.length === 0 ? (
         <NoEntriesRow message={t('entries.noEntries')} hasEventsLink={isOwnSkater} />
       ) : (
-        <EntryHistoryList query={entriesQuery} getDetail={formatCategoryNames} />
+        <EntryHistoryList query={entriesQuery} getDetail={(entry) => entry.event.venue} />
       )}
     </Section>
   );

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,21 +29,21 @@ export function SkaterPicker({ event, skaters, selectedSkaterId, onSelect }: Pro
   return (
     <Section title={t('entries.form.who')}>
       <View role="radiogroup" aria-label={t('entries.form.who')} style={styles.cards}>
-        {skaters.map(({ skaterId, fullName, thumbnailUrl, age, refusal }) => (
+        {skaters.map((skater) => (
           <Touchable
-            key={skaterId}
+            key={skater.skaterId}
             role="radio"
-            aria-checked={skaterId === selectedSkaterId}
-            onPress={() => onSelect(skaterId)}
-            style={[styles.card, skaterId === selectedSkaterId && styles.selectedCard]}
+            aria-checked={skater.skaterId === selectedSkaterId}
+            onPress={() => onSelect(skater.skaterId)}
+            style={[styles.card, skater.skaterId === selectedSkaterId && styles.selectedCard]}
           >
-            <Avatar name={fullName} photoUrl={thumbnailUrl} />
+            <Avatar name={skater.fullName} photoUrl={skater.thumbnailUrl} />
             <View style={styles.text}>
-              <Typography weight="semibold" color={refusal ? 'secondaryText' : 'text'}>
-                {hasUniqueShortNames ? getShortName(fullName) : fullName}
+              <Typography weight="semibold" color={skater.refusal ? 'secondaryText' : 'text'}>
+                {hasUniqueShortNames ? getShortName(skater.fullName) : skater.fullName}
               </Typography>
               <Typography variant="small" color="secondaryText">
-                {refusal ? t(`entries.refusal.${refusal.code}.label`) : t('common.age', { age })}
+                {describeSkater(t, skater)}
               </Typography>
             </View>
           </Touchable>
@@ -51,6 +52,11 @@ export function SkaterPicker({ event, skaters, selectedSkaterId, onSelect }: Pro
       <IconText icon={Info} text={t('events.detail.ageRule', { year: event.startDate.slice(0, 4) })} />
     </Section>
   );
+}
+
+function describeSkater(t: TFunction, { age, refusal, activeEntry }: Eligibility): string {
+  if (activeEntry?.status === 'pending_payment') return t('common.entryStatus.pending_payment');
+  return refusal ? t(`entries.refusal.${refusal.code}.label`) : t('common.age', { age });
 }
 
 const styles = StyleSheet.create({

@@ -1,24 +1,21 @@
-import { openURL } from 'expo-linking';
 import type { LucideIcon } from 'lucide-react-native';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 
 import type { Member } from '@/core/api/types';
 import { i18n } from '@/core/i18n/i18n';
+import { openContactUrl } from '@/features/directory';
 import { formatContact } from '@/shared/formatting/text';
-import { showToast } from '@/shared/state/toastStore';
 
 type ContactAction = { icon: LucideIcon; label: string; contact: string; openContact: () => void };
 
 /** Calls the skater's owner, or writes to one who has no phone number. */
 export function getContactAction({ name, phone, email }: Member['owner']): ContactAction {
   const contact = formatContact(phone ?? email ?? '');
-  const url = phone ? `tel:${phone}` : `mailto:${encodeURIComponent(contact)}`;
   return {
     icon: phone ? Phone : Mail,
     label: i18n.t(phone ? 'approvals.owner.call' : 'approvals.owner.write', { name: name ?? contact }),
     contact,
-    openContact: () =>
-      void openURL(url).catch(() => showToast(i18n.t('approvals.owner.noApp', { contact }), 'danger')),
+    openContact: () => openContactUrl(phone ? `tel:${phone}` : `mailto:${contact}`),
   };
 }

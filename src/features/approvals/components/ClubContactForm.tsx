@@ -1,3 +1,4 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import type { ClubDetail } from '@/core/api/types';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { createLengthValidator } from '@/core/forms/validators';
+import { PublicEmailInput, PublicPhoneInput } from '@/features/directory';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
 import { formatContact } from '@/shared/formatting/text';
@@ -45,30 +47,19 @@ export function ClubContactForm({ club }: { club: ClubDetail }): ReactElement {
   return (
     <form.AppForm>
       <ScrollContent>
-        <Typography color="secondaryText">
-          {t('approvals.contact.introduction', { clubName: club.name })}
-        </Typography>
+        <Typography variant="title">{club.name}</Typography>
         <form.AppField name="address" validators={{ onDynamic: validateAddress }}>
           {(field) => (
-            <field.FormTextInput label={t('directory.club.address')} isOptional autoCapitalize="words" />
-          )}
-        </form.AppField>
-        <form.AppField name="contactPhone">
-          {(field) => (
-            <field.FormTextInput label={t('directory.registration.phone')} isOptional inputMode="tel" />
-          )}
-        </form.AppField>
-        <form.AppField name="contactEmail">
-          {(field) => (
             <field.FormTextInput
-              label={t('directory.registration.email')}
+              label={t('directory.club.address')}
               isOptional
-              inputMode="email"
-              autoCapitalize="none"
-              autoCorrect={false}
+              icon={MapPin}
+              autoCapitalize="words"
             />
           )}
         </form.AppField>
+        <form.AppField name="contactPhone">{() => <PublicPhoneInput />}</form.AppField>
+        <form.AppField name="contactEmail">{() => <PublicEmailInput />}</form.AppField>
       </ScrollContent>
       <form.SubmitBar label={t('common.save')} />
       <form.UnsavedChangesGuard />

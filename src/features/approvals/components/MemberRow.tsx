@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,9 +14,13 @@ import { spacingScale } from '@/shared/theme';
 import { DuplicateLabel } from './DuplicateLabel';
 import { getContactAction } from '../ownerContact';
 
-type Props = { member: Member; onPress: () => void };
+type Props = {
+  member: Member;
+  /** Replaces the contact button with a removal button. */
+  onRemove?: () => void;
+};
 
-export function MemberRow({ member, onPress }: Props): ReactElement {
+export function MemberRow({ member, onRemove }: Props): ReactElement {
   const { t } = useTranslation();
   const { icon, label, openContact } = getContactAction(member.owner);
 
@@ -23,10 +29,20 @@ export function MemberRow({ member, onPress }: Props): ReactElement {
       leading={<Avatar name={member.fullName} photoUrl={member.thumbnailUrl} />}
       title={member.fullName}
       subtitle={joinDetails([t('common.age', { age: member.age }), member.registrationNo])}
-      onPress={onPress}
+      onPress={() => router.push(`/skaters/${member.id}`)}
       action={
-        <View style={styles.contactButton}>
-          <IconButton icon={icon} color="secondaryText" label={label} onPress={openContact} />
+        <View style={styles.button}>
+          {onRemove ? (
+            <IconButton
+              icon={CircleMinus}
+              color="danger"
+              label={t('approvals.removal.open', { name: member.fullName })}
+              changesData
+              onPress={onRemove}
+            />
+          ) : (
+            <IconButton icon={icon} color="secondaryText" label={label} onPress={openContact} />
+          )}
         </View>
       }
     >
@@ -36,5 +52,5 @@ export function MemberRow({ member, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  contactButton: { marginRight: -spacingScale.md },
+  button: { marginRight: -spacingScale.md },
 });

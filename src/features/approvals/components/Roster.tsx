@@ -9,9 +9,10 @@ import { PagedList } from '@/core/components/PagedList';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
+import { SectionHeading } from '@/shared/components/SectionHeading';
 
 import { MemberRow } from './MemberRow';
-import { MemberSheet } from './MemberSheet';
+import { RemovalSheet } from './RemovalSheet';
 import { type ClubListFilters, useRosterQuery } from '../hooks/clubQueries';
 
 type Props = ClubListFilters & { memberCount: number | undefined; canRemove: boolean };
@@ -19,7 +20,12 @@ type Props = ClubListFilters & { memberCount: number | undefined; canRemove: boo
 export function Roster({ clubId, search, memberCount, canRemove }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useRosterQuery({ clubId, search });
-  const [openMember, setOpenMember] = useState<Member>();
+  const [isEditing, setIsEditing] = useState(false);
+  const [memberToRemove, setMemberToRemove] = useState<Member>();
+  const editAction = {
+    label: t(isEditing ? 'common.done' : 'common.edit'),
+    onPress: () => setIsEditing(!isEditing),
+  };
   const heading =
     search || memberCount === undefined
       ? t('approvals.roster.heading')
@@ -43,8 +49,13 @@ export function Roster({ clubId, search, memberCount, canRemove }: Props): React
             </ListGroup>
           )
         }
-        getSectionKey={() => heading}
-        renderItem={(member) => <MemberRow member={member} onPress={() => setOpenMember(member)} />}
+        getSectionKey={() => clubId}
+        renderSectionHeading={() => (
+          <SectionHeading title={heading} action={canRemove ? editAction : undefined} />
+        )}
+        renderItem={(member) => (
+          <MemberRow member={member} onRemove={isEditing ? () => setMemberToRemove(member) : undefined} />
+        )}
         emptyMessage={
           <EmptyListMessage
             icon={UsersRound}
@@ -53,8 +64,8 @@ export function Roster({ clubId, search, memberCount, canRemove }: Props): React
           />
         }
       />
-      {openMember && (
-        <MemberSheet member={openMember} canRemove={canRemove} onClose={() => setOpenMember(undefined)} />
+      {memberToRemove && (
+        <RemovalSheet member={memberToRemove} onClose={() => setMemberToRemove(undefined)} />
       )}
     </>
   );

@@ -3,7 +3,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Member } from '@/core/api/types';
+import type { PendingMembership } from '@/core/api/types';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatFullDate } from '@/shared/formatting/dates';
@@ -11,7 +11,7 @@ import { joinDetails } from '@/shared/formatting/text';
 
 import { getContactAction } from '../ownerContact';
 
-export function SkaterDetails({ skater }: { skater: Omit<Member, 'id'> }): ReactElement {
+export function SkaterDetails({ skater }: { skater: PendingMembership }): ReactElement {
   const { t } = useTranslation();
   const { icon, label, contact, openContact } = getContactAction(skater.owner);
 

@@ -15,19 +15,10 @@ type Props = {
   hasDuplicate: boolean;
   onClose: () => void;
   children: ReactNode;
-  /** A button below the one that opens the profile. */
-  action?: ReactNode;
 };
 
-/** The details of a queue or roster row, with the way to the skater's profile. */
-export function SkaterSheet({
-  name,
-  skaterId,
-  hasDuplicate,
-  onClose,
-  children,
-  action,
-}: Props): ReactElement {
+/** The details of a queue's row, with the way to the skater's profile. */
+export function SkaterSheet({ name, skaterId, hasDuplicate, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
 
   const openProfile = (): void => {
@@ -52,7 +43,6 @@ export function SkaterSheet({
         ) : (
           <Button variant="secondary" label={t('approvals.details.openProfile')} onPress={openProfile} />
         )}
-        {action}
       </ScrollContent>
     </BottomSheet>
   );

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactElement } from 'react';
@@ -28,9 +28,7 @@ export function UnenteredMembersScreen(): ReactElement {
         query={query}
         layout="rows"
         getSectionKey={event && (() => event.title)}
-        renderItem={(member) => (
-          <MemberRow member={member} onPress={() => router.push(`/skaters/${member.id}`)} />
-        )}
+        renderItem={(member) => <MemberRow member={member} />}
         emptyMessage={
           <EmptyListMessage
             icon={UserRoundCheck}

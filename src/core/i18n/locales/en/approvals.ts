@@ -91,10 +91,9 @@ export const approvals = {
   owner: {
     call: 'Call {{name}}',
     write: 'E-mail {{name}}',
-    noApp: 'No app on this phone can open {{contact}}',
   },
   removal: {
-    open: 'Remove from club',
+    open: 'Remove {{name}} from the club',
     title: 'Remove {{name}}?',
     message:
       'The family will see your reason. Entries already made will stay, but the skater must join a club before entering again.',
@@ -112,7 +111,7 @@ export const approvals = {
     remind: 'Remind',
     remindCounted_one: 'Remind {{count}} skater',
     remindCounted_other: 'Remind {{count}} skaters',
-    hint: 'Their families get a notification. You can send one a day.',
+    hint: 'Notifies their families, once a day at most.',
     sentToday: 'Sent today',
     sentTodayHint: 'Reminded today. You can send another tomorrow.',
     sent_one: 'Reminder sent for {{count}} skater',
@@ -122,6 +121,5 @@ export const approvals = {
   contact: {
     title: 'Club contact details',
     summary: 'What families see in the directory',
-    introduction: 'Everyone who uses Rollbook can see these details on the page of {{clubName}}.',
   },
 } as const;

@@ -94,10 +94,9 @@ export const approvals: Translations<typeof englishApprovals> = {
   owner: {
     call: '{{name}} ಅವರಿಗೆ ಕರೆ ಮಾಡಿ',
     write: '{{name}} ಅವರಿಗೆ ಇ-ಮೇಲ್ ಮಾಡಿ',
-    noApp: '{{contact}} ತೆರೆಯಬಲ್ಲ ಆ್ಯಪ್ ಈ ಫೋನ್‌ನಲ್ಲಿ ಇಲ್ಲ',
   },
   removal: {
-    open: 'ಕ್ಲಬ್‌ನಿಂದ ತೆಗೆದುಹಾಕಿ',
+    open: '{{name}} ಅವರನ್ನು ಕ್ಲಬ್‌ನಿಂದ ತೆಗೆದುಹಾಕಿ',
     title: '{{name}} ಅವರನ್ನು ತೆಗೆದುಹಾಕಬೇಕೇ?',
     message: 'ನೀವು ನೀಡುವ ಕಾರಣ ಕುಟುಂಬಕ್ಕೆ ಕಾಣುತ್ತದೆ. ಈಗಿರುವ ನೋಂದಣಿಗಳು ಉಳಿಯುತ್ತವೆ. ಹೊಸ ನೋಂದಣಿಗೆ ಮೊದಲು ಕ್ಲಬ್ ಸೇರಬೇಕು.',
     commonReasons: {
@@ -124,6 +123,5 @@ export const approvals: Translations<typeof englishApprovals> = {
   contact: {
     title: 'ಕ್ಲಬ್ ಸಂಪರ್ಕ ವಿವರಗಳು',
     summary: 'ಡೈರೆಕ್ಟರಿಯಲ್ಲಿ ಕುಟುಂಬಗಳಿಗೆ ಕಾಣುವುದು',
-    introduction: 'Rollbook ಬಳಸುವ ಎಲ್ಲರಿಗೂ ಈ ವಿವರಗಳು {{clubName}} ಪುಟದಲ್ಲಿ ಕಾಣುತ್ತವೆ.',
   },
 };

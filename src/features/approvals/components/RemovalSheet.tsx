@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { callApi } from '@/core/api/apiClient';
+import type { Member } from '@/core/api/types';
+import { ReasonSheet } from '@/core/components/ReasonSheet';
+import { showToast } from '@/shared/state/toastStore';
+
+type Props = { member: Member; onClose: () => void };
+
+export function RemovalSheet({ member, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { id: skaterId, fullName: name } = member;
+
+  return (
+    <ReasonSheet
+      title={t('approvals.removal.title', { name })}
+      message={t('approvals.removal.message')}
+      confirmLabel={t('common.remove')}
+      commonReasons={Object.values(t('approvals.removal.commonReasons', { returnObjects: true }))}
+      mutationFn={(reason) =>
+        callApi((apiClient) =>
+          apiClient.POST('/skaters/{skaterId}/membership/removal', {
+            params: { path: { skaterId } },
+            body: { reason },
+          }),
+        )
+      }
+      onSuccess={() => showToast(t('approvals.removal.done', { name }))}
+      onClose={onClose}
+    />
+  );
+}

@@ -65,8 +65,9 @@ test('own skater', async ({ page, server, logins, openApp, capture, t }) => {
   await page.getByRole('button', { name: t('common.edit') }).click();
   await capture('skater-edit');
   await page.getByRole('button', { name: `${t('skaters.form.club')},` }).click();
-  await page.getByRole('radio', { name: 'Chamundi Skating Academy' }).click();
   await capture('skater-change-club');
+  await page.getByRole('radio', { name: 'Chamundi Skating Academy' }).click();
+  await capture('skater-edit-changed-club', { height: 1300 });
 });
 
 test('rejected skater with a long name', async ({ server, openApp, capture }) => {

@@ -22,8 +22,6 @@ type Props = {
   /** The caller closes the sheet. */
   onSelect: (club: Club) => void;
   onClose: () => void;
-  /** A second sheet that opens above this one. */
-  children?: ReactNode;
 };
 
 /** Chooses one of the approved clubs. */
@@ -33,7 +31,6 @@ export function ClubPickerSheet({
   header,
   onSelect,
   onClose,
-  children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [search, setSearchText] = useSearchText();
@@ -68,7 +65,6 @@ export function ClubPickerSheet({
           />
         }
       />
-      {children}
     </BottomSheet>
   );
 }

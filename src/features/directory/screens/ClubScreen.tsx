@@ -56,7 +56,7 @@ function ClubSummary({ club }: { club: ClubDetail }): ReactElement {
   return (
     <>
       <ProfileHeader
-        image={<Avatar name={name} size={64} />}
+        image={<Avatar name={name} size={80} />}
         name={name}
         subtitle={joinDetails([
           formatDistrictName(club.districtName, club.districtKannadaName),

@@ -43,7 +43,6 @@ export function DistrictScreen(): ReactElement {
                     icon={Plus}
                     title={t('directory.registration.title')}
                     titleColor="accent"
-                    subtitle={t('directory.noClubs.title')}
                     onPress={() => router.push(`/clubs/new?districtId=${districtId}`)}
                   />
                 </ListGroup>
@@ -62,7 +61,7 @@ function DistrictSummary({ district }: { district: District }): ReactElement {
   return (
     <>
       <ProfileHeader
-        image={<IconTile icon={MapPin} color="violet" size={64} isRound />}
+        image={<IconTile icon={MapPin} color="violet" size={80} isRound />}
         name={formatDistrictName(district.name, district.kannadaName)}
         subtitle={t('directory.clubCount', { count: district.clubCount })}
         color="violet"

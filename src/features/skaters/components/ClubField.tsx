@@ -6,14 +6,12 @@ import type { Club, Skater } from '@/core/api/types';
 import { useFieldContext } from '@/core/forms/formContexts';
 import { FormPickerButton } from '@/core/forms/FormPickerButton';
 import { ClubPickerSheet } from '@/features/directory';
-import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
+import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { SelectionMark } from '@/shared/components/SelectionMark';
 
 import { describeMembershipEnd, hasActiveMembership } from '../membership';
-
-type ClubChoice = Pick<Club, 'id' | 'name'> | null;
 
 type Props = {
   clubName: string | null;
@@ -28,61 +26,53 @@ export function ClubField({ clubName, districtId, storedSkater, onClubNameChange
   const { t } = useTranslation();
   const field = useFieldContext<string | null>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [unconfirmedChoice, setUnconfirmedChoice] = useState<ClubChoice>();
   const clubId = field.state.value;
-  const member = storedSkater && hasActiveMembership(storedSkater) ? storedSkater : undefined;
+  const changeWarning = storedSkater && hasActiveMembership(storedSkater) && (
+    <InlineAlert
+      tone="warning"
+      title={t('skaters.clubPicker.changeTitle')}
+      message={describeMembershipEnd(storedSkater)}
+    />
+  );
 
-  const applyChoice = (club: ClubChoice): void => {
-    setUnconfirmedChoice(undefined);
+  const selectClub = (club: Club | null): void => {
     setIsPickerOpen(false);
     field.handleChange(club?.id ?? null);
     onClubNameChange(club?.name ?? null);
-  };
-
-  const selectClub = (club: ClubChoice): void => {
-    if (clubId === member?.clubId && club?.id !== clubId) setUnconfirmedChoice(club);
-    else applyChoice(club);
   };
 
   return (
     <>
       <FormPickerButton
         label={t('skaters.form.club')}
-        hint={member && clubId !== member.clubId ? describeMembershipEnd(member) : t('skaters.form.clubHint')}
+        hint={t('skaters.form.clubHint')}
         isOptional
         icon={UsersRound}
         valueLabel={clubName}
         onPress={() => setIsPickerOpen(true)}
       />
+      {clubId !== storedSkater?.clubId && changeWarning}
       {isPickerOpen && (
         <ClubPickerSheet
           selectedClubId={clubId}
           districtId={districtId || undefined}
           header={
-            <ListGroup>
-              <ListRow
-                role="radio"
-                aria-checked={clubId === null}
-                title={t('skaters.clubPicker.none')}
-                trailing={<SelectionMark shape="radio" isSelected={clubId === null} />}
-                onPress={() => selectClub(null)}
-              />
-            </ListGroup>
+            <>
+              {changeWarning}
+              <ListGroup>
+                <ListRow
+                  role="radio"
+                  aria-checked={clubId === null}
+                  title={t('skaters.clubPicker.none')}
+                  trailing={<SelectionMark shape="radio" isSelected={clubId === null} />}
+                  onPress={() => selectClub(null)}
+                />
+              </ListGroup>
+            </>
           }
           onSelect={selectClub}
           onClose={() => setIsPickerOpen(false)}
-        >
-          {member && unconfirmedChoice !== undefined && (
-            <ConfirmationSheet
-              title={t('skaters.clubPicker.changeTitle')}
-              message={describeMembershipEnd(member)}
-              confirmLabel={t('skaters.clubPicker.changeConfirm')}
-              isDestructive
-              onConfirm={() => applyChoice(unconfirmedChoice)}
-              onClose={() => setUnconfirmedChoice(undefined)}
-            />
-          )}
-        </ClubPickerSheet>
+        />
       )}
     </>
   );

@@ -15,6 +15,7 @@ import { describeMembershipEnd, type SkaterWithMembership } from '../membership'
 export function EndMembershipButton({ skater }: { skater: SkaterWithMembership }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const label = t(`skaters.membership.end.${skater.membershipStatus}.action`);
 
   return (
     <>
@@ -22,7 +23,8 @@ export function EndMembershipButton({ skater }: { skater: SkaterWithMembership }
         variant="danger"
         isCompact
         changesData
-        label={t(`skaters.membership.end.${skater.membershipStatus}.action`)}
+        label={label}
+        aria-label={`${label}: ${skater.fullName}`}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <EndMembershipSheet skater={skater} onClose={() => setIsSheetOpen(false)} />}

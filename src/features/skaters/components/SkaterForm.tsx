@@ -39,6 +39,18 @@ export function SkaterForm({ initialValues, storedSkater, onSubmit }: Props): Re
       <ScrollContent>
         <Section title={t('skaters.form.aboutSection')}>
           <PersonalFields form={form} isAdultOnly={isAdultOnly} />
+          {isSkaterMinor && !isAdultOnly && !hasStoredConsent && (
+            <form.AppField
+              name="hasGuardianConsent"
+              validators={{
+                onDynamic: ({ value }) => (value ? undefined : t('skaters.form.consentRequired')),
+              }}
+            >
+              {(field) => (
+                <field.FormCheckbox label={t('skaters.form.consent')} hint={t('skaters.form.consentHint')} />
+              )}
+            </form.AppField>
+          )}
         </Section>
         <Section title={t('skaters.form.skatingSection')}>
           <SkatingFields form={form} storedSkater={storedSkater} />
@@ -59,16 +71,6 @@ export function SkaterForm({ initialValues, storedSkater, onSubmit }: Props): Re
             )}
           </form.AppField>
         </Section>
-        {isSkaterMinor && !isAdultOnly && !hasStoredConsent && (
-          <form.AppField
-            name="hasGuardianConsent"
-            validators={{ onDynamic: ({ value }) => (value ? undefined : t('skaters.form.consentRequired')) }}
-          >
-            {(field) => (
-              <field.FormCheckbox label={t('skaters.form.consent')} hint={t('skaters.form.consentHint')} />
-            )}
-          </form.AppField>
-        )}
       </ScrollContent>
       <form.AppForm>
         <form.SubmitBar label={t('skaters.form.submit')} />

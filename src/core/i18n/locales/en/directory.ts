@@ -11,6 +11,7 @@ export const directory = {
   officials: 'Official: {{names}}',
   memberCount_one: '{{count}} skater',
   memberCount_other: '{{count}} skaters',
+  clubCount_zero: 'No clubs yet',
   clubCount_one: '{{count}} club',
   clubCount_other: '{{count}} clubs',
   noClubs: { title: 'No clubs yet', message: 'Clubs appear here once their district has approved them.' },
@@ -58,7 +59,7 @@ export const directory = {
   registration: {
     title: 'Register a club',
     introduction:
-      'The district association reviews each application. Once it is approved, the club is listed here and the state association appoints its administrator.',
+      'The district association reviews each application. Once it is approved, the club is listed in the directory and the state association appoints its administrator.',
     name: 'Club name',
     district: 'District',
     phone: 'Public phone number',

@@ -41,11 +41,10 @@ export const skaters = {
   },
   clubPicker: {
     none: 'No club for now',
-    changeTitle: 'Change club?',
-    changeConfirm: 'Change club',
+    changeTitle: 'If you change the club',
   },
   saved: {
-    title: '{{name}} is added',
+    title: '{{name}} has been added',
     withClub: 'We have asked {{clubName}} to approve the membership, and will tell you when they decide.',
     withoutClub: 'Join a club when you are ready. A skater needs one to enter events.',
     addAnother: 'Add another child',

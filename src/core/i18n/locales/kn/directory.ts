@@ -14,6 +14,7 @@ export const directory: Translations<typeof englishDirectory> = {
   officials: 'ಅಧಿಕಾರಿ: {{names}}',
   memberCount_one: '{{count}} ಸ್ಕೇಟರ್',
   memberCount_other: '{{count}} ಸ್ಕೇಟರ್‌ಗಳು',
+  clubCount_zero: 'ಇನ್ನೂ ಕ್ಲಬ್‌ಗಳಿಲ್ಲ',
   clubCount_one: '{{count}} ಕ್ಲಬ್',
   clubCount_other: '{{count}} ಕ್ಲಬ್‌ಗಳು',
   noClubs: { title: 'ಇನ್ನೂ ಕ್ಲಬ್‌ಗಳಿಲ್ಲ', message: 'ಜಿಲ್ಲೆ ಅನುಮೋದಿಸಿದ ನಂತರ ಕ್ಲಬ್‌ಗಳು ಇಲ್ಲಿ ಕಾಣುತ್ತವೆ.' },

@@ -43,8 +43,7 @@ export const skaters: Translations<typeof englishSkaters> = {
   },
   clubPicker: {
     none: 'ಸದ್ಯಕ್ಕೆ ಕ್ಲಬ್ ಬೇಡ',
-    changeTitle: 'ಕ್ಲಬ್ ಬದಲಿಸಬೇಕೇ?',
-    changeConfirm: 'ಕ್ಲಬ್ ಬದಲಿಸಿ',
+    changeTitle: 'ಕ್ಲಬ್ ಬದಲಿಸಿದರೆ',
   },
   saved: {
     title: '{{name}} ಅವರನ್ನು ಸೇರಿಸಲಾಗಿದೆ',

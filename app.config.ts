@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'org.rollbook.app';
+const CAMERA_USAGE =
+  'Rollbook uses the camera to take a skater’s photo, photograph a document or scan a pass.';
 
 // A development build leaves Firebase out, so that it needs no Firebase project. See react-native.config.js.
 const hasFirebase = process.env.APP_VARIANT !== 'development';
@@ -24,7 +26,14 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     googleServicesFile: hasFirebase ? './google-services.json' : undefined,
+    versionCode: 1,
     allowBackup: false,
+    // Libraries declare these, but the app needs none. WRITE_EXTERNAL_STORAGE stays for the camera on Android 9.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       backgroundColor: '#FFC82C',
       foregroundImage: './assets/adaptive-icon.png',
@@ -33,6 +42,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     googleServicesFile: hasFirebase ? './GoogleService-Info.plist' : undefined,
   },
   plugins: [
@@ -48,10 +58,14 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Rollbook uses the camera to take a skater’s photo or photograph a document.',
+        cameraPermission: CAMERA_USAGE,
         photosPermission: 'Rollbook uses the photo you choose as a skater’s photo or as a document.',
         microphonePermission: false,
       },
+    ],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_USAGE, microphonePermission: false, recordAudioAndroid: false },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'kn'] }],

@@ -1,10 +1,10 @@
 import { openSettings } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
-import Storage from 'expo-sqlite/kv-store';
 
 import { NativeDatePicker } from './NativeDatePicker';
 import { phoneFileService } from './phoneFileService';
 import type { Services } from './services';
+import { sqliteCacheStore } from './sqliteCacheStore';
 
 const TOKEN_KEY = 'sessionToken';
 // A restored backup must not sign another phone in.
@@ -18,7 +18,7 @@ export const phoneServices: Omit<Services, 'apiBaseUrl' | 'pushGateway' | 'crash
     setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, TOKEN_OPTIONS),
     deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, TOKEN_OPTIONS),
   },
-  cacheStore: Storage,
+  cacheStore: sqliteCacheStore,
   fileService: phoneFileService,
   openSystemSettings: openSettings,
   DatePicker: NativeDatePicker,

@@ -17,7 +17,7 @@ export function createFakePushGateway(apiBaseUrl: string): FakePushGateway {
   let tapHandler: PushHandler | undefined;
   let launchPayload: PushPayload | undefined;
 
-  async function pollPushes(handler: PushHandler, signal: AbortSignal): Promise<void> {
+  async function pollPushes(handler: PushHandler, signal?: AbortSignal): Promise<void> {
     const response = await fetch(`${apiBaseUrl}/dev/pushes/${token}`, { signal });
     for (const payload of (await response.json()) as PushPayload[]) {
       if (gateway.isPermissionGranted && !receivedIds.has(payload.id)) handler(payload);
@@ -37,7 +37,8 @@ export function createFakePushGateway(apiBaseUrl: string): FakePushGateway {
 
     requestPermission: () => Promise.resolve(gateway.isPermissionGranted),
     registerToken: () => Promise.resolve({ token, platform: 'android' }),
-    unregisterToken: () => Promise.resolve(),
+    // A push service drops the messages that still wait for an unregistered token.
+    unregisterToken: () => pollPushes(() => undefined),
     onReceive: (handler) => {
       const controller = new AbortController();
       const intervalId = setInterval(() => {

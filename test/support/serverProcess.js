@@ -11,12 +11,13 @@ async function startServerProcess() {
     execArgv: ['--import', 'tsx'],
   });
   const exitPromise = once(child, 'exit');
-  const [url] = await Promise.race([once(child, 'message'), exitPromise]);
-  if (typeof url !== 'string') throw new Error(`The test server exited during startup: exitCode=${url}`);
+  const [message] = await Promise.race([once(child, 'message'), exitPromise]);
+  if (!message?.url) throw new Error(`The test server exited during startup: exitCode=${message}`);
+  const { url, controlUrl } = message;
 
   /** Calls a function that server/test/support/controls.ts exports, and returns its result. */
   async function call(controlName, ...args) {
-    const response = await fetch(`${url}/test/${controlName}`, {
+    const response = await fetch(`${controlUrl}/${controlName}`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
       body: JSON.stringify(args),

@@ -43,7 +43,7 @@ export function EventOverview({ event }: { event: EventSummary & Partial<Event> 
             <StatusChip key={discipline} label={t(`common.discipline.${discipline}`)} />
           ))}
         </ChipRow>
-        <Typography role="heading" variant="title">
+        <Typography role="heading" variant="title" style={styles.title}>
           {event.title}
         </Typography>
       </View>
@@ -80,5 +80,6 @@ export function EventOverview({ event }: { event: EventSummary & Partial<Event> 
 }
 
 const styles = StyleSheet.create({
+  title: { paddingRight: spacingScale.xxl },
   heading: { gap: spacingScale.sm },
 });

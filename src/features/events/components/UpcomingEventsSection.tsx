@@ -101,7 +101,7 @@ function FeaturedEventCard({ event, width }: { event: EventSummary; width: numbe
         {event.title}
       </Typography>
       <View style={styles.cardDetails}>
-        <Typography variant="small" color="secondaryText" numberOfLines={2}>
+        <Typography variant="small" color="secondaryText" numberOfLines={1}>
           {joinDetails([formatDateRange(event), event.venue])}
         </Typography>
         <IconText icon={Clock} weight="semibold" color={registration.color} text={registration.label} />

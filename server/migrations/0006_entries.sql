@@ -13,16 +13,20 @@ CREATE TABLE entries (
   payment_deadline timestamptz(3),
   -- The payment that funded the entry.
   payment_id uuid UNIQUE,
+  chest_number integer CHECK (chest_number > 0),
+  checked_in_at timestamptz(3),
+  checked_in_by uuid REFERENCES users,
   created_by uuid NOT NULL REFERENCES users,
   decided_by uuid REFERENCES users,
   created_at timestamptz(3) NOT NULL,
   updated_at timestamptz(3) NOT NULL,
+  UNIQUE (event_id, chest_number),
+  CHECK ((checked_in_at IS NULL) = (checked_in_by IS NULL)),
   CHECK ((fee_paise > 0) = (payment_deadline IS NOT NULL)),
   CHECK (fee_paise = 0 OR payment_id IS NOT NULL OR status NOT IN ('pending_club', 'confirmed'))
 );
 CREATE UNIQUE INDEX entries_active_key ON entries (event_id, skater_id)
   WHERE status IN ('pending_payment', 'pending_club', 'confirmed');
-CREATE INDEX ON entries (event_id);
 CREATE INDEX ON entries (skater_id);
 CREATE INDEX ON entries (created_by, created_at, id);
 CREATE INDEX ON entries (club_id, event_id) WHERE status = 'pending_club';

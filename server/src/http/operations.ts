@@ -2,10 +2,12 @@ import { accountOperations } from '../features/account/operations.js';
 import { approvalOperations } from '../features/approvals/operations.js';
 import { auditOperations } from '../features/audit/operations.js';
 import { authOperations } from '../features/auth/operations.js';
+import { checkInOperations } from '../features/checkIns/operations.js';
 import { circularOperations } from '../features/circulars/operations.js';
 import { clubOperations } from '../features/clubs/operations.js';
 import { districtOperations } from '../features/districts/operations.js';
 import { entryOperations } from '../features/entries/operations.js';
+import { entryListOperations } from '../features/entryLists/operations.js';
 import { eventOperations } from '../features/events/operations.js';
 import { fileOperations } from '../features/files/operations.js';
 import { membershipOperations } from '../features/memberships/operations.js';
@@ -26,10 +28,12 @@ export const OPERATIONS: Operation[] = [
   ...approvalOperations,
   ...auditOperations,
   ...authOperations,
+  ...checkInOperations,
   ...circularOperations,
   ...clubOperations,
   ...districtOperations,
   ...entryOperations,
+  ...entryListOperations,
   ...eventOperations,
   ...fileOperations,
   ...membershipOperations,

@@ -5,10 +5,12 @@ import { createAccountRouter, createPrivacyNoticeRouter } from '../features/acco
 import { createApprovalRouter } from '../features/approvals/routes.js';
 import { createAuditRouter } from '../features/audit/routes.js';
 import { createSignInRouter, createSignOutRouter } from '../features/auth/routes.js';
+import { createCheckInRouter } from '../features/checkIns/routes.js';
 import { createCircularRouter } from '../features/circulars/routes.js';
 import { createClubRouter } from '../features/clubs/routes.js';
 import { createDistrictRouter } from '../features/districts/routes.js';
 import { createEntryRouter } from '../features/entries/routes.js';
+import { createEntryListRouter } from '../features/entryLists/routes.js';
 import { createEventRouter } from '../features/events/routes.js';
 import { createFileDownloadRouter, createFileUploadRouter } from '../features/files/routes.js';
 import { createMembershipRouter } from '../features/memberships/routes.js';
@@ -42,10 +44,12 @@ export function createSessionRouters(dependencies: Dependencies): RequestHandler
     createAccountRouter(dependencies),
     createApprovalRouter(dependencies),
     createAuditRouter(dependencies),
+    createCheckInRouter(dependencies),
     createCircularRouter(dependencies),
     createClubRouter(dependencies),
     createDistrictRouter(dependencies),
     createEntryRouter(dependencies),
+    createEntryListRouter(dependencies),
     createEventRouter(dependencies),
     createFileUploadRouter(dependencies),
     createMembershipRouter(dependencies),

@@ -7,7 +7,9 @@ import { onTestFinished } from 'vitest';
 import { httpServer } from '../support/api.js';
 import { ACCOUNT_ROWS } from './accountRows.js';
 import { ASSOCIATION_ROWS } from './associationRows.js';
+import { CHECK_IN_ROWS } from './checkInRows.js';
 import { CLUB_ROWS } from './clubRows.js';
+import { ENTRY_LIST_ROWS } from './entryListRows.js';
 import { FAMILY_ROWS } from './familyRows.js';
 import { ORGANIZER_ROWS } from './organizerRows.js';
 import type { PermissionRequest } from './rows.js';
@@ -15,7 +17,9 @@ import type { PermissionRequest } from './rows.js';
 export const PERMISSION_ROWS = {
   ...ACCOUNT_ROWS,
   ...ASSOCIATION_ROWS,
+  ...CHECK_IN_ROWS,
   ...CLUB_ROWS,
+  ...ENTRY_LIST_ROWS,
   ...FAMILY_ROWS,
   ...ORGANIZER_ROWS,
 };

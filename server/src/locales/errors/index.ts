@@ -1,8 +1,10 @@
 import { accountErrors } from './accounts.js';
 import { approvalErrors } from './approvals.js';
 import { associationErrors } from './association.js';
+import { checkInErrors } from './checkIns.js';
 import { circularErrors } from './circulars.js';
 import { entryErrors } from './entries.js';
+import { entryListErrors } from './entryLists.js';
 import { eventErrors } from './events.js';
 import { fieldErrors } from './fields.js';
 import { fileErrors } from './files.js';
@@ -15,8 +17,10 @@ export const ERROR_CATALOG = {
   ...accountErrors,
   ...approvalErrors,
   ...associationErrors,
+  ...checkInErrors,
   ...circularErrors,
   ...entryErrors,
+  ...entryListErrors,
   ...eventErrors,
   ...fieldErrors,
   ...fileErrors,

@@ -3,12 +3,14 @@ import { approvals } from './approvals';
 import { attachments } from './attachments';
 import { audit } from './audit';
 import { auth } from './auth';
+import { checkIn } from './checkIn';
 import { circulars } from './circulars';
 import { clubAdministration } from './clubAdministration';
 import { common } from './common';
 import { directory } from './directory';
 import { districts } from './districts';
 import { entries } from './entries';
+import { entryList } from './entryList';
 import { eventEditor } from './eventEditor';
 import { events } from './events';
 import { home } from './home';
@@ -28,12 +30,14 @@ export const en = {
   attachments,
   audit,
   auth,
+  checkIn,
   circulars,
   clubAdministration,
   common,
   directory,
   districts,
   entries,
+  entryList,
   eventEditor,
   events,
   home,

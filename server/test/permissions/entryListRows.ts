@@ -1,0 +1,3 @@
+import type { PermissionTable } from './rows.js';
+
+export const ENTRY_LIST_ROWS: PermissionTable = {};

@@ -180,10 +180,12 @@ it('makes streams refetch and resumes after the LISTEN connection is terminated'
   const user = await createUser();
   const { streams } = await connectUsers(user);
 
+  // The pattern is a parameter, so that a connection that last ran this statement does not match it.
   const terminateListener = () =>
-    pool.query(`
-      SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-      WHERE datname = current_database() AND pid <> pg_backend_pid() AND query LIKE '%pg_notify%'`);
+    pool.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query LIKE $1',
+      ['%pg_notify%'],
+    );
   await vi.waitUntil(async () => (await terminateListener()).rowCount, WAIT_OPTIONS);
 
   await streams[0].waitForEvent('change');

@@ -1,23 +1,12 @@
-import { spawnSync } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
-
 import { expect, it } from 'vitest';
 
 import { replaceDatabaseName } from '../../dev/database.js';
 import { getUser } from '../../src/features/account/queries.js';
 import { listRoleHolderIds } from '../../src/features/roles/queries.js';
 import '../support/api.js';
+import { runGrantStateAdmin } from '../support/commands.js';
 import { databaseUrl, pool } from '../support/context.js';
 import { createUser } from '../support/factories/index.js';
-
-const COMMAND_PATH = fileURLToPath(new URL('../../src/cli/grantStateAdmin.ts', import.meta.url));
-
-function runCommand(commandArguments: string[], environment = {}) {
-  return spawnSync(process.execPath, ['--import', 'tsx', COMMAND_PATH, ...commandArguments], {
-    env: { DATABASE_URL: databaseUrl, ...environment },
-    encoding: 'utf8',
-  });
-}
 
 async function listStateAdmins() {
   const userIds = await listRoleHolderIds(pool, { role: 'state_admin' });
@@ -25,7 +14,7 @@ async function listStateAdmins() {
 }
 
 it('creates the first state admin in an empty database', async () => {
-  const result = runCommand(['Secretary@Example.org']);
+  const result = runGrantStateAdmin(['Secretary@Example.org']);
 
   expect(result).toMatchObject({ status: 0, stdout: 'secretary@example.org is a state administrator.\n' });
   expect(await listStateAdmins()).toMatchObject([{ email: 'secretary@example.org' }]);
@@ -33,39 +22,39 @@ it('creates the first state admin in an empty database', async () => {
 
 it('adds the role to an existing user once, however often it runs', async () => {
   const user = await createUser({ contact: 'secretary@example.org' });
-  runCommand([user.contact]);
+  runGrantStateAdmin([user.contact]);
 
-  const result = runCommand([user.contact]);
+  const result = runGrantStateAdmin([user.contact]);
 
   expect(result.status).toBe(0);
   expect(await listStateAdmins()).toMatchObject([{ id: user.id, roles: ['parent', 'state_admin'] }]);
 });
 
 it('refuses a phone number while SMS is off', async () => {
-  const result = runCommand(['8123456789'], { SMS_GATEWAY_URL: '' });
+  const result = runGrantStateAdmin(['8123456789'], { SMS_GATEWAY_URL: '' });
 
   expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining('SMS_GATEWAY_URL is not set') });
   expect(await listStateAdmins()).toEqual([]);
 });
 
 it('accepts an unquoted phone number with spaces while SMS is on', async () => {
-  runCommand(['+91', '81234', '56789'], { SMS_GATEWAY_URL: 'https://sms.example.org' });
+  runGrantStateAdmin(['+91', '81234', '56789'], { SMS_GATEWAY_URL: 'https://sms.example.org' });
 
   expect(await listStateAdmins()).toMatchObject([{ phone: '+918123456789' }]);
 });
 
 it('prints the usage without a contact', () => {
-  expect(runCommand([])).toMatchObject({ status: 1, stderr: expect.stringContaining('Usage:') });
+  expect(runGrantStateAdmin([])).toMatchObject({ status: 1, stderr: expect.stringContaining('Usage:') });
 });
 
 it('names DATABASE_URL when it is not set', () => {
-  const result = runCommand(['secretary@example.org'], { DATABASE_URL: '' });
+  const result = runGrantStateAdmin(['secretary@example.org'], { DATABASE_URL: '' });
 
   expect(result).toMatchObject({ status: 1, stderr: 'Invalid configuration: DATABASE_URL: is not set\n' });
 });
 
 it('reports a missing database in one line', () => {
-  const result = runCommand(['secretary@example.org'], {
+  const result = runGrantStateAdmin(['secretary@example.org'], {
     DATABASE_URL: replaceDatabaseName(databaseUrl, 'rollbook_test_missing'),
   });
 

@@ -4,6 +4,7 @@ import { TEST_LOGINS } from '../../dev/seed/testLogins.js';
 import { clock, dependencies } from './context.js';
 import { createUser } from './factories/index.js';
 
+export { runGrantStateAdmin } from './commands.js';
 export { resetContext, runJobs } from './context.js';
 export * from './factories/index.js';
 export { listNotificationTypes } from './storedNotifications.js';

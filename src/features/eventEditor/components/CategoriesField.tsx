@@ -3,6 +3,7 @@ import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { EntryCategory } from '@/core/api/types';
 import { useFieldContext } from '@/core/forms/formContexts';
@@ -15,31 +16,37 @@ import { CategoryListSheet } from './CategoryListSheet';
 import { CategorySheet } from './CategorySheet';
 import { addCategoryCode, type CategoryFields, MAX_CATEGORY_COUNT } from '../categories';
 
+type SheetName = 'list' | 'generator' | 'single';
+
 /** Shows a summary only: the rows are in a virtualized list, because an event can have 300. */
 export function CategoriesField(): ReactElement {
   const { t } = useTranslation();
   const field = useFieldContext<EntryCategory[]>();
   const categories = field.state.value;
-  const [openSheet, setOpenSheet] = useState<'list' | 'generator' | 'single'>();
+  const [sheetName, setSheetName] = useState<SheetName>();
   const isFull = categories.length >= MAX_CATEGORY_COUNT;
 
-  const closeSheet = (): void => setOpenSheet(undefined);
+  const getHint = (): string | undefined => {
+    if (isFull) return t('eventEditor.categories.limit', { limit: MAX_CATEGORY_COUNT });
+    return categories.length === 0 ? t('eventEditor.categories.hint') : undefined;
+  };
+  const openSheet = (name: SheetName): void => {
+    Keyboard.dismiss();
+    setSheetName(name);
+  };
+  const closeSheet = (): void => setSheetName(undefined);
   const addCategories = (newCategories: CategoryFields[]): void =>
     field.handleChange([...categories, ...newCategories.map(addCategoryCode)]);
 
   return (
-    <FormField
-      hint={t(isFull ? 'eventEditor.categories.limit' : 'eventEditor.categories.hint', {
-        limit: MAX_CATEGORY_COUNT,
-      })}
-    >
+    <FormField hint={getHint()}>
       <ListGroup>
         {categories.length > 0 && (
           <ListRow
             icon={List}
             title={t('eventEditor.categories.count', { count: categories.length })}
             subtitle={t('eventEditor.categories.review')}
-            onPress={() => setOpenSheet('list')}
+            onPress={() => openSheet('list')}
           />
         )}
         <ListRow
@@ -49,7 +56,7 @@ export function CategoriesField(): ReactElement {
           titleColor="accent"
           hasChevron={false}
           disabled={isFull}
-          onPress={() => setOpenSheet('generator')}
+          onPress={() => openSheet('generator')}
         />
         <ListRow
           icon={Plus}
@@ -57,16 +64,16 @@ export function CategoriesField(): ReactElement {
           titleColor="accent"
           hasChevron={false}
           disabled={isFull}
-          onPress={() => setOpenSheet('single')}
+          onPress={() => openSheet('single')}
         />
       </ListGroup>
-      {openSheet === 'list' && (
+      {sheetName === 'list' && (
         <CategoryListSheet categories={categories} onChange={field.handleChange} onClose={closeSheet} />
       )}
-      {openSheet === 'generator' && (
+      {sheetName === 'generator' && (
         <CategoryGeneratorSheet existingCategories={categories} onAdd={addCategories} onClose={closeSheet} />
       )}
-      {openSheet === 'single' && (
+      {sheetName === 'single' && (
         <CategorySheet onSave={(fields) => addCategories([fields])} onClose={closeSheet} />
       )}
     </FormField>

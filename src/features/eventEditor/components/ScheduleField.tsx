@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useFieldContext } from '@/core/forms/formContexts';
 import { FormField } from '@/core/forms/FormField';
@@ -26,6 +27,10 @@ export function ScheduleField({ startDate }: { startDate: string }): ReactElemen
   const items = field.state.value;
   const [editedItem, setEditedItem] = useState<ScheduleItem>();
 
+  const openSheet = (item: ScheduleItem): void => {
+    Keyboard.dismiss();
+    setEditedItem(item);
+  };
   const listOtherItems = (item: ScheduleItem): ScheduleItem[] =>
     items.filter((otherItem) => otherItem !== item);
   const formatStart = (item: ScheduleItem): string => {
@@ -47,8 +52,7 @@ export function ScheduleField({ startDate }: { startDate: string }): ReactElemen
             key={index}
             title={item.title}
             subtitle={formatStart(item)}
-            disabled={!startDate}
-            onPress={() => setEditedItem(item)}
+            onPress={startDate ? () => openSheet(item) : undefined}
             action={
               <IconButton
                 icon={X}
@@ -66,7 +70,7 @@ export function ScheduleField({ startDate }: { startDate: string }): ReactElemen
             titleColor="accent"
             hasChevron={false}
             disabled={!startDate}
-            onPress={() => setEditedItem({ dayOffset: 0, time: '09:00', ...items.at(-1), title: '' })}
+            onPress={() => openSheet({ dayOffset: 0, time: '09:00', ...items.at(-1), title: '' })}
           />
         )}
       </ListGroup>

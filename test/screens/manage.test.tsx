@@ -194,7 +194,7 @@ describe('districts', () => {
     await renderApp({ user: official, path: '/manage' });
     await press('Contact details');
 
-    await enterText('Office phone', '0821 241 9000');
+    await enterText('Public phone number', '0821 241 9000');
     expect(screen.queryByLabelText('Name in English')).toBeNull();
     await press('Save');
 
@@ -239,6 +239,18 @@ describe('people', () => {
 
     await screen.findByText('Rita Lobo now has this role');
     expect((await server.request(user, 'GET', '/me')).clubId).toBe(club.id);
+  });
+
+  it('needs no club once another role is chosen', async () => {
+    const user = await server.call('createUser', { name: 'Rita Lobo' });
+    await renderAsStateAdmin(`/people/grant?userId=${user.id}`);
+    await press('Give this role');
+    await screen.findByText('This is required');
+
+    await press('State administrator', 'radio');
+    await press('Give this role');
+
+    expect(await screen.findByText('Rita Lobo now has this role')).toBeOnTheScreen();
   });
 
   it('revokes a role after a confirmation', async () => {

@@ -14,7 +14,7 @@ import { Button } from '@/shared/components/Button';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { formatContact, joinDetails } from '@/shared/formatting/text';
+import { formatContact } from '@/shared/formatting/text';
 
 type Props = { club: ClubDetail; isStateAdmin: boolean; onSuspend: () => void };
 
@@ -22,6 +22,8 @@ type Props = { club: ClubDetail; isStateAdmin: boolean; onSuspend: () => void };
 export function ClubManagementSections({ club, isStateAdmin, onSuspend }: Props): ReactElement {
   const { t } = useTranslation();
   const consolePath = `/clubs/${club.id}/console`;
+  // The screen's action bar offers the appointment.
+  const isAppointmentOffered = club.status === 'approved' && club.adminUserIds.length === 0;
 
   return (
     <>
@@ -56,7 +58,7 @@ export function ClubManagementSections({ club, isStateAdmin, onSuspend }: Props)
           icon={Phone}
           title={t('manage.contactDetails')}
           subtitle={
-            joinDetails([formatContact(club.contactPhone ?? ''), club.contactEmail]) ||
+            [formatContact(club.contactPhone ?? ''), club.contactEmail].filter(Boolean).join('\n') ||
             t('manage.club.contactHint')
           }
           onPress={() => router.push(`/clubs/${club.id}/contact`)}
@@ -69,7 +71,9 @@ export function ClubManagementSections({ club, isStateAdmin, onSuspend }: Props)
           />
         )}
       </ListGroup>
-      {isStateAdmin && <RoleHolderSection staffRole={{ role: 'club_admin', clubId: club.id }} />}
+      {isStateAdmin && !isAppointmentOffered && (
+        <RoleHolderSection staffRole={{ role: 'club_admin', clubId: club.id }} />
+      )}
       {club.status === 'approved' && (
         <Button
           variant="danger"

@@ -1,5 +1,3 @@
-import Mail from 'lucide-react-native/icons/mail';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +5,7 @@ import type { District } from '@/core/api/types';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { createLengthValidator, validateName } from '@/core/forms/validators';
+import { PublicEmailInput, PublicPhoneInput } from '@/features/directory';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { formatContact } from '@/shared/formatting/text';
 import { navigateBack } from '@/shared/navigation';
@@ -74,31 +73,8 @@ export function DistrictForm({ district, hasNameFields, saveDistrict, children }
             </form.AppField>
           </>
         )}
-        <form.AppField name="contactPhone">
-          {(field) => (
-            <field.FormTextInput
-              label={t('districts.phone')}
-              icon={Phone}
-              inputMode="tel"
-              autoComplete="off"
-              isOptional
-            />
-          )}
-        </form.AppField>
-        <form.AppField name="contactEmail">
-          {(field) => (
-            <field.FormTextInput
-              label={t('districts.email')}
-              hint={t('districts.contactHint')}
-              icon={Mail}
-              inputMode="email"
-              autoComplete="off"
-              autoCapitalize="none"
-              autoCorrect={false}
-              isOptional
-            />
-          )}
-        </form.AppField>
+        <form.AppField name="contactPhone">{() => <PublicPhoneInput />}</form.AppField>
+        <form.AppField name="contactEmail">{() => <PublicEmailInput />}</form.AppField>
         {children}
       </ScrollContent>
       <form.AppForm>

@@ -30,9 +30,12 @@ const STATE_LINKS = [
 export function AssociationSection({ grants, statistics, isStateAdmin }: Props): ReactElement {
   const { t } = useTranslation();
   const { openEventCount, draftEventCount, lastCircularAt, clubCount, activeDistrictCount } = statistics;
+  const officialGrants = grants.filter((grant) => grant.role === 'district_official');
 
   return (
-    <Section title={t(isStateAdmin ? 'manage.association.title' : 'common.level.district')}>
+    <Section
+      title={isStateAdmin ? t('manage.association.title') : joinDetails(officialGrants.map(formatGrantScope))}
+    >
       <ListGroup>
         <ListRow
           icon={Trophy}
@@ -79,17 +82,15 @@ export function AssociationSection({ grants, statistics, isStateAdmin }: Props):
                 onPress={() => router.push(path)}
               />
             ))
-          : grants
-              .filter((grant) => grant.role === 'district_official')
-              .map((grant) => (
-                <ListRow
-                  key={grant.id}
-                  icon={Phone}
-                  title={t('manage.contactDetails')}
-                  subtitle={formatGrantScope(grant)}
-                  onPress={() => router.push(`/districts/${grant.districtId}/edit`)}
-                />
-              ))}
+          : officialGrants.map((grant) => (
+              <ListRow
+                key={grant.id}
+                icon={Phone}
+                title={t('manage.contactDetails')}
+                subtitle={formatGrantScope(grant)}
+                onPress={() => router.push(`/districts/${grant.districtId}/edit`)}
+              />
+            ))}
       </ListGroup>
     </Section>
   );

@@ -14,6 +14,7 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { SearchField } from '@/shared/components/SearchField';
 import { Typography } from '@/shared/components/Typography';
+import { convertKannadaDigits } from '@/shared/formatting/numbers';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 
 import { useUserListQuery, useUserQuery } from '../hooks/userQueries';
@@ -23,8 +24,7 @@ import { PersonRow } from './PersonRow';
 /** A stored user, or a contact that the state admin typed. */
 export type Grantee = { userId: string } | { contact: string };
 
-// Only decides whether to offer the text; the server validates and normalizes a contact.
-const CONTACT_PATTERN = /^\S+@\S+\.\S+$|^\P{L}{10,}$/u;
+const MOBILE_DIGIT_COUNT = 10;
 
 /** The field's value is a `Grantee`, or `null`. */
 export function GranteeField(): ReactElement {
@@ -87,7 +87,7 @@ function GranteeSheet({
   const { t } = useTranslation();
   const [search, setSearchText] = useSearchText();
   const query = useUserListQuery({ search });
-  const contact = search && CONTACT_PATTERN.test(search) ? search : undefined;
+  const contact = search && isCompleteContact(search) ? search : undefined;
 
   return (
     <BottomSheet title={t('people.grant.person')} isTall onClose={onClose}>
@@ -118,6 +118,12 @@ function GranteeSheet({
       />
     </BottomSheet>
   );
+}
+
+/** Only decides whether to offer `text`; the server validates and normalizes a contact. */
+function isCompleteContact(text: string): boolean {
+  const digitCount = convertKannadaDigits(text).replace(/\D/g, '').length;
+  return text.includes('@') ? /^\S+@\S+\.\S+$/.test(text) : digitCount >= MOBILE_DIGIT_COUNT;
 }
 
 /** A whole phone number finds only its holder, whereas an address can be part of a longer one. */

@@ -1,9 +1,10 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { User } from '@/core/api/types';
+import { IconText } from '@/shared/components/IconText';
 import { ListRow } from '@/shared/components/ListRow';
-import { Typography } from '@/shared/components/Typography';
 import { joinDetails } from '@/shared/formatting/text';
 
 import { formatPersonName, formatPrimaryContact } from '../personNames';
@@ -24,9 +25,12 @@ export function PersonRow({ person, hasRoles = true, onPress }: Props): ReactEle
       onPress={onPress}
     >
       {grants.map((grant) => (
-        <Typography key={grant.id} variant="small" color="accent">
-          {joinDetails([t(`common.role.${grant.role}`), formatGrantScope(grant)])}
-        </Typography>
+        <IconText
+          key={grant.id}
+          icon={ShieldCheck}
+          color="text"
+          text={joinDetails([t(`common.role.${grant.role}`), formatGrantScope(grant)])}
+        />
       ))}
     </ListRow>
   );

@@ -68,7 +68,7 @@ function PaymentRecordRow({ payment }: { payment: PaymentRecord }): ReactElement
       onPress={() => router.push(`/entries/${payment.entryId}`)}
     >
       <Typography variant="caption" weight="regular" color="secondaryText">
-        {joinDetails([payment.orderId, payment.providerTxnId])}
+        {[payment.orderId, payment.providerTxnId].filter(Boolean).join('\n')}
       </Typography>
       <View style={styles.status}>
         <StatusChip label={t(`records.payments.status.${status}`)} {...STATUS_APPEARANCES[status]} />

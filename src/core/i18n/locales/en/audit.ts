@@ -1,6 +1,6 @@
 export const audit = {
   title: 'Audit log',
-  searchPlaceholder: 'Name of who did it',
+  searchPlaceholder: 'Name of an official or administrator',
   actorAndTime: 'By {{actorName}} at {{time}}',
   removedUser: 'Deleted account',
   removedTarget: 'Deleted record',

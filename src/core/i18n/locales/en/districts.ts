@@ -3,6 +3,7 @@ export const districts = {
   searchPlaceholder: 'Name in English or Kannada',
   add: 'Add district',
   added: '{{name}} was added',
+  clubCount_zero: 'No clubs yet',
   clubCount_one: '{{count}} club',
   clubCount_other: '{{count}} clubs',
   inactive: 'Inactive',
@@ -14,9 +15,6 @@ export const districts = {
   name: 'Name in English',
   kannadaName: 'Name in Kannada',
   kannadaNameHint: 'Shown to people who use Rollbook in Kannada.',
-  phone: 'Office phone',
-  email: 'Office e-mail',
-  contactHint: 'Everyone sees this phone number and e-mail in the directory.',
   deactivate: {
     action: 'Deactivate district',
     title: 'Deactivate {{name}}?',

@@ -6,6 +6,7 @@ export const districts: Translations<typeof englishDistricts> = {
   searchPlaceholder: 'ಜಿಲ್ಲೆಯ ಹೆಸರು',
   add: 'ಜಿಲ್ಲೆ ಸೇರಿಸಿ',
   added: '{{name}} ಸೇರಿಸಲಾಗಿದೆ',
+  clubCount_zero: 'ಇನ್ನೂ ಕ್ಲಬ್‌ಗಳಿಲ್ಲ',
   clubCount_one: '{{count}} ಕ್ಲಬ್',
   clubCount_other: '{{count}} ಕ್ಲಬ್‌ಗಳು',
   inactive: 'ನಿಷ್ಕ್ರಿಯ',
@@ -14,9 +15,6 @@ export const districts: Translations<typeof englishDistricts> = {
   name: 'ಇಂಗ್ಲಿಷ್ ಹೆಸರು',
   kannadaName: 'ಕನ್ನಡ ಹೆಸರು',
   kannadaNameHint: 'Rollbook ಅನ್ನು ಕನ್ನಡದಲ್ಲಿ ಬಳಸುವವರಿಗೆ ಕಾಣಿಸುತ್ತದೆ.',
-  phone: 'ಕಚೇರಿ ದೂರವಾಣಿ',
-  email: 'ಕಚೇರಿ ಇ-ಮೇಲ್',
-  contactHint: 'ಈ ದೂರವಾಣಿ ಸಂಖ್ಯೆ ಮತ್ತು ಇ-ಮೇಲ್ ಡೈರೆಕ್ಟರಿಯಲ್ಲಿ ಎಲ್ಲರಿಗೂ ಕಾಣಿಸುತ್ತವೆ.',
   deactivate: {
     action: 'ಜಿಲ್ಲೆ ನಿಷ್ಕ್ರಿಯಗೊಳಿಸಿ',
     title: '{{name}} ನಿಷ್ಕ್ರಿಯಗೊಳಿಸಬೇಕೇ?',

@@ -29,7 +29,9 @@ export function NotificationSettingsScreen(): ReactElement {
     // One scope sends the requests in order, so that the last of several quick taps wins.
     scope: { id: 'mutedTopics' },
   });
-  const mutedTopics = mutedTopicsMutation.isPending ? mutedTopicsMutation.variables : user.mutedTopics;
+  // A refetch of the account can lag behind the taps, so the last request decides unless it failed.
+  const { variables: requestedTopics, isError } = mutedTopicsMutation;
+  const mutedTopics = requestedTopics && !isError ? requestedTopics : user.mutedTopics;
 
   const toggleTopic = (topic: NotificationTopic): void =>
     mutedTopicsMutation.mutate(

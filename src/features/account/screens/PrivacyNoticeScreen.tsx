@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { callApi } from '@/core/api/apiClient';
 import { OFFLINE_CACHE } from '@/core/api/queryClient';
@@ -8,8 +9,8 @@ import { QueryContent } from '@/core/components/QueryContent';
 import { getLanguage } from '@/core/i18n/language';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { Section } from '@/shared/components/SectionHeading';
 import { Typography } from '@/shared/components/Typography';
+import { spacingScale } from '@/shared/theme';
 
 export function PrivacyNoticeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,13 +27,16 @@ export function PrivacyNoticeScreen(): ReactElement {
           <ScrollContent>
             <Typography weight="semibold">{summary}</Typography>
             {sections.map(({ heading, paragraphs }) => (
-              <Section key={heading} title={heading}>
+              <View key={heading} style={styles.section}>
+                <Typography role="heading" variant="heading" color="accent">
+                  {heading}
+                </Typography>
                 {paragraphs.map((paragraph) => (
                   <Typography key={paragraph} selectable>
                     {paragraph}
                   </Typography>
                 ))}
-              </Section>
+              </View>
             ))}
           </ScrollContent>
         )}
@@ -40,3 +44,7 @@ export function PrivacyNoticeScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: spacingScale.sm, marginTop: spacingScale.sm },
+});

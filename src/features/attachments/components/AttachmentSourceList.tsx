@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { ApiError } from '@/core/api/ApiError';
 import type { Attachment } from '@/core/api/types';
 import { RetryAlert } from '@/core/components/QueryContent';
 import { getServices } from '@/core/device/services';
@@ -33,6 +34,7 @@ export function AttachmentSourceList({ pageNumber, onAdd, onSelectLink }: Props)
     pageNumber,
     onAdd,
   );
+  const isFileRefused = uploadError instanceof ApiError && uploadError.status === 400;
 
   if (uploadingFile) {
     const uploadLabel = t('attachments.uploading', { size: formatFileSize(uploadingFile.bytes.length) });
@@ -51,7 +53,12 @@ export function AttachmentSourceList({ pageNumber, onAdd, onSelectLink }: Props)
 
   return (
     <ScrollContent>
-      {uploadError && <RetryAlert error={uploadError} onRetry={retryUpload} />}
+      {uploadError &&
+        (isFileRefused ? (
+          <InlineAlert message={uploadError.message} />
+        ) : (
+          <RetryAlert error={uploadError} onRetry={retryUpload} />
+        ))}
       {pickFailure && (
         <InlineAlert message={t(`attachments.pickFailure.${pickFailure}`)}>
           {pickFailure === 'permission_denied' && (

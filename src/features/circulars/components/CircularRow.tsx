@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Circular } from '@/core/api/types';
 import { IconTile } from '@/shared/components/IconTile';
 import { ListRow } from '@/shared/components/ListRow';
-import { StatusChip } from '@/shared/components/StatusChip';
+import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
 
@@ -23,14 +23,21 @@ export function CircularRow({ circular }: { circular: Circular }): ReactElement 
       title={circular.title}
       subtitle={joinDetails([
         formatAudience(circular),
-        formatShortDate(getAssociationDate(circular.publishedAt)),
-        attachmentCount > 0 && t('circulars.attachmentCount', { count: attachmentCount }),
+        preventLineBreaks(formatShortDate(getAssociationDate(circular.publishedAt))),
+        attachmentCount > 0 && preventLineBreaks(t('circulars.attachmentCount', { count: attachmentCount })),
       ])}
-      trailing={
-        circular.retractedAt && <StatusChip icon={Undo2} color="danger" label={t('circulars.retracted')} />
-      }
       hasChevron={false}
       onPress={() => router.push(`/circulars/${circular.id}`)}
-    />
+    >
+      {circular.retractedAt ? (
+        <ChipRow>
+          <StatusChip icon={Undo2} color="danger" label={t('circulars.retracted')} />
+        </ChipRow>
+      ) : null}
+    </ListRow>
   );
+}
+
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
 }

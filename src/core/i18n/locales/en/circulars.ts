@@ -52,7 +52,7 @@ export const circulars = {
     action: 'Correct',
     title: 'Correct circular',
     submit: 'Save correction',
-    hint: 'Readers see that it was corrected. Nobody is notified again.',
+    hint: 'Marked as corrected. Nobody is notified again.',
     success: 'Correction saved',
   },
   retraction: {

@@ -39,5 +39,9 @@ export const browserFileService: FileService = {
   sharePdf: async ({ html }) => {
     open(URL.createObjectURL(new Blob([html], { type: 'text/html;charset=utf-8' })));
   },
+  shareCsv: async ({ bytes, fileName }) => {
+    const href = URL.createObjectURL(new Blob([bytes], { type: 'text/csv' }));
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  },
   deleteTemporaryFiles: () => undefined,
 };

@@ -34,6 +34,7 @@ export function createPhone() {
       pickImage: jest.fn(),
       pickPdf: jest.fn(),
       sharePdf: jest.fn(async () => {}),
+      shareCsv: jest.fn(async () => {}),
       deleteTemporaryFiles: jest.fn(),
     },
     openSystemSettings: jest.fn(async () => {}),

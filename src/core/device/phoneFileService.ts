@@ -8,8 +8,9 @@ import type { FileService, ImageOptions, PickResult } from './services';
 
 const JPEG_QUALITIES = [0.8, 0.6, 0.4, 0.2];
 const A4_SIZE_POINTS = { width: 595, height: 842 };
-// The subdirectories of the cache directory that the libraries above write to.
-const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator', 'Print'];
+const EXPORT_DIRECTORY_NAME = 'Exports';
+// The subdirectories of the cache directory that this module and the libraries above write to.
+const TEMPORARY_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'ImagePicker', 'ImageManipulator', 'Print'];
 
 async function pickImage(options: ImageOptions): Promise<PickResult> {
   // The system's photo picker needs no permission; the camera does.
@@ -53,11 +54,18 @@ export const phoneFileService: FileService = {
     if (!file) return { status: 'cancelled' };
     return file.size > maxByteCount ? { status: 'too_large' } : readPickedFile(file);
   },
-  sharePdf: async ({ html, fileName }) => {
-    const printedFile = new File((await printToFileAsync({ html, ...A4_SIZE_POINTS })).uri);
+  sharePdf: async ({ html, fileName, marginPoints = 0 }) => {
+    const margins = { top: marginPoints, right: marginPoints, bottom: marginPoints, left: marginPoints };
+    const printedFile = new File((await printToFileAsync({ html, margins, ...A4_SIZE_POINTS })).uri);
     const namedFile = new File(printedFile.parentDirectory, fileName);
     await printedFile.move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+  shareCsv: async ({ bytes, fileName }) => {
+    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
   deleteTemporaryFiles: () => {
     const directories = TEMPORARY_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));

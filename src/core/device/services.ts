@@ -30,9 +30,14 @@ export type FileService = {
   /** Returns a JPEG that is resized and compressed to within the limits of `options`. */
   pickImage: (options: ImageOptions) => Promise<PickResult>;
   pickPdf: (options: { maxByteCount: number }) => Promise<PickResult>;
-  /** Prints `html` to an A4 PDF and opens the share sheet. `fileName` includes the extension. */
-  sharePdf: (options: { html: string; fileName: string }) => Promise<void>;
-  /** Deletes the picked and printed files. */
+  /**
+   * Prints `html` to an A4 PDF and opens the share sheet. `fileName` includes the extension. iOS ignores the
+   * margin of `@page`, so `marginPoints` repeats it.
+   */
+  sharePdf: (options: { html: string; fileName: string; marginPoints?: number }) => Promise<void>;
+  /** Takes bytes, because decoding a response as text drops the byte order mark that Excel needs. */
+  shareCsv: (options: { bytes: Uint8Array<ArrayBuffer>; fileName: string }) => Promise<void>;
+  /** Deletes the picked, printed and exported files. */
   deleteTemporaryFiles: () => void;
 };
 

@@ -8,6 +8,8 @@ async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     // A phone has no document title, and its scroll views need no keyboard focus.
     .disableRules(['document-title', 'scrollable-region-focusable'])
+    // react-native-web removes the role, but not aria-modal, from a sheet that another sheet covers.
+    .exclude('[aria-modal]:not([role])')
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

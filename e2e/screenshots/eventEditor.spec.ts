@@ -1,6 +1,6 @@
 import { expect, test } from '../support/screenshotFixtures';
 
-const LONG_TITLE = 'Karnataka State Inter-District Sub-Junior and Cadet Speed Skating Championship 27';
+const LONG_TITLE = 'Karnataka State Inter-District Sub-Junior and Cadet Speed Skating Championship';
 
 /** A sheet's control comes after the screen's. */
 function clickButton(page, name) {

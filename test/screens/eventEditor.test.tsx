@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pickDate, press } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -101,6 +101,38 @@ describe('new event', () => {
     await pickDate('First day', '2027-03-04');
 
     expect(await saveDraft(user)).toMatchObject({ title: 'Dasara Open', startDate: '2027-03-04' });
+  });
+
+  it('saves a state event after the missing district of a district event was reported', async () => {
+    const user = await openAsStateAdmin('/manage-events/new');
+    await fillRequiredFields();
+    await press('District', 'radio');
+    await screen.findByRole('button', { name: 'District' });
+    await press('Save draft');
+    await screen.findByText('This is required');
+
+    await press('State', 'radio');
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'District' })).toBeNull());
+
+    expect(await saveDraft(user)).toMatchObject({ level: 'state', districtId: null });
+  });
+
+  it('removes only the categories that match a search', async () => {
+    const user = await openAsStateAdmin('/manage-events/new');
+    await fillRequiredFields();
+    await press(/^Generate categories/);
+    await press('Add 14 categories');
+    await press(/^14 categories/);
+
+    await enterText('Search categories', 'boys');
+    await press('Remove all 6');
+    await press('Remove');
+    await screen.findByText('No matches');
+    await press('Done');
+
+    const { categories } = await saveDraft(user);
+    expect(categories.filter(({ gender }) => gender === 'female')).toHaveLength(7);
+    expect(categories.filter(({ gender }) => gender === 'male')).toMatchObject([{ name: '18+ Men' }]);
   });
 
   it('generates categories from an edited preset', async () => {
@@ -222,6 +254,15 @@ describe('status', () => {
     await press(actionLabel);
 
     expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('does not offer to reopen an event whose deadline has passed', async () => {
+    const event = await server.call('createEvent', { status: 'closed', regDeadline: '2027-02-01T18:29:00Z' });
+
+    await openAsStateAdmin(`/manage-events/${event.id}`);
+
+    await screen.findByRole('button', { name: 'Edit event' });
+    expect(screen.queryByRole('button', { name: 'Reopen entries' })).toBeNull();
   });
 
   it('says why a draft cannot be published', async () => {

@@ -15,6 +15,7 @@ import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
+import { useServerTime } from '@/shared/state/serverTime';
 
 import type { ConfirmedAction } from './EventConfirmationSheet';
 
@@ -30,17 +31,26 @@ function openCopyForm(event: Event): void {
   router.push(`/manage-events/new?sourceEventId=${event.id}`);
 }
 
+/** Returns the next step for the event. A closed one cannot reopen until an edit moves its deadline ahead. */
+function usePrimaryAction({ status, regDeadline }: Event): 'publish' | 'reopen' | 'edit' | 'copy' {
+  const hasDeadlinePassed = useServerTime((now) => now >= new Date(regDeadline));
+  if (status === 'draft') return 'publish';
+  if (status === 'cancelled') return 'copy';
+  return status === 'closed' && !hasDeadlinePassed ? 'reopen' : 'edit';
+}
+
 /** The actions other than the one in `EventActionBar`. */
 export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
   const { t } = useTranslation();
   const { isOpen } = useRegistrationStatus(event);
+  const primaryAction = usePrimaryAction(event);
   const { status } = event;
   const destructiveAction = status === 'draft' ? 'delete' : 'cancel';
 
   return (
     <>
       <ListGroup>
-        {(status === 'draft' || status === 'closed') && (
+        {(primaryAction === 'publish' || primaryAction === 'reopen') && (
           <ListRow
             changesData
             icon={Pencil}
@@ -54,7 +64,7 @@ export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
           subtitle={t('eventEditor.manage.previewHint')}
           onPress={() => router.push(`/events/${event.id}`)}
         />
-        {status !== 'cancelled' && (
+        {primaryAction !== 'copy' && (
           <ListRow
             changesData
             icon={Copy}
@@ -96,15 +106,15 @@ export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
   );
 }
 
-/** The next step for an event in its status. */
 export function EventActionBar({ event, onOpenSheet }: Props): ReactElement {
   const { t } = useTranslation();
+  const primaryAction = usePrimaryAction(event);
   const buttonProps = {
-    draft: { label: t('eventEditor.publish.action'), onPress: () => onOpenSheet('publish') },
-    published: { label: t('eventEditor.manage.edit'), onPress: () => openEditForm(event) },
-    closed: { label: t('eventEditor.reopen.action'), onPress: () => onOpenSheet('reopen') },
-    cancelled: { label: t('eventEditor.manage.copy'), onPress: () => openCopyForm(event) },
-  }[event.status];
+    publish: { label: t('eventEditor.publish.action'), onPress: () => onOpenSheet('publish') },
+    edit: { label: t('eventEditor.manage.edit'), onPress: () => openEditForm(event) },
+    reopen: { label: t('eventEditor.reopen.action'), onPress: () => onOpenSheet('reopen') },
+    copy: { label: t('eventEditor.manage.copy'), onPress: () => openCopyForm(event) },
+  }[primaryAction];
 
   return (
     <ActionBar hint={event.status === 'draft' ? t('eventEditor.manage.draftHint') : undefined}>

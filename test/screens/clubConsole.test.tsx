@@ -1,5 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
 import { openURL } from 'expo-linking';
+
+import { sendDecisions } from '@/features/approvals/queueRequests';
 
 import { enterText, press } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -40,6 +43,19 @@ describe('entry queue', () => {
     expect(await listWaitingNames(fixture)).toEqual(['Dhruv Shetty']);
     const decisionCalls = phone.services.fetch.mock.calls.filter(([{ url }]) => url.endsWith('/decisions'));
     expect(decisionCalls).toHaveLength(1);
+  });
+
+  it('splits a decision of more than 500 IDs into several requests', async () => {
+    const fixture = await createQueueFixture();
+    await renderConsole(fixture, 'entries');
+    const unknownIds = Array.from({ length: 500 }, () => randomUUID());
+
+    const results = await sendDecisions('entries', [...unknownIds, fixture.entry.id], {
+      decision: 'approve',
+    });
+
+    expect(results).toHaveLength(501);
+    expect(results.at(-1)).toEqual({ id: fixture.entry.id, outcome: 'decided' });
   });
 
   it('leaves out a row that was deselected after Select all', async () => {

@@ -21,7 +21,7 @@ type Props = { queueName: QueueName; selectionStore: SelectionStore; hasRows: bo
 export function DecisionBar({ queueName, selectionStore, hasRows }: Props): ReactElement {
   const { t } = useTranslation();
   const requestsById = useStore(selectionStore, (state) => state.requestsById);
-  const { decideSelection, failures, clearFailures } = useQueueDecision(queueName, selectionStore);
+  const { decideSelection, failureReport, clearFailureReport } = useQueueDecision(queueName, selectionStore);
   const approval = useMutation({ mutationFn: () => decideSelection({ decision: 'approve' }) });
   const [rejectionTitle, setRejectionTitle] = useState<string>();
   const count = requestsById.size;
@@ -35,7 +35,7 @@ export function DecisionBar({ queueName, selectionStore, hasRows }: Props): Reac
 
   return (
     <>
-      {failures.length > 0 && <DecisionFailureAlert failures={failures} onDismiss={clearFailures} />}
+      {failureReport && <DecisionFailureAlert {...failureReport} onDismiss={clearFailureReport} />}
       {(hasRows || count > 0) && (
         <ActionBar hint={count === 0 ? t('approvals.selectionHint') : undefined}>
           <View style={styles.buttons}>

@@ -11,19 +11,19 @@ import { ListRow } from '@/shared/components/ListRow';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { spacingScale } from '@/shared/theme';
 
-import type { DecisionFailure } from '../hooks/useQueueDecision';
+import type { FailureReport } from '../hooks/useQueueDecision';
 
-type Props = { failures: DecisionFailure[]; onDismiss: () => void };
+type Props = FailureReport & { onDismiss: () => void };
 
 /** Says how many requests a decision left unchanged, and opens the reason for each. */
-export function DecisionFailureAlert({ failures, onDismiss }: Props): ReactElement {
+export function DecisionFailureAlert({ failures, successMessage, onDismiss }: Props): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const summary = t('approvals.failures.summary', { count: failures.length });
 
   return (
     <View style={styles.container}>
-      <InlineAlert tone="warning" message={summary}>
+      <InlineAlert tone="warning" title={successMessage} message={summary}>
         <Button
           variant="link"
           isCompact

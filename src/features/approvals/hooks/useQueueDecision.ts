@@ -8,18 +8,21 @@ import { showToast } from '@/shared/state/toastStore';
 import { type QueueName, sendDecisions } from '../queueRequests';
 import type { SelectionStore } from '../selectionStore';
 
-export type DecisionFailure = {
+type DecisionFailure = {
   id: string;
   skaterName: string;
   outcome: Exclude<DecisionResult['outcome'], 'decided' | 'unchanged'>;
 };
 
+/** `successMessage` is absent when every request failed. */
+export type FailureReport = { failures: DecisionFailure[]; successMessage: string | undefined };
+
 type QueueDecision = {
   /** Decides the selected requests and acknowledges the result. A thrown error keeps the selection. */
   decideSelection: (decision: Decision) => Promise<void>;
-  /** The requests that the last decision could not change. */
-  failures: DecisionFailure[];
-  clearFailures: () => void;
+  /** Set when the last decision could not change some requests. */
+  failureReport: FailureReport | null;
+  clearFailureReport: () => void;
 };
 
 const FEEDBACK_TYPES = {
@@ -29,27 +32,29 @@ const FEEDBACK_TYPES = {
 
 export function useQueueDecision(queueName: QueueName, selectionStore: SelectionStore): QueueDecision {
   const { t } = useTranslation();
-  const [failures, setFailures] = useState<DecisionFailure[]>([]);
+  const [failureReport, setFailureReport] = useState<FailureReport | null>(null);
 
   const decideSelection = async (decision: Decision): Promise<void> => {
     const { requestsById, deselectRequests } = selectionStore.getState();
     const results = await sendDecisions(queueName, [...requestsById.keys()], decision);
-    const newFailures = results.flatMap(({ id, outcome }) =>
+    const failures = results.flatMap(({ id, outcome }) =>
       outcome === 'decided' || outcome === 'unchanged'
         ? []
         : { id, outcome, skaterName: requestsById.get(id)?.skaterName ?? '' },
     );
-    const decidedCount = results.length - newFailures.length;
+    const count = results.length - failures.length;
+    const successMessage = t(`approvals.${queueName}.decided.${decision.decision}`, { count });
 
     deselectRequests(({ id }) => requestsById.has(id));
-    setFailures(newFailures);
-    if (decidedCount > 0) {
-      showToast(t(`approvals.${queueName}.decided.${decision.decision}`, { count: decidedCount }));
+    if (failures.length > 0) {
+      setFailureReport({ failures, successMessage: count > 0 ? successMessage : undefined });
+      void notificationAsync(NotificationFeedbackType.Error);
+      return;
     }
-    void notificationAsync(
-      newFailures.length > 0 ? NotificationFeedbackType.Error : FEEDBACK_TYPES[decision.decision],
-    );
+    setFailureReport(null);
+    showToast(successMessage);
+    void notificationAsync(FEEDBACK_TYPES[decision.decision]);
   };
 
-  return { decideSelection, failures, clearFailures: () => setFailures([]) };
+  return { decideSelection, failureReport, clearFailureReport: () => setFailureReport(null) };
 }

@@ -14,7 +14,7 @@ export const approvals: Translations<typeof englishApprovals> = {
     tab: 'ಸದಸ್ಯತ್ವ',
     heading: 'ಸೇರಲು ಕೇಳಿದವರು',
     searchPlaceholder: 'ಸ್ಕೇಟರ್ ಅಥವಾ ಪೋಷಕರು',
-    askedOn: 'ವಿನಂತಿ {{date}}',
+    askedOn: '{{date}}',
     rejectTitle_one: '{{name}} ಅವರ ವಿನಂತಿ ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     rejectTitle_other: '{{count}} ವಿನಂತಿಗಳನ್ನು ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     rejectMessage: 'ನೀವು ನೀಡುವ ಕಾರಣ ಕುಟುಂಬಕ್ಕೆ ಕಾಣುತ್ತದೆ. ಅವರು ಮತ್ತೆ ವಿನಂತಿಸಬಹುದು.',
@@ -41,7 +41,7 @@ export const approvals: Translations<typeof englishApprovals> = {
     searchPlaceholder: 'ಸ್ಕೇಟರ್ ಅಥವಾ ಸ್ಪರ್ಧೆ',
     paid: 'ಪಾವತಿಸಿದೆ',
     categoryCount_one: '{{count}} ವಿಭಾಗ',
-    categoryCount_other: '{{count}} ವಿಭಾಗಗಳು',
+    categoryCount_other: '{{count}} ವಿಭಾಗ',
     rejectTitle_one: '{{name}} ಅವರ ನೋಂದಣಿ ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     rejectTitle_other: '{{count}} ನೋಂದಣಿಗಳನ್ನು ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     rejectMessage:

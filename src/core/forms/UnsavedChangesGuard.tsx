@@ -7,19 +7,20 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 
 import { useFormContext } from './formContexts';
+import { isFormSaved } from './savedForms';
 
 /** Asks before Back discards a changed form. Leaving from the submission's `onSuccess` is not blocked. */
 export function UnsavedChangesGuard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useFormContext();
-  const hasUnsavedChanges = useStore(
-    form.store,
-    (state) => !state.isDefaultValue && !state.isSubmitting && !(state.isSubmitSuccessful && state.isValid),
-  );
+  const isChanged = useStore(form.store, (state) => !state.isDefaultValue);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isChanged, ({ data: { action } }) => {
+    if (isFormSaved(form)) navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
 
   if (!blockedAction) return null;
   return (

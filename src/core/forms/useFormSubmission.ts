@@ -3,6 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 
 import { ApiError } from '../api/ApiError';
 import { getErrorMessage, INLINE_ERROR } from '../api/queryClient';
+import { markFormSaved } from './savedForms';
+
+type Submission<Values> = { value: Values; formApi: AnyFormApi };
 
 type Options<Values, Result> = {
   mutationFn: (values: Values) => Promise<Result>;
@@ -10,17 +13,21 @@ type Options<Values, Result> = {
 };
 
 /** Returns a form's `onSubmit`. A failure keeps the input, and shows each error beside its field. */
-export function useFormSubmission<Values, Result>(
-  options: Options<Values, Result>,
-): (submission: { value: Values; formApi: AnyFormApi }) => Promise<void> {
-  const { mutateAsync } = useMutation({ ...options, meta: INLINE_ERROR });
+export function useFormSubmission<Values, Result>({
+  mutationFn,
+  onSuccess,
+}: Options<Values, Result>): (submission: Submission<Values>) => Promise<void> {
+  const { mutateAsync } = useMutation({
+    mutationFn: ({ value }: Submission<Values>) => mutationFn(value),
+    onSuccess: (result, { value, formApi }) => {
+      markFormSaved(formApi);
+      onSuccess?.(result, value);
+    },
+    meta: INLINE_ERROR,
+  });
 
-  return async ({ value, formApi }) => {
-    try {
-      await mutateAsync(value);
-    } catch (error) {
-      showServerError(formApi, error);
-    }
+  return async (submission) => {
+    await mutateAsync(submission).catch((error: unknown) => showServerError(submission.formApi, error));
   };
 }
 

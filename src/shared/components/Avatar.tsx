@@ -12,8 +12,8 @@ type Props = { name: string; photoUrl?: string | null; size?: number };
 
 /** The initials stay behind the photo, so they show while it loads and when it cannot. */
 export function Avatar({ name, photoUrl, size = 40 }: Props): ReactElement {
-  const nameChecksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  const color = INITIALS_COLORS[nameChecksum % INITIALS_COLORS.length] ?? 'blue';
+  const nameHash = [...name].reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) % 9973, 0);
+  const color = INITIALS_COLORS[nameHash % INITIALS_COLORS.length] ?? 'blue';
 
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: getTint(color) }]}>

@@ -1,8 +1,9 @@
-import { type InfiniteData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
-import { OFFLINE_CACHE, queryClient } from '@/core/api/queryClient';
-import type { Circular, operations, Page } from '@/core/api/types';
+import { findListedItem } from '@/core/api/findListedItem';
+import { OFFLINE_CACHE } from '@/core/api/queryClient';
+import type { Circular, operations } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 
 const LIST_QUERY_KEY = ['circulars'];
@@ -32,23 +33,8 @@ export function useCircularQuery(circularId: string): UseQueryResult<Circular> {
   return useQuery({
     queryKey: ['circular', circularId],
     queryFn: () => fetchCircular(circularId),
-    initialData: () => findListedCircular(circularId)?.circular,
-    initialDataUpdatedAt: () => findListedCircular(circularId)?.updatedAt,
+    initialData: () => findListedItem<Circular>(LIST_QUERY_KEY, circularId)?.item,
+    initialDataUpdatedAt: () => findListedItem(LIST_QUERY_KEY, circularId)?.updatedAt,
     meta: OFFLINE_CACHE,
   });
-}
-
-/** Returns the most recently fetched copy. */
-function findListedCircular(circularId: string): { circular: Circular; updatedAt: number } | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Circular>>>({ queryKey: LIST_QUERY_KEY })
-    .flatMap(([queryKey, data]) =>
-      (data?.pages ?? [])
-        .flatMap((page) => page.items.filter((circular) => circular.id === circularId))
-        .map((circular) => ({
-          circular,
-          updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0,
-        })),
-    )
-    .sort((left, right) => right.updatedAt - left.updatedAt)[0];
 }

@@ -53,11 +53,6 @@ export function ComposeCircularScreen(): ReactElement {
     Keyboard.dismiss();
     setIsPreviewOpen(true);
   };
-  const closePreview = (): void => {
-    setIsPreviewOpen(false);
-    // Opening the preview counts as a successful submission, which turns UnsavedChangesGuard off.
-    if (form.state.isValid) form.reset(form.state.values, { keepDefaultValues: true });
-  };
 
   return (
     <Screen title={t('circulars.composer.title')}>
@@ -73,7 +68,9 @@ export function ComposeCircularScreen(): ReactElement {
       <form.AppForm>
         <form.SubmitBar icon={Eye} label={t('circulars.composer.preview')} />
         <form.UnsavedChangesGuard />
-        {isPreviewOpen && <CircularPreviewSheet values={form.state.values} onClose={closePreview} />}
+        {isPreviewOpen && (
+          <CircularPreviewSheet values={form.state.values} onClose={() => setIsPreviewOpen(false)} />
+        )}
       </form.AppForm>
     </Screen>
   );

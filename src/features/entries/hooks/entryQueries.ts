@@ -1,8 +1,9 @@
-import { type InfiniteData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
-import { OFFLINE_CACHE, queryClient } from '@/core/api/queryClient';
-import type { Entry, EntryDetail, Page } from '@/core/api/types';
+import { findListedItem } from '@/core/api/findListedItem';
+import { OFFLINE_CACHE } from '@/core/api/queryClient';
+import type { Entry, EntryDetail } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 
 // Upcoming entries are grouped and sorted on the phone, so they are loaded in the largest page.
@@ -33,26 +34,19 @@ export function useEntryQuery(entryId: string): UseQueryResult<EntryDetail> {
     queryKey: ['entry', entryId],
     queryFn: () =>
       callApi((apiClient) => apiClient.GET('/entries/{entryId}', { params: { path: { entryId } } })),
-    initialData: () => findListedEntry(entryId)?.entry,
-    initialDataUpdatedAt: () => findListedEntry(entryId)?.updatedAt,
+    initialData: () => findListedEntry(entryId),
+    initialDataUpdatedAt: () => findListedItem(['entries'], entryId)?.updatedAt,
     staleTime: 0,
   });
 }
 
 /** A list row has no history, so the result's history holds the current status alone. */
-function findListedEntry(entryId: string): { entry: EntryDetail; updatedAt: number } | undefined {
-  const listStates = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: ['entries'] })
-    .map((query) => query.state)
-    .sort((left, right) => right.dataUpdatedAt - left.dataUpdatedAt);
-
-  for (const { data, dataUpdatedAt } of listStates) {
-    const pages = (data as InfiniteData<Page<Entry>> | undefined)?.pages ?? [];
-    const entry = pages.flatMap((page) => page.items).find(({ id }) => id === entryId);
-    if (!entry) continue;
-    const history = [{ status: entry.status, statusCause: entry.statusCause, createdAt: entry.updatedAt }];
-    return { entry: { ...entry, history }, updatedAt: dataUpdatedAt };
-  }
-  return undefined;
+function findListedEntry(entryId: string): EntryDetail | undefined {
+  const entry = findListedItem<Entry>(['entries'], entryId)?.item;
+  return (
+    entry && {
+      ...entry,
+      history: [{ status: entry.status, statusCause: entry.statusCause, createdAt: entry.updatedAt }],
+    }
+  );
 }

@@ -1,8 +1,9 @@
-import { type InfiniteData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
-import { OFFLINE_CACHE, queryClient } from '@/core/api/queryClient';
-import type { Eligibility, Event, EventSummary, operations, Page } from '@/core/api/types';
+import { findListedItem } from '@/core/api/findListedItem';
+import { OFFLINE_CACHE } from '@/core/api/queryClient';
+import type { Eligibility, Event, EventSummary, operations } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 
 export type EventFilters = Pick<
@@ -20,10 +21,7 @@ export function useEventListQuery(filters: EventFilters): PagedQuery<EventSummar
 }
 
 export function findListedEvent(eventId: string): EventSummary | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<EventSummary>>>({ queryKey: ['events'] })
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-    .find((event) => event.id === eventId);
+  return findListedItem<EventSummary>(['events'], eventId)?.item;
 }
 
 export function fetchEvent(eventId: string): Promise<Event> {

@@ -129,6 +129,14 @@ describe('POST /auth/verify', () => {
     expect(response.body.user.id).toBe(user.id);
   });
 
+  it('stores the sign-in language on an existing account', async () => {
+    await createUser({ contact: CONTACT, language: 'en' });
+
+    const response = await submitCode(await receiveCode()).set('Accept-Language', 'kn');
+
+    expect(response.body.user.language).toBe('kn');
+  });
+
   it('accepts a code typed in Kannada digits', async () => {
     const kannadaCode = (await receiveCode()).replace(/\d/g, (digit) => '೦೧೨೩೪೫೬೭೮೯'[digit]);
 

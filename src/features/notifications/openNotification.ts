@@ -6,6 +6,7 @@ import type { User } from '@/core/api/types';
 import { i18n } from '@/core/i18n/i18n';
 import type { PushPayload } from '@/core/push/pushGateway';
 import { updateCurrentUser, useSessionStore } from '@/core/session/sessionStore';
+import { openTab } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
 import { INBOX_QUERY_KEY } from './hooks/inboxQueries';
@@ -23,7 +24,9 @@ export async function openNotification({
 
   const target = getNotificationTarget(targetType);
   if (target && (!target.isAllowed || (await checkAccess(target.isAllowed)))) {
-    router.navigate(target.buildPath(targetId));
+    const path = target.buildPath(targetId);
+    if (path === '/manage') openTab(path);
+    else router.navigate(path);
   } else {
     showToast(i18n.t('notifications.targetUnavailable'), 'danger');
   }

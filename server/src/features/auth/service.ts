@@ -9,7 +9,7 @@ import { isEmail } from '../../http/contactFields.js';
 import { RequestError } from '../../http/RequestError.js';
 import type { Language } from '../../locales/language.js';
 import { computeHmac } from '../../security/secretKeys.js';
-import { findOrInsertUser, getUser } from '../account/queries.js';
+import { findOrInsertUser, getUser, updateUser } from '../account/queries.js';
 import { deleteCodesOnMatch, type HashedCode, insertCode } from './queries.js';
 import {
   assertWithinRateLimit,
@@ -96,6 +96,8 @@ export async function signIn(
       language,
       createdAt: now,
     });
+    // Pushes follow the language that the user chose on the sign-in screen.
+    await updateUser(client, userId, { language });
     return { token: await createSession(client, userId, now), user: await getUser(client, userId) };
   });
 }

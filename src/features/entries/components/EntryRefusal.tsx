@@ -10,8 +10,7 @@ import { Button } from '@/shared/components/Button';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { getShortName } from '@/shared/formatting/text';
-
-import { openEventList } from '../openEventList';
+import { openTab } from '@/shared/navigation';
 
 type Refusal = NonNullable<Eligibility['refusal']>;
 type Props = { skater: Eligibility; refusal: Refusal; skaterPicker: ReactNode };
@@ -40,7 +39,7 @@ export function EntryRefusal({ skater, refusal: { code, message }, skaterPicker 
 
 function openNextStep({ skaterId, activeEntry }: Eligibility, code: Refusal['code']): void {
   if (activeEntry) router.push(`/entries/${activeEntry.id}`);
-  else if (code === 'registration_closed') openEventList();
+  else if (code === 'registration_closed') openTab('/events');
   else if (code === 'club_required' || code === 'club_suspended')
     router.push(`/directory?skaterId=${skaterId}`);
   else router.push(`/skaters/${skaterId}`);

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { Typography } from '@/shared/components/Typography';
+import { openTab } from '@/shared/navigation';
 import { borderRadii, colorTokens, MIN_TOUCH_SIZE, spacingScale } from '@/shared/theme';
-
-import { openEventList } from '../openEventList';
 
 type Props = { message: string; hasEventsLink?: boolean };
 
@@ -18,7 +17,12 @@ export function NoEntriesRow({ message, hasEventsLink = true }: Props): ReactEle
         {message}
       </Typography>
       {hasEventsLink && (
-        <Button variant="link" isCompact label={t('entries.browseEvents')} onPress={openEventList} />
+        <Button
+          variant="link"
+          isCompact
+          label={t('entries.browseEvents')}
+          onPress={() => openTab('/events')}
+        />
       )}
     </View>
   );

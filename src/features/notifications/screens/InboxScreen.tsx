@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { Screen } from '@/shared/components/Screen';
 import { Typography } from '@/shared/components/Typography';
 import { countDaysBetween, formatWeekdayDate, getAssociationDate } from '@/shared/formatting/dates';
+import { openTab } from '@/shared/navigation';
 import { useServerTime } from '@/shared/state/serverTime';
 import { showToast } from '@/shared/state/toastStore';
 import { spacingScale } from '@/shared/theme';
@@ -48,7 +48,7 @@ export function InboxScreen(): ReactElement {
             <Button
               variant="secondary"
               label={t('notifications.empty.action')}
-              onPress={() => router.dismissTo('/events')}
+              onPress={() => openTab('/events')}
             />
           </EmptyListMessage>
         }

@@ -90,7 +90,7 @@ test('edit and copy forms', async ({ page, server, logins, openApp, capture, cap
 
   await openApp(`${path}/edit`, user);
   await capture('event-form-edit', { height: 2000 });
-  await clickButton(page, /^Reporting and age check/);
+  await page.getByText('Reporting and age check').click();
   await capture('event-form-schedule-item');
   await clickButton(page, t('common.close'));
   await clickButton(page, t('eventEditor.categories.review'));
@@ -98,7 +98,7 @@ test('edit and copy forms', async ({ page, server, logins, openApp, capture, cap
   await clickButton(page, t('eventEditor.categories.removeShown', { count: 36 }));
   await capture('event-form-categories-remove');
   await clickButton(page, t('common.notNow'));
-  await clickButton(page, /^6–7 Girls · Rink 500 m/);
+  await page.getByText('6–7 Girls · Rink 500 m').click();
   await capture('event-form-category');
 
   await openApp(`${path}/edit`, user);

@@ -62,6 +62,15 @@ BEGIN
 END
 $$;
 
+-- Signals the organizers of the events of the changed entries, with one row per district and statement.
+CREATE FUNCTION insert_organizer_signals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO change_signals (audience, scope_id)
+  SELECT DISTINCT 'staff', events.district_id FROM changed_entries JOIN events ON events.id = changed_entries.event_id;
+  RETURN NULL;
+END
+$$;
+
 CREATE TRIGGER signal_user AFTER DELETE ON sessions
   FOR EACH ROW EXECUTE FUNCTION insert_change_signal('user', 'user_id');
 CREATE TRIGGER signal_user AFTER UPDATE OF read ON notifications
@@ -83,6 +92,14 @@ CREATE TRIGGER signal_club_staff AFTER INSERT OR UPDATE ON membership_requests
 -- A new entry reaches its approvers as a notification.
 CREATE TRIGGER signal_club_staff AFTER UPDATE ON entries
   FOR EACH ROW EXECUTE FUNCTION insert_change_signal('staff', 'club_id');
+-- A trigger with a transition table can have only one event.
+CREATE TRIGGER signal_organizers_of_insert AFTER INSERT ON entries REFERENCING NEW TABLE AS changed_entries
+  FOR EACH STATEMENT EXECUTE FUNCTION insert_organizer_signals();
+CREATE TRIGGER signal_organizers_of_update AFTER UPDATE ON entries REFERENCING NEW TABLE AS changed_entries
+  FOR EACH STATEMENT EXECUTE FUNCTION insert_organizer_signals();
+-- A status change reaches the owner as a notification; these columns have none.
+CREATE TRIGGER signal_owner AFTER UPDATE OF chest_number, checked_in_at ON entries
+  FOR EACH ROW EXECUTE FUNCTION insert_change_signal('user', 'created_by');
 CREATE TRIGGER signal_state_admins AFTER INSERT OR UPDATE ON refunds
   FOR EACH ROW EXECUTE FUNCTION insert_change_signal('staff');
 CREATE TRIGGER signal_everyone AFTER UPDATE ON events

@@ -45,6 +45,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         heading: 'On your phone',
         paragraphs: [
           'The app saves your events, entries, skaters, circulars and notifications so that they open without a signal. ID numbers are never saved there. Signing out clears this copy.',
+          'An official who runs an event’s check-in has its entry list on their phone (name, club, chest number, categories and status only), which the app deletes when it next runs after the event or their role has ended.',
         ],
       },
       {
@@ -102,6 +103,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         heading: 'ನಿಮ್ಮ ಫೋನ್‌ನಲ್ಲಿ',
         paragraphs: [
           'ಸಿಗ್ನಲ್ ಇಲ್ಲದಿದ್ದರೂ ತೆರೆಯುವಂತೆ ನಿಮ್ಮ ಸ್ಪರ್ಧೆಗಳು, ನೋಂದಣಿಗಳು, ಸ್ಕೇಟರ್‌ಗಳು, ಸುತ್ತೋಲೆಗಳು ಮತ್ತು ಅಧಿಸೂಚನೆಗಳನ್ನು ಆ್ಯಪ್ ಉಳಿಸಿಕೊಳ್ಳುತ್ತದೆ. ಗುರುತಿನ ಸಂಖ್ಯೆಗಳನ್ನು ಅಲ್ಲಿ ಎಂದಿಗೂ ಉಳಿಸುವುದಿಲ್ಲ. ಸೈನ್ ಔಟ್ ಮಾಡಿದರೆ ಈ ಪ್ರತಿ ಅಳಿಸಿಹೋಗುತ್ತದೆ.',
+          'ಸ್ಪರ್ಧೆಯ ಚೆಕ್-ಇನ್ ನಡೆಸುವ ಅಧಿಕಾರಿಯ ಫೋನ್‌ನಲ್ಲಿ ಅದರ ನೋಂದಣಿ ಪಟ್ಟಿ (ಹೆಸರು, ಕ್ಲಬ್, ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ, ವಿಭಾಗಗಳು ಮತ್ತು ಸ್ಥಿತಿ ಮಾತ್ರ) ಇರುತ್ತದೆ; ಸ್ಪರ್ಧೆ ಅಥವಾ ಅವರ ಪಾತ್ರ ಮುಗಿದ ನಂತರ ಆ್ಯಪ್ ತೆರೆದಾಗ ಅದು ಅಳಿಸಿಹೋಗುತ್ತದೆ.',
         ],
       },
       {

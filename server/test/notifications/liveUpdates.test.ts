@@ -5,6 +5,7 @@ import { startServer } from '../../src/startServer.js';
 import { createClient } from '../support/api.js';
 import { dependencies, pool } from '../support/context.js';
 import {
+  createCheckInFixture,
   createCircular,
   createClub,
   createClubAdmin,
@@ -17,6 +18,7 @@ import {
   createStateAdmin,
   createSubmittedEntryFixture,
   createUser,
+  submitEntry,
 } from '../support/factories/index.js';
 import { openEventStream, WAIT_OPTIONS } from './eventStream.js';
 
@@ -115,6 +117,27 @@ it('signals the club admin after a withdrawal', async () => {
   const { owner, clubAdmin, entry } = await createSubmittedEntryFixture();
 
   await expectChangeEvent(clubAdmin, () => createClient(owner).post(`/entries/${entry.id}/withdraw`));
+});
+
+it('signals the event’s official after a new entry', async () => {
+  const { official, owner, club, event } = await createCheckInFixture();
+  const skater = await createSkater(owner, { clubId: club.id });
+
+  await expectChangeEvent(official, () => submitEntry(owner, event, skater));
+});
+
+it('signals a second official of the event after a check-in', async () => {
+  const { official, eventDistrict, checkInPath } = await createCheckInFixture();
+
+  await expectChangeEvent(await createDistrictOfficial(eventDistrict), () =>
+    createClient(official).post(checkInPath).expect(200),
+  );
+});
+
+it('signals the owner after a check-in', async () => {
+  const { official, owner, checkInPath } = await createCheckInFixture();
+
+  await expectChangeEvent(owner, () => createClient(official).post(checkInPath).expect(200));
 });
 
 it('signals a second club admin after a membership decision', async () => {

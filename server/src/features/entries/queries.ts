@@ -56,7 +56,7 @@ export const ENTRY_COLUMNS = sql`
   entries.status_cause AS "statusCause", entries.reject_reason AS "rejectReason", entries.fee_paise AS "feePaise",
   entries.payment_deadline AS "paymentDeadline", entries.payment_id AS "paymentId",
   entries.created_by AS "createdBy", entries.decided_by AS "decidedBy", entries.created_at AS "createdAt",
-  entries.updated_at AS "updatedAt",
+  entries.updated_at AS "updatedAt", entries.chest_number AS "chestNumber", entries.checked_in_at AS "checkedInAt",
   json_build_object(
     'title', events.title, 'venue', events.venue, 'startDate', events.start_date, 'endDate', events.end_date,
     'regDeadline', ${buildInstantExpression(sql`events.reg_deadline`)}, 'status', events.status,

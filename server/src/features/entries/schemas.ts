@@ -54,6 +54,8 @@ export const entrySchema = z
     paymentId: idSchema.nullable(),
     payments: z.array(entryPaymentSchema).describe('The successful payments, oldest first'),
     refundStatus: refundStatusSchema.nullable().describe('due while any refund of the entry is unfinished'),
+    chestNumber: z.int().nullable(),
+    checkedInAt: instantSchema.nullable(),
     createdBy: idSchema,
     decidedBy: idSchema.nullable(),
     createdAt: instantSchema,

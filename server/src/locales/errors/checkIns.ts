@@ -1,3 +1,15 @@
 import type { ErrorDefinition } from './definition.js';
 
-export const checkInErrors = {} satisfies Record<string, ErrorDefinition>;
+export const checkInErrors = {
+  already_checked_in: { status: 409, en: 'Already checked in', kn: 'ಈಗಾಗಲೇ ಚೆಕ್-ಇನ್ ಆಗಿದೆ' },
+  entry_not_confirmed: {
+    status: 409,
+    en: 'Only a confirmed entry can be checked in',
+    kn: 'ದೃಢಪಟ್ಟ ನೋಂದಣಿಯನ್ನು ಮಾತ್ರ ಚೆಕ್-ಇನ್ ಮಾಡಬಹುದು',
+  },
+  check_in_closed: {
+    status: 409,
+    en: 'This event has ended or was cancelled',
+    kn: 'ಈ ಸ್ಪರ್ಧೆ ಮುಗಿದಿದೆ ಅಥವಾ ರದ್ದಾಗಿದೆ',
+  },
+} satisfies Record<string, ErrorDefinition>;

@@ -1,1 +1,30 @@
-export {};
+import { decideEntry } from '../../../src/features/entries/decisions.js';
+import { dependencies, pool } from '../context.js';
+import { createDistrict } from './association.js';
+import { createConfirmedEntryFixture, type EntryFixtureOptions, submitEntry } from './entries.js';
+import { createDistrictOfficial, getSessionUser } from './users.js';
+
+export async function submitConfirmedEntry(
+  { owner, clubAdmin }: Record<'owner' | 'clubAdmin', { token: string }>,
+  event: { id: string },
+  skater: { id: string },
+) {
+  const { id } = await submitEntry(owner, event, skater);
+  return decideEntry(dependencies, await getSessionUser(clubAdmin), id, { decision: 'approve' });
+}
+
+/** A confirmed entry with chest number 214, in an event of another district than its club's, and that event's official. */
+export async function createCheckInFixture(options: EntryFixtureOptions = {}) {
+  const eventDistrict = await createDistrict();
+  const fixture = await createConfirmedEntryFixture({
+    skater: { fullName: 'Ananya Rao', ...options.skater },
+    event: { districtId: eventDistrict.id, ...options.event },
+  });
+  await pool.query('UPDATE entries SET chest_number = 214 WHERE id = $1', [fixture.entry.id]);
+  return {
+    ...fixture,
+    eventDistrict,
+    official: await createDistrictOfficial(eventDistrict),
+    checkInPath: `/events/${fixture.event.id}/check-ins/${fixture.entry.id}`,
+  };
+}

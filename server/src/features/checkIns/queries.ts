@@ -1,0 +1,70 @@
+import type { PoolClient } from 'pg';
+import sql from 'sql-template-tag';
+
+import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
+import { ENTRY_CATEGORIES_EXPRESSION, ENTRY_TABLES } from '../entries/queries.js';
+import type { EntryCategory } from '../events/schemas.js';
+import type { WithPhotoFileId } from '../files/signedUrls.js';
+import type { CheckInCounts, CheckInEntry, CheckInList, CheckInListRow, CheckInParams } from './schemas.js';
+
+type CheckInEntryRow = WithPhotoFileId<Omit<CheckInEntry, 'age' | 'categories'>> & {
+  categories: EntryCategory[];
+};
+
+const ENTRY_IDENTITY_COLUMNS = sql`
+  entries.id, skaters.full_name AS "skaterName", clubs.name AS "clubName", entries.chest_number AS "chestNumber",
+  entries.category_codes AS "categoryCodes", entries.status`;
+
+export function listCheckInRows(database: Queryable, eventId: string): Promise<CheckInListRow[]> {
+  return queryRows<CheckInListRow>(
+    database,
+    sql`
+      SELECT ${ENTRY_IDENTITY_COLUMNS}, entries.checked_in_at IS NOT NULL AS "isCheckedIn" FROM ${ENTRY_TABLES}
+      WHERE entries.event_id = ${eventId}
+      ORDER BY lower(skaters.full_name), entries.status <> 'confirmed', entries.id`,
+  );
+}
+
+/** Includes removed categories, which an inactive entry can still refer to. */
+export function listCategoryNames(database: Queryable, eventId: string): Promise<CheckInList['categories']> {
+  return queryRows(
+    database,
+    sql`SELECT code, name FROM event_categories WHERE event_id = ${eventId} ORDER BY sort_index`,
+  );
+}
+
+export function countCheckIns(database: Queryable, eventId: string): Promise<CheckInCounts> {
+  return queryRow<CheckInCounts>(
+    database,
+    sql`
+      SELECT count(*)::integer AS "confirmedCount", count(checked_in_at)::integer AS "checkedInCount"
+      FROM entries WHERE event_id = ${eventId} AND status = 'confirmed'`,
+  );
+}
+
+export function getCheckInEntry(
+  database: Queryable,
+  { eventId, entryId }: CheckInParams,
+): Promise<CheckInEntryRow> {
+  return queryRow<CheckInEntryRow>(
+    database,
+    sql`
+      SELECT ${ENTRY_IDENTITY_COLUMNS}, skaters.dob, skaters.photo_file_id AS "photoFileId",
+        ${ENTRY_CATEGORIES_EXPRESSION} AS categories, entries.checked_in_at AS "checkedInAt",
+        users.name AS "checkedInByName"
+      FROM ${ENTRY_TABLES} LEFT JOIN users ON users.id = entries.checked_in_by
+      WHERE entries.id = ${entryId} AND entries.event_id = ${eventId}`,
+  );
+}
+
+/** `checkIn` is `null` to clear the entry's check-in. */
+export async function updateCheckIn(
+  client: PoolClient,
+  entryId: string,
+  checkIn: { userId: string; time: Date } | null,
+): Promise<void> {
+  await executeStatement(
+    client,
+    sql`UPDATE entries SET checked_in_at = ${checkIn?.time}, checked_in_by = ${checkIn?.userId} WHERE id = ${entryId}`,
+  );
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema } from '../../http/fields.js';
+import { entrySchema } from '../entries/schemas.js';
+import { categorySchema, entryCategorySchema, eventSchema } from '../events/schemas.js';
+
+const entryIdentitySchema = entrySchema.pick({
+  id: true,
+  skaterName: true,
+  clubName: true,
+  chestNumber: true,
+  categoryCodes: true,
+  status: true,
+});
+
+// The app stores these rows on the device, so they must hold no date of birth, photo or contact.
+const checkInListRowSchema = entryIdentitySchema
+  .extend({ isCheckedIn: z.boolean() })
+  .meta({ id: 'CheckInListRow' });
+
+export const checkInListSchema = z
+  .object({
+    event: eventSchema.pick({ id: true, title: true, districtId: true, endDate: true }),
+    categories: z.array(entryCategorySchema.pick({ code: true, name: true })),
+    entries: z.array(checkInListRowSchema).describe('Every entry of the event, by skater name'),
+  })
+  .meta({ id: 'CheckInList' });
+
+export const checkInCountsSchema = z
+  .object({ confirmedCount: z.int(), checkedInCount: z.int().describe('Among the confirmed entries') })
+  .meta({ id: 'CheckInCounts' });
+
+export const checkInEntrySchema = entryIdentitySchema
+  .extend({
+    thumbnailUrl: z.string().nullable(),
+    dob: z.iso.date().nullable(),
+    age: z.int().nullable().describe('On 1 January of the event’s year'),
+    categories: z.array(categorySchema),
+    checkedInAt: instantSchema.nullable(),
+    checkedInByName: z.string().nullable(),
+  })
+  .meta({ id: 'CheckInEntry' });
+
+export const checkInParamsSchema = z.object({ eventId: idSchema, entryId: idSchema });
+
+export type CheckInListRow = z.infer<typeof checkInListRowSchema>;
+export type CheckInList = z.infer<typeof checkInListSchema>;
+export type CheckInCounts = z.infer<typeof checkInCountsSchema>;
+export type CheckInEntry = z.infer<typeof checkInEntrySchema>;
+export type CheckInParams = z.infer<typeof checkInParamsSchema>;

@@ -63,14 +63,16 @@ describe.each(STAFF_REQUESTS)('%s', (_name, status, sendRequest) => {
   });
 });
 
-it('answers forbidden and changes nothing when an official edits an event of another district', async () => {
-  const event = await createEvent({ districtId: (await createDistrict()).id });
-  const client = createClient(await createDistrictOfficial(await createDistrict()));
+describe('Acceptance check 9: scope check', () => {
+  it('answers forbidden and changes nothing when an official edits an event of another district', async () => {
+    const event = await createEvent({ districtId: (await createDistrict()).id });
+    const client = createClient(await createDistrictOfficial(await createDistrict()));
 
-  const response = await client.patch(`/events/${event.id}`).send({ title: 'Changed' });
+    const response = await client.patch(`/events/${event.id}`).send({ title: 'Changed' });
 
-  expect(response.body.code).toBe('forbidden');
-  expect((await client.get(`/events/${event.id}`)).body.title).toBe(event.title);
+    expect(response.body.code).toBe('forbidden');
+    expect((await client.get(`/events/${event.id}`)).body.title).toBe(event.title);
+  });
 });
 
 it.each([

@@ -76,5 +76,5 @@ export function FilterBar({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
-  barContent: { gap: spacingScale.sm, paddingHorizontal: spacingScale.lg },
+  barContent: { gap: spacingScale.sm, paddingBottom: spacingScale.xs, paddingHorizontal: spacingScale.lg },
 });

@@ -15,7 +15,7 @@ export function ClubSummary({ club }: { club: ClubDetail }): ReactElement {
   return (
     <>
       <ProfileHeader
-        image={<Avatar name={name} size={64} />}
+        image={<Avatar name={name} size={80} />}
         name={name}
         subtitle={joinDetails([districtName, club.address])}
       >

@@ -61,7 +61,7 @@ function PersonSummary({ person }: { person: User }): ReactElement {
   return (
     <>
       <ProfileHeader
-        image={<PersonAvatar name={name} size={64} />}
+        image={<PersonAvatar name={name} size={80} />}
         name={formatPersonName(person)}
         subtitle={
           name

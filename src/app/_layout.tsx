@@ -5,6 +5,7 @@ import { AppProviders } from '@/core/navigation/AppProviders';
 import { STACK_SCREEN_OPTIONS } from '@/core/navigation/ScreenStack';
 import { hasAnyRole, isStaff, useSessionStore } from '@/core/session/sessionStore';
 import { useAccountSync } from '@/core/session/useAccountSync';
+import { useCheckInListPurge } from '@/features/checkIn';
 import { NotificationHost } from '@/features/notifications';
 
 export { CrashScreen as ErrorBoundary } from '@/core/navigation/CrashScreen';
@@ -23,6 +24,7 @@ export default function RootLayout(): ReactElement {
 /** The guards only choose which screens exist; the server authorizes every request. */
 function RootStack(): ReactElement {
   useAccountSync();
+  useCheckInListPurge();
   const user = useSessionStore((state) => state.user);
 
   return (

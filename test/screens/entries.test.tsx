@@ -145,7 +145,7 @@ describe('Entry', () => {
 
     await renderApp({ user: owner, path: `/entries/${entry.id}` });
 
-    const steps = await screen.findAllByText(/^(Entered|Paid ₹750|Refunded ₹750|Event day)$/);
+    const steps = await screen.findAllByText(/^(Entered|Paid ₹750|Refunded ₹750|Check in at the venue)$/);
     expect(steps.map((step) => step.props.children)).toEqual(['Entered', 'Paid ₹750', 'Refunded ₹750']);
   });
 

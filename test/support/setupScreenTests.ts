@@ -21,6 +21,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:cry
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {}),
   selectionAsync: jest.fn(async () => {}),
 }));

@@ -1,8 +1,17 @@
 import type { Entry } from '@/core/api/types';
 import { i18n } from '@/core/i18n/i18n';
+import { getAssociationDate } from '@/shared/formatting/dates';
 
 export function isActiveEntry({ status }: Entry): boolean {
   return status === 'pending_payment' || status === 'pending_club' || status === 'confirmed';
+}
+
+export function hasEventEnded({ event }: Entry): boolean {
+  return event.endDate < getAssociationDate();
+}
+
+export function hasPass(entry: Entry): boolean {
+  return entry.status === 'confirmed' && !hasEventEnded(entry);
 }
 
 export function getSkaterName({ skaterName }: Entry): string {

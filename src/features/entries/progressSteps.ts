@@ -3,10 +3,10 @@ import { i18n } from '@/core/i18n/i18n';
 import { formatDateTime, formatShortDate } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
 
-import { isActiveEntry } from './entryState';
+import { hasEventEnded, isActiveEntry } from './entryState';
 
 export type ProgressStep = {
-  type: 'completed' | 'payment' | 'approval' | 'event' | 'refund' | 'rejected' | 'withdrawn' | 'cancelled';
+  type: 'completed' | 'payment' | 'approval' | 'check_in' | 'refund' | 'rejected' | 'withdrawn' | 'cancelled';
   label: string;
   /** When the step happened or will happen, as text. */
   detail?: string;
@@ -20,6 +20,7 @@ export function buildProgressSteps(entry: EntryDetail): ProgressStep[] {
     { type: 'completed', label: i18n.t('entries.progress.entered'), time: entry.createdAt },
     ...entry.payments.map(buildPaymentStep),
     ...entry.history.flatMap(buildStatusSteps),
+    ...buildCheckInSteps(entry),
     ...entry.payments.flatMap(buildRefundedSteps),
   ];
   return [
@@ -41,6 +42,10 @@ function buildStatusSteps({ status, statusCause, createdAt: time }: EntryHistory
   if (status === 'confirmed')
     return [{ type: 'completed', label: i18n.t('entries.progress.confirmed'), time }];
   return [{ type: status, label: i18n.t(`common.entryStatus.${statusCause ?? status}`), time }];
+}
+
+function buildCheckInSteps({ checkedInAt: time }: EntryDetail): PastStep[] {
+  return time ? [{ type: 'completed', label: i18n.t('entries.progress.checkedIn'), time }] : [];
 }
 
 function buildRefundedSteps({ amountPaise, refund }: EntryPayment): PastStep[] {
@@ -66,10 +71,10 @@ function buildFutureSteps(entry: EntryDetail): ProgressStep[] {
   if (status === 'pending_club') {
     steps.push({ type: 'approval', label: i18n.t('entries.progress.approval'), detail: waitingText });
   }
-  if (isActiveEntry(entry)) {
+  if (isActiveEntry(entry) && !entry.checkedInAt && !hasEventEnded(entry)) {
     steps.push({
-      type: 'event',
-      label: i18n.t('entries.progress.event'),
+      type: 'check_in',
+      label: i18n.t('entries.progress.checkIn'),
       detail: formatShortDate(event.startDate),
     });
   }

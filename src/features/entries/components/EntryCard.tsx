@@ -3,6 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import Flag from 'lucide-react-native/icons/flag';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +24,7 @@ import { colorTokens, spacingScale } from '@/shared/theme';
 import { EnterAgainButton, PayButton } from './EntryButtons';
 import { EntryChips } from './EntryChips';
 import { WithdrawalSheet } from './WithdrawalSheet';
+import { hasPass } from '../entryState';
 import { useEntryActions } from '../hooks/useEntryActions';
 import { usePaymentMinutesLeft } from '../hooks/usePaymentMinutesLeft';
 
@@ -32,10 +34,11 @@ export function EntryCard({ entry }: { entry: Entry }): ReactElement {
   const minutesLeft = usePaymentMinutesLeft(entry);
   const { shareReceipt, isBusy } = useReceiptSharing(entry);
   const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
+  const openEntry = (): void => router.push(`/entries/${entry.id}`);
 
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => router.push(`/entries/${entry.id}`)} style={styles.summary}>
+      <Touchable onPress={openEntry} style={styles.summary}>
         <View style={styles.titleRow}>
           <Typography weight="semibold" style={styles.title}>
             {entry.event.title}
@@ -54,9 +57,18 @@ export function EntryCard({ entry }: { entry: Entry }): ReactElement {
           )}
         </EntryChips>
       </Touchable>
-      {(canPay || canWithdraw || canEnterAgain || hasReceipt(entry)) && (
+      {(canPay || canWithdraw || canEnterAgain || hasPass(entry) || hasReceipt(entry)) && (
         <ButtonRow>
           {canPay && <PayButton entry={entry} isCompact />}
+          {hasPass(entry) && (
+            <Button
+              variant="secondary"
+              isCompact
+              icon={QrCode}
+              label={t('entries.pass.action')}
+              onPress={openEntry}
+            />
+          )}
           {hasReceipt(entry) && (
             <Button
               variant="secondary"

@@ -22,7 +22,7 @@ const STEP_APPEARANCES: Record<ProgressStep['type'], { icon: LucideIcon; color?:
   completed: { icon: Check, color: 'success' },
   payment: { icon: Wallet },
   approval: { icon: Users },
-  event: { icon: Flag },
+  check_in: { icon: Flag },
   refund: { icon: IndianRupee },
 };
 

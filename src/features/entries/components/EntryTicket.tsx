@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
 
 import type { Entry } from '@/core/api/types';
 import { ENTRY_STATUS_APPEARANCES } from '@/core/components/EntryStatusChip';
 import { getCategoryName } from '@/core/formatting/categories';
+import { encodePass } from '@/features/checkIn';
 import { IconText } from '@/shared/components/IconText';
 import { RinkIllustration } from '@/shared/components/RinkIllustration';
 import { Typography } from '@/shared/components/Typography';
@@ -13,7 +15,9 @@ import { formatDateRange } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
 import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
 
-import { getSkaterName, isActiveEntry } from '../entryState';
+import { getSkaterName, hasPass, isActiveEntry } from '../entryState';
+
+const QR_CODE_SIZE = 148;
 
 /** An entry that is no longer active has a gray header, so that nobody takes it for a valid one. */
 export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
@@ -30,12 +34,24 @@ export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
         </Typography>
       </View>
       <View style={styles.section}>
-        <Typography variant="heading" color="onAccent">
-          {getSkaterName(entry)}
-        </Typography>
-        <Typography variant="small" color="onAccent">
-          {joinDetails([entry.clubName, entry.registrationNo])}
-        </Typography>
+        <View style={styles.details}>
+          <Typography variant="heading" color="onAccent">
+            {getSkaterName(entry)}
+          </Typography>
+          <Typography variant="small" color="onAccent">
+            {joinDetails([entry.clubName, entry.registrationNo])}
+          </Typography>
+        </View>
+        {entry.status === 'confirmed' && entry.chestNumber !== null && (
+          <View accessible style={styles.chestNumber}>
+            <Typography variant="caption" color="onAccent" style={styles.overline}>
+              {t('entries.pass.chestNumber')}
+            </Typography>
+            <Typography variant="display" color="onAccent">
+              {entry.chestNumber}
+            </Typography>
+          </View>
+        )}
       </View>
       {/* iOS cannot draw a dashed border on one side of a view. */}
       <Svg aria-hidden width="100%" height={2}>
@@ -48,22 +64,34 @@ export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
           strokeDasharray="6 4"
         />
       </Svg>
-      <View style={styles.section}>
-        <Typography variant="caption" color="onAccent" style={styles.overline}>
-          {t('entries.detail.categories')}
-        </Typography>
-        {entry.categories.map((category) => (
-          <Typography key={category.code} color="onAccent">
-            {getCategoryName(category)}
+      <View style={[styles.section, styles.codeSection]}>
+        {hasPass(entry) && (
+          <View accessible role="img" aria-label={t('entries.pass.qrCode')}>
+            <QRCode
+              value={encodePass({ eventId: entry.eventId, entryId: entry.id })}
+              size={QR_CODE_SIZE}
+              color={colorTokens.onAccent}
+              backgroundColor={colorTokens.text}
+            />
+          </View>
+        )}
+        <View style={styles.details}>
+          <Typography variant="caption" color="onAccent" style={styles.overline}>
+            {t('entries.detail.categories')}
           </Typography>
-        ))}
-        <View style={styles.status}>
-          <IconText
-            icon={ENTRY_STATUS_APPEARANCES[entry.status].icon}
-            color="onAccent"
-            weight="semibold"
-            text={t(`common.entryStatus.${entry.statusCause ?? entry.status}`)}
-          />
+          {entry.categories.map((category) => (
+            <Typography key={category.code} variant="small" color="onAccent">
+              {getCategoryName(category)}
+            </Typography>
+          ))}
+          <View style={styles.status}>
+            <IconText
+              icon={ENTRY_STATUS_APPEARANCES[entry.status].icon}
+              color="onAccent"
+              weight="semibold"
+              text={t(`common.entryStatus.${entry.statusCause ?? entry.status}`)}
+            />
+          </View>
         </View>
       </View>
     </View>
@@ -84,6 +112,10 @@ const styles = StyleSheet.create({
   inactiveHeader: { backgroundColor: colorTokens.secondaryText },
   rink: { position: 'absolute', top: -78, right: -130, opacity: 0.55 },
   overline: { textTransform: 'uppercase' },
-  section: { gap: 2, padding: spacingScale.lg },
+  section: { flexDirection: 'row', gap: spacingScale.lg, padding: spacingScale.lg },
+  // The padding and gap are also the QR code's quiet zone of 4 modules.
+  codeSection: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 18, padding: 18 },
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
+  chestNumber: { alignItems: 'flex-end' },
   status: { marginTop: spacingScale.sm },
 });

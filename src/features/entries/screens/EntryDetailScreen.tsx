@@ -14,6 +14,7 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { Typography } from '@/shared/components/Typography';
 import { formatDeadline } from '@/shared/formatting/dates';
 
 import { EnterAgainButton, PayButton } from '../components/EntryButtons';
@@ -21,7 +22,7 @@ import { EntryNotices } from '../components/EntryNotices';
 import { EntryProgress } from '../components/EntryProgress';
 import { EntryTicket } from '../components/EntryTicket';
 import { WithdrawalSheet } from '../components/WithdrawalSheet';
-import { isActiveEntry } from '../entryState';
+import { hasPass, isActiveEntry } from '../entryState';
 import { useEntryQuery } from '../hooks/entryQueries';
 import { useEntryActions } from '../hooks/useEntryActions';
 
@@ -66,6 +67,11 @@ function EntryDetailContent({ entry, onRefresh }: ContentProps): ReactElement {
     <>
       <ScrollContent onRefresh={onRefresh}>
         <EntryTicket entry={entry} />
+        {isOwner && hasPass(entry) && (
+          <Typography variant="small" color="secondaryText" align="center">
+            {t('entries.pass.hint')}
+          </Typography>
+        )}
         <EntryNotices entry={entry} isOwner={isOwner} />
         <EntryProgress entry={entry} />
         <ListGroup>

@@ -1,1 +1,57 @@
-export const checkIn = {} as const;
+export const checkIn = {
+  title: 'Check-in',
+  closed: 'Check-in is closed',
+  progress: '{{checkedIn}} of {{total}} checked in',
+  tabs: { scan: 'Scan', search: 'Search' },
+  action: 'Check in',
+  undo: 'Undo',
+  nextSkater: 'Next skater',
+  scanAgain: 'Scan again',
+  chestNumber: 'Chest no. {{number}}',
+  born: 'Born {{date}}',
+  competitionAge: 'Age {{age}} on 1 January',
+  formerOfficial: 'a former official',
+  camera: {
+    hint: 'Point the camera at the QR code on the pass.',
+    allow: 'Turn on camera',
+    searchInstead: 'Search instead',
+    undetermined: {
+      title: 'Scan entry passes',
+      message: 'The camera reads the QR code on each pass. It takes no photos.',
+    },
+    denied: {
+      title: 'The camera is off',
+      message: 'Allow the camera in settings, or search by name or chest number.',
+    },
+    failed: {
+      title: 'The camera did not start',
+      message: 'Close other apps that use it, or search by name or chest number.',
+    },
+  },
+  search: {
+    placeholder: 'Name or chest number',
+    emptyTitle: 'No entries yet',
+    emptyMessage: 'Skaters appear here once they enter this event.',
+  },
+  result: {
+    title: 'Entry check',
+    valid: 'Valid entry',
+    checked_in: 'Checked in',
+    already_checked_in: 'Already checked in',
+    not_confirmed: 'Not confirmed',
+    not_listed: 'Not on the list',
+    other_event: 'Another event',
+    unreadable: 'Cannot read this code',
+  },
+  message: {
+    valid: 'Check the photo and date of birth.',
+    checkedIn: '{{time}}, by {{name}}',
+    notConfirmed: 'This entry cannot be checked in. Status: {{status}}.',
+    fromSavedList: 'From the list saved on this phone, which has no photo or date of birth.',
+    notListed: 'This event has no entry for this pass. Search by name.',
+    notSaved: 'The entry may be newer than the list saved on this phone. Scan again when you are online.',
+    otherEvent: 'This pass is not for this event. Ask for the right pass, or search by name.',
+    namedEvent: 'This pass is for {{eventTitle}}. Ask for the right pass, or search by name.',
+    unreadable: 'This is not a Rollbook pass. Scan again, or search by name.',
+  },
+} as const;

@@ -1,4 +1,60 @@
 import type { checkIn as englishCheckIn } from '../en/checkIn';
 import type { Translations } from '../translations';
 
-export const checkIn: Translations<typeof englishCheckIn> = {};
+export const checkIn: Translations<typeof englishCheckIn> = {
+  title: 'ಚೆಕ್-ಇನ್',
+  closed: 'ಚೆಕ್-ಇನ್ ಮುಗಿದಿದೆ',
+  progress: '{{total}} ರಲ್ಲಿ {{checkedIn}} ಚೆಕ್-ಇನ್',
+  tabs: { scan: 'ಸ್ಕ್ಯಾನ್', search: 'ಹುಡುಕಿ' },
+  action: 'ಚೆಕ್-ಇನ್ ಮಾಡಿ',
+  undo: 'ರದ್ದುಮಾಡಿ',
+  nextSkater: 'ಮುಂದಿನವರು',
+  scanAgain: 'ಮತ್ತೆ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ',
+  chestNumber: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ {{number}}',
+  born: 'ಜನನ {{date}}',
+  competitionAge: 'ಜನವರಿ 1 ರಂದು ವಯಸ್ಸು {{age}}',
+  formerOfficial: 'ಹಿಂದಿನ ಅಧಿಕಾರಿ',
+  camera: {
+    hint: 'ಪಾಸ್‌ನಲ್ಲಿರುವ QR ಕೋಡ್ ಕಡೆಗೆ ಕ್ಯಾಮೆರಾ ಹಿಡಿಯಿರಿ.',
+    allow: 'ಕ್ಯಾಮೆರಾ ಆನ್ ಮಾಡಿ',
+    searchInstead: 'ಪಟ್ಟಿಯಲ್ಲಿ ಹುಡುಕಿ',
+    undetermined: {
+      title: 'ಪಾಸ್ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ',
+      message: 'ಕ್ಯಾಮೆರಾ ಪಾಸ್‌ನ QR ಕೋಡ್ ಓದುತ್ತದೆ. ಫೋಟೋ ತೆಗೆಯುವುದಿಲ್ಲ.',
+    },
+    denied: {
+      title: 'ಕ್ಯಾಮೆರಾ ಆಫ್ ಆಗಿದೆ',
+      message: 'ಸೆಟ್ಟಿಂಗ್ಸ್‌ನಲ್ಲಿ ಕ್ಯಾಮೆರಾಗೆ ಅನುಮತಿ ನೀಡಿ, ಅಥವಾ ಹೆಸರು ಇಲ್ಲವೇ ಚೆಸ್ಟ್ ಸಂಖ್ಯೆಯಿಂದ ಹುಡುಕಿ.',
+    },
+    failed: {
+      title: 'ಕ್ಯಾಮೆರಾ ಆರಂಭವಾಗಲಿಲ್ಲ',
+      message: 'ಕ್ಯಾಮೆರಾ ಬಳಸುವ ಬೇರೆ ಆ್ಯಪ್‌ಗಳನ್ನು ಮುಚ್ಚಿ, ಅಥವಾ ಹೆಸರು ಇಲ್ಲವೇ ಚೆಸ್ಟ್ ಸಂಖ್ಯೆಯಿಂದ ಹುಡುಕಿ.',
+    },
+  },
+  search: {
+    placeholder: 'ಹೆಸರು ಅಥವಾ ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ',
+    emptyTitle: 'ಇನ್ನೂ ನೋಂದಣಿಗಳಿಲ್ಲ',
+    emptyMessage: 'ಈ ಸ್ಪರ್ಧೆಗೆ ನೋಂದಾಯಿಸಿದ ಸ್ಕೇಟರ್‌ಗಳು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತಾರೆ.',
+  },
+  result: {
+    title: 'ನೋಂದಣಿ ಪರಿಶೀಲನೆ',
+    valid: 'ಮಾನ್ಯ ನೋಂದಣಿ',
+    checked_in: 'ಚೆಕ್-ಇನ್ ಆಗಿದೆ',
+    already_checked_in: 'ಈಗಾಗಲೇ ಚೆಕ್-ಇನ್ ಆಗಿದೆ',
+    not_confirmed: 'ದೃಢಪಟ್ಟಿಲ್ಲ',
+    not_listed: 'ಪಟ್ಟಿಯಲ್ಲಿ ಇಲ್ಲ',
+    other_event: 'ಬೇರೆ ಸ್ಪರ್ಧೆ',
+    unreadable: 'ಈ ಕೋಡ್ ಓದಲಾಗಲಿಲ್ಲ',
+  },
+  message: {
+    valid: 'ಫೋಟೋ ಮತ್ತು ಹುಟ್ಟಿದ ದಿನಾಂಕ ಪರಿಶೀಲಿಸಿ.',
+    checkedIn: '{{time}}, {{name}} ಅವರಿಂದ',
+    notConfirmed: 'ಈ ನೋಂದಣಿಯನ್ನು ಚೆಕ್-ಇನ್ ಮಾಡಲು ಆಗುವುದಿಲ್ಲ. ಸ್ಥಿತಿ: {{status}}.',
+    fromSavedList: 'ಈ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಿದ ಪಟ್ಟಿಯಿಂದ. ಅದರಲ್ಲಿ ಫೋಟೋ ಅಥವಾ ಹುಟ್ಟಿದ ದಿನಾಂಕ ಇಲ್ಲ.',
+    notListed: 'ಈ ಸ್ಪರ್ಧೆಯಲ್ಲಿ ಈ ಪಾಸ್‌ನ ನೋಂದಣಿ ಇಲ್ಲ. ಹೆಸರಿನಿಂದ ಹುಡುಕಿ.',
+    notSaved: 'ಈ ನೋಂದಣಿ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಿದ ಪಟ್ಟಿಗಿಂತ ಹೊಸದಿರಬಹುದು. ಸಂಪರ್ಕ ಬಂದಾಗ ಮತ್ತೆ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ.',
+    otherEvent: 'ಈ ಪಾಸ್ ಈ ಸ್ಪರ್ಧೆಯದಲ್ಲ. ಸರಿಯಾದ ಪಾಸ್ ಕೇಳಿ, ಅಥವಾ ಹೆಸರಿನಿಂದ ಹುಡುಕಿ.',
+    namedEvent: 'ಈ ಪಾಸ್ {{eventTitle}} ಸ್ಪರ್ಧೆಯದು. ಸರಿಯಾದ ಪಾಸ್ ಕೇಳಿ, ಅಥವಾ ಹೆಸರಿನಿಂದ ಹುಡುಕಿ.',
+    unreadable: 'ಇದು Rollbook ಪಾಸ್ ಅಲ್ಲ. ಮತ್ತೆ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ, ಅಥವಾ ಹೆಸರಿನಿಂದ ಹುಡುಕಿ.',
+  },
+};

@@ -1,0 +1,71 @@
+import Cake from 'lucide-react-native/icons/cake';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CheckInEntry, CheckInList, CheckInListRow } from '@/core/api/types';
+import { formatDobRange, getCategoryName } from '@/core/formatting/categories';
+import { Avatar } from '@/shared/components/Avatar';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
+import { Typography } from '@/shared/components/Typography';
+import { formatFullDate } from '@/shared/formatting/dates';
+import { spacingScale } from '@/shared/theme';
+
+type Props = {
+  row: CheckInListRow;
+  /** Adds the photo and the dates of birth, which the saved list does not hold. */
+  entry: CheckInEntry | undefined;
+  list: CheckInList;
+};
+
+export function AgeCheckCard({ row, entry, list }: Props): ReactElement {
+  const { t } = useTranslation();
+  const skaterName = row.skaterName ?? t('common.removedSkater');
+  const categories = entry
+    ? entry.categories.map((category) => ({ ...category, dobRange: formatDobRange(category) }))
+    : list.categories
+        .filter(({ code }) => row.categoryCodes.includes(code))
+        .map((category) => ({ ...category, dobRange: null }));
+
+  return (
+    <ListGroup>
+      <View style={styles.identity}>
+        <Avatar name={skaterName} photoUrl={entry?.thumbnailUrl} size={88} />
+        <View style={styles.text}>
+          <Typography variant="heading">{skaterName}</Typography>
+          <Typography variant="small" color="secondaryText">
+            {row.clubName}
+          </Typography>
+          {row.chestNumber !== null && (
+            <ChipRow>
+              <StatusChip color="accent" label={t('checkIn.chestNumber', { number: row.chestNumber })} />
+            </ChipRow>
+          )}
+        </View>
+      </View>
+      {entry?.dob && entry.age !== null && (
+        <ListRow
+          icon={Cake}
+          title={t('checkIn.born', { date: formatFullDate(entry.dob) })}
+          subtitle={t('checkIn.competitionAge', { age: entry.age })}
+        />
+      )}
+      {categories.map((category) => (
+        <ListRow
+          key={category.code}
+          icon={Flag}
+          title={getCategoryName(category)}
+          subtitle={category.dobRange}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.lg, padding: spacingScale.lg },
+  text: { flex: 1, gap: spacingScale.xs },
+});

@@ -1,0 +1,109 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode } from '@/core/api/ApiError';
+import { getErrorMessage } from '@/core/api/queryClient';
+import type { CheckInEntry, CheckInListRow } from '@/core/api/types';
+import { QueryContent, RetryAlert } from '@/core/components/QueryContent';
+import { i18n } from '@/core/i18n/i18n';
+import { ActionBar } from '@/shared/components/ActionBar';
+import { Button } from '@/shared/components/Button';
+import { ButtonRow } from '@/shared/components/ButtonRow';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { formatDateTime } from '@/shared/formatting/dates';
+import { useIsOffline } from '@/shared/state/connectionStore';
+
+import { AgeCheckCard } from './AgeCheckCard';
+import { RefusalResult } from './RefusalResult';
+import { ResultBanner, type ResultType } from './ResultBanner';
+import { useCheckInEntryQuery, useCheckInMutation } from '../hooks/checkInQueries';
+import type { Pass } from '../passCode';
+import { convertToListRow, type SavedList } from '../savedLists';
+
+type Props = { pass: Pass; list: SavedList; onClose: () => void };
+
+/** Shows the server's entry, or its row of the saved list when the server cannot answer. */
+export function EntryResult({ pass, list, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const entryQuery = useCheckInEntryQuery(pass);
+  const checkInMutation = useCheckInMutation(pass, 'check_in');
+  const undoMutation = useCheckInMutation(pass, 'undo');
+  const { data: entry, error } = entryQuery;
+
+  const savedRow = isOffline || error ? list.entries.find(({ id }) => id === pass.entryId) : undefined;
+  const row = entry ? convertToListRow(entry) : savedRow;
+  if (!row && (isOffline || hasErrorCode(error, 'not_found'))) {
+    const message = t(isOffline ? 'checkIn.message.notSaved' : 'checkIn.message.notListed');
+    return <RefusalResult type="not_listed" message={message} onClose={onClose} />;
+  }
+  if (!row) {
+    return (
+      <QueryContent query={entryQuery} placeholder="detail">
+        {() => null}
+      </QueryContent>
+    );
+  }
+
+  const isOwnCheckIn = entry !== undefined && checkInMutation.data?.checkedInAt === entry.checkedInAt;
+  // A live update can deliver this desk's check-in before the response to its own request does.
+  const type = checkInMutation.isPending ? 'valid' : getResultType(row, isOwnCheckIn);
+  const mutation = type === 'valid' ? checkInMutation : undoMutation;
+
+  return (
+    <>
+      <ScrollContent>
+        <ResultBanner type={type} message={formatResultMessage(type, row, entry)} />
+        {mutation.error && !hasErrorCode(mutation.error, 'already_checked_in') && (
+          <InlineAlert message={getErrorMessage(mutation.error)} />
+        )}
+        {!entry && error && !isOffline && <RetryAlert error={error} onRetry={entryQuery.refetch} />}
+        <AgeCheckCard row={row} entry={entry} list={list} />
+      </ScrollContent>
+      <ActionBar>
+        {type === 'valid' ? (
+          <Button
+            changesData
+            label={t('checkIn.action')}
+            isLoading={mutation.isPending}
+            onPress={() => mutation.mutate()}
+          />
+        ) : (
+          <ButtonRow>
+            {type !== 'not_confirmed' && (
+              <Button
+                changesData
+                variant="secondary"
+                icon={Undo2}
+                label={t('checkIn.undo')}
+                isLoading={mutation.isPending}
+                onPress={() => mutation.mutate()}
+              />
+            )}
+            <Button label={t('checkIn.nextSkater')} onPress={onClose} />
+          </ButtonRow>
+        )}
+      </ActionBar>
+    </>
+  );
+}
+
+function getResultType({ status, isCheckedIn }: CheckInListRow, isOwnCheckIn: boolean): ResultType {
+  if (status !== 'confirmed') return 'not_confirmed';
+  if (!isCheckedIn) return 'valid';
+  return isOwnCheckIn ? 'checked_in' : 'already_checked_in';
+}
+
+function formatResultMessage(type: ResultType, row: CheckInListRow, entry: CheckInEntry | undefined): string {
+  if (type === 'not_confirmed') {
+    return i18n.t('checkIn.message.notConfirmed', { status: i18n.t(`common.entryStatus.${row.status}`) });
+  }
+  if (!entry) return i18n.t('checkIn.message.fromSavedList');
+  if (type === 'valid' || !entry.checkedInAt) return i18n.t('checkIn.message.valid');
+  return i18n.t('checkIn.message.checkedIn', {
+    time: formatDateTime(entry.checkedInAt),
+    name: entry.checkedInByName ?? i18n.t('checkIn.formerOfficial'),
+  });
+}

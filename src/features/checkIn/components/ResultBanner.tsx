@@ -1,0 +1,97 @@
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import History from 'lucide-react-native/icons/history';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { Typography } from '@/shared/components/Typography';
+import { borderRadii, type ColorToken, colorTokens, getTint, spacingScale } from '@/shared/theme';
+
+export type ResultType =
+  | 'valid'
+  | 'checked_in'
+  | 'already_checked_in'
+  | 'not_confirmed'
+  | 'not_listed'
+  | 'other_event'
+  | 'unreadable';
+
+type Feedback = { icon: LucideIcon; color: ColorToken; playHaptic: () => Promise<void> };
+
+const FEEDBACK_BY_TYPE: Record<ResultType, Feedback> = {
+  valid: {
+    icon: CircleCheck,
+    color: 'success',
+    playHaptic: () => notificationAsync(NotificationFeedbackType.Success),
+  },
+  checked_in: {
+    icon: UserRoundCheck,
+    color: 'success',
+    playHaptic: () => notificationAsync(NotificationFeedbackType.Success),
+  },
+  already_checked_in: {
+    icon: History,
+    color: 'warning',
+    playHaptic: () => notificationAsync(NotificationFeedbackType.Warning),
+  },
+  not_confirmed: {
+    icon: CircleX,
+    color: 'danger',
+    playHaptic: () => notificationAsync(NotificationFeedbackType.Error),
+  },
+  not_listed: {
+    icon: SearchX,
+    color: 'danger',
+    playHaptic: () => notificationAsync(NotificationFeedbackType.Error),
+  },
+  other_event: { icon: CalendarX, color: 'violet', playHaptic: () => impactAsync(ImpactFeedbackStyle.Heavy) },
+  unreadable: { icon: ScanSearch, color: 'blue', playHaptic: () => impactAsync(ImpactFeedbackStyle.Light) },
+};
+
+type Props = { type: ResultType; message: string };
+
+/** Reports each new `type` by color, icon, text, haptic and screen reader announcement. */
+export function ResultBanner({ type, message }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { icon: Icon, color, playHaptic } = FEEDBACK_BY_TYPE[type];
+  const title = t(`checkIn.result.${type}`);
+  // A solid background tells a recorded check-in from a valid entry that still needs one.
+  const isSolid = type === 'checked_in';
+
+  useEffect(() => {
+    void playHaptic();
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [playHaptic, title]);
+
+  return (
+    <View style={[styles.banner, { backgroundColor: isSolid ? colorTokens[color] : getTint(color) }]}>
+      <Icon size={32} color={colorTokens[isSolid ? 'onAccent' : color]} />
+      <View style={styles.text}>
+        <Typography role="heading" variant="heading" color={isSolid ? 'onAccent' : color}>
+          {title}
+        </Typography>
+        <Typography variant="small" color={isSolid ? 'onAccent' : 'text'}>
+          {message}
+        </Typography>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.md,
+    padding: spacingScale.lg,
+    borderRadius: borderRadii.large,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,2 @@
+export { useCheckInListPurge } from './hooks/useCheckInListPurge';
+export { encodePass } from './passCode';

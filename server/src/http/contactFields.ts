@@ -4,7 +4,7 @@ import { z } from 'zod';
 const MAX_CONTACT_LENGTH = 254;
 const KANNADA_ZERO_CODE_POINT = 0x0ce6;
 
-function convertKannadaDigits(text: string): string {
+export function convertKannadaDigits(text: string): string {
   return text.replace(/[೦-೯]/g, (digit) => String(digit.charCodeAt(0) - KANNADA_ZERO_CODE_POINT));
 }
 

@@ -1,5 +1,6 @@
 import type { PoolClient } from 'pg';
 
+import { assignNextChestNumbers } from '../entryLists/chestNumberQueries.js';
 import { insertNotifications, type NotificationDraft } from '../notifications/outbox.js';
 import type { LockedEntry } from './locking.js';
 import { ALLOWED_TRANSITIONS, isActiveStatus } from './statuses.js';
@@ -12,7 +13,10 @@ import {
 
 type EntryReference = Pick<LockedEntry, 'id' | 'skaterId' | 'clubId' | 'ownerUserId' | 'eventTitle'>;
 
-/** The only function that changes an entry's status. It also writes the history, notifications and refunds. */
+/**
+ * The only function that changes an entry's status. It also writes the history, notifications, refunds and chest
+ * numbers.
+ */
 export async function transitionEntries(
   client: PoolClient,
   entries: LockedEntry[],
@@ -30,6 +34,10 @@ export async function transitionEntries(
   const entryIds = entries.map((entry) => entry.id);
   await updateEntryStatuses(client, entryIds, change);
   if (!isActiveStatus(change.status)) await insertEntryRefunds(client, entryIds, change.changedAt);
+  if (change.status === 'confirmed') {
+    const eventIds = entries.map((entry) => entry.eventId);
+    await assignNextChestNumbers(client, eventIds);
+  }
   await recordStatusChange(client, entries, change);
 }
 

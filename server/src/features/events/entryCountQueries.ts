@@ -3,21 +3,19 @@ import sql from 'sql-template-tag';
 import { type Queryable, queryRow } from '../../database/query.js';
 import type { EventEntryCounts } from './schemas.js';
 
+export const STATUS_COUNT_COLUMNS = sql`
+  count(*) FILTER (WHERE status = 'pending_payment') AS pending_payment,
+  count(*) FILTER (WHERE status = 'pending_club') AS pending_club,
+  count(*) FILTER (WHERE status = 'confirmed') AS confirmed,
+  count(*) FILTER (WHERE status = 'rejected') AS rejected,
+  count(*) FILTER (WHERE status = 'withdrawn') AS withdrawn,
+  count(*) FILTER (WHERE status = 'cancelled') AS cancelled`;
+
 export function countEntriesByStatus(
   database: Queryable,
   eventId: string,
 ): Promise<EventEntryCounts['countsByStatus']> {
-  return queryRow(
-    database,
-    sql`
-      SELECT count(*) FILTER (WHERE status = 'pending_payment') AS pending_payment,
-        count(*) FILTER (WHERE status = 'pending_club') AS pending_club,
-        count(*) FILTER (WHERE status = 'confirmed') AS confirmed,
-        count(*) FILTER (WHERE status = 'rejected') AS rejected,
-        count(*) FILTER (WHERE status = 'withdrawn') AS withdrawn,
-        count(*) FILTER (WHERE status = 'cancelled') AS cancelled
-      FROM entries WHERE event_id = ${eventId}`,
-  );
+  return queryRow(database, sql`SELECT ${STATUS_COUNT_COLUMNS} FROM entries WHERE event_id = ${eventId}`);
 }
 
 /** Returns the paise of the event's successful payments that have no refund row yet. */

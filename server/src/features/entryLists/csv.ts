@@ -1,0 +1,21 @@
+import { stringify } from 'csv-stringify/sync';
+
+import { EXPORT_LABELS, type ExportLabel } from '../../locales/exports.js';
+import type { Language } from '../../locales/language.js';
+
+type Cell = string | number | null;
+
+/** The cell of each column, keyed by the column's heading, in column order. */
+export type CsvColumns<Row> = Partial<Record<ExportLabel, (row: Row, language: Language) => Cell>>;
+
+export function getLabel(label: ExportLabel, language: Language): string {
+  return EXPORT_LABELS[label][language];
+}
+
+export function buildCsv<Row>(rows: Row[], columns: CsvColumns<Row>, language: Language): string {
+  const headings = (Object.keys(columns) as ExportLabel[]).map((label) => getLabel(label, language));
+  const cellGetters = Object.values(columns);
+  const records = rows.map((row) => cellGetters.map((getCell) => getCell(row, language)));
+  // Excel reads UTF-8 only after a byte order mark, and evaluates a cell that starts with =, +, - or @.
+  return stringify([headings, ...records], { bom: true, escape_formulas: true, record_delimiter: 'windows' });
+}

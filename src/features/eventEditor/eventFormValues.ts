@@ -2,6 +2,7 @@ import { utc } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 
 import type { Attachment, EntryCategory, Event, Level, NewEvent } from '@/core/api/types';
+import { parseInteger } from '@/core/forms/integerFields';
 import {
   buildInstant,
   countDaysBetween,
@@ -10,7 +11,7 @@ import {
   getAssociationTime,
 } from '@/shared/formatting/dates';
 
-import { formatFeeInput, parseFee, parseInteger } from './numberFields';
+import { formatFeeInput, parseFee } from './numberFields';
 
 /** Relative to the event's first day, so that the schedule follows a postponed or copied event. */
 export type ScheduleItem = { dayOffset: number; time: string; title: string };

@@ -21,22 +21,3 @@ export function validateFee({ value }: { value: string }): string | undefined {
   if (amountPaise <= MAX_FEE_PAISE) return undefined;
   return i18n.t('eventEditor.form.feeTooHigh', { limit: formatRupees(MAX_FEE_PAISE) });
 }
-
-/** Returns `undefined` unless `text` consists of digits. */
-export function parseInteger(text: string): number | undefined {
-  const digits = convertKannadaDigits(text).trim();
-  return /^\d+$/.test(digits) ? Number(digits) : undefined;
-}
-
-export function createIntegerValidator(
-  minValue: number,
-  maxValue: number,
-  { isOptional = false } = {},
-): (field: { value: string }) => string | undefined {
-  return ({ value }) => {
-    if (isOptional && !value.trim()) return undefined;
-    const integer = parseInteger(value);
-    if (integer !== undefined && integer >= minValue && integer <= maxValue) return undefined;
-    return i18n.t('eventEditor.form.integerRange', { minValue, maxValue });
-  };
-}

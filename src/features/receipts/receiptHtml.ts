@@ -1,11 +1,16 @@
 import type { Entry, EntryPayment, PublicConfig } from '@/core/api/types';
 import { getCategoryName } from '@/core/formatting/categories';
 import { i18n } from '@/core/i18n/i18n';
-import { formatFullDate, formatTime, getAssociationDate } from '@/shared/formatting/dates';
+import {
+  formatFullDate,
+  formatFullDateRange,
+  formatTime,
+  getAssociationDate,
+} from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
 import { formatContact, joinDetails } from '@/shared/formatting/text';
+import { html, type Markup } from '@/shared/printing/markup';
 
-import { html, type Markup } from './markup';
 import { RECEIPT_STYLES } from './receiptStyles';
 
 type Association = Pick<PublicConfig, 'associationName' | 'supportContact'>;
@@ -37,8 +42,7 @@ export function buildReceiptHtml(entry: Entry, association: Association | undefi
 }
 
 function buildEntrySection(entry: Entry): Markup {
-  const { title, venue, startDate, endDate } = entry.event;
-  const dates = [...new Set([startDate, endDate])].map(formatFullDate).join(' – ');
+  const { title, venue } = entry.event;
   const categoryLines = entry.categories.map((category) => html`<div>${getCategoryName(category)}</div>`);
   const rows = [
     buildRow(i18n.t('receipts.status'), i18n.t(`common.entryStatus.${entry.statusCause ?? entry.status}`)),
@@ -54,7 +58,7 @@ function buildEntrySection(entry: Entry): Markup {
   ];
   return html`<section>
     <h2>${title}</h2>
-    <p>${joinDetails([dates, venue])}</p>
+    <p>${joinDetails([formatFullDateRange(entry.event), venue])}</p>
     <table>
       ${rows}
     </table>

@@ -1,8 +1,6 @@
+import { html, PRINT_FONT_FAMILIES } from '@/shared/printing/markup';
 import { colorTokens } from '@/shared/theme';
 
-import { html } from './markup';
-
-// System fonts only, so that printing loads nothing: Android ships Noto Sans Kannada, and iOS Kannada Sangam MN.
 // The margin is the body's padding, because iOS ignores the margin of @page.
 export const RECEIPT_STYLES = html`<style>
   @page {
@@ -12,13 +10,7 @@ export const RECEIPT_STYLES = html`<style>
     margin: 0;
     padding: 36px;
     color: ${colorTokens.onAccent};
-    font:
-      14px/1.6 -apple-system,
-      Roboto,
-      'Noto Sans',
-      'Noto Sans Kannada',
-      'Kannada Sangam MN',
-      sans-serif;
+    font: 14px/1.6 ${PRINT_FONT_FAMILIES};
     overflow-wrap: break-word;
     -webkit-print-color-adjust: exact;
   }

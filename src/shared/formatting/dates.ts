@@ -56,6 +56,11 @@ export function formatFullDate(date: string): string {
   return formatDatePattern(date, 'd MMM yyyy');
 }
 
+/** `12 Feb 2027 – 14 Feb 2027`, or one date for a single day. */
+export function formatFullDateRange({ startDate, endDate }: { startDate: string; endDate: string }): string {
+  return [...new Set([startDate, endDate])].map(formatFullDate).join(' – ');
+}
+
 /** `12 Feb`, with the year when it is not the current one. */
 export function formatShortDate(date: string): string {
   return isInCurrentYear(date) ? formatDatePattern(date, 'd MMM') : formatFullDate(date);

@@ -30,3 +30,12 @@ export function getInitials(fullName: string): string {
     letters.length === 1 || containsKannada(fullName) ? [letters[0]] : [letters[0], letters.at(-1)];
   return initials.join('').toUpperCase();
 }
+
+// At four bytes a character, the name stays within a file system's 255 bytes.
+const MAX_FILE_NAME_LENGTH = 60;
+
+/** `Entries-State-Open-2027.csv`. Only the letters and digits of `title` are kept, in any script. */
+export function buildFileName(title: string, extension: string): string {
+  const words = title.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return `${[...words.join('-')].slice(0, MAX_FILE_NAME_LENGTH).join('')}.${extension}`;
+}

@@ -6,6 +6,7 @@ import type { PendingEntry } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { formatAgeGroup, getCategoryName } from '@/core/formatting/categories';
 import { i18n } from '@/core/i18n/i18n';
+import { ClubEntryListsRow } from '@/features/entryList';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
@@ -84,7 +85,17 @@ export function EntryQueue({ clubId, search }: ClubListFilters): ReactElement {
             message={t('approvals.entries.empty.message')}
           />
         }
-        footer={!search && !query.hasNextPage && <ReminderSection clubId={clubId} query={openEventsQuery} />}
+        footer={
+          !search &&
+          !query.hasNextPage && (
+            <>
+              <ListGroup>
+                <ClubEntryListsRow clubId={clubId} />
+              </ListGroup>
+              <ReminderSection clubId={clubId} query={openEventsQuery} />
+            </>
+          )
+        }
       />
       <DecisionBar
         queueName="entries"

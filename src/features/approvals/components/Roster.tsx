@@ -4,8 +4,9 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Member } from '@/core/api/types';
+import type { Club, Member } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
+import { RosterExportRow } from '@/features/entryList';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
@@ -15,9 +16,9 @@ import { MemberRow } from './MemberRow';
 import { RemovalSheet } from './RemovalSheet';
 import { type ClubListFilters, useRosterQuery } from '../hooks/clubQueries';
 
-type Props = ClubListFilters & { memberCount: number | undefined; canRemove: boolean };
+type Props = ClubListFilters & { club: Club | undefined; canRemove: boolean };
 
-export function Roster({ clubId, search, memberCount, canRemove }: Props): ReactElement {
+export function Roster({ clubId, search, club, canRemove }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useRosterQuery({ clubId, search });
   const [isEditing, setIsEditing] = useState(false);
@@ -27,9 +28,9 @@ export function Roster({ clubId, search, memberCount, canRemove }: Props): React
     onPress: () => setIsEditing(!isEditing),
   };
   const heading =
-    search || memberCount === undefined
+    search || !club
       ? t('approvals.roster.heading')
-      : t('approvals.roster.memberCount', { count: memberCount });
+      : t('approvals.roster.memberCount', { count: club.memberCount });
 
   return (
     <>
@@ -46,6 +47,7 @@ export function Roster({ clubId, search, memberCount, canRemove }: Props): React
                 subtitle={t('approvals.contact.summary')}
                 onPress={() => router.push(`/clubs/${clubId}/contact`)}
               />
+              {club && club.memberCount > 0 && <RosterExportRow club={club} />}
             </ListGroup>
           )
         }

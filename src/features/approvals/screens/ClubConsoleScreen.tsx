@@ -82,9 +82,7 @@ export function ClubConsoleScreen(): ReactElement {
         />
       )}
       {tab === 'entries' && <EntryQueue key={clubId} clubId={clubId} search={search} />}
-      {tab === 'roster' && (
-        <Roster clubId={clubId} search={search} memberCount={club?.memberCount} canRemove={canDecide} />
-      )}
+      {tab === 'roster' && <Roster clubId={clubId} search={search} club={club} canRemove={canDecide} />}
     </Screen>
   );
 }

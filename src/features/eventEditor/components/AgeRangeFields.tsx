@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AgeGroup } from '@/core/api/types';
 import { MAX_SKATER_AGE } from '@/core/formatting/categories';
+import { createIntegerValidator, parseInteger } from '@/core/forms/integerFields';
 import { withFieldGroup } from '@/core/forms/useAppForm';
 import { spacingScale } from '@/shared/theme';
 
-import { createIntegerValidator, parseInteger } from '../numberFields';
 
 /** A blank `maxAge` means no upper bound. */
 type AgeRange = { minAge: string; maxAge: string };

@@ -2,12 +2,13 @@ import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import { useTranslation } from 'react-i18next';
 
 import { useConfigQuery } from '@/core/api/referenceQueries';
+import { createIntegerValidator } from '@/core/forms/integerFields';
 import { withForm } from '@/core/forms/useAppForm';
 import { Section } from '@/shared/components/SectionHeading';
 
 import { MAX_CATEGORY_COUNT } from '../categories';
 import { EMPTY_EVENT_VALUES } from '../eventFormValues';
-import { createIntegerValidator, validateFee } from '../numberFields';
+import { validateFee } from '../numberFields';
 
 const validateCategoryLimit = createIntegerValidator(1, MAX_CATEGORY_COUNT, { isOptional: true });
 

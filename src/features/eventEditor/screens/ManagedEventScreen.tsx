@@ -1,10 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent, QuerySectionContent } from '@/core/components/QueryContent';
 import { useEventQuery } from '@/features/events';
 import { InlineAlert } from '@/shared/components/InlineAlert';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Section } from '@/shared/components/SectionHeading';
@@ -41,6 +44,14 @@ export function ManagedEventScreen(): ReactElement {
                       <EntryCountsCard counts={counts} isCancelled={event.status === 'cancelled'} />
                     )}
                   </QuerySectionContent>
+                  <ListGroup>
+                    <ListRow
+                      icon={ListOrdered}
+                      title={t('entryList.title')}
+                      subtitle={t('entryList.organizerSummary')}
+                      onPress={() => router.push(`/events/${eventId}/entry-list`)}
+                    />
+                  </ListGroup>
                 </Section>
               )}
               <EventActionList event={event} onOpenSheet={setSheetAction} />

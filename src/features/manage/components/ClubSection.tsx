@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClubEntryListsRow } from '@/features/entryList';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/SectionHeading';
@@ -21,6 +22,7 @@ export function ClubSection({ clubId, clubName }: { clubId: string; clubName: st
           subtitle={t('manage.club.approvalsHint')}
           onPress={() => router.push(`/clubs/${clubId}/console?tab=entries`)}
         />
+        <ClubEntryListsRow clubId={clubId} />
         <ListRow
           icon={Users}
           title={t('manage.club.roster')}

@@ -1,15 +1,13 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Overview, RoleGrant } from '@/core/api/types';
 import { Card } from '@/shared/components/Card';
+import { FigureRow } from '@/shared/components/FigureRow';
 import { RinkIllustration } from '@/shared/components/RinkIllustration';
 import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
-import { Typography } from '@/shared/components/Typography';
-import { formatCount } from '@/shared/formatting/numbers';
-import { spacingScale } from '@/shared/theme';
 
 type Props = { grants: RoleGrant[]; overview: Overview; isOrganizer: boolean };
 
@@ -36,22 +34,13 @@ export function ScopeSummary({ grants, overview: { statistics, queues }, isOrgan
           <StatusChip key={role} icon={ShieldCheck} color="accent" label={t(`common.role.${role}`)} />
         ))}
       </ChipRow>
-      <View style={styles.figures}>
-        {figures.map(([name, count]) => (
-          <View key={name} accessible style={styles.figure}>
-            <Typography variant="title">{formatCount(count)}</Typography>
-            <Typography variant="caption" color="secondaryText">
-              {t(`manage.figures.${name}`, { count })}
-            </Typography>
-          </View>
-        ))}
-      </View>
+      <FigureRow
+        figures={figures.map(([name, count]) => ({ label: t(`manage.figures.${name}`, { count }), count }))}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   rink: { position: 'absolute', top: -96, right: -96 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.sm },
-  figure: { flexGrow: 1, minWidth: '30%' },
 });

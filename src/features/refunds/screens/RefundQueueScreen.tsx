@@ -11,6 +11,7 @@ import { SearchField } from '@/shared/components/SearchField';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 import { navigateBack } from '@/shared/navigation';
 
+import { RefundExportButton } from '../components/RefundExportButton';
 import { RefundRow } from '../components/RefundRow';
 import { RefundSheet } from '../components/RefundSheet';
 import { RefundTotalCard } from '../components/RefundTotalCard';
@@ -24,7 +25,11 @@ export function RefundQueueScreen(): ReactElement {
   const { data: total } = useRefundTotalQuery();
 
   return (
-    <Screen title={t('refunds.title')} updatedAt={query.dataUpdatedAt}>
+    <Screen
+      title={t('refunds.title')}
+      updatedAt={query.dataUpdatedAt}
+      action={Boolean(total?.refundCount) && <RefundExportButton />}
+    >
       {(search || total?.refundCount !== 0) && (
         <SearchField placeholder={t('refunds.searchPlaceholder')} onChangeText={setSearchText} />
       )}

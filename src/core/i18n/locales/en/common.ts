@@ -48,6 +48,7 @@ export const common = {
     required: 'This is required',
     length: 'Use {{minLength}} to {{maxLength}} characters',
     maxLength: 'Use no more than {{maxLength}} characters',
+    integerRange: 'Enter a number from {{minValue}} to {{maxValue}}',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered here has not been saved.',
     discard: 'Discard',

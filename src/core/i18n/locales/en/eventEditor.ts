@@ -95,7 +95,6 @@ export const eventEditor = {
     feeInvalid: 'Enter an amount such as 750 or 99.50',
     feeTooHigh: 'The fee can be at most {{limit}}',
     categoryLimitHint: 'Leave it empty for no limit.',
-    integerRange: 'Enter a number from {{minValue}} to {{maxValue}}',
     removeItem: 'Remove {{name}}',
     copyNotice: 'Everything is copied except the dates and documents.',
     publishedNotice:

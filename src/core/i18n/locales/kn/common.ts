@@ -45,6 +45,7 @@ export const common: Translations<typeof englishCommon> = {
     required: 'ಇದು ಕಡ್ಡಾಯ',
     length: '{{minLength}} ರಿಂದ {{maxLength}} ಅಕ್ಷರಗಳನ್ನು ಬಳಸಿ',
     maxLength: 'ಗರಿಷ್ಠ {{maxLength}} ಅಕ್ಷರಗಳನ್ನು ಬಳಸಿ',
+    integerRange: '{{minValue}} ರಿಂದ {{maxValue}} ರವರೆಗಿನ ಸಂಖ್ಯೆ ನಮೂದಿಸಿ',
     discardTitle: 'ಬದಲಾವಣೆಗಳನ್ನು ಕೈಬಿಡಬೇಕೇ?',
     discardMessage: 'ನೀವು ಇಲ್ಲಿ ನಮೂದಿಸಿದ್ದನ್ನು ಇನ್ನೂ ಉಳಿಸಿಲ್ಲ.',
     discard: 'ಕೈಬಿಡಿ',

@@ -98,7 +98,6 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
     feeInvalid: '750 ಅಥವಾ 99.50 ರಂತಹ ಮೊತ್ತ ನಮೂದಿಸಿ',
     feeTooHigh: 'ಶುಲ್ಕ ಗರಿಷ್ಠ {{limit}} ಇರಬಹುದು',
     categoryLimitHint: 'ಮಿತಿ ಬೇಡವಾದರೆ ಖಾಲಿ ಬಿಡಿ.',
-    integerRange: '{{minValue}} ರಿಂದ {{maxValue}} ರವರೆಗಿನ ಸಂಖ್ಯೆ ನಮೂದಿಸಿ',
     removeItem: '{{name}} ತೆಗೆದುಹಾಕಿ',
     copyNotice: 'ದಿನಾಂಕಗಳು ಮತ್ತು ದಾಖಲೆಗಳ ಹೊರತು ಎಲ್ಲವನ್ನೂ ನಕಲಿಸಲಾಗಿದೆ.',
     publishedNotice:

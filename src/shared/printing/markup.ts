@@ -1,4 +1,4 @@
-/** HTML that is safe to embed. Only `html` creates it. */
+/** HTML that is safe to embed. `html` creates it from text. */
 export type Markup = { source: string };
 
 type Content = string | Markup | Content[] | false | null | undefined;
@@ -14,3 +14,8 @@ function renderContent(content: Content): string {
 export function html(literals: TemplateStringsArray, ...contents: Content[]): Markup {
   return { source: literals.map((literal, index) => literal + renderContent(contents[index])).join('') };
 }
+
+/** System fonts only, so that printing loads nothing: Android ships Noto Sans Kannada, and iOS Kannada Sangam MN. */
+export const PRINT_FONT_FAMILIES: Markup = {
+  source: "-apple-system, Roboto, 'Noto Sans', 'Noto Sans Kannada', 'Kannada Sangam MN', sans-serif",
+};

@@ -1,0 +1,1 @@
+export { EnteredEventListScreen as default } from '@/features/entryList/screens/EnteredEventListScreen';

@@ -1,0 +1,1 @@
+export { EntryListScreen as default } from '@/features/entryList/screens/EntryListScreen';

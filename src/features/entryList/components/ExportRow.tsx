@@ -1,0 +1,20 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { ListRow } from '@/shared/components/ListRow';
+import { colorTokens } from '@/shared/theme';
+
+type Props = ComponentProps<typeof ListRow> & { isLoading: boolean };
+
+/** An export is downloaded, so `changesData` disables it offline like a write. */
+export function ExportRow({ isLoading, disabled, ...rowProps }: Props): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      changesData
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      action={isLoading && <ActivityIndicator aria-hidden color={colorTokens.accent} />}
+    />
+  );
+}

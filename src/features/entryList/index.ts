@@ -1,0 +1,2 @@
+export { ClubEntryListsRow } from './components/ClubEntryListsRow';
+export { RosterExportRow } from './components/RosterExportRow';

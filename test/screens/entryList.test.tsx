@@ -1,0 +1,110 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { enterText, press } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { server } from '../support/server';
+
+const BYTE_ORDER_MARK = [0xef, 0xbb, 0xbf];
+
+/** In "State Open", Ananya Rao of Mysuru Wheelers is confirmed and Esha Murthy waits for Udupi Rollers. */
+async function createTwoClubFixture() {
+  const fixture = await server.call('createEntryListFixture', { title: 'State Open' });
+  const otherClub = await server.call('createClub', { name: 'Udupi Rollers' });
+  await server.call('createListedEntry', fixture.club, fixture.event, { fullName: 'Ananya Rao' });
+  await server.call('createListedEntry', otherClub, fixture.event, {
+    fullName: 'Esha Murthy',
+    isUndecided: true,
+  });
+  return fixture;
+}
+
+function renderEntryList({ official, event }) {
+  return renderApp({ user: official, path: `/events/${event.id}/entry-list` });
+}
+
+async function waitForSharedFile(shareFile) {
+  await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(1));
+  return shareFile.mock.lastCall[0];
+}
+
+function decodeText({ bytes }) {
+  return Buffer.from(bytes).toString();
+}
+
+it('assigns chest numbers, and then finds a skater by number', async () => {
+  await renderEntryList(await createTwoClubFixture());
+
+  await press(/Assign chest numbers/);
+  await enterText('Starting number', '214');
+  await press('Assign 214 to 214');
+  await screen.findByLabelText('Chest number 214');
+  await enterText('Name, club or chest number', '214');
+
+  await waitFor(() => expect(screen.queryByText('Esha Murthy')).toBeNull());
+  expect(await screen.findByText('Ananya Rao')).toBeOnTheScreen();
+});
+
+it('leads from a club that has not decided to its waiting entries', async () => {
+  await renderEntryList(await createTwoClubFixture());
+
+  await press(/Totals/);
+  await press(/1 entry waiting/);
+
+  await screen.findByLabelText('Clear filter: Udupi Rollers');
+  expect(await screen.findByText('Esha Murthy')).toBeOnTheScreen();
+  expect(screen.queryByText('Ananya Rao')).toBeNull();
+});
+
+it('shares the filtered entries as CSV, with the byte order mark', async () => {
+  const { services } = await renderEntryList(await createTwoClubFixture());
+
+  await press('Filter: Club');
+  await press('Udupi Rollers', 'radio');
+  await press('Export');
+  await press(/Spreadsheet/);
+
+  const file = await waitForSharedFile(services.fileService.shareCsv);
+  expect(file.fileName).toBe('Entry-list-State-Open.csv');
+  expect([...file.bytes.slice(0, 3)]).toEqual(BYTE_ORDER_MARK);
+  expect(decodeText(file).match(/Ananya Rao|Esha Murthy/g)).toEqual(['Esha Murthy']);
+});
+
+it('shares the confirmed skaters as a start list', async () => {
+  const { services } = await renderEntryList(await createTwoClubFixture());
+
+  await press('Export');
+  await press(/Start list/);
+
+  const { html, fileName } = await waitForSharedFile(services.fileService.sharePdf);
+  expect(fileName).toBe('Start-list-State-Open.pdf');
+  expect(html.match(/Ananya Rao|Esha Murthy/g)).toEqual(['Ananya Rao']);
+});
+
+it('shows a club admin their own skaters, without the organizer’s actions', async () => {
+  const { clubAdmin } = await createTwoClubFixture();
+  await renderApp({ user: clubAdmin, path: '/manage' });
+
+  await press(/Entry lists/);
+  await press(/State Open/);
+
+  expect(await screen.findByText('Ananya Rao')).toBeOnTheScreen();
+  expect(screen.queryByText(/Esha Murthy|Assign chest numbers|Scan a pass/)).toBeNull();
+});
+
+it('shares the roster from the club console', async () => {
+  const { clubAdmin, club } = await createTwoClubFixture();
+  const { services } = await renderApp({ user: clubAdmin, path: `/clubs/${club.id}/console?tab=roster` });
+
+  await press(/Export roster/);
+
+  expect(decodeText(await waitForSharedFile(services.fileService.shareCsv))).toContain('Ananya Rao');
+});
+
+it('shares the refund queue', async () => {
+  await server.call('createRefundFixture', { skater: { fullName: 'Ananya Rao' } });
+  const { services } = await renderApp({ user: await server.call('createStateAdmin'), path: '/refunds' });
+
+  await press('Export refunds');
+
+  expect(decodeText(await waitForSharedFile(services.fileService.shareCsv))).toContain('Ananya Rao');
+});

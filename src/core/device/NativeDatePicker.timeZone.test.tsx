@@ -36,3 +36,19 @@ it.each([0, 23])('returns the calendar date that was picked at local hour %i', (
 it('lets Android select a date before 1970', () => {
   expect(renderPicker().props.minimumDate.getTime()).toBeLessThan(new Date(1962, 5, 15).getTime());
 });
+
+it('keeps the callbacks of Android’s open dialog across a re-render', () => {
+  const { onValueChange } = renderPicker().props;
+
+  screen.rerender(
+    <NativeDatePicker
+      title="Date of birth"
+      mode="date"
+      value="2015-01-02"
+      onConfirm={jest.fn()}
+      onClose={jest.fn()}
+    />,
+  );
+
+  expect(screen.UNSAFE_getByType('DateTimePicker').props.onValueChange).toBe(onValueChange);
+});

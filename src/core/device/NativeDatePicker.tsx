@@ -33,15 +33,13 @@ export function NativeDatePicker(props: DatePickerProps): ReactElement {
     maximumDate: maximumDate ? parseISO(`${maximumDate}T23:59`) : undefined,
   };
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        onValueChange={(_event, date) => confirmSelection(date)}
-        onDismiss={onClose}
-      />
-    );
-  }
+  // Android's dialog returns to `value` whenever a callback changes, so a re-render must not replace them.
+  const [androidCallbacks] = useState(() => ({
+    onValueChange: (_event: unknown, date: Date) => confirmSelection(date),
+    onDismiss: onClose,
+  }));
+
+  if (Platform.OS === 'android') return <DateTimePicker {...pickerProps} {...androidCallbacks} />;
   return (
     <BottomSheet title={title} onClose={onClose}>
       <DateTimePicker

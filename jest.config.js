@@ -26,6 +26,9 @@ const screenTestOptions = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which halves the speed of a two-core machine.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '2GB',
   projects: [
     defineProject('ios', 'ios', ['test/acceptance/**/*.test.tsx'], screenTestOptions),
     defineProject('android', 'android', ['test/{acceptance,screens}/**/*.test.tsx'], screenTestOptions),

@@ -45,9 +45,7 @@ describe('a request without a response', () => {
     const timeoutSpy = jest.spyOn(AbortSignal, 'timeout').mockReturnValue(timeoutController.signal);
     const phone = createPhone();
     const sendRequest = phone.services.fetch.getMockImplementation();
-    phone.services.fetch.mockImplementation(
-      (_request, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
-    );
+    phone.holdRequests();
     await renderApp({ user: await server.call('createUser'), phone, path: '/events' });
     await screen.findByRole('progressbar');
 

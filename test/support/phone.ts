@@ -47,5 +47,12 @@ export function createPhone() {
     act(() => listener({ isConnected: !isEnabled }));
   }
 
-  return { storage, network, services, setAirplaneMode };
+  /** Leaves each later request without a response until it is aborted. */
+  function holdRequests() {
+    services.fetch.mockImplementation(
+      (_request, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
+  }
+
+  return { storage, network, services, setAirplaneMode, holdRequests };
 }

@@ -25,7 +25,8 @@ CREATE TABLE skaters (
 CREATE INDEX ON skaters (owner_user_id);
 CREATE INDEX ON skaters (club_id, full_name, id);
 CREATE INDEX ON skaters (district_id);
-CREATE INDEX ON skaters (dob, lower(full_name));
+-- Repeats the name normalization of features/approvals/skaterSummaries.ts.
+CREATE INDEX ON skaters (dob, translate(lower(full_name), ' .''’-', ''));
 CREATE INDEX ON skaters (photo_file_id) WHERE photo_file_id IS NOT NULL;
 
 CREATE TABLE membership_requests (

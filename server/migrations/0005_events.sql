@@ -23,7 +23,8 @@ CREATE TABLE events (
   created_at timestamptz(3) NOT NULL,
   CHECK ((level = 'district') = (district_id IS NOT NULL))
 );
-CREATE INDEX ON events (start_date, id);
+-- With end_date, the list of upcoming events skips the past ones without reading their rows.
+CREATE INDEX ON events (start_date, id, end_date);
 CREATE INDEX ON events (end_date);
 CREATE INDEX ON events (district_id, start_date, id);
 

@@ -16,15 +16,15 @@ CREATE TABLE notifications (
 CREATE INDEX ON notifications (user_id, created_at, id);
 CREATE INDEX ON notifications (user_id) WHERE NOT read;
 
--- Notifications that await delivery to devices.
+-- Notifications that await delivery to devices. Delivery discards a row whose notification is gone; a foreign
+-- key would add one check per recipient to every broadcast.
 CREATE TABLE notification_outbox (
   notification_id uuid NOT NULL,
   user_id uuid NOT NULL,
   is_broadcast boolean NOT NULL,
   attempt_count integer NOT NULL DEFAULT 0,
   available_at timestamptz(3) NOT NULL,
-  PRIMARY KEY (notification_id, user_id),
-  FOREIGN KEY (notification_id, user_id) REFERENCES notifications ON DELETE CASCADE
+  PRIMARY KEY (notification_id, user_id)
 );
 CREATE INDEX ON notification_outbox (is_broadcast, available_at);
 
@@ -71,6 +71,14 @@ BEGIN
 END
 $$;
 
+-- Like insert_change_signal('staff', 'club_id'), with one row per club and statement.
+CREATE FUNCTION insert_club_signals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO change_signals (audience, scope_id) SELECT DISTINCT 'staff', club_id FROM changed_entries;
+  RETURN NULL;
+END
+$$;
+
 CREATE TRIGGER signal_user AFTER DELETE ON sessions
   FOR EACH ROW EXECUTE FUNCTION insert_change_signal('user', 'user_id');
 CREATE TRIGGER signal_user AFTER UPDATE OF read ON notifications
@@ -90,8 +98,8 @@ CREATE TRIGGER signal_club_staff AFTER UPDATE ON skaters
 CREATE TRIGGER signal_club_staff AFTER INSERT OR UPDATE ON membership_requests
   FOR EACH ROW EXECUTE FUNCTION insert_change_signal('staff', 'club_id');
 -- A new entry reaches its approvers as a notification.
-CREATE TRIGGER signal_club_staff AFTER UPDATE ON entries
-  FOR EACH ROW EXECUTE FUNCTION insert_change_signal('staff', 'club_id');
+CREATE TRIGGER signal_club_staff AFTER UPDATE ON entries REFERENCING NEW TABLE AS changed_entries
+  FOR EACH STATEMENT EXECUTE FUNCTION insert_club_signals();
 -- A trigger with a transition table can have only one event.
 CREATE TRIGGER signal_organizers_of_insert AFTER INSERT ON entries REFERENCING NEW TABLE AS changed_entries
   FOR EACH STATEMENT EXECUTE FUNCTION insert_organizer_signals();

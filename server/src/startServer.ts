@@ -3,7 +3,7 @@ import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
 
-import express, { type RequestHandler } from 'express';
+import type { RequestHandler } from 'express';
 
 import type { Dependencies } from './dependencies.js';
 import { startSignalRelay } from './features/notifications/signalRelay.js';
@@ -28,9 +28,7 @@ export async function startServer(
   dependencies: Dependencies,
   { port, middleware = [] }: Options,
 ): Promise<RunningServer> {
-  const httpServer = express()
-    .use([...middleware, createHttpApp(dependencies)])
-    .listen(port);
+  const httpServer = createHttpApp(dependencies, middleware).listen(port);
   await once(httpServer, 'listening');
   const stopJobs = scheduleJobs(dependencies);
   const stopSignalRelay = startSignalRelay(dependencies);

@@ -9,7 +9,7 @@
 import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 
-import { executeStatement } from './query.js';
+import { executeStatement, prepareStatement } from './query.js';
 
 /** Serializes the transactions that pass the same `name`, for rules that no single row can guard. */
 export async function lockName(client: PoolClient, name: string): Promise<void> {
@@ -23,9 +23,9 @@ export async function lockName(client: PoolClient, name: string): Promise<void> 
 export async function lockEventsShared(client: PoolClient, eventIds: string[]): Promise<void> {
   await executeStatement(
     client,
-    sql`
+    prepareStatement(sql`
       SELECT pg_advisory_xact_lock_shared(uuid_hash_extended(event_id, 0))
-      FROM (SELECT DISTINCT unnest(${eventIds}::uuid[]) AS event_id ORDER BY event_id) AS event_ids`,
+      FROM (SELECT DISTINCT unnest(${eventIds}::uuid[]) AS event_id ORDER BY event_id) AS event_ids`),
   );
 }
 

@@ -20,7 +20,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    options: '-c TimeZone=UTC',
+    // JIT compilation suits long analytic queries; an overestimated short one would wait for it.
+    options: '-c TimeZone=UTC -c jit=off',
     // Releases the locks of an instance that vanished without closing its connection.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types,

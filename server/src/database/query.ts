@@ -1,22 +1,41 @@
-import type { Pool, PoolClient, QueryResultRow } from 'pg';
-import sql, { type Sql } from 'sql-template-tag';
+import type { Pool, PoolClient, QueryConfig, QueryResultRow } from 'pg';
+import sql, { Sql } from 'sql-template-tag';
 
 import { RequestError } from '../http/RequestError.js';
 
 /** The pool for a single statement, or a client inside a transaction. */
 export type Queryable = Pool | PoolClient;
 
+type Statement = Sql | QueryConfig;
+
+const statementNamesByText = new Map<string, string>();
+
+/**
+ * Names a frequent statement, so that each connection parses it once and can reuse its plan. Connections keep
+ * every named statement, so its text must have a fixed number of variants. PostgreSQL can plan it without
+ * the parameter values, so its best plan must not depend on them, as that of an indexed search does.
+ */
+export function prepareStatement({ text, values }: Sql): QueryConfig {
+  const name = statementNamesByText.get(text) ?? `statement_${statementNamesByText.size}`;
+  statementNamesByText.set(text, name);
+  return { name, text, values };
+}
+
+function buildQueryConfig(statement: Statement): QueryConfig {
+  return statement instanceof Sql ? { text: statement.text, values: statement.values } : statement;
+}
+
 export async function queryRows<Row extends QueryResultRow>(
   database: Queryable,
-  statement: Sql,
+  statement: Statement,
 ): Promise<Row[]> {
-  const { rows } = await database.query<Row>(statement.text, statement.values);
+  const { rows } = await database.query<Row>(buildQueryConfig(statement));
   return rows;
 }
 
 export async function queryOptionalRow<Row extends QueryResultRow>(
   database: Queryable,
-  statement: Sql,
+  statement: Statement,
 ): Promise<Row | undefined> {
   const [row] = await queryRows<Row>(database, statement);
   return row;
@@ -25,7 +44,7 @@ export async function queryOptionalRow<Row extends QueryResultRow>(
 /** Returns the first row, and throws `not_found` when there is none. */
 export async function queryRow<Row extends QueryResultRow>(
   database: Queryable,
-  statement: Sql,
+  statement: Statement,
 ): Promise<Row> {
   const row = await queryOptionalRow<Row>(database, statement);
   if (!row) throw new RequestError('not_found');
@@ -38,7 +57,7 @@ export async function queryExists(database: Queryable, statement: Sql): Promise<
 }
 
 /** Returns the number of affected rows. */
-export async function executeStatement(database: Queryable, statement: Sql): Promise<number> {
-  const { rowCount } = await database.query(statement.text, statement.values);
+export async function executeStatement(database: Queryable, statement: Statement): Promise<number> {
+  const { rowCount } = await database.query(buildQueryConfig(statement));
   return rowCount ?? 0;
 }

@@ -1,4 +1,4 @@
-import express, { type Express } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 
 import type { Dependencies } from '../dependencies.js';
@@ -8,13 +8,14 @@ import { RequestError } from './RequestError.js';
 import { createRequestLogger } from './requestLogger.js';
 import { createPublicRouters, createSessionRouters } from './routers.js';
 
-export function createHttpApp(dependencies: Dependencies): Express {
+/** `middleware` runs before the API's own. */
+export function createHttpApp(dependencies: Dependencies, middleware: RequestHandler[] = []): Express {
   const { clock, logger, settings } = dependencies;
   const app = express();
   app.set('trust proxy', settings.trustedProxyCount);
   app.set('etag', false);
 
-  app.use(createRequestLogger(logger));
+  app.use([...middleware, createRequestLogger(logger)]);
   app.use(helmet());
   app.use((_req, res, next) => {
     // The app measures deadlines against the Date header, because a phone's clock can be wrong.

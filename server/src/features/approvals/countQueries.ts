@@ -18,7 +18,8 @@ export const CLUB_QUEUE_COLUMNS = sql`
 
 /** True when the user decides the requests of the club in `clubIdColumn`. */
 export function buildApproverCondition(clubIdColumn: Sql, userId: string): Sql {
-  return sql`${clubIdColumn} IN (SELECT club_id FROM club_approvers WHERE user_id = ${userId})`;
+  // With IN, the planner expects half of all clubs and reads every pending request.
+  return sql`${clubIdColumn} = ANY(ARRAY(SELECT club_id FROM club_approvers WHERE user_id = ${userId}))`;
 }
 
 /** Lists the clubs whose requests the user decides, by name, including those with empty queues. */

@@ -3,7 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildSkaterVisibility } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
-import { type Queryable, queryRows } from '../../database/query.js';
+import { prepareStatement, type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import { ENTRY_CATEGORIES_EXPRESSION } from '../entries/queries.js';
 import type { WithPhotoFileId } from '../files/signedUrls.js';
@@ -62,7 +62,7 @@ export async function listPendingEntries(
 ): Promise<Page<PendingEntryRow>> {
   const rows = await queryRows<PendingEntryRow>(
     database,
-    sql`
+    prepareStatement(sql`
       WITH queue AS (
         SELECT entries.id, events.title, events.start_date, skaters.full_name,
           ${ENTRY_SORT_KEY_EXPRESSION} AS sort_key, count(*) OVER (PARTITION BY events.id) AS event_entry_count
@@ -85,7 +85,7 @@ export async function listPendingEntries(
       JOIN entries ON entries.id = page.id
       LEFT JOIN skaters
         ON skaters.id = entries.skater_id AND skaters.deleted_at IS NULL AND ${buildSkaterVisibility(user)}
-      ORDER BY page.sort_key, page.id`,
+      ORDER BY page.sort_key, page.id`),
   );
   return buildPage(rows, limit, (entry) => entry.sortKey);
 }

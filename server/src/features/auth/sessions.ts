@@ -4,7 +4,12 @@ import { differenceInHours, subHours } from 'date-fns';
 import sql from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
-import { executeStatement, type Queryable, queryOptionalRow } from '../../database/query.js';
+import {
+  executeStatement,
+  prepareStatement,
+  type Queryable,
+  queryOptionalRow,
+} from '../../database/query.js';
 
 const MAX_IDLE_HOURS = 90 * 24;
 // last_used_at is written at most this often, so that a read request stays a read.
@@ -37,7 +42,7 @@ export async function resumeSession(
 ): Promise<SessionUser | undefined> {
   const session = await queryOptionalRow<SessionUser & { lastUsedAt: string }>(
     database,
-    sql`
+    prepareStatement(sql`
       SELECT sessions.user_id AS id, sessions.id AS "sessionId", sessions.last_used_at AS "lastUsedAt", scopes.*
       FROM sessions, LATERAL (
         SELECT
@@ -48,7 +53,7 @@ export async function resumeSession(
         FROM role_grants LEFT JOIN clubs ON clubs.id = role_grants.club_id
         WHERE role_grants.user_id = sessions.user_id
       ) AS scopes
-      WHERE token_hash = ${hashToken(token)} AND last_used_at > ${getSessionExpiryThreshold(now)}`,
+      WHERE token_hash = ${hashToken(token)} AND last_used_at > ${getSessionExpiryThreshold(now)}`),
   );
   if (!session) return undefined;
 

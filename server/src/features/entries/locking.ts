@@ -2,7 +2,7 @@ import type { PoolClient } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 
 import { lockEventsShared } from '../../database/locks.js';
-import { queryRows } from '../../database/query.js';
+import { prepareStatement, queryRows } from '../../database/query.js';
 import { RequestError } from '../../http/RequestError.js';
 import type { Entry } from './schemas.js';
 import { ACTIVE_ENTRY_CONDITION } from './statuses.js';
@@ -57,12 +57,12 @@ export function lockActiveEntriesOfSkater(
 function lockEntryRows(client: PoolClient, condition: Sql): Promise<LockedEntry[]> {
   return queryRows<LockedEntry>(
     client,
-    sql`
+    prepareStatement(sql`
       SELECT entries.id, entries.event_id AS "eventId", entries.skater_id AS "skaterId", entries.club_id AS "clubId",
         entries.status, entries.fee_paise AS "feePaise", entries.payment_deadline AS "paymentDeadline",
         entries.created_by AS "ownerUserId", events.title AS "eventTitle", events.reg_deadline AS "regDeadline",
         events.end_date AS "endDate"
       FROM entries JOIN events ON events.id = entries.event_id
-      WHERE ${condition} ORDER BY entries.id FOR NO KEY UPDATE OF entries`,
+      WHERE ${condition} ORDER BY entries.id FOR NO KEY UPDATE OF entries`),
   );
 }

@@ -4,7 +4,13 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildEntryVisibility } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
-import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
+import {
+  executeStatement,
+  prepareStatement,
+  type Queryable,
+  queryRow,
+  queryRows,
+} from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import { buildCategoriesExpression } from '../events/queries.js';
 import type { Skater } from '../skaters/schemas.js';
@@ -86,13 +92,13 @@ export async function listEntries(
     : sql`entries.created_by = ${user.id}`;
   const rows = await queryRows<Entry>(
     database,
-    sql`
+    prepareStatement(sql`
       SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES}
       WHERE ${scopeCondition}
         ${buildOptionalFilter(period, period === 'past' ? sql`events.end_date < ${today}` : sql`events.end_date >= ${today}`)}
         ${buildSearchFilter(search, sql`concat_ws(' ', events.title, skaters.full_name)`)}
         ${buildOptionalFilter(cursor, sql`(entries.created_at, entries.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
-      ORDER BY entries.created_at DESC, entries.id DESC LIMIT ${limit + 1}`,
+      ORDER BY entries.created_at DESC, entries.id DESC LIMIT ${limit + 1}`),
   );
   return buildPage(rows, limit, (entry) => entry.createdAt);
 }
@@ -100,7 +106,7 @@ export async function listEntries(
 export function getEntry(database: Queryable, entryId: string): Promise<Entry> {
   return queryRow<Entry>(
     database,
-    sql`SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES} WHERE entries.id = ${entryId}`,
+    prepareStatement(sql`SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES} WHERE entries.id = ${entryId}`),
   );
 }
 
@@ -155,7 +161,7 @@ export function listActiveEntrants(database: Queryable, eventId: string): Promis
 export async function insertEntry(client: PoolClient, entry: NewEntryRow): Promise<void> {
   await executeStatement(
     client,
-    sql`
+    prepareStatement(sql`
       INSERT INTO entries (
         id, event_id, skater_id, club_id, category_codes, status, fee_paise, payment_deadline, created_by,
         created_at, updated_at
@@ -163,6 +169,6 @@ export async function insertEntry(client: PoolClient, entry: NewEntryRow): Promi
       VALUES (
         ${entry.id}, ${entry.eventId}, ${entry.skaterId}, ${entry.clubId}, ${entry.categoryCodes}, ${entry.status},
         ${entry.feePaise}, ${entry.paymentDeadline}, ${entry.createdBy}, ${entry.createdAt}, ${entry.createdAt}
-      )`,
+      )`),
   );
 }

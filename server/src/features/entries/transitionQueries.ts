@@ -1,7 +1,7 @@
 import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 
-import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
+import { executeStatement, prepareStatement, type Queryable, queryRows } from '../../database/query.js';
 import type { EntryStatus, StatusCause } from './statuses.js';
 
 export type StatusChange = {
@@ -41,9 +41,9 @@ export async function insertHistoryRows(
 ): Promise<void> {
   await executeStatement(
     client,
-    sql`
+    prepareStatement(sql`
       INSERT INTO entry_history (entry_id, status, status_cause, actor_id, created_at)
-      SELECT unnest(${entryIds}::uuid[]), ${change.status}, ${change.cause}, ${change.actorId}, ${change.changedAt}`,
+      SELECT unnest(${entryIds}::uuid[]), ${change.status}, ${change.cause}, ${change.actorId}, ${change.changedAt}`),
   );
 }
 

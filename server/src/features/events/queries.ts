@@ -4,7 +4,13 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildEventManageability } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
-import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
+import {
+  executeStatement,
+  prepareStatement,
+  type Queryable,
+  queryRow,
+  queryRows,
+} from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import { replaceCategories } from './categoryQueries.js';
 import type { EntryCategory, Event, EventListQuery, EventStatus, EventSummary } from './schemas.js';
@@ -74,7 +80,7 @@ export async function listEvents(
   const [direction, comparison] = period === 'past' ? [sql`DESC`, sql`<`] : [sql`ASC`, sql`>`];
   const rows = await queryRows<EventSummary>(
     database,
-    sql`
+    prepareStatement(sql`
       SELECT ${EVENT_SUMMARY_COLUMNS} FROM events LEFT JOIN districts ON districts.id = events.district_id
       WHERE ${buildScopeCondition(user, query)} AND ${buildDateRangeCondition(query, today)}
         ${buildOptionalFilter(level, sql`events.level = ${level}`)}
@@ -82,7 +88,7 @@ export async function listEvents(
         ${buildOptionalFilter(discipline, sql`${discipline} = ANY(events.disciplines)`)}
         ${buildSearchFilter(search, sql`concat_ws(' ', events.title, events.venue, districts.name, districts.kannada_name)`)}
         ${buildOptionalFilter(cursor, sql`(events.start_date, events.id) ${comparison} (${cursor?.sortKey}, ${cursor?.id})`)}
-      ORDER BY events.start_date ${direction}, events.id ${direction} LIMIT ${limit + 1}`,
+      ORDER BY events.start_date ${direction}, events.id ${direction} LIMIT ${limit + 1}`),
   );
   return buildPage(rows, limit, (event) => event.startDate);
 }
@@ -90,13 +96,13 @@ export async function listEvents(
 export function getEvent(database: Queryable, eventId: string): Promise<EventRow> {
   return queryRow<EventRow>(
     database,
-    sql`
+    prepareStatement(sql`
       SELECT ${EVENT_SUMMARY_COLUMNS}, events.description, events.schedule, events.documents, events.version,
         events.max_categories_per_entry AS "maxCategoriesPerEntry", events.cancel_reason AS "cancelReason",
         events.created_by AS "createdBy",
         ${buildCategoriesExpression(sql`event_id = events.id AND NOT is_removed`)} AS categories
       FROM events LEFT JOIN districts ON districts.id = events.district_id
-      WHERE events.id = ${eventId}`,
+      WHERE events.id = ${eventId}`),
   );
 }
 

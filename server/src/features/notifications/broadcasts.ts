@@ -79,10 +79,11 @@ async function expandOldestBroadcast(client: PoolClient, createdAt: Date): Promi
   );
   if (!broadcast) return false;
 
+  // Every index on notifications is then written sequentially.
   const rowsQuery = sql`
     SELECT broadcasts.id, audience.user_id, type, target_type, target_id, NULL::uuid, parameters
     FROM (${buildAudienceQuery(broadcast)}) AS audience, broadcasts
-    WHERE broadcasts.id = ${broadcast.id}`;
+    WHERE broadcasts.id = ${broadcast.id} ORDER BY audience.user_id`;
   await insertNotificationRows(client, rowsQuery, { isBroadcast: true, createdAt });
   await executeStatement(client, sql`DELETE FROM broadcasts WHERE id = ${broadcast.id}`);
   return true;

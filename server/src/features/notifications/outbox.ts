@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { PoolClient } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { executeStatement } from '../../database/query.js';
+import { executeStatement, prepareStatement } from '../../database/query.js';
 import type { TemplateParameters } from '../../locales/language.js';
 import { NOTIFICATION_CATALOG, type NotificationType } from '../../locales/notifications/index.js';
 
@@ -56,7 +56,7 @@ export async function insertNotificationRows(
   const signalColumns = isBroadcast ? sql`'everyone', NULL::uuid` : sql`'user', user_id`;
   await executeStatement(
     client,
-    sql`
+    prepareStatement(sql`
       WITH inserted_notifications AS (
         INSERT INTO notifications (id, user_id, type, target_type, target_id, skater_id, parameters, created_at)
         SELECT *, ${createdAt}::timestamptz FROM (${rowsQuery}) AS notification_rows
@@ -66,6 +66,6 @@ export async function insertNotificationRows(
         SELECT DISTINCT ${signalColumns}, id FROM inserted_notifications
       )
       INSERT INTO notification_outbox (notification_id, user_id, is_broadcast, available_at)
-      SELECT id, user_id, ${isBroadcast}, ${createdAt} FROM inserted_notifications`,
+      SELECT id, user_id, ${isBroadcast}, ${createdAt} FROM inserted_notifications`),
   );
 }

@@ -1,7 +1,13 @@
 import sql, { type Sql } from 'sql-template-tag';
 
 import { buildOptionalFilter } from '../../database/filters.js';
-import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
+import {
+  executeStatement,
+  prepareStatement,
+  type Queryable,
+  queryRow,
+  queryRows,
+} from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import type { Language, TemplateParameters } from '../../locales/language.js';
 import type { NotificationType } from '../../locales/notifications/index.js';
@@ -40,11 +46,11 @@ export async function listNotifications(
 ): Promise<Page<NotificationRow>> {
   const rows = await queryRows<NotificationRow>(
     database,
-    sql`
+    prepareStatement(sql`
       ${NOTIFICATION_SELECTION}
       WHERE user_id = ${userId}
         ${buildOptionalFilter(cursor, sql`(notifications.created_at, notifications.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
-      ORDER BY notifications.created_at DESC, notifications.id DESC LIMIT ${limit + 1}`,
+      ORDER BY notifications.created_at DESC, notifications.id DESC LIMIT ${limit + 1}`),
   );
   return buildPage(rows, limit, (row) => row.createdAt);
 }
@@ -65,7 +71,7 @@ export function listNotificationsByKey(
 export async function countUnreadNotifications(database: Queryable, userId: string): Promise<number> {
   const { count } = await queryRow<{ count: number }>(
     database,
-    sql`SELECT count(*) FROM notifications WHERE user_id = ${userId} AND NOT read`,
+    prepareStatement(sql`SELECT count(*) FROM notifications WHERE user_id = ${userId} AND NOT read`),
   );
   return count;
 }

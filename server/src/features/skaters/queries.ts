@@ -3,7 +3,13 @@ import sql from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildSkaterVisibility } from '../../authorization/visibility.js';
-import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
+import {
+  executeStatement,
+  prepareStatement,
+  type Queryable,
+  queryRow,
+  queryRows,
+} from '../../database/query.js';
 import type { WithPhotoFileId } from '../files/signedUrls.js';
 import type { NewSkater, Skater, SkaterDetail } from './schemas.js';
 
@@ -57,14 +63,16 @@ export function getSkaterDetail(
 export function getSkater(database: Queryable, skaterId: string): Promise<SkaterRow> {
   return queryRow<SkaterRow>(
     database,
-    sql`SELECT ${SKATER_COLUMNS} FROM ${SKATER_TABLES} WHERE skaters.id = ${skaterId} AND skaters.deleted_at IS NULL`,
+    prepareStatement(
+      sql`SELECT ${SKATER_COLUMNS} FROM ${SKATER_TABLES} WHERE skaters.id = ${skaterId} AND skaters.deleted_at IS NULL`,
+    ),
   );
 }
 
 export async function lockSkaters(client: PoolClient, skaterIds: string[]): Promise<void> {
   await executeStatement(
     client,
-    sql`SELECT FROM skaters WHERE id = ANY(${skaterIds}) ORDER BY id FOR NO KEY UPDATE`,
+    prepareStatement(sql`SELECT FROM skaters WHERE id = ANY(${skaterIds}) ORDER BY id FOR NO KEY UPDATE`),
   );
 }
 

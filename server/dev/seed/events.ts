@@ -40,6 +40,17 @@ const EVENTS: EventSample[] = [
     races: ['Road 1,000 m'],
   },
   {
+    title: 'Mysuru Rink Meet',
+    district: 'Mysuru',
+    venue: 'University Rink, Mysuru',
+    startsInDays: 0,
+    dayCount: 2,
+    closesInDays: -5,
+    feeRupees: 0,
+    discipline: 'speed',
+    races: ['Rink 200 m', 'Rink 500 m'],
+  },
+  {
     title: 'Inline Hockey League',
     district: 'Bengaluru Urban',
     venue: 'Rink No. 2, Bengaluru',

@@ -6,6 +6,7 @@ import { seedAssociation } from './association.js';
 import { seedCirculars } from './circulars.js';
 import { createSeedContext } from './context.js';
 import { seedFreeEntries } from './entries.js';
+import { seedEventDay } from './eventDay.js';
 import { seedEvents } from './events.js';
 import { seedFamilies } from './families.js';
 import { seedPaidEntries } from './payments.js';
@@ -22,6 +23,7 @@ export async function seedEmptyDatabase(dependencies: FakeDependencies): Promise
   await executeStatement(pool, sql`DELETE FROM broadcasts`);
   await seedFreeEntries(context, skatersByName, eventIdsByTitle);
   await seedPaidEntries(context, association, skatersByName, eventIdsByTitle);
+  await seedEventDay(context, association, skatersByName, eventIdsByTitle);
   await seedCirculars(context, association, eventIdsByTitle);
 
   // The season's notifications count as delivered, and all but the recent ones as read.

@@ -1,11 +1,11 @@
 import type { ErrorDefinition } from './definition.js';
 
 export const checkInErrors = {
-  already_checked_in: { status: 409, en: 'Already checked in', kn: 'ಈಗಾಗಲೇ ಚೆಕ್-ಇನ್ ಆಗಿದೆ' },
+  already_checked_in: { status: 409, en: 'Already checked in', kn: 'ಈಗಾಗಲೇ ಹಾಜರಾಗಿದ್ದಾರೆ' },
   entry_not_confirmed: {
     status: 409,
     en: 'Only a confirmed entry can be checked in',
-    kn: 'ದೃಢಪಟ್ಟ ನೋಂದಣಿಯನ್ನು ಮಾತ್ರ ಚೆಕ್-ಇನ್ ಮಾಡಬಹುದು',
+    kn: 'ದೃಢಪಟ್ಟ ನೋಂದಣಿಗೆ ಮಾತ್ರ ಹಾಜರಾತಿ ದಾಖಲಿಸಬಹುದು',
   },
   check_in_closed: {
     status: 409,

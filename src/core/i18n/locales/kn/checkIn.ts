@@ -2,12 +2,12 @@ import type { checkIn as englishCheckIn } from '../en/checkIn';
 import type { Translations } from '../translations';
 
 export const checkIn: Translations<typeof englishCheckIn> = {
-  title: 'ಚೆಕ್-ಇನ್',
-  closed: 'ಚೆಕ್-ಇನ್ ಮುಗಿದಿದೆ',
-  progress: '{{total}} ರಲ್ಲಿ {{checkedIn}} ಚೆಕ್-ಇನ್',
+  title: 'ಹಾಜರಾತಿ',
+  closed: 'ಹಾಜರಾತಿ ಮುಗಿದಿದೆ',
+  progress: '{{total}} ರಲ್ಲಿ {{checkedIn}} ಹಾಜರು',
   tabs: { scan: 'ಸ್ಕ್ಯಾನ್', search: 'ಹುಡುಕಿ' },
-  action: 'ಚೆಕ್-ಇನ್ ಮಾಡಿ',
-  undo: 'ರದ್ದುಮಾಡಿ',
+  action: 'ಹಾಜರಾತಿ ದಾಖಲಿಸಿ',
+  undo: 'ಹಿಂಪಡೆಯಿರಿ',
   nextSkater: 'ಮುಂದಿನವರು',
   scanAgain: 'ಮತ್ತೆ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ',
   chestNumber: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ {{number}}',
@@ -39,8 +39,8 @@ export const checkIn: Translations<typeof englishCheckIn> = {
   result: {
     title: 'ನೋಂದಣಿ ಪರಿಶೀಲನೆ',
     valid: 'ಮಾನ್ಯ ನೋಂದಣಿ',
-    checked_in: 'ಚೆಕ್-ಇನ್ ಆಗಿದೆ',
-    already_checked_in: 'ಈಗಾಗಲೇ ಚೆಕ್-ಇನ್ ಆಗಿದೆ',
+    checked_in: 'ಹಾಜರಾಗಿದ್ದಾರೆ',
+    already_checked_in: 'ಈಗಾಗಲೇ ಹಾಜರಾಗಿದ್ದಾರೆ',
     not_confirmed: 'ದೃಢಪಟ್ಟಿಲ್ಲ',
     not_listed: 'ಪಟ್ಟಿಯಲ್ಲಿ ಇಲ್ಲ',
     other_event: 'ಬೇರೆ ಸ್ಪರ್ಧೆ',
@@ -49,7 +49,7 @@ export const checkIn: Translations<typeof englishCheckIn> = {
   message: {
     valid: 'ಫೋಟೋ ಮತ್ತು ಹುಟ್ಟಿದ ದಿನಾಂಕ ಪರಿಶೀಲಿಸಿ.',
     checkedIn: '{{time}}, {{name}} ಅವರಿಂದ',
-    notConfirmed: 'ಈ ನೋಂದಣಿಯನ್ನು ಚೆಕ್-ಇನ್ ಮಾಡಲು ಆಗುವುದಿಲ್ಲ. ಸ್ಥಿತಿ: {{status}}.',
+    notConfirmed: 'ಈ ನೋಂದಣಿಗೆ ಹಾಜರಾತಿ ದಾಖಲಿಸಲು ಆಗುವುದಿಲ್ಲ. ಸ್ಥಿತಿ: {{status}}.',
     fromSavedList: 'ಈ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಿದ ಪಟ್ಟಿಯಿಂದ. ಅದರಲ್ಲಿ ಫೋಟೋ ಅಥವಾ ಹುಟ್ಟಿದ ದಿನಾಂಕ ಇಲ್ಲ.',
     notListed: 'ಈ ಸ್ಪರ್ಧೆಯಲ್ಲಿ ಈ ಪಾಸ್‌ನ ನೋಂದಣಿ ಇಲ್ಲ. ಹೆಸರಿನಿಂದ ಹುಡುಕಿ.',
     notSaved: 'ಈ ನೋಂದಣಿ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಿದ ಪಟ್ಟಿಗಿಂತ ಹೊಸದಿರಬಹುದು. ಸಂಪರ್ಕ ಬಂದಾಗ ಮತ್ತೆ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ.',

@@ -100,7 +100,7 @@ export const entries: Translations<typeof englishEntries> = {
   pass: {
     action: 'ಪಾಸ್ ತೋರಿಸಿ',
     chestNumber: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ',
-    qrCode: 'ಚೆಕ್-ಇನ್ QR ಕೋಡ್',
+    qrCode: 'ಹಾಜರಾತಿ QR ಕೋಡ್',
     hint: 'ಇದನ್ನು ಡೆಸ್ಕ್‌ನಲ್ಲಿ ತೋರಿಸಿ. ಸಿಗ್ನಲ್ ಇಲ್ಲದೆಯೂ ತೆರೆಯುತ್ತದೆ.',
   },
   progress: {
@@ -110,8 +110,8 @@ export const entries: Translations<typeof englishEntries> = {
     confirmed: 'ಕ್ಲಬ್ ಅನುಮೋದಿಸಿದೆ',
     payment: '{{amount}} ಪಾವತಿ',
     approval: 'ಕ್ಲಬ್ ಅನುಮೋದನೆ',
-    checkIn: 'ಸ್ಥಳದಲ್ಲಿ ಚೆಕ್-ಇನ್',
-    checkedIn: 'ಚೆಕ್-ಇನ್ ಆಗಿದೆ',
+    checkIn: 'ಸ್ಥಳದಲ್ಲಿ ಹಾಜರಾತಿ',
+    checkedIn: 'ಹಾಜರಾಗಿದ್ದಾರೆ',
     refundDue: '{{amount}} ಮರುಪಾವತಿ',
     refunded: '{{amount}} ಮರುಪಾವತಿಯಾಗಿದೆ',
     pending: 'ಬಾಕಿ',

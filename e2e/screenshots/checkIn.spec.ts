@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { encodePass } from '../../src/features/checkIn/passCode';
-import { test } from '../support/screenshotFixtures';
+import { expect, test } from '../support/screenshotFixtures';
 
 const LONG_NAME = 'Venkatanarasimharajuvaripeta Lakshminarayana Chandrashekhara Subrahmanya Sharmaa';
 
@@ -90,7 +90,11 @@ test('scan results', async ({ page, server, logins, openApp, capture, t }) => {
 
 test('search among 1,500 entries', async ({ page, server, openApp, capture, t }) => {
   const { official, event, club } = await server.call('createLargeEventFixture', 1499);
-  await server.call('createListedEntry', club, event, { fullName: LONG_NAME, categoryCodes: ['R0'] });
+  const { owner, skaterId } = await server.call('createListedEntry', club, event, {
+    fullName: LONG_NAME,
+    categoryCodes: ['R0'],
+  });
+  await server.call('addSkaterPhoto', owner, { id: skaterId });
   await server.request(official, 'POST', `/events/${event.id}/chest-numbers`, { startNumber: 1 });
   await server.call('markEntriesCheckedIn', event, 412);
 
@@ -99,6 +103,9 @@ test('search among 1,500 entries', async ({ page, server, openApp, capture, t })
   await page.getByText(t('checkIn.camera.denied.title')).waitFor();
   await capture('check-in-camera-denied');
   await getButton(page, t('checkIn.camera.searchInstead')).click();
+  await page.getByText('Ananya').first().waitFor();
+  // The list is virtualized.
+  expect(await page.getByRole('button').count()).toBeLessThan(60);
   await page.getByRole('searchbox').fill('41');
   await page.getByText('410', { exact: true }).waitFor();
   await capture('check-in-search');
@@ -106,7 +113,7 @@ test('search among 1,500 entries', async ({ page, server, openApp, capture, t })
   await capture('check-in-search-no-matches');
   await page.getByRole('searchbox').fill('Venkata');
   await page.getByText(LONG_NAME).click();
-  await capture('check-in-valid-long-name');
+  await capture('check-in-photo-long-name');
 });
 
 test('desk states', async ({ page, server, openApp, capture, captureStates, t }) => {
@@ -122,6 +129,15 @@ test('desk states', async ({ page, server, openApp, capture, captureStates, t })
   await page.getByRole('tab', { name: t('checkIn.tabs.search') }).click();
   await capture('check-in-empty');
   await captureStates('check-in', { path, user: official, apiPath: `${path}-list` });
+
+  await page.addInitScript(() => {
+    navigator.permissions.query = async () => ({ state: 'granted' });
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('In use', 'NotReadableError'));
+  });
+  await openApp(path, official);
+  await page.getByText(t('checkIn.camera.failed.title')).waitFor();
+  await capture('check-in-camera-failed');
 
   await server.request(official, 'POST', `/events/${event.id}/cancel`, { reason: 'The rink is flooded' });
   await openApp(path, official);

@@ -217,6 +217,17 @@ describe('Saved check-in list', () => {
     expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
   });
 
+  it('answers a search offline', async () => {
+    const { phone } = await renderDesk();
+    phone.setAirplaneMode(true);
+
+    await press('Search', 'tab');
+    await enterText('Name or chest number', 'rao');
+    await press(/Ananya Rao/);
+
+    expect(await screen.findByText(/^From the list saved on this phone/)).toBeOnTheScreen();
+  });
+
   it('stores a check-in without the date of birth', async () => {
     const { entry, phone } = await renderDesk();
 

@@ -45,7 +45,15 @@ export function ScanTab({ isPaused, onScan, onOpenSearch }: Props): ReactElement
           color={isUndetermined ? 'accent' : 'warning'}
           title={t(`checkIn.camera.${status}.title`)}
           message={t(`checkIn.camera.${status}.message`)}
-        />
+        >
+          {status === 'denied' && permission.canAskAgain && (
+            <Button
+              variant="link"
+              label={t('checkIn.camera.allow')}
+              onPress={() => void requestPermission()}
+            />
+          )}
+        </EmptyListMessage>
       </ScrollContent>
       <ActionBar>
         <ButtonRow>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
 
-import type { Entry } from '@/core/api/types';
+import type { Entry, EntryCategory } from '@/core/api/types';
 import { ENTRY_STATUS_APPEARANCES } from '@/core/components/EntryStatusChip';
 import { getCategoryName } from '@/core/formatting/categories';
 import { encodePass } from '@/features/checkIn';
@@ -18,6 +18,11 @@ import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
 import { getSkaterName, hasPass, isActiveEntry } from '../entryState';
 
 const QR_CODE_SIZE = 148;
+
+/** Puts a category's age group and race on separate lines, because the column beside the QR code is narrow. */
+function formatCategoryLines(category: EntryCategory): string {
+  return getCategoryName(category).replace(' · ', '\n');
+}
 
 /** An entry that is no longer active has a gray header, so that nobody takes it for a valid one. */
 export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
@@ -39,8 +44,13 @@ export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
             {getSkaterName(entry)}
           </Typography>
           <Typography variant="small" color="onAccent">
-            {joinDetails([entry.clubName, entry.registrationNo])}
+            {entry.clubName}
           </Typography>
+          {entry.registrationNo ? (
+            <Typography variant="small" color="onAccent">
+              {entry.registrationNo}
+            </Typography>
+          ) : null}
         </View>
         {entry.status === 'confirmed' && entry.chestNumber !== null && (
           <View accessible style={styles.chestNumber}>
@@ -80,8 +90,8 @@ export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
             {t('entries.detail.categories')}
           </Typography>
           {entry.categories.map((category) => (
-            <Typography key={category.code} variant="small" color="onAccent">
-              {getCategoryName(category)}
+            <Typography key={category.code} variant="small" color="onAccent" style={styles.category}>
+              {formatCategoryLines(category)}
             </Typography>
           ))}
           <View style={styles.status}>
@@ -117,5 +127,6 @@ const styles = StyleSheet.create({
   codeSection: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 18, padding: 18 },
   details: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
   chestNumber: { alignItems: 'flex-end' },
-  status: { marginTop: spacingScale.sm },
+  category: { marginBottom: spacingScale.xs },
+  status: { marginTop: spacingScale.xs },
 });

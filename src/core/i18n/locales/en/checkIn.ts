@@ -46,7 +46,7 @@ export const checkIn = {
   message: {
     valid: 'Check the photo and date of birth.',
     checkedIn: '{{time}}, by {{name}}',
-    notConfirmed: 'This entry cannot be checked in. Status: {{status}}.',
+    notConfirmed: '{{status}}. This entry cannot be checked in.',
     fromSavedList: 'From the list saved on this phone, which has no photo or date of birth.',
     notListed: 'This event has no entry for this pass. Search by name.',
     notSaved: 'The entry may be newer than the list saved on this phone. Scan again when you are online.',

@@ -1,9 +1,9 @@
 import type { AnyFormApi } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
 
+import { markFormSaved } from './savedForms';
 import { ApiError } from '../api/ApiError';
 import { getErrorMessage, INLINE_ERROR } from '../api/queryClient';
-import { markFormSaved } from './savedForms';
 
 type Submission<Values> = { value: Values; formApi: AnyFormApi };
 

@@ -1,7 +1,6 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { setServerTime } from '../state/serverTime';
 import {
   buildInstant,
   calculateAge,
@@ -10,6 +9,7 @@ import {
   formatFullDate,
   getAssociationDate,
 } from './dates';
+import { setServerTime } from '../state/serverTime';
 
 const i18n = createInstance().use(initReactI18next);
 

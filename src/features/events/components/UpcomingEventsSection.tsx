@@ -21,9 +21,9 @@ import { getServerTime } from '@/shared/state/serverTime';
 import { spacingScale } from '@/shared/theme';
 
 import { formatLevel, getEventColor } from '../eventAppearance';
+import { EventBackdrop } from './EventBackdrop';
 import { useEventListQuery } from '../hooks/eventQueries';
 import { isRegistrationOpen, useRegistrationStatus } from '../hooks/useRegistrationStatus';
-import { EventBackdrop } from './EventBackdrop';
 
 const MAX_CARD_COUNT = 5;
 // Part of the next card stays visible, which shows that the row scrolls.

@@ -96,6 +96,19 @@ describe('entry export', () => {
     ]);
   });
 
+  it('holds the entries of a cancelled event', async () => {
+    const { official, event, club } = await createEntryListFixture();
+    await createListedEntry(club, event);
+    await createClient(official)
+      .post(`/events/${event.id}/cancel`)
+      .send({ reason: 'Heavy rain' })
+      .expect(200);
+
+    expect(await getRecords(official, `/events/${event.id}/entries.csv`)).toMatchObject([
+      { Status: 'Cancelled' },
+    ]);
+  });
+
   it('omits a former member’s profile fields for the club admin', async () => {
     const { clubAdmin, event, club } = await createEntryListFixture();
     const { owner, skaterId } = await createListedEntry(club, event, { fullName: 'Ananya Rao' });

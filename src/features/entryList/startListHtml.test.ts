@@ -44,6 +44,16 @@ it('divides a long category into tables that each have the header', () => {
   expect(tables[2]).toMatch(/<thead>.*U14.*61 skaters · Part 3 of 3.*Skater.*<\/thead>/s);
 });
 
+it('puts fewer rows in a table when their names wrap', () => {
+  const starters = Array(30).fill({ ...STARTER, clubName: 'Bengaluru Roller Skating and Sports Academy' });
+
+  const html = buildStartListHtml(EVENT, { sections: [{ category: CATEGORY, starters }] }, PRINTED_AT);
+
+  expect(html.match(/<table>.*?<\/table>/gs).map((table) => table.match(/Ananya Rao/g).length)).toEqual([
+    17, 13,
+  ]);
+});
+
 it('prints an anonymized skater without a chest number', () => {
   const section = { category: CATEGORY, starters: [{ ...STARTER, chestNumber: null, skaterName: null }] };
 

@@ -12,9 +12,12 @@ import { html, type Markup } from '@/shared/printing/markup';
 
 import { START_LIST_STYLES } from './startListStyles';
 
-// iOS prints through WebKit, which does not repeat a thead. Each table is therefore short enough for one A4 page,
-// with room for names that wrap.
-const MAX_TABLE_ROW_COUNT = 30;
+// iOS prints through WebKit, which does not repeat a thead, so each table is short enough for one A4 page.
+const MAX_TABLE_HEIGHT_PIXELS = 810;
+// These follow from START_LIST_STYLES and the width of the name columns.
+const LINE_HEIGHT_PIXELS = 20;
+const ROW_SPACING_PIXELS = 7;
+const LINE_CHARACTER_COUNT = 26;
 
 const COLUMNS = [
   { name: 'number', width: '8%' },
@@ -49,13 +52,15 @@ export function buildStartListHtml(
           <p>${joinDetails([formatFullDateRange(event), event.venue, printedAtLabel])}</p>
         </header>
         ${sections.map((section) => buildSection(section, event.title))}
+        ${sections.length === 0 && i18n.t('entryList.empty.filteredMessage')}
       </body>
     </html>`.source;
 }
 
 function buildSection({ category, starters }: StartList['sections'][number], eventTitle: string): Markup {
-  const partCount = Math.ceil(starters.length / MAX_TABLE_ROW_COUNT);
-  const tables = Array.from({ length: partCount }, (_, partIndex) => {
+  const parts = splitIntoPages(starters);
+  const partCount = parts.length;
+  const tables = parts.map((partStarters, partIndex) => {
     const details = joinDetails([
       eventTitle,
       i18n.t(`common.discipline.${category.discipline}`),
@@ -63,14 +68,29 @@ function buildSection({ category, starters }: StartList['sections'][number], eve
       i18n.t('entryList.startList.skaterCount', { count: starters.length }),
       partCount > 1 && i18n.t('entryList.startList.part', { partNumber: partIndex + 1, partCount }),
     ]);
-    const startIndex = partIndex * MAX_TABLE_ROW_COUNT;
-    return buildTable(
-      getCategoryName(category),
-      details,
-      starters.slice(startIndex, startIndex + MAX_TABLE_ROW_COUNT),
-    );
+    return buildTable(getCategoryName(category), details, partStarters);
   });
   return html`<section>${tables}</section>`;
+}
+
+function splitIntoPages(starters: Starter[]): Starter[][] {
+  const pages: Starter[][] = [];
+  let remainingHeight = 0;
+  for (const starter of starters) {
+    const rowHeight = estimateRowHeight(starter);
+    if (rowHeight > remainingHeight) {
+      pages.push([]);
+      remainingHeight = MAX_TABLE_HEIGHT_PIXELS;
+    }
+    pages.at(-1)?.push(starter);
+    remainingHeight -= rowHeight;
+  }
+  return pages;
+}
+
+function estimateRowHeight({ skaterName, clubName }: Starter): number {
+  const lineCount = Math.ceil(Math.max(skaterName?.length ?? 0, clubName.length) / LINE_CHARACTER_COUNT);
+  return lineCount * LINE_HEIGHT_PIXELS + ROW_SPACING_PIXELS;
 }
 
 function buildTable(heading: string, details: string, starters: Starter[]): Markup {

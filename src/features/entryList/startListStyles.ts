@@ -15,7 +15,6 @@ export const START_LIST_STYLES = html`<style>
   }
   header {
     margin-bottom: 12px;
-    break-after: avoid;
   }
   h1 {
     margin: 0;
@@ -41,6 +40,10 @@ export const START_LIST_STYLES = html`<style>
   table,
   tr {
     break-inside: avoid;
+  }
+  /* Moving the first table to the next page would leave the title alone. */
+  section:first-of-type table:first-child {
+    break-inside: auto;
   }
   th,
   td {

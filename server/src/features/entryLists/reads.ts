@@ -72,8 +72,10 @@ export async function readCategoryEntries(
   eventId: string,
   filters: EntryFilters,
 ): Promise<CategoryEntry[]> {
-  const scope = getEntryListScope(user, await getVisibleEvent(pool, user, eventId));
-  return listCategoryEntries(pool, user, scope, filters);
+  const event = await getVisibleEvent(pool, user, eventId);
+  // A cancelled event has no active entry, and its organizer still needs the list.
+  const status = filters.status ?? (event.status === 'cancelled' ? 'cancelled' : undefined);
+  return listCategoryEntries(pool, user, getEntryListScope(user, event), { ...filters, status });
 }
 
 export async function readStartList(

@@ -20,7 +20,12 @@ const FAMILY_NAMES = [
   'D’Souza',
   'Patil',
 ];
-const CLUB_NAMES = ['Udupi Rollers', 'Belagavi Blades', 'Dharwad Gliders', 'ಹಾಸನ ಸ್ಕೇಟಿಂಗ್ ಕ್ಲಬ್'];
+const CLUB_NAMES = [
+  'Udupi Rollers',
+  'Belagavi Blades Roller Skating and Sports Academy',
+  'Dharwad Gliders',
+  'ಹಾಸನ ಸ್ಕೇಟಿಂಗ್ ಕ್ಲಬ್',
+];
 const RACE_NAMES = ['200 m', '500 m', '1,000 m', 'Road 3,000 m', 'Relay', 'Elimination'];
 
 /** A district event, its organizer, and the club "Mysuru Wheelers" with its admin. */

@@ -97,13 +97,7 @@ export function EntryListContent(props: Props): ReactElement {
         search={search}
         header={header}
         emptyMessage={emptyMessage}
-        renderItem={(entry) => (
-          <ListedEntryRow
-            entry={entry}
-            hasNumberColumn={summary.hasChestNumbers}
-            hasCheckInStarted={summary.checkedInCount > 0}
-          />
-        )}
+        renderItem={(entry) => <ListedEntryRow entry={entry} summary={summary} />}
       />
     </>
   );

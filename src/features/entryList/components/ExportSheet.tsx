@@ -32,6 +32,7 @@ export function ExportSheet({ eventId, summary, filters, onClose }: Props): Reac
     onSuccess: onClose,
     meta: INLINE_ERROR,
   });
+  const hasActiveEntriesOnly = !filters.status && summary.event.status !== 'cancelled';
   const hasStarters = summary.countsByStatus.confirmed > 0;
 
   return (
@@ -44,7 +45,7 @@ export function ExportSheet({ eventId, summary, filters, onClose }: Props): Reac
           <ExportRow
             icon={FileSpreadsheet}
             title={t('entryList.exports.csv')}
-            subtitle={t('entryList.exports.csvSummary')}
+            subtitle={t(`entryList.exports.${hasActiveEntriesOnly ? 'activeCsvSummary' : 'csvSummary'}`)}
             disabled={isPending}
             isLoading={isPending && format === 'csv'}
             onPress={() => mutate('csv')}

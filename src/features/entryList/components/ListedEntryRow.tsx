@@ -4,31 +4,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { ListedEntry } from '@/core/api/types';
+import type { EntrySummary, ListedEntry } from '@/core/api/types';
 import { EntryStatusChip } from '@/core/components/EntryStatusChip';
+import { getCategoryName } from '@/core/formatting/categories';
 import { ListRow } from '@/shared/components/ListRow';
 import { StatusChip } from '@/shared/components/StatusChip';
 import { Typography } from '@/shared/components/Typography';
 
 const NO_NUMBER_MARK = '–';
 
-type Props = {
-  entry: ListedEntry;
-  hasNumberColumn: boolean;
-  /** A confirmed entry then reads "Not yet" until its skater is checked in. */
-  hasCheckInStarted: boolean;
-};
+type Props = { entry: ListedEntry; summary: EntrySummary };
 
-export function ListedEntryRow({ entry, hasNumberColumn, hasCheckInStarted }: Props): ReactElement {
+export function ListedEntryRow({ entry, summary }: Props): ReactElement {
   const { t } = useTranslation();
   const { chestNumber } = entry;
+  const categoryNames = summary.categories
+    .filter((category) => entry.categoryCodes.includes(category.code))
+    .map(getCategoryName);
 
   return (
     <ListRow
       title={entry.skaterName ?? t('common.removedSkater')}
-      subtitle={entry.clubName}
+      subtitle={summary.clubs.length > 1 ? entry.clubName : categoryNames.join('\n')}
       leading={
-        hasNumberColumn && (
+        summary.hasChestNumbers && (
           <Typography
             variant="heading"
             weight="serif"
@@ -42,17 +41,18 @@ export function ListedEntryRow({ entry, hasNumberColumn, hasCheckInStarted }: Pr
           </Typography>
         )
       }
-      trailing={<EntryStateChip entry={entry} hasCheckInStarted={hasCheckInStarted} />}
+      trailing={<EntryStateChip entry={entry} summary={summary} />}
       onPress={() => router.push(`/entries/${entry.id}`)}
     />
   );
 }
 
-function EntryStateChip({ entry, hasCheckInStarted }: Omit<Props, 'hasNumberColumn'>): ReactElement {
+function EntryStateChip({ entry, summary }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasCheckInStarted = summary.checkedInCount > 0;
   if (entry.isCheckedIn) return <StatusChip icon={Check} color="success" label={t('entryList.checkedIn')} />;
   if (entry.status === 'confirmed' && hasCheckInStarted) return <StatusChip label={t('entryList.notYet')} />;
   return <EntryStatusChip status={entry.status} statusCause={entry.statusCause} />;
 }
 
-const styles = StyleSheet.create({ number: { minWidth: 44 } });
+const styles = StyleSheet.create({ number: { minWidth: 48 } });

@@ -22,6 +22,10 @@ export function SummarySheet({ summary, onFilter, onClose }: Props): ReactElemen
   const undecidedClubs = summary.clubs
     .filter((club) => club.undecidedCount > 0)
     .sort((first, second) => second.undecidedCount - first.undecidedCount);
+  // An organizer needs to see the categories that nobody entered; a club does not.
+  const categories = summary.categories.filter(
+    (category) => summary.isOrganizer || category.confirmedCount + category.undecidedCount > 0,
+  );
   const amounts = [
     ['collected', summary.collectedPaise],
     ['refundsDue', summary.refundDuePaise],
@@ -57,11 +61,7 @@ export function SummarySheet({ summary, onFilter, onClose }: Props): ReactElemen
                 <ListRow
                   key={name}
                   title={t(`entryList.summary.${name}`)}
-                  trailing={
-                    <Typography variant="heading" weight="serif">
-                      {formatRupees(amountPaise)}
-                    </Typography>
-                  }
+                  trailing={<Typography weight="semibold">{formatRupees(amountPaise)}</Typography>}
                 />
               ))}
             </ListGroup>
@@ -81,10 +81,10 @@ export function SummarySheet({ summary, onFilter, onClose }: Props): ReactElemen
             </ListGroup>
           </Section>
         )}
-        {summary.event.status !== 'cancelled' && (
+        {summary.event.status !== 'cancelled' && categories.length > 0 && (
           <Section title={t('entryList.summary.categories')}>
             <CategoryChart
-              categories={summary.categories}
+              categories={categories}
               onSelect={(categoryCode) => showEntries({ categoryCode })}
             />
           </Section>

@@ -46,6 +46,7 @@ export const entryList = {
     filtered: 'Only the entries that match your filters are exported.',
     csv: 'Spreadsheet (CSV)',
     csvSummary: 'One row per skater and category. Opens in Excel.',
+    activeCsvSummary: 'One row per skater and category, without rejected or withdrawn entries.',
     startList: 'Start list (PDF)',
     startListSummary: 'Confirmed skaters by category, ready to print.',
     startListUnavailable: 'Needs a confirmed entry.',

@@ -46,6 +46,7 @@ export const entryList: Translations<typeof englishEntryList> = {
     filtered: 'ನಿಮ್ಮ ಫಿಲ್ಟರ್‌ಗಳಿಗೆ ಹೊಂದುವ ನೋಂದಣಿಗಳು ಮಾತ್ರ ರಫ್ತಾಗುತ್ತವೆ.',
     csv: 'ಸ್ಪ್ರೆಡ್‌ಶೀಟ್ (CSV)',
     csvSummary: 'ಪ್ರತಿ ಸ್ಕೇಟರ್ ಮತ್ತು ವಿಭಾಗಕ್ಕೆ ಒಂದು ಸಾಲು. Excel ನಲ್ಲಿ ತೆರೆಯುತ್ತದೆ.',
+    activeCsvSummary: 'ಪ್ರತಿ ಸ್ಕೇಟರ್ ಮತ್ತು ವಿಭಾಗಕ್ಕೆ ಒಂದು ಸಾಲು. ತಿರಸ್ಕೃತ ಮತ್ತು ಹಿಂಪಡೆದ ನೋಂದಣಿಗಳು ಸೇರಿಲ್ಲ.',
     startList: 'ಸ್ಪರ್ಧಿಗಳ ಪಟ್ಟಿ (PDF)',
     startListSummary: 'ವಿಭಾಗವಾರು ದೃಢಪಟ್ಟ ಸ್ಕೇಟರ್‌ಗಳು, ಮುದ್ರಣಕ್ಕೆ ಸಿದ್ಧ.',
     startListUnavailable: 'ದೃಢಪಟ್ಟ ನೋಂದಣಿ ಬೇಕು.',

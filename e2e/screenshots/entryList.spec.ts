@@ -40,16 +40,19 @@ test('entry list on the day', async ({ page, server, openApp, capture, captureSt
 });
 
 test('totals and chest numbers', async ({ page, server, logins, openApp, capture, t }) => {
-  const { items } = await server.request(logins.stateAdmin, 'GET', '/events?search=State Speed');
-  await openApp(`/manage-events/${items[0].id}`, logins.stateAdmin);
-  await clickButton(page, t('entryList.organizerSummary'));
-  await page.getByText(t('entryList.numbers.title')).waitFor();
-  await capture('entry-list-unnumbered');
+  const openEntryList = async (search) => {
+    const { items } = await server.request(logins.stateAdmin, 'GET', `/events?search=${search}`);
+    await openApp(`/manage-events/${items[0].id}`, logins.stateAdmin);
+    await clickButton(page, t('entryList.organizerSummary'));
+    await page.getByRole('searchbox').waitFor();
+  };
 
+  await openEntryList('State Speed');
   await clickButton(page, t('entryList.summary.title'));
   await capture('entry-list-totals', { height: 1500 });
-  await clickButton(page, t('common.close'));
 
+  await openEntryList('District Trials');
+  await capture('entry-list-unnumbered');
   await clickButton(page, t('entryList.numbers.title'));
   await capture('entry-list-numbers');
   await page.getByLabel(t('entryList.numbers.startNumber')).fill('0');

@@ -18,14 +18,16 @@ type Props = { entry: ListedEntry; summary: EntrySummary };
 export function ListedEntryRow({ entry, summary }: Props): ReactElement {
   const { t } = useTranslation();
   const { chestNumber } = entry;
-  const categoryNames = summary.categories
-    .filter((category) => entry.categoryCodes.includes(category.code))
-    .map(getCategoryName);
+  const [category] = summary.categories.filter(({ code }) => entry.categoryCodes.includes(code));
+  const categorySummary =
+    category && entry.categoryCodes.length === 1
+      ? getCategoryName(category)
+      : t('approvals.entries.categoryCount', { count: entry.categoryCodes.length });
 
   return (
     <ListRow
       title={entry.skaterName ?? t('common.removedSkater')}
-      subtitle={summary.clubs.length > 1 ? entry.clubName : categoryNames.join('\n')}
+      subtitle={summary.clubs.length > 1 ? entry.clubName : categorySummary}
       leading={
         summary.hasChestNumbers && (
           <Typography

@@ -1,16 +1,21 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 const DEBOUNCE_DELAY_MS = 250;
 
-/** Returns `[search, setText]`: `search` is the trimmed text once typing pauses, or `undefined` when empty. */
+/**
+ * Returns `[search, setText]`: `search` is the trimmed text once typing pauses, or `undefined` when empty.
+ * The pending text is not state, so that a keystroke does not re-render the caller's list.
+ */
 export function useSearchText(): [string | undefined, (text: string) => void] {
-  const [text, setText] = useState('');
   const [search, setSearch] = useState<string>();
+  const timeoutIdRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setSearch(text.trim() || undefined), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [text]);
+  useEffect(() => () => clearTimeout(timeoutIdRef.current), []);
+
+  const setText = (text: string): void => {
+    clearTimeout(timeoutIdRef.current);
+    timeoutIdRef.current = setTimeout(() => setSearch(text.trim() || undefined), DEBOUNCE_DELAY_MS);
+  };
 
   return [search, setText];
 }

@@ -50,7 +50,10 @@ CREATE VIEW club_approvers AS
   FROM clubs
   JOIN role_grants ON role_grants.role = 'state_admin'
   WHERE clubs.status = 'suspended'
-    OR (clubs.status = 'approved' AND NOT EXISTS (SELECT FROM role_grants AS admins WHERE admins.club_id = clubs.id));
+    OR (clubs.status = 'approved' AND NOT EXISTS (
+      -- IS NOT NULL selects the partial index also when PostgreSQL hashes this subquery.
+      SELECT FROM role_grants AS admins WHERE admins.club_id = clubs.id AND admins.club_id IS NOT NULL
+    ));
 
 -- Rows hold no names, so that account deletion leaves no personal field here.
 CREATE TABLE audit_records (

@@ -15,3 +15,9 @@ CREATE INDEX payments_search ON payments USING gin ((order_id || ' ' || coalesce
 CREATE INDEX ON skaters (full_name, id) WHERE deleted_at IS NULL;
 CREATE INDEX ON entries (created_at, id);
 CREATE INDEX ON payments (created_at, id);
+
+-- features/audit/queries.ts
+CREATE INDEX users_name_search ON users USING gin (name gin_trgm_ops);
+
+-- features/circulars/queries.ts
+CREATE INDEX circulars_search ON circulars USING gin ((title || ' ' || body) gin_trgm_ops);

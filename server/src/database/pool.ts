@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 export const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+// PostgreSQL's defaults suit long queries on rotating disks. These statements are short and read cached pages.
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
 
 const { builtins } = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (value: string) => Date;
@@ -20,8 +22,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation suits long analytic queries; an overestimated short one would wait for it.
-    options: '-c TimeZone=UTC -c jit=off',
+    options: `-c TimeZone=UTC ${PLANNER_OPTIONS}`,
     // Releases the locks of an instance that vanished without closing its connection.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types,

@@ -46,7 +46,7 @@ export async function listCirculars(
         ${buildOptionalFilter(level, sql`circulars.level = ${level}`)}
         ${buildOptionalFilter(circularType, sql`circulars.circular_type = ${circularType}`)}
         ${buildOptionalFilter(eventId, sql`circulars.event_id = ${eventId}`)}
-        ${buildSearchFilter(search, sql`concat_ws(' ', circulars.title, circulars.body)`)}
+        ${buildSearchFilter(search, sql`(circulars.title || ' ' || circulars.body)`)}
         ${buildOptionalFilter(cursor, sql`(circulars.published_at, circulars.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
       ORDER BY circulars.published_at DESC, circulars.id DESC LIMIT ${limit + 1}`,
   );

@@ -201,3 +201,14 @@ it('sends the remaining pushes of other broadcasts only, after one is cancelled'
 
   expect(listSentPushes(pushToken)).toMatchObject([{ targetId: otherCircular.id }]);
 });
+
+it('discards the queued push of a deleted account', async () => {
+  const { user } = await createUserWithQueuedPush();
+  const send = spyOnGateway();
+
+  await createClient(user).delete('/me').expect(204);
+  await runJobs();
+
+  expect(send).not.toHaveBeenCalled();
+  expect(await countOutboxRows()).toBe(0);
+});

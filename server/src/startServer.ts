@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { promisify } from 'node:util';
 
 import type { RequestHandler } from 'express';
@@ -29,6 +29,7 @@ export async function startServer(
   { port, middleware = [] }: Options,
 ): Promise<RunningServer> {
   const httpServer = createHttpApp(dependencies, middleware).listen(port);
+  const sockets = trackSockets(httpServer);
   await once(httpServer, 'listening');
   const stopJobs = scheduleJobs(dependencies);
   const stopSignalRelay = startSignalRelay(dependencies);
@@ -36,16 +37,27 @@ export async function startServer(
   return {
     port: (httpServer.address() as AddressInfo).port,
     stop: async () => {
-      await Promise.all([closeHttpServer(httpServer), stopJobs(), stopSignalRelay()]);
+      await Promise.all([closeHttpServer(httpServer, sockets), stopJobs(), stopSignalRelay()]);
     },
   };
 }
 
+function trackSockets(httpServer: Server): Set<Socket> {
+  const sockets = new Set<Socket>();
+  httpServer.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
+  return sockets;
+}
+
 /** Waits for the requests in progress. Each can still open an event stream or leave an idle connection. */
-async function closeHttpServer(httpServer: Server): Promise<void> {
+async function closeHttpServer(httpServer: Server, sockets: Set<Socket>): Promise<void> {
   const sweepTimer = setInterval(() => {
     closeAllStreams();
     httpServer.closeIdleConnections();
+    // Node does not count a connection as idle before its first request.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
   }, CONNECTION_SWEEP_INTERVAL_MS);
   const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
   try {

@@ -33,7 +33,7 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
 }
 
 export const nameSchema = createTextSchema(2, 80).regex(/\p{L}/u, 'name_without_letters');
-export const reasonSchema = createTextSchema(5, 300);
+const reasonSchema = createTextSchema(5, 300);
 
 export const idSchema = z.uuid().toLowerCase();
 

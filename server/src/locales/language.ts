@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const LANGUAGES = ['en', 'kn'] as const;
+const LANGUAGES = ['en', 'kn'] as const;
 export const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' });
 
 export type Language = z.infer<typeof languageSchema>;

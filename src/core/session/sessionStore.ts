@@ -15,6 +15,14 @@ export function isStaff(user: User | null): boolean {
   return hasAnyRole(user, ['club_admin', 'district_official', 'state_admin']);
 }
 
+/** `districtId` is `null` for the whole state, which only a state admin manages. */
+export function hasDistrictScope(user: User | null, districtId: string | null): boolean {
+  return (user?.roleGrants ?? []).some(
+    (grant) =>
+      grant.role === 'state_admin' || (grant.role === 'district_official' && grant.districtId === districtId),
+  );
+}
+
 /** Stores the user that a response returned, unless the session has ended since. */
 export function updateCurrentUser(user: User): void {
   if (useSessionStore.getState().user?.id === user.id) useSessionStore.setState({ user });

@@ -7,7 +7,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '@/core/api/queryClient';
 import type { CheckInEntry, CheckInList, CheckInListRow, User } from '@/core/api/types';
 import { getServices } from '@/core/device/services';
-import { hasAnyRole } from '@/core/session/sessionStore';
+import { hasDistrictScope } from '@/core/session/sessionStore';
 
 /** `savedAt` is read from the phone's clock, like a query's `dataUpdatedAt`. */
 export type SavedList = CheckInList & { savedAt: number };
@@ -50,7 +50,7 @@ export function deleteList(eventId: string): Promise<void> {
 /** Deletes the lists of the events that ended before `today`, and of those that `user` does not organize. */
 export function purgeLists(user: User | null, today: string): Promise<void> {
   return updateLists((lists) =>
-    lists.filter(({ event }) => event.endDate >= today && isOrganizer(user, event.districtId)),
+    lists.filter(({ event }) => event.endDate >= today && hasDistrictScope(user, event.districtId)),
   );
 }
 
@@ -58,11 +58,6 @@ export function purgeLists(user: User | null, today: string): Promise<void> {
 export function convertToListRow(entry: CheckInEntry): CheckInListRow {
   const { id, skaterName, clubName, chestNumber, categoryCodes, status, checkedInAt } = entry;
   return { id, skaterName, clubName, chestNumber, categoryCodes, status, isCheckedIn: checkedInAt !== null };
-}
-
-function isOrganizer(user: User | null, districtId: string | null): boolean {
-  const officialGrants = user?.roleGrants.filter(({ role }) => role === 'district_official') ?? [];
-  return hasAnyRole(user, ['state_admin']) || officialGrants.some((grant) => grant.districtId === districtId);
 }
 
 async function readLists(): Promise<SavedList[]> {

@@ -1,8 +1,6 @@
 import type { PoolClient } from 'pg';
 
-import { assertDistrictScope } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
-import type { Queryable } from '../../database/query.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
@@ -10,7 +8,8 @@ import { getAssociationDate } from '../../time/calendar.js';
 import { insertAuditRecords } from '../audit/records.js';
 import { addDobRange, calculateCompetitionAge } from '../entries/eligibility.js';
 import { lockEntry } from '../entries/locking.js';
-import { type EventRow, getEvent } from '../events/queries.js';
+import { getManagedEvent } from '../events/managedEvents.js';
+import type { EventRow } from '../events/queries.js';
 import { addThumbnailUrl } from '../files/signedUrls.js';
 import {
   countCheckIns,
@@ -100,12 +99,6 @@ export async function undoCheckIn(
     });
   });
   return readCheckInEntry(dependencies, user, params);
-}
-
-async function getManagedEvent(database: Queryable, user: SessionUser, eventId: string): Promise<EventRow> {
-  const event = await getEvent(database, eventId);
-  assertDistrictScope(user, event.districtId);
-  return event;
 }
 
 async function lockCheckInEntry(

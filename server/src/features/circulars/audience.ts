@@ -3,7 +3,7 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Queryable } from '../../database/query.js';
 import { RequestError } from '../../http/RequestError.js';
 import { assertDistrictActive } from '../districts/service.js';
-import { getEvent } from '../events/queries.js';
+import { getManagedEvent } from '../events/managedEvents.js';
 import type { Audience } from '../notifications/broadcasts.js';
 import { countAudience } from './queries.js';
 import type { AudienceSelection, RecipientCount } from './schemas.js';
@@ -17,8 +17,7 @@ export async function resolveAudience(
   assertOrganizer(user);
 
   if (eventId) {
-    const event = await getEvent(database, eventId);
-    assertDistrictScope(user, event.districtId);
+    const event = await getManagedEvent(database, user, eventId);
     if (event.status === 'draft') throw new RequestError('event_not_published', { field: 'eventId' });
     return { districtId: event.districtId, eventId };
   }

@@ -10,9 +10,7 @@ import {
 } from '../../http/fields.js';
 import { textPageQuerySchema } from '../../http/pagination.js';
 
-export const clubStatusSchema = z
-  .enum(['pending', 'approved', 'rejected', 'suspended'])
-  .meta({ id: 'ClubStatus' });
+const clubStatusSchema = z.enum(['pending', 'approved', 'rejected', 'suspended']).meta({ id: 'ClubStatus' });
 
 export const clubSchema = z
   .object({

@@ -63,7 +63,7 @@ export const entrySchema = z
   })
   .meta({ id: 'Entry' });
 
-export const entryHistoryRowSchema = z
+const entryHistoryRowSchema = z
   .object({ status: entryStatusSchema, statusCause: statusCauseSchema.nullable(), createdAt: instantSchema })
   .meta({ id: 'EntryHistoryRow' });
 
@@ -71,7 +71,7 @@ export const entryDetailSchema = entrySchema
   .extend({ history: z.array(entryHistoryRowSchema) })
   .meta({ id: 'EntryDetail' });
 
-export const refusalCodeSchema = z.enum([
+const refusalCodeSchema = z.enum([
   'already_entered',
   'registration_closed',
   'club_required',

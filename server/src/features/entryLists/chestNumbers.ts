@@ -3,7 +3,7 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { insertAuditRecords } from '../audit/records.js';
-import { lockManagedEvent } from '../events/locking.js';
+import { lockManagedEvent } from '../events/managedEvents.js';
 import {
   assignNextChestNumbers,
   hasChestNumberSequence,

@@ -7,6 +7,7 @@ import { getAssociationDate } from '../../time/calendar.js';
 import { addDobRange } from '../entries/eligibility.js';
 import { describeAttachments } from '../files/attachments.js';
 import { countEntriesByStatus, sumRefundablePayments } from './entryCountQueries.js';
+import { getManagedEvent } from './managedEvents.js';
 import { type EventRow, getEvent, listEvents } from './queries.js';
 import type { Event, EventEntryCounts, EventListQuery, EventSummary } from './schemas.js';
 
@@ -46,7 +47,7 @@ export async function readEventEntryCounts(
   user: SessionUser,
   eventId: string,
 ): Promise<EventEntryCounts> {
-  assertDistrictScope(user, (await getEvent(pool, eventId)).districtId);
+  await getManagedEvent(pool, user, eventId);
   const [countsByStatus, refundablePaise] = await Promise.all([
     countEntriesByStatus(pool, eventId),
     sumRefundablePayments(pool, eventId),

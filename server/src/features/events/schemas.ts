@@ -18,9 +18,7 @@ const MAX_SCHEDULE_ROW_COUNT = 100;
 const MAX_FEE_PAISE = 10_000_000;
 
 export const levelSchema = z.enum(['district', 'state']).meta({ id: 'Level' });
-export const eventStatusSchema = z
-  .enum(['draft', 'published', 'closed', 'cancelled'])
-  .meta({ id: 'EventStatus' });
+const eventStatusSchema = z.enum(['draft', 'published', 'closed', 'cancelled']).meta({ id: 'EventStatus' });
 
 const ageSchema = z.int().min(0).max(120);
 const ageGroupSchema = z.object({ minAge: ageSchema, maxAge: ageSchema }).meta({ id: 'AgeGroup' });

@@ -13,7 +13,7 @@ import {
   assertValidContent,
   hasChangedField,
 } from './contentRules.js';
-import { lockManagedEvent } from './locking.js';
+import { lockManagedEvent } from './managedEvents.js';
 import { deleteEvent, type EventContent, insertEvent, updateEvent } from './queries.js';
 import { readEvent } from './reads.js';
 import type { Event, EventChanges, NewEvent } from './schemas.js';

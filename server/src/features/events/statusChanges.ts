@@ -8,7 +8,7 @@ import { lockEntriesOfEvent } from '../entries/locking.js';
 import { transitionEntries } from '../entries/transitions.js';
 import { insertBroadcast } from '../notifications/broadcasts.js';
 import { assertFeeCollectable, assertHasCategory } from './contentRules.js';
-import { lockManagedEvent } from './locking.js';
+import { lockManagedEvent } from './managedEvents.js';
 import { updateEventStatus } from './queries.js';
 import { readEvent } from './reads.js';
 import type { Event } from './schemas.js';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { clientGeneratedIdSchema, createTextSchema, idSchema, instantSchema } from '../../http/fields.js';
 import { entrySchema } from '../entries/schemas.js';
 
-export const paymentStatusSchema = z
+const paymentStatusSchema = z
   .enum(['created', 'success', 'failed', 'refunded'])
   .describe('created until the provider reports a result')
   .meta({ id: 'PaymentStatus' });

@@ -10,11 +10,11 @@ import {
   removeDuplicates,
 } from '../../http/fields.js';
 
-export const genderSchema = z.enum(['male', 'female', 'other']).meta({ id: 'Gender' });
+const genderSchema = z.enum(['male', 'female', 'other']).meta({ id: 'Gender' });
 export const disciplineSchema = z
   .enum(['speed', 'artistic', 'inline_hockey', 'freestyle'])
   .meta({ id: 'Discipline' });
-export const membershipStatusSchema = z
+const membershipStatusSchema = z
   .enum(['none', 'pending', 'approved', 'rejected'])
   .meta({ id: 'MembershipStatus' });
 

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { callApi } from '@/core/api/apiClient';
 import { useDistrictOptions } from '@/core/api/referenceQueries';
 import type { EventSummary } from '@/core/api/types';
-import { hasAnyRole } from '@/core/session/sessionStore';
+import { hasDistrictScope } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import type { Option } from '@/shared/components/OptionSheet';
 import { formatDateRange } from '@/shared/formatting/dates';
@@ -33,10 +33,7 @@ export function useAudienceOptions(): AudienceOptions {
   });
 
   return {
-    districtOptions: districtOptions.filter(
-      ({ value }) =>
-        hasAnyRole(user, ['state_admin']) || user.roleGrants.some(({ districtId }) => districtId === value),
-    ),
+    districtOptions: districtOptions.filter(({ value }) => hasDistrictScope(user, value)),
     eventOptions: eventLists
       .flat()
       .filter((event) => event.status !== 'cancelled')

@@ -6,7 +6,7 @@ import { useDistrictOptions } from '@/core/api/referenceQueries';
 import { getLevelOptions } from '@/core/formatting/options';
 import { withForm } from '@/core/forms/useAppForm';
 import { createLengthValidator, validateRequired } from '@/core/forms/validators';
-import { hasAnyRole } from '@/core/session/sessionStore';
+import { hasAnyRole, hasDistrictScope } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 
 import { EMPTY_EVENT_VALUES } from '../eventFormValues';
@@ -18,9 +18,7 @@ export const DetailFields = withForm({
     const user = useCurrentUser();
     const isStateAdmin = hasAnyRole(user, ['state_admin']);
     const level = useStore(form.store, (state) => state.values.level);
-    const districtOptions = useDistrictOptions().filter(
-      ({ value }) => isStateAdmin || user.roleGrants.some((grant) => grant.districtId === value),
-    );
+    const districtOptions = useDistrictOptions().filter(({ value }) => hasDistrictScope(user, value));
 
     return (
       <>

@@ -3,7 +3,18 @@ import type { PoolClient } from 'pg';
 import { assertDistrictScope } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { lockEventExclusive } from '../../database/locks.js';
+import type { Queryable } from '../../database/query.js';
 import { type EventRow, getEvent } from './queries.js';
+
+export async function getManagedEvent(
+  database: Queryable,
+  user: SessionUser,
+  eventId: string,
+): Promise<EventRow> {
+  const event = await getEvent(database, eventId);
+  assertDistrictScope(user, event.districtId);
+  return event;
+}
 
 export async function lockManagedEvent(
   client: PoolClient,
@@ -11,9 +22,7 @@ export async function lockManagedEvent(
   eventId: string,
 ): Promise<EventRow> {
   // Checked before the lock too, so that a request without scope cannot block the event's entries.
-  assertDistrictScope(user, (await getEvent(client, eventId)).districtId);
+  await getManagedEvent(client, user, eventId);
   await lockEventExclusive(client, eventId);
-  const event = await getEvent(client, eventId);
-  assertDistrictScope(user, event.districtId);
-  return event;
+  return getManagedEvent(client, user, eventId);
 }

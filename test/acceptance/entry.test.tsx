@@ -61,10 +61,12 @@ describe('Acceptance check 5: club approval', () => {
 describe('Acceptance check 8: deadline passed', () => {
   it('shows the server’s refusal of a form that was opened before the deadline', async () => {
     const { owner, event } = await server.call('createEntryFixture');
-    await renderApp({ user: owner, path: `/events/${event.id}/enter` });
+    const phone = await renderApp({ user: owner, path: `/events/${event.id}/enter` });
     await press(/^U14/, 'checkbox');
-    await server.call('setCurrentTime', event.regDeadline);
-    await server.call('advanceMinutes', 1);
+    phone.interceptPost('/entries', async () => {
+      await server.call('setCurrentTime', event.regDeadline);
+      await server.call('advanceMinutes', 1);
+    });
 
     await press('Submit entry');
 

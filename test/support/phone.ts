@@ -54,5 +54,13 @@ export function createPhone() {
     );
   }
 
-  return { storage, network, services, setAirplaneMode, holdRequests };
+  /** Runs `callback` while a POST to `path` is in transit, so that no earlier refetch can reveal its change. */
+  function interceptPost(path, callback) {
+    services.fetch.mockImplementation(async (request, init) => {
+      if (request.method === 'POST' && request.url === server.url + path) await callback();
+      return fetch(request, init);
+    });
+  }
+
+  return { storage, network, services, setAirplaneMode, holdRequests, interceptPost };
 }

@@ -235,3 +235,15 @@ it('ends open streams when the server stops', async () => {
 
   expect(await stream.hasEnded).toBe(true);
 });
+
+it('ends the oldest stream of a session that opens a fourth', async () => {
+  const server = await startServer(dependencies, { port: 0 });
+  onTestFinished(server.stop);
+  const user = await createUser();
+  const oldestStream = await openEventStream(server.port, user);
+
+  for (let index = 0; index < 3; index += 1) await openEventStream(server.port, user);
+
+  expect(await oldestStream.hasEnded).toBe(true);
+  await vi.waitFor(() => expect(listOpenStreams()).toHaveLength(3), WAIT_OPTIONS);
+});

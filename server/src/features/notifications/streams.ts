@@ -5,6 +5,8 @@ import type { Request, Response } from 'express';
 
 // Below the idle timeout of common proxies. The app reconnects when heartbeats stop.
 const HEARTBEAT_INTERVAL_MS = 20_000;
+// The app holds one. The others allow for connections that broke without notice.
+const MAX_STREAMS_PER_SESSION = 3;
 
 type StreamEventName = 'ready' | 'heartbeat' | 'change' | 'notification';
 
@@ -31,6 +33,9 @@ export async function openStream(req: Request, res: Response): Promise<void> {
   };
 
   openStreams.add(stream);
+  const sessionStreams = listOpenStreams().filter(({ sessionId }) => sessionId === stream.sessionId);
+  for (const oldStream of sessionStreams.slice(0, -MAX_STREAMS_PER_SESSION)) oldStream.close();
+
   const heartbeatTimer = setInterval(() => stream.sendEvent('heartbeat'), HEARTBEAT_INTERVAL_MS);
   finished(res, () => {
     clearInterval(heartbeatTimer);

@@ -7,7 +7,6 @@ import { createIntegerValidator, parseInteger } from '@/core/forms/integerFields
 import { withFieldGroup } from '@/core/forms/useAppForm';
 import { spacingScale } from '@/shared/theme';
 
-
 /** A blank `maxAge` means no upper bound. */
 type AgeRange = { minAge: string; maxAge: string };
 

@@ -5,6 +5,8 @@ const TIME_ZONE_TEST_PATTERN = 'test/**/*.timeZone.test.ts';
 
 export default defineConfig({
   test: {
+    // The default is one worker on two cores, and on many cores it exceeds PostgreSQL's max_connections.
+    maxWorkers: 4,
     projects: [
       {
         test: {

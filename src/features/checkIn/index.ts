@@ -1,2 +1,3 @@
 export { useCheckInListPurge } from './hooks/useCheckInListPurge';
 export { encodePass } from './passCode';
+export { useSavedListsQuery } from './savedLists';

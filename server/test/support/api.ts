@@ -39,3 +39,9 @@ export function createClient(user?: { token: string }) {
     .use((request) => (request as supertest.Test).expect(assertResponseMatchesContract));
   return user ? client.auth(user.token, { type: 'bearer' }) : client;
 }
+
+/** Requests a signed file URL from the test server, whose port the URL does not hold. */
+export function downloadFile(url: string | URL) {
+  const { pathname, search } = new URL(url);
+  return createClient().get(pathname + search);
+}

@@ -57,6 +57,14 @@ module.exports = defineConfig([
           })),
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name=PagedList] > JSXAttribute[name.name=renderItem] > * > ArrowFunctionExpression',
+          message: 'An inline renderItem re-renders every row: pass a module’s function or a useCallback.',
+        },
+      ],
       'react/jsx-no-literals': 'error',
     },
   },

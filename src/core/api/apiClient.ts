@@ -31,10 +31,11 @@ export function createApiClient(signal: AbortSignal): ApiClient {
 /** Returns the response body of the request that `sendRequest` makes, or throws an `ApiError`. */
 export async function callApi<Data>(
   sendRequest: (apiClient: ApiClient) => Promise<ApiResult<Data>>,
-  { timeoutMs = DEFAULT_TIMEOUT_MS } = {},
+  { timeoutMs = DEFAULT_TIMEOUT_MS, signal: callerSignal }: { timeoutMs?: number; signal?: AbortSignal } = {},
 ): Promise<Data> {
   const { token } = useSessionStore.getState();
-  const signal = AbortSignal.timeout(timeoutMs);
+  const timeoutSignal = AbortSignal.timeout(timeoutMs);
+  const signal = callerSignal ? AbortSignal.any([timeoutSignal, callerSignal]) : timeoutSignal;
   const result = await sendRequest(createApiClient(signal)).catch(() => undefined);
 
   if (token !== useSessionStore.getState().token) throw createClientError('session_changed');

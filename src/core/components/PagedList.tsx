@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -17,6 +18,7 @@ type Props<Item> = {
   query: PagedQuery<Item>;
   /** `rows` joins the items of a section in one card; `cards` separates them. */
   layout: 'rows' | 'cards';
+  /** A module's function or a `useCallback`: a row re-renders only when this or its item changes. */
   renderItem: (item: Item) => ReactElement;
   /** Shown when there are no items and no `search`. */
   emptyMessage: ReactElement;
@@ -43,6 +45,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
   } = props;
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(query.refetch);
+  const requestNextPage = useNextPageRequest(query);
 
   const renderCell = (
     item: Item,
@@ -52,24 +55,21 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
     const sectionKey = getSectionKey?.(item);
     const isFirst = !previousItem || getSectionKey?.(previousItem) !== sectionKey;
     const isLast = !nextItem || getSectionKey?.(nextItem) !== sectionKey;
+    const row = <MemoizedRow item={item} renderItem={renderItem} />;
     return (
       <View style={layout === 'cards' && !isLast ? styles.card : isLast && styles.lastCell}>
         {isFirst &&
           sectionKey !== undefined &&
           (renderSectionHeading?.(item) ?? <SectionHeading title={sectionKey} />)}
         {layout === 'cards' ? (
-          renderItem(item)
+          row
         ) : (
           <ListGroupCell isFirst={isFirst} isLast={isLast}>
-            {renderItem(item)}
+            {row}
           </ListGroupCell>
         )}
       </View>
     );
-  };
-
-  const loadNextPage = (): void => {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) void query.fetchNextPage();
   };
 
   return (
@@ -83,7 +83,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           refreshControl={refreshControl}
-          onEndReached={loadNextPage}
+          onEndReached={requestNextPage}
           onEndReachedThreshold={1}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
@@ -117,6 +117,35 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
     </QueryContent>
   );
 }
+
+/** The list reports its end only once, so a request that is made during a refetch waits for it. */
+function useNextPageRequest(query: PagedQuery<{ id: string }>): () => void {
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const lastItemId = data?.at(-1)?.id;
+  const [reachedItemId, setReachedItemId] = useState<string>();
+  const shouldFetch = hasNextPage && reachedItemId === lastItemId && !isFetching && !isError;
+
+  useEffect(() => {
+    if (shouldFetch) void fetchNextPage({ cancelRefetch: false });
+  }, [shouldFetch, lastItemId, fetchNextPage]);
+
+  return () => setReachedItemId(lastItemId);
+}
+
+type RowProps<Item> = Pick<Props<Item>, 'renderItem'> & { item: Item };
+
+function Row<Item>({ item, renderItem }: RowProps<Item>): ReactElement {
+  // Dates and names are formatted in the current language, so a change of language renders the row again.
+  useTranslation();
+  return renderItem(item);
+}
+
+// An item that moves to another index is a new object after a refetch, so items are compared by value.
+const MemoizedRow = memo(
+  Row,
+  (previous, next) =>
+    previous.renderItem === next.renderItem && replaceEqualDeep(previous.item, next.item) === previous.item,
+) as typeof Row;
 
 const styles = StyleSheet.create({
   content: {

@@ -1,6 +1,7 @@
-import { dehydrate, type DehydratedState, hydrate, type InfiniteData } from '@tanstack/react-query';
+import { dehydrate, type DehydratedState, hydrate } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
+import { dropLaterPages } from '../api/pagedData';
 import { queryClient } from '../api/queryClient';
 import { getServices } from '../device/services';
 import { useSessionStore } from '../session/sessionStore';
@@ -8,7 +9,6 @@ import { useSessionStore } from '../session/sessionStore';
 const CACHE_KEY = 'queries';
 const SAVE_DELAY_MS = 500;
 const MAX_CACHE_LENGTH = 2_000_000;
-const MAX_PAGE_COUNT = 5;
 
 type CachedQuery = DehydratedState['queries'][number];
 type StoredCache = { owner: string; queries: CachedQuery[] };
@@ -63,25 +63,17 @@ function isRefusal(error: Error | null): boolean {
 
 /** Keeps the first pages of the last good data, and marks it for a refetch. */
 function simplifyQuery(query: CachedQuery): CachedQuery {
-  const { data } = query.state;
-  const storedData = isPagedData(data)
-    ? { pages: data.pages.slice(0, MAX_PAGE_COUNT), pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT) }
-    : data;
   return {
     ...query,
     state: {
       ...query.state,
-      data: storedData,
+      data: dropLaterPages(query.state.data),
       status: 'success',
       error: null,
       fetchFailureReason: null,
       isInvalidated: true,
     },
   };
-}
-
-function isPagedData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data;
 }
 
 function selectRecentQueries(queries: CachedQuery[]): CachedQuery[] {

@@ -1,8 +1,8 @@
 import { type ApiClient, type ApiResult, callApi } from '@/core/api/apiClient';
+import { MAX_PAGE_SIZE } from '@/core/api/pagedData';
 import type { Decision, DecisionResult, Page } from '@/core/api/types';
 
-// The server's limits for one request.
-const MAX_PAGE_SIZE = 100;
+// The server's limit for one request.
 const MAX_BULK_ID_COUNT = 500;
 
 const DECISION_PATHS = {

@@ -2,7 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { borderRadii, colorTokens, CONTROL_HEIGHT, fontFamilies, spacingScale, textVariants } from '../theme';
+import {
+  borderRadii,
+  colorTokens,
+  CONTROL_HEIGHT,
+  fontFamilies,
+  MAX_FONT_SCALE,
+  spacingScale,
+  textVariants,
+} from '../theme';
 
 type FrameProps = { icon?: LucideIcon; hasError?: boolean; isFocused?: boolean; children: ReactNode };
 
@@ -32,7 +40,7 @@ export function FramedTextInput({
     <InputFrame icon={icon} hasError={hasError} isFocused={isFocused}>
       <TextInput
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colorTokens.secondaryText}
         selectionColor={colorTokens.accent}
         {...inputProps}

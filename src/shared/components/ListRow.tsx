@@ -3,9 +3,15 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../hooks/useFontScale';
 import { type ColorToken, colorTokens, spacingScale } from '../theme';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
+
+const MIN_TEXT_WIDTH = 124;
+// A little above the mean of the title's Latin and Kannada fonts.
+const CHARACTER_WIDTH = 9.5;
+const PREFERRED_TITLE_LINE_COUNT = 2;
 
 type Props = Omit<TouchableProps, 'children' | 'style'> & {
   title: string;
@@ -15,8 +21,10 @@ type Props = Omit<TouchableProps, 'children' | 'style'> & {
   iconColor?: ColorToken;
   /** An `Avatar`, `IconTile` or `SelectionMark`. */
   leading?: ReactNode;
-  /** A status or count. It moves below the text when the row is too narrow for both. */
+  /** A status or an amount. It moves below the text when the row is too narrow for both. */
   trailing?: ReactNode;
+  /** A `SelectionMark`, switch or count, which stays at the right edge. */
+  accessory?: ReactNode;
   /** A second control at the right edge, outside the row's own touch area. */
   action?: ReactNode;
   /** By default, a row with `onPress` and nothing else at its right edge has one. */
@@ -34,19 +42,24 @@ export function ListRow(props: Props): ReactElement {
     iconColor,
     leading,
     trailing,
+    accessory,
     action,
     hasChevron,
     children,
     ...touchableProps
   } = props;
-  const isNavigationRow = Boolean(touchableProps.onPress && !touchableProps.role && !trailing && !action);
+  const { fontScale, isLargeText } = useFontScale();
+  const isNavigationRow = Boolean(
+    touchableProps.onPress && !touchableProps.role && !trailing && !accessory && !action,
+  );
 
   const content = (
     <>
       {Icon && <Icon size={20} color={colorTokens[iconColor ?? titleColor ?? 'secondaryText']} />}
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.body}>
-        <View style={styles.text}>
+        {isLargeText && leading ? <View style={styles.stackedLeading}>{leading}</View> : null}
+        <View style={[styles.text, { flexBasis: estimateMinTextWidth(title) * fontScale }]}>
           <Typography weight="semibold" color={titleColor}>
             {title}
           </Typography>
@@ -59,6 +72,7 @@ export function ListRow(props: Props): ReactElement {
         </View>
         {trailing}
       </View>
+      {accessory}
       {(hasChevron ?? isNavigationRow) && <ChevronRight size={18} color={colorTokens.secondaryText} />}
     </>
   );
@@ -75,6 +89,13 @@ export function ListRow(props: Props): ReactElement {
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
+}
+
+/** Layout has no `min-content` width, and would break a word to keep `trailing` beside the text. */
+function estimateMinTextWidth(title: string): number {
+  const wordLengths = title.split(' ').map((word) => word.length);
+  const lineLength = Math.max(...wordLengths, title.length / PREFERRED_TITLE_LINE_COUNT);
+  return Math.max(MIN_TEXT_WIDTH, lineLength * CHARACTER_WIDTH);
 }
 
 const styles = StyleSheet.create({
@@ -96,6 +117,7 @@ const styles = StyleSheet.create({
     columnGap: spacingScale.sm,
     rowGap: spacingScale.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
+  stackedLeading: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
+  text: { flexGrow: 1, flexShrink: 1 },
   action: { maxWidth: '40%', marginLeft: -spacingScale.sm, paddingRight: spacingScale.lg },
 });

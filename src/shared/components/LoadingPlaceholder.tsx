@@ -1,68 +1,163 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
 
-import { borderRadii, colorTokens, spacingScale } from '../theme';
+import { borderRadii, colorTokens, CONTROL_HEIGHT, spacingScale } from '../theme';
 import { Card } from './Card';
 import { ListGroup } from './ListGroup';
 
-export type PlaceholderShape = 'rows' | 'cards' | 'detail';
+/** A screen shows `header` once and `count` of `item`. */
+const SHAPES = {
+  rows: { header: null, item: 'row', count: 6 },
+  cards: { header: null, item: 'card', count: 3 },
+  form: { header: null, item: 'field', count: 4 },
+  article: { header: <TitlePlaceholder />, item: 'paragraph', count: 3 },
+  detail: { header: <TitlePlaceholder />, item: 'row', count: 3 },
+  summary: { header: <SummaryPlaceholder />, item: 'row', count: 3 },
+  profile: { header: <ProfilePlaceholder />, item: 'row', count: 3 },
+  figures: { header: <FiguresPlaceholder />, item: 'row', count: 5 },
+} as const;
+
+const ITEMS = {
+  row: <RowPlaceholder />,
+  card: <CardPlaceholder />,
+  field: <FieldPlaceholder />,
+  paragraph: <ParagraphPlaceholder />,
+};
+
+export type PlaceholderShape = keyof typeof SHAPES;
 
 type Props = { shape: PlaceholderShape; count?: number };
 
 /** Gray blocks in the shape of the content that is loading. */
-export function LoadingPlaceholder({ shape, count = shape === 'rows' ? 6 : 3 }: Props): ReactElement {
+export function LoadingPlaceholder({ shape, count = SHAPES[shape].count }: Props): ReactElement {
   const { t } = useTranslation();
-  const indexes = Array.from({ length: count }, (_, index) => index);
+  const { header, item } = SHAPES[shape];
+  const items = Array.from({ length: count }, (_, index) => <Fragment key={index}>{ITEMS[item]}</Fragment>);
 
   return (
     <View role="progressbar" aria-label={t('common.loading')} accessible style={styles.container}>
-      {shape === 'detail' && (
-        <>
-          <View style={[styles.block, styles.chip]} />
-          <View style={[styles.block, styles.title]} />
-        </>
-      )}
-      {shape === 'cards' ? (
-        indexes.map((index) => (
-          <Card key={index} style={styles.card}>
-            <PlaceholderRow />
-            <View style={[styles.block, styles.chip, styles.cardChip]} />
-          </Card>
-        ))
-      ) : (
-        <ListGroup>
-          {indexes.map((index) => (
-            <PlaceholderRow key={index} />
-          ))}
-        </ListGroup>
-      )}
+      {header}
+      {item === 'row' ? <ListGroup>{items}</ListGroup> : items}
     </View>
   );
 }
 
-function PlaceholderRow(): ReactElement {
+function Block({ width, height = 14 }: { width: DimensionValue; height?: number }): ReactElement {
+  return <View style={[styles.block, { width, height }]} />;
+}
+
+function Lines({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.lines}>{children}</View>;
+}
+
+function RowPlaceholder(): ReactElement {
   return (
     <View style={styles.row}>
-      <View style={[styles.block, styles.tile]} />
-      <View style={styles.lines}>
-        <View style={[styles.block, styles.longLine]} />
-        <View style={[styles.block, styles.shortLine]} />
+      <Block width={40} height={40} />
+      <View style={styles.rowText}>
+        <Block width="70%" />
+        <Block width="45%" height={12} />
       </View>
     </View>
   );
 }
 
+function CardPlaceholder(): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <RowPlaceholder />
+      <View style={styles.cardFooter}>
+        <Block width="50%" height={24} />
+        <Block width="35%" />
+      </View>
+    </Card>
+  );
+}
+
+function FieldPlaceholder(): ReactElement {
+  return (
+    <Lines>
+      <Block width="30%" />
+      <View style={styles.input} />
+    </Lines>
+  );
+}
+
+function ParagraphPlaceholder(): ReactElement {
+  return (
+    <View style={[styles.lines, styles.paragraph]}>
+      <Block width="100%" />
+      <Block width="92%" />
+      <Block width="60%" />
+    </View>
+  );
+}
+
+function TitlePlaceholder(): ReactElement {
+  return (
+    <Lines>
+      <Block width={96} height={24} />
+      <Block width="80%" height={26} />
+      <Block width="55%" height={26} />
+    </Lines>
+  );
+}
+
+function SummaryPlaceholder(): ReactElement {
+  return (
+    <Card>
+      <TitlePlaceholder />
+      <ParagraphPlaceholder />
+    </Card>
+  );
+}
+
+function ProfilePlaceholder(): ReactElement {
+  return (
+    <Card>
+      <Lines>
+        <View style={[styles.block, styles.avatar]} />
+        <Block width="65%" height={26} />
+        <Block width="35%" />
+        <Block width={96} height={24} />
+      </Lines>
+    </Card>
+  );
+}
+
+function FiguresPlaceholder(): ReactElement {
+  return (
+    <Card>
+      <Block width="50%" height={20} />
+      <View style={styles.figures}>
+        {[0, 1, 2].map((index) => (
+          <View key={index} style={styles.rowText}>
+            <Block width="50%" height={28} />
+            <Block width="75%" height={12} />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
-  container: { gap: spacingScale.md },
+  container: { gap: spacingScale.lg },
   block: { borderRadius: borderRadii.medium, backgroundColor: colorTokens.cardBorder },
-  chip: { width: 96, height: 24 },
-  title: { width: '75%', height: 56 },
-  card: { padding: 0, paddingBottom: spacingScale.xxl },
-  cardChip: { marginHorizontal: spacingScale.lg },
+  lines: { gap: spacingScale.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md, padding: spacingScale.lg },
-  tile: { width: 40, height: 40 },
-  lines: { flex: 1, gap: spacingScale.sm },
-  longLine: { width: '70%', height: 14 },
-  shortLine: { width: '45%', height: 12 },
+  rowText: { flex: 1, gap: spacingScale.sm },
+  card: { padding: 0 },
+  cardFooter: { gap: spacingScale.xl, paddingHorizontal: spacingScale.lg, paddingBottom: spacingScale.lg },
+  input: {
+    height: CONTROL_HEIGHT,
+    borderWidth: 1,
+    borderColor: colorTokens.cardBorder,
+    borderRadius: borderRadii.medium,
+    backgroundColor: colorTokens.card,
+  },
+  paragraph: { paddingTop: spacingScale.sm },
+  avatar: { width: 80, height: 80, borderRadius: borderRadii.full },
+  figures: { flexDirection: 'row', paddingTop: spacingScale.xs },
 });

@@ -57,7 +57,7 @@ export function OptionSheet<Value extends string>({
               title={option.label}
               subtitle={option.subtitle}
               icon={option.icon}
-              trailing={<SelectionMark shape="radio" isSelected={option.value === value} />}
+              accessory={<SelectionMark shape="radio" isSelected={option.value === value} />}
               onPress={() => {
                 onClose();
                 onSelect(option.value);

@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { containsKannada } from '../formatting/text';
-import { type ColorToken, colorTokens, fontFamilies, textVariants } from '../theme';
+import { type ColorToken, colorTokens, fontFamilies, MAX_FONT_SCALE, textVariants } from '../theme';
 
 // Kannada stacks consonants below the baseline, so its lines are taller and its letters sit high in them.
 const KANNADA_LINE_HEIGHT_RATIO = 1.55;
@@ -36,7 +36,7 @@ export function Typography({
 
   return (
     <Text
-      maxFontSizeMultiplier={fontWeight === 'serif' ? 1.5 : 2}
+      maxFontSizeMultiplier={fontWeight === 'serif' ? 1.5 : MAX_FONT_SCALE}
       {...textProps}
       style={[
         {

@@ -55,7 +55,7 @@ export function NotificationSettingsScreen(): ReactElement {
               aria-checked={!mutedTopics.includes(topic)}
               title={t(`account.notifications.topic.${topic}.title`)}
               subtitle={t(`account.notifications.topic.${topic}.subtitle`)}
-              trailing={<SwitchMark isOn={!mutedTopics.includes(topic)} />}
+              accessory={<SwitchMark isOn={!mutedTopics.includes(topic)} />}
               changesData
               onPress={() => toggleTopic(topic)}
             />

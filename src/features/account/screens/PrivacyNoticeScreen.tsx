@@ -22,7 +22,7 @@ export function PrivacyNoticeScreen(): ReactElement {
 
   return (
     <Screen title={t('auth.privacyNotice')} updatedAt={query.dataUpdatedAt}>
-      <QueryContent query={query} placeholder="detail">
+      <QueryContent query={query} placeholder="article">
         {({ summary, sections }) => (
           <ScrollContent>
             <Typography weight="semibold">{summary}</Typography>

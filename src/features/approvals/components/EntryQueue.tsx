@@ -1,5 +1,5 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PendingEntry } from '@/core/api/types';
@@ -50,6 +50,21 @@ export function EntryQueue({ clubId, search }: ClubListFilters): ReactElement {
     return entries.map(describeRequest);
   };
 
+  const renderEntry = useCallback(
+    (entry: PendingEntry) => (
+      <RequestRow
+        request={describeRequest(entry)}
+        selectionStore={selectionStore}
+        subtitle={formatEntrySummary(entry)}
+        thumbnailUrl={entry.thumbnailUrl}
+        hasDuplicate={entry.hasDuplicate}
+        trailing={entry.isPaid && <StatusChip color="success" label={t('approvals.entries.paid')} />}
+        onOpenDetails={() => setOpenEntry(entry)}
+      />
+    ),
+    [selectionStore, t],
+  );
+
   return (
     <>
       <PagedList
@@ -67,17 +82,7 @@ export function EntryQueue({ clubId, search }: ClubListFilters): ReactElement {
             listRequests={() => listRequests(eventId)}
           />
         )}
-        renderItem={(entry) => (
-          <RequestRow
-            request={describeRequest(entry)}
-            selectionStore={selectionStore}
-            subtitle={formatEntrySummary(entry)}
-            thumbnailUrl={entry.thumbnailUrl}
-            hasDuplicate={entry.hasDuplicate}
-            trailing={entry.isPaid && <StatusChip color="success" label={t('approvals.entries.paid')} />}
-            onOpenDetails={() => setOpenEntry(entry)}
-          />
-        )}
+        renderItem={renderEntry}
         emptyMessage={
           <EmptyListMessage
             icon={ClipboardCheck}

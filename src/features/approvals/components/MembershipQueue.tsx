@@ -1,5 +1,5 @@
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PendingMembership } from '@/core/api/types';
@@ -37,6 +37,25 @@ export function MembershipQueue({ clubId, search, requestCount, onOpenRoster }: 
     return requests.map(describeRequest);
   };
 
+  const renderRequest = useCallback(
+    (request: PendingMembership) => (
+      <RequestRow
+        request={describeRequest(request)}
+        selectionStore={selectionStore}
+        subtitle={joinDetails([
+          t('common.age', { age: request.age }),
+          t('approvals.memberships.askedOn', {
+            date: formatShortDate(getAssociationDate(request.createdAt)),
+          }),
+        ])}
+        thumbnailUrl={request.thumbnailUrl}
+        hasDuplicate={request.hasDuplicate}
+        onOpenDetails={() => setOpenRequest(request)}
+      />
+    ),
+    [selectionStore, t],
+  );
+
   return (
     <>
       <PagedList
@@ -54,21 +73,7 @@ export function MembershipQueue({ clubId, search, requestCount, onOpenRoster }: 
             listRequests={listRequests}
           />
         )}
-        renderItem={(request) => (
-          <RequestRow
-            request={describeRequest(request)}
-            selectionStore={selectionStore}
-            subtitle={joinDetails([
-              t('common.age', { age: request.age }),
-              t('approvals.memberships.askedOn', {
-                date: formatShortDate(getAssociationDate(request.createdAt)),
-              }),
-            ])}
-            thumbnailUrl={request.thumbnailUrl}
-            hasDuplicate={request.hasDuplicate}
-            onOpenDetails={() => setOpenRequest(request)}
-          />
-        )}
+        renderItem={renderRequest}
         emptyMessage={
           <EmptyListMessage
             icon={UserRoundCheck}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Contact from 'lucide-react-native/icons/contact';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Club, Member } from '@/core/api/types';
@@ -32,6 +32,13 @@ export function Roster({ clubId, search, club, canRemove }: Props): ReactElement
       ? t('approvals.roster.heading')
       : t('approvals.roster.memberCount', { count: club.memberCount });
 
+  const renderMember = useCallback(
+    (member: Member) => (
+      <MemberRow member={member} onRemove={isEditing ? () => setMemberToRemove(member) : undefined} />
+    ),
+    [isEditing],
+  );
+
   return (
     <>
       <PagedList
@@ -55,9 +62,7 @@ export function Roster({ clubId, search, club, canRemove }: Props): ReactElement
         renderSectionHeading={() => (
           <SectionHeading title={heading} action={canRemove ? editAction : undefined} />
         )}
-        renderItem={(member) => (
-          <MemberRow member={member} onRemove={isEditing ? () => setMemberToRemove(member) : undefined} />
-        )}
+        renderItem={renderMember}
         emptyMessage={
           <EmptyListMessage
             icon={UsersRound}

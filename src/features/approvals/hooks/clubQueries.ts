@@ -21,24 +21,24 @@ export function useQueueCountQuery(
 export function useMembershipQueueQuery(filters: ClubListFilters): PagedQuery<PendingMembership> {
   return usePagedQuery({
     queryKey: ['membershipQueue', filters],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/membership-requests', { params: { query: { ...filters, cursor } } }),
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/membership-requests', { params: { query: { ...filters, ...page } } }),
   });
 }
 
 export function useEntryQueueQuery(filters: ClubListFilters): PagedQuery<PendingEntry> {
   return usePagedQuery({
     queryKey: ['entryQueue', filters],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/entry-requests', { params: { query: { ...filters, cursor } } }),
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/entry-requests', { params: { query: { ...filters, ...page } } }),
   });
 }
 
 export function useRosterQuery({ clubId, search }: ClubListFilters): PagedQuery<Member> {
   return usePagedQuery({
     queryKey: ['roster', clubId, search],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/clubs/{clubId}/members', { params: { path: { clubId }, query: { search, cursor } } }),
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/clubs/{clubId}/members', { params: { path: { clubId }, query: { search, ...page } } }),
   });
 }
 
@@ -54,9 +54,9 @@ export function useOpenEventsQuery(clubId: string): UseQueryResult<OpenEvent[]> 
 export function useUnenteredMembersQuery(path: { clubId: string; eventId: string }): PagedQuery<Member> {
   return usePagedQuery({
     queryKey: ['unenteredMembers', path],
-    requestPage: (apiClient, cursor) =>
+    requestPage: (apiClient, page) =>
       apiClient.GET('/clubs/{clubId}/open-events/{eventId}/unentered', {
-        params: { path, query: { cursor } },
+        params: { path, query: page },
       }),
   });
 }

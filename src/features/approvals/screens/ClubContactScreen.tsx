@@ -15,7 +15,7 @@ export function ClubContactScreen(): ReactElement {
 
   return (
     <Screen title={t('approvals.contact.title')} updatedAt={query.dataUpdatedAt}>
-      <QueryContent query={query} placeholder="detail">
+      <QueryContent query={query} placeholder="form">
         {(club) => <ClubContactForm club={club} />}
       </QueryContent>
     </Screen>

@@ -4,6 +4,7 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Member } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
@@ -28,7 +29,7 @@ export function UnenteredMembersScreen(): ReactElement {
         query={query}
         layout="rows"
         getSectionKey={event && (() => event.title)}
-        renderItem={(member) => <MemberRow member={member} />}
+        renderItem={renderMember}
         emptyMessage={
           <EmptyListMessage
             icon={UserRoundCheck}
@@ -55,4 +56,8 @@ export function UnenteredMembersScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+function renderMember(member: Member): ReactElement {
+  return <MemberRow member={member} />;
 }

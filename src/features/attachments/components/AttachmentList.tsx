@@ -46,7 +46,7 @@ export function AttachmentList({ attachments, refetchAttachments }: Props): Reac
             key={attachment.source}
             attachment={attachment}
             disabled={isOffline || openingSource === attachment.source}
-            trailing={
+            accessory={
               openingSource === attachment.source && (
                 <ActivityIndicator aria-label={t('common.loading')} color={colorTokens.accent} />
               )

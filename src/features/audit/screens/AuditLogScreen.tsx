@@ -22,8 +22,8 @@ export function AuditLogScreen(): ReactElement {
   const [search, setSearchText] = useSearchText();
   const query = usePagedQuery<AuditRecord>({
     queryKey: ['auditRecords', { subject, search }],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/audit-records', { params: { query: { subject, search, cursor } } }),
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/audit-records', { params: { query: { subject, search, ...page } } }),
   });
 
   return (
@@ -44,7 +44,7 @@ export function AuditLogScreen(): ReactElement {
         layout="rows"
         search={search}
         getSectionKey={(record) => formatWeekdayDate(getAssociationDate(record.createdAt))}
-        renderItem={(record) => <AuditRecordRow record={record} />}
+        renderItem={renderRecord}
         emptyMessage={
           <EmptyListMessage
             icon={ScrollText}
@@ -55,4 +55,8 @@ export function AuditLogScreen(): ReactElement {
       />
     </Screen>
   );
+}
+
+function renderRecord(record: AuditRecord): ReactElement {
+  return <AuditRecordRow record={record} />;
 }

@@ -14,7 +14,11 @@ export function CircularList(props: Props): ReactElement {
       {...props}
       layout="rows"
       getSectionKey={({ publishedAt }) => formatDatePattern(getAssociationDate(publishedAt), 'MMMM yyyy')}
-      renderItem={(circular) => <CircularRow circular={circular} />}
+      renderItem={renderCircular}
     />
   );
+}
+
+function renderCircular(circular: Circular): ReactElement {
+  return <CircularRow circular={circular} />;
 }

@@ -39,7 +39,7 @@ export function CircularPreviewSheet({ values, onClose }: Props): ReactElement {
 
   return (
     <BottomSheet title={t('circulars.composer.preview')} isTall onClose={onClose}>
-      <QueryContent query={recipientCountQuery} placeholder="detail">
+      <QueryContent query={recipientCountQuery} placeholder="article">
         {({ recipientCount: count }) => (
           <>
             <ScrollContent>

@@ -16,8 +16,8 @@ export type CircularFilters = Pick<
 export function useCircularListQuery(filters: CircularFilters): PagedQuery<Circular> {
   return usePagedQuery({
     queryKey: [...LIST_QUERY_KEY, filters],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/circulars', { params: { query: { ...filters, cursor } } }),
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/circulars', { params: { query: { ...filters, ...page } } }),
     meta: filters.search || filters.scope === 'managed' ? undefined : OFFLINE_CACHE,
   });
 }

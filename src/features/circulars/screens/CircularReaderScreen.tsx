@@ -21,7 +21,7 @@ export function CircularReaderScreen(): ReactElement {
 
   return (
     <Screen updatedAt={query.dataUpdatedAt}>
-      <QueryContent query={query} placeholder="detail">
+      <QueryContent query={query} placeholder="article">
         {(circular) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

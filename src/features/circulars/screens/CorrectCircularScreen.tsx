@@ -15,7 +15,7 @@ export function CorrectCircularScreen(): ReactElement {
 
   return (
     <Screen title={t('circulars.correction.title')}>
-      <QueryContent query={query} placeholder="detail">
+      <QueryContent query={query} placeholder="form">
         {(circular) => <CorrectionForm circular={circular} />}
       </QueryContent>
     </Screen>

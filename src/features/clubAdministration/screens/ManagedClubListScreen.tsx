@@ -73,7 +73,7 @@ export function ManagedClubListScreen(): ReactElement {
         query={query}
         layout="rows"
         search={search}
-        renderItem={(club) => <ManagedClubRow club={club} />}
+        renderItem={renderClub}
         emptyMessage={
           <EmptyListMessage
             icon={Building2}
@@ -116,4 +116,8 @@ function ManagedClubRow({ club }: { club: Club }): ReactElement {
       )}
     </ListRow>
   );
+}
+
+function renderClub(club: Club): ReactElement {
+  return <ManagedClubRow club={club} />;
 }

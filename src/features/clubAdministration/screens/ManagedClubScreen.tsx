@@ -25,7 +25,7 @@ export function ManagedClubScreen(): ReactElement {
 
   return (
     <Screen title={t('clubAdministration.club')}>
-      <QueryContent query={query} placeholder="detail">
+      <QueryContent query={query} placeholder="profile">
         {(club) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Club } from '@/core/api/types';
@@ -28,6 +28,8 @@ export function ClubList({ search, skaterId }: Props): ReactElement {
     ? t('directory.chooseClubFor', { name: getShortName(skater.fullName) })
     : t('directory.approvedClubs');
 
+  const renderClub = useCallback((club: Club) => <ClubRow club={club} skaterId={skaterId} />, [skaterId]);
+
   return (
     <PagedList
       query={query}
@@ -35,7 +37,7 @@ export function ClubList({ search, skaterId }: Props): ReactElement {
       search={search}
       header={hasApplications && <ApplicationsSection applications={applications} />}
       getSectionKey={() => heading}
-      renderItem={(club) => <ClubRow club={club} skaterId={skaterId} />}
+      renderItem={renderClub}
       emptyMessage={
         <EmptyListMessage
           icon={UsersRound}

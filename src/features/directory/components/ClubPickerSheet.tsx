@@ -1,5 +1,5 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Club } from '@/core/api/types';
@@ -36,6 +36,23 @@ export function ClubPickerSheet({
   const [search, setSearchText] = useSearchText();
   const query = useClubListQuery(search ? { search } : { districtId });
 
+  const renderClub = useCallback(
+    (club: Club) => (
+      <ListRow
+        role="radio"
+        aria-checked={club.id === selectedClubId}
+        title={club.name}
+        subtitle={joinDetails([
+          formatDistrictName(club.districtName, club.districtKannadaName),
+          club.address,
+        ])}
+        accessory={<SelectionMark shape="radio" isSelected={club.id === selectedClubId} />}
+        onPress={() => onSelect(club)}
+      />
+    ),
+    [onSelect, selectedClubId],
+  );
+
   return (
     <BottomSheet title={t('directory.picker.title')} isTall onClose={onClose}>
       <SearchField placeholder={t('directory.picker.search')} onChangeText={setSearchText} />
@@ -44,19 +61,7 @@ export function ClubPickerSheet({
         layout="rows"
         search={search}
         header={search ? null : header}
-        renderItem={(club) => (
-          <ListRow
-            role="radio"
-            aria-checked={club.id === selectedClubId}
-            title={club.name}
-            subtitle={joinDetails([
-              formatDistrictName(club.districtName, club.districtKannadaName),
-              club.address,
-            ])}
-            trailing={<SelectionMark shape="radio" isSelected={club.id === selectedClubId} />}
-            onPress={() => onSelect(club)}
-          />
-        )}
+        renderItem={renderClub}
         emptyMessage={
           <EmptyListMessage
             icon={UsersRound}

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { District } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListRow } from '@/shared/components/ListRow';
@@ -16,22 +17,27 @@ export function DistrictList({ search, skaterId }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useDistrictListQuery({ search });
 
+  const renderDistrict = useCallback(
+    ({ id, name, kannadaName, clubCount, officialNames }: District) => (
+      <ListRow
+        icon={MapPin}
+        title={formatDistrictName(name, kannadaName)}
+        subtitle={joinDetails([
+          t('directory.clubCount', { count: clubCount }),
+          officialNames.length > 0 && t('directory.officials', { names: officialNames.join(', ') }),
+        ])}
+        onPress={() => router.push({ pathname: `/districts/${id}`, params: skaterId ? { skaterId } : {} })}
+      />
+    ),
+    [skaterId, t],
+  );
+
   return (
     <PagedList
       query={query}
       layout="rows"
       search={search}
-      renderItem={({ id, name, kannadaName, clubCount, officialNames }) => (
-        <ListRow
-          icon={MapPin}
-          title={formatDistrictName(name, kannadaName)}
-          subtitle={joinDetails([
-            t('directory.clubCount', { count: clubCount }),
-            officialNames.length > 0 && t('directory.officials', { names: officialNames.join(', ') }),
-          ])}
-          onPress={() => router.push({ pathname: `/districts/${id}`, params: skaterId ? { skaterId } : {} })}
-        />
-      )}
+      renderItem={renderDistrict}
       emptyMessage={
         <EmptyListMessage
           icon={MapPin}

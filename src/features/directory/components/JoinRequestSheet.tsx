@@ -42,7 +42,7 @@ export function JoinRequestSheet({ club, skaters, initialSkaterId, onClose }: Pr
             leading={<Avatar name={skater.fullName} photoUrl={skater.thumbnailUrl} />}
             title={skater.fullName}
             subtitle={hasActiveMembership(skater) ? skater.clubName : t('skaters.membership.noClub')}
-            trailing={<SelectionMark shape="radio" isSelected={skater === selectedSkater} />}
+            accessory={<SelectionMark shape="radio" isSelected={skater === selectedSkater} />}
             onPress={() => setSkaterId(skater.id)}
           />
         ))}

@@ -12,8 +12,7 @@ type ListFilters<OperationId extends 'listClubs' | 'listDistricts'> = Omit<
 export function useClubListQuery(filters: ListFilters<'listClubs'>): PagedQuery<Club> {
   return usePagedQuery({
     queryKey: ['clubs', filters],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/clubs', { params: { query: { ...filters, cursor } } }),
+    requestPage: (apiClient, page) => apiClient.GET('/clubs', { params: { query: { ...filters, ...page } } }),
   });
 }
 
@@ -27,8 +26,8 @@ export function useClubQuery(clubId: string): UseQueryResult<ClubDetail> {
 export function useDistrictListQuery(filters: ListFilters<'listDistricts'>): PagedQuery<District> {
   return usePagedQuery({
     queryKey: ['districts', filters],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/districts', { params: { query: { ...filters, cursor } } }),
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/districts', { params: { query: { ...filters, ...page } } }),
   });
 }
 

@@ -33,7 +33,7 @@ export function ClubScreen(): ReactElement {
 
   return (
     <Screen title={t('directory.club.title')} updatedAt={clubQuery.dataUpdatedAt}>
-      <QueryContent query={clubQuery} placeholder="detail">
+      <QueryContent query={clubQuery} placeholder="profile">
         {(club) => (
           <>
             <ScrollContent onRefresh={() => Promise.all([clubQuery.refetch(), refetchOwnSkaters()])}>

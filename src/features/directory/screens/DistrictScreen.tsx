@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { District } from '@/core/api/types';
+import type { Club, District } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { QueryContent } from '@/core/components/QueryContent';
 import { IconTile } from '@/shared/components/IconTile';
@@ -25,16 +25,18 @@ export function DistrictScreen(): ReactElement {
   const districtQuery = useDistrictQuery(districtId);
   const clubsQuery = useClubListQuery({ districtId });
 
+  const renderClub = useCallback((club: Club) => <ClubRow club={club} skaterId={skaterId} />, [skaterId]);
+
   return (
     <Screen title={t('directory.district.title')} updatedAt={districtQuery.dataUpdatedAt}>
-      <QueryContent query={districtQuery} placeholder="detail">
+      <QueryContent query={districtQuery} placeholder="profile">
         {(district) => (
           <PagedList
             query={clubsQuery}
             layout="rows"
             header={<DistrictSummary district={district} />}
             getSectionKey={() => t('directory.clubs')}
-            renderItem={(club) => <ClubRow club={club} skaterId={skaterId} />}
+            renderItem={renderClub}
             emptyMessage={
               <Section title={t('directory.clubs')}>
                 <ListGroup>

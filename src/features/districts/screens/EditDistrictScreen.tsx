@@ -33,7 +33,7 @@ export function EditDistrictScreen(): ReactElement {
         query.data ? formatDistrictName(query.data.name, query.data.kannadaName) : t('common.level.district')
       }
     >
-      <QueryContent query={query} placeholder="detail">
+      <QueryContent query={query} placeholder="form">
         {(district) => (
           <DistrictForm district={district} hasNameFields={isStateAdmin} saveDistrict={saveDistrict}>
             {isStateAdmin && district.active && (

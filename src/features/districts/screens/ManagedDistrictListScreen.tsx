@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { District } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { useDistrictListQuery } from '@/features/directory';
 import { ActionBar } from '@/shared/components/ActionBar';
@@ -22,6 +23,22 @@ export function ManagedDistrictListScreen(): ReactElement {
   const [search, setSearchText] = useSearchText();
   const query = useDistrictListQuery({ scope: 'all', search });
 
+  const renderDistrict = useCallback(
+    (district: District) => (
+      <ListRow
+        title={formatDistrictName(district.name, district.kannadaName)}
+        subtitle={joinDetails([
+          t('districts.clubCount', { count: district.clubCount }),
+          district.officialNames.join(', '),
+        ])}
+        trailing={!district.active && <StatusChip icon={Ban} label={t('districts.inactive')} />}
+        hasChevron
+        onPress={() => router.push(`/districts/${district.id}/edit`)}
+      />
+    ),
+    [t],
+  );
+
   return (
     <Screen title={t('districts.title')}>
       <SearchField placeholder={t('districts.searchPlaceholder')} onChangeText={setSearchText} />
@@ -29,18 +46,7 @@ export function ManagedDistrictListScreen(): ReactElement {
         query={query}
         layout="rows"
         search={search}
-        renderItem={(district) => (
-          <ListRow
-            title={formatDistrictName(district.name, district.kannadaName)}
-            subtitle={joinDetails([
-              t('districts.clubCount', { count: district.clubCount }),
-              district.officialNames.join(', '),
-            ])}
-            trailing={!district.active && <StatusChip icon={Ban} label={t('districts.inactive')} />}
-            hasChevron
-            onPress={() => router.push(`/districts/${district.id}/edit`)}
-          />
-        )}
+        renderItem={renderDistrict}
         emptyMessage={
           <EmptyListMessage
             icon={MapIcon}

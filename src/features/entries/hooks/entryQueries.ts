@@ -12,7 +12,7 @@ const PAGE_SIZES = { upcoming: 100, past: 20 };
 export function useOwnEntriesQuery(period: 'upcoming' | 'past'): PagedQuery<Entry> {
   return usePagedQuery({
     queryKey: ['entries', period],
-    requestPage: (apiClient, cursor) =>
+    requestPage: (apiClient, { cursor }) =>
       apiClient.GET('/entries', { params: { query: { period, limit: PAGE_SIZES[period], cursor } } }),
     meta: OFFLINE_CACHE,
   });
@@ -22,7 +22,7 @@ export function useOwnEntriesQuery(period: 'upcoming' | 'past'): PagedQuery<Entr
 export function useSkaterEntriesQuery(skaterId: string, isOwnSkater: boolean): PagedQuery<Entry> {
   return usePagedQuery({
     queryKey: ['entries', { skaterId }],
-    requestPage: (apiClient, cursor) =>
+    requestPage: (apiClient, { cursor }) =>
       apiClient.GET('/entries', { params: { query: { skaterId, cursor } } }),
     meta: isOwnSkater ? OFFLINE_CACHE : undefined,
   });

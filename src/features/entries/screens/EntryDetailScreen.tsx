@@ -38,7 +38,7 @@ export function EntryDetailScreen(): ReactElement {
       updatedAt={entryQuery.dataUpdatedAt}
       action={data && hasReceipt(data) && <ReceiptIconButton entry={data} />}
     >
-      <QueryContent query={entryQuery} placeholder="detail">
+      <QueryContent query={entryQuery} placeholder="summary">
         {(entry) => <EntryDetailContent entry={entry} onRefresh={entryQuery.refetch} />}
       </QueryContent>
     </Screen>

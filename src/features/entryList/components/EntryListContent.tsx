@@ -1,7 +1,7 @@
 import Hash from 'lucide-react-native/icons/hash';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Ticket from 'lucide-react-native/icons/ticket';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -82,6 +82,11 @@ export function EntryListContent(props: Props): ReactElement {
     />
   );
 
+  const renderEntry = useCallback(
+    (entry: ListedEntry) => <ListedEntryRow entry={entry} summary={summary} />,
+    [summary],
+  );
+
   return (
     <>
       {isSummaryPinned && !isKeyboardVisible && <View style={styles.summary}>{summaryCard}</View>}
@@ -97,7 +102,7 @@ export function EntryListContent(props: Props): ReactElement {
         search={search}
         header={header}
         emptyMessage={emptyMessage}
-        renderItem={(entry) => <ListedEntryRow entry={entry} summary={summary} />}
+        renderItem={renderEntry}
       />
     </>
   );

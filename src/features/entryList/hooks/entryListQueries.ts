@@ -15,9 +15,9 @@ export function useEventEntriesQuery(
 ): PagedQuery<ListedEntry> {
   return usePagedQuery({
     queryKey: ['eventEntries', eventId, selection],
-    requestPage: (apiClient, cursor) =>
+    requestPage: (apiClient, page) =>
       apiClient.GET('/events/{eventId}/entries', {
-        params: { path: { eventId }, query: { ...selection, cursor, limit: PAGE_SIZE } },
+        params: { path: { eventId }, query: { ...selection, limit: PAGE_SIZE, ...page } },
       }),
   });
 }
@@ -35,7 +35,7 @@ export function useEntrySummaryQuery(eventId: string): UseQueryResult<EntrySumma
 export function useEnteredEventsQuery(clubId: string): PagedQuery<EnteredEvent> {
   return usePagedQuery({
     queryKey: ['enteredEvents', clubId],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/clubs/{clubId}/entered-events', { params: { path: { clubId }, query: { cursor } } }),
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/clubs/{clubId}/entered-events', { params: { path: { clubId }, query: page } }),
   });
 }

@@ -1,8 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Ticket from 'lucide-react-native/icons/ticket';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { EnteredEvent } from '@/core/api/types';
 import { EntryStatusChip } from '@/core/components/EntryStatusChip';
 import { PagedList } from '@/core/components/PagedList';
 import { hasAnyRole } from '@/core/session/sessionStore';
@@ -28,32 +29,37 @@ export function EnteredEventListScreen(): ReactElement {
     hasAnyRole(user, ['state_admin', 'district_official']) ||
     user.roleGrants.some((grant) => grant.clubId && grant.clubId !== clubId);
 
+  const renderEvent = useCallback(
+    (event: EnteredEvent) => (
+      <ListRow
+        title={event.title}
+        subtitle={joinDetails([
+          formatDateRange(event),
+          event.status !== 'cancelled' &&
+            t('entryList.events.confirmedCount', { count: event.confirmedCount }),
+        ])}
+        trailing={event.status === 'cancelled' && <EntryStatusChip status="cancelled" />}
+        hasChevron
+        onPress={() =>
+          router.push(`/events/${event.id}/entry-list${hasWiderScope ? `?clubId=${clubId}` : ''}`)
+        }
+      >
+        {event.undecidedCount > 0 && (
+          <Typography variant="small" color="accent">
+            {t('entryList.summary.undecidedCount', { count: event.undecidedCount })}
+          </Typography>
+        )}
+      </ListRow>
+    ),
+    [clubId, hasWiderScope, t],
+  );
+
   return (
     <Screen title={t('entryList.events.title')} updatedAt={query.dataUpdatedAt}>
       <PagedList
         query={query}
         layout="rows"
-        renderItem={(event) => (
-          <ListRow
-            title={event.title}
-            subtitle={joinDetails([
-              formatDateRange(event),
-              event.status !== 'cancelled' &&
-                t('entryList.events.confirmedCount', { count: event.confirmedCount }),
-            ])}
-            trailing={event.status === 'cancelled' && <EntryStatusChip status="cancelled" />}
-            hasChevron
-            onPress={() =>
-              router.push(`/events/${event.id}/entry-list${hasWiderScope ? `?clubId=${clubId}` : ''}`)
-            }
-          >
-            {event.undecidedCount > 0 && (
-              <Typography variant="small" color="accent">
-                {t('entryList.summary.undecidedCount', { count: event.undecidedCount })}
-              </Typography>
-            )}
-          </ListRow>
-        )}
+        renderItem={renderEvent}
         emptyMessage={
           <EmptyListMessage
             icon={Ticket}

@@ -48,7 +48,7 @@ export function EntryListScreen(): ReactElement {
         )
       }
     >
-      <QueryContent query={{ ...summaryQuery, refetch: refetchAll }} placeholder="rows">
+      <QueryContent query={{ ...summaryQuery, refetch: refetchAll }} placeholder="figures">
         {(summary) => (
           <>
             <EntryListContent

@@ -18,8 +18,8 @@ export function useManagedEventListQuery(
 ): PagedQuery<EventSummary> {
   return usePagedQuery({
     queryKey: ['managedEvents', tab, search],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/events', { params: { query: { ...TAB_FILTERS[tab], search, cursor } } }),
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/events', { params: { query: { ...TAB_FILTERS[tab], search, ...page } } }),
   });
 }
 

@@ -15,7 +15,7 @@ export function EditEventScreen(): ReactElement {
 
   return (
     <Screen title={t('eventEditor.manage.edit')}>
-      <QueryContent query={query} placeholder="rows">
+      <QueryContent query={query} placeholder="form">
         {(event) => <EditEventForm latestEvent={event} />}
       </QueryContent>
     </Screen>

@@ -4,6 +4,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { EventSummary } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { EventCard } from '@/features/events';
 import { ActionBar } from '@/shared/components/ActionBar';
@@ -37,9 +38,7 @@ export function ManagedEventListScreen(): ReactElement {
         query={query}
         layout="cards"
         search={search}
-        renderItem={(event) => (
-          <EventCard event={event} onPress={() => router.push(`/manage-events/${event.id}`)} />
-        )}
+        renderItem={renderEvent}
         emptyMessage={
           <EmptyListMessage
             icon={Trophy}
@@ -58,4 +57,8 @@ export function ManagedEventListScreen(): ReactElement {
       </ActionBar>
     </Screen>
   );
+}
+
+function renderEvent(event: EventSummary): ReactElement {
+  return <EventCard event={event} onPress={() => router.push(`/manage-events/${event.id}`)} />;
 }

@@ -29,7 +29,7 @@ export function ManagedEventScreen(): ReactElement {
 
   return (
     <Screen title={t('eventEditor.manage.title')} updatedAt={eventQuery.dataUpdatedAt}>
-      <QueryContent query={eventQuery} placeholder="detail">
+      <QueryContent query={eventQuery} placeholder="summary">
         {(event) => (
           <>
             <ScrollContent onRefresh={() => Promise.all([eventQuery.refetch(), countsQuery.refetch()])}>

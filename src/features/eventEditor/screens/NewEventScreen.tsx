@@ -31,7 +31,7 @@ function CopyEventScreen({ sourceEventId }: { sourceEventId: string }): ReactEle
 
   return (
     <Screen title={t('eventEditor.manage.copy')}>
-      <QueryContent query={query} placeholder="rows">
+      <QueryContent query={query} placeholder="form">
         {(event) => (
           <NewEventForm defaultValues={buildCopyValues(event)} notice={t('eventEditor.form.copyNotice')} />
         )}

@@ -63,7 +63,7 @@ function AgeGroupRow({
         aria-expanded={isExpanded}
         title={t('events.ages', { range: formatAgeGroup(firstCategory) })}
         subtitle={formatDobRange(firstCategory)}
-        trailing={<Chevron size={18} color={colorTokens.secondaryText} />}
+        accessory={<Chevron size={18} color={colorTokens.secondaryText} />}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (

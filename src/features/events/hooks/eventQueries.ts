@@ -14,8 +14,8 @@ export type EventFilters = Pick<
 export function useEventListQuery(filters: EventFilters): PagedQuery<EventSummary> {
   return usePagedQuery({
     queryKey: ['events', filters],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/events', { params: { query: { ...filters, cursor } } }),
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/events', { params: { query: { ...filters, ...page } } }),
     meta: filters.search ? undefined : OFFLINE_CACHE,
   });
 }

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { EventSummary } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { Button } from '@/shared/components/Button';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
@@ -54,7 +55,7 @@ export function EventListScreen(): ReactElement {
         layout="cards"
         search={search}
         getSectionKey={(event) => formatDatePattern(event.startDate, 'MMMM yyyy')}
-        renderItem={(event) => <EventCard event={event} onPress={() => router.push(`/events/${event.id}`)} />}
+        renderItem={renderEvent}
         emptyMessage={
           <EmptyListMessage icon={Trophy} title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)}>
             <Button
@@ -67,4 +68,8 @@ export function EventListScreen(): ReactElement {
       />
     </Screen>
   );
+}
+
+function renderEvent(event: EventSummary): ReactElement {
+  return <EventCard event={event} onPress={() => router.push(`/events/${event.id}`)} />;
 }

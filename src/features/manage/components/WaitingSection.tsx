@@ -77,7 +77,7 @@ export function WaitingSection({ queues }: { queues: Overview['queues'] }): Reac
           <ListRow
             key={path}
             {...rowProps}
-            trailing={<CountIndicator count={count} />}
+            accessory={<CountIndicator count={count} />}
             hasChevron
             onPress={() => router.push(path)}
           />

@@ -47,7 +47,7 @@ function Consoles({ grants, children }: { grants: RoleGrant[]; children: ReactNo
   const isOrganizer = isStateAdmin || grants.some((grant) => grant.role === 'district_official');
 
   return (
-    <QueryContent query={query} placeholder="rows">
+    <QueryContent query={query} placeholder="figures">
       {(overview) => (
         <ScrollContent onRefresh={refreshQueries}>
           <ScopeSummary grants={grants} overview={overview} isOrganizer={isOrganizer} />

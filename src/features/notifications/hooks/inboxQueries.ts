@@ -10,7 +10,7 @@ export const INBOX_QUERY_KEY = ['inbox'];
 export function useInboxQuery(): PagedQuery<Notification> {
   return usePagedQuery({
     queryKey: [...INBOX_QUERY_KEY, 'list'],
-    requestPage: (apiClient, cursor) => apiClient.GET('/notifications', { params: { query: { cursor } } }),
+    requestPage: (apiClient, page) => apiClient.GET('/notifications', { params: { query: page } }),
     meta: OFFLINE_CACHE,
   });
 }

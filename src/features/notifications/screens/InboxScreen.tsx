@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { callApi } from '@/core/api/apiClient';
+import type { Notification } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { Button } from '@/shared/components/Button';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
@@ -38,7 +39,7 @@ export function InboxScreen(): ReactElement {
         layout="cards"
         header={unreadCount > 0 && <UnreadSummary unreadCount={unreadCount} />}
         getSectionKey={(notification) => formatDay(getAssociationDate(notification.createdAt))}
-        renderItem={(notification) => <NotificationCard notification={notification} />}
+        renderItem={renderNotification}
         emptyMessage={
           <EmptyListMessage
             icon={Bell}
@@ -80,6 +81,10 @@ function UnreadSummary({ unreadCount }: { unreadCount: number }): ReactElement {
       />
     </View>
   );
+}
+
+function renderNotification(notification: Notification): ReactElement {
+  return <NotificationCard notification={notification} />;
 }
 
 const styles = StyleSheet.create({

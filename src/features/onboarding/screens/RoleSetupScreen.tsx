@@ -80,7 +80,7 @@ export function RoleSetupScreen(): ReactElement {
                     leading={<IconTile icon={icon} color={color} />}
                     title={t(`common.role.${role}`)}
                     subtitle={t(`onboarding.roleDescription.${role}`)}
-                    trailing={<SelectionMark shape="radio" isSelected={field.state.value.includes(role)} />}
+                    accessory={<SelectionMark shape="radio" isSelected={field.state.value.includes(role)} />}
                     onPress={() => field.handleChange([role])}
                   />
                 ))}

@@ -24,7 +24,7 @@ export function PaymentScreen(): ReactElement {
 
   return (
     <Screen title={t('payments.title')} updatedAt={query.dataUpdatedAt}>
-      <QueryContent query={query} placeholder="detail">
+      <QueryContent query={query} placeholder="summary">
         {(checkout) => <PaymentContent checkout={checkout} config={config} />}
       </QueryContent>
     </Screen>

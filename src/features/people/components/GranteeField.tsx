@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { User } from '@/core/api/types';
@@ -89,13 +89,18 @@ function GranteeSheet({
   const query = useUserListQuery({ search });
   const contact = search && isCompleteContact(search) ? search : undefined;
 
+  const renderPerson = useCallback(
+    (person: User) => <PersonRow person={person} onPress={() => onSelect({ userId: person.id })} />,
+    [onSelect],
+  );
+
   return (
     <BottomSheet title={t('people.grant.person')} isTall onClose={onClose}>
       <SearchField autoFocus placeholder={t('people.searchPlaceholder')} onChangeText={setSearchText} />
       <PagedList
         query={query}
         layout="rows"
-        renderItem={(person) => <PersonRow person={person} onPress={() => onSelect({ userId: person.id })} />}
+        renderItem={renderPerson}
         footer={
           contact &&
           !query.data?.some((person) => isContactOf(person, contact)) && (

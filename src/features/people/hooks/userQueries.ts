@@ -12,8 +12,7 @@ export type UserFilters = Pick<
 export function useUserListQuery(filters: UserFilters): PagedQuery<User> {
   return usePagedQuery({
     queryKey: ['users', filters],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/users', { params: { query: { ...filters, cursor } } }),
+    requestPage: (apiClient, page) => apiClient.GET('/users', { params: { query: { ...filters, ...page } } }),
   });
 }
 

@@ -4,6 +4,7 @@ import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { User } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
@@ -28,9 +29,7 @@ export function PeopleScreen(): ReactElement {
         layout="rows"
         search={search}
         getSectionKey={() => t(search ? 'people.everyone' : 'people.staff')}
-        renderItem={(person) => (
-          <PersonRow person={person} onPress={() => router.push(`/people/${person.id}`)} />
-        )}
+        renderItem={renderPerson}
         emptyMessage={
           <EmptyListMessage
             icon={UserRoundCog}
@@ -49,4 +48,8 @@ export function PeopleScreen(): ReactElement {
       </ActionBar>
     </Screen>
   );
+}
+
+function renderPerson(person: User): ReactElement {
+  return <PersonRow person={person} onPress={() => router.push(`/people/${person.id}`)} />;
 }

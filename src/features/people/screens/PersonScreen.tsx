@@ -31,7 +31,7 @@ export function PersonScreen(): ReactElement {
 
   return (
     <Screen title={t('people.grant.person')}>
-      <QueryContent query={query} placeholder="detail">
+      <QueryContent query={query} placeholder="profile">
         {(person) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Ticket from 'lucide-react-native/icons/ticket';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,9 +18,24 @@ export function EntryRecordList({ search }: { search: string | undefined }): Rea
   const { t } = useTranslation();
   const query = usePagedQuery<EntryRecord>({
     queryKey: ['entryRecords', search],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/records/entries', { params: { query: { search, cursor } } }),
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/records/entries', { params: { query: { search, ...page } } }),
   });
+
+  const renderEntry = useCallback(
+    (entry: EntryRecord) => (
+      <ListRow
+        title={entry.skaterName ?? t('common.removedSkater')}
+        subtitle={`${entry.eventTitle}\n${joinDetails([entry.registrationNo, entry.clubName])}`}
+        onPress={() => router.push(`/entries/${entry.id}`)}
+      >
+        <View style={styles.status}>
+          <EntryStatusChip status={entry.status} statusCause={entry.statusCause} />
+        </View>
+      </ListRow>
+    ),
+    [t],
+  );
 
   return (
     <PagedList
@@ -28,17 +43,7 @@ export function EntryRecordList({ search }: { search: string | undefined }): Rea
       layout="rows"
       search={search}
       getSectionKey={(entry) => formatWeekdayDate(getAssociationDate(entry.createdAt))}
-      renderItem={(entry) => (
-        <ListRow
-          title={entry.skaterName ?? t('common.removedSkater')}
-          subtitle={`${entry.eventTitle}\n${joinDetails([entry.registrationNo, entry.clubName])}`}
-          onPress={() => router.push(`/entries/${entry.id}`)}
-        >
-          <View style={styles.status}>
-            <EntryStatusChip status={entry.status} statusCause={entry.statusCause} />
-          </View>
-        </ListRow>
-      )}
+      renderItem={renderEntry}
       emptyMessage={
         <EmptyListMessage
           icon={Ticket}

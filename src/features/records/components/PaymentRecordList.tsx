@@ -32,8 +32,8 @@ export function PaymentRecordList({ search }: { search: string | undefined }): R
   const { t } = useTranslation();
   const query = usePagedQuery<PaymentRecord>({
     queryKey: ['paymentRecords', search],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/records/payments', { params: { query: { search, cursor } } }),
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/records/payments', { params: { query: { search, ...page } } }),
   });
 
   return (
@@ -42,7 +42,7 @@ export function PaymentRecordList({ search }: { search: string | undefined }): R
       layout="rows"
       search={search}
       getSectionKey={(payment) => formatWeekdayDate(getAssociationDate(payment.createdAt))}
-      renderItem={(payment) => <PaymentRecordRow payment={payment} />}
+      renderItem={renderPayment}
       emptyMessage={
         <EmptyListMessage
           icon={Wallet}
@@ -75,6 +75,10 @@ function PaymentRecordRow({ payment }: { payment: PaymentRecord }): ReactElement
       </View>
     </ListRow>
   );
+}
+
+function renderPayment(payment: PaymentRecord): ReactElement {
+  return <PaymentRecordRow payment={payment} />;
 }
 
 const styles = StyleSheet.create({ status: { alignItems: 'flex-start', marginTop: spacingScale.xs } });

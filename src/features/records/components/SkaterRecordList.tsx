@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Skater } from '@/core/api/types';
@@ -15,26 +15,31 @@ export function SkaterRecordList({ search }: { search: string | undefined }): Re
   const { t } = useTranslation();
   const query = usePagedQuery<Skater>({
     queryKey: ['skaterRecords', search],
-    requestPage: (apiClient, cursor) =>
-      apiClient.GET('/records/skaters', { params: { query: { search, cursor } } }),
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/records/skaters', { params: { query: { search, ...page } } }),
   });
+
+  const renderSkater = useCallback(
+    (skater: Skater) => (
+      <ListRow
+        leading={<Avatar name={skater.fullName} photoUrl={skater.thumbnailUrl} />}
+        title={skater.fullName}
+        subtitle={joinDetails([
+          skater.registrationNo,
+          skater.membershipStatus === 'approved' ? skater.clubName : t('records.skaters.noClub'),
+        ])}
+        onPress={() => router.push(`/skaters/${skater.id}`)}
+      />
+    ),
+    [t],
+  );
 
   return (
     <PagedList
       query={query}
       layout="rows"
       search={search}
-      renderItem={(skater) => (
-        <ListRow
-          leading={<Avatar name={skater.fullName} photoUrl={skater.thumbnailUrl} />}
-          title={skater.fullName}
-          subtitle={joinDetails([
-            skater.registrationNo,
-            skater.membershipStatus === 'approved' ? skater.clubName : t('records.skaters.noClub'),
-          ])}
-          onPress={() => router.push(`/skaters/${skater.id}`)}
-        />
-      )}
+      renderItem={renderSkater}
       emptyMessage={
         <EmptyListMessage
           icon={Users}

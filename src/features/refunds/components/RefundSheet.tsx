@@ -35,7 +35,7 @@ export function RefundSheet({ refund, onClose }: Props): ReactElement {
           />
         </ScrollContent>
       ) : (
-        <QueryContent query={configQuery} placeholder="rows">
+        <QueryContent query={configQuery} placeholder="form">
           {({ isPaymentEnabled }) => (
             <RefundForm refund={refund} isPaymentEnabled={isPaymentEnabled} onProcessed={onClose} />
           )}

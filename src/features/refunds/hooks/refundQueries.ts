@@ -7,7 +7,7 @@ import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 export function useRefundListQuery(search: string | undefined): PagedQuery<Refund> {
   return usePagedQuery({
     queryKey: ['refunds', search],
-    requestPage: (apiClient, cursor) => apiClient.GET('/refunds', { params: { query: { search, cursor } } }),
+    requestPage: (apiClient, page) => apiClient.GET('/refunds', { params: { query: { search, ...page } } }),
   });
 }
 

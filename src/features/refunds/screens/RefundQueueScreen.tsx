@@ -1,5 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Refund } from '@/core/api/types';
@@ -24,6 +24,11 @@ export function RefundQueueScreen(): ReactElement {
   const query = useRefundListQuery(search);
   const { data: total } = useRefundTotalQuery();
 
+  const renderRefund = useCallback(
+    (refund: Refund) => <RefundRow refund={refund} onPress={() => setSelectedRefund(refund)} />,
+    [],
+  );
+
   return (
     <Screen
       title={t('refunds.title')}
@@ -38,7 +43,7 @@ export function RefundQueueScreen(): ReactElement {
         layout="rows"
         search={search}
         header={!search && total && total.refundCount > 0 && <RefundTotalCard {...total} />}
-        renderItem={(refund) => <RefundRow refund={refund} onPress={() => setSelectedRefund(refund)} />}
+        renderItem={renderRefund}
         emptyMessage={
           <EmptyListMessage
             icon={Undo2}

@@ -64,7 +64,7 @@ export function ClubField({ clubName, districtId, storedSkater, onClubNameChange
                   role="radio"
                   aria-checked={clubId === null}
                   title={t('skaters.clubPicker.none')}
-                  trailing={<SelectionMark shape="radio" isSelected={clubId === null} />}
+                  accessory={<SelectionMark shape="radio" isSelected={clubId === null} />}
                   onPress={() => selectClub(null)}
                 />
               </ListGroup>

@@ -63,7 +63,7 @@ export function AddSkaterScreen(): ReactElement {
       {addedSkater ? (
         <SkaterAddedMessage {...addedSkater} onAddAnother={() => setAddedSkater(undefined)} />
       ) : (
-        <QueryContent query={ownSkatersQuery} placeholder="rows">
+        <QueryContent query={ownSkatersQuery} placeholder="form">
           {(ownSkaters) => (
             <SkaterForm
               initialValues={siblingValues ?? buildNewSkaterValues(user, ownSkaters)}

@@ -22,7 +22,7 @@ export function EditSkaterScreen(): ReactElement {
 
   return (
     <Screen title={t('skaters.form.editTitle')}>
-      <QueryContent query={query} placeholder="rows">
+      <QueryContent query={query} placeholder="form">
         {(skater) => <EditSkaterForm skater={skater} />}
       </QueryContent>
     </Screen>

@@ -54,7 +54,7 @@ export function SkaterProfileScreen(): ReactElement {
         )
       }
     >
-      <QueryContent query={{ ...detailQuery, data: skater }} placeholder="detail">
+      <QueryContent query={{ ...detailQuery, data: skater }} placeholder="profile">
         {(loadedSkater) => <SkaterProfile skater={loadedSkater} isOwner={isOwner} />}
       </QueryContent>
     </Screen>

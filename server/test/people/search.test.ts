@@ -4,6 +4,7 @@ import { createClient } from '../support/api.js';
 import {
   createClub,
   createClubAdmin,
+  createDistrict,
   createDistrictOfficial,
   createStateAdmin,
   createUser,
@@ -37,6 +38,22 @@ it.each(['lakshmi', 'RAO', 'Lakshmi.1985@Example.org', '1985@'])(
   },
 );
 
+it.each([1, 3, 20])('lists the names that start with the search first, in pages of %i', async (limit) => {
+  const expectedNames = ['rao Anil', 'Rao Bhavana', 'Anil Rao', 'Sunil Rao'];
+  for (const name of expectedNames.toReversed()) await createUser({ name });
+  const client = createClient(await createStateAdmin());
+  const names = [];
+  let cursor;
+
+  do {
+    const { body } = await client.get('/users').query({ search: 'RAO', limit, cursor });
+    names.push(...body.items.map((user) => user.name));
+    cursor = body.nextCursor;
+  } while (cursor);
+
+  expect(names).toEqual(expectedNames);
+});
+
 it('treats % as text', async () => {
   expect(await listUserIds(await createStateAdmin(), { search: '%' })).toEqual([]);
 });
@@ -49,17 +66,20 @@ it('lists only the holders of a staff role with scope=staff', async () => {
   expect(userIds.sort()).toEqual([stateAdmin.id, clubAdmin.id].sort());
 });
 
-it('lists the admins of one club, and the officials of one district', async () => {
+it('lists the admins of one club', async () => {
   const club = await createClub();
-  const [clubAdmin, official] = [
-    await createClubAdmin(club),
-    await createDistrictOfficial({ id: club.districtId }),
-  ];
+  const clubAdmin = await createClubAdmin(club);
   await createClubAdmin(await createClub());
-  const stateAdmin = await createStateAdmin();
 
-  expect(await listUserIds(stateAdmin, { clubId: club.id })).toEqual([clubAdmin.id]);
-  expect(await listUserIds(stateAdmin, { districtId: club.districtId })).toEqual([official.id]);
+  expect(await listUserIds(await createStateAdmin(), { clubId: club.id })).toEqual([clubAdmin.id]);
+});
+
+it('lists the officials of one district', async () => {
+  const district = await createDistrict();
+  const official = await createDistrictOfficial(district);
+  await createDistrictOfficial(await createDistrict());
+
+  expect(await listUserIds(await createStateAdmin(), { districtId: district.id })).toEqual([official.id]);
 });
 
 it('continues the list after a user without a name', async () => {

@@ -65,6 +65,16 @@ it('marks a payment whose refund is due', async () => {
   expect((await listRecords('payments')).items).toMatchObject([{ status: 'success', isRefundDue: true }]);
 });
 
+it('lists the skaters whose names start with the search first', async () => {
+  const owner = await createUser();
+  for (const fullName of ['Ananya Rao', 'Rao Bhavana']) await createSkater(owner, { fullName });
+
+  expect((await listRecords('skaters', { search: 'rao' })).items).toMatchObject([
+    { fullName: 'Rao Bhavana' },
+    { fullName: 'Ananya Rao' },
+  ]);
+});
+
 it('pages skaters by name', async () => {
   const owner = await createUser();
   for (const fullName of ['Bhavana', 'Ananya']) await createSkater(owner, { fullName });

@@ -8,7 +8,8 @@ export const peopleOperations: Operation[] = [
     operationId: 'listUsers',
     method: 'get',
     path: '/users',
-    summary: 'List users by name; search matches a name, an e-mail address or a phone number',
+    summary:
+      'List users by name; search matches a name, e-mail address or phone number, and lists names that start with it first',
     query: userListQuerySchema,
     response: createPageSchema(userSchema),
   },

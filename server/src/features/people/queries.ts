@@ -2,14 +2,14 @@ import { parseDigits } from 'libphonenumber-js/max';
 import sql, { type Sql } from 'sql-template-tag';
 
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
-import { type Queryable, queryRows } from '../../database/query.js';
+import type { Queryable } from '../../database/query.js';
 import { contactSchema } from '../../http/contactFields.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import { USER_SELECTION } from '../account/queries.js';
 import type { User } from '../account/schemas.js';
+import { queryRowsByName } from './nameSearch.js';
 import type { UserListQuery } from './schemas.js';
 
-const SORT_KEY = sql`coalesce(users.name, '')`;
 const STAFF_CONDITION = sql`users.id IN (
   SELECT user_id FROM role_grants WHERE role = 'state_admin' OR club_id IS NOT NULL OR district_id IS NOT NULL
 )`;
@@ -24,20 +24,22 @@ function buildUserSearchFilter(search = ''): Sql {
     : buildSearchFilter(text, sql`(coalesce(users.name, '') || ' ' || coalesce(users.email, ''))`);
 }
 
-export async function listUsers(
-  database: Queryable,
-  { scope, clubId, districtId, search, cursor, limit }: UserListQuery,
-): Promise<Page<User>> {
-  const rows = await queryRows<User>(
+export async function listUsers(database: Queryable, query: UserListQuery): Promise<Page<User>> {
+  const { scope, clubId, districtId, search, limit } = query;
+  const selection = sql`
+    ${USER_SELECTION}
+    WHERE users.deleted_at IS NULL AND ${scope === 'staff' ? STAFF_CONDITION : sql`true`}
+      ${buildOptionalFilter(clubId, sql`users.id IN (SELECT user_id FROM role_grants WHERE club_id = ${clubId})`)}
+      ${buildOptionalFilter(districtId, sql`users.id IN (SELECT user_id FROM role_grants WHERE district_id = ${districtId})`)}`;
+  const rows = await queryRowsByName<User>(
     database,
-    sql`
-      ${USER_SELECTION}
-      WHERE users.deleted_at IS NULL AND ${scope === 'staff' ? STAFF_CONDITION : sql`true`}
-        ${buildOptionalFilter(clubId, sql`users.id IN (SELECT user_id FROM role_grants WHERE club_id = ${clubId})`)}
-        ${buildOptionalFilter(districtId, sql`users.id IN (SELECT user_id FROM role_grants WHERE district_id = ${districtId})`)}
-        ${buildUserSearchFilter(search)}
-        ${buildOptionalFilter(cursor, sql`(${SORT_KEY}, users.id) > (${cursor?.sortKey}, ${cursor?.id})`)}
-      ORDER BY ${SORT_KEY}, users.id LIMIT ${limit + 1}`,
+    {
+      selection,
+      nameColumn: sql`users.name`,
+      idColumn: sql`users.id`,
+      searchFilter: buildUserSearchFilter(search),
+    },
+    query,
   );
   return buildPage(rows, limit, (user) => user.name ?? '');
 }

@@ -8,7 +8,8 @@ export const recordOperations: Operation[] = [
     operationId: 'listSkaterRecords',
     method: 'get',
     path: '/records/skaters',
-    summary: 'List all skaters by name; search matches a name or a registration number',
+    summary:
+      'List all skaters by name; search matches a name or registration number, and lists names that start with it first',
     query: textPageQuerySchema,
     response: createPageSchema(skaterSchema),
   },

@@ -4,6 +4,7 @@ import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.j
 import { type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { ENTRY_TABLES } from '../entries/queries.js';
+import { queryRowsByName } from '../people/nameSearch.js';
 import { SKATER_COLUMNS, SKATER_TABLES, type SkaterRow } from '../skaters/queries.js';
 import type { EntryRecord, PaymentRecord } from './schemas.js';
 
@@ -34,19 +35,18 @@ function buildPaymentCondition(search: string | undefined): Sql {
   return sql`true ${buildSearchFilter(search, PAYMENT_SEARCH_TEXT)}`;
 }
 
-export async function listSkaterRecords(
-  database: Queryable,
-  { search, cursor, limit }: PageQuery,
-): Promise<Page<SkaterRow>> {
-  const rows = await queryRows<SkaterRow>(
+export async function listSkaterRecords(database: Queryable, query: PageQuery): Promise<Page<SkaterRow>> {
+  const rows = await queryRowsByName<SkaterRow>(
     database,
-    sql`
-      SELECT ${SKATER_COLUMNS} FROM ${SKATER_TABLES}
-      WHERE skaters.deleted_at IS NULL ${buildSearchFilter(search, SKATER_SEARCH_TEXT)}
-        ${buildOptionalFilter(cursor, sql`(skaters.full_name, skaters.id) > (${cursor?.sortKey}, ${cursor?.id})`)}
-      ORDER BY skaters.full_name, skaters.id LIMIT ${limit + 1}`,
+    {
+      selection: sql`SELECT ${SKATER_COLUMNS} FROM ${SKATER_TABLES} WHERE skaters.deleted_at IS NULL`,
+      nameColumn: sql`skaters.full_name`,
+      idColumn: sql`skaters.id`,
+      searchFilter: buildSearchFilter(query.search, SKATER_SEARCH_TEXT),
+    },
+    query,
   );
-  return buildPage(rows, limit, (skater) => skater.fullName);
+  return buildPage(rows, query.limit, (skater) => skater.fullName);
 }
 
 export async function listEntryRecords(database: Queryable, query: PageQuery): Promise<Page<EntryRecord>> {

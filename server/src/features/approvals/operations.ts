@@ -7,6 +7,7 @@ import {
   entryQueueQuerySchema,
   memberSchema,
   membershipQueueQuerySchema,
+  openEventQuerySchema,
   openEventSchema,
   pendingEntrySchema,
   pendingMembershipSchema,
@@ -66,6 +67,7 @@ export const approvalOperations: Operation[] = [
     method: 'get',
     path: '/clubs/{clubId}/open-events',
     summary: 'List the events that take entries, each with the count of members who can enter and have not',
+    query: openEventQuerySchema,
     response: createPageSchema(openEventSchema),
   },
   {

@@ -2,7 +2,6 @@ import { assertClubOrDistrictScope, assertClubScope } from '../../authorization/
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import { mapPage, type Page, type PageQuery } from '../../http/pagination.js';
-import { getAssociationDate } from '../../time/calendar.js';
 import { getClub } from '../clubs/queries.js';
 import { evaluateEligibility } from '../entries/eligibility.js';
 import { getVisibleEvent } from '../events/reads.js';
@@ -13,7 +12,7 @@ import {
   listOpenEvents,
   type OpenEventRow,
 } from './rosterQueries.js';
-import type { ClubEventParams, Member, OpenEvent } from './schemas.js';
+import type { ClubEventParams, Member, OpenEvent, OpenEventQuery } from './schemas.js';
 import { buildSkaterSummary } from './skaterSummaries.js';
 
 export async function readRoster(
@@ -27,23 +26,22 @@ export async function readRoster(
   return mapPage(page, (member) => buildSkaterSummary(dependencies, member));
 }
 
-/** One page holds them, because few events take entries at the same time. */
 export async function readOpenEvents(
   { pool, clock }: Dependencies,
   user: SessionUser,
   clubId: string,
+  query: OpenEventQuery,
 ): Promise<Page<OpenEvent>> {
   assertClubScope(user, clubId);
   const now = clock.getCurrentTime();
-  const events = await listOpenEvents(pool, clubId, now, getAssociationDate(now));
-  const eventIds = events.map((event) => event.id);
+  const page = await listOpenEvents(pool, clubId, query, now);
+  const eventIds = page.items.map((event) => event.id);
   const candidates = await listEntryCandidates(pool, clubId, eventIds);
 
-  const items = events.map(({ categories, ...event }) => ({
+  return mapPage(page, ({ categories, ...event }) => ({
     ...event,
     unenteredCount: filterUnenteredMembers(candidates, { ...event, categories }, now).length,
   }));
-  return { items, nextCursor: null };
 }
 
 export async function readUnenteredMembers(

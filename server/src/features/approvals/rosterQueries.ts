@@ -1,12 +1,14 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
 import { type Queryable, queryRows } from '../../database/query.js';
-import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
+import { buildPage, mapPage, type Page, type PageQuery } from '../../http/pagination.js';
+import { getAssociationDate } from '../../time/calendar.js';
 import { ACTIVE_ENTRY_CONDITION } from '../entries/statuses.js';
 import { buildCategoriesExpression, type EventRow } from '../events/queries.js';
 import type { Skater } from '../skaters/schemas.js';
-import type { Member, OpenEvent } from './schemas.js';
+import { PENDING_ENTRY_CONDITION } from './countQueries.js';
+import type { Member, OpenEvent, OpenEventQuery } from './schemas.js';
 import {
   SKATER_SEARCH_EXPRESSION,
   SKATER_SUMMARY_COLUMNS,
@@ -20,26 +22,36 @@ export type EntryCandidate = Pick<
   'id' | 'ownerUserId' | 'dob' | 'gender' | 'disciplines' | 'membershipStatus' | 'isClubSuspended'
 > & { enteredEventIds: string[] };
 
+export type MemberRow = SkaterSummaryRow<Member>;
 export type OpenEventRow = Omit<OpenEvent, 'unenteredCount'> & Pick<EventRow, 'categories'>;
 
 const MEMBER_CONDITION = sql`skaters.membership_status = 'approved' AND skaters.deleted_at IS NULL`;
+
+function buildMemberSelection(clubId: string): Sql {
+  return sql`
+    SELECT skaters.id, ${SKATER_SUMMARY_COLUMNS} FROM ${SKATER_SUMMARY_TABLES}
+    WHERE skaters.club_id = ${clubId} AND ${MEMBER_CONDITION}`;
+}
 
 export async function listMembers(
   database: Queryable,
   clubId: string,
   { skaterIds, search, cursor, limit }: PageQuery & { skaterIds?: string[] },
-): Promise<Page<SkaterSummaryRow<Member>>> {
-  const rows = await queryRows<SkaterSummaryRow<Member>>(
+): Promise<Page<MemberRow>> {
+  const rows = await queryRows<MemberRow>(
     database,
     sql`
-      SELECT skaters.id, ${SKATER_SUMMARY_COLUMNS} FROM ${SKATER_SUMMARY_TABLES}
-      WHERE skaters.club_id = ${clubId} AND ${MEMBER_CONDITION}
+      ${buildMemberSelection(clubId)}
         ${buildOptionalFilter(skaterIds, sql`skaters.id = ANY(${skaterIds})`)}
         ${buildSearchFilter(search, SKATER_SEARCH_EXPRESSION)}
         ${buildOptionalFilter(cursor, sql`(skaters.full_name, skaters.id) > (${cursor?.sortKey}, ${cursor?.id})`)}
       ORDER BY skaters.full_name, skaters.id LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit, (member) => member.fullName);
+}
+
+export function listAllMembers(database: Queryable, clubId: string): Promise<MemberRow[]> {
+  return queryRows(database, sql`${buildMemberSelection(clubId)} ORDER BY skaters.full_name, skaters.id`);
 }
 
 /** Lists every member of the club. `enteredEventIds` holds those of `eventIds` with an active entry. */
@@ -62,24 +74,40 @@ export function listEntryCandidates(
   );
 }
 
-/** Lists state events and those of the club's district first, then by deadline. */
-export function listOpenEvents(
+/** Events in the club's entry queue, then those of the state and its district, then the rest; each by deadline. */
+function buildOpenEventSortKey(clubId: string): Sql {
+  return sql`
+    CASE
+      WHEN events.id IN (SELECT event_id FROM entries WHERE club_id = ${clubId} AND ${PENDING_ENTRY_CONDITION}) THEN '1'
+      WHEN events.level = 'state' OR events.district_id = clubs.district_id THEN '2'
+      ELSE '3'
+    END || to_char(events.reg_deadline, 'YYYYMMDDHH24MISS')`;
+}
+
+export async function listOpenEvents(
   database: Queryable,
   clubId: string,
+  { eventId, search, cursor, limit }: OpenEventQuery,
   now: Date,
-  today: string,
-): Promise<OpenEventRow[]> {
-  return queryRows<OpenEventRow>(
+): Promise<Page<OpenEventRow>> {
+  const sortKey = buildOpenEventSortKey(clubId);
+  const rows = await queryRows<OpenEventRow & { sortKey: string }>(
     database,
     sql`
       SELECT events.id, events.title, events.start_date AS "startDate", events.end_date AS "endDate",
-        events.reg_deadline AS "regDeadline", events.status,
+        events.reg_deadline AS "regDeadline", events.status, ${sortKey} AS "sortKey",
         ${buildCategoriesExpression(sql`event_id = events.id AND NOT is_removed`)} AS categories,
         EXISTS (
-          SELECT FROM member_reminders WHERE club_id = clubs.id AND event_id = events.id AND reminded_on >= ${today}
+          SELECT FROM member_reminders
+          WHERE club_id = clubs.id AND event_id = events.id AND reminded_on >= ${getAssociationDate(now)}
         ) AS "isRemindedToday"
       FROM events JOIN clubs ON clubs.id = ${clubId}
       WHERE events.status = 'published' AND events.reg_deadline > ${now}
-      ORDER BY coalesce(events.district_id <> clubs.district_id, false), events.reg_deadline, events.id`,
+        ${buildOptionalFilter(eventId, sql`events.id = ${eventId}`)}
+        ${buildSearchFilter(search, sql`events.title`)}
+        ${buildOptionalFilter(cursor, sql`(${sortKey}, events.id) > (${cursor?.sortKey}, ${cursor?.id})`)}
+      ORDER BY "sortKey", events.id LIMIT ${limit + 1}`,
   );
+  const page = buildPage(rows, limit, (row) => row.sortKey);
+  return mapPage(page, ({ sortKey: _sortKey, ...event }) => event);
 }

@@ -21,6 +21,7 @@ import {
   type Member,
   membershipQueueQuerySchema,
   type OpenEvent,
+  openEventQuerySchema,
   type PendingEntry,
   type PendingMembership,
   type ReminderResult,
@@ -57,7 +58,7 @@ export function createApprovalRouter(dependencies: Dependencies): Router {
 
   router.get('/clubs/:clubId/open-events', async (req, res: Response<Page<OpenEvent>>) => {
     const { clubId } = clubParamsSchema.parse(req.params);
-    res.json(await readOpenEvents(dependencies, req.user, clubId));
+    res.json(await readOpenEvents(dependencies, req.user, clubId, openEventQuerySchema.parse(req.query)));
   });
 
   router.get('/clubs/:clubId/open-events/:eventId/unentered', async (req, res: Response<Page<Member>>) => {

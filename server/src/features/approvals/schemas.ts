@@ -83,6 +83,8 @@ export const bulkDecisionResultSchema = z.object({
 
 export const clubEventParamsSchema = z.object({ clubId: idSchema, eventId: idSchema });
 
+export const openEventQuerySchema = textPageQuerySchema.extend({ eventId: idSchema.optional() });
+
 const queueClubIdSchema = idSchema
   .optional()
   .describe('Without it, every club whose requests the user decides');
@@ -99,6 +101,7 @@ export type Member = z.infer<typeof memberSchema>;
 export type PendingMembership = z.infer<typeof pendingMembershipSchema>;
 export type PendingEntry = z.infer<typeof pendingEntrySchema>;
 export type OpenEvent = z.infer<typeof openEventSchema>;
+export type OpenEventQuery = z.infer<typeof openEventQuerySchema>;
 export type ReminderResult = z.infer<typeof reminderResultSchema>;
 export type BulkDecision = z.infer<typeof bulkDecisionSchema>;
 export type BulkDecisionResult = z.infer<typeof bulkDecisionResultSchema>;

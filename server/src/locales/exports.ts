@@ -2,16 +2,16 @@
 import type { Localized } from './language.js';
 
 export const EXPORT_LABELS = {
+  ageGroup: { en: 'Age group', kn: 'ವಯೋಮಾನ' },
   amount: { en: 'Amount (₹)', kn: 'ಮೊತ್ತ (₹)' },
   category: { en: 'Category', kn: 'ವಿಭಾಗ' },
-  categoryCode: { en: 'Category code', kn: 'ವಿಭಾಗದ ಕೋಡ್' },
   checkedIn: { en: 'Checked in', kn: 'ಹಾಜರಾತಿ' },
   chestNumber: { en: 'Chest number', kn: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ' },
   club: { en: 'Club', kn: 'ಕ್ಲಬ್' },
   contact: { en: 'Contact', kn: 'ಸಂಪರ್ಕ' },
   discipline: { en: 'Discipline', kn: 'ಪ್ರಕಾರ' },
   district: { en: 'District', kn: 'ಜಿಲ್ಲೆ' },
-  dob: { en: 'Date of birth', kn: 'ಜನ್ಮ ದಿನಾಂಕ' },
+  dob: { en: 'Date of birth', kn: 'ಹುಟ್ಟಿದ ದಿನಾಂಕ' },
   dueSince: { en: 'Due since', kn: 'ಬಾಕಿಯಾದ ದಿನಾಂಕ' },
   email: { en: 'E-mail', kn: 'ಇ-ಮೇಲ್' },
   event: { en: 'Event', kn: 'ಸ್ಪರ್ಧೆ' },
@@ -24,6 +24,7 @@ export const EXPORT_LABELS = {
   skater: { en: 'Skater', kn: 'ಸ್ಕೇಟರ್' },
   status: { en: 'Status', kn: 'ಸ್ಥಿತಿ' },
 
+  years: { en: 'years', kn: 'ವರ್ಷ' },
   yes: { en: 'Yes', kn: 'ಹೌದು' },
   no: { en: 'No', kn: 'ಇಲ್ಲ' },
 
@@ -45,7 +46,7 @@ export const EXPORT_LABELS = {
 
   pending: { en: 'Refund due', kn: 'ಮರುಪಾವತಿ ಬಾಕಿ' },
   processing: { en: 'Processing', kn: 'ಪ್ರಕ್ರಿಯೆಯಲ್ಲಿದೆ' },
-  refunded: { en: 'Refunded', kn: 'ಮರುಪಾವತಿಸಲಾಗಿದೆ' },
+  refunded: { en: 'Refunded', kn: 'ಮರುಪಾವತಿಯಾಗಿದೆ' },
   late_payment: { en: 'Paid too late', kn: 'ತಡವಾದ ಪಾವತಿ' },
   duplicate_payment: { en: 'Paid twice', kn: 'ಎರಡು ಬಾರಿ ಪಾವತಿ' },
 } satisfies Record<string, Localized<string>>;

@@ -39,9 +39,14 @@ async function getSummary(user, event) {
 }
 
 describe('entry list', () => {
-  it('lists by name until chest numbers are assigned, then by number', async () => {
+  it('lists by name before chest numbers are assigned', async () => {
     const { official, event } = await createTwoClubFixture();
+
     expect(await listNames(official, event)).toEqual(['Ananya Rao', 'Dhruv Shetty', 'Esha Murthy']);
+  });
+
+  it('lists by chest number after they are assigned', async () => {
+    const { official, event } = await createTwoClubFixture();
 
     await createClient(official).post(`/events/${event.id}/chest-numbers`).send({ startNumber: 9 });
 

@@ -4,6 +4,7 @@ import { createClient } from '../support/api.js';
 import {
   buildCategory,
   createClub,
+  createDistrict,
   createEntryListFixture,
   createLargeEventFixture,
   createListedEntry,
@@ -52,13 +53,14 @@ describe('entry export', () => {
       Gender: 'Female',
       Club: 'Mysuru Wheelers',
       District: district.name,
+      'Age group': '10–13 years',
       Discipline: 'Speed',
       Status: 'Confirmed',
       'Checked in': 'No',
     };
     expect(records).toEqual([
-      { ...expectedCells, 'Category code': 'S', Category: 'Sprint' },
-      { ...expectedCells, 'Category code': 'R', Category: 'R' },
+      { ...expectedCells, Category: 'Sprint' },
+      { ...expectedCells, Category: 'R' },
     ]);
   });
 
@@ -82,6 +84,40 @@ describe('entry export', () => {
 
     expect(response.headers['content-type']).toBe('text/csv; charset=utf-8');
     expect(response.text).toMatch(/^\uFEFF"?ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ"?,"?ಸ್ಕೇಟರ್/);
+  });
+
+  it('names the district in the request’s language', async () => {
+    const { official, event } = await createEntryListFixture();
+    const district = await createDistrict({ kannadaName: 'ಮೈಸೂರು' });
+    await createListedEntry(await createClub({ districtId: district.id }), event);
+
+    const response = await createClient(official)
+      .get(`/events/${event.id}/entries.csv`)
+      .set('Accept-Language', 'kn');
+
+    expect(parseCsv(response.text)[1]).toContain('ಮೈಸೂರು');
+  });
+
+  it('holds only the requested category of an entry', async () => {
+    const categories = ['Sprint', 'Relay'].map((code) => buildCategory({ code }));
+    const { official, event, club } = await createEntryListFixture({ categories });
+    await createListedEntry(club, event, { categoryCodes: ['Sprint', 'Relay'] });
+
+    expect(await getRecords(official, `/events/${event.id}/entries.csv?categoryCode=Relay`)).toMatchObject([
+      { Category: 'Relay' },
+    ]);
+  });
+
+  it('holds a withdrawn entry whose category was removed', async () => {
+    const { official, event, club } = await createEntryListFixture();
+    const { id, owner } = await createListedEntry(club, event);
+    await createClient(owner).post(`/entries/${id}/withdraw`).expect(200);
+    await createClient(official)
+      .patch(`/events/${event.id}`)
+      .send({ categories: [buildCategory({ code: 'Relay' })] })
+      .expect(200);
+
+    expect(await getRecords(official, `/events/${event.id}/entries.csv?status=withdrawn`)).toHaveLength(1);
   });
 
   it('holds an inactive entry only when its status is requested', async () => {

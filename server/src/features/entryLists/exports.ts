@@ -4,41 +4,39 @@ import type { Dependencies } from '../../dependencies.js';
 import { REMOVED_SKATER_LABEL } from '../../locales/labels.js';
 import type { Language } from '../../locales/language.js';
 import { getAssociationDate } from '../../time/calendar.js';
-import { listMembers } from '../approvals/rosterQueries.js';
-import type { Member } from '../approvals/schemas.js';
-import type { SkaterSummaryRow } from '../approvals/skaterSummaries.js';
+import { listAllMembers, type MemberRow } from '../approvals/rosterQueries.js';
 import { getClub } from '../clubs/queries.js';
-import { listUnfinishedRefunds } from '../refunds/queries.js';
+import type { EntryCategory } from '../events/schemas.js';
+import { listAllUnfinishedRefunds } from '../refunds/queries.js';
 import type { Refund } from '../refunds/schemas.js';
 import { buildCsv, type CsvColumns, getLabel } from './csv.js';
-import type { CategoryEntry } from './queries.js';
-import { readCategoryEntries } from './reads.js';
+import type { ExportedEntry } from './queries.js';
+import { readCategorySections } from './reads.js';
 import type { EntryFilters } from './schemas.js';
-
-/** A page that holds every row of a list. */
-const SINGLE_PAGE_QUERY = { limit: 2 ** 31 };
 
 /** `81234 56789` for a mobile number, which Excel keeps as text; with `+91` it would need escaping as a formula. */
 function formatContact(contact: string | null): string | null {
   return contact?.replace(/^\+91(\d{5})(\d{5})$/, '$1 $2') ?? null;
 }
 
-const ENTRY_COLUMNS: CsvColumns<CategoryEntry> = {
-  chestNumber: (entry) => entry.chestNumber,
-  skater: (entry, language) => entry.skaterName ?? REMOVED_SKATER_LABEL[language],
-  registrationNo: (entry) => entry.registrationNo,
-  dob: (entry) => entry.dob,
-  gender: (entry, language) => entry.gender && getLabel(entry.gender, language),
-  club: (entry) => entry.clubName,
-  district: (entry) => entry.districtName,
-  categoryCode: ({ category }) => category.code,
+const ENTRY_COLUMNS: CsvColumns<{ entry: ExportedEntry; category: EntryCategory }> = {
+  chestNumber: ({ entry }) => entry.chestNumber,
+  skater: ({ entry }, language) => entry.skaterName ?? REMOVED_SKATER_LABEL[language],
+  registrationNo: ({ entry }) => entry.registrationNo,
+  dob: ({ entry }) => entry.dob,
+  gender: ({ entry }, language) => entry.gender && getLabel(entry.gender, language),
+  club: ({ entry }) => entry.clubName,
+  district: ({ entry }, language) => (language === 'kn' && entry.districtKannadaName) || entry.districtName,
+  // Without the unit, Excel would read a range such as 10–12 as a date.
+  ageGroup: ({ category }, language) =>
+    `${category.minAge}–${category.maxAge} ${getLabel('years', language)}`,
   category: ({ category }) => category.name ?? category.code,
   discipline: ({ category }, language) => getLabel(category.discipline, language),
-  status: (entry, language) => getLabel(entry.status, language),
-  checkedIn: (entry, language) => getLabel(entry.isCheckedIn ? 'yes' : 'no', language),
+  status: ({ entry }, language) => getLabel(entry.status, language),
+  checkedIn: ({ entry }, language) => getLabel(entry.isCheckedIn ? 'yes' : 'no', language),
 };
 
-const MEMBER_COLUMNS: CsvColumns<SkaterSummaryRow<Member>> = {
+const MEMBER_COLUMNS: CsvColumns<MemberRow> = {
   skater: (member) => member.fullName,
   registrationNo: (member) => member.registrationNo,
   dob: (member) => member.dob,
@@ -67,7 +65,9 @@ export async function exportEntries(
   { eventId, ...filters }: EntryFilters & { eventId: string },
   language: Language,
 ): Promise<string> {
-  return buildCsv(await readCategoryEntries(dependencies, user, eventId, filters), ENTRY_COLUMNS, language);
+  const sections = await readCategorySections(dependencies, user, eventId, filters);
+  const rows = sections.flatMap(({ category, entries }) => entries.map((entry) => ({ entry, category })));
+  return buildCsv(rows, ENTRY_COLUMNS, language);
 }
 
 export async function exportRoster(
@@ -77,8 +77,7 @@ export async function exportRoster(
   language: Language,
 ): Promise<string> {
   assertClubOrDistrictScope(user, await getClub(pool, clubId));
-  const { items } = await listMembers(pool, clubId, SINGLE_PAGE_QUERY);
-  return buildCsv(items, MEMBER_COLUMNS, language);
+  return buildCsv(await listAllMembers(pool, clubId), MEMBER_COLUMNS, language);
 }
 
 export async function exportRefundQueue(
@@ -87,6 +86,5 @@ export async function exportRefundQueue(
   language: Language,
 ): Promise<string> {
   assertStateAdmin(user);
-  const { items } = await listUnfinishedRefunds(pool, SINGLE_PAGE_QUERY);
-  return buildCsv(items, REFUND_COLUMNS, language);
+  return buildCsv(await listAllUnfinishedRefunds(pool), REFUND_COLUMNS, language);
 }

@@ -11,14 +11,16 @@ import type { EntryCategory } from '../events/schemas.js';
 import type { Skater } from '../skaters/schemas.js';
 import type { EntryFilters, EntryListStatus, EventEntriesQuery, ListedEntry, Starter } from './schemas.js';
 
-/** One skater in one category. */
-export type CategoryEntry = ListedEntry &
-  Starter & { category: EntryCategory; gender: Skater['gender'] | null; districtName: string };
+export type ExportedEntry = Starter &
+  Pick<ListedEntry, 'categoryCodes' | 'status' | 'isCheckedIn'> & {
+    gender: Skater['gender'] | null;
+    districtName: string;
+    districtKannadaName: string | null;
+  };
 
-const LISTED_ENTRY_COLUMNS = sql`
-  entries.id, entries.skater_id AS "skaterId", skaters.full_name AS "skaterName", entries.club_id AS "clubId",
-  clubs.name AS "clubName", entries.category_codes AS "categoryCodes", entries.status,
-  entries.status_cause AS "statusCause", entries.chest_number AS "chestNumber",
+const ENTRY_SUMMARY_COLUMNS = sql`
+  skaters.full_name AS "skaterName", clubs.name AS "clubName", entries.category_codes AS "categoryCodes",
+  entries.status, entries.chest_number AS "chestNumber",
   entries.status = 'confirmed' AND entries.checked_in_at IS NOT NULL AS "isCheckedIn"`;
 
 const LISTED_ENTRY_TABLES = sql`
@@ -37,19 +39,25 @@ function buildStatusCondition(status: EntryListStatus | undefined): Sql {
   return sql`entries.status = 'confirmed' AND (entries.checked_in_at IS NOT NULL) = ${status === 'checked_in'}`;
 }
 
+function buildEntryFilters({ categoryCode, clubId, status }: EntryFilters): Sql {
+  return sql`
+    ${buildOptionalFilter(categoryCode, sql`${categoryCode} = ANY(entries.category_codes)`)}
+    ${buildOptionalFilter(clubId, sql`entries.club_id = ${clubId}`)}
+    ${buildOptionalFilter(status, buildStatusCondition(status))}`;
+}
+
 export async function listEventEntries(
   database: Queryable,
   scope: EntryListScope,
-  { categoryCode, clubId, status, search, cursor, limit }: EventEntriesQuery,
+  { search, cursor, limit, ...filters }: EventEntriesQuery,
 ): Promise<Page<ListedEntry>> {
   const rows = await queryRows<ListedEntry & { sortKey: string }>(
     database,
     sql`
-      SELECT ${LISTED_ENTRY_COLUMNS}, ${SORT_KEY_EXPRESSION} AS "sortKey" FROM ${LISTED_ENTRY_TABLES}
-      WHERE ${scope.condition}
-        ${buildOptionalFilter(categoryCode, sql`${categoryCode} = ANY(entries.category_codes)`)}
-        ${buildOptionalFilter(clubId, sql`entries.club_id = ${clubId}`)}
-        ${buildOptionalFilter(status, buildStatusCondition(status))}
+      SELECT entries.id, entries.skater_id AS "skaterId", entries.club_id AS "clubId", ${ENTRY_SUMMARY_COLUMNS},
+        entries.status_cause AS "statusCause", ${SORT_KEY_EXPRESSION} AS "sortKey"
+      FROM ${LISTED_ENTRY_TABLES}
+      WHERE ${scope.condition} ${buildEntryFilters(filters)}
         ${buildSearchFilter(search, sql`concat_ws(' ', entries.chest_number, skaters.full_name, clubs.name)`)}
         ${buildOptionalFilter(cursor, sql`(${SORT_KEY_EXPRESSION}, entries.id) > (${cursor?.sortKey}, ${cursor?.id})`)}
       ORDER BY "sortKey", entries.id LIMIT ${limit + 1}`,
@@ -58,32 +66,34 @@ export async function listEventEntries(
   return mapPage(page, ({ sortKey: _sortKey, ...entry }) => entry);
 }
 
-/** Lists by category, then by chest number, club and name. Without `status` it lists the active entries. */
-export function listCategoryEntries(
+/** Lists by chest number, club and name. Without `status` it lists the active entries. */
+export function listExportedEntries(
   database: Queryable,
   user: SessionUser,
   scope: EntryListScope,
-  { categoryCode, clubId, status }: EntryFilters,
-): Promise<CategoryEntry[]> {
+  filters: EntryFilters,
+): Promise<ExportedEntry[]> {
   const isProfileVisible = scope.isOrganizer ? sql`true` : buildSkaterVisibility(user);
-  return queryRows<CategoryEntry>(
+  return queryRows<ExportedEntry>(
     database,
     sql`
-      SELECT ${LISTED_ENTRY_COLUMNS}, skaters.registration_no AS "registrationNo", districts.name AS "districtName",
+      SELECT ${ENTRY_SUMMARY_COLUMNS}, skaters.registration_no AS "registrationNo", districts.name AS "districtName",
+        districts.kannada_name AS "districtKannadaName",
         CASE WHEN ${isProfileVisible} THEN skaters.dob END AS dob,
-        CASE WHEN ${isProfileVisible} THEN skaters.gender END AS gender,
-        json_build_object(
-          'code', categories.code, 'name', categories.name, 'discipline', categories.discipline,
-          'minAge', categories.min_age, 'maxAge', categories.max_age, 'gender', categories.gender
-        ) AS category
-      FROM ${LISTED_ENTRY_TABLES}
-      JOIN districts ON districts.id = clubs.district_id
-      CROSS JOIN unnest(entries.category_codes) AS entered_code
-      JOIN event_categories AS categories ON categories.event_id = entries.event_id AND categories.code = entered_code
-      WHERE ${scope.condition} AND ${status ? buildStatusCondition(status) : ACTIVE_ENTRY_CONDITION}
-        ${buildOptionalFilter(categoryCode, sql`categories.code = ${categoryCode}`)}
-        ${buildOptionalFilter(clubId, sql`entries.club_id = ${clubId}`)}
-      ORDER BY categories.sort_index, categories.code, entries.chest_number, lower(clubs.name),
-        lower(skaters.full_name), entries.id`,
+        CASE WHEN ${isProfileVisible} THEN skaters.gender END AS gender
+      FROM ${LISTED_ENTRY_TABLES} JOIN districts ON districts.id = clubs.district_id
+      WHERE ${scope.condition} AND ${filters.status ? sql`true` : ACTIVE_ENTRY_CONDITION}
+        ${buildEntryFilters(filters)}
+      ORDER BY entries.chest_number, lower(clubs.name), lower(skaters.full_name), entries.id`,
+  );
+}
+
+/** Includes removed categories, which an inactive entry can still refer to. */
+export function listAllCategories(database: Queryable, eventId: string): Promise<EntryCategory[]> {
+  return queryRows<EntryCategory>(
+    database,
+    sql`
+      SELECT code, name, discipline, min_age AS "minAge", max_age AS "maxAge", gender FROM event_categories
+      WHERE event_id = ${eventId} ORDER BY sort_index, code`,
   );
 }

@@ -5,14 +5,16 @@ import type { Dependencies } from '../../dependencies.js';
 import { convertKannadaDigits } from '../../http/contactFields.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
 import { getVisibleEvent } from '../events/reads.js';
+import type { EntryCategory } from '../events/schemas.js';
 import { hasChestNumberSequence } from './chestNumberQueries.js';
-import { type CategoryEntry, listCategoryEntries, listEventEntries } from './queries.js';
+import { type ExportedEntry, listAllCategories, listEventEntries, listExportedEntries } from './queries.js';
 import type {
   EnteredEvent,
   EntryFilters,
   EntrySummary,
   EventEntriesQuery,
   ListedEntry,
+  Starter,
   StartList,
   StartListFilters,
 } from './schemas.js';
@@ -23,6 +25,8 @@ import {
   listEnteredEvents,
   sumPayments,
 } from './summaryQueries.js';
+
+type CategorySection = { category: EntryCategory; entries: ExportedEntry[] };
 
 export async function readEventEntries(
   { pool }: Dependencies,
@@ -66,16 +70,30 @@ export async function readEntrySummary(
   };
 }
 
-export async function readCategoryEntries(
+/** Returns a section for each category that has an entry, in the organizer's order. */
+export async function readCategorySections(
   { pool }: Dependencies,
   user: SessionUser,
   eventId: string,
   filters: EntryFilters,
-): Promise<CategoryEntry[]> {
+): Promise<CategorySection[]> {
   const event = await getVisibleEvent(pool, user, eventId);
   // A cancelled event has no active entry, and its organizer still needs the list.
   const status = filters.status ?? (event.status === 'cancelled' ? 'cancelled' : undefined);
-  return listCategoryEntries(pool, user, getEntryListScope(user, event), { ...filters, status });
+  const entries = await listExportedEntries(pool, user, getEntryListScope(user, event), {
+    ...filters,
+    status,
+  });
+  // Read after the entries, so that no entry refers to a category that was added in between.
+  const categories = await listAllCategories(pool, eventId);
+
+  return categories
+    .filter(({ code }) => !filters.categoryCode || code === filters.categoryCode)
+    .map((category) => ({
+      category,
+      entries: entries.filter((entry) => entry.categoryCodes.includes(category.code)),
+    }))
+    .filter((section) => section.entries.length > 0);
 }
 
 export async function readStartList(
@@ -84,14 +102,17 @@ export async function readStartList(
   eventId: string,
   filters: StartListFilters,
 ): Promise<StartList> {
-  const entries = await readCategoryEntries(dependencies, user, eventId, { ...filters, status: 'confirmed' });
-  const sectionsByCode = new Map<string, StartList['sections'][number]>();
-  for (const { category, chestNumber, skaterName, clubName, registrationNo, dob } of entries) {
-    const section = sectionsByCode.get(category.code) ?? { category, starters: [] };
-    section.starters.push({ chestNumber, skaterName, clubName, registrationNo, dob });
-    sectionsByCode.set(category.code, section);
-  }
-  return { sections: [...sectionsByCode.values()] };
+  const sections = await readCategorySections(dependencies, user, eventId, {
+    ...filters,
+    status: 'confirmed',
+  });
+  return {
+    sections: sections.map(({ category, entries }) => ({ category, starters: entries.map(buildStarter) })),
+  };
+}
+
+function buildStarter({ chestNumber, skaterName, clubName, registrationNo, dob }: ExportedEntry): Starter {
+  return { chestNumber, skaterName, clubName, registrationNo, dob };
 }
 
 export function readEnteredEvents(

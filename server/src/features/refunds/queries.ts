@@ -50,6 +50,23 @@ export async function listUnfinishedRefunds(
   return buildPage(rows, limit, (refund) => refund.createdAt);
 }
 
+export function listAllUnfinishedRefunds(database: Queryable): Promise<Refund[]> {
+  return queryRows<Refund>(
+    database,
+    sql`
+      SELECT ${REFUND_COLUMNS} FROM ${REFUND_TABLES} WHERE ${UNFINISHED_REFUND_CONDITION}
+      ORDER BY refunds.created_at, refunds.id`,
+  );
+}
+
+export async function countUnfinishedRefunds(database: Queryable): Promise<number> {
+  const { refundCount } = await queryRow<{ refundCount: number }>(
+    database,
+    sql`SELECT count(*) AS "refundCount" FROM refunds WHERE ${UNFINISHED_REFUND_CONDITION}`,
+  );
+  return refundCount;
+}
+
 export function getRefundQueueSummary(
   database: Queryable,
 ): Promise<Pick<RefundQueue, 'refundCount' | 'totalPaise'>> {

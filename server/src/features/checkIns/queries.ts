@@ -5,7 +5,13 @@ import { executeStatement, type Queryable, queryRow, queryRows } from '../../dat
 import { ENTRY_CATEGORIES_EXPRESSION, ENTRY_TABLES } from '../entries/queries.js';
 import type { EntryCategory } from '../events/schemas.js';
 import type { WithPhotoFileId } from '../files/signedUrls.js';
-import type { CheckInCounts, CheckInEntry, CheckInList, CheckInListRow, CheckInParams } from './schemas.js';
+import {
+  type CheckInCounts,
+  type CheckInEntry,
+  type CheckInListRow,
+  type CheckInParams,
+  RECENT_CHECK_IN_COUNT,
+} from './schemas.js';
 
 type CheckInEntryRow = WithPhotoFileId<Omit<CheckInEntry, 'age' | 'categories'>> & {
   categories: EntryCategory[];
@@ -25,20 +31,17 @@ export function listCheckInRows(database: Queryable, eventId: string): Promise<C
   );
 }
 
-/** Includes removed categories, which an inactive entry can still refer to. */
-export function listCategoryNames(database: Queryable, eventId: string): Promise<CheckInList['categories']> {
-  return queryRows(
-    database,
-    sql`SELECT code, name FROM event_categories WHERE event_id = ${eventId} ORDER BY sort_index`,
-  );
-}
-
 export function countCheckIns(database: Queryable, eventId: string): Promise<CheckInCounts> {
+  const confirmedEntries = sql`entries WHERE event_id = ${eventId} AND status = 'confirmed'`;
   return queryRow<CheckInCounts>(
     database,
     sql`
-      SELECT count(*)::integer AS "confirmedCount", count(checked_in_at)::integer AS "checkedInCount"
-      FROM entries WHERE event_id = ${eventId} AND status = 'confirmed'`,
+      SELECT count(*) AS "confirmedCount", count(checked_in_at) AS "checkedInCount",
+        ARRAY(
+          SELECT id FROM ${confirmedEntries} AND checked_in_at IS NOT NULL
+          ORDER BY checked_in_at DESC, id LIMIT ${RECENT_CHECK_IN_COUNT}
+        ) AS "recentCheckInIds"
+      FROM ${confirmedEntries}`,
   );
 }
 

@@ -4,6 +4,8 @@ import { idSchema, instantSchema } from '../../http/fields.js';
 import { entrySchema } from '../entries/schemas.js';
 import { categorySchema, entryCategorySchema, eventSchema } from '../events/schemas.js';
 
+export const RECENT_CHECK_IN_COUNT = 50;
+
 const entryIdentitySchema = entrySchema.pick({
   id: true,
   skaterName: true,
@@ -27,7 +29,13 @@ export const checkInListSchema = z
   .meta({ id: 'CheckInList' });
 
 export const checkInCountsSchema = z
-  .object({ confirmedCount: z.int(), checkedInCount: z.int().describe('Among the confirmed entries') })
+  .object({
+    confirmedCount: z.int(),
+    checkedInCount: z.int().describe('Among the confirmed entries'),
+    recentCheckInIds: z
+      .array(idSchema)
+      .describe(`The last ${RECENT_CHECK_IN_COUNT} confirmed entries that were checked in, latest first`),
+  })
   .meta({ id: 'CheckInCounts' });
 
 export const checkInEntrySchema = entryIdentitySchema

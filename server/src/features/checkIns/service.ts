@@ -1,5 +1,3 @@
-import type { PoolClient } from 'pg';
-
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -8,16 +6,11 @@ import { getAssociationDate } from '../../time/calendar.js';
 import { insertAuditRecords } from '../audit/records.js';
 import { addDobRange, calculateCompetitionAge } from '../entries/eligibility.js';
 import { lockEntry } from '../entries/locking.js';
+import { listAllCategories } from '../entryLists/queries.js';
 import { getManagedEvent } from '../events/managedEvents.js';
 import type { EventRow } from '../events/queries.js';
 import { addThumbnailUrl } from '../files/signedUrls.js';
-import {
-  countCheckIns,
-  getCheckInEntry,
-  listCategoryNames,
-  listCheckInRows,
-  updateCheckIn,
-} from './queries.js';
+import { countCheckIns, getCheckInEntry, listCheckInRows, updateCheckIn } from './queries.js';
 import type { CheckInCounts, CheckInEntry, CheckInList, CheckInParams } from './schemas.js';
 
 export async function readCheckInList(
@@ -28,10 +21,12 @@ export async function readCheckInList(
   const event = await getManagedEvent(pool, user, eventId);
   assertCheckInOpen(event, clock.getCurrentTime());
   const { id, title, districtId, endDate } = event;
+  const entries = await listCheckInRows(pool, eventId);
+  const categories = await listAllCategories(pool, eventId);
   return {
     event: { id, title, districtId, endDate },
-    categories: await listCategoryNames(pool, eventId),
-    entries: await listCheckInRows(pool, eventId),
+    categories: categories.map(({ code, name }) => ({ code, name })),
+    entries,
   };
 }
 
@@ -58,58 +53,51 @@ export async function readCheckInEntry(
   };
 }
 
-export async function checkInEntry(
+export function checkInEntry(
   dependencies: Dependencies,
   user: SessionUser,
   params: CheckInParams,
 ): Promise<CheckInEntry> {
-  await runInTransaction(dependencies.pool, async (client) => {
-    const time = dependencies.clock.getCurrentTime();
-    const entry = await lockCheckInEntry(client, user, params, time);
-    if (entry.status !== 'confirmed') throw new RequestError('entry_not_confirmed');
-    if (entry.checkedInAt) throw new RequestError('already_checked_in');
+  return changeCheckIn(dependencies, user, params, { isCheckedIn: true });
+}
 
-    await updateCheckIn(client, entry.id, { userId: user.id, time });
+export function undoCheckIn(
+  dependencies: Dependencies,
+  user: SessionUser,
+  params: CheckInParams,
+): Promise<CheckInEntry> {
+  return changeCheckIn(dependencies, user, params, { isCheckedIn: false });
+}
+
+/** A repeated check-in is refused, so that the second desk learns of the first. A repeated undo changes nothing. */
+async function changeCheckIn(
+  dependencies: Dependencies,
+  user: SessionUser,
+  params: CheckInParams,
+  { isCheckedIn }: { isCheckedIn: boolean },
+): Promise<CheckInEntry> {
+  await runInTransaction(dependencies.pool, async (client) => {
+    const now = dependencies.clock.getCurrentTime();
+    assertCheckInOpen(await getManagedEvent(client, user, params.eventId), now);
+    await lockEntry(client, params.entryId);
+    const entry = await getCheckInEntry(client, params);
+    if (isCheckedIn) assertAwaitingCheckIn(entry);
+    else if (!entry.checkedInAt) return;
+
+    await updateCheckIn(client, entry.id, isCheckedIn ? { userId: user.id, time: now } : null);
     await insertAuditRecords(client, {
       actorId: user.id,
-      action: 'entry_checked_in',
+      action: isCheckedIn ? 'entry_checked_in' : 'entry_check_in_undone',
       targetIds: [entry.id],
-      createdAt: time,
+      createdAt: now,
     });
   });
   return readCheckInEntry(dependencies, user, params);
 }
 
-export async function undoCheckIn(
-  dependencies: Dependencies,
-  user: SessionUser,
-  params: CheckInParams,
-): Promise<CheckInEntry> {
-  await runInTransaction(dependencies.pool, async (client) => {
-    const time = dependencies.clock.getCurrentTime();
-    const entry = await lockCheckInEntry(client, user, params, time);
-    if (!entry.checkedInAt) return;
-
-    await updateCheckIn(client, entry.id, null);
-    await insertAuditRecords(client, {
-      actorId: user.id,
-      action: 'entry_check_in_undone',
-      targetIds: [entry.id],
-      createdAt: time,
-    });
-  });
-  return readCheckInEntry(dependencies, user, params);
-}
-
-async function lockCheckInEntry(
-  client: PoolClient,
-  user: SessionUser,
-  params: CheckInParams,
-  now: Date,
-): Promise<Pick<CheckInEntry, 'id' | 'status' | 'checkedInAt'>> {
-  await lockEntry(client, params.entryId);
-  assertCheckInOpen(await getManagedEvent(client, user, params.eventId), now);
-  return getCheckInEntry(client, params);
+function assertAwaitingCheckIn({ status, checkedInAt }: Pick<CheckInEntry, 'status' | 'checkedInAt'>): void {
+  if (status !== 'confirmed') throw new RequestError('entry_not_confirmed');
+  if (checkedInAt) throw new RequestError('already_checked_in');
 }
 
 /** Check-in is open before startDate too, because the age check can take place on an earlier day. */

@@ -31,7 +31,7 @@ export function getStatistics(database: Queryable, user: SessionUser, now: Date)
       SELECT
         (
           SELECT count(*) FROM skaters
-          WHERE membership_status = 'approved' AND deleted_at IS NULL AND club_id IN (SELECT id FROM scoped_clubs)
+          WHERE membership_status = 'approved' AND club_id IN (SELECT id FROM scoped_clubs)
         ) AS "memberCount",
         (SELECT count(*) FROM scoped_clubs WHERE status = 'approved') AS "clubCount",
         count(*) FILTER (WHERE status = 'published' AND reg_deadline > ${now}) AS "openEventCount",

@@ -36,6 +36,5 @@ export const overviewSchema = z
 
 export type WaitingCount = z.infer<typeof waitingCountSchema>;
 export type AssociationQueues = z.infer<typeof associationQueuesSchema>;
-export type Queues = z.infer<typeof queuesSchema>;
 export type Statistics = z.infer<typeof statisticsSchema>;
 export type Overview = z.infer<typeof overviewSchema>;

@@ -58,7 +58,9 @@ it('names the skater and the event of an entry decision', async () => {
 
 it('names the skater and the event of a refund', async () => {
   const { skater, event, refund } = await createRefundFixture();
-  await (await createAdminClient()).post(`/refunds/${refund.id}/process`).expect(200);
+  const client = await createAdminClient();
+
+  await client.post(`/refunds/${refund.id}/process`).expect(200);
 
   expect(await listAuditRecords()).toMatchObject([
     { action: 'refund_processed', targetName: skater.fullName, contextName: event.title },
@@ -68,9 +70,9 @@ it('names the skater and the event of a refund', async () => {
 it('names the skater of a membership decision', async () => {
   const club = await createClub();
   const skater = await createSkater(await createUser(), { clubId: club.id, membershipStatus: 'pending' });
-  await (
-    await createAdminClient()
-  )
+  const client = await createAdminClient();
+
+  await client
     .post(`/membership-requests/${skater.membershipRequestId}/decision`)
     .send({ decision: 'approve' });
 
@@ -81,9 +83,9 @@ it('names the skater of a membership decision', async () => {
 
 it('names the role, its scope and the contact of a user who has not signed in', async () => {
   const club = await createClub();
-  await (
-    await createAdminClient()
-  )
+  const client = await createAdminClient();
+
+  await client
     .post('/role-grants')
     .send({ contact: 'coach@example.org', staffRole: { role: 'club_admin', clubId: club.id } });
 
@@ -102,7 +104,9 @@ it('names a circular', async () => {
 
 it('keeps the title of a deleted draft', async () => {
   const event = await createEvent({ status: 'draft' });
-  await (await createAdminClient()).delete(`/events/${event.id}`);
+  const client = await createAdminClient();
+
+  await client.delete(`/events/${event.id}`);
 
   expect(await listAuditRecords()).toMatchObject([{ action: 'event_deleted', targetName: event.title }]);
 });

@@ -1,6 +1,7 @@
 import { assertDistrictScope, assertOrganizer } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Queryable } from '../../database/query.js';
+import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { assertDistrictActive } from '../districts/service.js';
 import { getManagedEvent } from '../events/managedEvents.js';
@@ -32,10 +33,10 @@ export async function resolveAudience(
 }
 
 export async function countRecipients(
-  database: Queryable,
+  { pool }: Dependencies,
   user: SessionUser,
   selection: AudienceSelection,
 ): Promise<RecipientCount> {
-  const audience = await resolveAudience(database, user, selection);
-  return { recipientCount: await countAudience(database, audience) };
+  const audience = await resolveAudience(pool, user, selection);
+  return { recipientCount: await countAudience(pool, audience) };
 }

@@ -27,7 +27,7 @@ export function createCircularRouter(dependencies: Dependencies): Router {
   });
 
   router.get('/circulars/recipient-count', async (req, res: Response<RecipientCount>) => {
-    res.json(await countRecipients(dependencies.pool, req.user, audienceSelectionSchema.parse(req.query)));
+    res.json(await countRecipients(dependencies, req.user, audienceSelectionSchema.parse(req.query)));
   });
 
   router.get('/circulars/:circularId', async (req, res: Response<Circular>) => {

@@ -3,7 +3,6 @@ import { type Response, Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
 import { decisionBodySchema, reasonBodySchema } from '../../http/fields.js';
 import type { Page } from '../../http/pagination.js';
-import { listClubs } from './queries.js';
 import {
   type Club,
   clubChangesSchema,
@@ -12,14 +11,14 @@ import {
   clubParamsSchema,
   newClubSchema,
 } from './schemas.js';
-import { applyForClub, editClub, readClub } from './service.js';
+import { applyForClub, editClub, readClub, readClubs } from './service.js';
 import { decideClub, reinstateClub, suspendClub } from './statusChanges.js';
 
 export function createClubRouter(dependencies: Dependencies): Router {
   const router = Router();
 
   router.get('/clubs', async (req, res: Response<Page<Club>>) => {
-    res.json(await listClubs(dependencies.pool, req.user, clubListQuerySchema.parse(req.query)));
+    res.json(await readClubs(dependencies, req.user, clubListQuerySchema.parse(req.query)));
   });
 
   router.post('/clubs', async (req, res: Response<ClubDetail>) => {
@@ -28,7 +27,7 @@ export function createClubRouter(dependencies: Dependencies): Router {
 
   router.get('/clubs/:clubId', async (req, res: Response<ClubDetail>) => {
     const { clubId } = clubParamsSchema.parse(req.params);
-    res.json(await readClub(dependencies.pool, req.user, clubId));
+    res.json(await readClub(dependencies, req.user, clubId));
   });
 
   router.patch('/clubs/:clubId', async (req, res: Response<ClubDetail>) => {

@@ -9,14 +9,27 @@ import { assertNotCreated } from '../../database/idempotency.js';
 import type { Queryable } from '../../database/query.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Page } from '../../http/pagination.js';
 import { insertAuditRecords } from '../audit/records.js';
 import { assertDistrictActive } from '../districts/service.js';
 import { insertNotifications } from '../notifications/outbox.js';
 import { listRoleHolderIds } from '../roles/queries.js';
-import { getClub, insertClub, isClubVisible, lockClub, updateClub } from './queries.js';
-import type { ClubChanges, ClubDetail, NewClub } from './schemas.js';
+import { getClub, insertClub, isClubVisible, listClubs, lockClub, updateClub } from './queries.js';
+import type { Club, ClubChanges, ClubDetail, ClubListQuery, NewClub } from './schemas.js';
 
-export async function readClub(database: Queryable, user: SessionUser, clubId: string): Promise<ClubDetail> {
+export function readClubs(
+  { pool }: Dependencies,
+  user: SessionUser,
+  query: ClubListQuery,
+): Promise<Page<Club>> {
+  return listClubs(pool, user, query);
+}
+
+export function readClub({ pool }: Dependencies, user: SessionUser, clubId: string): Promise<ClubDetail> {
+  return getVisibleClub(pool, user, clubId);
+}
+
+async function getVisibleClub(database: Queryable, user: SessionUser, clubId: string): Promise<ClubDetail> {
   const club = await getClub(database, clubId);
   assertAllowed(await isClubVisible(database, user, clubId));
 
@@ -74,7 +87,7 @@ export function editClub(
       targetIds: [clubId],
       createdAt: clock.getCurrentTime(),
     });
-    return readClub(client, user, clubId);
+    return getVisibleClub(client, user, clubId);
   });
 }
 

@@ -4,11 +4,15 @@ async function findClub(server, user, search) {
   return (await server.request(user, 'GET', `/clubs?search=${search}`)).items[0];
 }
 
-test('directory', async ({ page, logins, openApp, capture, captureStates, t }) => {
+test('directory', async ({ page, server, logins, openApp, capture, captureStates, t }) => {
   await openApp('/directory', logins.parent);
   await capture('directory-clubs');
   await page.getByRole('tab', { name: t('directory.districts') }).click();
   await capture('directory-districts');
+
+  const [skater] = (await server.request(logins.parent, 'GET', '/skaters')).items;
+  await openApp(`/directory?skaterId=${skater.id}`, logins.parent);
+  await capture('directory-for-skater');
 
   await captureStates('directory', { path: '/directory', user: logins.parent, apiPath: '/clubs' });
 });
@@ -28,6 +32,8 @@ test('club and district', async ({ page, server, logins, openApp, capture, captu
   await capture('directory-club');
   await page.getByRole('button', { name: t('directory.join.action') }).click();
   await capture('directory-join-request');
+  await page.getByRole('radio').first().click();
+  await capture('directory-join-request-selected');
   await captureStates('directory-club', { path, user: logins.parent, apiPath: path });
 
   const districtPath = `/districts/${ownClub.districtId}`;

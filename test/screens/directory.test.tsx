@@ -24,6 +24,28 @@ it('requests membership for the skater whose profile opened it', async () => {
   });
 });
 
+it('asks which skater is to leave their club when several are members', async () => {
+  const { owner, club } = await server.call('createMembershipFixture');
+  await server.call('createSkater', owner, { clubId: club.id });
+  const otherClub = await server.call('createClub');
+  await renderApp({ user: owner, path: `/clubs/${otherClub.id}` });
+  await press('Request to join');
+
+  await press('Send request');
+
+  expect(await screen.findByText('Choose a skater')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
+it('prefills the club for a first skater who is added from its screen', async () => {
+  const club = await server.call('createClub', { name: 'Udupi Rollers' });
+  await renderApp({ user: await server.call('createUser'), path: `/clubs/${club.id}` });
+
+  await press('Add a skater');
+
+  expect(await screen.findByRole('button', { name: 'Club, Udupi Rollers' })).toBeOnTheScreen();
+});
+
 it('cancels a request from the club’s screen', async () => {
   const { owner, club } = await server.call('createMembershipFixture', {
     fullName: 'Ananya Rao',
@@ -31,7 +53,7 @@ it('cancels a request from the club’s screen', async () => {
   });
   await renderApp({ user: owner, path: `/clubs/${club.id}` });
 
-  await press('Cancel request');
+  await press('Cancel request: Ananya Rao');
   await press('Cancel request');
 
   expect(await screen.findByRole('button', { name: 'Request to join' })).toBeOnTheScreen();
@@ -67,4 +89,35 @@ it('registers a club without the applicant’s sign-in number, and lists the app
 
   expect(await screen.findByText('Your applications')).toBeOnTheScreen();
   expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
+});
+
+it('opens the decision on a club that an official of its district registered', async () => {
+  const district = await server.call('createDistrict');
+  const official = await server.call('createDistrictOfficial', district);
+  await renderApp({ user: official, path: `/clubs/new?districtId=${district.id}` });
+  await enterText('Club name', 'Lakeside Skaters');
+
+  await press('Send application');
+
+  expect(await screen.findByRole('button', { name: /^Approve/ })).toBeOnTheScreen();
+});
+
+it('keeps the details of a rejected application for the next one', async () => {
+  const [applicant, district] = [await server.call('createUser'), await server.call('createDistrict')];
+  const club = await server.request(applicant, 'POST', '/clubs', {
+    name: 'Lakeside Skaters',
+    districtId: district.id,
+    address: 'Lake Road & 4th Cross',
+    contactPhone: '+918123456789',
+  });
+  await server.request(await server.call('createStateAdmin'), 'POST', `/clubs/${club.id}/decision`, {
+    decision: 'reject',
+    reason: 'Add an e-mail address',
+  });
+  await renderApp({ user: applicant, path: `/clubs/${club.id}` });
+
+  await press('Apply again');
+
+  expect(await screen.findByLabelText('Where it trains')).toHaveDisplayValue('Lake Road & 4th Cross');
+  expect(screen.getByLabelText('Public phone number')).toHaveDisplayValue('+918123456789');
 });

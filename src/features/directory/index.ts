@@ -4,6 +4,7 @@ export { ContactGroup } from './components/ContactGroup';
 export { ProfileHeader } from './components/ProfileHeader';
 export { PublicEmailInput, PublicPhoneInput } from './components/PublicContactInputs';
 export {
+  findLoadedClub,
   useClubListQuery,
   useClubQuery,
   useDistrictListQuery,

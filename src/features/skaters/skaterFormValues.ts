@@ -1,4 +1,4 @@
-import type { Discipline, Gender, operations, Skater, SkaterDetail, User } from '@/core/api/types';
+import type { Club, Discipline, Gender, operations, Skater, SkaterDetail, User } from '@/core/api/types';
 import { calculateAge } from '@/shared/formatting/dates';
 
 import { hasActiveMembership } from './membership';
@@ -19,6 +19,8 @@ export type SkaterFormValues = {
   hasGuardianConsent: boolean;
 };
 
+type ClubSelection = Pick<SkaterFormValues, 'districtId' | 'clubId' | 'clubName'>;
+
 export const EMPTY_VALUES: SkaterFormValues = {
   fullName: '',
   dob: '',
@@ -36,33 +38,30 @@ export function isMinor(dob: string): boolean {
   return dob !== '' && calculateAge(dob) < ADULT_AGE;
 }
 
-/** Siblings usually share a district and a club. */
-export function buildSiblingValues({
-  districtId,
-  clubId,
-  clubName,
-}: Pick<SkaterFormValues, 'districtId' | 'clubId' | 'clubName'>): SkaterFormValues {
+/** Empty values, apart from the district and the club. */
+export function buildClubValues({ districtId, clubId, clubName }: ClubSelection): SkaterFormValues {
   return { ...EMPTY_VALUES, districtId, clubId, clubName };
 }
 
-/** Prefills the latest skater's district and club, and the name of an adult skater who has no profile yet. */
-export function buildNewSkaterValues(user: User, ownSkaters: Skater[]): SkaterFormValues {
+/** Prefills `club`, or else a sibling's, and the name of an adult skater who has no profile yet. */
+export function buildNewSkaterValues(user: User, ownSkaters: Skater[], club?: Club): SkaterFormValues {
   const isAddingSelf = user.roles.includes('skater') && ownSkaters.every((skater) => isMinor(skater.dob));
-  const fullName = isAddingSelf ? (user.name ?? '') : '';
-  const latestSkater = ownSkaters.at(-1);
-  if (!latestSkater) return { ...EMPTY_VALUES, fullName };
+  const selection = club
+    ? { districtId: club.districtId, clubId: club.id, clubName: club.name }
+    : getSiblingClub(ownSkaters.at(-1));
+  return { ...buildClubValues(selection), fullName: isAddingSelf ? (user.name ?? '') : '' };
+}
 
-  const hasOpenClub = hasActiveMembership(latestSkater) && !latestSkater.isClubSuspended;
-  return {
-    ...buildSiblingValues(hasOpenClub ? latestSkater : { ...latestSkater, clubId: null, clubName: null }),
-    fullName,
-  };
+function getSiblingClub(sibling: Skater | undefined): ClubSelection {
+  if (!sibling) return EMPTY_VALUES;
+  const hasOpenClub = hasActiveMembership(sibling) && !sibling.isClubSuspended;
+  return hasOpenClub ? sibling : { districtId: sibling.districtId, clubId: null, clubName: null };
 }
 
 export function buildStoredSkaterValues(skater: SkaterDetail): SkaterFormValues {
   const { fullName, dob, gender, disciplines, hasGuardianConsent, idNumber, photoUrl } = skater;
   return {
-    ...buildSiblingValues(skater),
+    ...buildClubValues(skater),
     fullName,
     dob,
     gender,

@@ -8,6 +8,7 @@ import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 
 import { JoinRequestSheet } from './JoinRequestSheet';
+import { buildApplicationValues } from '../applicationValues';
 
 type Props = { club: Club; ownSkaters: Skater[]; initialSkaterId: string | undefined };
 
@@ -25,9 +26,7 @@ export function ClubActionBar({ club, ownSkaters, initialSkaterId }: Props): Rea
         <Button
           changesData
           label={t('directory.club.applyAgain')}
-          onPress={() =>
-            router.push({ pathname: '/clubs/new', params: { name: club.name, districtId: club.districtId } })
-          }
+          onPress={() => router.push({ pathname: '/clubs/new', params: buildApplicationValues(club) })}
         />
       </ActionBar>
     );
@@ -36,7 +35,11 @@ export function ClubActionBar({ club, ownSkaters, initialSkaterId }: Props): Rea
   if (ownSkaters.length === 0) {
     return (
       <ActionBar hint={t('directory.join.needsSkater')}>
-        <Button changesData label={t('skaters.add')} onPress={() => router.push('/skaters/new')} />
+        <Button
+          changesData
+          label={t('skaters.add')}
+          onPress={() => router.push(`/skaters/new?clubId=${club.id}`)}
+        />
       </ActionBar>
     );
   }

@@ -12,13 +12,13 @@ import { openContactUrl } from '../openContactUrl';
 
 type Props = {
   /** The people to contact, who all have the role in `roleLabel`. */
-  names: string[];
-  roleLabel: string;
+  names?: string[];
+  roleLabel?: string;
   phone: string | null;
   email: string | null;
 };
 
-export function ContactGroup({ names, roleLabel, phone, email }: Props): ReactElement {
+export function ContactGroup({ names = [], roleLabel, phone, email }: Props): ReactElement {
   const { t } = useTranslation();
 
   return (

@@ -16,10 +16,13 @@ export function JoinRequestSheet({ club, skaters, initialSkaterId, onClose }: Pr
   const { t } = useTranslation();
   const mutation = useMembershipRequestMutation(club.id);
   const [skaterId, setSkaterId] = useState(initialSkaterId);
-  const selectedSkater =
-    skaters.find(({ id }) => id === skaterId) ??
-    skaters.find((skater) => !hasActiveMembership(skater)) ??
-    skaters[0];
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const selectedSkater = skaters.find(({ id }) => id === skaterId) ?? findDefaultSkater(skaters);
+
+  const submitRequest = (): void => {
+    setHasSubmitted(true);
+    if (selectedSkater) mutation.mutate(selectedSkater.id, { onSuccess: onClose });
+  };
 
   return (
     <ConfirmationSheet
@@ -27,9 +30,10 @@ export function JoinRequestSheet({ club, skaters, initialSkaterId, onClose }: Pr
       message={t('directory.join.message', { clubName: club.name })}
       confirmLabel={t('directory.join.confirm')}
       mutation={mutation}
-      onConfirm={() => selectedSkater && mutation.mutate(selectedSkater.id, { onSuccess: onClose })}
+      onConfirm={submitRequest}
       onClose={onClose}
     >
+      {hasSubmitted && !selectedSkater && <InlineAlert message={t('directory.join.skaterRequired')} />}
       {selectedSkater && hasActiveMembership(selectedSkater) && (
         <InlineAlert tone="warning" message={describeMembershipEnd(selectedSkater)} />
       )}
@@ -49,4 +53,9 @@ export function JoinRequestSheet({ club, skaters, initialSkaterId, onClose }: Pr
       </ListGroup>
     </ConfirmationSheet>
   );
+}
+
+/** A request ends the skater's current membership, so one of several members is never preselected. */
+function findDefaultSkater(skaters: Skater[]): Skater | undefined {
+  return skaters.length === 1 ? skaters[0] : skaters.find((skater) => !hasActiveMembership(skater));
 }

@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Skater } from '@/core/api/types';
 import { EndMembershipButton, hasActiveMembership, MembershipStatusChip } from '@/features/skaters';
@@ -8,15 +10,12 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/SectionHeading';
 import { ChipRow } from '@/shared/components/StatusChip';
+import { spacingScale } from '@/shared/theme';
+
+type Props = { clubId: string; ownSkaters: Skater[] };
 
 /** The user's skaters who belong to the club or have asked to join it. */
-export function OwnMembersSection({
-  clubId,
-  ownSkaters,
-}: {
-  clubId: string;
-  ownSkaters: Skater[];
-}): ReactElement | null {
+export function OwnMembersSection({ clubId, ownSkaters }: Props): ReactElement | null {
   const { t } = useTranslation();
   const members = ownSkaters.filter(hasActiveMembership).filter((skater) => skater.clubId === clubId);
   if (members.length === 0) return null;
@@ -29,7 +28,12 @@ export function OwnMembersSection({
             key={skater.id}
             leading={<Avatar name={skater.fullName} photoUrl={skater.thumbnailUrl} />}
             title={skater.fullName}
-            trailing={<EndMembershipButton skater={skater} />}
+            action={
+              <View style={styles.endButton}>
+                <EndMembershipButton skater={skater} isIconOnly />
+              </View>
+            }
+            onPress={() => router.push(`/skaters/${skater.id}`)}
           >
             <ChipRow>
               <MembershipStatusChip skater={skater} />
@@ -40,3 +44,7 @@ export function OwnMembersSection({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  endButton: { marginRight: -spacingScale.md },
+});

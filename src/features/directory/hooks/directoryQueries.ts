@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
+import { queryClient } from '@/core/api/queryClient';
 import type { Club, ClubDetail, District, operations } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 
@@ -21,6 +22,11 @@ export function useClubQuery(clubId: string): UseQueryResult<ClubDetail> {
     queryKey: ['club', clubId],
     queryFn: () => callApi((apiClient) => apiClient.GET('/clubs/{clubId}', { params: { path: { clubId } } })),
   });
+}
+
+/** Returns the club if `useClubQuery` has loaded it. */
+export function findLoadedClub(clubId: string): ClubDetail | undefined {
+  return queryClient.getQueryData(['club', clubId]);
 }
 
 export function useDistrictListQuery(filters: ListFilters<'listDistricts'>): PagedQuery<District> {

@@ -14,6 +14,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Section } from '@/shared/components/SectionHeading';
+import { Typography } from '@/shared/components/Typography';
 import { formatDistrictName, joinDetails } from '@/shared/formatting/text';
 
 import { ClubActionBar } from '../components/ClubActionBar';
@@ -66,11 +67,13 @@ function ClubSummary({ club }: { club: ClubDetail }): ReactElement {
         <ClubStatusChip status={status} />
       </ProfileHeader>
       {status !== 'approved' && (
-        <InlineAlert
-          tone={NOTICE_TONES[status]}
-          title={statusReason ? t('directory.club.reason', { reason: statusReason }) : undefined}
-          message={t(`directory.club.notice.${status}`)}
-        />
+        <InlineAlert tone={NOTICE_TONES[status]} message={t(`directory.club.notice.${status}`)}>
+          {statusReason ? (
+            <Typography variant="small" weight="semibold">
+              {t('directory.club.reason', { reason: statusReason })}
+            </Typography>
+          ) : null}
+        </InlineAlert>
       )}
     </>
   );

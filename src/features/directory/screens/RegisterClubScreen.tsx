@@ -9,31 +9,29 @@ import { useRecordCreation } from '@/core/api/useRecordCreation';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { createLengthValidator, validateName, validateRequired } from '@/core/forms/validators';
+import { hasDistrictScope } from '@/core/session/sessionStore';
+import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
+import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
+import { type ApplicationValues, buildApplicationValues } from '../applicationValues';
 import { PublicEmailInput, PublicPhoneInput } from '../components/PublicContactInputs';
 
 const validateAddress = createLengthValidator(2, 200, { isOptional: true });
 
-type Values = {
-  name: string;
-  districtId: string;
-  address: string;
-  contactPhone: string;
-  contactEmail: string;
-};
-
 export function RegisterClubScreen(): ReactElement {
   const { t } = useTranslation();
-  const { name = '', districtId = '' } = useLocalSearchParams<{ name?: string; districtId?: string }>();
+  // The contact fields are public, so the user's sign-in contact is never prefilled.
+  const defaultValues = buildApplicationValues(useLocalSearchParams<Partial<ApplicationValues>>());
+  const user = useCurrentUser();
   const districtOptions = useDistrictOptions();
   const createRecord = useRecordCreation();
 
   const onSubmit = useFormSubmission({
-    mutationFn: (values: Values) => {
+    mutationFn: (values: ApplicationValues) => {
       const body = {
         ...values,
         address: values.address.trim() || null,
@@ -44,13 +42,13 @@ export function RegisterClubScreen(): ReactElement {
         callApi((apiClient) => apiClient.POST('/clubs', { body: { ...body, id } })),
       );
     },
-    onSuccess: ({ id, wasAlreadySaved }) => {
+    onSuccess: ({ id, wasAlreadySaved }, { districtId }) => {
       showToast(t(wasAlreadySaved ? 'common.alreadySaved' : 'directory.registration.sent'));
-      router.replace(`/clubs/${id}`);
+      navigateBack();
+      // An applicant who can approve the club goes straight to that decision.
+      router.push(hasDistrictScope(user, districtId) ? `/manage-clubs/${id}` : `/clubs/${id}`);
     },
   });
-  // The contact fields are public, so the user's sign-in contact is never prefilled.
-  const defaultValues: Values = { name, districtId, address: '', contactPhone: '', contactEmail: '' };
   const form = useAppForm({ ...FORM_OPTIONS, defaultValues, onSubmit });
 
   return (
@@ -58,7 +56,13 @@ export function RegisterClubScreen(): ReactElement {
       <ScrollContent>
         <Typography color="secondaryText">{t('directory.registration.introduction')}</Typography>
         <form.AppField name="name" validators={{ onDynamic: validateName }}>
-          {(field) => <field.FormTextInput label={t('directory.registration.name')} autoCapitalize="words" />}
+          {(field) => (
+            <field.FormTextInput
+              label={t('directory.registration.name')}
+              autoCapitalize="words"
+              autoCorrect={false}
+            />
+          )}
         </form.AppField>
         <form.AppField name="districtId" validators={{ onDynamic: validateRequired }}>
           {(field) => (
@@ -71,7 +75,12 @@ export function RegisterClubScreen(): ReactElement {
         </form.AppField>
         <form.AppField name="address" validators={{ onDynamic: validateAddress }}>
           {(field) => (
-            <field.FormTextInput label={t('directory.club.address')} isOptional autoCapitalize="words" />
+            <field.FormTextInput
+              label={t('directory.club.address')}
+              isOptional
+              autoCapitalize="words"
+              autoComplete="off"
+            />
           )}
         </form.AppField>
         <form.AppField name="contactPhone">{() => <PublicPhoneInput />}</form.AppField>

@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import LogOut from 'lucide-react-native/icons/log-out';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,27 +8,39 @@ import { callApi } from '@/core/api/apiClient';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import { Button } from '@/shared/components/Button';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
+import { IconButton } from '@/shared/components/IconButton';
 import { getShortName } from '@/shared/formatting/text';
 import { showToast } from '@/shared/state/toastStore';
 
 import { describeMembershipEnd, type SkaterWithMembership } from '../membership';
 
+const ICONS = { pending: X, approved: LogOut };
+
+type Props = {
+  skater: SkaterWithMembership;
+  /** For the `action` of a row. */
+  isIconOnly?: boolean;
+};
+
 /** Cancels a pending request or leaves the club, after a confirmation. */
-export function EndMembershipButton({ skater }: { skater: SkaterWithMembership }): ReactElement {
+export function EndMembershipButton({ skater, isIconOnly }: Props): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t(`skaters.membership.end.${skater.membershipStatus}.action`);
 
   return (
     <>
-      <Button
-        variant="danger"
-        isCompact
-        changesData
-        label={label}
-        aria-label={`${label}: ${skater.fullName}`}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      {isIconOnly ? (
+        <IconButton
+          icon={ICONS[skater.membershipStatus]}
+          color="secondaryText"
+          changesData
+          label={`${label}: ${skater.fullName}`}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      ) : (
+        <Button variant="danger" isCompact changesData label={label} onPress={() => setIsSheetOpen(true)} />
+      )}
       {isSheetOpen && <EndMembershipSheet skater={skater} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

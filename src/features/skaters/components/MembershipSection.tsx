@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/core/api/queryClient';
 import type { Skater } from '@/core/api/types';
 import { Button } from '@/shared/components/Button';
+import { ButtonRow } from '@/shared/components/ButtonRow';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
@@ -50,7 +51,18 @@ export function MembershipSection({ skater, isOwner }: { skater: Skater; isOwner
           message={membershipReason}
         />
       )}
-      {isOwner && hasActiveMembership(skater) && <EndMembershipButton skater={skater} />}
+      {isOwner && hasActiveMembership(skater) && (
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            isCompact
+            changesData
+            label={t('skaters.membership.changeClub')}
+            onPress={() => router.push(`/directory?skaterId=${skater.id}`)}
+          />
+          <EndMembershipButton skater={skater} />
+        </ButtonRow>
+      )}
       {isOwner && clubId && membershipStatus === 'rejected' && !isClubSuspended && (
         <AskAgainButton skaterId={skater.id} clubId={clubId} />
       )}

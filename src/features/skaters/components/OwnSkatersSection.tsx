@@ -13,6 +13,7 @@ import { calculateAge } from '@/shared/formatting/dates';
 
 import { MembershipStatusChip } from './MembershipStatusChip';
 import { useOwnSkatersQuery } from '../hooks/skaterQueries';
+import { MAX_SKATER_COUNT } from '../skaterLimit';
 
 export function OwnSkatersSection(): ReactElement {
   const { t } = useTranslation();
@@ -33,17 +34,28 @@ export function OwnSkatersSection(): ReactElement {
                 onPress={() => router.push(`/skaters/${skater.id}`)}
               />
             ))}
-            <ListRow
-              changesData
-              leading={<IconTile icon={Plus} size={40} isRound />}
-              title={t('skaters.add')}
-              titleColor="accent"
-              subtitle={skaters.length === 0 ? t('skaters.addHint') : null}
-              onPress={() => router.push('/skaters/new')}
-            />
+            <AddSkaterRow skaterCount={skaters.length} />
           </ListGroup>
         )}
       </QuerySectionContent>
     </Section>
+  );
+}
+
+function AddSkaterRow({ skaterCount }: { skaterCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const isAtLimit = skaterCount >= MAX_SKATER_COUNT;
+  const hint = skaterCount === 0 ? t('skaters.addHint') : null;
+
+  return (
+    <ListRow
+      changesData
+      disabled={isAtLimit}
+      leading={<IconTile icon={Plus} size={40} isRound />}
+      title={t('skaters.add')}
+      titleColor="accent"
+      subtitle={isAtLimit ? t('skaters.limit', { maxCount: MAX_SKATER_COUNT }) : hint}
+      onPress={() => router.push('/skaters/new')}
+    />
   );
 }

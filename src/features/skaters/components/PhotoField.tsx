@@ -23,10 +23,13 @@ export function PhotoField(): ReactElement {
   const { fileService, crashReporter, openSystemSettings } = getServices();
   const field = useFieldContext<SkaterFormValues['photo']>();
   const [failure, setFailure] = useState<'permission_denied' | 'too_large' | 'failed'>();
+  // Compression continues after the system's picker has closed.
+  const [pendingSource, setPendingSource] = useState<ImageOptions['source']>();
   const photo = field.state.value;
 
   const pickPhoto = async (source: ImageOptions['source']): Promise<void> => {
     setFailure(undefined);
+    setPendingSource(source);
     try {
       const result = await fileService.pickImage({ source, ...IMAGE_LIMITS });
       if (result.status === 'picked') field.handleChange(result.file);
@@ -35,6 +38,7 @@ export function PhotoField(): ReactElement {
       crashReporter.recordError(error as Error);
       setFailure('failed');
     }
+    setPendingSource(undefined);
   };
 
   return (
@@ -55,12 +59,14 @@ export function PhotoField(): ReactElement {
           variant="secondary"
           icon={Camera}
           label={t('skaters.photo.camera')}
+          isLoading={pendingSource === 'camera'}
           onPress={() => void pickPhoto('camera')}
         />
         <Button
           variant="secondary"
           icon={Images}
           label={t('skaters.photo.library')}
+          isLoading={pendingSource === 'library'}
           onPress={() => void pickPhoto('library')}
         />
       </ButtonRow>
@@ -81,5 +87,11 @@ export function PhotoField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacingScale.lg },
+  preview: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacingScale.lg,
+    marginBottom: spacingScale.xs,
+  },
 });

@@ -12,7 +12,9 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { getShortName } from '@/shared/formatting/text';
 import { navigateBack } from '@/shared/navigation';
 
+import { useOwnSkatersQuery } from '../hooks/skaterQueries';
 import type { SkaterFormValues } from '../skaterFormValues';
+import { MAX_SKATER_COUNT } from '../skaterLimit';
 
 type Props = { values: SkaterFormValues; isPhotoSaved: boolean; onAddAnother: () => void };
 
@@ -23,6 +25,7 @@ export function SkaterAddedMessage({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const isParent = useCurrentUser().roles.includes('parent');
+  const isAtLimit = (useOwnSkatersQuery().data?.length ?? 0) >= MAX_SKATER_COUNT;
 
   return (
     <>
@@ -34,9 +37,9 @@ export function SkaterAddedMessage({
           message={clubName ? t('skaters.saved.withClub', { clubName }) : t('skaters.saved.withoutClub')}
         />
       </ScrollContent>
-      <ActionBar>
+      <ActionBar hint={isAtLimit ? t('skaters.limit', { maxCount: MAX_SKATER_COUNT }) : undefined}>
         {!isPhotoSaved && <InlineAlert tone="warning" message={t('skaters.photo.notSaved')} />}
-        {isParent && (
+        {isParent && !isAtLimit && (
           <Button
             variant="secondary"
             icon={Plus}

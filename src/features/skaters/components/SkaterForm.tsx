@@ -8,6 +8,7 @@ import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { createLengthValidator } from '@/core/forms/validators';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
+import type { Option } from '@/shared/components/OptionSheet';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Section } from '@/shared/components/SectionHeading';
 
@@ -21,11 +22,12 @@ const validateIdNumber = createLengthValidator(6, 30, { isOptional: true });
 type Props = {
   /** Read once, so that a refetch does not replace what the user has typed. */
   initialValues: SkaterFormValues;
+  districtOptions: Option<string>[];
   storedSkater?: Skater;
   onSubmit: ReturnType<typeof useFormSubmission<SkaterFormValues, unknown>>;
 };
 
-export function SkaterForm({ initialValues, storedSkater, onSubmit }: Props): ReactElement {
+export function SkaterForm({ initialValues, districtOptions, storedSkater, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
   const { roles } = useCurrentUser();
   const [defaultValues] = useState(initialValues);
@@ -53,7 +55,7 @@ export function SkaterForm({ initialValues, storedSkater, onSubmit }: Props): Re
           )}
         </Section>
         <Section title={t('skaters.form.skatingSection')}>
-          <SkatingFields form={form} storedSkater={storedSkater} />
+          <SkatingFields form={form} districtOptions={districtOptions} storedSkater={storedSkater} />
         </Section>
         <Section title={t('skaters.form.identitySection')}>
           <form.AppField name="photo">{() => <PhotoField />}</form.AppField>

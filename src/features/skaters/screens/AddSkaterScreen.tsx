@@ -3,10 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { callApi } from '@/core/api/apiClient';
+import { useDistrictOptions } from '@/core/api/referenceQueries';
 import { useRecordCreation } from '@/core/api/useRecordCreation';
 import { QueryContent } from '@/core/components/QueryContent';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
+import { findLoadedClub } from '@/features/directory';
 import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
 import { navigateBack } from '@/shared/navigation';
@@ -17,17 +19,19 @@ import { SkaterForm } from '../components/SkaterForm';
 import { useOwnSkatersQuery } from '../hooks/skaterQueries';
 import { savePhoto } from '../savePhoto';
 import {
+  buildClubValues,
   buildNewSkaterValues,
-  buildSiblingValues,
   buildSkaterBody,
   type SkaterFormValues,
 } from '../skaterFormValues';
 
 export function AddSkaterScreen(): ReactElement {
   const { t } = useTranslation();
-  const { source } = useLocalSearchParams<{ source?: 'onboarding' }>();
+  const { source, clubId } = useLocalSearchParams<{ source?: 'onboarding'; clubId?: string }>();
+  const club = clubId ? findLoadedClub(clubId) : undefined;
   const user = useCurrentUser();
   const ownSkatersQuery = useOwnSkatersQuery();
+  const districtOptions = useDistrictOptions();
   const createRecord = useRecordCreation();
   const [addedSkater, setAddedSkater] = useState<{ values: SkaterFormValues; isPhotoSaved: boolean }>();
   const [siblingValues, setSiblingValues] = useState<SkaterFormValues>();
@@ -45,7 +49,7 @@ export function AddSkaterScreen(): ReactElement {
         router.replace(`/skaters/${id}`);
       } else {
         setAddedSkater({ values, isPhotoSaved });
-        setSiblingValues(buildSiblingValues(values));
+        setSiblingValues(buildClubValues(values));
       }
     },
   });
@@ -66,7 +70,8 @@ export function AddSkaterScreen(): ReactElement {
         <QueryContent query={ownSkatersQuery} placeholder="form">
           {(ownSkaters) => (
             <SkaterForm
-              initialValues={siblingValues ?? buildNewSkaterValues(user, ownSkaters)}
+              initialValues={siblingValues ?? buildNewSkaterValues(user, ownSkaters, club)}
+              districtOptions={districtOptions}
               onSubmit={onSubmit}
             />
           )}

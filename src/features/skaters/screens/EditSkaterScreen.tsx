@@ -3,10 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { callApi } from '@/core/api/apiClient';
+import { useDistrictOptions } from '@/core/api/referenceQueries';
 import type { SkaterDetail } from '@/core/api/types';
 import { QueryContent } from '@/core/components/QueryContent';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import type { Option } from '@/shared/components/OptionSheet';
 import { Screen } from '@/shared/components/Screen';
+import { formatDistrictName } from '@/shared/formatting/text';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
@@ -19,17 +22,20 @@ export function EditSkaterScreen(): ReactElement {
   const { t } = useTranslation();
   const { skaterId } = useLocalSearchParams<{ skaterId: string }>();
   const query = useSkaterQuery(skaterId);
+  const districtOptions = useDistrictOptions();
 
   return (
     <Screen title={t('skaters.form.editTitle')}>
       <QueryContent query={query} placeholder="form">
-        {(skater) => <EditSkaterForm skater={skater} />}
+        {(skater) => <EditSkaterForm skater={skater} districtOptions={districtOptions} />}
       </QueryContent>
     </Screen>
   );
 }
 
-function EditSkaterForm({ skater }: { skater: SkaterDetail }): ReactElement {
+type FormProps = { skater: SkaterDetail; districtOptions: Option<string>[] };
+
+function EditSkaterForm({ skater, districtOptions }: FormProps): ReactElement {
   const { t } = useTranslation();
   const [initialValues] = useState(() => buildStoredSkaterValues(skater));
 
@@ -52,5 +58,21 @@ function EditSkaterForm({ skater }: { skater: SkaterDetail }): ReactElement {
     },
   });
 
-  return <SkaterForm initialValues={initialValues} storedSkater={skater} onSubmit={onSubmit} />;
+  return (
+    <SkaterForm
+      initialValues={initialValues}
+      districtOptions={addStoredDistrict(districtOptions, skater)}
+      storedSkater={skater}
+      onSubmit={onSubmit}
+    />
+  );
+}
+
+/** A skater keeps a district that was deactivated, although `options` holds the active ones only. */
+function addStoredDistrict(options: Option<string>[], skater: SkaterDetail): Option<string>[] {
+  if (options.some((option) => option.value === skater.districtId)) return options;
+  return [
+    { value: skater.districtId, label: formatDistrictName(skater.districtName, skater.districtKannadaName) },
+    ...options,
+  ];
 }

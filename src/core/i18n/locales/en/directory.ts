@@ -53,6 +53,7 @@ export const directory = {
     needsSkater: 'Add a skater first, then ask to join.',
     title: 'Who wants to join?',
     message: '{{clubName}} will see the skater’s profile and your contact details, and then decide.',
+    skaterRequired: 'Choose a skater',
     confirm: 'Send request',
   },
   district: { title: 'District' },

@@ -1,7 +1,8 @@
 export const skaters = {
   yourSkaters: 'Your skaters',
   add: 'Add a skater',
-  addHint: 'Add one to join a club and enter events',
+  addHint: 'To join a club and enter events',
+  limit: 'An account can have up to {{maxCount}} skaters',
   form: {
     addTitle: 'Add skater',
     editTitle: 'Edit skater',
@@ -34,7 +35,8 @@ export const skaters = {
     camera: 'Camera',
     library: 'Gallery',
     remove: 'Remove photo',
-    permission_denied: 'Rollbook does not have permission for that. You can save the skater without a photo.',
+    permission_denied:
+      'Rollbook is not allowed to use the camera. Allow it in settings, choose from the gallery, or save without a photo.',
     too_large: 'That photo is too large. Choose another, or save the skater without one.',
     failed: 'That photo could not be opened. Choose another, or save the skater without one.',
     notSaved: 'The details are saved, but the photo is not. You can try again from Edit.',
@@ -64,6 +66,7 @@ export const skaters = {
     removalTitle: 'Removed by the previous club',
     join: 'Join a club',
     joinAnother: 'Find another club',
+    changeClub: 'Change club',
     askAgain: 'Ask again',
     requestSent: 'Request sent',
     change: {

@@ -51,6 +51,7 @@ export const directory: Translations<typeof englishDirectory> = {
     needsSkater: 'ಮೊದಲು ಸ್ಕೇಟರ್ ಸೇರಿಸಿ, ನಂತರ ವಿನಂತಿಸಿ.',
     title: 'ಯಾರು ಸೇರಬೇಕು?',
     message: '{{clubName}} ಸ್ಕೇಟರ್‌ನ ಪ್ರೊಫೈಲ್ ಮತ್ತು ನಿಮ್ಮ ಸಂಪರ್ಕ ವಿವರಗಳನ್ನು ನೋಡಿ ನಿರ್ಧರಿಸುತ್ತದೆ.',
+    skaterRequired: 'ಒಬ್ಬ ಸ್ಕೇಟರ್ ಆರಿಸಿ',
     confirm: 'ವಿನಂತಿ ಕಳುಹಿಸಿ',
   },
   district: { title: 'ಜಿಲ್ಲೆ' },

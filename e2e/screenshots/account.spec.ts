@@ -18,6 +18,8 @@ test('profile', async ({ page, server, logins, openApp, capture, t }) => {
   await page.context().setOffline(true);
   await page.getByText(t('common.offline.message')).waitFor();
   await capture('profile-offline');
+  await page.getByText(t('account.signOut.action'), { exact: true }).click();
+  await capture('profile-sign-out-offline');
   await page.context().setOffline(false);
 
   const name = 'Venkatanarasimharajuvaripeta Lakshminarayana Subramanya Chandrashekhara Bharadwaj'.slice(
@@ -27,6 +29,17 @@ test('profile', async ({ page, server, logins, openApp, capture, t }) => {
   await server.request(logins.clubAdmin, 'PATCH', '/me', { name, roles: ['parent'] });
   await openApp('/profile', logins.clubAdmin);
   await capture('profile-long-name');
+});
+
+test('profile with ten skaters', async ({ server, openApp, capture }) => {
+  const { owner, club } = await server.call('createMembershipFixture', {
+    fullName: 'Annapoorneshwari Subrahmanyam',
+    membershipStatus: 'pending',
+  });
+  for (let index = 0; index < 9; index += 1)
+    await server.call('createSkater', owner, { districtId: club.districtId });
+  await openApp('/profile', owner);
+  await capture('profile-skater-limit', { height: 1500 });
 });
 
 test('settings', async ({ page, server, openApp, capture, t }) => {
@@ -48,7 +61,7 @@ test('settings', async ({ page, server, openApp, capture, t }) => {
 
 test('account deletion', async ({ page, server, openApp, capture, t }) => {
   await openApp('/settings/delete-account', await server.call('createStateAdmin'));
-  await capture('settings-delete-account');
+  await capture('settings-delete-account', { height: 1100 });
   await page.getByRole('button', { name: t('account.deletion.action') }).click();
   await capture('settings-delete-account-confirmation');
   await page.getByRole('button', { name: t('account.deletion.confirm') }).click();

@@ -54,6 +54,17 @@ it('adds an e-mail address by verifying it', async () => {
   expect(await screen.findByText('lakshmi@example.org')).toBeOnTheScreen();
 });
 
+it('returns from the code to a mistyped e-mail address', async () => {
+  await renderProfile();
+  await press('Add an e-mail address');
+  await enterText('E-mail address', 'lakshmi@exmaple.org');
+  await press('Send code');
+
+  await press('Change the address');
+
+  expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('lakshmi@exmaple.org');
+});
+
 it('says that an e-mail address belongs to another account', async () => {
   await server.call('createUser', { contact: 'lakshmi@example.org' });
   await renderProfile();
@@ -70,6 +81,24 @@ it('adds the other self-service role', async () => {
   await press('Add role');
 
   await waitForAccount(user, { roles: ['parent', 'skater'] });
+});
+
+it('opens the skater form after a role is added', async () => {
+  await renderProfile(await server.call('createUser', { name: 'Lakshmi Rao' }));
+  await press('Add the Skater role');
+
+  await press('Add role');
+
+  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Lakshmi Rao');
+});
+
+it('says why an eleventh skater cannot be added', async () => {
+  const user = await server.call('createUser');
+  for (let index = 0; index < 10; index += 1) await server.call('createSkater', user);
+
+  await renderProfile(user);
+
+  expect(await screen.findByRole('button', { name: 'An account can have up to 10 skaters' })).toBeDisabled();
 });
 
 it('changes the language of the phone and of the account', async () => {
@@ -113,6 +142,15 @@ it('signs out while offline', async () => {
   await waitFor(() => expect(phone.storage.token).toBeNull());
 });
 
+it('warns that pushes can follow an offline sign-out', async () => {
+  const { phone } = await renderProfile();
+  phone.setAirplaneMode(true);
+
+  await press('Sign out');
+
+  expect(await screen.findByText(/^Your notifications may still reach this phone/)).toBeOnTheScreen();
+});
+
 it('signs out on all devices', async () => {
   const { user } = await renderProfile();
   const otherSession = await server.call('createUser', { contact: user.contact });
@@ -133,6 +171,15 @@ it('deletes the account after stating the consequences, and clears the phone', a
   await findSignInButton();
   expect(await getSessionStatus(user)).toBe(401);
   await waitFor(() => expect([...phone.storage.cache.keys()]).toEqual(['language']));
+});
+
+it('leads to the receipts before the account is deleted', async () => {
+  await renderProfile();
+  await press('Delete account');
+
+  await press('Download your receipts');
+
+  await waitFor(() => expect(screen.getByRole('tab', { name: 'Entries' })).toBeSelected());
 });
 
 it('shows why the last state admin cannot be deleted', async () => {

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,10 @@ export function AddRoleRow({ role, currentRoles }: Props): ReactElement {
   const addRoleMutation = useMutation({
     mutationFn: () => updateAccount({ roles: [...currentRoles.filter(isSelfServiceRole), role] }),
     meta: INLINE_ERROR,
-    onSuccess: () => showToast(t(`account.addRole.${role}.success`)),
+    onSuccess: () => {
+      showToast(t(`account.addRole.${role}.success`));
+      router.push('/skaters/new');
+    },
   });
 
   return (

@@ -16,15 +16,19 @@ const INPUT_PROPS = {
 
 export type SentCode = Awaited<ReturnType<typeof requestCode>>;
 
-type Props = { contactType: keyof typeof INPUT_PROPS; onCodeSent: (sentCode: SentCode) => void };
+type Props = {
+  contactType: keyof typeof INPUT_PROPS;
+  initialContact: string;
+  onCodeSent: (sentCode: SentCode) => void;
+};
 
-export function ContactForm({ contactType, onCodeSent }: Props): ReactElement {
+export function ContactForm({ contactType, initialContact, onCodeSent }: Props): ReactElement {
   const { t } = useTranslation();
   const onSubmit = useFormSubmission({
     mutationFn: ({ contact }: { contact: string }) => requestCode(contact),
     onSuccess: onCodeSent,
   });
-  const form = useAppForm({ ...FORM_OPTIONS, defaultValues: { contact: '' }, onSubmit });
+  const form = useAppForm({ ...FORM_OPTIONS, defaultValues: { contact: initialContact }, onSubmit });
 
   // POST /auth/code takes either type, so the wrong one is caught before a code is sent.
   const validateContactType = ({ value }: { value: string }): string | undefined =>

@@ -12,6 +12,8 @@ import { endSession, signOut } from '@/core/session/signOut';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
+import { Typography } from '@/shared/components/Typography';
+import { useIsOffline } from '@/shared/state/connectionStore';
 
 export function SignOutGroup(): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +23,7 @@ export function SignOutGroup(): ReactElement {
     meta: INLINE_ERROR,
     onSuccess: endSession,
   });
+  const isOffline = useIsOffline();
   const isSigningOutEverywhere = openSheet === 'signOutEverywhere';
 
   return (
@@ -55,7 +58,11 @@ export function SignOutGroup(): ReactElement {
           mutation={isSigningOutEverywhere ? signOutEverywhereMutation : undefined}
           onConfirm={() => (isSigningOutEverywhere ? signOutEverywhereMutation.mutate() : signOut())}
           onClose={() => setOpenSheet(undefined)}
-        />
+        >
+          {isOffline && !isSigningOutEverywhere && (
+            <Typography color="secondaryText">{t('account.signOut.offlineMessage')}</Typography>
+          )}
+        </ConfirmationSheet>
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,6 +6,7 @@ import { callApi } from '@/core/api/apiClient';
 import { updateCurrentUser } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { CodeForm } from '@/features/auth';
+import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
@@ -17,9 +19,26 @@ export function AddContactScreen(): ReactElement {
   // Fixed at mount, because the user has both types while the screen closes.
   const [contactType] = useState<'phone' | 'email'>(phone ? 'email' : 'phone');
   const [sentCode, setSentCode] = useState<SentCode>();
+  const [initialContact, setInitialContact] = useState('');
+
+  const editContact = ({ contact }: SentCode): void => {
+    setInitialContact(contact);
+    setSentCode(undefined);
+  };
 
   return (
-    <Screen title={t(`account.${contactType}.add`)}>
+    <Screen
+      title={t(`account.${contactType}.add`)}
+      action={
+        sentCode && (
+          <IconButton
+            icon={Pencil}
+            label={t(`account.${contactType}.change`)}
+            onPress={() => editContact(sentCode)}
+          />
+        )
+      }
+    >
       {sentCode ? (
         <CodeForm
           {...sentCode}
@@ -36,7 +55,7 @@ export function AddContactScreen(): ReactElement {
           }}
         />
       ) : (
-        <ContactForm contactType={contactType} onCodeSent={setSentCode} />
+        <ContactForm contactType={contactType} initialContact={initialContact} onCodeSent={setSentCode} />
       )}
     </Screen>
   );

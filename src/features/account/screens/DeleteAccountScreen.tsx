@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
+import Download from 'lucide-react-native/icons/download';
 import Eraser from 'lucide-react-native/icons/eraser';
 import LogOut from 'lucide-react-native/icons/log-out';
 import TicketX from 'lucide-react-native/icons/ticket-x';
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { callApi } from '@/core/api/apiClient';
 import { INLINE_ERROR } from '@/core/api/queryClient';
+import { useConfigQuery } from '@/core/api/referenceQueries';
 import { endSession } from '@/core/session/signOut';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
@@ -17,8 +19,12 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { Section } from '@/shared/components/SectionHeading';
 import { Typography } from '@/shared/components/Typography';
+import { openTab } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
+
+import { SupportRow } from '../components/SupportRow';
 
 const CONSEQUENCES = [
   { name: 'details', icon: Eraser, color: 'danger' },
@@ -29,6 +35,7 @@ const CONSEQUENCES = [
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
+  const { data: config } = useConfigQuery();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const deleteMutation = useMutation({
     mutationFn: () => callApi((apiClient) => apiClient.DELETE('/me')),
@@ -55,6 +62,21 @@ export function DeleteAccountScreen(): ReactElement {
             />
           ))}
         </ListGroup>
+        <Section title={t('account.deletion.copies.title')}>
+          <ListGroup>
+            <ListRow
+              icon={Download}
+              title={t('account.deletion.copies.receipts')}
+              onPress={() => openTab('/entries')}
+            />
+            {config && (
+              <SupportRow
+                title={t('account.deletion.copies.details')}
+                supportContact={config.supportContact}
+              />
+            )}
+          </ListGroup>
+        </Section>
       </ScrollContent>
       <ActionBar>
         <Button

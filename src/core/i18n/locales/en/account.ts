@@ -5,12 +5,14 @@ export const account = {
   phone: {
     label: 'Mobile number',
     add: 'Add a mobile number',
+    change: 'Change the number',
     invalid: 'Enter a 10-digit mobile number',
     success: 'Mobile number added',
   },
   email: {
     label: 'E-mail address',
     add: 'Add an e-mail address',
+    change: 'Change the address',
     invalid: 'Enter a valid e-mail address',
     success: 'E-mail address added',
   },
@@ -53,7 +55,6 @@ export const account = {
   about: {
     title: 'Help and about',
     support: 'Contact the association',
-    supportUnavailable: 'This phone has no app that can open it',
     version: 'Rollbook {{version}}',
   },
   signOut: {
@@ -61,6 +62,8 @@ export const account = {
     title: 'Sign out of this phone?',
     message:
       'The copies saved on this phone are removed. Your records stay in your account, and you can sign in again with a new code.',
+    offlineMessage:
+      'Your notifications may still reach this phone until Rollbook is next opened with a connection.',
   },
   signOutEverywhere: {
     action: 'Sign out on all devices',
@@ -87,8 +90,12 @@ export const account = {
     },
     records: {
       title: 'Records stay without names',
-      message:
-        'The association keeps entries, payments and refunds. Download any receipts that you need first.',
+      message: 'The association keeps entries, payments and refunds.',
+    },
+    copies: {
+      title: 'Keep a copy first',
+      receipts: 'Download your receipts',
+      details: 'Ask for a copy of your details',
     },
     action: 'Delete my account',
     confirmTitle: 'Delete your account?',

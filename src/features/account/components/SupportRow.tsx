@@ -1,0 +1,23 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import type { ReactElement } from 'react';
+
+import { openContactUrl } from '@/features/directory';
+import { ListRow } from '@/shared/components/ListRow';
+import { formatContact } from '@/shared/formatting/text';
+
+import { buildSupportUrl } from '../buildSupportUrl';
+
+type Props = { title: string; supportContact: string };
+
+export function SupportRow({ title, supportContact }: Props): ReactElement {
+  const url = buildSupportUrl(supportContact);
+
+  return (
+    <ListRow
+      icon={LifeBuoy}
+      title={title}
+      subtitle={formatContact(supportContact)}
+      onPress={url ? () => openContactUrl(url) : undefined}
+    />
+  );
+}

@@ -15,7 +15,7 @@ async function choosePdf(page, t, content: string) {
   ).setFiles({ name: 'Trial timings.pdf', mimeType: 'application/pdf', buffer: Buffer.from(content) });
 }
 
-test('circular list and reader', async ({ page, logins, openApp, capture, captureStates }) => {
+test('circular list and reader', async ({ page, logins, openApp, capture, captureStates, t }) => {
   await openApp('/circulars', logins.parent);
   await capture('circulars');
   await clickButton(page, LONG_CIRCULAR_TITLE);
@@ -24,6 +24,11 @@ test('circular list and reader', async ({ page, logins, openApp, capture, captur
   await page.goBack();
   await clickButton(page, KANNADA_CIRCULAR_TITLE);
   await capture('circular-reader-kannada');
+
+  await page.goBack();
+  await page.getByRole('searchbox').fill('zebra');
+  await page.getByText(t('common.noMatches.title')).waitFor();
+  await capture('circulars-no-matches');
 
   await captureStates('circulars', { path: '/circulars', user: logins.parent, apiPath: '/circulars' });
 });
@@ -71,6 +76,14 @@ test('circular composer', async ({ page, logins, openApp, capture, t }) => {
   await capture('circular-preview');
 });
 
+test('circular composer of a state admin', async ({ page, logins, openApp, capture, t }) => {
+  await openApp('/manage-circulars/new', logins.stateAdmin);
+  await page.getByRole('radio', { name: t('circulars.form.audienceType.event') }).click();
+  await capture('circular-composer-state');
+  await clickButton(page, t('circulars.form.event'));
+  await capture('circular-composer-events');
+});
+
 test('circular correction and retraction', async ({ page, logins, openApp, capture, captureStates, t }) => {
   await openApp('/manage-circulars', logins.stateAdmin);
   await clickButton(page, LONG_CIRCULAR_TITLE);
@@ -95,6 +108,11 @@ test('circular correction and retraction', async ({ page, logins, openApp, captu
   });
   // A retracted circular is not in Home's list, from which the reader would take it.
   await captureStates('circular-reader', { path: readerPath, user: logins.stateAdmin, apiPath: readerPath });
+  await captureStates('circular-correction', {
+    path: `/manage-${readerPath.slice(1)}`,
+    user: logins.stateAdmin,
+    apiPath: readerPath,
+  });
   await openApp(readerPath, logins.parent);
   await capture('circular-unavailable');
 });

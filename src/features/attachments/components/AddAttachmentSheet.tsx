@@ -8,24 +8,24 @@ import { AttachmentSourceList } from './AttachmentSourceList';
 import { LinkForm } from './LinkForm';
 
 type Props = {
-  /** Names the next picture. */
-  pageNumber: number;
+  /** The name for a photographed or chosen picture. */
+  imageName: string;
   onAdd: (attachment: Attachment) => void;
   onClose: () => void;
 };
 
 /** Stays open until the upload ends, so that the form cannot be submitted without the file. */
-export function AddAttachmentSheet({ pageNumber, onAdd, onClose }: Props): ReactElement {
+export function AddAttachmentSheet({ imageName, onAdd, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const [isLinkFormOpen, setIsLinkFormOpen] = useState(false);
 
   return (
-    <BottomSheet title={t('attachments.add')} onClose={onClose}>
+    <BottomSheet title={t(isLinkFormOpen ? 'attachments.source.link' : 'attachments.add')} onClose={onClose}>
       {isLinkFormOpen ? (
         <LinkForm onAdd={onAdd} />
       ) : (
         <AttachmentSourceList
-          pageNumber={pageNumber}
+          imageName={imageName}
           onAdd={onAdd}
           onSelectLink={() => setIsLinkFormOpen(true)}
         />

@@ -26,12 +26,12 @@ const FILE_SOURCES = [
   { source: 'library', icon: Image },
 ] as const;
 
-type Props = { pageNumber: number; onAdd: (attachment: Attachment) => void; onSelectLink: () => void };
+type Props = { imageName: string; onAdd: (attachment: Attachment) => void; onSelectLink: () => void };
 
-export function AttachmentSourceList({ pageNumber, onAdd, onSelectLink }: Props): ReactElement {
+export function AttachmentSourceList({ imageName, onAdd, onSelectLink }: Props): ReactElement {
   const { t } = useTranslation();
   const { pickAndUpload, pickFailure, uploadingFile, uploadError, retryUpload } = useAttachmentUpload(
-    pageNumber,
+    imageName,
     onAdd,
   );
   const isFileRefused = uploadError instanceof ApiError && uploadError.status === 400;

@@ -7,6 +7,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Attachment } from '@/core/api/types';
 import { useFieldContext } from '@/core/forms/formContexts';
 import { FormField, type FormFieldProps } from '@/core/forms/FormField';
+import { i18n } from '@/core/i18n/i18n';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
@@ -60,7 +61,7 @@ export function FormAttachmentsInput({ label }: Pick<FormFieldProps, 'label'>): 
       </ListGroup>
       {isSheetOpen && (
         <AddAttachmentSheet
-          pageNumber={attachments.filter(({ type }) => type === 'image').length + 1}
+          imageName={buildImageName(attachments)}
           onAdd={(attachment) => {
             field.handleChange([...listOtherAttachments(attachment), attachment]);
             setIsSheetOpen(false);
@@ -70,6 +71,14 @@ export function FormAttachmentsInput({ label }: Pick<FormFieldProps, 'label'>): 
       )}
     </FormField>
   );
+}
+
+/** `Page 1`, `Page 2` and so on: the first name that none of `attachments` has. */
+function buildImageName(attachments: Attachment[]): string {
+  for (let pageNumber = 1; ; pageNumber += 1) {
+    const name = i18n.t('attachments.pageName', { pageNumber });
+    if (!attachments.some((attachment) => attachment.name === name)) return name;
+  }
 }
 
 const styles = StyleSheet.create({

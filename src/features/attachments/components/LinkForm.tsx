@@ -39,6 +39,7 @@ export function LinkForm({ onAdd }: Props): ReactElement {
               inputMode="url"
               autoCapitalize="none"
               autoCorrect={false}
+              enterKeyHint="done"
               onSubmitEditing={() => void form.handleSubmit()}
             />
           )}

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { uploadBytes } from '@/core/api/apiClient';
 import { INLINE_ERROR } from '@/core/api/queryClient';
@@ -12,7 +11,7 @@ const MAX_BYTE_COUNT = 10 * 1024 * 1024;
 const MAX_PAGE_EDGE_PIXELS = 2600;
 const MAX_NAME_LENGTH = 200;
 
-export type FileSource = 'pdf' | 'camera' | 'library';
+type FileSource = 'pdf' | 'camera' | 'library';
 type PickFailure = 'permission_denied' | 'too_large' | 'unreadable';
 
 type AttachmentUpload = {
@@ -38,10 +37,9 @@ function uploadFile({ name, bytes }: PickedFile): Promise<Attachment> {
 
 /** `onUploaded` is not called after unmount, so closing the sheet abandons the upload. */
 export function useAttachmentUpload(
-  pageNumber: number,
+  imageName: string,
   onUploaded: (attachment: Attachment) => void,
 ): AttachmentUpload {
-  const { t } = useTranslation();
   const [pickFailure, setPickFailure] = useState<PickFailure>();
   const {
     mutate,
@@ -56,7 +54,7 @@ export function useAttachmentUpload(
     setPickFailure(undefined);
     const result = await pickFile(source).catch(() => ({ status: 'unreadable' as const }));
     if (result.status === 'picked') {
-      const name = source === 'pdf' ? result.file.name : t('attachments.pageName', { pageNumber });
+      const name = source === 'pdf' ? result.file.name : imageName;
       mutate({ ...result.file, name }, { onSuccess: onUploaded });
     } else if (result.status !== 'cancelled') {
       setPickFailure(result.status);

@@ -1,6 +1,7 @@
 import { useStore } from '@tanstack/react-form';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { withForm } from '@/core/forms/useAppForm';
@@ -13,14 +14,19 @@ import { useAudienceOptions } from '../hooks/useAudienceOptions';
 
 export const AudienceFields = withForm({
   defaultValues: EMPTY_CIRCULAR_VALUES,
-  render: function AudienceFields({ form }) {
+  render: function AudienceFields({ form }): ReactElement {
     const { t } = useTranslation();
     const { districtOptions, eventOptions } = useAudienceOptions();
-    const isStateAdmin = hasAnyRole(useCurrentUser(), ['state_admin']);
+    const user = useCurrentUser();
+    const isStateAdmin = hasAnyRole(user, ['state_admin']);
+    const hasDistrictChoice =
+      isStateAdmin || user.roleGrants.filter(({ role }) => role === 'district_official').length > 1;
     const audienceTypes: AudienceType[] = isStateAdmin
       ? ['state', 'district', 'event']
       : ['district', 'event'];
     const audienceType = useStore(form.store, (state) => state.values.audienceType);
+    const getAudienceLabel = (value: AudienceType): string =>
+      t(`circulars.form.audienceType.${value === 'district' && !hasDistrictChoice ? 'ownDistrict' : value}`);
 
     return (
       <>
@@ -29,14 +35,11 @@ export const AudienceFields = withForm({
             <field.FormChoiceChips
               label={t('circulars.form.audience')}
               hint={t(`circulars.form.audienceHint.${audienceType}`)}
-              options={audienceTypes.map((value) => ({
-                value,
-                label: t(`circulars.form.audienceType.${value}`),
-              }))}
+              options={audienceTypes.map((value) => ({ value, label: getAudienceLabel(value) }))}
             />
           )}
         </form.AppField>
-        {audienceType === 'district' && (
+        {audienceType === 'district' && hasDistrictChoice && (
           <form.AppField name="districtId" validators={{ onDynamic: validateRequired }}>
             {(field) => (
               <field.FormSelect label={t('common.level.district')} icon={MapPin} options={districtOptions} />

@@ -41,6 +41,7 @@ export function CircularArticle({ circular, audienceLabel, refetchAttachments }:
             {joinDetails([
               formatDateTime(publishedAt),
               correctedAt && t('circulars.correctedAt', { time: formatDateTime(correctedAt) }),
+              attachments.length > 0 && t('circulars.attachmentCount', { count: attachments.length }),
             ])}
           </Typography>
         ) : null}

@@ -5,7 +5,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { getErrorMessage } from '@/core/api/queryClient';
 import { Typography } from '@/shared/components/Typography';
 import { showToast } from '@/shared/state/toastStore';
-import { colorTokens, spacingScale } from '@/shared/theme';
+import { colorTokens, fontFamilies, spacingScale } from '@/shared/theme';
 
 const PARAGRAPH_SEPARATOR = /\n\s*\n/;
 // The capture group makes split() return the URLs at the odd indexes. Closing punctuation is left out.
@@ -47,5 +47,10 @@ function renderTextWithLinks(text: string): ReactNode[] {
 const styles = StyleSheet.create({
   body: { gap: spacingScale.lg },
   paragraph: { lineHeight: 26 },
-  link: { color: colorTokens.accent, textDecorationLine: 'underline' },
+  // In a Kannada paragraph, the link would inherit a font without Latin letters.
+  link: {
+    color: colorTokens.accent,
+    fontFamily: fontFamilies.latin.regular,
+    textDecorationLine: 'underline',
+  },
 });

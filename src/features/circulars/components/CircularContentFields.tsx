@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +13,7 @@ const validateBody = createLengthValidator(1, 20_000);
 
 export const CircularContentFields = withForm({
   defaultValues: EMPTY_CIRCULAR_VALUES,
-  render: function CircularContentFields({ form }) {
+  render: function CircularContentFields({ form }): ReactElement {
     const { t } = useTranslation();
 
     return (

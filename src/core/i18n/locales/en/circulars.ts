@@ -28,7 +28,12 @@ export const circulars = {
   },
   form: {
     audience: 'Send to',
-    audienceType: { state: 'Whole state', district: 'One district', event: 'Event entrants' },
+    audienceType: {
+      state: 'Whole state',
+      district: 'One district',
+      ownDistrict: 'Your district',
+      event: 'Event entrants',
+    },
     audienceHint: {
       state: 'Everyone who uses Rollbook.',
       district: 'The district’s families, club administrators and officials.',
@@ -44,7 +49,7 @@ export const circulars = {
     preview: 'Preview',
     publish_one: 'Publish to {{formattedCount}} person',
     publish_other: 'Publish to {{formattedCount}} people',
-    publishHint: 'They are notified once. You can correct or retract it later.',
+    publishHint: 'You can correct or retract it later.',
     noRecipients: 'Nobody will be notified. Those who join later can still read it.',
     success: 'Published',
   },

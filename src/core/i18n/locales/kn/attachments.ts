@@ -3,7 +3,7 @@ import type { Translations } from '../translations';
 
 export const attachments: Translations<typeof englishAttachments> = {
   type: { pdf: 'PDF', image: 'ಚಿತ್ರ', link: 'ವೆಬ್ ಲಿಂಕ್' },
-  offline: 'ಸಂಪರ್ಕ ಬಂದ ನಂತರ ಲಗತ್ತುಗಳನ್ನು ತೆರೆಯಬಹುದು.',
+  offline: 'ಇಂಟರ್ನೆಟ್ ಬಂದ ನಂತರ ಲಗತ್ತುಗಳನ್ನು ತೆರೆಯಬಹುದು.',
   unavailable: 'ಈ ಲಗತ್ತು ಈಗ ಲಭ್ಯವಿಲ್ಲ',
   add: 'ಲಗತ್ತು ಸೇರಿಸಿ',
   remove: '{{name}} ತೆಗೆದುಹಾಕಿ',

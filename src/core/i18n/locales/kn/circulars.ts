@@ -24,7 +24,7 @@ export const circulars: Translations<typeof englishCirculars> = {
   },
   form: {
     audience: 'ಯಾರಿಗೆ',
-    audienceType: { state: 'ಇಡೀ ರಾಜ್ಯ', district: 'ಒಂದು ಜಿಲ್ಲೆ', event: 'ಸ್ಪರ್ಧಿಗಳು' },
+    audienceType: { state: 'ಇಡೀ ರಾಜ್ಯ', district: 'ಒಂದು ಜಿಲ್ಲೆ', ownDistrict: 'ನಿಮ್ಮ ಜಿಲ್ಲೆ', event: 'ಸ್ಪರ್ಧಿಗಳು' },
     audienceHint: {
       state: 'Rollbook ಬಳಸುವ ಎಲ್ಲರಿಗೂ.',
       district: 'ಜಿಲ್ಲೆಯ ಕುಟುಂಬಗಳು, ಕ್ಲಬ್ ನಿರ್ವಾಹಕರು ಮತ್ತು ಅಧಿಕಾರಿಗಳಿಗೆ.',
@@ -40,7 +40,7 @@ export const circulars: Translations<typeof englishCirculars> = {
     preview: 'ಮುನ್ನೋಟ',
     publish_one: '{{formattedCount}} ವ್ಯಕ್ತಿಗೆ ಪ್ರಕಟಿಸಿ',
     publish_other: '{{formattedCount}} ಜನರಿಗೆ ಪ್ರಕಟಿಸಿ',
-    publishHint: 'ಅಧಿಸೂಚನೆ ಒಮ್ಮೆ ಮಾತ್ರ ಹೋಗುತ್ತದೆ. ನಂತರ ತಿದ್ದಬಹುದು ಅಥವಾ ಹಿಂಪಡೆಯಬಹುದು.',
+    publishHint: 'ನಂತರ ತಿದ್ದಬಹುದು ಅಥವಾ ಹಿಂಪಡೆಯಬಹುದು.',
     noRecipients: 'ಯಾರಿಗೂ ಅಧಿಸೂಚನೆ ಹೋಗುವುದಿಲ್ಲ. ನಂತರ ಸೇರುವವರು ಇದನ್ನು ಓದಬಹುದು.',
     success: 'ಪ್ರಕಟಿಸಲಾಗಿದೆ',
   },
@@ -55,7 +55,7 @@ export const circulars: Translations<typeof englishCirculars> = {
     action: 'ಹಿಂಪಡೆಯಿರಿ',
     title: 'ಈ ಸುತ್ತೋಲೆಯನ್ನು ಹಿಂಪಡೆಯಬೇಕೇ?',
     message:
-      'ಓದುಗರು ಇನ್ನು ಇದನ್ನು ತೆರೆಯಲು ಆಗುವುದಿಲ್ಲ; ಶೀರ್ಷಿಕೆ ಮಾತ್ರ ಅವರ ಅಧಿಸೂಚನೆಗಳಲ್ಲಿ ಉಳಿಯುತ್ತದೆ. ಮತ್ತೆ ಅಧಿಸೂಚನೆ ಹೋಗುವುದಿಲ್ಲ. ಇದನ್ನು ಮರಳಿ ತರಲು ಆಗುವುದಿಲ್ಲ.',
+      'ಓದುಗರು ಇನ್ನು ಇದನ್ನು ತೆರೆಯಲು ಆಗುವುದಿಲ್ಲ; ಶೀರ್ಷಿಕೆ ಮಾತ್ರ ಅವರ ಅಧಿಸೂಚನೆಗಳಲ್ಲಿ ಉಳಿಯುತ್ತದೆ. ಮತ್ತೆ ಅಧಿಸೂಚನೆ ಹೋಗುವುದಿಲ್ಲ. ಇದನ್ನು ಹಿಂತಿರುಗಿಸಲು ಆಗುವುದಿಲ್ಲ.',
     success: 'ಸುತ್ತೋಲೆಯನ್ನು ಹಿಂಪಡೆಯಲಾಗಿದೆ',
     notice: '{{time}} ರಿಂದ ಓದುಗರಿಗೆ ಕಾಣುವುದಿಲ್ಲ.',
   },

@@ -4,7 +4,7 @@ const LONG_NAME = 'Venkata Naga Sai Lakshmi Narasimha Subrahmanya Chandrashekhar
 
 test('inbox', async ({ page, logins, openApp, capture, captureStates, t }) => {
   await openApp('/notifications', logins.parent);
-  await capture('inbox', { height: 1300 });
+  await capture('inbox', { height: 1100 });
 
   await page.getByRole('button', { name: t('notifications.markAllRead') }).click();
   await page

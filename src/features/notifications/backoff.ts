@@ -19,3 +19,15 @@ export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void
     signal.addEventListener('abort', finishWaiting);
   });
 }
+
+/** Calls `runTask` until it resolves or `signal` aborts. */
+export async function retryWithBackoff(runTask: () => Promise<unknown>, signal: AbortSignal): Promise<void> {
+  for (let failureCount = 0; !signal.aborted; failureCount += 1) {
+    try {
+      await runTask();
+      return;
+    } catch {
+      await waitForDelay(calculateBackoffMs(failureCount), signal);
+    }
+  }
+}

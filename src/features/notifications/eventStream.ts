@@ -8,7 +8,7 @@ import { calculateBackoffMs, waitForDelay } from './backoff';
 // The server sends a heartbeat every 20 s; a connection that misses two has died without closing.
 const IDLE_TIMEOUT_MS = 45_000;
 
-export type StreamHandlers = {
+type StreamHandlers = {
   /** The server's data changed, or may have while no connection was open. */
   onChange: () => void;
   onNotification: (notification: Notification) => void;

@@ -41,7 +41,7 @@ export function NotificationBanner({ payload, onClose }: Props): ReactElement {
       style={[styles.banner, { top: insets.top + spacingScale.sm }]}
     >
       <Touchable onPress={openTarget} style={styles.content}>
-        <NotificationIcon targetType={payload.targetType} />
+        <NotificationIcon notification={payload} />
         <View style={styles.text}>
           <Typography weight="semibold" numberOfLines={2}>
             {payload.title}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,16 +13,16 @@ import { openNotification } from '../openNotification';
 
 type Props = { notification: Notification };
 
-export const NotificationCard = memo(function NotificationCard({ notification }: Props): ReactElement {
+export function NotificationCard({ notification }: Props): ReactElement {
   const { t } = useTranslation();
-  const { title, body, targetType, read, createdAt } = notification;
+  const { title, body, read, createdAt } = notification;
 
   return (
     <Card
       onPress={() => void openNotification(notification)}
       style={[styles.card, !read && styles.unreadCard]}
     >
-      <NotificationIcon targetType={targetType} isRead={read} />
+      <NotificationIcon notification={notification} isRead={read} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <Typography weight={read ? 'regular' : 'bold'} style={styles.title}>
@@ -39,11 +39,11 @@ export const NotificationCard = memo(function NotificationCard({ notification }:
       </View>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacingScale.md },
-  unreadCard: { borderColor: `${colorTokens.accent}4D`, backgroundColor: `${colorTokens.accent}17` },
+  unreadCard: { borderColor: `${colorTokens.accent}4D` },
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', gap: spacingScale.sm },
   title: { flex: 1 },

@@ -19,7 +19,7 @@ export function PushPermissionTip(): ReactElement | null {
 
   useEffect(() => {
     if (!isPushEnabled) return;
-    requestPermissionOrTip(() => setIsVisible(true)).catch(getServices().crashReporter.recordError);
+    requestPermissionOnce(() => setIsVisible(true)).catch(getServices().crashReporter.recordError);
   }, [isPushEnabled]);
 
   const openSettings = (): void => {
@@ -45,11 +45,11 @@ export function PushPermissionTip(): ReactElement | null {
 }
 
 /** Once the tip was shown, the user is not prompted again either; Android would otherwise ask a second time. */
-async function requestPermissionOrTip(showTip: () => void): Promise<void> {
+async function requestPermissionOnce(onRefusal: () => void): Promise<void> {
   const { pushGateway, cacheStore } = getServices();
   if (await cacheStore.getItem(TIP_SHOWN_KEY)) return;
   if (await pushGateway.requestPermission()) return;
-  showTip();
+  onRefusal();
   await cacheStore.setItem(TIP_SHOWN_KEY, 'true');
 }
 

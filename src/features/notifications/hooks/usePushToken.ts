@@ -6,34 +6,33 @@ import { useSessionStore } from '@/core/session/sessionStore';
 import { useIsOffline } from '@/shared/state/connectionStore';
 
 import { useConnectedTask } from './useConnectedTask';
-import { calculateBackoffMs, waitForDelay } from '../backoff';
+import { retryWithBackoff } from '../backoff';
 
 /** Registers again at each return to the foreground, because the system can replace the token at any time. */
 export function usePushTokenRegistration(): void {
   useConnectedTask(registerPushToken);
 }
 
-/** A session that ended offline lives on at the server, so the phone gives up its token, again once it is online. */
+/**
+ * A session that ended offline stays valid on the server, so the phone invalidates its own token. That is local on
+ * iOS; on Android it is a request to FCM, which is retried.
+ */
 export function usePushTokenRemoval(): void {
   const isSignedOut = useSessionStore((state) => state.token === null);
   const isOffline = useIsOffline();
 
+  // A change of `isOffline` restarts the retries without their delay.
   useEffect(() => {
-    if (isSignedOut)
-      getServices()
-        .pushGateway.unregisterToken()
-        .catch(() => undefined);
+    if (!isSignedOut) return;
+    const controller = new AbortController();
+    void retryWithBackoff(() => getServices().pushGateway.unregisterToken(), controller.signal);
+    return () => controller.abort();
   }, [isSignedOut, isOffline]);
 }
 
-async function registerPushToken(signal: AbortSignal): Promise<void> {
-  for (let failureCount = 0; !signal.aborted; failureCount += 1) {
-    try {
-      const body = await getServices().pushGateway.registerToken();
-      if (!signal.aborted) await callApi((apiClient) => apiClient.PUT('/me/push-token', { body }));
-      return;
-    } catch {
-      await waitForDelay(calculateBackoffMs(failureCount), signal);
-    }
-  }
+function registerPushToken(signal: AbortSignal): Promise<void> {
+  return retryWithBackoff(async () => {
+    const body = await getServices().pushGateway.registerToken();
+    if (!signal.aborted) await callApi((apiClient) => apiClient.PUT('/me/push-token', { body }));
+  }, signal);
 }

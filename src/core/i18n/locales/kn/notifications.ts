@@ -3,11 +3,11 @@ import type { Translations } from '../translations';
 
 export const notifications: Translations<typeof englishNotifications> = {
   title: 'ಅಧಿಸೂಚನೆಗಳು',
-  openWithUnread: 'ಅಧಿಸೂಚನೆಗಳು, {{count}} ಓದಿಲ್ಲ',
-  unreadCount: '{{count}} ಓದಿಲ್ಲ',
+  openWithUnread: 'ಅಧಿಸೂಚನೆಗಳು, ಓದದವು {{count}}',
+  unreadCount: 'ಓದದವು: {{count}}',
   unread: 'ಓದಿಲ್ಲ',
-  markAllRead: 'ಎಲ್ಲವನ್ನೂ ಓದಿದೆ ಎಂದು ಗುರುತಿಸಿ',
-  allMarkedRead: 'ಎಲ್ಲ ಅಧಿಸೂಚನೆಗಳನ್ನು ಓದಿದೆ ಎಂದು ಗುರುತಿಸಲಾಗಿದೆ',
+  markAllRead: 'ಎಲ್ಲವನ್ನೂ ಓದಿದ್ದೇನೆ',
+  allMarkedRead: 'ಎಲ್ಲಾ ಅಧಿಸೂಚನೆಗಳನ್ನು ಓದಿದೆ ಎಂದು ಗುರುತಿಸಲಾಗಿದೆ',
   today: 'ಇಂದು',
   yesterday: 'ನಿನ್ನೆ',
   dismiss: 'ಅಧಿಸೂಚನೆ ಮುಚ್ಚಿ',

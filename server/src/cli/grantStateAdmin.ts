@@ -6,11 +6,7 @@ import { grantStateAdminByContact } from '../features/roles/service.js';
 import { contactSchema, isEmail } from '../http/contactFields.js';
 import { createLogger } from '../logger.js';
 import { systemClock } from '../time/clock.js';
-
-function exitWithError(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
+import { exitWithError } from './exitWithError.js';
 
 const { DATABASE_URL, SMS_GATEWAY_URL } = readConfigurationOrExit(
   databaseConfigurationSchema.extend({ SMS_GATEWAY_URL: z.string().optional() }),

@@ -1,8 +1,11 @@
 import { databaseConfigurationSchema, readConfigurationOrExit } from '../configuration.js';
 import { applyMigrations } from '../database/migrations.js';
+import { exitWithError } from './exitWithError.js';
 
 const { DATABASE_URL } = readConfigurationOrExit(databaseConfigurationSchema);
-const migrationNames = await applyMigrations(DATABASE_URL);
+const migrationNames = await applyMigrations(DATABASE_URL).catch((error: NodeJS.ErrnoException) =>
+  exitWithError(`Cannot migrate the database at DATABASE_URL (${error.message || error.code}).`),
+);
 console.log(
   migrationNames.length > 0 ? `Applied: ${migrationNames.join(', ')}` : 'The database is up to date.',
 );

@@ -15,5 +15,12 @@ export function decryptText(key: Buffer, encryptedText: Buffer): string {
   const decipher = createDecipheriv(ALGORITHM, key, encryptedText.subarray(0, IV_LENGTH_BYTES));
   decipher.setAuthTag(encryptedText.subarray(-AUTH_TAG_LENGTH_BYTES));
   const ciphertext = encryptedText.subarray(IV_LENGTH_BYTES, -AUTH_TAG_LENGTH_BYTES);
-  return Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString();
+  try {
+    return Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString();
+  } catch (error) {
+    throw new Error(
+      'Cannot decrypt encryptedText: it is corrupt, or was encrypted under another SECRET_KEY',
+      { cause: error },
+    );
+  }
 }

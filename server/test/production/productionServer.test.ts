@@ -1,6 +1,7 @@
 import supertest from 'supertest';
 import { describe, expect, it, vi } from 'vitest';
 
+import { replaceDatabaseName } from '../../dev/database.js';
 import '../support/api.js';
 import { databaseUrl, pool } from '../support/context.js';
 import { createSubmittedEntryFixture } from '../support/factories/index.js';
@@ -45,6 +46,15 @@ describe('configuration', () => {
     const { stdout } = await runScript('dist/cli/migrate.js', { DATABASE_URL: databaseUrl });
 
     expect(stdout).toBe('The database is up to date.\n');
+  });
+
+  it('reports a failed migration command in one line', async () => {
+    const env = { DATABASE_URL: replaceDatabaseName(databaseUrl, 'rollbook_test_missing') };
+
+    expect(await runScript('dist/cli/migrate.js', env)).toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(/^Cannot migrate the database .*rollbook_test_missing.*\n$/),
+    });
   });
 
   it('turns off the features whose gateway URL is unset', async () => {

@@ -1,15 +1,11 @@
 import { expect, it } from 'vitest';
 
-import { createClient } from '../support/api.js';
+import { downloadFile } from '../support/api.js';
 import { clock } from '../support/context.js';
 import { createAttachment, createStateAdmin } from '../support/factories/index.js';
 
 async function createFileUrl(name?: string) {
   return new URL((await createAttachment(await createStateAdmin(), name)).url);
-}
-
-function downloadFile({ pathname, search }: URL) {
-  return createClient().get(pathname + search);
 }
 
 it('serves a file inline, without a session', async () => {
@@ -20,6 +16,12 @@ it('serves a file inline, without a session', async () => {
     'content-disposition': 'inline; filename=Rules.pdf',
     'x-content-type-options': 'nosniff',
   });
+});
+
+it('serves a PDF without a Content-Security-Policy, which can block the browser’s viewer', async () => {
+  const response = await downloadFile(await createFileUrl());
+
+  expect(response.headers).not.toHaveProperty('content-security-policy');
 });
 
 it('encodes a Kannada file name', async () => {

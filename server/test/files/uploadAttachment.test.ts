@@ -1,30 +1,26 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
-import { createClient } from '../support/api.js';
+import { createClient, downloadFile } from '../support/api.js';
 import { buildPdf, createStateAdmin, createUser } from '../support/factories/index.js';
+import { createImage } from '../support/images.js';
 
 const MAX_BYTE_COUNT = 10 * 1024 * 1024;
 
-function createImage(width = 40, height = 20) {
-  return sharp({ create: { width, height, channels: 3, background: 'white' } });
-}
-
-async function uploadFile(content: Buffer, uploader?: { token: string }) {
+async function uploadFile(
+  content: Buffer,
+  { uploader, name = 'Rules' }: { uploader?: { token: string }; name?: string } = {},
+) {
   return createClient(uploader ?? (await createStateAdmin()))
     .post('/files')
-    .query({ name: 'Rules' })
+    .query({ name })
     .type('application/octet-stream')
     .send(content);
 }
 
 async function uploadAndDownload(content: Buffer): Promise<Buffer> {
-  const { pathname, search } = new URL((await uploadFile(content)).body.url);
-  return (
-    await createClient()
-      .get(pathname + search)
-      .responseType('blob')
-  ).body;
+  const { url } = (await uploadFile(content)).body;
+  return (await downloadFile(url).responseType('blob')).body;
 }
 
 it('describes an uploaded PDF', async () => {
@@ -41,6 +37,12 @@ it.each(['jpeg', 'png'] as const)('accepts a %s image', async (format) => {
   const response = await uploadFile(await createImage().toFormat(format).toBuffer());
 
   expect(response.body.type).toBe('image');
+});
+
+it('names a PNG after the JPEG that it is stored as', async () => {
+  const response = await uploadFile(await createImage().png().toBuffer(), { name: 'Screenshot.PNG' });
+
+  expect(response.body.name).toBe('Screenshot.jpg');
 });
 
 it('stores a photographed page upright and without metadata', async () => {
@@ -102,7 +104,7 @@ it('names the limit of a larger file', async () => {
 });
 
 it('refuses a parent', async () => {
-  const response = await uploadFile(buildPdf(), await createUser());
+  const response = await uploadFile(buildPdf(), { uploader: await createUser() });
 
   expect(response.status).toBe(403);
 });

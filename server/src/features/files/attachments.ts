@@ -24,7 +24,7 @@ export async function uploadAttachment(
   const file = await insertFile(dependencies.pool, {
     uploaderId: user.id,
     purpose: 'attachment',
-    name,
+    name: isPdf ? name : name.replace(/\.png$/i, '.jpg'),
     contentType: isPdf ? PDF_CONTENT_TYPE : 'image/jpeg',
     content: isPdf ? content : await convertToJpeg(content, MAX_PAGE_EDGE_PIXELS),
     createdAt: dependencies.clock.getCurrentTime(),

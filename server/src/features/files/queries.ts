@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 
-import { type Queryable, queryRow, queryRows } from '../../database/query.js';
+import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
 import type { FileVariant } from './schemas.js';
 
 export type FileMetadata = {
@@ -53,5 +53,16 @@ export function getFileContent(
   return queryRow(
     database,
     sql`SELECT name, content_type AS "contentType", ${contentColumn} AS content FROM files WHERE id = ${fileId}`,
+  );
+}
+
+export async function deleteUnreferencedFiles(database: Queryable, latestCreatedAt: Date): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      DELETE FROM files
+      WHERE created_at <= ${latestCreatedAt}
+        AND NOT EXISTS (SELECT FROM skaters WHERE photo_file_id = files.id)
+        AND id::text NOT IN (SELECT unnest(documents) FROM events UNION SELECT unnest(attachments) FROM circulars)`,
   );
 }

@@ -43,6 +43,8 @@ export function createFileDownloadRouter(dependencies: Dependencies): Router {
     res.attachment(name);
     res.set('Content-Disposition', res.get('Content-Disposition')?.replace('attachment', 'inline'));
     res.set({ 'Cache-Control': 'private, max-age=600', 'Cross-Origin-Resource-Policy': 'cross-origin' });
+    // Safari applies the policy's object-src to its own PDF viewer, and then shows no document.
+    res.removeHeader('Content-Security-Policy');
     res.type(contentType).send(content);
   });
 

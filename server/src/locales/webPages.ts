@@ -11,6 +11,7 @@ const en = {
   sendCode: 'Send code',
   codeLabel: 'The 6-digit code we sent to {contact}',
   deleteAccount: 'Delete my account',
+  requestNewCode: 'Get a new code',
   deleted: 'Your account is deleted.',
   noAccount: 'No Rollbook account uses {contact}, so there was nothing to delete.',
 };
@@ -28,6 +29,7 @@ export const WEB_PAGE_TEXT: Localized<typeof en> = {
     sendCode: 'ಕೋಡ್ ಕಳುಹಿಸಿ',
     codeLabel: '{contact} ಗೆ ಕಳುಹಿಸಿದ 6 ಅಂಕಿಯ ಕೋಡ್',
     deleteAccount: 'ನನ್ನ ಖಾತೆ ಅಳಿಸಿ',
+    requestNewCode: 'ಹೊಸ ಕೋಡ್ ಪಡೆಯಿರಿ',
     deleted: 'ನಿಮ್ಮ ಖಾತೆಯನ್ನು ಅಳಿಸಲಾಗಿದೆ.',
     noAccount: '{contact} ಬಳಸುವ Rollbook ಖಾತೆ ಇಲ್ಲ, ಆದ್ದರಿಂದ ಅಳಿಸಲು ಏನೂ ಇರಲಿಲ್ಲ.',
   },

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
-import { dependencies } from '../support/context.js';
+import { clock, dependencies } from '../support/context.js';
 import { createStateAdmin, createUser } from '../support/factories/index.js';
 
 function submitForm(form) {
@@ -36,6 +36,16 @@ it('keeps the account after a wrong code', async () => {
 
   expect(response.text).toContain('That code is wrong or has expired');
   expect((await createClient(user).get('/me')).status).toBe(200);
+});
+
+it('links to a new code after a code has expired', async () => {
+  const { contact } = await createUser();
+  await submitForm({ contact });
+  clock.advanceMinutes(10);
+
+  const response = await submitForm({ contact, code: dependencies.codeSender.getLastCode() });
+
+  expect(response.text).toContain('<a href="?language=en">Get a new code</a>');
 });
 
 it('tells the holder of an unknown contact that there is no account', async () => {

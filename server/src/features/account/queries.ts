@@ -1,7 +1,7 @@
 import type { PoolClient } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { executeStatement, type Queryable, queryRow } from '../../database/query.js';
+import { executeStatement, type Queryable, queryOptionalRow, queryRow } from '../../database/query.js';
 import { isEmail } from '../../http/contactFields.js';
 import type { Language } from '../../locales/language.js';
 import type { AccountChanges, User } from './schemas.js';
@@ -32,7 +32,7 @@ export const USER_SELECTION = sql`
     WHERE role_grants.user_id = users.id
   ) AS grants`;
 
-export function getContactColumn(contact: string): Sql {
+function getContactColumn(contact: string): Sql {
   return isEmail(contact) ? sql`email` : sql`phone`;
 }
 
@@ -40,6 +40,13 @@ export function getUser(database: Queryable, userId: string): Promise<User> {
   return queryRow<User>(
     database,
     sql`${USER_SELECTION} WHERE users.id = ${userId} AND users.deleted_at IS NULL`,
+  );
+}
+
+export function findUserByContact(database: Queryable, contact: string): Promise<{ id: string } | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`SELECT id FROM users WHERE ${getContactColumn(contact)} = ${contact}`,
   );
 }
 

@@ -70,7 +70,7 @@ export function renderDeletionPage(
   const fieldsHtml =
     step === 'contact'
       ? `<label for="contact">${render(text.contactLabel)}</label>
-         <input id="contact" name="contact" value="${escapeHtml(contact)}" autocomplete="username" required>`
+         <input id="contact" name="contact" value="${escapeHtml(contact)}" autocomplete="username" autocapitalize="none" required>`
       : `<input type="hidden" name="contact" value="${escapeHtml(contact)}">
          <label for="code">${render(text.codeLabel)}</label>
          <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required autofocus>`;
@@ -83,6 +83,7 @@ export function renderDeletionPage(
        ${errorMessage ? `<p role="alert">${escapeHtml(errorMessage)}</p>` : ''}
        <button>${render(step === 'contact' ? text.sendCode : text.deleteAccount)}</button>
      </form>
+     ${step === 'code' ? `<p><a href="?language=${context.language}">${render(text.requestNewCode)}</a></p>` : ''}
      <p>${render(text.deletionAlternatives)}</p>`,
   );
 }

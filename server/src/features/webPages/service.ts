@@ -1,12 +1,9 @@
-import sql from 'sql-template-tag';
-
-import { queryOptionalRow } from '../../database/query.js';
 import type { Dependencies } from '../../dependencies.js';
 import { contactSchema, verificationCodeSchema } from '../../http/contactFields.js';
 import { RequestError } from '../../http/RequestError.js';
 import type { Language } from '../../locales/language.js';
 import { deleteAccount } from '../account/deletion.js';
-import { getContactColumn } from '../account/queries.js';
+import { findUserByContact } from '../account/queries.js';
 import { consumeCode, sendCode } from '../auth/service.js';
 import type { DeletionPageState } from './pages.js';
 import type { DeletionForm } from './schemas.js';
@@ -25,10 +22,7 @@ export async function advanceDeletion(
   }
 
   await consumeCode(dependencies, { contact, code: verificationCodeSchema.catch('').parse(form.code) });
-  const user = await queryOptionalRow<{ id: string }>(
-    dependencies.pool,
-    sql`SELECT id FROM users WHERE ${getContactColumn(contact)} = ${contact}`,
-  );
+  const user = await findUserByContact(dependencies.pool, contact);
   if (user) await deleteAccount(dependencies, user);
   return { step: user ? 'deleted' : 'noAccount', contact };
 }

@@ -3,10 +3,14 @@ import { z } from 'zod';
 import { createTextSchema } from '../http/fields.js';
 import type { Gateway } from './gateway.js';
 
-const orderResultSchema = z.object({
+// A gateway can send an absent value as an empty string. Refusing it would leave a failed order open.
+export const orderResultSchema = z.object({
   status: z.enum(['created', 'success', 'failed']),
-  providerTxnId: createTextSchema(1, 200).nullish(),
-  checkoutUrl: z.url({ protocol: /^https?$/ }).nullish(),
+  providerTxnId: createTextSchema(0, 200).nullish(),
+  checkoutUrl: z
+    .url({ protocol: /^https?$/ })
+    .or(z.literal(''))
+    .nullish(),
 });
 
 const refundResultSchema = z.object({ providerRefundId: createTextSchema(1, 200) });

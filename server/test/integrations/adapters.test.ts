@@ -95,6 +95,14 @@ describe.each(GATEWAY_CALLS.filter(({ result }) => result))(
   },
 );
 
+it('accepts an order result whose absent values are empty strings', async () => {
+  const { gateway } = await connectGateway((res) =>
+    res.json({ status: 'failed', providerTxnId: '', checkoutUrl: '' }),
+  );
+
+  expect((await createPaymentProvider(gateway).submitOrder(ORDER)).status).toBe('failed');
+});
+
 describe('the SMTP adapter', () => {
   function sendEmail(smtpUrl, smtpTimeoutMs?: number) {
     const codeSender = createCodeSender({

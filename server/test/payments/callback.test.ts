@@ -17,6 +17,7 @@ import {
   postCallback,
   sendCallback,
 } from '../support/paymentCallbacks.js';
+import { fetchEntry } from '../support/requests.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
 import { getStoredStatuses } from '../support/storedPayments.js';
 
@@ -33,12 +34,23 @@ describe('a result within the payment window', () => {
     expect(await getStoredStatuses(entry)).toEqual(FUNDED_STATUSES);
   });
 
-  it('closes the order on a failure without a providerTxnId', async () => {
-    const { entry, payment } = await createOpenOrderFixture();
+  it.each([undefined, null, ''])(
+    'closes the order on a failure with providerTxnId=%j',
+    async (providerTxnId) => {
+      const { entry, payment } = await createOpenOrderFixture();
 
-    await postCallback(buildCallbackBody(payment, 'failed', { providerTxnId: undefined }));
+      await postCallback(buildCallbackBody(payment, 'failed', { providerTxnId }));
 
-    expect(await getStoredStatuses(entry)).toEqual({ ...OPEN_ORDER_STATUSES, payments: ['failed'] });
+      expect(await getStoredStatuses(entry)).toEqual({ ...OPEN_ORDER_STATUSES, payments: ['failed'] });
+    },
+  );
+
+  it('uses the order ID as the reference of a success with an empty providerTxnId', async () => {
+    const { owner, entry, payment } = await createOpenOrderFixture();
+
+    await postCallback(buildCallbackBody(payment, 'success', { providerTxnId: '' }));
+
+    expect((await fetchEntry(owner, entry)).payments).toMatchObject([{ reference: payment.orderId }]);
   });
 
   it('makes one transition and one notification for a success that is replayed concurrently', async () => {

@@ -79,7 +79,7 @@ export async function updatePaymentResult(
     client,
     sql`
       UPDATE payments
-      SET status = ${status}, provider_txn_id = ${providerTxnId}, checkout_url = NULL, reconcile_at = NULL,
+      SET status = ${status}, provider_txn_id = nullif(${providerTxnId}, ''), checkout_url = NULL, reconcile_at = NULL,
         paid_at = ${status === 'success' ? settledAt : null}
       WHERE id = ${paymentId}`,
   );

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { clientGeneratedIdSchema, createTextSchema, idSchema, instantSchema } from '../../http/fields.js';
+import { orderResultSchema } from '../../integrations/paymentProvider.js';
 import { entrySchema } from '../entries/schemas.js';
 
-const paymentStatusSchema = z
+export const paymentStatusSchema = z
   .enum(['created', 'success', 'failed', 'refunded'])
   .describe('created until the provider reports a result')
   .meta({ id: 'PaymentStatus' });
@@ -34,9 +35,9 @@ export const newPaymentSchema = z.object({ id: clientGeneratedIdSchema, entryId:
 
 export const paymentCallbackSchema = z.object({
   orderId: createTextSchema(1, 200),
-  status: z.enum(['created', 'success', 'failed']),
+  status: orderResultSchema.shape.status,
   amountPaise: z.int().positive(),
-  providerTxnId: createTextSchema(1, 200).nullish(),
+  providerTxnId: orderResultSchema.shape.providerTxnId,
 });
 
 export type Payment = z.infer<typeof paymentSchema>;

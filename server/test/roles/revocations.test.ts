@@ -2,11 +2,20 @@ import { expect, it, vi } from 'vitest';
 
 import { runInTransaction } from '../../src/database/transaction.js';
 import { getUser } from '../../src/features/account/queries.js';
-import { listRoleHolderIds } from '../../src/features/roles/queries.js';
+import { insertRoleGrant, listRoleHolderIds } from '../../src/features/roles/queries.js';
 import { lockStateAdmins } from '../../src/features/roles/service.js';
 import { createClient } from '../support/api.js';
 import { pool } from '../support/context.js';
-import { createClub, createClubAdmin, createStateAdmin, createUser } from '../support/factories/index.js';
+import {
+  createClub,
+  createClubAdmin,
+  createEntryFixture,
+  createStateAdmin,
+  createSubmittedEntryFixture,
+  createUser,
+  submitEntry,
+} from '../support/factories/index.js';
+import { listNotificationTypes } from '../support/storedNotifications.js';
 
 async function revokeFirstRole(actor, user) {
   const { roleGrants } = await getUser(pool, user.id);
@@ -31,6 +40,33 @@ it('applies a revocation to the next request of an existing session', async () =
 
   expect(response.status).toBe(403);
 });
+
+it('removes the notifications that name a club’s skaters from its former admin only', async () => {
+  const { club, clubAdmin, owner, event, skater } = await createEntryFixture();
+  const remainingAdmin = await createClubAdmin(club);
+  await submitEntry(owner, event, skater);
+
+  await revokeFirstRole(await createStateAdmin(), clubAdmin);
+
+  expect(await listNotificationTypes(clubAdmin)).toEqual([]);
+  expect(await listNotificationTypes(remainingAdmin)).toEqual(['entry_requested']);
+});
+
+it.each([
+  ['another club', async () => ({ role: 'club_admin', clubId: (await createClub()).id }), []],
+  ['the state', async () => ({ role: 'state_admin' }), ['entry_requested']],
+])(
+  'keeps a former club’s notifications only in scope, for a user with a role in %s',
+  async (_scope, createRole, expectedTypes) => {
+    const { clubAdmin } = await createSubmittedEntryFixture();
+    const { roleGrants } = await getUser(pool, clubAdmin.id);
+    await insertRoleGrant(pool, clubAdmin.id, await createRole());
+
+    await createClient(await createStateAdmin()).delete(`/users/${clubAdmin.id}/roles/${roleGrants[0].id}`);
+
+    expect(await listNotificationTypes(clubAdmin)).toEqual(expectedTypes);
+  },
+);
 
 it('lets a state admin revoke their own role while another one remains', async () => {
   const stateAdmin = await createStateAdmin();

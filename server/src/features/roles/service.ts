@@ -13,7 +13,12 @@ import { insertAuditRecords } from '../audit/records.js';
 import { wasClubApproved } from '../clubs/queries.js';
 import { assertDistrictActive } from '../districts/service.js';
 import { insertNotifications } from '../notifications/outbox.js';
-import { deleteStaffRoleGrant, insertRoleGrant, listRoleHolderIds } from './queries.js';
+import {
+  deleteOutOfScopeNotifications,
+  deleteStaffRoleGrant,
+  insertRoleGrant,
+  listRoleHolderIds,
+} from './queries.js';
 import type { ContactRole, StaffRole } from './schemas.js';
 
 type Grant = { actorId: string; userId: string; staffRole: StaffRole; createdAt: Date };
@@ -62,6 +67,7 @@ export function revokeRole(
     const stateAdminIds = await lockStateAdmins(client);
     const scopedRole = await deleteStaffRoleGrant(client, userId, grantId);
     if (scopedRole.role === 'state_admin') assertNotLastStateAdmin(stateAdminIds, userId);
+    await deleteOutOfScopeNotifications(client, userId);
 
     await insertAuditRecords(client, {
       actorId: user.id,

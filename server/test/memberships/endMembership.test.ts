@@ -108,6 +108,13 @@ describe('removal', () => {
     expect((await removeMember(await createClubAdmin(await createClub()), skater)).status).toBe(403);
   });
 
+  it('answers a repeat with not_found, not with forbidden', async () => {
+    const { clubAdmin, skater } = await createMembershipFixture();
+    await removeMember(clubAdmin, skater);
+
+    expect((await removeMember(clubAdmin, skater)).body.code).toBe('not_found');
+  });
+
   it('does not apply to a pending request', async () => {
     const { clubAdmin, skater } = await createMembershipFixture({ membershipStatus: 'pending' });
 

@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
 import type { MembershipRequest, NewMembershipRequest } from './schemas.js';
 
-export type LockedMembershipRequest = MembershipRequest & { ownerUserId: string; clubName: string };
+type LockedMembershipRequest = MembershipRequest & { ownerUserId: string; clubName: string };
 
 const REQUEST_COLUMNS = sql`
   requests.id, requests.skater_id AS "skaterId", requests.club_id AS "clubId", requests.status,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { PoolClient } from 'pg';
 
-import { assertAllowed, assertSkaterOwner, hasClubScope } from '../../authorization/scopes.js';
+import { assertApprover, assertClubScope, assertSkaterOwner } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { assertNotCreated } from '../../database/idempotency.js';
 import { runInTransaction } from '../../database/transaction.js';
@@ -55,7 +55,8 @@ export function removeMember(
 ): Promise<void> {
   return runInTransaction(pool, async (client) => {
     const { clubId, clubName, membershipStatus, ownerUserId } = await lockSkater(client, skaterId);
-    assertAllowed(clubId === null ? user.isStateAdmin : hasClubScope(user, clubId));
+    if (clubId) assertClubScope(user, clubId);
+    else assertApprover(user);
     if (membershipStatus !== 'approved') throw new RequestError('not_found');
 
     const createdAt = clock.getCurrentTime();

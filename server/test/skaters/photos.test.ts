@@ -1,21 +1,13 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
-import { createClient } from '../support/api.js';
+import { createClient, downloadFile } from '../support/api.js';
 import { pool } from '../support/context.js';
 import { addSkaterPhoto, createMembershipFixture } from '../support/factories/index.js';
-
-function createImage(width, height) {
-  return sharp({ create: { width, height, channels: 3, background: 'teal' } });
-}
+import { createImage } from '../support/images.js';
 
 function putPhoto(user, skater, content) {
   return createClient(user).put(`/skaters/${skater.id}/photo`).type('application/octet-stream').send(content);
-}
-
-function downloadFile(url) {
-  const { pathname, search } = new URL(url);
-  return createClient().get(pathname + search);
 }
 
 async function downloadImageMetadata(url) {

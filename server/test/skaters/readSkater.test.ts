@@ -124,6 +124,17 @@ describe('ID number', () => {
     expect(rows.map((row) => row.encrypted_id_number.includes(ID_NUMBER))).toEqual([false, false]);
   });
 
+  it.each([
+    ['೧೨೩೪ ೫೬೭೮ ೯೦೧೨', '•••• 9012'],
+    ['KA/2015/48-21', '•••• 4821'],
+  ])('typed as %s is shown to staff as %s', async (idNumber, expectedIdNumber) => {
+    const { owner, clubAdmin, skater } = await createMembershipFixture();
+
+    await createClient(owner).patch(`/skaters/${skater.id}`).send({ idNumber });
+
+    expect((await getSkater(clubAdmin, skater)).body.idNumber).toBe(expectedIdNumber);
+  });
+
   it('is absent from the owner’s list', async () => {
     const { owner } = await createMembershipFixture({ idNumber: ID_NUMBER });
 

@@ -55,5 +55,5 @@ export async function revealIdNumber(
 }
 
 function maskIdNumber(idNumber: string): string {
-  return `•••• ${idNumber.replaceAll(' ', '').slice(-4)}`;
+  return `•••• ${idNumber.replace(/[\s\p{P}]/gu, '').slice(-4)}`;
 }

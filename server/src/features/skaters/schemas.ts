@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { convertKannadaDigits } from '../../http/contactFields.js';
 import {
   calendarDateSchema,
   clientGeneratedIdSchema,
@@ -63,7 +64,7 @@ const skaterFieldsSchema = z.object({
   disciplines: z.array(disciplineSchema).min(1, 'field_required').max(10).overwrite(removeDuplicates),
   districtId: idSchema,
   clubId: idSchema.nullish(),
-  idNumber: createTextSchema(6, 30).nullish(),
+  idNumber: createTextSchema(6, 30).overwrite(convertKannadaDigits).nullish(),
   hasGuardianConsent: z.boolean().optional(),
 });
 

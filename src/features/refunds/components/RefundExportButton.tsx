@@ -19,7 +19,7 @@ export function RefundExportButton(): ReactElement {
   return (
     <IconButton
       icon={Share}
-      label={t('entryList.exports.refunds')}
+      label={t('refunds.export')}
       changesData
       aria-busy={isPending}
       disabled={isPending}

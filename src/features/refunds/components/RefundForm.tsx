@@ -2,7 +2,6 @@ import { useStore } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import type { Refund } from '@/core/api/types';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
@@ -16,6 +15,7 @@ import { formatRupees } from '@/shared/formatting/numbers';
 import { showToast } from '@/shared/state/toastStore';
 
 import { RefundDetails } from './RefundDetails';
+import { processRefund } from '../processRefund';
 
 type Method = 'provider' | 'bankTransfer';
 type Values = { method: Method; bankReference: string };
@@ -29,12 +29,7 @@ export function RefundForm({ refund, isPaymentEnabled, onProcessed }: Props): Re
   const methods = listMethods(refund, isPaymentEnabled);
   const onSubmit = useFormSubmission({
     mutationFn: ({ method, bankReference }: Values) =>
-      callApi((apiClient) =>
-        apiClient.POST('/refunds/{refundId}/process', {
-          params: { path: { refundId: refund.id } },
-          body: method === 'bankTransfer' ? { bankReference } : {},
-        }),
-      ),
+      processRefund(refund.id, method === 'bankTransfer' ? bankReference : undefined),
     onSuccess: ({ status }) => {
       onProcessed();
       showToast(t(status === 'refunded' ? 'refunds.refunded' : 'refunds.sent', { amount }));

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Refund } from '@/core/api/types';
-import { Avatar } from '@/shared/components/Avatar';
 import { IconText } from '@/shared/components/IconText';
 import { ListRow } from '@/shared/components/ListRow';
 import { Typography } from '@/shared/components/Typography';
@@ -15,11 +14,9 @@ type Props = { refund: Refund; onPress: () => void };
 
 export function RefundRow({ refund, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const skaterName = refund.skaterName ?? t('common.removedSkater');
   return (
     <ListRow
-      leading={<Avatar name={skaterName} />}
-      title={skaterName}
+      title={refund.skaterName ?? t('common.removedSkater')}
       subtitle={refund.eventTitle}
       trailing={<Typography weight="bold">{formatRupees(refund.amountPaise)}</Typography>}
       onPress={onPress}

@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
+import { MAX_PAGE_SIZE } from '@/core/api/pagedData';
 import type { Refund, RefundQueue } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 
@@ -16,4 +17,22 @@ export function useRefundTotalQuery(): UseQueryResult<Pick<RefundQueue, 'refundC
     queryKey: ['refundTotal'],
     queryFn: () => callApi((apiClient) => apiClient.GET('/refunds', { params: { query: { limit: 1 } } })),
   });
+}
+
+/** Every pending refund that matches `search`. It is loaded once, so that no refund joins a list that was confirmed. */
+export function usePendingRefundsQuery(search: string | undefined): UseQueryResult<Refund[]> {
+  return useQuery({
+    queryKey: ['pendingRefunds', search],
+    queryFn: () => fetchAllRefunds(search),
+    select: (refunds) => refunds.filter((refund) => refund.status === 'pending'),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+async function fetchAllRefunds(search: string | undefined, cursor?: string): Promise<Refund[]> {
+  const { items, nextCursor } = await callApi((apiClient) =>
+    apiClient.GET('/refunds', { params: { query: { search, cursor, limit: MAX_PAGE_SIZE } } }),
+  );
+  return nextCursor ? [...items, ...(await fetchAllRefunds(search, nextCursor))] : items;
 }

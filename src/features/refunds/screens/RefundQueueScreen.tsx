@@ -2,8 +2,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useConfigQuery } from '@/core/api/referenceQueries';
 import type { Refund } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
+import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { Screen } from '@/shared/components/Screen';
@@ -11,6 +13,7 @@ import { SearchField } from '@/shared/components/SearchField';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 import { navigateBack } from '@/shared/navigation';
 
+import { BulkRefundSheet } from '../components/BulkRefundSheet';
 import { RefundExportButton } from '../components/RefundExportButton';
 import { RefundRow } from '../components/RefundRow';
 import { RefundSheet } from '../components/RefundSheet';
@@ -21,8 +24,11 @@ export function RefundQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const [search, setSearchText] = useSearchText();
   const [selectedRefund, setSelectedRefund] = useState<Refund>();
+  const [isBulkSheetOpen, setIsBulkSheetOpen] = useState(false);
   const query = useRefundListQuery(search);
   const { data: total } = useRefundTotalQuery();
+  const { data: config } = useConfigQuery();
+  const pendingCount = query.data?.filter((refund) => refund.status === 'pending').length ?? 0;
 
   const renderRefund = useCallback(
     (refund: Refund) => <RefundRow refund={refund} onPress={() => setSelectedRefund(refund)} />,
@@ -54,6 +60,16 @@ export function RefundQueueScreen(): ReactElement {
           </EmptyListMessage>
         }
       />
+      {config?.isPaymentEnabled && pendingCount > 1 && (
+        <ActionBar>
+          <Button
+            label={t(search ? 'refunds.bulk.matches' : 'refunds.bulk.all')}
+            changesData
+            onPress={() => setIsBulkSheetOpen(true)}
+          />
+        </ActionBar>
+      )}
+      {isBulkSheetOpen && <BulkRefundSheet search={search} onClose={() => setIsBulkSheetOpen(false)} />}
       {selectedRefund && <RefundSheet refund={selectedRefund} onClose={() => setSelectedRefund(undefined)} />}
     </Screen>
   );

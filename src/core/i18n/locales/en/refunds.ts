@@ -20,6 +20,18 @@ export const refunds = {
     message:
       'The payment service has not confirmed this refund yet. Rollbook keeps asking, so do not return the money another way.',
   },
+  export: 'Export refunds',
+  bulk: {
+    all: 'Refund all',
+    matches: 'Refund all matches',
+    matchesTitle: 'Refund all that match “{{search}}”',
+    message:
+      'Each goes back to its original payment method, and its payer is notified. This cannot be undone. Closing this stops the ones not sent yet.',
+    progress: '{{processedCount}} of {{refundCount}} sent',
+    unconfirmed:
+      'The payment service has not confirmed the last refund, so sending has stopped. Rollbook keeps asking about that one.',
+    done: 'Refunds sent',
+  },
   sheetTitle: 'Refund {{amount}}',
   accountDeleted: 'Account deleted',
   paymentReference: 'Payment {{reference}}',

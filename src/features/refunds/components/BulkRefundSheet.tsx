@@ -1,0 +1,88 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/core/api/queryClient';
+import type { Refund } from '@/core/api/types';
+import { QueryContent } from '@/core/components/QueryContent';
+import { ActionBar } from '@/shared/components/ActionBar';
+import { BottomSheet } from '@/shared/components/BottomSheet';
+import { Button } from '@/shared/components/Button';
+import { InlineAlert } from '@/shared/components/InlineAlert';
+import { ProportionBar } from '@/shared/components/ProportionBar';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { Typography } from '@/shared/components/Typography';
+import { formatCount, formatRupees } from '@/shared/formatting/numbers';
+import { showToast } from '@/shared/state/toastStore';
+
+import { RefundTotalCard } from './RefundTotalCard';
+import { usePendingRefundsQuery } from '../hooks/refundQueries';
+import { useBulkRefund } from '../hooks/useBulkRefund';
+
+type Props = { search: string | undefined; onClose: () => void };
+
+/** Returns every pending refund that matches `search` to its original payment method. */
+export function BulkRefundSheet({ search, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const query = usePendingRefundsQuery(search);
+
+  return (
+    <BottomSheet
+      title={search ? t('refunds.bulk.matchesTitle', { search }) : t('refunds.bulk.all')}
+      onClose={onClose}
+    >
+      <QueryContent query={query} placeholder="cards">
+        {(refunds) => <BulkRefundContent refunds={refunds} onClose={onClose} />}
+      </QueryContent>
+    </BottomSheet>
+  );
+}
+
+function BulkRefundContent({ refunds, onClose }: { refunds: Refund[]; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { mutation, processedCount } = useBulkRefund(refunds, () => {
+    onClose();
+    showToast(t('refunds.bulk.done'));
+  });
+  const remainingRefunds = refunds.slice(processedCount);
+  const progress = t('refunds.bulk.progress', {
+    processedCount: formatCount(processedCount),
+    refundCount: formatCount(refunds.length),
+  });
+
+  return (
+    <>
+      <ScrollContent>
+        <RefundTotalCard refundCount={refunds.length} totalPaise={sumAmounts(refunds)} />
+        <Typography color="secondaryText">{t('refunds.bulk.message')}</Typography>
+      </ScrollContent>
+      <ActionBar hint={mutation.isIdle ? undefined : progress}>
+        {!mutation.isIdle && (
+          <ProportionBar
+            segments={[{ count: processedCount, color: 'accent' }, { count: remainingRefunds.length }]}
+          />
+        )}
+        {mutation.error && <InlineAlert message={getErrorMessage(mutation.error)} />}
+        {mutation.data === 'unconfirmed' && (
+          <InlineAlert tone="warning" icon={Hourglass} message={t('refunds.bulk.unconfirmed')} />
+        )}
+        {remainingRefunds.length > 0 ? (
+          <Button
+            label={t('refunds.methods.provider.action', {
+              amount: formatRupees(sumAmounts(remainingRefunds)),
+            })}
+            changesData
+            isLoading={mutation.isPending}
+            onPress={() => mutation.mutate()}
+          />
+        ) : (
+          <Button variant="secondary" label={t('common.done')} onPress={onClose} />
+        )}
+      </ActionBar>
+    </>
+  );
+}
+
+function sumAmounts(refunds: Refund[]): number {
+  return refunds.reduce((totalPaise, refund) => totalPaise + refund.amountPaise, 0);
+}

@@ -1,0 +1,195 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { enterText, press } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { renderAsStateAdmin } from '../support/renderAsStateAdmin';
+import { server } from '../support/server';
+
+async function openRefundSheet(fixture) {
+  await renderAsStateAdmin('/refunds');
+  await press(new RegExp(fixture.event.title));
+}
+
+async function createRefunds(eventTitles) {
+  const fixtures = [];
+  for (const title of eventTitles)
+    fixtures.push(await server.call('createRefundFixture', { event: { title } }));
+  return fixtures.map(({ refund }) => refund);
+}
+
+async function listStatuses(refunds) {
+  const storedRefunds = await Promise.all(refunds.map((refund) => server.call('getStoredRefund', refund)));
+  return storedRefunds.map(({ status }) => status);
+}
+
+describe('queue', () => {
+  it('shows the total and count of the queue', async () => {
+    await server.call('createRefundFixture');
+    await server.call('createRefundFixture', { event: { feeInr: 50_000 } });
+
+    await renderAsStateAdmin('/refunds');
+
+    expect(await screen.findByText('₹1,250')).toBeOnTheScreen();
+    expect(screen.getByText('2 refunds, oldest first')).toBeOnTheScreen();
+  });
+
+  it('exports as a CSV file', async () => {
+    await server.call('createRefundFixture', { skater: { fullName: 'Ananya Rao' } });
+    const { services } = await renderApp({ user: await server.call('createStateAdmin'), path: '/refunds' });
+
+    await press('Export refunds');
+
+    await waitFor(() => expect(services.fileService.shareCsv).toHaveBeenCalledTimes(1));
+    expect(new TextDecoder().decode(services.fileService.shareCsv.mock.lastCall[0].bytes)).toContain(
+      'Ananya Rao',
+    );
+  });
+});
+
+describe('one refund', () => {
+  it('removes a refund from the queue once the provider returns the money', async () => {
+    await openRefundSheet(await server.call('createRefundFixture'));
+
+    await press('Refund ₹750');
+
+    expect(await screen.findByText('₹750 refunded')).toBeOnTheScreen();
+    expect(await screen.findByText('No refunds due')).toBeOnTheScreen();
+  });
+
+  it('records a bank transfer', async () => {
+    const fixture = await server.call('createRefundFixture');
+    await openRefundSheet(fixture);
+
+    await press(/Bank transfer/, 'radio');
+    await enterText('Bank reference', 'UTR123456789012');
+    await press('Mark as refunded');
+
+    await screen.findByText('No refunds due');
+    expect(await server.call('getStoredRefund', fixture.refund)).toMatchObject({
+      status: 'refunded',
+      bankReference: 'UTR123456789012',
+    });
+  });
+
+  it('blocks a bank transfer without a reference', async () => {
+    await openRefundSheet(await server.call('createRefundFixture'));
+
+    await press(/Bank transfer/, 'radio');
+    await press('Mark as refunded');
+
+    expect(await screen.findByText('This is required')).toBeOnTheScreen();
+  });
+
+  it('uses the provider after a blocked bank transfer', async () => {
+    await openRefundSheet(await server.call('createRefundFixture'));
+    await press(/Bank transfer/, 'radio');
+    await press('Mark as refunded');
+    await screen.findByText('This is required');
+
+    await press(/Original payment method/, 'radio');
+    await press('Refund ₹750');
+
+    expect(await screen.findByText('₹750 refunded')).toBeOnTheScreen();
+  });
+
+  it('offers no second attempt after a provider timeout', async () => {
+    await server.call('setNextRefundResult', 'timeout');
+    await openRefundSheet(await server.call('createRefundFixture'));
+    await press('Refund ₹750');
+
+    await press(/Processing/);
+
+    expect(await screen.findByText(/has not confirmed this refund yet/)).toBeOnTheScreen();
+    expect(screen.queryAllByRole('radio')).toEqual([]);
+  });
+
+  it('shows the refusal when another admin was first', async () => {
+    const fixture = await server.call('createRefundFixture');
+    await openRefundSheet(fixture);
+    await server.request(
+      await server.call('createStateAdmin'),
+      'POST',
+      `/refunds/${fixture.refund.id}/process`,
+      {},
+    );
+
+    await press('Refund ₹750');
+
+    expect(await screen.findByText('This payment was already refunded')).toBeOnTheScreen();
+  });
+
+  it('offers only a bank transfer while payments are off', async () => {
+    const fixture = await server.call('createRefundFixture');
+    await server.call('disablePayments');
+
+    await openRefundSheet(fixture);
+
+    expect(await screen.findByRole('radio', { name: /Bank transfer/ })).toBeChecked();
+    expect(screen.getAllByRole('radio')).toHaveLength(1);
+  });
+});
+
+describe('all refunds', () => {
+  it('returns those that match the search, and no other', async () => {
+    const refunds = await createRefunds(['Dasara Open', 'Dasara Relay', 'Winter Cup']);
+    await renderAsStateAdmin('/refunds');
+    await enterText('Skater, parent or event', 'Dasara');
+
+    await press('Refund all matches');
+    await press('Refund ₹1,500');
+
+    await screen.findByText('Refunds sent');
+    expect(await listStatuses(refunds)).toEqual(['refunded', 'refunded', 'pending']);
+  });
+
+  it('leaves out a refund that became due after the total was shown', async () => {
+    await createRefunds(['Dasara Open', 'Dasara Relay']);
+    await renderAsStateAdmin('/refunds');
+    await press('Refund all');
+    await screen.findByRole('button', { name: 'Refund ₹1,500' });
+    const lateRefunds = await createRefunds(['Winter Cup']);
+
+    await press('Refund ₹1,500');
+
+    await screen.findByText('Refunds sent');
+    expect(await listStatuses(lateRefunds)).toEqual(['pending']);
+  });
+
+  it('continues past a refund that another admin has processed', async () => {
+    const refunds = await createRefunds(['Dasara Open', 'Dasara Relay']);
+    const stateAdmin = await renderAsStateAdmin('/refunds');
+    await press('Refund all');
+    await screen.findByRole('button', { name: 'Refund ₹1,500' });
+    await server.request(stateAdmin, 'POST', `/refunds/${refunds[0].id}/process`, {});
+
+    await press('Refund ₹1,500');
+
+    await screen.findByText('Refunds sent');
+    expect(await listStatuses(refunds)).toEqual(['refunded', 'refunded']);
+  });
+
+  it('stops at a refund that the provider does not confirm', async () => {
+    const refunds = await createRefunds(['Dasara Open', 'Dasara Relay']);
+    await server.call('setNextRefundResult', 'timeout');
+    await renderAsStateAdmin('/refunds');
+
+    await press('Refund all');
+    await press('Refund ₹1,500');
+
+    await screen.findByText(/so sending has stopped/);
+    expect((await listStatuses(refunds)).sort()).toEqual(['pending', 'processing']);
+  });
+
+  it('resumes with the remaining refunds after a stop', async () => {
+    await createRefunds(['Dasara Open', 'Dasara Relay']);
+    await server.call('setNextRefundResult', 'timeout');
+    await renderAsStateAdmin('/refunds');
+    await press('Refund all');
+    await press('Refund ₹1,500');
+    await screen.findByText(/so sending has stopped/);
+
+    await press('Refund ₹750');
+
+    expect(await screen.findByText('Refunds sent')).toBeOnTheScreen();
+  });
+});

@@ -16,14 +16,22 @@ function listNames(categories) {
 
 it('names the age groups of the preset', () => {
   expect(listNames(generateCategories(buildMatrix({ ageGroups: AGE_GROUP_PRESET }), []))).toEqual([
-    '3–5 Girls',
-    '6–7 Girls',
-    '8–9 Girls',
-    '10–11 Girls',
-    '12–14 Girls',
-    '15–17 Girls',
-    '18+ Women',
+    '3–5 Girls · Speed',
+    '6–7 Girls · Speed',
+    '8–9 Girls · Speed',
+    '10–11 Girls · Speed',
+    '12–14 Girls · Speed',
+    '15–17 Girls · Speed',
+    '18+ Women · Speed',
   ]);
+});
+
+it('gives the categories of two disciplines different names', () => {
+  const categories = ['speed', 'artistic'].flatMap((discipline) =>
+    generateCategories(buildMatrix({ discipline }), []),
+  );
+
+  expect(listNames(categories)).toEqual(['12–14 Girls · Speed', '12–14 Girls · Artistic']);
 });
 
 it('generates each gender and race of an age group', () => {

@@ -6,13 +6,13 @@ import { i18n } from '@/core/i18n/i18n';
 import type { Option } from '@/shared/components/OptionSheet';
 import { joinDetails } from '@/shared/formatting/text';
 
-export type CategoryGender = EntryCategory['gender'];
+type CategoryGender = EntryCategory['gender'];
 export type CategoryFields = Omit<EntryCategory, 'code'>;
 export type CategoryMatrix = {
   discipline: Discipline;
   ageGroups: AgeGroup[];
   genders: CategoryGender[];
-  /** One race per line. Without any, each age group and gender gives one category. */
+  /** One race per line. Without any, each age group and gender gives one category, named after the discipline. */
   races: string;
 };
 
@@ -28,6 +28,13 @@ export const AGE_GROUP_PRESET: AgeGroup[] = [
   { minAge: 15, maxAge: 17 },
   { minAge: 18, maxAge: MAX_SKATER_AGE },
 ];
+
+export const DEFAULT_MATRIX: CategoryMatrix = {
+  discipline: 'speed',
+  ageGroups: AGE_GROUP_PRESET,
+  genders: ['female', 'male'],
+  races: '',
+};
 
 const ADULT_AGE = 18;
 const GENDERS: CategoryGender[] = ['female', 'male', 'any'];
@@ -54,19 +61,20 @@ export function generateCategories(
   { discipline, ageGroups, genders, races }: CategoryMatrix,
   existingCategories: CategoryFields[],
 ): CategoryFields[] {
-  const raceNames = races.trim() ? parseRaces(races) : [null];
+  const raceNames = races.trim() ? parseRaces(races) : [i18n.t(`common.discipline.${discipline}`)];
   const existingKeys = new Set(existingCategories.map(getCategoryKey));
 
   return ageGroups
     .flatMap((ageGroup) =>
-      GENDERS.filter((gender) => genders.includes(gender)).flatMap((gender) =>
-        raceNames.map((raceName) => ({
-          name: joinDetails([formatGroupName(ageGroup, gender), raceName]),
+      GENDERS.filter((gender) => genders.includes(gender)).flatMap((gender) => {
+        const groupName = formatGroupName(ageGroup, gender);
+        return raceNames.map((raceName) => ({
+          name: joinDetails([groupName, raceName]),
           discipline,
           ...ageGroup,
           gender,
-        })),
-      ),
+        }));
+      }),
     )
     .filter((category) => !existingKeys.has(getCategoryKey(category)));
 }

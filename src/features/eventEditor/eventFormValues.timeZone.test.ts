@@ -1,6 +1,6 @@
 import '@/core/i18n/i18n';
 
-import { buildEventBody, buildFormValues, EMPTY_EVENT_VALUES } from './eventFormValues';
+import { adjustEndDate, buildEventBody, buildFormValues, EMPTY_EVENT_VALUES } from './eventFormValues';
 
 const EVENT = {
   ...EMPTY_EVENT_VALUES,
@@ -27,4 +27,20 @@ it('moves the schedule with the first day, across a daylight saving change of th
   const body = buildEventBody({ ...buildFormValues(EVENT), startDate: '2027-03-14' });
 
   expect(body.schedule).toEqual([{ startsAt: '2027-03-14T23:30:00.000Z', title: 'Road race' }]);
+});
+
+describe('adjustEndDate', () => {
+  it('keeps a last day that is not before the new first day', () => {
+    expect(adjustEndDate(buildFormValues(EVENT), '2027-02-11')).toBe('2027-02-13');
+  });
+
+  it('keeps the duration of a postponed event', () => {
+    expect(adjustEndDate({ ...buildFormValues(EVENT), schedule: [] }, '2027-03-14')).toBe('2027-03-15');
+  });
+
+  it('ends an event without dates on the last day of its schedule', () => {
+    expect(adjustEndDate({ ...buildFormValues(EVENT), startDate: '', endDate: '' }, '2028-02-29')).toBe(
+      '2028-03-01',
+    );
+  });
 });

@@ -11,7 +11,7 @@ import {
   getAssociationTime,
 } from '@/shared/formatting/dates';
 
-import { formatFeeInput, parseFee } from './numberFields';
+import { formatFeeInput, parseFee } from './feeField';
 
 /** Relative to the event's first day, so that the schedule follows a postponed or copied event. */
 export type ScheduleItem = { dayOffset: number; time: string; title: string };
@@ -54,8 +54,20 @@ export const EMPTY_EVENT_VALUES: EventFormValues = {
   documents: [],
 };
 
-export function getScheduleDate(startDate: string, { dayOffset }: ScheduleItem): string {
+export function getEventDay(startDate: string, dayOffset: number): string {
   return formatDatePattern(addDays(startDate, dayOffset, { in: utc }), 'yyyy-MM-dd');
+}
+
+/** Returns the last day that goes with `newStartDate`: the current one if it still fits, else one that keeps the duration. */
+export function adjustEndDate(
+  { startDate, endDate, schedule }: Pick<EventFormValues, 'startDate' | 'endDate' | 'schedule'>,
+  newStartDate: string,
+): string {
+  if (endDate >= newStartDate) return endDate;
+  // A copy has no dates yet, so its schedule gives the duration.
+  const lastDayOffset =
+    startDate && endDate ? countDaysBetween(startDate, endDate) : (schedule.at(-1)?.dayOffset ?? 0);
+  return getEventDay(newStartDate, Math.max(lastDayOffset, 0));
 }
 
 export function buildFormValues(event: Event): EventFormValues {
@@ -95,7 +107,7 @@ export function buildEventBody({ deadlineTime, ...values }: EventFormValues): Ne
     feeInr: parseFee(values.feeInr),
     maxCategoriesPerEntry: parseInteger(values.maxCategoriesPerEntry) ?? null,
     schedule: values.schedule.map((item) => ({
-      startsAt: buildInstant(getScheduleDate(values.startDate, item), item.time),
+      startsAt: buildInstant(getEventDay(values.startDate, item.dayOffset), item.time),
       title: item.title,
     })),
     documents: values.documents.map((document) => document.source),

@@ -32,7 +32,9 @@ export function AgeGroupsField(): ReactElement {
   const { t } = useTranslation();
   const field = useFieldContext<AgeGroup[]>();
   const selectedGroups = field.state.value;
-  const [offeredGroups, setOfferedGroups] = useState(AGE_GROUP_PRESET);
+  const [offeredGroups, setOfferedGroups] = useState(() =>
+    selectedGroups.reduce(insertGroup, AGE_GROUP_PRESET),
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const selectGroup = (group: AgeGroup): void => {

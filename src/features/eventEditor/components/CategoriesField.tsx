@@ -14,7 +14,13 @@ import { ListRow } from '@/shared/components/ListRow';
 import { CategoryGeneratorSheet } from './CategoryGeneratorSheet';
 import { CategoryListSheet } from './CategoryListSheet';
 import { CategorySheet } from './CategorySheet';
-import { addCategoryCode, type CategoryFields, MAX_CATEGORY_COUNT } from '../categories';
+import {
+  addCategoryCode,
+  type CategoryFields,
+  type CategoryMatrix,
+  DEFAULT_MATRIX,
+  MAX_CATEGORY_COUNT,
+} from '../categories';
 
 type SheetName = 'list' | 'generator' | 'single';
 
@@ -24,6 +30,7 @@ export function CategoriesField(): ReactElement {
   const field = useFieldContext<EntryCategory[]>();
   const categories = field.state.value;
   const [sheetName, setSheetName] = useState<SheetName>();
+  const [generatorMatrix, setGeneratorMatrix] = useState(DEFAULT_MATRIX);
   const isFull = categories.length >= MAX_CATEGORY_COUNT;
 
   const getHint = (): string | undefined => {
@@ -35,6 +42,10 @@ export function CategoriesField(): ReactElement {
     setSheetName(name);
   };
   const closeSheet = (): void => setSheetName(undefined);
+  const closeGenerator = (nextMatrix: CategoryMatrix): void => {
+    setGeneratorMatrix(nextMatrix);
+    closeSheet();
+  };
   const addCategories = (newCategories: CategoryFields[]): void =>
     field.handleChange([...categories, ...newCategories.map(addCategoryCode)]);
 
@@ -71,7 +82,15 @@ export function CategoriesField(): ReactElement {
         <CategoryListSheet categories={categories} onChange={field.handleChange} onClose={closeSheet} />
       )}
       {sheetName === 'generator' && (
-        <CategoryGeneratorSheet existingCategories={categories} onAdd={addCategories} onClose={closeSheet} />
+        <CategoryGeneratorSheet
+          initialMatrix={generatorMatrix}
+          existingCategories={categories}
+          onAdd={(newCategories) => {
+            addCategories(newCategories);
+            closeGenerator(DEFAULT_MATRIX);
+          }}
+          onClose={closeGenerator}
+        />
       )}
       {sheetName === 'single' && (
         <CategorySheet onSave={(fields) => addCategories([fields])} onClose={closeSheet} />

@@ -1,4 +1,3 @@
-import { useStore } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +10,6 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 
 import { AgeGroupsField } from './AgeGroupsField';
 import {
-  AGE_GROUP_PRESET,
   type CategoryFields,
   type CategoryMatrix,
   generateCategories,
@@ -23,47 +21,34 @@ import {
 // Leaves room for the age group and gender within a category name's 100 characters.
 const MAX_RACE_LENGTH = 70;
 
-const DEFAULT_MATRIX: CategoryMatrix = {
-  discipline: 'speed',
-  ageGroups: AGE_GROUP_PRESET,
-  genders: ['female', 'male'],
-  races: '',
-};
-
 type Props = {
+  initialMatrix: CategoryMatrix;
   existingCategories: CategoryFields[];
+  /** The caller closes the sheet. */
   onAdd: (categories: CategoryFields[]) => void;
-  onClose: () => void;
+  /** Receives the input so far, for the next `initialMatrix`. */
+  onClose: (matrix: CategoryMatrix) => void;
 };
 
-export function CategoryGeneratorSheet({ existingCategories, onAdd, onClose }: Props): ReactElement {
+export function CategoryGeneratorSheet({
+  initialMatrix,
+  existingCategories,
+  onAdd,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const form = useAppForm({
     ...FORM_OPTIONS,
-    defaultValues: DEFAULT_MATRIX,
-    onSubmit: ({ value }) => {
-      onAdd(generateCategories(value, existingCategories));
-      onClose();
-    },
+    defaultValues: initialMatrix,
+    onSubmit: ({ value }) => onAdd(generateCategories(value, existingCategories)),
   });
-  const matrix = useStore(form.store, (state) => state.values);
-  const categories = generateCategories(matrix, existingCategories);
-
-  const findRefusal = (): string | undefined => {
-    if (matrix.ageGroups.length === 0 || matrix.genders.length === 0)
-      return t('eventEditor.generator.incomplete');
-    if (categories.length === 0) return t('eventEditor.generator.nothingNew');
-    if (existingCategories.length + categories.length <= MAX_CATEGORY_COUNT) return undefined;
-    return t('eventEditor.categories.limit', { limit: MAX_CATEGORY_COUNT });
-  };
   const validateRaces = ({ value }: { value: string }): string | undefined =>
     parseRaces(value).some((race) => [...race].length > MAX_RACE_LENGTH)
       ? t('eventEditor.generator.raceTooLong', { maxLength: MAX_RACE_LENGTH })
       : undefined;
-  const refusal = findRefusal();
 
   return (
-    <BottomSheet isTall title={t('eventEditor.generator.title')} onClose={onClose}>
+    <BottomSheet isTall title={t('eventEditor.generator.title')} onClose={() => onClose(form.state.values)}>
       <ScrollContent>
         <form.AppField name="discipline">
           {(field) => (
@@ -91,13 +76,41 @@ export function CategoryGeneratorSheet({ existingCategories, onAdd, onClose }: P
           )}
         </form.AppField>
       </ScrollContent>
-      <ActionBar hint={refusal ?? t('eventEditor.generator.example', { name: categories[0]?.name ?? '' })}>
-        <Button
-          label={t('eventEditor.generator.add', { count: categories.length })}
-          disabled={refusal !== undefined}
-          onPress={() => void form.handleSubmit()}
-        />
-      </ActionBar>
+      <form.Subscribe selector={(state) => state.values}>
+        {(matrix) => (
+          <GeneratorActionBar
+            matrix={matrix}
+            existingCategories={existingCategories}
+            onSubmit={() => void form.handleSubmit()}
+          />
+        )}
+      </form.Subscribe>
     </BottomSheet>
+  );
+}
+
+type ActionBarProps = { matrix: CategoryMatrix; existingCategories: CategoryFields[]; onSubmit: () => void };
+
+function GeneratorActionBar({ matrix, existingCategories, onSubmit }: ActionBarProps): ReactElement {
+  const { t } = useTranslation();
+  const categories = generateCategories(matrix, existingCategories);
+
+  const findRefusal = (): string | undefined => {
+    if (matrix.ageGroups.length === 0 || matrix.genders.length === 0)
+      return t('eventEditor.generator.incomplete');
+    if (categories.length === 0) return t('eventEditor.generator.nothingNew');
+    if (existingCategories.length + categories.length <= MAX_CATEGORY_COUNT) return undefined;
+    return t('eventEditor.categories.limit', { limit: MAX_CATEGORY_COUNT });
+  };
+  const refusal = findRefusal();
+
+  return (
+    <ActionBar hint={refusal ?? t('eventEditor.generator.example', { name: categories[0]?.name ?? '' })}>
+      <Button
+        label={t('eventEditor.generator.add', { count: categories.length })}
+        disabled={refusal !== undefined}
+        onPress={onSubmit}
+      />
+    </ActionBar>
   );
 }

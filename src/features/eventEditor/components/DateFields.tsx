@@ -5,23 +5,23 @@ import { withForm } from '@/core/forms/useAppForm';
 import { validateRequired } from '@/core/forms/validators';
 import { Section } from '@/shared/components/SectionHeading';
 
-import { EMPTY_EVENT_VALUES } from '../eventFormValues';
+import { adjustEndDate, EMPTY_EVENT_VALUES } from '../eventFormValues';
 
 export const DateFields = withForm({
   defaultValues: EMPTY_EVENT_VALUES,
   render: function DateFields({ form }) {
     const { t } = useTranslation();
     const startDate = useStore(form.store, (state) => state.values.startDate);
-    const prefillEndDate = ({ value }: { value: string }): void => {
-      if (!form.getFieldValue('endDate')) form.setFieldValue('endDate', value);
-    };
+    // The listener runs before the next render, so `startDate` is still the previous first day.
+    const updateEndDate = ({ value }: { value: string }): void =>
+      form.setFieldValue('endDate', adjustEndDate({ ...form.state.values, startDate }, value));
 
     return (
       <Section title={t('eventEditor.form.dates')}>
         <form.AppField
           name="startDate"
           validators={{ onDynamic: validateRequired }}
-          listeners={{ onChange: prefillEndDate }}
+          listeners={{ onChange: updateEndDate }}
         >
           {(field) => <field.FormDateInput label={t('eventEditor.fields.startDate')} />}
         </form.AppField>

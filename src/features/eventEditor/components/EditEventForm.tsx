@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { callApi } from '@/core/api/apiClient';
@@ -23,7 +23,8 @@ export function EditEventForm({ latestEvent }: { latestEvent: Event }): ReactEle
   const { t } = useTranslation();
   const [baseEvent, setBaseEvent] = useState(latestEvent);
   const [isVersionStale, setIsVersionStale] = useState(false);
-  const baseValues = buildFormValues(baseEvent);
+  // The form compares each field with its default on every keystroke: by reference first, then category by category.
+  const baseValues = useMemo(() => buildFormValues(baseEvent), [baseEvent]);
 
   const saveChanges = async (values: EventFormValues): Promise<Event> => {
     const body = { ...buildEventBody(values), version: baseEvent.version };

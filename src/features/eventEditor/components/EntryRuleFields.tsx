@@ -8,7 +8,7 @@ import { Section } from '@/shared/components/SectionHeading';
 
 import { MAX_CATEGORY_COUNT } from '../categories';
 import { EMPTY_EVENT_VALUES } from '../eventFormValues';
-import { validateFee } from '../numberFields';
+import { validateFee } from '../feeField';
 
 const validateCategoryLimit = createIntegerValidator(1, MAX_CATEGORY_COUNT, { isOptional: true });
 

@@ -15,9 +15,9 @@ import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { useServerTime } from '@/shared/state/serverTime';
 
 import type { ConfirmedAction } from './EventConfirmationSheet';
+import { useNextStep } from '../hooks/useNextStep';
 
 export type SheetAction = ConfirmedAction | 'cancel';
 
@@ -31,26 +31,18 @@ function openCopyForm(event: Event): void {
   router.push(`/manage-events/new?sourceEventId=${event.id}`);
 }
 
-/** Returns the next step for the event. A closed one cannot reopen until an edit moves its deadline ahead. */
-function usePrimaryAction({ status, regDeadline }: Event): 'publish' | 'reopen' | 'edit' | 'copy' {
-  const hasDeadlinePassed = useServerTime((now) => now >= new Date(regDeadline));
-  if (status === 'draft') return 'publish';
-  if (status === 'cancelled') return 'copy';
-  return status === 'closed' && !hasDeadlinePassed ? 'reopen' : 'edit';
-}
-
 /** The actions other than the one in `EventActionBar`. */
 export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
   const { t } = useTranslation();
   const { isOpen } = useRegistrationStatus(event);
-  const primaryAction = usePrimaryAction(event);
+  const { action: primaryAction } = useNextStep(event);
   const { status } = event;
   const destructiveAction = status === 'draft' ? 'delete' : 'cancel';
 
   return (
     <>
       <ListGroup>
-        {(primaryAction === 'publish' || primaryAction === 'reopen') && (
+        {primaryAction !== 'edit' && status !== 'cancelled' && (
           <ListRow
             changesData
             icon={Pencil}
@@ -91,16 +83,13 @@ export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
         )}
       </ListGroup>
       {status !== 'cancelled' && (
-        <ListGroup>
-          <ListRow
-            changesData
-            icon={destructiveAction === 'delete' ? Trash : Ban}
-            title={t(`eventEditor.${destructiveAction}.action`)}
-            titleColor="danger"
-            hasChevron={false}
-            onPress={() => onOpenSheet(destructiveAction)}
-          />
-        </ListGroup>
+        <Button
+          variant="danger"
+          changesData
+          icon={destructiveAction === 'delete' ? Trash : Ban}
+          label={t(`eventEditor.${destructiveAction}.action`)}
+          onPress={() => onOpenSheet(destructiveAction)}
+        />
       )}
     </>
   );
@@ -108,16 +97,16 @@ export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
 
 export function EventActionBar({ event, onOpenSheet }: Props): ReactElement {
   const { t } = useTranslation();
-  const primaryAction = usePrimaryAction(event);
+  const { action, hintName } = useNextStep(event);
   const buttonProps = {
     publish: { label: t('eventEditor.publish.action'), onPress: () => onOpenSheet('publish') },
     edit: { label: t('eventEditor.manage.edit'), onPress: () => openEditForm(event) },
     reopen: { label: t('eventEditor.reopen.action'), onPress: () => onOpenSheet('reopen') },
     copy: { label: t('eventEditor.manage.copy'), onPress: () => openCopyForm(event) },
-  }[primaryAction];
+  }[action];
 
   return (
-    <ActionBar hint={event.status === 'draft' ? t('eventEditor.manage.draftHint') : undefined}>
+    <ActionBar hint={hintName && t(`eventEditor.manage.hints.${hintName}`)}>
       <Button changesData {...buttonProps} />
     </ActionBar>
   );

@@ -12,7 +12,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { buildInstant, formatTime, formatWeekdayDate, getAssociationDate } from '@/shared/formatting/dates';
 
 import { ScheduleItemSheet } from './ScheduleItemSheet';
-import { getScheduleDate, type ScheduleItem } from '../eventFormValues';
+import { getEventDay, type ScheduleItem } from '../eventFormValues';
 
 const MAX_SCHEDULE_ITEM_COUNT = 100;
 
@@ -35,7 +35,7 @@ export function ScheduleField({ startDate }: { startDate: string }): ReactElemen
     items.filter((otherItem) => otherItem !== item);
   const formatStart = (item: ScheduleItem): string => {
     const day = startDate
-      ? formatWeekdayDate(getScheduleDate(startDate, item))
+      ? formatWeekdayDate(getEventDay(startDate, item.dayOffset))
       : t('eventEditor.schedule.dayNumber', { dayNumber: item.dayOffset + 1 });
     return `${day}, ${formatTime(buildInstant(getAssociationDate(), item.time))}`;
   };

@@ -7,7 +7,7 @@ import { BottomSheet } from '@/shared/components/BottomSheet';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { countDaysBetween } from '@/shared/formatting/dates';
 
-import { getScheduleDate, type ScheduleItem } from '../eventFormValues';
+import { getEventDay, type ScheduleItem } from '../eventFormValues';
 
 type Props = {
   item: ScheduleItem;
@@ -20,7 +20,7 @@ export function ScheduleItemSheet({ item, startDate, onSave, onClose }: Props): 
   const { t } = useTranslation();
   const form = useAppForm({
     ...FORM_OPTIONS,
-    defaultValues: { title: item.title, date: getScheduleDate(startDate, item), time: item.time },
+    defaultValues: { title: item.title, date: getEventDay(startDate, item.dayOffset), time: item.time },
     onSubmit: ({ value: { title, date, time } }) => {
       onSave({ dayOffset: countDaysBetween(startDate, date), time, title: title.trim() });
       onClose();

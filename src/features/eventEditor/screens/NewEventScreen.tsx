@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Event } from '@/core/api/types';
 import { QueryContent } from '@/core/components/QueryContent';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
@@ -32,10 +33,14 @@ function CopyEventScreen({ sourceEventId }: { sourceEventId: string }): ReactEle
   return (
     <Screen title={t('eventEditor.manage.copy')}>
       <QueryContent query={query} placeholder="form">
-        {(event) => (
-          <NewEventForm defaultValues={buildCopyValues(event)} notice={t('eventEditor.form.copyNotice')} />
-        )}
+        {(event) => <CopyEventForm sourceEvent={event} />}
       </QueryContent>
     </Screen>
   );
+}
+
+function CopyEventForm({ sourceEvent }: { sourceEvent: Event }): ReactElement {
+  const { t } = useTranslation();
+  const [defaultValues] = useState(() => buildCopyValues(sourceEvent));
+  return <NewEventForm defaultValues={defaultValues} notice={t('eventEditor.form.copyNotice')} />;
 }

@@ -29,7 +29,12 @@ export const eventEditor = {
     copy: 'Copy event',
     copyHint: 'A new draft with the same categories',
     messageEntrants: 'Message entrants',
-    draftHint: 'Families cannot see a draft.',
+    hints: {
+      draft: 'Families cannot see a draft.',
+      needsCategory: 'Add a category to publish this draft.',
+      publishNeedsDeadline: 'The deadline has passed. Move it to publish this draft.',
+      reopenNeedsDeadline: 'The deadline has passed. Move it to reopen entries.',
+    },
   },
   publish: {
     action: 'Publish',
@@ -81,7 +86,7 @@ export const eventEditor = {
     deadlineTime: 'Closing time (IST)',
     feeInr: 'Fee per skater',
     categories: 'Categories',
-    maxCategoriesPerEntry: 'Most categories per skater',
+    maxCategoriesPerEntry: 'Maximum categories per skater',
     schedule: 'Schedule',
     documents: 'Documents',
   },

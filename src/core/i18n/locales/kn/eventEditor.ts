@@ -18,13 +18,13 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
     past: {
       tab: 'ಹಿಂದಿನ',
       emptyTitle: 'ಹಿಂದಿನ ಸ್ಪರ್ಧೆಗಳಿಲ್ಲ',
-      emptyMessage: 'ಮುಗಿದ ಸ್ಪರ್ಧೆಗಳು ಇಲ್ಲಿರುತ್ತವೆ. ಮುಂದಿನ ಋತುವಿಗೆ ಅವನ್ನು ನಕಲಿಸಬಹುದು.',
+      emptyMessage: 'ಮುಗಿದ ಸ್ಪರ್ಧೆಗಳು ಇಲ್ಲಿರುತ್ತವೆ. ಮುಂದಿನ ಸಾಲಿಗೆ ಅವನ್ನು ನಕಲಿಸಬಹುದು.',
     },
   },
   manage: {
     title: 'ಸ್ಪರ್ಧೆಯ ನಿರ್ವಹಣೆ',
     open: 'ನೋಂದಣಿ ತೆರೆದಿದೆ',
-    deadline: 'ಕೊನೆಯ ದಿನ {{deadline}}',
+    deadline: 'ಕೊನೆಯ ದಿನ: {{deadline}}',
     entries: 'ನೋಂದಣಿಗಳು',
     edit: 'ಸ್ಪರ್ಧೆಯನ್ನು ತಿದ್ದಿ',
     preview: 'ಮುನ್ನೋಟ',
@@ -32,7 +32,12 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
     copy: 'ಸ್ಪರ್ಧೆಯನ್ನು ನಕಲಿಸಿ',
     copyHint: 'ಇದೇ ವಿಭಾಗಗಳಿರುವ ಹೊಸ ಕರಡು',
     messageEntrants: 'ನೋಂದಾಯಿಸಿದವರಿಗೆ ಸಂದೇಶ',
-    draftHint: 'ಕರಡು ಕುಟುಂಬಗಳಿಗೆ ಕಾಣುವುದಿಲ್ಲ.',
+    hints: {
+      draft: 'ಕರಡು ಕುಟುಂಬಗಳಿಗೆ ಕಾಣುವುದಿಲ್ಲ.',
+      needsCategory: 'ಈ ಕರಡನ್ನು ಪ್ರಕಟಿಸಲು ಒಂದು ವಿಭಾಗ ಸೇರಿಸಿ.',
+      publishNeedsDeadline: 'ಕೊನೆಯ ದಿನ ಮುಗಿದಿದೆ. ಈ ಕರಡನ್ನು ಪ್ರಕಟಿಸಲು ಅದನ್ನು ಮುಂದೂಡಿ.',
+      reopenNeedsDeadline: 'ಕೊನೆಯ ದಿನ ಮುಗಿದಿದೆ. ನೋಂದಣಿ ಮತ್ತೆ ತೆರೆಯಲು ಅದನ್ನು ಮುಂದೂಡಿ.',
+    },
   },
   publish: {
     action: 'ಪ್ರಕಟಿಸಿ',
@@ -49,7 +54,7 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
     action: 'ನೋಂದಣಿ ನಿಲ್ಲಿಸಿ',
     title: 'ನೋಂದಣಿಯನ್ನು ಈಗಲೇ ನಿಲ್ಲಿಸಬೇಕೇ?',
     message:
-      'ಹೊಸ ನೋಂದಣಿ ಸ್ವೀಕರಿಸುವುದಿಲ್ಲ. ಈಗಿರುವ ನೋಂದಣಿಗಳು ಉಳಿಯುತ್ತವೆ, ಕ್ಲಬ್‌ಗಳು ಅವನ್ನು ಅನುಮೋದಿಸಬಹುದು. {{deadline}} ವರೆಗೆ ಮತ್ತೆ ತೆರೆಯಬಹುದು.',
+      'ಹೊಸ ನೋಂದಣಿಗಳನ್ನು ಸ್ವೀಕರಿಸಲಾಗುವುದಿಲ್ಲ. ಈಗಿರುವ ನೋಂದಣಿಗಳು ಉಳಿಯುತ್ತವೆ, ಕ್ಲಬ್‌ಗಳು ಅವನ್ನು ಅನುಮೋದಿಸಬಹುದು. {{deadline}} ವರೆಗೆ ಮತ್ತೆ ತೆರೆಯಬಹುದು.',
     done: 'ನೋಂದಣಿ ನಿಲ್ಲಿಸಲಾಗಿದೆ',
   },
   reopen: {
@@ -67,7 +72,7 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
   cancel: {
     action: 'ಸ್ಪರ್ಧೆ ರದ್ದುಮಾಡಿ',
     title: 'ಈ ಸ್ಪರ್ಧೆಯನ್ನು ರದ್ದುಮಾಡಬೇಕೇ?',
-    message: 'ಎಲ್ಲಾ ನೋಂದಣಿಗಳು ರದ್ದಾಗುತ್ತವೆ ಮತ್ತು ಕುಟುಂಬಗಳಿಗೆ ನಿಮ್ಮ ಕಾರಣ ತಿಳಿಸಲಾಗುತ್ತದೆ. ಇದನ್ನು ಹಿಂತೆಗೆಯಲು ಆಗುವುದಿಲ್ಲ.',
+    message: 'ಎಲ್ಲಾ ನೋಂದಣಿಗಳು ರದ್ದಾಗುತ್ತವೆ ಮತ್ತು ಕುಟುಂಬಗಳಿಗೆ ನಿಮ್ಮ ಕಾರಣ ತಿಳಿಸಲಾಗುತ್ತದೆ. ಇದನ್ನು ಹಿಂಪಡೆಯಲು ಆಗುವುದಿಲ್ಲ.',
     refund: '{{amount}} ಶುಲ್ಕ ಮರುಪಾವತಿಗೆ ಬಾಕಿಯಾಗುತ್ತದೆ.',
     reasons: { weather: 'ಪ್ರತಿಕೂಲ ಹವಾಮಾನ', venue: 'ಸ್ಥಳ ಲಭ್ಯವಿಲ್ಲ' },
     done: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ',
@@ -99,7 +104,7 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
     feeTooHigh: 'ಶುಲ್ಕ ಗರಿಷ್ಠ {{limit}} ಇರಬಹುದು',
     categoryLimitHint: 'ಮಿತಿ ಬೇಡವಾದರೆ ಖಾಲಿ ಬಿಡಿ.',
     removeItem: '{{name}} ತೆಗೆದುಹಾಕಿ',
-    copyNotice: 'ದಿನಾಂಕಗಳು ಮತ್ತು ದಾಖಲೆಗಳ ಹೊರತು ಎಲ್ಲವನ್ನೂ ನಕಲಿಸಲಾಗಿದೆ.',
+    copyNotice: 'ದಿನಾಂಕ ಮತ್ತು ದಾಖಲೆಗಳನ್ನು ಬಿಟ್ಟು ಉಳಿದೆಲ್ಲವನ್ನೂ ನಕಲಿಸಲಾಗಿದೆ.',
     publishedNotice:
       'ದಿನಾಂಕ, ಸ್ಥಳ, ವೇಳಾಪಟ್ಟಿ ಅಥವಾ ಕೊನೆಯ ದಿನ ಬದಲಿಸಿದರೆ ನೋಂದಾಯಿಸಿದವರಿಗೆ ಅಧಿಸೂಚನೆ ಹೋಗುತ್ತದೆ. ಈಗಿರುವ ನೋಂದಣಿಗಳ ಶುಲ್ಕ ಬದಲಾಗುವುದಿಲ್ಲ.',
     saveDraft: 'ಕರಡನ್ನು ಉಳಿಸಿ',

@@ -1,4 +1,4 @@
-import { formatFeeInput, parseFee, validateFee } from './numberFields';
+import { formatFeeInput, parseFee, validateFee } from './feeField';
 
 it.each([
   ['750', 75_000],

@@ -1,2 +1,3 @@
 export { RoleHolderSection } from './components/RoleHolderSection';
+export { useRoleHoldersQuery } from './hooks/userQueries';
 export { formatGrantScope, isStaffGrant } from './roleGrants';

@@ -1,7 +1,7 @@
 import type { User } from '@/core/api/types';
 import { formatContact } from '@/shared/formatting/text';
 
-export type Person = Pick<User, 'name' | 'phone' | 'email'>;
+type Person = Pick<User, 'name' | 'phone' | 'email'>;
 
 export function formatPrimaryContact({ phone, email }: Person): string {
   return formatContact(phone ?? email ?? '');

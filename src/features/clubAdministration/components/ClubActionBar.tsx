@@ -7,12 +7,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClubDetail } from '@/core/api/types';
+import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { ButtonRow } from '@/shared/components/ButtonRow';
 import { showToast } from '@/shared/state/toastStore';
 
-import { decideClub } from '../clubStatusRequests';
+import { decideClub } from '../clubRequests';
 import type { ClubSheetName } from './ClubStatusSheet';
 
 type Props = { club: ClubDetail; isStateAdmin: boolean; onOpenSheet: (name: ClubSheetName) => void };
@@ -20,6 +21,7 @@ type Props = { club: ClubDetail; isStateAdmin: boolean; onOpenSheet: (name: Club
 /** The next step for a club that waits for a decision, a reinstatement or an admin. */
 export function ClubActionBar({ club, isStateAdmin, onOpenSheet }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   const approval = useMutation({
     mutationFn: () => decideClub(club.id, { decision: 'approve' }),
     onSuccess: () => {
@@ -63,7 +65,8 @@ export function ClubActionBar({ club, isStateAdmin, onOpenSheet }: Props): React
   }
   if (club.status === 'rejected' || club.adminUserIds.length > 0 || !isStateAdmin) return null;
 
-  const { applicant } = club;
+  // A state admin who registered the club did so for someone else.
+  const applicant = club.applicant?.id === user.id ? null : club.applicant;
   const params = { role: 'club_admin', clubId: club.id, ...(applicant && { userId: applicant.id }) };
   return (
     <ActionBar

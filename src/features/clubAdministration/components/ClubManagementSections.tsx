@@ -8,7 +8,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ClubDetail } from '@/core/api/types';
+import type { ClubDetail, User } from '@/core/api/types';
+import type { QueryState } from '@/core/components/QueryContent';
 import { RoleHolderSection } from '@/features/people';
 import { Button } from '@/shared/components/Button';
 import { InlineAlert } from '@/shared/components/InlineAlert';
@@ -16,10 +17,15 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatContact } from '@/shared/formatting/text';
 
-type Props = { club: ClubDetail; isStateAdmin: boolean; onSuspend: () => void };
+type Props = {
+  club: ClubDetail;
+  isStateAdmin: boolean;
+  adminsQuery: QueryState<User[]>;
+  onSuspend: () => void;
+};
 
 /** The console, admins and suspension of a club that is approved or suspended. */
-export function ClubManagementSections({ club, isStateAdmin, onSuspend }: Props): ReactElement {
+export function ClubManagementSections({ club, isStateAdmin, adminsQuery, onSuspend }: Props): ReactElement {
   const { t } = useTranslation();
   const consolePath = `/clubs/${club.id}/console`;
   // The screen's action bar offers the appointment.
@@ -72,7 +78,7 @@ export function ClubManagementSections({ club, isStateAdmin, onSuspend }: Props)
         )}
       </ListGroup>
       {isStateAdmin && !isAppointmentOffered && (
-        <RoleHolderSection staffRole={{ role: 'club_admin', clubId: club.id }} />
+        <RoleHolderSection staffRole={{ role: 'club_admin', clubId: club.id }} query={adminsQuery} />
       )}
       {club.status === 'approved' && (
         <Button

@@ -9,7 +9,7 @@ import { ReasonSheet } from '@/core/components/ReasonSheet';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { showToast } from '@/shared/state/toastStore';
 
-import { decideClub, reinstateClub, suspendClub } from '../clubStatusRequests';
+import { decideClub, reinstateClub, suspendClub } from '../clubRequests';
 
 export type ClubSheetName = 'reject' | 'suspend' | 'reinstate';
 
@@ -18,7 +18,7 @@ type Props = { name: ClubSheetName; club: ClubDetail; onClose: () => void };
 export function ClubStatusSheet({ name, club, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const sheetProps = {
-    title: t(`clubAdministration.${name}.title`, { clubName: club.name }),
+    title: t(`clubAdministration.${name}.title`),
     message: t(`clubAdministration.${name}.message`),
     confirmLabel: t(`clubAdministration.${name}.confirm`),
     onClose,

@@ -49,6 +49,7 @@ export function ManagedClubListScreen(): ReactElement {
   return (
     <Screen
       title={t('clubAdministration.title')}
+      updatedAt={query.dataUpdatedAt}
       action={
         <IconButton
           icon={Plus}
@@ -70,6 +71,7 @@ export function ManagedClubListScreen(): ReactElement {
         ))}
       </FilterBar>
       <PagedList
+        key={filterName}
         query={query}
         layout="rows"
         search={search}

@@ -6,6 +6,7 @@ import { QueryContent } from '@/core/components/QueryContent';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { ContactGroup, useClubQuery } from '@/features/directory';
+import { useRoleHoldersQuery } from '@/features/people';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Section } from '@/shared/components/SectionHeading';
@@ -15,16 +16,22 @@ import { ClubActionBar } from '../components/ClubActionBar';
 import { ClubManagementSections } from '../components/ClubManagementSections';
 import { type ClubSheetName, ClubStatusSheet } from '../components/ClubStatusSheet';
 import { ClubSummary } from '../components/ClubSummary';
+import { RenameClubButton } from '../components/RenameClubButton';
 
 export function ManagedClubScreen(): ReactElement {
   const { t } = useTranslation();
   const { clubId } = useLocalSearchParams<{ clubId: string }>();
   const isStateAdmin = hasAnyRole(useCurrentUser(), ['state_admin']);
   const query = useClubQuery(clubId);
-  const [openSheet, setOpenSheet] = useState<ClubSheetName>();
+  const adminsQuery = useRoleHoldersQuery({ clubId });
+  const [sheetName, setSheetName] = useState<ClubSheetName>();
 
   return (
-    <Screen title={t('clubAdministration.club')}>
+    <Screen
+      title={t('clubAdministration.club')}
+      updatedAt={query.dataUpdatedAt}
+      action={query.data && query.data.status !== 'rejected' && <RenameClubButton club={query.data} />}
+    >
       <QueryContent query={query} placeholder="profile">
         {(club) => (
           <>
@@ -46,13 +53,14 @@ export function ManagedClubScreen(): ReactElement {
                 <ClubManagementSections
                   club={club}
                   isStateAdmin={isStateAdmin}
-                  onSuspend={() => setOpenSheet('suspend')}
+                  adminsQuery={adminsQuery}
+                  onSuspend={() => setSheetName('suspend')}
                 />
               )}
             </ScrollContent>
-            <ClubActionBar club={club} isStateAdmin={isStateAdmin} onOpenSheet={setOpenSheet} />
-            {openSheet && (
-              <ClubStatusSheet name={openSheet} club={club} onClose={() => setOpenSheet(undefined)} />
+            <ClubActionBar club={club} isStateAdmin={isStateAdmin} onOpenSheet={setSheetName} />
+            {sheetName && (
+              <ClubStatusSheet name={sheetName} club={club} onClose={() => setSheetName(undefined)} />
             )}
           </>
         )}

@@ -6,7 +6,7 @@ import { QueryContent } from '@/core/components/QueryContent';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { useDistrictQuery } from '@/features/directory';
-import { RoleHolderSection } from '@/features/people';
+import { RoleHolderSection, useRoleHoldersQuery } from '@/features/people';
 import { Screen } from '@/shared/components/Screen';
 import { formatDistrictName } from '@/shared/formatting/text';
 
@@ -20,6 +20,7 @@ export function EditDistrictScreen(): ReactElement {
   const { districtId } = useLocalSearchParams<{ districtId: string }>();
   const isStateAdmin = hasAnyRole(useCurrentUser(), ['state_admin']);
   const query = useDistrictQuery(districtId);
+  const officialsQuery = useRoleHoldersQuery({ districtId });
 
   const saveDistrict = async (fields: DistrictFields): Promise<string> => {
     const { contactPhone, contactEmail } = fields;
@@ -37,7 +38,10 @@ export function EditDistrictScreen(): ReactElement {
         {(district) => (
           <DistrictForm district={district} hasNameFields={isStateAdmin} saveDistrict={saveDistrict}>
             {isStateAdmin && district.active && (
-              <RoleHolderSection staffRole={{ role: 'district_official', districtId }} />
+              <RoleHolderSection
+                staffRole={{ role: 'district_official', districtId }}
+                query={officialsQuery}
+              />
             )}
             {isStateAdmin && <DistrictActivation district={district} />}
           </DistrictForm>

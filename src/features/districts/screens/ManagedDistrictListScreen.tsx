@@ -29,7 +29,7 @@ export function ManagedDistrictListScreen(): ReactElement {
         title={formatDistrictName(district.name, district.kannadaName)}
         subtitle={joinDetails([
           t('districts.clubCount', { count: district.clubCount }),
-          district.officialNames.join(', '),
+          district.officialNames.join(', ') || t('districts.noOfficial'),
         ])}
         trailing={!district.active && <StatusChip icon={Ban} label={t('districts.inactive')} />}
         hasChevron
@@ -40,7 +40,7 @@ export function ManagedDistrictListScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('districts.title')}>
+    <Screen title={t('districts.title')} updatedAt={query.dataUpdatedAt}>
       <SearchField placeholder={t('districts.searchPlaceholder')} onChangeText={setSearchText} />
       <PagedList
         query={query}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { User } from '@/core/api/types';
 import { IconText } from '@/shared/components/IconText';
 import { ListRow } from '@/shared/components/ListRow';
-import { joinDetails } from '@/shared/formatting/text';
 
 import { formatPersonName, formatPrimaryContact } from '../personNames';
 import { formatGrantScope, isStaffGrant } from '../roleGrants';
@@ -29,7 +28,7 @@ export function PersonRow({ person, hasRoles = true, onPress }: Props): ReactEle
           key={grant.id}
           icon={ShieldCheck}
           color="text"
-          text={joinDetails([t(`common.role.${grant.role}`), formatGrantScope(grant)])}
+          text={[t(`common.role.${grant.role}`), formatGrantScope(grant)].filter(Boolean).join('\n')}
         />
       ))}
     </ListRow>

@@ -3,24 +3,24 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StaffRole } from '@/core/api/types';
-import { QuerySectionContent } from '@/core/components/QueryContent';
+import type { StaffRole, User } from '@/core/api/types';
+import { QuerySectionContent, type QueryState } from '@/core/components/QueryContent';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/SectionHeading';
 
 import { PersonRow } from './PersonRow';
-import { useUserListQuery } from '../hooks/userQueries';
 
-const MAX_PAGE_SIZE = 100;
-
-type Props = { staffRole: Exclude<StaffRole, { role: 'state_admin' }> };
+type Props = {
+  staffRole: Exclude<StaffRole, { role: 'state_admin' }>;
+  /** From `useRoleHoldersQuery`, which the screen calls so that its requests run in parallel. */
+  query: QueryState<User[]>;
+};
 
 /** For a state admin: the admins of one club or the officials of one district, and a row that adds another. */
-export function RoleHolderSection({ staffRole }: Props): ReactElement {
+export function RoleHolderSection({ staffRole, query }: Props): ReactElement {
   const { t } = useTranslation();
-  const { role, ...scope } = staffRole;
-  const query = useUserListQuery({ ...scope, limit: MAX_PAGE_SIZE });
+  const { role } = staffRole;
 
   return (
     <Section title={t(`people.holders.${role}.title`)}>
@@ -38,6 +38,7 @@ export function RoleHolderSection({ staffRole }: Props): ReactElement {
             <ListRow
               icon={UserPlus}
               titleColor="accent"
+              changesData
               title={t(`people.holders.${role}.add`)}
               onPress={() => router.push({ pathname: '/people/grant', params: staffRole })}
             />

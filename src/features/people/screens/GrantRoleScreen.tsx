@@ -15,7 +15,8 @@ import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
 import { GrantedClubField } from '../components/GrantedClubField';
-import { type Grantee, GranteeField } from '../components/GranteeField';
+import { GranteeField } from '../components/GranteeField';
+import type { Grantee } from '../components/GranteeSheet';
 import { StaffRoleField } from '../components/StaffRoleField';
 import { formatPersonName } from '../personNames';
 import { isStaffRoleName, type StaffRoleName } from '../roleGrants';

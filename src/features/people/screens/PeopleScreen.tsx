@@ -22,7 +22,7 @@ export function PeopleScreen(): ReactElement {
   const query = useUserListQuery({ scope: search ? 'all' : 'staff', search });
 
   return (
-    <Screen title={t('people.title')}>
+    <Screen title={t('people.title')} updatedAt={query.dataUpdatedAt}>
       <SearchField placeholder={t('people.searchPlaceholder')} onChangeText={setSearchText} />
       <PagedList
         query={query}

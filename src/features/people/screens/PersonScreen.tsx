@@ -30,7 +30,7 @@ export function PersonScreen(): ReactElement {
   const query = useUserQuery(userId);
 
   return (
-    <Screen title={t('people.grant.person')}>
+    <Screen title={t('people.grant.person')} updatedAt={query.dataUpdatedAt}>
       <QueryContent query={query} placeholder="profile">
         {(person) => (
           <>

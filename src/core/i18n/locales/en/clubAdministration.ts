@@ -5,6 +5,7 @@ export const clubAdministration = {
   register: 'Register a club',
   applicant: 'Applicant',
   appliedOn: 'Applied {{date}}',
+  memberCount_zero: 'No members yet',
   memberCount_one: '{{count}} member',
   memberCount_other: '{{count}} members',
   filters: {
@@ -39,10 +40,15 @@ export const clubAdministration = {
     applicantHint: '{{name}} applied for this club.',
     action: 'Appoint administrator',
   },
+  rename: {
+    action: 'Rename club',
+    hint: 'The new name also shows on earlier entries and receipts.',
+    done: 'Club renamed',
+  },
   approve: { action: 'Approve', done: '{{clubName}} is approved' },
   reject: {
     action: 'Reject',
-    title: 'Reject {{clubName}}?',
+    title: 'Reject this application?',
     message: 'The applicant sees your reason, and can apply again.',
     confirm: 'Reject application',
     done: '{{clubName}} was rejected',
@@ -54,7 +60,7 @@ export const clubAdministration = {
   },
   suspend: {
     action: 'Suspend club',
-    title: 'Suspend {{clubName}}?',
+    title: 'Suspend this club?',
     message:
       'The club takes no new members or entries. Its administrators lose access and see your reason. Confirmed entries stay, and waiting requests go to the state administrator.',
     confirm: 'Suspend',
@@ -67,7 +73,7 @@ export const clubAdministration = {
   },
   reinstate: {
     action: 'Reinstate club',
-    title: 'Reinstate {{clubName}}?',
+    title: 'Reinstate this club?',
     message: 'The club takes members and entries again, and its administrators get their access back.',
     confirm: 'Reinstate',
     done: '{{clubName}} is reinstated',

@@ -6,6 +6,7 @@ export const districts = {
   clubCount_zero: 'No clubs yet',
   clubCount_one: '{{count}} club',
   clubCount_other: '{{count}} clubs',
+  noOfficial: 'No official',
   inactive: 'Inactive',
   inactiveMessage: 'Nobody can choose this district for a new skater, club or event.',
   empty: {

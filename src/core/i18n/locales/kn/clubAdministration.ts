@@ -7,8 +7,9 @@ export const clubAdministration: Translations<typeof englishClubAdministration> 
   searchPlaceholder: 'ಕ್ಲಬ್ ಅಥವಾ ಜಿಲ್ಲೆ',
   register: 'ಕ್ಲಬ್ ನೋಂದಾಯಿಸಿ',
   applicant: 'ಅರ್ಜಿದಾರರು',
-  appliedOn: 'ಅರ್ಜಿ {{date}}',
-  memberCount_one: '{{count}} ಸದಸ್ಯ',
+  appliedOn: '{{date}} ರಂದು ಅರ್ಜಿ',
+  memberCount_zero: 'ಸದಸ್ಯರಿಲ್ಲ',
+  memberCount_one: '{{count}} ಸದಸ್ಯರು',
   memberCount_other: '{{count}} ಸದಸ್ಯರು',
   filters: {
     pending: 'ಹೊಸ',
@@ -18,7 +19,7 @@ export const clubAdministration: Translations<typeof englishClubAdministration> 
     rejected: 'ತಿರಸ್ಕೃತ',
   },
   empty: {
-    pending: { title: 'ಯಾವ ಕ್ಲಬ್ ಬಾಕಿ ಇಲ್ಲ', message: 'ತರಬೇತುದಾರರು ಡೈರೆಕ್ಟರಿಯಿಂದ ಅರ್ಜಿ ಸಲ್ಲಿಸಿದಾಗ ಅದು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತದೆ.' },
+    pending: { title: 'ಯಾವುದೇ ಕ್ಲಬ್ ಬಾಕಿ ಇಲ್ಲ', message: 'ತರಬೇತುದಾರರು ಡೈರೆಕ್ಟರಿಯಿಂದ ಅರ್ಜಿ ಸಲ್ಲಿಸಿದಾಗ ಅದು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತದೆ.' },
     approved: { title: 'ಅನುಮೋದಿತ ಕ್ಲಬ್‌ಗಳು ಇನ್ನೂ ಇಲ್ಲ', message: 'ಹೊಸ ಕ್ಲಬ್ ಅನುಮೋದಿಸಿ, ಅಥವಾ ನೀವೇ ನೋಂದಾಯಿಸಿ.' },
     without_admin: {
       title: 'ಪ್ರತಿ ಕ್ಲಬ್‌ಗೂ ನಿರ್ವಾಹಕರಿದ್ದಾರೆ',
@@ -33,22 +34,27 @@ export const clubAdministration: Translations<typeof englishClubAdministration> 
     applicantHint: 'ಈ ಕ್ಲಬ್‌ಗೆ {{name}} ಅರ್ಜಿ ಸಲ್ಲಿಸಿದ್ದರು.',
     action: 'ನಿರ್ವಾಹಕರನ್ನು ನೇಮಿಸಿ',
   },
+  rename: {
+    action: 'ಕ್ಲಬ್ ಹೆಸರು ಬದಲಿಸಿ',
+    hint: 'ಹಿಂದಿನ ನೋಂದಣಿ ಮತ್ತು ರಸೀದಿಗಳಲ್ಲೂ ಹೊಸ ಹೆಸರು ಕಾಣಿಸುತ್ತದೆ.',
+    done: 'ಕ್ಲಬ್ ಹೆಸರು ಬದಲಿಸಲಾಗಿದೆ',
+  },
   approve: { action: 'ಅನುಮೋದಿಸಿ', done: '{{clubName}} ಅನುಮೋದಿಸಲಾಗಿದೆ' },
   reject: {
     action: 'ತಿರಸ್ಕರಿಸಿ',
-    title: '{{clubName}} ತಿರಸ್ಕರಿಸಬೇಕೇ?',
+    title: 'ಈ ಅರ್ಜಿ ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     message: 'ಅರ್ಜಿದಾರರಿಗೆ ನಿಮ್ಮ ಕಾರಣ ಕಾಣಿಸುತ್ತದೆ. ಅವರು ಮತ್ತೆ ಅರ್ಜಿ ಸಲ್ಲಿಸಬಹುದು.',
     confirm: 'ಅರ್ಜಿ ತಿರಸ್ಕರಿಸಿ',
     done: '{{clubName}} ತಿರಸ್ಕರಿಸಲಾಗಿದೆ',
     commonReasons: {
-      affiliation: 'ಇನ್ನೂ ಸಂಯೋಜನೆ ಆಗಿಲ್ಲ',
+      affiliation: 'ಇನ್ನೂ ಮಾನ್ಯತೆ ಪಡೆದಿಲ್ಲ',
       duplicate: 'ಈಗಾಗಲೇ ನೋಂದಾಯಿಸಲಾಗಿದೆ',
       district: 'ಜಿಲ್ಲೆ ತಪ್ಪಾಗಿದೆ',
     },
   },
   suspend: {
     action: 'ಕ್ಲಬ್ ಅಮಾನತು ಮಾಡಿ',
-    title: '{{clubName}} ಅಮಾನತು ಮಾಡಬೇಕೇ?',
+    title: 'ಈ ಕ್ಲಬ್ ಅಮಾನತು ಮಾಡಬೇಕೇ?',
     message:
       'ಕ್ಲಬ್ ಹೊಸ ಸದಸ್ಯರನ್ನು ಅಥವಾ ನೋಂದಣಿಗಳನ್ನು ಸ್ವೀಕರಿಸುವುದಿಲ್ಲ. ಅದರ ನಿರ್ವಾಹಕರ ಅನುಮತಿ ನಿಲ್ಲುತ್ತದೆ ಮತ್ತು ಅವರಿಗೆ ನಿಮ್ಮ ಕಾರಣ ಕಾಣಿಸುತ್ತದೆ. ದೃಢಪಟ್ಟ ನೋಂದಣಿಗಳು ಉಳಿಯುತ್ತವೆ. ಬಾಕಿ ವಿನಂತಿಗಳು ರಾಜ್ಯ ನಿರ್ವಾಹಕರಿಗೆ ಹೋಗುತ್ತವೆ.',
     confirm: 'ಅಮಾನತು ಮಾಡಿ',
@@ -57,7 +63,7 @@ export const clubAdministration: Translations<typeof englishClubAdministration> 
   },
   reinstate: {
     action: 'ಅಮಾನತು ಹಿಂಪಡೆಯಿರಿ',
-    title: '{{clubName}} ಅಮಾನತು ಹಿಂಪಡೆಯಬೇಕೇ?',
+    title: 'ಅಮಾನತು ಹಿಂಪಡೆಯಬೇಕೇ?',
     message: 'ಕ್ಲಬ್ ಮತ್ತೆ ಸದಸ್ಯರನ್ನು ಮತ್ತು ನೋಂದಣಿಗಳನ್ನು ಸ್ವೀಕರಿಸುತ್ತದೆ. ಅದರ ನಿರ್ವಾಹಕರಿಗೆ ಅನುಮತಿ ಮರಳುತ್ತದೆ.',
     confirm: 'ಹಿಂಪಡೆಯಿರಿ',
     done: '{{clubName}} ಅಮಾನತು ಹಿಂಪಡೆಯಲಾಗಿದೆ',

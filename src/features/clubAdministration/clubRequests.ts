@@ -18,3 +18,9 @@ export function reinstateClub(clubId: string): Promise<ClubDetail> {
     apiClient.POST('/clubs/{clubId}/reinstate', { params: { path: { clubId } } }),
   );
 }
+
+export function renameClub(clubId: string, name: string): Promise<ClubDetail> {
+  return callApi((apiClient) =>
+    apiClient.PATCH('/clubs/{clubId}', { params: { path: { clubId } }, body: { name } }),
+  );
+}

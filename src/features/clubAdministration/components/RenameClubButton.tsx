@@ -1,0 +1,65 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Club } from '@/core/api/types';
+import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
+import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { validateName } from '@/core/forms/validators';
+import { BottomSheet } from '@/shared/components/BottomSheet';
+import { IconButton } from '@/shared/components/IconButton';
+import { ScrollContent } from '@/shared/components/ScrollContent';
+import { showToast } from '@/shared/state/toastStore';
+
+import { renameClub } from '../clubRequests';
+
+export function RenameClubButton({ club }: { club: Club }): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <IconButton
+        icon={Pencil}
+        label={t('clubAdministration.rename.action')}
+        changesData
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <RenameClubSheet club={club} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+function RenameClubSheet({ club, onClose }: { club: Club; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const onSubmit = useFormSubmission({
+    mutationFn: ({ name }: { name: string }) => renameClub(club.id, name),
+    onSuccess: () => {
+      onClose();
+      showToast(t('clubAdministration.rename.done'));
+    },
+  });
+  const form = useAppForm({ ...FORM_OPTIONS, defaultValues: { name: club.name }, onSubmit });
+
+  return (
+    <BottomSheet title={t('clubAdministration.rename.action')} onClose={onClose}>
+      <ScrollContent>
+        <form.AppField name="name" validators={{ onDynamic: validateName }}>
+          {(field) => (
+            <field.FormTextInput
+              label={t('directory.registration.name')}
+              hint={t('clubAdministration.rename.hint')}
+              autoCapitalize="words"
+              autoFocus
+              enterKeyHint="done"
+              onSubmitEditing={() => void form.handleSubmit()}
+            />
+          )}
+        </form.AppField>
+      </ScrollContent>
+      <form.AppForm>
+        <form.SubmitBar label={t('common.save')} hasErrorSummary={false} />
+      </form.AppForm>
+    </BottomSheet>
+  );
+}

@@ -21,7 +21,7 @@ export const AUDIT_SUBJECTS: Record<
   club: { icon: Building2, getPath: (clubId) => `/manage-clubs/${clubId}` },
   membership: { icon: UserPlus, getPath: (skaterId) => `/skaters/${skaterId}` },
   skater: { icon: IdCard, getPath: (skaterId) => `/skaters/${skaterId}` },
-  event: { icon: Trophy, getPath: (eventId) => `/events/${eventId}` },
+  event: { icon: Trophy, getPath: (eventId) => `/manage-events/${eventId}` },
   entry: { icon: Ticket, getPath: (entryId) => `/entries/${entryId}` },
   refund: { icon: Undo2 },
   circular: { icon: Megaphone, getPath: (circularId) => `/circulars/${circularId}` },

@@ -27,7 +27,7 @@ export function AuditLogScreen(): ReactElement {
   });
 
   return (
-    <Screen title={t('audit.title')}>
+    <Screen title={t('audit.title')} updatedAt={query.dataUpdatedAt}>
       <SearchField placeholder={t('audit.searchPlaceholder')} onChangeText={setSearchText} />
       <FilterBar>
         {[undefined, ...(Object.keys(AUDIT_SUBJECTS) as AuditSubject[])].map((option) => (
@@ -40,6 +40,7 @@ export function AuditLogScreen(): ReactElement {
         ))}
       </FilterBar>
       <PagedList
+        key={subject}
         query={query}
         layout="rows"
         search={search}

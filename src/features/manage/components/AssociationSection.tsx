@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import Building2 from 'lucide-react-native/icons/building-2';
 import MapIcon from 'lucide-react-native/icons/map';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -18,7 +19,10 @@ import { Section } from '@/shared/components/SectionHeading';
 import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
 
-type Props = { grants: RoleGrant[]; statistics: Overview['statistics']; isStateAdmin: boolean };
+type Statistics = Overview['statistics'];
+type Subtitles = Record<'events' | 'circulars' | 'clubs' | 'districts', string>;
+
+type Props = { grants: RoleGrant[]; statistics: Statistics | undefined; isStateAdmin: boolean };
 
 const STATE_LINKS = [
   { name: 'people', icon: UserRoundCog, path: '/people' },
@@ -29,7 +33,7 @@ const STATE_LINKS = [
 /** The console of a district official, and the state admin's additions to it. */
 export function AssociationSection({ grants, statistics, isStateAdmin }: Props): ReactElement {
   const { t } = useTranslation();
-  const { openEventCount, draftEventCount, lastCircularAt, clubCount, activeDistrictCount } = statistics;
+  const subtitles = statistics && formatSubtitles(t, statistics);
   const officialGrants = grants.filter((grant) => grant.role === 'district_official');
 
   return (
@@ -40,35 +44,26 @@ export function AssociationSection({ grants, statistics, isStateAdmin }: Props):
         <ListRow
           icon={Trophy}
           title={t('common.tabs.events')}
-          subtitle={joinDetails([
-            t('manage.association.openEventCount', { count: openEventCount }),
-            draftEventCount > 0 && t('manage.association.draftCount', { count: draftEventCount }),
-          ])}
+          subtitle={subtitles?.events}
           onPress={() => router.push('/manage-events')}
         />
         <ListRow
           icon={Megaphone}
           title={t('manage.association.circulars')}
-          subtitle={
-            lastCircularAt
-              ? t('manage.association.lastSent', {
-                  date: formatShortDate(getAssociationDate(lastCircularAt)),
-                })
-              : t('manage.association.noneSent')
-          }
+          subtitle={subtitles?.circulars}
           onPress={() => router.push('/manage-circulars')}
         />
         <ListRow
           icon={Building2}
           title={t('clubAdministration.title')}
-          subtitle={t('manage.association.clubCount', { count: clubCount })}
+          subtitle={subtitles?.clubs}
           onPress={() => router.push('/manage-clubs')}
         />
         {isStateAdmin && (
           <ListRow
             icon={MapIcon}
             title={t('districts.title')}
-            subtitle={t('manage.association.districtCount', { count: activeDistrictCount })}
+            subtitle={subtitles?.districts}
             onPress={() => router.push('/manage-districts')}
           />
         )}
@@ -87,11 +82,26 @@ export function AssociationSection({ grants, statistics, isStateAdmin }: Props):
                 key={grant.id}
                 icon={Phone}
                 title={t('manage.contactDetails')}
-                subtitle={formatGrantScope(grant)}
+                subtitle={officialGrants.length > 1 ? formatGrantScope(grant) : t('manage.club.contactHint')}
                 onPress={() => router.push(`/districts/${grant.districtId}/edit`)}
               />
             ))}
       </ListGroup>
     </Section>
   );
+}
+
+function formatSubtitles(t: TFunction, statistics: Statistics): Subtitles {
+  const { openEventCount, draftEventCount, lastCircularAt, clubCount, activeDistrictCount } = statistics;
+  return {
+    events: joinDetails([
+      t('manage.association.openEventCount', { count: openEventCount }),
+      draftEventCount > 0 && t('manage.association.draftCount', { count: draftEventCount }),
+    ]),
+    circulars: lastCircularAt
+      ? t('manage.association.lastSent', { date: formatShortDate(getAssociationDate(lastCircularAt)) })
+      : t('manage.association.noneSent'),
+    clubs: t('manage.association.clubCount', { count: clubCount }),
+    districts: t('manage.association.districtCount', { count: activeDistrictCount }),
+  };
 }

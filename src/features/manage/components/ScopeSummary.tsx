@@ -42,5 +42,5 @@ export function ScopeSummary({ grants, overview: { statistics, queues }, isOrgan
 }
 
 const styles = StyleSheet.create({
-  rink: { position: 'absolute', top: -96, right: -96 },
+  rink: { position: 'absolute', top: -104, right: -116 },
 });

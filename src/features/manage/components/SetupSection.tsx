@@ -28,7 +28,12 @@ export function SetupSection({ statistics }: { statistics: Overview['statistics'
       isDone: districtOfficialCount > 0,
     },
     { name: 'clubs', icon: Building2, path: '/manage-clubs?filter=pending', isDone: clubCount > 0 },
-    { name: 'events', icon: Trophy, path: '/manage-events', isDone: eventCount > 0 },
+    {
+      name: 'events',
+      icon: Trophy,
+      path: eventCount > 0 ? '/manage-events' : '/manage-events/new',
+      isDone: eventCount > 0,
+    },
   ] as const;
   const nextStep = steps.find((step) => !step.isDone);
   const progress = { doneCount: steps.filter((step) => step.isDone).length, stepCount: steps.length };
@@ -36,17 +41,22 @@ export function SetupSection({ statistics }: { statistics: Overview['statistics'
   return (
     <Section title={t('manage.setup.title')} action={{ label: t('manage.setup.progress', progress) }}>
       <ListGroup>
-        {steps.map((step) => (
-          <ListRow
-            key={step.name}
-            icon={step.isDone ? CircleCheck : step.icon}
-            iconColor={step.isDone ? 'success' : undefined}
-            title={t(`manage.setup.${step.name}.title`)}
-            titleColor={step === nextStep ? 'accent' : undefined}
-            subtitle={step.isDone ? t('common.done') : t(`manage.setup.${step.name}.message`)}
-            onPress={() => router.push(step.path)}
-          />
-        ))}
+        {steps.map((step) => {
+          const isBlocked = activeDistrictCount === 0 && (step.name === 'officials' || step.name === 'clubs');
+          const message = t(isBlocked ? 'manage.setup.needsDistrict' : `manage.setup.${step.name}.message`);
+          return (
+            <ListRow
+              key={step.name}
+              icon={step.isDone ? CircleCheck : step.icon}
+              iconColor={step.isDone ? 'success' : undefined}
+              title={t(`manage.setup.${step.name}.title`)}
+              titleColor={step === nextStep ? 'accent' : undefined}
+              subtitle={step.isDone ? t('common.done') : message}
+              disabled={isBlocked}
+              onPress={() => router.push(step.path)}
+            />
+          );
+        })}
       </ListGroup>
     </Section>
   );

@@ -23,7 +23,7 @@ export function SuspensionNotice({ clubId }: { clubId: string }): ReactElement {
       {(club) => (
         <Card style={styles.card}>
           <IconTile icon={Ban} color="warning" />
-          <Typography role="heading" variant="title">
+          <Typography role="heading" variant="heading">
             {t('manage.suspension.title', { clubName: club.name })}
           </Typography>
           {club.statusReason ? (

@@ -26,8 +26,8 @@ export function RecordSearchScreen(): ReactElement {
 
   return (
     <Screen title={t('records.title')}>
-      <SearchField placeholder={t('records.searchPlaceholder')} onChangeText={setSearchText} />
       <SegmentedTabs tabs={tabs} value={recordType} onChange={setRecordType} />
+      <SearchField placeholder={t('records.searchPlaceholder')} onChangeText={setSearchText} />
       <RecordList search={search} />
     </Screen>
   );

@@ -22,6 +22,7 @@ export const manage = {
   setup: {
     title: 'Get started',
     progress: '{{doneCount}} of {{stepCount}} done',
+    needsDistrict: 'Add a district first',
     districts: { title: 'Add your districts', message: 'Every skater and club belongs to one' },
     officials: { title: 'Appoint district officials', message: 'They approve clubs and run district events' },
     clubs: { title: 'Approve the first club', message: 'Coaches apply in the app, or you register one' },
@@ -41,6 +42,7 @@ export const manage = {
     withoutAdminHint: 'Their requests come to you',
     empty: { title: 'Nothing is waiting', message: 'New requests will show up here' },
   },
+  checkInHint: 'The list is saved on this phone',
   contactDetails: 'Contact details',
   club: {
     approvals: 'Approvals',

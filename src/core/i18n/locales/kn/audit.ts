@@ -3,7 +3,7 @@ import type { Translations } from '../translations';
 
 export const audit: Translations<typeof englishAudit> = {
   title: 'ಚಟುವಟಿಕೆ ದಾಖಲೆ',
-  searchPlaceholder: 'ಮಾಡಿದವರ ಹೆಸರು',
+  searchPlaceholder: 'ಅಧಿಕಾರಿ ಅಥವಾ ನಿರ್ವಾಹಕರು',
   actorAndTime: '{{actorName}} ಅವರಿಂದ, {{time}}',
   removedUser: 'ಅಳಿಸಿದ ಖಾತೆ',
   removedTarget: 'ಅಳಿಸಿದ ದಾಖಲೆ',
@@ -40,7 +40,7 @@ export const audit: Translations<typeof englishAudit> = {
     entry_rejected: 'ನೋಂದಣಿ ತಿರಸ್ಕರಿಸಲಾಗಿದೆ',
     event_cancelled: 'ಸ್ಪರ್ಧೆ ರದ್ದುಮಾಡಲಾಗಿದೆ',
     event_chest_numbers_assigned: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆಗಳನ್ನು ನೀಡಲಾಗಿದೆ',
-    event_closed: 'ನೋಂದಣಿ ಮುಚ್ಚಲಾಗಿದೆ',
+    event_closed: 'ನೋಂದಣಿ ನಿಲ್ಲಿಸಲಾಗಿದೆ',
     event_created: 'ಸ್ಪರ್ಧೆ ರಚಿಸಲಾಗಿದೆ',
     event_deleted: 'ಕರಡು ಅಳಿಸಲಾಗಿದೆ',
     event_published: 'ಸ್ಪರ್ಧೆ ಪ್ರಕಟಿಸಲಾಗಿದೆ',

@@ -25,6 +25,7 @@ export const manage: Translations<typeof englishManage> = {
   setup: {
     title: 'ಆರಂಭಿಸಿ',
     progress: '{{stepCount}} ರಲ್ಲಿ {{doneCount}} ಆಗಿದೆ',
+    needsDistrict: 'ಮೊದಲು ಜಿಲ್ಲೆ ಸೇರಿಸಿ',
     districts: { title: 'ಜಿಲ್ಲೆಗಳನ್ನು ಸೇರಿಸಿ', message: 'ಪ್ರತಿ ಸ್ಕೇಟರ್ ಮತ್ತು ಕ್ಲಬ್ ಒಂದು ಜಿಲ್ಲೆಗೆ ಸೇರಿರಬೇಕು' },
     officials: { title: 'ಜಿಲ್ಲಾ ಅಧಿಕಾರಿಗಳನ್ನು ನೇಮಿಸಿ', message: 'ಅವರು ಕ್ಲಬ್‌ಗಳನ್ನು ಅನುಮೋದಿಸಿ, ಜಿಲ್ಲಾ ಸ್ಪರ್ಧೆ ನಡೆಸುತ್ತಾರೆ' },
     clubs: {
@@ -47,6 +48,7 @@ export const manage: Translations<typeof englishManage> = {
     withoutAdminHint: 'ಅವುಗಳ ವಿನಂತಿಗಳು ನಿಮಗೆ ಬರುತ್ತವೆ',
     empty: { title: 'ಏನೂ ಬಾಕಿ ಇಲ್ಲ', message: 'ಹೊಸ ವಿನಂತಿಗಳು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತವೆ' },
   },
+  checkInHint: 'ಪಟ್ಟಿಯನ್ನು ಈ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಲಾಗಿದೆ',
   contactDetails: 'ಸಂಪರ್ಕ ವಿವರಗಳು',
   club: {
     approvals: 'ಅನುಮೋದನೆಗಳು',

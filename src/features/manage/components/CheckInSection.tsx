@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSavedListsQuery } from '@/features/checkIn';
+import { ListGroup } from '@/shared/components/ListGroup';
+import { ListRow } from '@/shared/components/ListRow';
+import { Section } from '@/shared/components/SectionHeading';
+
+/** The desks whose lists are on the phone. After an offline start, no other screen leads to them. */
+export function CheckInSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: savedLists = [] } = useSavedListsQuery();
+  if (savedLists.length === 0) return null;
+
+  return (
+    <Section title={t('checkIn.title')}>
+      <ListGroup>
+        {savedLists.map(({ event }) => (
+          <ListRow
+            key={event.id}
+            icon={ScanLine}
+            iconColor="accent"
+            title={event.title}
+            subtitle={t('manage.checkInHint')}
+            onPress={() => router.push(`/events/${event.id}/check-in`)}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
 
 import { ListRow } from '@/shared/components/ListRow';
 
 import { press } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { getProps, stubListLayout } from '../support/rendering';
 import { server } from '../support/server';
 
 jest.mock('expo-camera', () => ({
@@ -12,17 +12,7 @@ jest.mock('expo-camera', () => ({
   useCameraPermissions: () => [{ status: 'granted', granted: true }, jest.fn(), jest.fn()],
 }));
 
-// The preset lays nothing out. FlashList passes `index` to each cell; every other view fills the screen.
-beforeEach(() => {
-  View.prototype.measureLayout.mockImplementation(function (_relativeView, onSuccess) {
-    onSuccess(0, 0, 390, 'index' in this.props ? 72 : 844);
-  });
-});
-
-// An element gets a new props object whenever its parent renders.
-function getProps(matchingProps) {
-  return screen.UNSAFE_getAllByProps(matchingProps).at(-1).props;
-}
+beforeEach(stubListLayout);
 
 it('mounts a bounded number of the 5,000 rows of a list', async () => {
   const { event, official } = await server.call('createLargeEventFixture', 5000);

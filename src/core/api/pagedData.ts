@@ -8,6 +8,10 @@ function isPagedData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data;
 }
 
+export function countPages(data: unknown): number {
+  return isPagedData(data) ? data.pages.length : 0;
+}
+
 /** Returns the part of a query's `data` that is kept while no screen shows it. */
 export function dropLaterPages(data: unknown): unknown {
   if (!isPagedData(data) || data.pages.length <= RETAINED_PAGE_COUNT) return data;

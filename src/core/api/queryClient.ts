@@ -3,7 +3,6 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { showToast } from '@/shared/state/toastStore';
 
 import { ApiError, hasErrorCode } from './ApiError';
-import { dropLaterPages } from './pagedData';
 import { getServices } from '../device/services';
 import { i18n } from '../i18n/i18n';
 
@@ -62,11 +61,4 @@ export const queryClient: QueryClient = new QueryClient({
     // One write changes lists, details and badges alike, and a refusal shows that the screen was out of date.
     onSettled: () => void queryClient.invalidateQueries(),
   }),
-});
-
-// A list reopens at its top, and would otherwise refetch every page that an earlier visit scrolled through.
-queryClient.getQueryCache().subscribe(({ type, query }) => {
-  if (type !== 'observerRemoved' || query.getObserversCount() > 0) return;
-  const data = dropLaterPages(query.state.data);
-  if (data !== query.state.data) query.setState({ data });
 });

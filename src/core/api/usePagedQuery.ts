@@ -1,12 +1,15 @@
 import {
+  hashKey,
   type QueryKey,
   type QueryMeta,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { type ApiClient, type ApiResult, callApi } from './apiClient';
-import { MAX_PAGE_SIZE } from './pagedData';
+import { countPages, dropLaterPages, MAX_PAGE_SIZE } from './pagedData';
+import { queryClient } from './queryClient';
 import type { Page } from './types';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
@@ -31,6 +34,8 @@ function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
  * after another, so each page after the first has the maximum size.
  */
 export function usePagedQuery<Item>({ requestPage, ...options }: Options<Item>): PagedQuery<Item> {
+  useLaterPageCleanup(hashKey(options.queryKey));
+
   return useInfiniteQuery({
     ...options,
     initialPageParam: null as string | null,
@@ -41,4 +46,16 @@ export function usePagedQuery<Item>({ requestPage, ...options }: Options<Item>):
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
   });
+}
+
+/** A list reopens at its top, so the screen that scrolled it drops the pages that every refetch would reload. */
+function useLaterPageCleanup(queryHash: string): void {
+  useEffect(() => {
+    const query = queryClient.getQueryCache().get(queryHash);
+    const initialPageCount = countPages(query?.state.data);
+    return () => {
+      const data = query?.state.data;
+      if (countPages(data) > Math.max(initialPageCount, 1)) query?.setState({ data: dropLaterPages(data) });
+    };
+  }, [queryHash]);
 }

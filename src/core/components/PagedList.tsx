@@ -11,11 +11,16 @@ import { SectionHeading } from '@/shared/components/SectionHeading';
 import { useRefreshControl } from '@/shared/hooks/useRefreshControl';
 import { colorTokens, spacingScale } from '@/shared/theme';
 
-import { QueryContent, RetryAlert } from './QueryContent';
+import { QueryContent, type QueryState, RetryAlert } from './QueryContent';
 import type { PagedQuery } from '../api/usePagedQuery';
 
+export type PagedListQuery<Item> = QueryState<Item[]> &
+  Pick<PagedQuery<Item>, 'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError' | 'isRefetchError'> & {
+    fetchNextPage: () => Promise<unknown>;
+  };
+
 type Props<Item> = {
-  query: PagedQuery<Item>;
+  query: PagedListQuery<Item>;
   /** `rows` joins the items of a section in one card; `cards` separates them. */
   layout: 'rows' | 'cards';
   /** A module's function or a `useCallback`: a row re-renders only when this or its item changes. */
@@ -26,6 +31,8 @@ type Props<Item> = {
   /** Adjacent items with the same key form a section. The key is its heading unless `renderSectionHeading` is set. */
   getSectionKey?: (item: Item) => string;
   renderSectionHeading?: (firstItem: Item) => ReactElement;
+  /** Drawn below a section's last item, once the whole section is loaded. */
+  renderSectionFooter?: (lastItem: Item) => ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
 };
@@ -40,6 +47,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
     search,
     getSectionKey,
     renderSectionHeading,
+    renderSectionFooter,
     header,
     footer,
   } = props;
@@ -68,6 +76,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
             {row}
           </ListGroupCell>
         )}
+        {isLast && (nextItem || !query.hasNextPage) ? renderSectionFooter?.(item) : null}
       </View>
     );
   };
@@ -119,14 +128,14 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
 }
 
 /** The list reports its end only once, so a request that is made during a refetch waits for it. */
-function useNextPageRequest(query: PagedQuery<{ id: string }>): () => void {
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+function useNextPageRequest(query: PagedListQuery<{ id: string }>): () => void {
+  const { data, hasNextPage, isFetching, error, fetchNextPage } = query;
   const lastItemId = data?.at(-1)?.id;
   const [reachedItemId, setReachedItemId] = useState<string>();
-  const shouldFetch = hasNextPage && reachedItemId === lastItemId && !isFetching && !isError;
+  const shouldFetch = hasNextPage && reachedItemId === lastItemId && !isFetching && !error;
 
   useEffect(() => {
-    if (shouldFetch) void fetchNextPage({ cancelRefetch: false });
+    if (shouldFetch) void fetchNextPage();
   }, [shouldFetch, lastItemId, fetchNextPage]);
 
   return () => setReachedItemId(lastItemId);

@@ -51,7 +51,7 @@ export function RetryAlert({
   error,
   onRetry,
 }: {
-  error: Error;
+  error: Error | null;
   onRetry: () => Promise<unknown>;
 }): ReactElement {
   const { t } = useTranslation();

@@ -12,8 +12,7 @@ import { FORM_OPTIONS, useAppForm } from '../forms/useAppForm';
 import { useFormSubmission } from '../forms/useFormSubmission';
 import { validateReason } from '../forms/validators';
 
-type Props<Result> = {
-  title: string;
+type FormProps<Result> = {
   /** The consequences, and who will read the reason. */
   message: string;
   confirmLabel: string;
@@ -27,17 +26,20 @@ type Props<Result> = {
 };
 
 /** Confirms a rejection, removal, suspension or cancellation, each of which needs a reason. */
-export function ReasonSheet<Result>(props: Props<Result>): ReactElement {
-  const {
-    title,
-    message,
-    confirmLabel,
-    commonReasons = [],
-    mutationFn,
-    onSuccess,
-    onClose,
-    children,
-  } = props;
+export function ReasonSheet<Result>({
+  title,
+  ...formProps
+}: FormProps<Result> & { title: string }): ReactElement {
+  return (
+    <BottomSheet title={title} onClose={formProps.onClose}>
+      <ReasonForm {...formProps} />
+    </BottomSheet>
+  );
+}
+
+/** The body of a `ReasonSheet`, for a sheet that is already open. */
+export function ReasonForm<Result>(props: FormProps<Result>): ReactElement {
+  const { message, confirmLabel, commonReasons = [], mutationFn, onSuccess, onClose, children } = props;
   const { t } = useTranslation();
   const onSubmit = useFormSubmission({
     mutationFn: ({ reason }: { reason: string }) => mutationFn(reason),
@@ -49,7 +51,7 @@ export function ReasonSheet<Result>(props: Props<Result>): ReactElement {
   const form = useAppForm({ ...FORM_OPTIONS, defaultValues: { reason: '' }, onSubmit });
 
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <>
       <ScrollContent>
         <Typography color="secondaryText">{message}</Typography>
         {children}
@@ -76,7 +78,7 @@ export function ReasonSheet<Result>(props: Props<Result>): ReactElement {
       <form.AppForm>
         <form.SubmitBar label={confirmLabel} variant="destructive" hasErrorSummary={false} />
       </form.AppForm>
-    </BottomSheet>
+    </>
   );
 }
 

@@ -10,7 +10,8 @@ export type TokenStore = {
 
 export type CacheStore = {
   getItem: (key: string) => Promise<string | null>;
-  setItem: (key: string, value: string) => Promise<void>;
+  /** The system can purge an item unless it `isDurable`. A durable item can reach the phone's backup. */
+  setItem: (key: string, value: string, options?: { isDurable: boolean }) => Promise<void>;
   clear: () => Promise<void>;
 };
 

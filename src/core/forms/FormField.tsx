@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconText } from '@/shared/components/IconText';
 import { Typography } from '@/shared/components/Typography';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 
 import { useFieldContext } from './formContexts';
 
@@ -24,6 +25,7 @@ export function FormField({
 }: Partial<FormFieldProps> & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const errorMessage = useFieldError();
+  useAnnouncement(errorMessage && label ? `${label}. ${errorMessage}` : errorMessage);
 
   return (
     <View style={styles.field}>
@@ -34,7 +36,7 @@ export function FormField({
       ) : null}
       {children}
       {errorMessage ? (
-        <View role="alert" aria-live="polite">
+        <View role="alert">
           <IconText icon={CircleAlert} color="danger" text={errorMessage} />
         </View>
       ) : null}

@@ -23,7 +23,7 @@ export async function setLanguage(language: Language): Promise<void> {
 }
 
 export function saveLanguage(): Promise<void> {
-  return getServices().cacheStore.setItem(LANGUAGE_KEY, getLanguage());
+  return getServices().cacheStore.setItem(LANGUAGE_KEY, getLanguage(), { isDurable: true });
 }
 
 /** Until the user chooses, the app follows the phone's language. */

@@ -1,10 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { selectIsOffline, useConnectionStore } from '@/shared/state/connectionStore';
 
 import { callApi } from '../api/apiClient';
+import { i18n } from '../i18n/i18n';
 
 const HEALTH_CHECK_INTERVAL_MS = 3000;
 
@@ -16,9 +17,15 @@ export function monitorConnection(): () => void {
     useConnectionStore.setState({ isDeviceConnected: isConnected !== false });
   });
 
-  const unsubscribeFromStore = useConnectionStore.subscribe((state) =>
-    onlineManager.setOnline(!selectIsOffline(state)),
-  );
+  const unsubscribeFromStore = useConnectionStore.subscribe((state, previousState) => {
+    const isOffline = selectIsOffline(state);
+    onlineManager.setOnline(!isOffline);
+    // Every mounted screen has its own OfflineNotice, so the change is announced here, once.
+    if (isOffline !== selectIsOffline(previousState))
+      AccessibilityInfo.announceForAccessibility(
+        i18n.t(isOffline ? 'common.offline.message' : 'common.offline.reconnected'),
+      );
+  });
   onlineManager.setOnline(!selectIsOffline(useConnectionStore.getState()));
   const appStateSubscription = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),

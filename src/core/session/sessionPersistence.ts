@@ -33,7 +33,7 @@ export function persistSessionChanges(): () => void {
       enqueueWrite(clearDeviceData);
     }
     if (token && token !== previousSession.token) enqueueWrite(() => tokenStore.setToken(token));
-    if (user) enqueueWrite(() => cacheStore.setItem(USER_KEY, JSON.stringify(user)));
+    if (user) enqueueWrite(() => cacheStore.setItem(USER_KEY, JSON.stringify(user), { isDurable: true }));
   });
 }
 

@@ -1,14 +1,17 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { presentSheet, useSheetStore } from '../state/sheetStore';
 import { borderRadii, colorTokens, spacingScale } from '../theme';
 import { IconButton } from './IconButton';
 import { OfflineNotice } from './OfflineNotice';
+import { ToastHost } from './ToastHost';
 import { Typography } from './Typography';
 
 type Props = {
@@ -20,26 +23,38 @@ type Props = {
   children: ReactNode;
 };
 
-/** Open while it is mounted. Android's Back closes it. */
+/** Open while it is mounted and no other screen covers its own. Android's Back closes it. */
 export function BottomSheet({ title, onClose, isTall, children }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
+  const sheetId = useId();
+  const isScreenFocused = useIsFocused();
+  const isVisible = useSheetStore((state) => state.sheetIds.includes(sheetId));
+
+  useEffect(() => (isScreenFocused ? presentSheet(sheetId) : undefined), [isScreenFocused, sheetId]);
+
+  // A tap outside a field is meant for the keyboard, and must not discard what was typed.
+  const handleBackdropPress = (): void => {
+    if (KeyboardController.isVisible()) void KeyboardController.dismiss();
+    else onClose();
+  };
 
   return (
     <Modal
       aria-label={title}
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType={animationType}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.overlay}>
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={handleBackdropPress}
           style={[!isTall && styles.expanded, { minHeight: insets.top + spacingScale.xxl }]}
         />
         <View
@@ -47,7 +62,7 @@ export function BottomSheet({ title, onClose, isTall, children }: Props): ReactE
           style={[styles.sheet, isTall && styles.expanded, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Typography role="heading" variant="heading" style={styles.expanded}>
+            <Typography role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
               {title}
             </Typography>
             <IconButton icon={X} color="secondaryText" label={t('common.close')} onPress={onClose} />
@@ -56,6 +71,7 @@ export function BottomSheet({ title, onClose, isTall, children }: Props): ReactE
           {children}
         </View>
       </KeyboardAvoidingView>
+      <ToastHost sheetId={sheetId} />
     </Modal>
   );
 }
@@ -74,9 +90,10 @@ const styles = StyleSheet.create({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingLeft: spacingScale.lg,
     paddingRight: spacingScale.xs,
     paddingVertical: spacingScale.sm,
   },
+  title: { flex: 1, alignSelf: 'center', paddingVertical: spacingScale.sm },
 });

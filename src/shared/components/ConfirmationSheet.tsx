@@ -17,7 +17,7 @@ type Props = {
   cancelLabel?: string;
   isDestructive?: boolean;
   /** The mutation that `onConfirm` starts; it needs `meta: INLINE_ERROR`. Omit it for a local action. */
-  mutation?: { isPending: boolean; error: Error | null };
+  mutation?: { isPending: boolean; error: Error | null; reset: () => void };
   onConfirm: () => void;
   onClose: () => void;
   /** Details below the message. */
@@ -29,8 +29,14 @@ export function ConfirmationSheet(props: Props): ReactElement {
     props;
   const { t } = useTranslation();
 
+  const closeSheet = (): void => {
+    // The mutation can outlive the sheet, and its error must not show when the sheet opens again.
+    if (mutation?.error) mutation.reset();
+    onClose();
+  };
+
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <BottomSheet title={title} onClose={closeSheet}>
       <ScrollContent>
         <Typography color="secondaryText">{message}</Typography>
         {children}
@@ -38,7 +44,7 @@ export function ConfirmationSheet(props: Props): ReactElement {
       <ActionBar>
         {mutation?.error && <InlineAlert message={mutation.error.message} />}
         <ButtonRow>
-          <Button variant="secondary" label={cancelLabel ?? t('common.notNow')} onPress={onClose} />
+          <Button variant="secondary" label={cancelLabel ?? t('common.notNow')} onPress={closeSheet} />
           <Button
             variant={isDestructive ? 'destructive' : 'primary'}
             label={confirmLabel}

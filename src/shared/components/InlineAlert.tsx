@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { borderRadii, colorTokens, getTint, spacingScale } from '../theme';
 import { Typography } from './Typography';
 
@@ -22,8 +23,10 @@ export function InlineAlert({
   icon: Icon = CircleAlert,
   children,
 }: Props): ReactElement {
+  useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
+
   return (
-    <View role="alert" aria-live="polite" style={[styles.alert, { backgroundColor: getTint(tone) }]}>
+    <View role="alert" style={[styles.alert, { backgroundColor: getTint(tone) }]}>
       <Icon size={20} color={colorTokens[tone]} />
       <View style={styles.text}>
         {title ? (

@@ -24,7 +24,7 @@ export function InputFrame({ icon: Icon, hasError, isFocused, children }: FrameP
   );
 }
 
-export type FramedTextInputProps = TextInputProps &
+export type FramedTextInputProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> &
   Pick<FrameProps, 'icon' | 'hasError'> & { trailing?: ReactNode; ref?: Ref<TextInput> };
 
 export function FramedTextInput({

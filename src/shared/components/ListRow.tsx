@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getLongestWordLength } from '../formatting/text';
 import { useFontScale } from '../hooks/useFontScale';
 import { type ColorToken, colorTokens, spacingScale } from '../theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -68,7 +69,7 @@ export function ListRow(props: Props): ReactElement {
               {subtitle}
             </Typography>
           ) : null}
-          {children}
+          {children ? <View style={styles.details}>{children}</View> : null}
         </View>
         {trailing}
       </View>
@@ -93,8 +94,7 @@ export function ListRow(props: Props): ReactElement {
 
 /** Layout has no `min-content` width, and would break a word to keep `trailing` beside the text. */
 function estimateMinTextWidth(title: string): number {
-  const wordLengths = title.split(' ').map((word) => word.length);
-  const lineLength = Math.max(...wordLengths, title.length / PREFERRED_TITLE_LINE_COUNT);
+  const lineLength = Math.max(getLongestWordLength(title), title.length / PREFERRED_TITLE_LINE_COUNT);
   return Math.max(MIN_TEXT_WIDTH, lineLength * CHARACTER_WIDTH);
 }
 
@@ -119,5 +119,6 @@ const styles = StyleSheet.create({
   },
   stackedLeading: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
   text: { flexGrow: 1, flexShrink: 1 },
+  details: { paddingTop: spacingScale.xs },
   action: { maxWidth: '40%', marginLeft: -spacingScale.sm, paddingRight: spacingScale.lg },
 });

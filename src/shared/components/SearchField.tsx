@@ -31,6 +31,7 @@ export function SearchField({ placeholder, onChangeText, autoFocus }: Props): Re
         value={text}
         onChangeText={changeText}
         autoFocus={autoFocus}
+        selectTextOnFocus
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_SEARCH_LENGTH}

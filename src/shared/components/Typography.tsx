@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { Dimensions, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { containsKannada } from '../formatting/text';
+import { containsKannada, getLongestWordLength } from '../formatting/text';
 import { type ColorToken, colorTokens, fontFamilies, MAX_FONT_SCALE, textVariants } from '../theme';
 
 // Kannada stacks consonants below the baseline, so its lines are taller and its letters sit high in them.
@@ -9,7 +9,14 @@ const KANNADA_LINE_HEIGHT_RATIO = 1.55;
 const KANNADA_OFFSET_RATIO = 0.14;
 const KANNADA_SERIF_SIZE_RATIO = 0.88;
 
+const MAX_SERIF_FONT_SCALE = 1.5;
+// The mean width of a bold character as a ratio of the font size, and the margins of a screen and a card together.
+const CHARACTER_WIDTH_RATIO = 0.58;
+const HEADING_MARGIN_WIDTH = 72;
+
 type FontWeight = keyof typeof fontFamilies.latin;
+
+type TextSize = { fontSize: number; lineHeight: number };
 
 type Props = TextProps & {
   variant?: keyof typeof textVariants;
@@ -28,15 +35,18 @@ export function Typography({
   children,
   ...textProps
 }: Props): ReactElement {
-  const { fontSize, lineHeight, weight: variantWeight } = textVariants[variant];
-  const fontWeight = weight ?? variantWeight;
-  const isKannada = Children.toArray(children).some(
-    (child) => typeof child === 'string' && containsKannada(child),
-  );
+  const fontWeight = weight ?? textVariants[variant].weight;
+  const maxFontSizeMultiplier =
+    textProps.maxFontSizeMultiplier ?? (fontWeight === 'serif' ? MAX_SERIF_FONT_SCALE : MAX_FONT_SCALE);
+  const text = Children.toArray(children)
+    .filter((child) => typeof child === 'string')
+    .join('');
+  const isKannada = containsKannada(text);
+  const { fontSize, lineHeight } = fitLongestWord(textVariants[variant], text, maxFontSizeMultiplier);
 
   return (
     <Text
-      maxFontSizeMultiplier={fontWeight === 'serif' ? 1.5 : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         {
@@ -53,6 +63,20 @@ export function Typography({
       {isKannada ? Children.map(children, (child) => wrapLatinWords(child, fontWeight)) : children}
     </Text>
   );
+}
+
+/** Reduces a heading's size, at most to the body's, so that its longest word is not broken across lines. */
+function fitLongestWord(size: TextSize, text: string, maxFontScale: number): TextSize {
+  const minFontSize = textVariants.body.fontSize;
+  if (size.fontSize <= minFontSize) return size;
+
+  const { width, fontScale } = Dimensions.get('window');
+  const characterWidth = CHARACTER_WIDTH_RATIO * Math.min(fontScale, maxFontScale);
+  const fittingFontSize = (width - HEADING_MARGIN_WIDTH) / (getLongestWordLength(text) * characterWidth);
+  if (fittingFontSize >= size.fontSize) return size;
+
+  const fontSize = Math.max(minFontSize, Math.floor(fittingFontSize));
+  return { fontSize, lineHeight: size.lineHeight - size.fontSize + fontSize };
 }
 
 function buildKannadaStyle(fontWeight: FontWeight, latinFontSize: number): TextStyle {

@@ -53,8 +53,11 @@ it.each([
   expect(formatDateRange({ startDate, endDate })).toBe(expectedText);
 });
 
-it('names the month in Kannada', async () => {
+it.each([
+  ['2027-02-12', '12 ಫೆಬ್ರ 2027'],
+  ['2027-01-30', '30 ಜನವರಿ 2027'],
+])('formats %s in Kannada as %s', async (date, expectedText) => {
   await i18n.changeLanguage('kn');
 
-  expect(formatFullDate('2027-02-12')).toBe('12 ಫೆಬ್ರ 2027');
+  expect(formatFullDate(date)).toBe(expectedText);
 });

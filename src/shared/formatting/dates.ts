@@ -17,11 +17,25 @@ import { getServerTime } from '../state/serverTime';
 const ASSOCIATION_UTC_OFFSET = '+05:30';
 const ASSOCIATION_UTC_OFFSET_MINUTES = 330;
 
+// The Kannada abbreviations of January and August are also the words for "people" and "then".
+const UNABBREVIATED_MONTH_INDEXES = [0, 7];
+const kannadaLocale: typeof kn = {
+  ...kn,
+  localize: {
+    ...kn.localize,
+    month: (monthIndex, options) =>
+      kn.localize.month(
+        monthIndex,
+        UNABBREVIATED_MONTH_INDEXES.includes(monthIndex) ? { width: 'wide' } : options,
+      ),
+  },
+};
+
 type Instant = string | number | Date;
 
 /** Formats a calendar date with a date-fns `pattern`, in the current language. */
 export function formatDatePattern(date: string | Date, pattern: string): string {
-  return format(date, pattern, { in: utc, locale: getI18n().language === 'kn' ? kn : enIN });
+  return format(date, pattern, { in: utc, locale: getI18n().language === 'kn' ? kannadaLocale : enIN });
 }
 
 function formatInstantPattern(instant: Instant, pattern: string): string {

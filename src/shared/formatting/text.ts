@@ -4,6 +4,10 @@ export function containsKannada(text: string): boolean {
   return /[\u0C80-\u0CFF]/.test(text);
 }
 
+export function getLongestWordLength(text: string): number {
+  return Math.max(...text.split(/[\s-]/).map((word) => word.length));
+}
+
 /** Joins the present `parts` with a middle dot. */
 export function joinDetails(parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -35,12 +35,14 @@ export const common = {
     deviceTitle: 'You are offline',
     serverTitle: 'Cannot reach Rollbook',
     message: 'Changes are turned off until the connection is back.',
+    reconnected: 'The connection is back',
     lastUpdated: 'Last updated {{time}}',
   },
   errors: {
     offline: 'Rollbook could not be reached. Check your connection and try again.',
     timeout: 'This is taking too long. Please try again.',
     session_changed: 'Please sign in again',
+    noAppForUrl: 'This phone has no app that can open it',
     unknown: 'Something went wrong. Please try again.',
   },
   form: {

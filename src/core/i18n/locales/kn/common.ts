@@ -32,12 +32,14 @@ export const common: Translations<typeof englishCommon> = {
     deviceTitle: 'ಇಂಟರ್ನೆಟ್ ಸಂಪರ್ಕವಿಲ್ಲ',
     serverTitle: 'Rollbook ಸಂಪರ್ಕ ಸಿಗುತ್ತಿಲ್ಲ',
     message: 'ಸಂಪರ್ಕ ಬರುವವರೆಗೆ ಬದಲಾವಣೆ ಮಾಡಲು ಆಗುವುದಿಲ್ಲ.',
+    reconnected: 'ಸಂಪರ್ಕ ಮರಳಿ ಬಂದಿದೆ',
     lastUpdated: 'ಕೊನೆಯ ನವೀಕರಣ {{time}}',
   },
   errors: {
     offline: 'Rollbook ಸಂಪರ್ಕ ಸಿಗಲಿಲ್ಲ. ಇಂಟರ್ನೆಟ್ ಪರಿಶೀಲಿಸಿ ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
     timeout: 'ತುಂಬಾ ಸಮಯ ಹಿಡಿಯುತ್ತಿದೆ. ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
     session_changed: 'ದಯವಿಟ್ಟು ಮತ್ತೆ ಸೈನ್ ಇನ್ ಮಾಡಿ',
+    noAppForUrl: 'ಇದನ್ನು ತೆರೆಯುವ ಆ್ಯಪ್ ಈ ಫೋನ್‌ನಲ್ಲಿ ಇಲ್ಲ',
     unknown: 'ಏನೋ ತೊಂದರೆಯಾಗಿದೆ. ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
   },
   form: {

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, it } from 'vitest';
 
+import { applyForClub } from '../../src/features/clubs/service.js';
 import { createClient } from '../support/api.js';
+import { dependencies } from '../support/context.js';
 import {
   createClub,
   createClubApplicationFixture,
@@ -10,26 +12,27 @@ import {
   createDistrictOfficial,
   createStateAdmin,
   createUser,
+  getSessionUser,
 } from '../support/factories/index.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
 
 const APPROVAL = { decision: 'approve' };
 const REJECTION = { decision: 'reject', reason: 'No rink of its own' };
 
-function applyForClub(applicant, district, fields = {}) {
+function postApplication(applicant, district, fields = {}) {
   return createClient(applicant)
     .post('/clubs')
     .send({ name: 'Mysuru Wheelers', districtId: district.id, ...fields });
 }
 
 it('starts an application as pending, whatever status the request names', async () => {
-  const response = await applyForClub(await createUser(), await createDistrict(), { status: 'approved' });
+  const response = await postApplication(await createUser(), await createDistrict(), { status: 'approved' });
 
   expect(response.body).toMatchObject({ status: 'pending', adminUserIds: [] });
 });
 
 it('does not publish the applicant’s sign-in contact', async () => {
-  const response = await applyForClub(await createUser(), await createDistrict());
+  const response = await postApplication(await createUser(), await createDistrict());
 
   expect(response.body).toMatchObject({ contactPhone: null, contactEmail: null });
 });
@@ -39,7 +42,7 @@ it('notifies the district’s official of an application, and not the state admi
   const official = await createDistrictOfficial(district);
   const stateAdmin = await createStateAdmin();
 
-  await applyForClub(await createUser(), district);
+  await postApplication(await createUser(), district);
 
   expect(await listNotificationTypes(official)).toEqual(['club_applied']);
   expect(await listNotificationTypes(stateAdmin)).toEqual([]);
@@ -48,16 +51,16 @@ it('notifies the district’s official of an application, and not the state admi
 it('notifies the state admin of an application in a district without an official', async () => {
   const stateAdmin = await createStateAdmin();
 
-  await applyForClub(await createUser(), await createDistrict());
+  await postApplication(await createUser(), await createDistrict());
 
   expect(await listNotificationTypes(stateAdmin)).toEqual(['club_applied']);
 });
 
 it('answers a repeated application with already_created, not with a name conflict', async () => {
   const [applicant, district, id] = [await createUser(), await createDistrict(), randomUUID()];
-  await applyForClub(applicant, district, { id });
+  await postApplication(applicant, district, { id });
 
-  const response = await applyForClub(applicant, district, { id });
+  const response = await postApplication(applicant, district, { id });
 
   expect(response.body.code).toBe('already_created');
 });
@@ -66,7 +69,7 @@ it('refuses a name that the district has in another case', async () => {
   const district = await createDistrict();
   await createClub({ name: 'MYSURU WHEELERS', districtId: district.id });
 
-  const response = await applyForClub(await createUser(), district);
+  const response = await postApplication(await createUser(), district);
 
   expect(response.body).toMatchObject({ code: 'club_name_taken', fieldErrors: { name: expect.any(String) } });
 });
@@ -74,7 +77,7 @@ it('refuses a name that the district has in another case', async () => {
 it('accepts a name that only another district has', async () => {
   await createClub({ name: 'Mysuru Wheelers' });
 
-  const response = await applyForClub(await createUser(), await createDistrict());
+  const response = await postApplication(await createUser(), await createDistrict());
 
   expect(response.status).toBe(201);
 });
@@ -83,15 +86,24 @@ it('accepts the name of a rejected application', async () => {
   const district = await createDistrict();
   await createClub({ name: 'Mysuru Wheelers', districtId: district.id, status: 'rejected' });
 
-  const response = await applyForClub(await createUser(), district);
+  const response = await postApplication(await createUser(), district);
 
   expect(response.status).toBe(201);
 });
 
 it('names districtId when the district does not exist', async () => {
-  const response = await applyForClub(await createUser(), { id: randomUUID() });
+  const response = await postApplication(await createUser(), { id: randomUUID() });
 
   expect(response.body.fieldErrors).toEqual({ districtId: 'Choose a district from the list' });
+});
+
+it('stores no application of an account that was deleted after its session was read', async () => {
+  const applicant = await createUser();
+  const sessionUser = await getSessionUser(applicant);
+  const newClub = { id: randomUUID(), name: 'Mysuru Wheelers', districtId: (await createDistrict()).id };
+  await createClient(applicant).delete('/me').expect(204);
+
+  await expect(applyForClub(dependencies, sessionUser, newClub)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 it('approves a club and notifies its applicant', async () => {

@@ -10,6 +10,7 @@ import type { Queryable } from '../../database/query.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
+import { lockActiveUser } from '../account/queries.js';
 import { insertAuditRecords } from '../audit/records.js';
 import { assertDistrictActive } from '../districts/service.js';
 import { insertNotifications } from '../notifications/outbox.js';
@@ -47,6 +48,7 @@ export function applyForClub(
   newClub: NewClub,
 ): Promise<ClubDetail> {
   return runInTransaction(pool, async (client) => {
+    await lockActiveUser(client, user.id);
     await assertNotCreated(client, 'clubs', newClub.id);
     await assertDistrictActive(client, newClub.districtId);
     const now = clock.getCurrentTime();

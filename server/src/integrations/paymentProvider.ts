@@ -13,7 +13,10 @@ export const orderResultSchema = z.object({
     .nullish(),
 });
 
-const refundResultSchema = z.object({ providerRefundId: createTextSchema(1, 200) });
+const refundResultSchema = z.union([
+  z.object({ providerRefundId: createTextSchema(1, 200) }),
+  z.object({ status: z.literal('failed') }),
+]);
 
 export type Order = { orderId: string; amountPaise: number };
 export type OrderResult = z.infer<typeof orderResultSchema>;
@@ -22,7 +25,7 @@ export type OrderResult = z.infer<typeof orderResultSchema>;
 export type PaymentProvider = {
   /** Creates the order; repeating the call returns its current status. */
   submitOrder: (order: Order) => Promise<OrderResult>;
-  /** Idempotent per `orderId`. */
+  /** Idempotent per `orderId`. `failed` is final: the provider has not returned the money and never will. */
   refundOrder: (order: Order) => Promise<z.infer<typeof refundResultSchema>>;
   /** Returns the parsed body of a callback; throws when its signature is invalid. */
   verifyCallback: Gateway['verifyMessage'];

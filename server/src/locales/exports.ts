@@ -46,6 +46,7 @@ export const EXPORT_LABELS = {
 
   pending: { en: 'Refund due', kn: 'ಮರುಪಾವತಿ ಬಾಕಿ' },
   processing: { en: 'Processing', kn: 'ಪ್ರಕ್ರಿಯೆಯಲ್ಲಿದೆ' },
+  refused: { en: 'Refused by the payment service', kn: 'ಪಾವತಿ ಸೇವೆ ನಿರಾಕರಿಸಿದೆ' },
   refunded: { en: 'Refunded', kn: 'ಮರುಪಾವತಿಯಾಗಿದೆ' },
   late_payment: { en: 'Paid too late', kn: 'ತಡವಾದ ಪಾವತಿ' },
   duplicate_payment: { en: 'Paid twice', kn: 'ಎರಡು ಬಾರಿ ಪಾವತಿ' },

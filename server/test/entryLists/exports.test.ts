@@ -12,6 +12,7 @@ import {
   createPendingMember,
   createRefundFixture,
   createStateAdmin,
+  setNextRefundResult,
 } from '../support/factories/index.js';
 
 const ID_NUMBER = '4321 8765 2109';
@@ -188,6 +189,17 @@ it('exports the refund queue with amounts in rupees', async () => {
       Reason: 'Withdrawn',
       Status: 'Refund due',
     },
+  ]);
+});
+
+it('marks a refund that the provider refused in the refund export', async () => {
+  const { refund } = await createRefundFixture();
+  const stateAdmin = await createStateAdmin();
+  setNextRefundResult('failed');
+  await createClient(stateAdmin).post(`/refunds/${refund.id}/process`).expect(409);
+
+  expect(await getRecords(stateAdmin, '/refunds.csv')).toMatchObject([
+    { Status: 'Refused by the payment service' },
   ]);
 });
 

@@ -59,6 +59,12 @@ async function connectGateway(respond, timeoutMs?: number) {
   return { gateway: createGateway(url, FAKE_GATEWAY_SECRET, timeoutMs), requests };
 }
 
+it('returns the payment gateway’s refusal of a refund', async () => {
+  const { gateway } = await connectGateway((res) => res.json({ status: 'failed' }));
+
+  expect(await createPaymentProvider(gateway).refundOrder(ORDER)).toEqual({ status: 'failed' });
+});
+
 describe.each(GATEWAY_CALLS)('the $name adapter', ({ sendRequest, expectedRequest, result }) => {
   it('posts a signed request and returns the reply', async () => {
     const { gateway, requests } = await connectGateway((res) => res.json(result));

@@ -40,7 +40,7 @@ export const commandArbitrary = fc.oneof(
   createCommandArbitrary(24, 'sendCallbacks', ['success', 'success', 'failed']),
   createCommandArbitrary(14, 'withdraw'),
   createCommandArbitrary(14, 'decide', ['approve', 'reject']),
-  createCommandArbitrary(16, 'refund', ['success', 'timeout', 'bank_transfer']),
+  createCommandArbitrary(16, 'refund', ['success', 'failed', 'timeout', 'bank_transfer']),
   createCommandArbitrary(4, 'expire'),
   createCommandArbitrary(3, 'cancel'),
   createCommandArbitrary(1, 'deleteSkater'),

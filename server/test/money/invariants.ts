@@ -56,8 +56,9 @@ const VIOLATION_QUERIES = {
     ) AS notification_types
     WHERE expected_types <> actual_types`,
 
-  'a refund is processed by one request': `
-    SELECT target_id FROM audit_records WHERE action = 'refund_processed' GROUP BY target_id HAVING count(*) > 1`,
+  'a refund is processed by one request, and by one more after the provider refused it': `
+    SELECT refunds.id FROM refunds JOIN audit_records ON target_id = refunds.id AND action = 'refund_processed'
+    GROUP BY refunds.id HAVING count(*) > 1 + (refused_at IS NOT NULL)::integer`,
 };
 
 export async function listInvariantViolations() {
@@ -69,9 +70,9 @@ export async function listInvariantViolations() {
 
   const { rows } = await pool.query(
     `SELECT order_id FROM payments LEFT JOIN refunds ON refunds.payment_id = payments.id
-     WHERE order_id = ANY($1) AND (refunds.id IS NULL OR refunds.bank_reference IS NOT NULL)`,
+     WHERE order_id = ANY($1) AND (refunds.id IS NULL OR (bank_reference IS NOT NULL AND refused_at IS NULL))`,
     [dependencies.paymentProvider.refundedOrders.map((order) => order.orderId)],
   );
-  const invariant = 'the provider refunds only an order that has a refund without a bank transfer';
+  const invariant = 'a provider call has a refund, which has no bank transfer unless the provider refused';
   return [...violations, ...rows.map((row) => ({ invariant, ...row }))];
 }

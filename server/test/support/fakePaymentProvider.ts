@@ -7,11 +7,13 @@ export const FAKE_GATEWAY_SECRET = Buffer.alloc(32).toString('base64');
 /** With `timeout`, every call for the order is rejected until `settleOrder` gives it a result. */
 export type FakeOrderResult = OrderResult | 'timeout';
 
+export type FakeRefundResult = 'success' | 'failed' | 'timeout';
+
 export type FakePaymentProvider = PaymentProvider & {
   /** Sets the result of the next new order; later orders succeed again. */
   setNextResult: (result: FakeOrderResult) => void;
   /** Sets the result of the next refund call; later calls succeed again. */
-  setNextRefundResult: (result: 'success' | 'timeout') => void;
+  setNextRefundResult: (result: FakeRefundResult) => void;
   /** Changes the provider's record of the order and returns it, without sending a callback. */
   settleOrder: (orderId: string, status: 'success' | 'failed') => OrderResult;
   listOpenOrders: () => Order[];
@@ -27,7 +29,7 @@ export function createFakePaymentProvider(): FakePaymentProvider {
   const submittedOrders: Order[] = [];
   const refundedOrders: Order[] = [];
   let nextResult: FakeOrderResult | undefined;
-  let nextRefundResult: 'success' | 'timeout' = 'success';
+  let nextRefundResult: FakeRefundResult = 'success';
 
   const createOrder = (order: Order): FakeOrderResult => {
     const result = nextResult ?? buildFinalResult(order.orderId, 'success');
@@ -63,6 +65,7 @@ export function createFakePaymentProvider(): FakePaymentProvider {
       const result = nextRefundResult;
       nextRefundResult = 'success';
       if (result === 'timeout') return rejectWithTimeout(order);
+      if (result === 'failed') return Promise.resolve({ status: 'failed' });
       return Promise.resolve({ providerRefundId: order.orderId.replace('order_', 'refund_') });
     },
     verifyCallback: createGateway('http://localhost', FAKE_GATEWAY_SECRET).verifyMessage,

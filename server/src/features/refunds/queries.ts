@@ -15,6 +15,7 @@ export type RefundReference =
 const REFUND_COLUMNS = sql`
   refunds.id, entries.id AS "entryId", payments.id AS "paymentId", payments.order_id AS "orderId",
   payments.provider_txn_id AS "providerTxnId", payments.amount_paise AS "amountPaise", refunds.status,
+  refunds.refused_at IS NOT NULL AS "isRefusedByProvider",
   CASE
     WHEN entries.payment_id IS NULL THEN 'late_payment'
     WHEN entries.payment_id <> payments.id THEN 'duplicate_payment'
@@ -98,6 +99,17 @@ export async function markRefundProcessing(client: PoolClient, refundId: string,
     sql`
       UPDATE refunds SET status = 'processing', reconcile_at = ${addSeconds(now, PROVIDER_LEASE_SECONDS)}
       WHERE id = ${refundId}`,
+  );
+}
+
+export async function markRefundRefused(
+  client: PoolClient,
+  refundId: string,
+  refusedAt: Date,
+): Promise<void> {
+  await executeStatement(
+    client,
+    sql`UPDATE refunds SET status = 'pending', reconcile_at = NULL, refused_at = ${refusedAt} WHERE id = ${refundId}`,
   );
 }
 

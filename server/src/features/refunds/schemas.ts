@@ -12,7 +12,8 @@ export const refundSchema = z
     amountPaise: z.int(),
     status: z
       .enum(['pending', 'processing', 'refunded'])
-      .describe('processing from the provider call until the provider confirms it'),
+      .describe('processing from the provider call until the provider confirms or refuses it'),
+    isRefusedByProvider: z.boolean().describe('Only a bank transfer can finish the refund'),
     reason: z
       .enum(['rejected', 'withdrawn', 'cancelled', 'late_payment', 'duplicate_payment'])
       .describe('The status of the entry that the payment funded, or why it funded none'),

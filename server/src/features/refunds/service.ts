@@ -16,6 +16,7 @@ import {
   getRefundQueueSummary,
   listUnfinishedRefunds,
   markRefundProcessing,
+  markRefundRefused,
 } from './queries.js';
 import type { Refund, RefundQueue, RefundRequest } from './schemas.js';
 import { completeRefund } from './transitions.js';
@@ -47,10 +48,8 @@ export async function processRefund(
     const { entry, refund } = await lockRefund(client, refundId);
     if (refund.status === 'processing') throw new RequestError('refund_in_progress');
     if (refund.status === 'refunded') throw new RequestError('refund_already_processed');
-    // With payments off, a bank transfer is the only way left to return the money.
-    if (bankReference && !refund.ownerContact && dependencies.paymentProvider) {
-      throw new RequestError('refund_needs_provider', { field: 'bankReference' });
-    }
+    if (bankReference) assertBankTransferAllowed(dependencies, refund);
+    else assertNotRefused(refund);
 
     const now = clock.getCurrentTime();
     if (bankReference) await completeRefund(client, { entry, refund }, { bankReference }, now);
@@ -66,7 +65,20 @@ export async function processRefund(
   });
 
   if (paymentProvider) await submitRefund(dependencies, paymentProvider, refund);
-  return getRefund(pool, refundId);
+  const processedRefund = await getRefund(pool, refundId);
+  if (processedRefund.status === 'pending') assertNotRefused(processedRefund);
+  return processedRefund;
+}
+
+/** A deleted account's money goes back to the original payment method, unless the provider cannot return it. */
+function assertBankTransferAllowed({ paymentProvider }: Dependencies, refund: Refund): void {
+  if (!refund.ownerContact && paymentProvider && !refund.isRefusedByProvider) {
+    throw new RequestError('refund_needs_provider', { field: 'bankReference' });
+  }
+}
+
+function assertNotRefused(refund: Refund): void {
+  if (refund.isRefusedByProvider) throw new RequestError('refund_refused');
 }
 
 export async function reconcileProcessingRefunds(dependencies: Dependencies): Promise<void> {
@@ -82,15 +94,17 @@ async function submitRefund(
   paymentProvider: PaymentProvider,
   { id, orderId, amountPaise }: Refund,
 ): Promise<void> {
-  const reference = await paymentProvider
+  const result = await paymentProvider
     .refundOrder({ orderId, amountPaise })
     .catch((error: unknown) => logger.warn({ err: error, orderId }, 'Refund result is unknown'));
-  if (!reference) return;
+  if (!result) return;
 
   await runInTransaction(pool, async (client) => {
     const { entry, refund } = await lockRefund(client, id);
     if (refund.status === 'refunded') return;
-    await completeRefund(client, { entry, refund }, reference, clock.getCurrentTime());
+    const now = clock.getCurrentTime();
+    if ('providerRefundId' in result) await completeRefund(client, { entry, refund }, result, now);
+    else await markRefundRefused(client, id, now);
   });
 }
 

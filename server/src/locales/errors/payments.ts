@@ -32,6 +32,11 @@ export const paymentErrors = {
     en: 'This payment was already refunded',
     kn: 'ಈ ಮೊತ್ತವನ್ನು ಈಗಾಗಲೇ ಮರುಪಾವತಿಸಲಾಗಿದೆ',
   },
+  refund_refused: {
+    status: 409,
+    en: 'The payment service refused this refund. Transfer the money by bank and record the reference.',
+    kn: 'ಪಾವತಿ ಸೇವೆ ಈ ಮರುಪಾವತಿಯನ್ನು ನಿರಾಕರಿಸಿದೆ. ಬ್ಯಾಂಕ್ ಮೂಲಕ ಹಣ ವರ್ಗಾಯಿಸಿ, ಅದರ ಉಲ್ಲೇಖವನ್ನು ದಾಖಲಿಸಿ.',
+  },
   refund_needs_provider: {
     status: 409,
     en: 'This account was deleted, so the money must go back to the original payment method',

@@ -7,7 +7,7 @@ import { createPayment } from '../../../src/features/payments/service.js';
 import { recordOrderResult } from '../../../src/features/payments/settlement.js';
 import { getRefund } from '../../../src/features/refunds/queries.js';
 import { dependencies, pool } from '../context.js';
-import type { FakeOrderResult } from '../fakePaymentProvider.js';
+import type { FakeOrderResult, FakeRefundResult } from '../fakePaymentProvider.js';
 import { createSubmittedEntryFixture, type EntryFixtureOptions } from './entries.js';
 import { getSessionUser } from './users.js';
 
@@ -15,7 +15,7 @@ export function setNextPaymentResult(result: FakeOrderResult) {
   dependencies.paymentProvider.setNextResult(result);
 }
 
-export function setNextRefundResult(result: 'success' | 'timeout') {
+export function setNextRefundResult(result: FakeRefundResult) {
   dependencies.paymentProvider.setNextRefundResult(result);
 }
 

@@ -1,5 +1,5 @@
 import type { Pool, PoolClient, QueryConfig, QueryResultRow } from 'pg';
-import sql, { Sql } from 'sql-template-tag';
+import sql, { raw, Sql } from 'sql-template-tag';
 
 import { RequestError } from '../http/RequestError.js';
 
@@ -19,6 +19,12 @@ export function prepareStatement({ text, values }: Sql): QueryConfig {
   const name = statementNamesByText.get(text) ?? `statement_${statementNamesByText.size}`;
   statementNamesByText.set(text, name);
   return { name, text, values };
+}
+
+/** For a prepared statement. PostgreSQL plans one anew on every call while it can see an array's length. */
+export function buildArrayParameter(values: string[] | Buffer[], elementType: 'uuid' | 'bytea'): Sql {
+  const arrayType = raw(`${elementType}[]`);
+  return sql`(SELECT ${values}::${arrayType})::${arrayType}`;
 }
 
 function buildQueryConfig(statement: Statement): QueryConfig {

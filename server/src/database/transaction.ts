@@ -1,5 +1,9 @@
 import type { Pool, PoolClient } from 'pg';
 
+/**
+ * Statements that `runStatements` starts together, as in `Promise.all`, take one round trip and run in that order.
+ * Each member must send its statements before its first `await`, so that none can follow a rollback.
+ */
 export async function runInTransaction<Result>(
   pool: Pool,
   runStatements: (client: PoolClient) => Promise<Result>,

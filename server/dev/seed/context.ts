@@ -2,7 +2,7 @@ import { addDays, addMinutes, subDays } from 'date-fns';
 
 import type { SessionUser } from '../../src/authorization/sessionUser.js';
 import { findOrInsertUser, updateUser } from '../../src/features/account/queries.js';
-import { createSession, deleteSession, resumeSession } from '../../src/features/auth/sessions.js';
+import { createSession, deleteSession, resumeSessions } from '../../src/features/auth/sessions.js';
 import { insertRoleGrant, type ScopedRole } from '../../src/features/roles/queries.js';
 import { getAssociationDate } from '../../src/time/calendar.js';
 import type { FakeDependencies } from '../fakeDependencies.js';
@@ -46,7 +46,7 @@ export async function seedUser(
   await updateUser(pool, userId, { name });
   for (const role of roles) await insertRoleGrant(pool, userId, role);
 
-  const user = await resumeSession(pool, await createSession(pool, userId, now), now);
+  const [user] = await resumeSessions(pool, [await createSession(pool, userId, now)], now);
   if (!user) throw new Error(`Seed session was not found: userId=${userId}`);
   await deleteSession(pool, user.sessionId);
   return user;

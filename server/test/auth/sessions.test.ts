@@ -12,6 +12,20 @@ it('refuses an unknown token', async () => {
   expect(response.body.code).toBe('invalid_session');
 });
 
+it('gives each of several concurrent requests its own user', async () => {
+  const [firstUser, secondUser] = [await createUser(), await createUser()];
+  const sessions = [firstUser, { token: 'unknown' }, secondUser, firstUser];
+
+  const responses = await Promise.all(sessions.map((session) => createClient(session).get('/me')));
+
+  expect(responses.map(({ body }) => body.id ?? body.code)).toEqual([
+    firstUser.id,
+    'invalid_session',
+    secondUser.id,
+    firstUser.id,
+  ]);
+});
+
 it('expires a session after 90 idle days', async () => {
   const user = await createUser();
   clock.advanceMinutes(90 * MINUTES_PER_DAY);

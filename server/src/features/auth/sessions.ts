@@ -1,19 +1,22 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import { differenceInHours, subHours } from 'date-fns';
+import { subHours } from 'date-fns';
 import sql from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import {
+  buildArrayParameter,
   executeStatement,
   prepareStatement,
   type Queryable,
-  queryOptionalRow,
+  queryRows,
 } from '../../database/query.js';
 
 const MAX_IDLE_HOURS = 90 * 24;
 // last_used_at is written at most this often, so that a read request stays a read.
 const LAST_USE_RESOLUTION_HOURS = 1;
+
+type SessionRow = { tokenHash: Buffer; user: SessionUser; isUseRecorded: boolean };
 
 function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
@@ -34,37 +37,49 @@ export async function createSession(database: Queryable, userId: string, now: Da
   return token;
 }
 
-/** Returns the user of an unexpired session, and records the use. */
-export async function resumeSession(
+/** Returns the user of each token's session, or `undefined` where it is unknown or expired. Records the use. */
+export async function resumeSessions(
   database: Queryable,
-  token: string,
+  tokens: readonly string[],
   now: Date,
-): Promise<SessionUser | undefined> {
-  const session = await queryOptionalRow<SessionUser & { lastUsedAt: string }>(
+): Promise<(SessionUser | undefined)[]> {
+  const tokenHashes = tokens.map(hashToken);
+  const sessions = await listSessions(database, tokenHashes, now);
+  const sessionIds = sessions.filter(({ isUseRecorded }) => !isUseRecorded).map(({ user }) => user.sessionId);
+  if (sessionIds.length > 0) await updateLastUse(database, sessionIds, now);
+  return tokenHashes.map(
+    (tokenHash) => sessions.find((session) => session.tokenHash.equals(tokenHash))?.user,
+  );
+}
+
+function listSessions(database: Queryable, tokenHashes: Buffer[], now: Date): Promise<SessionRow[]> {
+  return queryRows<SessionRow>(
     database,
     prepareStatement(sql`
-      SELECT sessions.user_id AS id, sessions.id AS "sessionId", sessions.last_used_at AS "lastUsedAt", scopes.*
+      SELECT token_hash AS "tokenHash", to_json(session_users) AS user,
+        last_used_at > ${subHours(now, LAST_USE_RESOLUTION_HOURS)} AS "isUseRecorded"
       FROM sessions, LATERAL (
-        SELECT
+        SELECT sessions.user_id AS id, sessions.id AS "sessionId",
           count(*) FILTER (WHERE role = 'state_admin') > 0 AS "isStateAdmin",
-          coalesce(json_agg(clubs.id) FILTER (WHERE clubs.status = 'approved'), '[]') AS "adminClubIds",
-          coalesce(json_agg(role_grants.district_id) FILTER (WHERE role = 'district_official'), '[]')
+          coalesce(array_agg(clubs.id) FILTER (WHERE clubs.status = 'approved'), '{}') AS "adminClubIds",
+          coalesce(array_agg(role_grants.district_id) FILTER (WHERE role = 'district_official'), '{}')
             AS "officialDistrictIds"
         FROM role_grants LEFT JOIN clubs ON clubs.id = role_grants.club_id
         WHERE role_grants.user_id = sessions.user_id
-      ) AS scopes
-      WHERE token_hash = ${hashToken(token)} AND last_used_at > ${getSessionExpiryThreshold(now)}`),
+      ) AS session_users
+      WHERE token_hash = ANY(${buildArrayParameter(tokenHashes, 'bytea')})
+        AND last_used_at > ${getSessionExpiryThreshold(now)}`),
   );
-  if (!session) return undefined;
+}
 
-  const { lastUsedAt, ...user } = session;
-  if (differenceInHours(now, lastUsedAt) >= LAST_USE_RESOLUTION_HOURS) {
-    await executeStatement(
-      database,
-      sql`UPDATE sessions SET last_used_at = ${now} WHERE id = ${user.sessionId}`,
-    );
-  }
-  return user;
+/** Skips a session that another transaction is updating or deleting, so that no request waits for it. */
+async function updateLastUse(database: Queryable, sessionIds: string[], now: Date): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      UPDATE sessions SET last_used_at = ${now}
+      WHERE id IN (SELECT id FROM sessions WHERE id = ANY(${sessionIds}) FOR NO KEY UPDATE SKIP LOCKED)`,
+  );
 }
 
 export async function deleteSession(database: Queryable, sessionId: string): Promise<void> {

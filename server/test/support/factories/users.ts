@@ -1,5 +1,5 @@
 import { findOrInsertUser, updateUser } from '../../../src/features/account/queries.js';
-import { createSession, resumeSession } from '../../../src/features/auth/sessions.js';
+import { createSession, resumeSessions } from '../../../src/features/auth/sessions.js';
 import { insertRoleGrant, type ScopedRole } from '../../../src/features/roles/queries.js';
 import type { Language } from '../../../src/locales/language.js';
 import { clock, pool } from '../context.js';
@@ -39,5 +39,6 @@ export function createClubAdmin(club: { id: string }) {
 
 /** Returns the value of `req.user`, for calling a service directly. */
 export async function getSessionUser(user: { token: string }) {
-  return (await resumeSession(pool, user.token, clock.getCurrentTime()))!;
+  const [sessionUser] = await resumeSessions(pool, [user.token], clock.getCurrentTime());
+  return sessionUser!;
 }

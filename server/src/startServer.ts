@@ -8,7 +8,7 @@ import type { RequestHandler } from 'express';
 import type { Dependencies } from './dependencies.js';
 import { startSignalRelay } from './features/notifications/signalRelay.js';
 import { closeAllStreams } from './features/notifications/streams.js';
-import { createHttpApp } from './http/createHttpApp.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { scheduleJobs } from './jobs/scheduleJobs.js';
 
 const CONNECTION_SWEEP_INTERVAL_MS = 50;
@@ -28,7 +28,7 @@ export async function startServer(
   dependencies: Dependencies,
   { port, middleware = [] }: Options,
 ): Promise<RunningServer> {
-  const httpServer = createHttpApp(dependencies, middleware).listen(port);
+  const httpServer = createHttpServer(dependencies, middleware).listen(port);
   const sockets = trackSockets(httpServer);
   await once(httpServer, 'listening');
   const stopJobs = scheduleJobs(dependencies);

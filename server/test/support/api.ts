@@ -4,11 +4,11 @@ import { once } from 'node:events';
 import supertest from 'supertest';
 import { afterAll, beforeEach, expect } from 'vitest';
 
-import { createHttpApp } from '../../src/http/createHttpApp.js';
+import { createHttpServer } from '../../src/http/createHttpServer.js';
 import { OPERATIONS } from '../../src/http/operations.js';
 import { closeContext, dependencies, resetContext } from './context.js';
 
-export const httpServer = createHttpApp(dependencies).listen(0, '127.0.0.1');
+export const httpServer = createHttpServer(dependencies).listen(0, '127.0.0.1');
 await once(httpServer, 'listening');
 
 beforeEach(resetContext);

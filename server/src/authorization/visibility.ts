@@ -1,6 +1,7 @@
 /** SQL conditions for the rows that a user may read. Each refers to its table by the table's own name. */
 import sql, { type Sql } from 'sql-template-tag';
 
+import { buildInCondition } from '../database/filters.js';
 import type { SessionUser } from './sessionUser.js';
 
 export function buildClubVisibility(user: SessionUser): Sql {
@@ -8,13 +9,13 @@ export function buildClubVisibility(user: SessionUser): Sql {
   return sql`(
     clubs.status IN ('approved', 'suspended')
     OR clubs.applicant_user_id = ${user.id}
-    OR clubs.district_id = ANY(${user.officialDistrictIds})
+    OR ${buildOfficialCondition(user, sql`clubs.district_id`)}
   )`;
 }
 
 export function buildEventManageability(user: SessionUser): Sql {
   if (user.isStateAdmin) return sql`true`;
-  return sql`coalesce(events.district_id = ANY(${user.officialDistrictIds}), false)`;
+  return sql`coalesce(${buildOfficialCondition(user, sql`events.district_id`)}, false)`;
 }
 
 export function buildSkaterVisibility(user: SessionUser): Sql {
@@ -25,7 +26,7 @@ export function buildSkaterVisibility(user: SessionUser): Sql {
     OR EXISTS (
       SELECT FROM entries AS skater_entries
       JOIN events AS entered_events ON entered_events.id = skater_entries.event_id
-      WHERE skater_entries.skater_id = skaters.id AND entered_events.district_id = ANY(${user.officialDistrictIds})
+      WHERE skater_entries.skater_id = skaters.id AND ${buildOfficialCondition(user, sql`entered_events.district_id`)}
     )
   )`;
 }
@@ -42,7 +43,7 @@ export function buildEntryVisibility(user: SessionUser): Sql {
 
 export function buildCircularManageability(user: SessionUser): Sql {
   if (user.isStateAdmin) return sql`true`;
-  return sql`coalesce(circulars.district_id = ANY(${user.officialDistrictIds}), false)`;
+  return sql`coalesce(${buildOfficialCondition(user, sql`circulars.district_id`)}, false)`;
 }
 
 /** An entry of any status counts, so that a circular stays readable after its event is cancelled. */
@@ -67,7 +68,11 @@ export function buildCircularVisibility(user: SessionUser): Sql {
 /** True when `user` administers the club in `clubIdColumn`, or is an official of its district. */
 function buildClubStaffCondition(user: SessionUser, clubIdColumn: Sql): Sql {
   return sql`(
-    ${clubIdColumn} = ANY(${user.adminClubIds})
-    OR ${clubIdColumn} IN (SELECT id FROM clubs WHERE district_id = ANY(${user.officialDistrictIds}))
+    ${buildInCondition(clubIdColumn, user.adminClubIds)}
+    OR ${clubIdColumn} IN (SELECT id FROM clubs WHERE ${buildOfficialCondition(user, sql`district_id`)})
   )`;
+}
+
+function buildOfficialCondition(user: SessionUser, districtIdColumn: Sql): Sql {
+  return buildInCondition(districtIdColumn, user.officialDistrictIds);
 }

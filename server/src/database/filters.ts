@@ -1,4 +1,4 @@
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
 
 /** Returns `AND condition`, or nothing when the query parameter `value` is absent. */
 export function buildOptionalFilter(value: unknown, condition: Sql): Sql {
@@ -10,4 +10,9 @@ export function buildSearchFilter(search: string | undefined, expression: Sql): 
   if (!search) return empty;
   const pattern = `%${search.replace(/[\\%_]/g, '\\$&')}%`;
   return sql`AND ${expression} ILIKE ${pattern}`;
+}
+
+/** For the few IDs of a user's roles. The planner drops the condition, and its subquery, when there are none. */
+export function buildInCondition(column: Sql, ids: string[]): Sql {
+  return ids.length === 0 ? sql`false` : sql`${column} IN (${join(ids)})`;
 }

@@ -33,7 +33,7 @@ const ENTRY_SORT_KEY_EXPRESSION = sql`
   concat(to_char(events.start_date, 'YYYYMMDD'), events.id, lower(skaters.full_name)) COLLATE "C"`;
 
 function buildQueueScope(clubIdColumn: Sql, user: SessionUser, clubId: string | undefined): Sql {
-  return clubId ? sql`${clubIdColumn} = ${clubId}` : buildApproverCondition(clubIdColumn, user.id);
+  return clubId ? sql`${clubIdColumn} = ${clubId}` : buildApproverCondition(clubIdColumn, user);
 }
 
 export async function listPendingMemberships(
@@ -64,7 +64,8 @@ export async function listPendingEntries(
     database,
     prepareStatement(sql`
       WITH queue AS (
-        SELECT entries.id, events.title, events.start_date, skaters.full_name,
+        SELECT entries.id, entries.event_id, entries.skater_id, entries.club_id, entries.payment_id,
+          entries.category_codes, events.title, events.start_date, skaters.full_name,
           ${ENTRY_SORT_KEY_EXPRESSION} AS sort_key, count(*) OVER (PARTITION BY events.id) AS event_entry_count
         FROM entries JOIN events ON events.id = entries.event_id JOIN skaters ON skaters.id = entries.skater_id
         WHERE ${buildQueueScope(sql`entries.club_id`, user, clubId)} AND ${PENDING_ENTRY_CONDITION}
@@ -77,15 +78,14 @@ export async function listPendingEntries(
       )
       SELECT entries.id, entries.event_id AS "eventId", entries.skater_id AS "skaterId", entries.club_id AS "clubId",
         entries.payment_id IS NOT NULL AS "isPaid", ${ENTRY_CATEGORIES_EXPRESSION} AS categories,
-        page.title AS "eventTitle", page.start_date AS "startDate", page.full_name AS "skaterName",
-        page.event_entry_count AS "eventEntryCount", page.sort_key AS "sortKey",
+        entries.title AS "eventTitle", entries.start_date AS "startDate", entries.full_name AS "skaterName",
+        entries.event_entry_count AS "eventEntryCount", entries.sort_key AS "sortKey",
         skaters.id IS NOT NULL AS "isProfileVisible", skaters.dob, skaters.photo_file_id AS "photoFileId",
         ${HAS_DUPLICATE_EXPRESSION} AS "hasDuplicate"
-      FROM page
-      JOIN entries ON entries.id = page.id
+      FROM page AS entries
       LEFT JOIN skaters
         ON skaters.id = entries.skater_id AND skaters.deleted_at IS NULL AND ${buildSkaterVisibility(user)}
-      ORDER BY page.sort_key, page.id`),
+      ORDER BY entries.sort_key, entries.id`),
   );
   return buildPage(rows, limit, (entry) => entry.sortKey);
 }

@@ -13,7 +13,7 @@ export async function readWaitingCount({ pool }: Dependencies, user: SessionUser
 
   const [{ clubApplicationCount, clubWithoutAdminCount }, clubQueues, refundCount] = await Promise.all([
     getAssociationQueues(pool, user),
-    listClubQueues(pool, user.id),
+    listClubQueues(pool, user),
     user.isStateAdmin ? countUnfinishedRefunds(pool) : 0,
   ]);
   const requestCount = clubQueues.reduce((sum, queue) => sum + queue.membershipCount + queue.entryCount, 0);
@@ -25,7 +25,7 @@ export async function readOverview({ pool, clock }: Dependencies, user: SessionU
 
   const [associationQueues, clubQueues, { refundCount, totalPaise }, statistics] = await Promise.all([
     getAssociationQueues(pool, user),
-    listClubQueues(pool, user.id),
+    listClubQueues(pool, user),
     user.isStateAdmin ? getRefundQueueSummary(pool) : EMPTY_REFUND_QUEUE,
     getStatistics(pool, user, clock.getCurrentTime()),
   ]);

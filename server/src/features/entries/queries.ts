@@ -17,6 +17,7 @@ import type { Skater } from '../skaters/schemas.js';
 import type { Entry, EntryHistoryRow, EntryListQuery } from './schemas.js';
 import { ACTIVE_ENTRY_CONDITION } from './statuses.js';
 
+type EntryRow = Omit<Entry, 'refundStatus'>;
 type Entrant = Pick<Skater, 'fullName' | 'dob' | 'gender'> & Pick<Entry, 'categoryCodes'>;
 type NewEntryRow = Pick<
   Entry,
@@ -35,27 +36,29 @@ function buildInstantExpression(column: Sql): Sql {
   return sql`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-const ENTRY_PAYMENTS_EXPRESSION = sql`(
-  SELECT coalesce(
-    json_agg(
-      json_build_object(
-        'id', payments.id, 'reference', coalesce(payments.provider_txn_id, payments.order_id),
-        'amountPaise', payments.amount_paise, 'paidAt', ${buildInstantExpression(sql`payments.paid_at`)},
-        'refund', CASE WHEN refunds.id IS NOT NULL THEN json_build_object(
-          'status', CASE refunds.status WHEN 'refunded' THEN 'refunded' ELSE 'due' END,
-          'createdAt', ${buildInstantExpression(sql`refunds.created_at`)},
-          'refundedAt', ${buildInstantExpression(sql`refunds.refunded_at`)}
-        ) END
-      )
-      ORDER BY payments.attempt_number
-    ),
-    '[]'
-  )
-  FROM payments LEFT JOIN refunds ON refunds.payment_id = payments.id
-  WHERE payments.entry_id = entries.id AND payments.status IN ('success', 'refunded')
+const ENTRY_EVENT_EXPRESSION = sql`(
+  SELECT to_json(event) FROM (
+    SELECT events.title, events.venue, events.start_date AS "startDate", events.end_date AS "endDate",
+      ${buildInstantExpression(sql`events.reg_deadline`)} AS "regDeadline", events.status,
+      events.cancel_reason AS "cancelReason"
+  ) AS event
 )`;
 
-export const ENTRY_COLUMNS = sql`
+const ENTRY_PAYMENTS_EXPRESSION = sql`(
+  SELECT coalesce(json_agg(entry_payments), '[]') FROM (
+    SELECT payments.id, coalesce(provider_txn_id, order_id) AS reference, amount_paise AS "amountPaise",
+      ${buildInstantExpression(sql`paid_at`)} AS "paidAt",
+      CASE WHEN refunds.id IS NOT NULL THEN json_build_object(
+        'status', CASE refunds.status WHEN 'refunded' THEN 'refunded' ELSE 'due' END,
+        'createdAt', ${buildInstantExpression(sql`refunds.created_at`)},
+        'refundedAt', ${buildInstantExpression(sql`refunded_at`)}
+      ) END AS refund
+    FROM payments LEFT JOIN refunds ON refunds.payment_id = payments.id
+    WHERE entries.fee_paise > 0 AND entry_id = entries.id AND paid_at IS NOT NULL ORDER BY attempt_number
+  ) AS entry_payments
+)`;
+
+const ENTRY_COLUMNS = sql`
   entries.id, entries.event_id AS "eventId", entries.skater_id AS "skaterId", skaters.full_name AS "skaterName",
   skaters.registration_no AS "registrationNo", entries.club_id AS "clubId", clubs.name AS "clubName",
   entries.category_codes AS "categoryCodes", ${ENTRY_CATEGORIES_EXPRESSION} AS categories, entries.status,
@@ -63,22 +66,19 @@ export const ENTRY_COLUMNS = sql`
   entries.payment_deadline AS "paymentDeadline", entries.payment_id AS "paymentId",
   entries.created_by AS "createdBy", entries.decided_by AS "decidedBy", entries.created_at AS "createdAt",
   entries.updated_at AS "updatedAt", entries.chest_number AS "chestNumber", entries.checked_in_at AS "checkedInAt",
-  json_build_object(
-    'title', events.title, 'venue', events.venue, 'startDate', events.start_date, 'endDate', events.end_date,
-    'regDeadline', ${buildInstantExpression(sql`events.reg_deadline`)}, 'status', events.status,
-    'cancelReason', events.cancel_reason
-  ) AS event,
-  ${ENTRY_PAYMENTS_EXPRESSION} AS payments,
-  (
-    SELECT CASE bool_and(refunds.status = 'refunded') WHEN true THEN 'refunded' WHEN false THEN 'due' END
-    FROM payments JOIN refunds ON refunds.payment_id = payments.id WHERE payments.entry_id = entries.id
-  ) AS "refundStatus"`;
+  ${ENTRY_EVENT_EXPRESSION} AS event, ${ENTRY_PAYMENTS_EXPRESSION} AS payments`;
 
 export const ENTRY_TABLES = sql`
   entries
   JOIN events ON events.id = entries.event_id
   JOIN skaters ON skaters.id = entries.skater_id
   JOIN clubs ON clubs.id = entries.club_id`;
+
+function addRefundStatus<Row extends EntryRow>(row: Row): Row & Pick<Entry, 'refundStatus'> {
+  const refunds = row.payments.flatMap((payment) => payment.refund ?? []);
+  const refund = refunds.find(({ status }) => status === 'due') ?? refunds[0];
+  return { ...row, refundStatus: refund?.status ?? null };
+}
 
 export async function listEntries(
   database: Queryable,
@@ -90,7 +90,7 @@ export async function listEntries(
   const scopeCondition = skaterId
     ? sql`entries.skater_id = ${skaterId} AND ${buildEntryVisibility(user)}`
     : sql`entries.created_by = ${user.id}`;
-  const rows = await queryRows<Entry>(
+  const rows = await queryRows<EntryRow>(
     database,
     prepareStatement(sql`
       SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES}
@@ -100,27 +100,29 @@ export async function listEntries(
         ${buildOptionalFilter(cursor, sql`(entries.created_at, entries.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
       ORDER BY entries.created_at DESC, entries.id DESC LIMIT ${limit + 1}`),
   );
-  return buildPage(rows, limit, (entry) => entry.createdAt);
+  return buildPage(rows.map(addRefundStatus), limit, (entry) => entry.createdAt);
 }
 
-export function getEntry(database: Queryable, entryId: string): Promise<Entry> {
-  return queryRow<Entry>(
+export async function getEntry(database: Queryable, entryId: string): Promise<Entry> {
+  const row = await queryRow<EntryRow>(
     database,
     prepareStatement(sql`SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES} WHERE entries.id = ${entryId}`),
   );
+  return addRefundStatus(row);
 }
 
-export function getEntryWithVisibility(
+export async function getEntryWithVisibility(
   database: Queryable,
   user: SessionUser,
   entryId: string,
 ): Promise<Entry & { isVisible: boolean }> {
-  return queryRow(
+  const row = await queryRow<EntryRow & { isVisible: boolean }>(
     database,
-    sql`
+    prepareStatement(sql`
       SELECT ${ENTRY_COLUMNS}, ${buildEntryVisibility(user)} AS "isVisible" FROM ${ENTRY_TABLES}
-      WHERE entries.id = ${entryId}`,
+      WHERE entries.id = ${entryId}`),
   );
+  return addRefundStatus(row);
 }
 
 export function listEntryHistory(database: Queryable, entryId: string): Promise<EntryHistoryRow[]> {
@@ -136,8 +138,8 @@ export function listActiveEntriesOfSkaters(
   database: Queryable,
   skaterIds: string[],
   eventId?: string,
-): Promise<Entry[]> {
-  return queryRows<Entry>(
+): Promise<EntryRow[]> {
+  return queryRows<EntryRow>(
     database,
     sql`
       SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES}

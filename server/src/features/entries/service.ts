@@ -9,7 +9,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { type EventRow, getEvent } from '../events/queries.js';
 import type { EntryCategory } from '../events/schemas.js';
-import { lockSkater } from '../skaters/queries.js';
+import { getSkater, lockSkaters } from '../skaters/queries.js';
 import { evaluateEligibility, isBeforeDeadline } from './eligibility.js';
 import { expireOverdueEntries } from './expiry.js';
 import { lockActiveEntriesOfSkater, lockEntry } from './locking.js';
@@ -28,12 +28,16 @@ export function createEntry(
   const { id, eventId, skaterId } = newEntry;
 
   return runInTransaction(pool, async (client) => {
-    const skater = await lockSkater(client, skaterId);
+    // One round trip. PostgreSQL runs the statements in this order, so the reads follow their locks.
+    const [, , , skater, event, activeEntries] = await Promise.all([
+      lockSkaters(client, [skaterId]),
+      assertNotCreated(client, 'entries', id),
+      lockEventsShared(client, [eventId]),
+      getSkater(client, skaterId),
+      getEvent(client, eventId),
+      lockActiveEntriesOfSkater(client, skaterId, eventId),
+    ]);
     assertSkaterOwner(user, skater.ownerUserId);
-    await assertNotCreated(client, 'entries', id);
-    await lockEventsShared(client, [eventId]);
-    const event = await getEvent(client, eventId);
-    const activeEntries = await lockActiveEntriesOfSkater(client, skaterId, eventId);
 
     const now = clock.getCurrentTime();
     const expiredEntries = await expireOverdueEntries(client, activeEntries, now);
@@ -48,21 +52,24 @@ export function createEntry(
 
     const hasFee = event.feeInr > 0;
     const status = hasFee ? 'pending_payment' : 'pending_club';
-    await insertEntry(client, {
-      ...newEntry,
-      clubId: skater.clubId,
-      status,
-      feePaise: event.feeInr,
-      paymentDeadline: hasFee ? addMinutes(now, PAYMENT_WINDOW_MINUTES) : null,
-      createdBy: user.id,
-      createdAt: now,
-    });
-    await recordStatusChange(
-      client,
-      [{ id, skaterId, clubId: skater.clubId, ownerUserId: user.id, eventTitle: event.title }],
-      { status, actorId: user.id, changedAt: now },
-    );
-    return getEntry(client, id);
+    const [, , entry] = await Promise.all([
+      insertEntry(client, {
+        ...newEntry,
+        clubId: skater.clubId,
+        status,
+        feePaise: event.feeInr,
+        paymentDeadline: hasFee ? addMinutes(now, PAYMENT_WINDOW_MINUTES) : null,
+        createdBy: user.id,
+        createdAt: now,
+      }),
+      recordStatusChange(
+        client,
+        [{ id, skaterId, clubId: skater.clubId, ownerUserId: user.id, eventTitle: event.title }],
+        { status, actorId: user.id, changedAt: now },
+      ),
+      getEntry(client, id),
+    ]);
+    return entry;
   });
 }
 

@@ -47,16 +47,12 @@ export async function recordStatusChange(
   entries: EntryReference[],
   change: StatusChange,
 ): Promise<void> {
-  await insertHistoryRows(
-    client,
-    entries.map((entry) => entry.id),
-    change,
-  );
-  await insertNotifications(
-    client,
-    entries.flatMap((entry) => buildNotifications(entry, change)),
-    change.changedAt,
-  );
+  const entryIds = entries.map((entry) => entry.id);
+  const notifications = entries.flatMap((entry) => buildNotifications(entry, change));
+  await Promise.all([
+    insertHistoryRows(client, entryIds, change),
+    insertNotifications(client, notifications, change.changedAt),
+  ]);
 }
 
 function buildNotifications(

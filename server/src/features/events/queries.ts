@@ -42,16 +42,10 @@ const EVENT_SUMMARY_COLUMNS = sql`
 /** A JSON array of the `event_categories` rows that match `condition`, as `EntryCategory` objects. */
 export function buildCategoriesExpression(condition: Sql): Sql {
   return sql`(
-    SELECT coalesce(
-      json_agg(
-        json_build_object(
-          'code', code, 'name', name, 'discipline', discipline, 'minAge', min_age, 'maxAge', max_age, 'gender', gender
-        )
-        ORDER BY sort_index
-      ),
-      '[]'
-    )
-    FROM event_categories WHERE ${condition}
+    SELECT coalesce(json_agg(categories), '[]') FROM (
+      SELECT code, name, discipline, min_age AS "minAge", max_age AS "maxAge", gender FROM event_categories
+      WHERE ${condition} ORDER BY sort_index
+    ) AS categories
   )`;
 }
 

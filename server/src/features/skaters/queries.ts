@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildSkaterVisibility } from '../../authorization/visibility.js';
 import {
+  buildArrayParameter,
   executeStatement,
   prepareStatement,
   type Queryable,
@@ -72,7 +73,9 @@ export function getSkater(database: Queryable, skaterId: string): Promise<Skater
 export async function lockSkaters(client: PoolClient, skaterIds: string[]): Promise<void> {
   await executeStatement(
     client,
-    prepareStatement(sql`SELECT FROM skaters WHERE id = ANY(${skaterIds}) ORDER BY id FOR NO KEY UPDATE`),
+    prepareStatement(
+      sql`SELECT FROM skaters WHERE id = ANY(${buildArrayParameter(skaterIds, 'uuid')}) ORDER BY id FOR NO KEY UPDATE`,
+    ),
   );
 }
 

@@ -12,7 +12,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         paragraphs: [
           'About you: your name, your mobile number or e-mail address, your roles, language and notification choices, and a token that lets us send notifications to your phone.',
           'About each skater: name, date of birth, gender, disciplines, district, club and registration number. A photo and an ID number are optional. The ID number is stored encrypted.',
-          'About events: entries, the club’s decisions and reasons, payments, refunds and the notifications we sent you. Rollbook never sees your card, UPI or bank sign-in details.',
+          'About events: entries, the club’s decisions and reasons, chest numbers, check-in times, payments, refunds and the notifications we sent you. Rollbook never sees your card, UPI or bank sign-in details.',
         ],
       },
       {
@@ -51,7 +51,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
       {
         heading: 'Deleting your details',
         paragraphs: [
-          'We keep your details until you delete your account, which you can do in Profile. Deleting one skater hides the profile and keeps its entry history.',
+          'We keep your details until you delete your account, which you can do in Profile. Deleting one skater erases their photo and ID number and hides the profile. Their name, date of birth and gender stay with their entry history.',
           'Deleting your account removes your name and contacts, and your skaters’ names, dates of birth, genders, photos, ID numbers and registration numbers. Entries, payments and refunds stay without names. The association’s backups hold a copy until they are replaced.',
         ],
       },
@@ -70,19 +70,19 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         paragraphs: [
           'ನಿಮ್ಮ ಬಗ್ಗೆ: ಹೆಸರು, ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಅಥವಾ ಇ-ಮೇಲ್ ವಿಳಾಸ, ಪಾತ್ರಗಳು, ಭಾಷೆ ಮತ್ತು ಅಧಿಸೂಚನೆಯ ಆಯ್ಕೆಗಳು, ಹಾಗೂ ನಿಮ್ಮ ಫೋನ್‌ಗೆ ಅಧಿಸೂಚನೆ ಕಳುಹಿಸಲು ಬೇಕಾದ ಟೋಕನ್.',
           'ಪ್ರತಿ ಸ್ಕೇಟರ್ ಬಗ್ಗೆ: ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಲಿಂಗ, ಪ್ರಕಾರಗಳು, ಜಿಲ್ಲೆ, ಕ್ಲಬ್ ಮತ್ತು ನೋಂದಣಿ ಸಂಖ್ಯೆ. ಫೋಟೋ ಮತ್ತು ಗುರುತಿನ ಸಂಖ್ಯೆ ಕಡ್ಡಾಯವಲ್ಲ. ಗುರುತಿನ ಸಂಖ್ಯೆಯನ್ನು ಎನ್‌ಕ್ರಿಪ್ಟ್ ಮಾಡಿ ಇಡಲಾಗುತ್ತದೆ.',
-          'ಸ್ಪರ್ಧೆಗಳ ಬಗ್ಗೆ: ನೋಂದಣಿಗಳು, ಕ್ಲಬ್‌ನ ನಿರ್ಧಾರಗಳು ಮತ್ತು ಕಾರಣಗಳು, ಪಾವತಿಗಳು, ಮರುಪಾವತಿಗಳು ಹಾಗೂ ನಿಮಗೆ ಕಳುಹಿಸಿದ ಅಧಿಸೂಚನೆಗಳು. ನಿಮ್ಮ ಕಾರ್ಡ್, UPI ಅಥವಾ ಬ್ಯಾಂಕ್ ಸೈನ್ ಇನ್ ವಿವರಗಳು Rollbook ಗೆ ಎಂದಿಗೂ ತಲುಪುವುದಿಲ್ಲ.',
+          'ಸ್ಪರ್ಧೆಗಳ ಬಗ್ಗೆ: ನೋಂದಣಿಗಳು, ಕ್ಲಬ್‌ನ ನಿರ್ಧಾರಗಳು ಮತ್ತು ಕಾರಣಗಳು, ಚೆಸ್ಟ್ ಸಂಖ್ಯೆಗಳು, ಹಾಜರಾತಿಯ ಸಮಯ, ಪಾವತಿಗಳು, ಮರುಪಾವತಿಗಳು ಹಾಗೂ ನಿಮಗೆ ಕಳುಹಿಸಿದ ಅಧಿಸೂಚನೆಗಳು. ನಿಮ್ಮ ಕಾರ್ಡ್, UPI ಅಥವಾ ಬ್ಯಾಂಕ್ ಸೈನ್ ಇನ್ ವಿವರಗಳು Rollbook ಗೆ ಎಂದಿಗೂ ತಲುಪುವುದಿಲ್ಲ.',
         ],
       },
       {
         heading: 'ಏಕೆ ಇಟ್ಟುಕೊಳ್ಳುತ್ತೇವೆ',
         paragraphs: [
-          'ನಿಮ್ಮನ್ನು ಸೈನ್ ಇನ್ ಮಾಡಲು, ಸದಸ್ಯತ್ವ ಮತ್ತು ವಯೋಮಿತಿ ಪರಿಶೀಲಿಸಲು, ನೋಂದಣಿ ಮತ್ತು ಶುಲ್ಕ ಪಡೆಯಲು, ಮರುಪಾವತಿ ಮಾಡಲು, ಹಾಗೂ ನಿರ್ಧಾರಗಳು, ಸ್ಪರ್ಧೆಗಳು ಮತ್ತು ಸುತ್ತೋಲೆಗಳ ಬಗ್ಗೆ ತಿಳಿಸಲು.',
+          'ನೀವು ಸೈನ್ ಇನ್ ಆಗಲು, ಸದಸ್ಯತ್ವ ಮತ್ತು ವಯೋಮಿತಿ ಪರಿಶೀಲಿಸಲು, ನೋಂದಣಿ ಮತ್ತು ಶುಲ್ಕ ಪಡೆಯಲು, ಮರುಪಾವತಿ ಮಾಡಲು, ಹಾಗೂ ನಿರ್ಧಾರಗಳು, ಸ್ಪರ್ಧೆಗಳು ಮತ್ತು ಸುತ್ತೋಲೆಗಳ ಬಗ್ಗೆ ತಿಳಿಸಲು.',
         ],
       },
       {
         heading: 'ಮಕ್ಕಳು',
         paragraphs: [
-          '18 ವರ್ಷದೊಳಗಿನ ಸ್ಕೇಟರ್ ಅನ್ನು ಪೋಷಕರು ಸೇರಿಸುತ್ತಾರೆ. ಅವರು ಒಪ್ಪಿಗೆ ನೀಡಿದ ಸಮಯವನ್ನು ನಾವು ದಾಖಲಿಸುತ್ತೇವೆ. ಪೋಷಕರು ಮಗುವಿನ ಪ್ರೊಫೈಲ್ ಅನ್ನು ಆ್ಯಪ್‌ನಲ್ಲಿ ತಿದ್ದಬಹುದು ಅಥವಾ ಅಳಿಸಬಹುದು.',
+          '18 ವರ್ಷದೊಳಗಿನ ಸ್ಕೇಟರ್‌ಗಳನ್ನು ಪೋಷಕರು ಸೇರಿಸುತ್ತಾರೆ. ಅವರು ಒಪ್ಪಿಗೆ ನೀಡಿದ ಸಮಯವನ್ನು ನಾವು ದಾಖಲಿಸುತ್ತೇವೆ. ಪೋಷಕರು ಮಗುವಿನ ಪ್ರೊಫೈಲ್ ಅನ್ನು ಆ್ಯಪ್‌ನಲ್ಲಿ ತಿದ್ದಬಹುದು ಅಥವಾ ಅಳಿಸಬಹುದು.',
         ],
       },
       {
@@ -109,7 +109,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
       {
         heading: 'ನಿಮ್ಮ ವಿವರಗಳನ್ನು ಅಳಿಸುವುದು',
         paragraphs: [
-          'ನೀವು ಖಾತೆಯನ್ನು ಅಳಿಸುವವರೆಗೆ ನಿಮ್ಮ ವಿವರಗಳನ್ನು ಇಟ್ಟುಕೊಳ್ಳುತ್ತೇವೆ. ಖಾತೆಯನ್ನು ಪ್ರೊಫೈಲ್‌ನಲ್ಲಿ ಅಳಿಸಬಹುದು. ಒಬ್ಬ ಸ್ಕೇಟರ್ ಅನ್ನು ಅಳಿಸಿದರೆ ಆ ಪ್ರೊಫೈಲ್ ಮರೆಯಾಗುತ್ತದೆ; ನೋಂದಣಿಗಳ ಇತಿಹಾಸ ಉಳಿಯುತ್ತದೆ.',
+          'ನೀವು ಖಾತೆಯನ್ನು ಅಳಿಸುವವರೆಗೆ ನಿಮ್ಮ ವಿವರಗಳನ್ನು ಇಟ್ಟುಕೊಳ್ಳುತ್ತೇವೆ. ಖಾತೆಯನ್ನು ಪ್ರೊಫೈಲ್‌ನಲ್ಲಿ ಅಳಿಸಬಹುದು. ಒಬ್ಬ ಸ್ಕೇಟರ್‌ನ ಪ್ರೊಫೈಲ್ ಅಳಿಸಿದರೆ ಅದು ಮರೆಯಾಗುತ್ತದೆ, ಫೋಟೋ ಮತ್ತು ಗುರುತಿನ ಸಂಖ್ಯೆ ಅಳಿಸಿಹೋಗುತ್ತವೆ. ಅವರ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ ಮತ್ತು ಲಿಂಗ ನೋಂದಣಿಗಳ ಇತಿಹಾಸದೊಂದಿಗೆ ಉಳಿಯುತ್ತವೆ.',
           'ಖಾತೆಯನ್ನು ಅಳಿಸಿದರೆ ನಿಮ್ಮ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕಗಳು ಹಾಗೂ ನಿಮ್ಮ ಸ್ಕೇಟರ್‌ಗಳ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಲಿಂಗ, ಫೋಟೋ, ಗುರುತಿನ ಸಂಖ್ಯೆ ಮತ್ತು ನೋಂದಣಿ ಸಂಖ್ಯೆ ಅಳಿಸಿಹೋಗುತ್ತವೆ. ನೋಂದಣಿಗಳು, ಪಾವತಿಗಳು ಮತ್ತು ಮರುಪಾವತಿಗಳು ಹೆಸರಿಲ್ಲದೆ ಉಳಿಯುತ್ತವೆ. ಸಂಸ್ಥೆಯ ಬ್ಯಾಕಪ್‌ಗಳು ಬದಲಾಗುವವರೆಗೆ ಅವುಗಳಲ್ಲಿ ಒಂದು ಪ್ರತಿ ಇರುತ್ತದೆ.',
         ],
       },

@@ -7,7 +7,7 @@ export const entryErrors = {
   membership_pending: {
     status: 409,
     en: 'Waiting for the club to approve membership',
-    kn: 'ಕ್ಲಬ್‌ನ ಸದಸ್ಯತ್ವ ಅನುಮೋದನೆಗೆ ಕಾಯುತ್ತಿದೆ',
+    kn: 'ಸದಸ್ಯತ್ವಕ್ಕೆ ಕ್ಲಬ್‌ನ ಅನುಮೋದನೆ ಬಾಕಿ ಇದೆ',
   },
   club_suspended: {
     status: 409,
@@ -22,9 +22,9 @@ export const entryErrors = {
   category_not_eligible: {
     status: 409,
     en: 'This skater cannot enter one of the chosen categories',
-    kn: 'ಆರಿಸಿದ ಒಂದು ವಿಭಾಗಕ್ಕೆ ಈ ಸ್ಕೇಟರ್ ಅರ್ಹರಲ್ಲ',
+    kn: 'ಆರಿಸಿದ ವಿಭಾಗಗಳಲ್ಲಿ ಒಂದಕ್ಕೆ ಈ ಸ್ಕೇಟರ್ ಅರ್ಹರಲ್ಲ',
   },
-  too_many_categories: { status: 409, en: 'Choose no more than {limit}', kn: 'ಗರಿಷ್ಠ {limit} ಆರಿಸಿ' },
+  too_many_categories: { status: 409, en: 'Choose no more than {limit}', kn: 'ಗರಿಷ್ಠ {limit} ವಿಭಾಗ ಆರಿಸಿ' },
   fee_changed: {
     status: 409,
     en: 'The fee has changed. Check the new fee and try again.',

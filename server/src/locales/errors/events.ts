@@ -14,12 +14,12 @@ export const eventErrors = {
   end_before_start: {
     status: 400,
     en: 'The last day cannot be before the first day',
-    kn: 'ಕೊನೆಯ ದಿನ ಮೊದಲ ದಿನಕ್ಕಿಂತ ಮುಂಚೆ ಇರಬಾರದು',
+    kn: 'ಮುಕ್ತಾಯದ ದಿನ ಆರಂಭದ ದಿನಕ್ಕಿಂತ ಮುಂಚೆ ಇರಬಾರದು',
   },
   deadline_after_event: {
     status: 400,
     en: 'Entries must close by the last day of the event',
-    kn: 'ಸ್ಪರ್ಧೆಯ ಕೊನೆಯ ದಿನದೊಳಗೆ ನೋಂದಣಿ ಮುಗಿಯಬೇಕು',
+    kn: 'ಸ್ಪರ್ಧೆಯ ಮುಕ್ತಾಯದ ದಿನದೊಳಗೆ ನೋಂದಣಿ ಮುಗಿಯಬೇಕು',
   },
   event_needs_category: { status: 409, en: 'Add at least one category', kn: 'ಕನಿಷ್ಠ ಒಂದು ವಿಭಾಗ ಸೇರಿಸಿ' },
   event_needs_future_deadline: {

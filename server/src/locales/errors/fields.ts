@@ -2,7 +2,7 @@ import type { ErrorDefinition } from './definition.js';
 
 export const fieldErrors = {
   field_required: { status: 400, en: 'This is required', kn: 'ಇದು ಕಡ್ಡಾಯ' },
-  field_invalid: { status: 400, en: 'This value is not valid', kn: 'ಈ ಮೌಲ್ಯ ಸರಿಯಿಲ್ಲ' },
+  field_invalid: { status: 400, en: 'This value is not valid', kn: 'ಈ ಮಾಹಿತಿ ಸರಿಯಿಲ್ಲ' },
   field_too_small: { status: 400, en: 'The minimum is {limit}', kn: 'ಕನಿಷ್ಠ ಮಿತಿ {limit}' },
   field_too_large: { status: 400, en: 'The limit is {limit}', kn: 'ಗರಿಷ್ಠ ಮಿತಿ {limit}' },
   text_length: {

@@ -30,7 +30,7 @@ export const paymentErrors = {
   refund_already_processed: {
     status: 409,
     en: 'This payment was already refunded',
-    kn: 'ಈ ಮೊತ್ತವನ್ನು ಈಗಾಗಲೇ ಮರುಪಾವತಿಸಲಾಗಿದೆ',
+    kn: 'ಈ ಮೊತ್ತ ಈಗಾಗಲೇ ಮರುಪಾವತಿಯಾಗಿದೆ',
   },
   refund_refused: {
     status: 409,

@@ -35,6 +35,6 @@ export const associationNotifications = {
     topic: 'approvals',
     targetType: 'user',
     en: { title: 'You have a new role', body: 'Open Manage to see what you can now do.' },
-    kn: { title: 'ನಿಮಗೆ ಹೊಸ ಪಾತ್ರ ನೀಡಲಾಗಿದೆ', body: 'ನೀವು ಈಗ ಏನು ಮಾಡಬಹುದು ಎಂದು ನೋಡಲು ನಿರ್ವಹಣೆ ತೆರೆಯಿರಿ.' },
+    kn: { title: 'ನಿಮಗೆ ಹೊಸ ಪಾತ್ರ ನೀಡಲಾಗಿದೆ', body: 'ನೀವು ಈಗ ಏನು ಮಾಡಬಹುದು ಎಂದು ನೋಡಲು “ನಿರ್ವಹಣೆ” ತೆರೆಯಿರಿ.' },
   },
 } satisfies Record<string, NotificationDefinition>;

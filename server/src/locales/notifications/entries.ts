@@ -34,7 +34,7 @@ export const entryNotifications = {
   entry_withdrawn: {
     topic: 'skaters',
     targetType: 'entry',
-    en: { title: 'Entry withdrawn', body: '{skaterName} is withdrawn from {eventTitle}.' },
+    en: { title: 'Entry withdrawn', body: '{skaterName}’s entry for {eventTitle} was withdrawn.' },
     kn: { title: 'ನೋಂದಣಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ', body: '{eventTitle} ಸ್ಪರ್ಧೆಯಿಂದ {skaterName} ಅವರ ನೋಂದಣಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ.' },
   },
   entry_cancelled: {
@@ -42,9 +42,12 @@ export const entryNotifications = {
     targetType: 'entry',
     en: {
       title: 'Event cancelled',
-      body: '{eventTitle} is cancelled, and with it {skaterName}’s entry: {reason}',
+      body: '{eventTitle} was cancelled, so {skaterName}’s entry is cancelled too. Reason: {reason}',
     },
-    kn: { title: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ', body: '{eventTitle} ರದ್ದಾಗಿದೆ, {skaterName} ಅವರ ನೋಂದಣಿಯೂ ರದ್ದಾಗಿದೆ: {reason}' },
+    kn: {
+      title: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ',
+      body: '{eventTitle} ರದ್ದಾಗಿರುವುದರಿಂದ {skaterName} ಅವರ ನೋಂದಣಿಯೂ ರದ್ದಾಗಿದೆ. ಕಾರಣ: {reason}',
+    },
   },
   entry_payment_expired: {
     topic: 'skaters',
@@ -60,7 +63,7 @@ export const entryNotifications = {
     targetType: 'entry',
     en: {
       title: 'Not approved before the event',
-      body: 'The club did not decide {skaterName}’s entry for {eventTitle} in time.',
+      body: 'The club did not approve {skaterName}’s entry for {eventTitle} in time.',
     },
     kn: {
       title: 'ಸ್ಪರ್ಧೆಗೆ ಮುನ್ನ ಅನುಮೋದನೆ ಆಗಲಿಲ್ಲ',

@@ -28,7 +28,7 @@ export const membershipNotifications = {
     en: { title: 'Removed from the club', body: '{clubName} removed {skaterName} from its roster: {reason}' },
     kn: {
       title: 'ಕ್ಲಬ್‌ನಿಂದ ತೆಗೆದುಹಾಕಲಾಗಿದೆ',
-      body: '{skaterName} ಅವರನ್ನು {clubName} ಸದಸ್ಯರ ಪಟ್ಟಿಯಿಂದ ತೆಗೆದುಹಾಕಿದೆ: {reason}',
+      body: '{skaterName} ಅವರನ್ನು {clubName} ಸದಸ್ಯರ ಪಟ್ಟಿಯಿಂದ ತೆಗೆದುಹಾಕಲಾಗಿದೆ: {reason}',
     },
   },
 } satisfies Record<string, NotificationDefinition>;

@@ -10,7 +10,7 @@ export const paymentNotifications = {
     },
     kn: {
       title: 'ಮರುಪಾವತಿ ಬಾಕಿ',
-      body: 'ನಿಮ್ಮ {amount} ಪಾವತಿಯನ್ನು {eventTitle} ಸ್ಪರ್ಧೆಯ {skaterName} ಅವರ ನೋಂದಣಿಗೆ ಬಳಸಲು ಆಗಲಿಲ್ಲ. ಅದನ್ನು ಮರುಪಾವತಿಸಲಾಗುವುದು.',
+      body: 'ನಿಮ್ಮ {amount} ಪಾವತಿಯನ್ನು {skaterName} ಅವರ {eventTitle} ನೋಂದಣಿಗೆ ಬಳಸಲು ಆಗಲಿಲ್ಲ. ಅದನ್ನು ಮರುಪಾವತಿಸಲಾಗುವುದು.',
     },
   },
   refund_completed: {
@@ -18,8 +18,8 @@ export const paymentNotifications = {
     targetType: 'entry',
     en: { title: 'Refunded', body: '{amount} was refunded for {skaterName}’s entry for {eventTitle}.' },
     kn: {
-      title: 'ಮರುಪಾವತಿ ಆಗಿದೆ',
-      body: '{eventTitle} ಸ್ಪರ್ಧೆಯ {skaterName} ಅವರ ನೋಂದಣಿಯ {amount} ಮರುಪಾವತಿಸಲಾಗಿದೆ.',
+      title: 'ಮರುಪಾವತಿಯಾಗಿದೆ',
+      body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ {skaterName} ಅವರ ಪರವಾಗಿ ಪಾವತಿಸಿದ {amount} ಮರುಪಾವತಿಯಾಗಿದೆ.',
     },
   },
 } satisfies Record<string, NotificationDefinition>;

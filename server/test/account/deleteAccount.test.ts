@@ -7,13 +7,16 @@ import {
   createConfirmedEntryFixture,
   createEvent,
   createMembershipFixture,
+  createOpenOrderFixture,
   createPaidEntryFixture,
   createSkater,
   createStateAdmin,
   createSubmittedEntryFixture,
   createUser,
+  settleOpenOrders,
   submitEntry,
 } from '../support/factories/index.js';
+import { getStoredStatuses } from '../support/storedPayments.js';
 
 const PARENT = { name: 'Lakshmi Rao', phone: '+918123456789', email: 'lakshmi@example.org' };
 const ID_NUMBER = '234567890123';
@@ -81,7 +84,7 @@ async function createFamilyFixture() {
 }
 
 describe('personal fields', () => {
-  it.each(['Lakshmi', 'Ananya', 'ಅರ್ಜುನ್', 'Meera', '8123456789', PARENT.email, DOB])(
+  it.each(['Lakshmi', 'Ananya', 'ಅರ್ಜುನ್', 'Meera', '8123456789', PARENT.email, DOB, 'RB-000002'])(
     'leaves %s in no table',
     async (text) => {
       const { owner } = await createFamilyFixture();
@@ -171,6 +174,34 @@ describe('entries', () => {
     const { body: refunds } = await createClient(await createStateAdmin()).get('/refunds');
     expect(refunds.items).toMatchObject([{ entryId: entry.id, amountPaise: 75_000 }]);
   });
+
+  it('queues the refund of a payment that succeeds after the deletion', async () => {
+    const { owner, entry } = await createOpenOrderFixture();
+    await deleteAccount(owner);
+
+    await settleOpenOrders('success');
+
+    expect(await getStoredStatuses(entry)).toEqual({
+      entry: 'withdrawn',
+      payments: ['success'],
+      refunds: ['pending'],
+    });
+  });
+
+  it.each(['entries', 'entries.csv', 'entry-summary', 'start-list', 'check-in-list'])(
+    'still serves the event’s %s, without the skater’s name',
+    async (resourceName) => {
+      const { owner, skater, event } = await createConfirmedEntryFixture();
+      clock.setCurrentTime(event.regDeadline);
+      await deleteAccount(owner);
+
+      const response = await createClient(await createStateAdmin()).get(
+        `/events/${event.id}/${resourceName}`,
+      );
+
+      expect(response).toMatchObject({ status: 200, text: expect.not.stringContaining(skater.fullName) });
+    },
+  );
 
   it('keeps a confirmed entry after its deadline', async () => {
     const { owner, clubAdmin, event, entry } = await createConfirmedEntryFixture();

@@ -50,7 +50,7 @@ it('sends no reminder for a request that is less than 12 hours old', async () =>
   expect(await listReminderTypes(clubAdmin)).toEqual([]);
 });
 
-it('sends no reminder when nothing waits', async () => {
+it('sends no reminder when no request is pending', async () => {
   const { clubAdmin } = await createConfirmedEntryFixture();
 
   await runJobAt(NEXT_MORNING);

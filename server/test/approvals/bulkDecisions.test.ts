@@ -10,10 +10,8 @@ import {
   createMemberEntry,
   createPendingMember,
 } from '../support/factories/index.js';
+import { APPROVAL, REJECTION } from '../support/requests.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
-
-const APPROVAL = { decision: 'approve' };
-const REJECTION = { decision: 'reject', reason: 'Not training with us' };
 
 async function createMembershipRequest(club) {
   const { membershipRequestId, owner } = await createPendingMember(club);

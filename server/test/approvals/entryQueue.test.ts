@@ -69,7 +69,7 @@ it('orders the pages by event date and then by name', async () => {
   expect(names).toEqual(['charvi', 'Dhruv', 'ಕಿರಣ್', 'Ananya']);
 });
 
-it('keeps apart the entries of two events on one date', async () => {
+it('groups by event the entries of two events on one date', async () => {
   const { club, clubAdmin } = await createClubFixture();
   for (const event of [await createEvent(), await createEvent()]) {
     await createMemberEntry(club, event, { fullName: 'Ananya' });

@@ -12,17 +12,11 @@ import {
   createStateAdmin,
   createUser,
 } from '../support/factories/index.js';
+import { suspendClubAsStateAdmin } from '../support/requests.js';
 
 async function createRequests(club) {
   await createPendingMember(club);
   await createMemberEntry(club, await createEvent());
-}
-
-async function suspendClub(club) {
-  await createClient(await createStateAdmin())
-    .post(`/clubs/${club.id}/suspend`)
-    .send({ reason: 'Affiliation fee unpaid' })
-    .expect(200);
 }
 
 describe.each(['/membership-requests', '/entry-requests'])('GET %s', (path) => {
@@ -38,7 +32,7 @@ describe.each(['/membership-requests', '/entry-requests'])('GET %s', (path) => {
   it('gives the state admin the requests of a suspended club', async () => {
     const { club } = await createClubFixture();
     await createRequests(club);
-    await suspendClub(club);
+    await suspendClubAsStateAdmin(club);
 
     const response = await createClient(await createStateAdmin()).get(path);
 
@@ -56,7 +50,7 @@ describe.each(['/membership-requests', '/entry-requests'])('GET %s', (path) => {
 
   it('refuses the admin of a suspended club', async () => {
     const { club, clubAdmin } = await createClubFixture();
-    await suspendClub(club);
+    await suspendClubAsStateAdmin(club);
 
     const response = await createClient(clubAdmin).get(path).query({ clubId: club.id });
 

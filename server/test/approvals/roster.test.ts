@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { createClient } from '../support/api.js';
 import {
   createClubFixture,
+  createDistrict,
   createDistrictOfficial,
   createMember,
   createPendingMember,
@@ -63,12 +64,12 @@ it('is open to an official of the club’s district', async () => {
   expect(response.body.items).toHaveLength(1);
 });
 
-it('is refused to a member’s owner and to the staff of another club and district', async () => {
+it.each([
+  ['a member’s owner', async (club) => (await createMember(club)).owner],
+  ['the admin of another club', async () => (await createClubFixture()).clubAdmin],
+  ['the official of another district', async () => createDistrictOfficial(await createDistrict())],
+])('is refused to %s', async (_description, createReader) => {
   const { club } = await createClubFixture();
-  const { owner } = await createMember(club);
-  const { clubAdmin: otherAdmin, district: otherDistrict } = await createClubFixture();
 
-  for (const user of [owner, otherAdmin, await createDistrictOfficial(otherDistrict)]) {
-    expect((await getRoster(user, club)).status).toBe(403);
-  }
+  expect((await getRoster(await createReader(club), club)).status).toBe(403);
 });

@@ -1,10 +1,8 @@
 import { expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
-import { clock } from '../support/context.js';
+import { clock, pool } from '../support/context.js';
 import { createUser } from '../support/factories/index.js';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 it('refuses an unknown token', async () => {
   const response = await createClient({ token: 'unknown' }).get('/me').expect(401);
@@ -26,9 +24,22 @@ it('gives each of several concurrent requests its own user', async () => {
   ]);
 });
 
+it('stores the token only as a hash', async () => {
+  const { token } = await createUser();
+
+  const { rows } = await pool.query('SELECT sessions::text AS text FROM sessions');
+
+  const tokenForms = [
+    token,
+    Buffer.from(token).toString('hex'),
+    Buffer.from(token, 'base64url').toString('hex'),
+  ];
+  expect(rows).toEqual([{ text: expect.not.stringMatching(tokenForms.join('|')) }]);
+});
+
 it('expires a session after 90 idle days', async () => {
   const user = await createUser();
-  clock.advanceMinutes(90 * MINUTES_PER_DAY);
+  clock.advanceDays(90);
 
   const response = await createClient(user).get('/me');
 
@@ -37,9 +48,9 @@ it('expires a session after 90 idle days', async () => {
 
 it('restarts the idle period when the session is used', async () => {
   const user = await createUser();
-  clock.advanceMinutes(89 * MINUTES_PER_DAY);
+  clock.advanceDays(89);
   await createClient(user).get('/me');
-  clock.advanceMinutes(89 * MINUTES_PER_DAY);
+  clock.advanceDays(89);
 
   const response = await createClient(user).get('/me');
 

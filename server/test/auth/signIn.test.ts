@@ -29,6 +29,9 @@ describe('POST /auth/code', () => {
     ['08123456789', CONTACT],
     ['+91 81234 56789', CONTACT],
     ['91-81234-56789', CONTACT],
+    ['0091 81234 56789', CONTACT],
+    ['(812) 345.6789', CONTACT],
+    ['+91 081234\u00a056789', CONTACT],
     ['\u202a+91 81234 56789\u202c', CONTACT],
     ['೮೧೨೩೪೫೬೭೮೯', CONTACT],
     ['9123456789', '+919123456789'],
@@ -88,6 +91,14 @@ describe('POST /auth/code', () => {
     expect(response.body.message).toBe('Too many attempts. Try again in 54 minutes.');
   });
 
+  it('sends codes to 100 contacts at one address', async () => {
+    const contacts = Array.from({ length: 100 }, (_, index) => `parent${index}@example.org`);
+
+    const responses = await Promise.all(contacts.map((contact) => requestCode(contact)));
+
+    expect(responses.filter((response) => !response.ok)).toEqual([]);
+  });
+
   it('reports a failed send', async () => {
     vi.spyOn(dependencies.codeSender, 'send').mockRejectedValueOnce(new Error('Connection refused'));
 
@@ -145,6 +156,12 @@ describe('POST /auth/verify', () => {
     expect(response.status).toBe(200);
   });
 
+  it('accepts a code with a space between its halves', async () => {
+    const code = await receiveCode();
+
+    expect((await submitCode(`${code.slice(0, 3)} ${code.slice(3)} `)).status).toBe(200);
+  });
+
   it('accepts the first code once after a resend', async () => {
     const firstCode = await receiveCode();
     clock.advanceSeconds(30);
@@ -180,6 +197,13 @@ describe('POST /auth/verify', () => {
     const response = await submitCode(await receiveCode());
 
     expect(response.status).toBe(429);
+  });
+
+  it('accepts a new code 10 minutes after 5 wrong attempts', async () => {
+    await submitWrongCodes(5);
+    clock.advanceMinutes(10);
+
+    expect((await submitCode(await receiveCode())).status).toBe(200);
   });
 
   it('checks only 5 of 20 parallel wrong codes', async () => {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
-import { clock, pool } from '../support/context.js';
+import { clock, pool, runJobs } from '../support/context.js';
 import {
   createClub,
   createClubAdmin,
@@ -15,10 +15,8 @@ import {
   createSubmittedEntryFixture,
   submitEntry,
 } from '../support/factories/index.js';
+import { APPROVAL, fetchEntry, REJECTION } from '../support/requests.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
-
-const APPROVAL = { decision: 'approve' };
-const REJECTION = { decision: 'reject', reason: 'Not training this season' };
 
 function postDecision(user, entry, decision) {
   return createClient(user).post(`/entries/${entry.id}/decision`).send(decision);
@@ -103,6 +101,15 @@ it('accepts a decision after regDeadline', async () => {
   clock.setCurrentTime(event.regDeadline);
 
   expect((await postDecision(clubAdmin, entry, APPROVAL)).body.status).toBe('confirmed');
+});
+
+it('confirms nothing automatically while the event takes place', async () => {
+  const { entry, event, owner } = await createSubmittedEntryFixture();
+  clock.setCurrentTime(`${event.startDate}T12:00:00+05:30`);
+
+  await runJobs();
+
+  expect((await fetchEntry(owner, entry)).status).toBe('pending_club');
 });
 
 it('lets a club admin decide their own child’s entry', async () => {

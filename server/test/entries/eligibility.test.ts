@@ -7,11 +7,11 @@ import {
   createDistrict,
   createEntryFixture,
   createSkater,
-  createStateAdmin,
   createSubmittedEntryFixture,
   createUser,
   type EntryFixtureOptions,
 } from '../support/factories/index.js';
+import { suspendClubAsStateAdmin } from '../support/requests.js';
 
 type Fixture = Awaited<ReturnType<typeof createEntryFixture>>;
 
@@ -106,7 +106,7 @@ it('refuses an entry in a draft event', async () => {
   expect(response.body.code).toBe('registration_closed');
 });
 
-it('words the refusal in the language of the request', async () => {
+it('localizes the refusal to the language of the request', async () => {
   const { owner, event } = await createEntryFixture({ skater: { clubId: null } });
 
   const response = await createClient(owner)
@@ -128,10 +128,7 @@ describe('the explanation and the write give the same refusal', () => {
 
   async function createSuspendedClubFixture() {
     const fixture = await createEntryFixture();
-    await createClient(await createStateAdmin())
-      .post(`/clubs/${fixture.club.id}/suspend`)
-      .send({ reason: 'Affiliation fee unpaid' })
-      .expect(200);
+    await suspendClubAsStateAdmin(fixture.club);
     return fixture;
   }
 

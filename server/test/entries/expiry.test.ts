@@ -8,13 +8,10 @@ import {
   createSubmittedEntryFixture,
   createUnpaidEntryFixture,
 } from '../support/factories/index.js';
+import { fetchEntry } from '../support/requests.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
 
 const DAY_AFTER_EVENT = '2027-02-15T04:00:00Z';
-
-async function getEntry(owner, entry) {
-  return (await createClient(owner).get(`/entries/${entry.id}`)).body;
-}
 
 describe('an unpaid entry', () => {
   it('stays pending_payment until the last second of its 30 minutes', async () => {
@@ -23,7 +20,7 @@ describe('an unpaid entry', () => {
 
     await runJobs();
 
-    expect((await getEntry(owner, entry)).status).toBe('pending_payment');
+    expect((await fetchEntry(owner, entry)).status).toBe('pending_payment');
   });
 
   it('is withdrawn after 30 minutes', async () => {
@@ -32,7 +29,7 @@ describe('an unpaid entry', () => {
 
     await runJobs();
 
-    expect(await getEntry(owner, entry)).toMatchObject({
+    expect(await fetchEntry(owner, entry)).toMatchObject({
       status: 'withdrawn',
       statusCause: 'payment_expired',
     });
@@ -62,7 +59,7 @@ describe('an unpaid entry', () => {
 
     await createClient(owner).post('/entries').send(buildEntryBody(event, skater)).expect(201);
 
-    expect(await getEntry(owner, entry)).toMatchObject({
+    expect(await fetchEntry(owner, entry)).toMatchObject({
       status: 'withdrawn',
       statusCause: 'payment_expired',
     });
@@ -76,7 +73,7 @@ describe('after the event’s endDate', () => {
 
     await Promise.all([runJobs(), runJobs()]);
 
-    expect(await getEntry(owner, entry)).toMatchObject({
+    expect(await fetchEntry(owner, entry)).toMatchObject({
       status: 'rejected',
       statusCause: 'approval_expired',
       rejectReason: 'Not approved before the event',
@@ -91,7 +88,7 @@ describe('after the event’s endDate', () => {
 
     await runJobs();
 
-    expect((await getEntry(owner, entry)).status).toBe('confirmed');
+    expect((await fetchEntry(owner, entry)).status).toBe('confirmed');
   });
 
   it('refuses an approval before the job has run', async () => {
@@ -103,6 +100,6 @@ describe('after the event’s endDate', () => {
       .send({ decision: 'approve' })
       .expect(409);
 
-    expect((await getEntry(owner, entry)).statusCause).toBe('approval_expired');
+    expect((await fetchEntry(owner, entry)).statusCause).toBe('approval_expired');
   });
 });

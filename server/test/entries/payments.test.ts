@@ -11,11 +11,8 @@ import {
   payEntry,
   settleOpenOrders,
 } from '../support/factories/index.js';
+import { fetchEntry } from '../support/requests.js';
 import { INITIAL_TIME } from '../support/testClock.js';
-
-async function getEntry(owner, entry) {
-  return (await createClient(owner).get(`/entries/${entry.id}`)).body;
-}
 
 it('reports the successful payment with its reference and time, and no failed one', async () => {
   const { owner, entry } = await createUnpaidEntryFixture();
@@ -23,7 +20,7 @@ it('reports the successful payment with its reference and time, and no failed on
   clock.advanceMinutes(5);
   const payment = await payEntry(owner, entry);
 
-  const { payments } = await getEntry(owner, entry);
+  const { payments } = await fetchEntry(owner, entry);
 
   expect(payments).toEqual([
     {
@@ -55,7 +52,7 @@ it('reports the time of a processed refund', async () => {
     .send({})
     .expect(200);
 
-  expect(await getEntry(owner, entry)).toMatchObject({
+  expect(await fetchEntry(owner, entry)).toMatchObject({
     refundStatus: 'refunded',
     payments: [{ refund: { status: 'refunded', refundedAt: '2027-02-02T05:00:00.000Z' } }],
   });
@@ -66,7 +63,7 @@ it('reports a payment that succeeded after the entry expired, with its refund', 
   clock.advanceMinutes(31);
   await settleOpenOrders('success');
 
-  expect(await getEntry(owner, entry)).toMatchObject({
+  expect(await fetchEntry(owner, entry)).toMatchObject({
     status: 'withdrawn',
     paymentId: null,
     payments: [{ amountPaise: 75_000, refund: { status: 'due' } }],
@@ -81,7 +78,7 @@ it('flags no refund for a withdrawal one second after regDeadline', async () => 
   const response = await createClient(owner).post(`/entries/${entry.id}/withdraw`).expect(409);
 
   expect(response.body.code).toBe('withdrawal_closed');
-  expect(await getEntry(owner, entry)).toMatchObject({ status: 'pending_club', refundStatus: null });
+  expect(await fetchEntry(owner, entry)).toMatchObject({ status: 'pending_club', refundStatus: null });
 });
 
 it('flags the refund of a paid entry that its club never decided', async () => {
@@ -90,5 +87,5 @@ it('flags the refund of a paid entry that its club never decided', async () => {
 
   await runJobs();
 
-  expect(await getEntry(owner, entry)).toMatchObject({ status: 'rejected', refundStatus: 'due' });
+  expect(await fetchEntry(owner, entry)).toMatchObject({ status: 'rejected', refundStatus: 'due' });
 });

@@ -6,15 +6,14 @@ import {
   buildEntryBody,
   createEntryFixture,
   createEvent,
+  createMember,
+  createMemberEntry,
   createOpenOrderFixture,
   createPaidEntryFixture,
-  createSkater,
   createStateAdmin,
   createSubmittedEntryFixture,
-  createUser,
   payEntry,
   settleOpenOrders,
-  submitEntry,
 } from '../support/factories/index.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
 
@@ -38,26 +37,20 @@ async function getEntryCounts(event) {
   return (await createClient(await createStateAdmin()).get(`/events/${event.id}/entry-counts`)).body;
 }
 
-async function listRefundedEntryIds() {
+async function listEntryIdsWithRefund() {
   const { rows } = await pool.query(
     'SELECT entry_id FROM refunds JOIN payments ON payments.id = refunds.payment_id',
   );
   return rows.map((row) => row.entry_id).sort();
 }
 
-async function createMember(club) {
-  const owner = await createUser();
-  return { owner, skater: await createSkater(owner, { clubId: club.id }) };
-}
-
 /** One entry in each status but `cancelled`. All except the `pending_payment` one were paid. */
 async function createMixedEntriesFixture() {
   const { event, club, clubAdmin } = await createSubmittedEntryFixture({ event: { feeInr: FEE_PAISE } });
   const createPaidEntry = async () => {
-    const { owner, skater } = await createMember(club);
-    const entry = await submitEntry(owner, event, skater);
-    await payEntry(owner, entry);
-    return { id: entry.id, owner };
+    const entry = await createMemberEntry(club, event);
+    await payEntry(entry.owner, entry);
+    return entry;
   };
   const [waiting, confirmed, rejected, withdrawn] = await Promise.all(
     Array.from({ length: 4 }, createPaidEntry),
@@ -138,7 +131,7 @@ it('leaves each payment with exactly one refund', async () => {
 
   await Promise.all([cancelEvent(event), cancelEvent(event)]);
 
-  expect(await listRefundedEntryIds()).toEqual(paidEntryIds);
+  expect(await listEntryIdsWithRefund()).toEqual(paidEntryIds);
 });
 
 it('flags a payment that succeeds after the cancellation', async () => {
@@ -147,7 +140,7 @@ it('flags a payment that succeeds after the cancellation', async () => {
 
   await settleOpenOrders('success');
 
-  expect(await listRefundedEntryIds()).toEqual([entry.id]);
+  expect(await listEntryIdsWithRefund()).toEqual([entry.id]);
 });
 
 it('notifies an owner once and keeps the first reason when repeated', async () => {
@@ -170,8 +163,8 @@ it('leaves no active entry when it races with new entries', async () => {
   const { event, club } = await createEntryFixture();
   const members = await Promise.all(Array.from({ length: 30 }, () => createMember(club)));
   const stateAdminClient = createClient(await createStateAdmin());
-  const postEntry = ({ owner, skater }) =>
-    createClient(owner).post('/entries').send(buildEntryBody(event, skater));
+  const postEntry = (member) =>
+    createClient(member.owner).post('/entries').send(buildEntryBody(event, member));
 
   const responses = await Promise.all([
     ...members.slice(0, 5).map(postEntry),

@@ -3,20 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
-import { dependencies, runJobs } from '../support/context.js';
+import { runJobs } from '../support/context.js';
 import {
   createEvent,
   createStateAdmin,
   createSubmittedEntryFixture,
   createUser,
+  disablePayments,
 } from '../support/factories/index.js';
+import { patchEventAsStateAdmin } from '../support/requests.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
-
-async function patchEvent(event, changes) {
-  return createClient(await createStateAdmin())
-    .patch(`/events/${event.id}`)
-    .send(changes);
-}
 
 it('changes only the fields in the request', async () => {
   const event = await createEvent({
@@ -25,7 +21,7 @@ it('changes only the fields in the request', async () => {
     maxCategoriesPerEntry: 2,
   });
 
-  const response = await patchEvent(event, { venue: 'New Rink' });
+  const response = await patchEventAsStateAdmin(event, { venue: 'New Rink' });
 
   expect(response.body).toMatchObject({ ...event, venue: 'New Rink' });
 });
@@ -34,35 +30,39 @@ it('clears an optional field that is null', async () => {
   const event = await createEvent({ description: 'Bring a helmet', maxCategoriesPerEntry: 2 });
   const changes = { description: null, maxCategoriesPerEntry: null };
 
-  expect((await patchEvent(event, changes)).body).toMatchObject(changes);
+  expect((await patchEventAsStateAdmin(event, changes)).body).toMatchObject(changes);
 });
 
 it('validates a change against the stored fields', async () => {
   const event = await createEvent({ endDate: '2027-02-14' });
 
-  expect((await patchEvent(event, { startDate: '2027-02-15' })).body.code).toBe('end_before_start');
+  expect((await patchEventAsStateAdmin(event, { startDate: '2027-02-15' })).body.code).toBe(
+    'end_before_start',
+  );
 });
 
 it('answers 404 for an unknown event', async () => {
-  expect((await patchEvent({ id: randomUUID() }, { venue: 'New Rink' })).status).toBe(404);
+  expect((await patchEventAsStateAdmin({ id: randomUUID() }, { venue: 'New Rink' })).status).toBe(404);
 });
 
 it('refuses to edit a cancelled event', async () => {
   const event = await createEvent({ status: 'cancelled' });
 
-  expect((await patchEvent(event, { venue: 'New Rink' })).body.code).toBe('event_cancelled');
+  expect((await patchEventAsStateAdmin(event, { venue: 'New Rink' })).body.code).toBe('event_cancelled');
 });
 
 it('refuses to remove the last category of a published event', async () => {
-  expect((await patchEvent(await createEvent(), { categories: [] })).body.code).toBe('event_needs_category');
+  expect((await patchEventAsStateAdmin(await createEvent(), { categories: [] })).body.code).toBe(
+    'event_needs_category',
+  );
 });
 
 describe('version', () => {
   it('refuses an edit based on a stale version, and keeps the earlier edit', async () => {
     const event = await createEvent();
-    await patchEvent(event, { venue: 'First Rink', version: 1 });
+    await patchEventAsStateAdmin(event, { venue: 'First Rink', version: 1 });
 
-    const response = await patchEvent(event, { venue: 'Second Rink', version: 1 });
+    const response = await patchEventAsStateAdmin(event, { venue: 'Second Rink', version: 1 });
 
     const { body: storedEvent } = await createClient(await createUser()).get(`/events/${event.id}`);
     expect(response).toMatchObject({ status: 409, body: { code: 'event_version_stale' } });
@@ -86,23 +86,27 @@ describe('version', () => {
 
 describe('while payments are off', () => {
   it('refuses to add a fee to a published event', async () => {
-    dependencies.paymentProvider = null;
+    disablePayments();
 
-    expect((await patchEvent(await createEvent(), { feeInr: 50_000 })).body.code).toBe(
+    expect((await patchEventAsStateAdmin(await createEvent(), { feeInr: 50_000 })).body.code).toBe(
       'event_fee_unavailable',
     );
   });
 
   it('accepts a fee on a draft', async () => {
-    dependencies.paymentProvider = null;
+    disablePayments();
 
-    expect((await patchEvent(await createEvent({ status: 'draft' }), { feeInr: 50_000 })).status).toBe(200);
+    expect(
+      (await patchEventAsStateAdmin(await createEvent({ status: 'draft' }), { feeInr: 50_000 })).status,
+    ).toBe(200);
   });
 
   it('accepts a new venue for an event that already has a fee', async () => {
-    dependencies.paymentProvider = null;
+    disablePayments();
 
-    expect((await patchEvent(await createEvent({ feeInr: 50_000 }), { venue: 'New Rink' })).status).toBe(200);
+    expect(
+      (await patchEventAsStateAdmin(await createEvent({ feeInr: 50_000 }), { venue: 'New Rink' })).status,
+    ).toBe(200);
   });
 });
 
@@ -116,7 +120,7 @@ describe('notifications', () => {
   ])('notifies an entrant of %j', async (changes) => {
     const { event, owner } = await createSubmittedEntryFixture();
 
-    await patchEvent(event, changes);
+    await patchEventAsStateAdmin(event, changes);
     await runJobs();
 
     expect(await listNotificationTypes(owner)).toEqual(['entry_pending_club', 'event_changed']);
@@ -126,7 +130,7 @@ describe('notifications', () => {
     const schedule = [{ startsAt: '2027-02-12T01:00:00.000Z', title: 'Reporting' }];
     const { event, owner } = await createSubmittedEntryFixture({ event: { schedule } });
 
-    await patchEvent(event, {
+    await patchEventAsStateAdmin(event, {
       ...event,
       regDeadline: '2027-02-05T23:59:00+05:30',
       description: 'Bring water',
@@ -140,7 +144,7 @@ describe('notifications', () => {
     const { event, entry, owner } = await createSubmittedEntryFixture();
     await createClient(owner).post(`/entries/${entry.id}/withdraw`);
 
-    await patchEvent(event, { venue: 'New Rink' });
+    await patchEventAsStateAdmin(event, { venue: 'New Rink' });
     await runJobs();
 
     expect(await listNotificationTypes(owner)).not.toContain('event_changed');

@@ -8,19 +8,13 @@ import {
   createConfirmedEntryFixture,
   createEntryFixture,
   createSkater,
-  createStateAdmin,
   createSubmittedEntryFixture,
   createUser,
   submitEntry,
 } from '../support/factories/index.js';
+import { patchEventAsStateAdmin } from '../support/requests.js';
 
 const OTHER_CATEGORY = buildCategory({ code: 'Open', minAge: 0, maxAge: 80 });
-
-async function patchEvent(event, changes) {
-  return createClient(await createStateAdmin())
-    .patch(`/events/${event.id}`)
-    .send(changes);
-}
 
 describe('an active entry', () => {
   it.each([
@@ -34,7 +28,7 @@ describe('an active entry', () => {
   ])('blocks an edit that %s, and is named', async (_name, changes) => {
     const { event, skater } = await createSubmittedEntryFixture();
 
-    const response = await patchEvent(event, changes);
+    const response = await patchEventAsStateAdmin(event, changes);
 
     expect(response.body).toMatchObject({
       code: 'event_edit_breaks_entries',
@@ -46,7 +40,7 @@ describe('an active entry', () => {
     const { event } = await createConfirmedEntryFixture();
     clock.setCurrentTime('2027-03-01T00:00:00Z');
 
-    expect((await patchEvent(event, { categories: [OTHER_CATEGORY] })).body.code).toBe(
+    expect((await patchEventAsStateAdmin(event, { categories: [OTHER_CATEGORY] })).body.code).toBe(
       'event_edit_breaks_entries',
     );
   });
@@ -55,7 +49,7 @@ describe('an active entry', () => {
     const { event, entry, owner } = await createSubmittedEntryFixture();
     const category = buildCategory({ name: 'Girls 11', minAge: 11, maxAge: 11, gender: 'female' });
 
-    await patchEvent(event, { categories: [category] });
+    await patchEventAsStateAdmin(event, { categories: [category] });
 
     expect((await createClient(owner).get(`/entries/${entry.id}`)).body.categories).toMatchObject([category]);
   });
@@ -63,7 +57,7 @@ describe('an active entry', () => {
   it('keeps the fee that it was created with', async () => {
     const { event, entry, owner } = await createSubmittedEntryFixture({ event: { feeInr: 50_000 } });
 
-    await patchEvent(event, { feeInr: 75_000 });
+    await patchEventAsStateAdmin(event, { feeInr: 75_000 });
 
     expect((await createClient(owner).get(`/entries/${entry.id}`)).body.feePaise).toBe(50_000);
   });
@@ -80,7 +74,7 @@ it('names ten affected skaters and counts the others', async () => {
     );
   }
 
-  const response = await patchEvent(event, { categories: [OTHER_CATEGORY] });
+  const response = await patchEventAsStateAdmin(event, { categories: [OTHER_CATEGORY] });
 
   expect(response.body.message).toMatch(/: Skater A, .*, Skater J \(\+2\)$/);
 });
@@ -95,7 +89,7 @@ describe('maxCategoriesPerEntry', () => {
   it('cannot go below the category count of an active entry', async () => {
     const { event, skater } = await createTwoCategoryEntryFixture();
 
-    const response = await patchEvent(event, { maxCategoriesPerEntry: 1 });
+    const response = await patchEventAsStateAdmin(event, { maxCategoriesPerEntry: 1 });
 
     expect(response.body.fieldErrors).toEqual({
       maxCategoriesPerEntry: expect.stringContaining(skater.fullName),
@@ -105,7 +99,7 @@ describe('maxCategoriesPerEntry', () => {
   it('can equal the category count of an active entry', async () => {
     const { event } = await createTwoCategoryEntryFixture();
 
-    expect((await patchEvent(event, { maxCategoriesPerEntry: 2 })).status).toBe(200);
+    expect((await patchEventAsStateAdmin(event, { maxCategoriesPerEntry: 2 })).status).toBe(200);
   });
 });
 
@@ -115,7 +109,7 @@ describe('a removed category that a withdrawn entry holds', () => {
     const fixture = await createSubmittedEntryFixture({ event: { categories } });
     const ownerClient = createClient(fixture.owner);
     await ownerClient.post(`/entries/${fixture.entry.id}/withdraw`);
-    await patchEvent(fixture.event, { categories: [OTHER_CATEGORY] });
+    await patchEventAsStateAdmin(fixture.event, { categories: [OTHER_CATEGORY] });
     return { ...fixture, ownerClient };
   }
 
@@ -149,7 +143,7 @@ describe('a removed category that a withdrawn entry holds', () => {
   it('can be offered again', async () => {
     const { event } = await createRemovedCategoryFixture();
 
-    const response = await patchEvent(event, { categories: event.categories });
+    const response = await patchEventAsStateAdmin(event, { categories: event.categories });
 
     expect(response.body.categories).toMatchObject(event.categories);
   });

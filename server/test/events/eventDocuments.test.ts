@@ -3,19 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
-import { createEvent, createStateAdmin, createUser } from '../support/factories/index.js';
+import { createAttachment, createEvent, createStateAdmin, createUser } from '../support/factories/index.js';
 
-const PDF_CONTENT = Buffer.from('%PDF-1.7\n1 0 obj\n<<>>\nendobj\n%%EOF\n');
 const LINK = 'https://example.org/rules';
-
-async function uploadPdf(user) {
-  const response = await createClient(user)
-    .post('/files')
-    .query({ name: 'Prospectus.pdf' })
-    .type('application/octet-stream')
-    .send(PDF_CONTENT);
-  return response.body.source;
-}
 
 function setDocuments(user, event, documents) {
   return createClient(user).patch(`/events/${event.id}`).send({ documents });
@@ -23,7 +13,10 @@ function setDocuments(user, event, documents) {
 
 it('shows a parent the uploaded files and links in their order', async () => {
   const [stateAdmin, event] = [await createStateAdmin(), await createEvent()];
-  await setDocuments(stateAdmin, event, [LINK, await uploadPdf(stateAdmin)]);
+  await setDocuments(stateAdmin, event, [
+    LINK,
+    (await createAttachment(stateAdmin, 'Prospectus.pdf')).source,
+  ]);
 
   const response = await createClient(await createUser()).get(`/events/${event.id}`);
 
@@ -35,7 +28,7 @@ it('shows a parent the uploaded files and links in their order', async () => {
 
 it('lets an organizer keep a file that another organizer attached', async () => {
   const [uploader, event] = [await createStateAdmin(), await createEvent()];
-  const fileId = await uploadPdf(uploader);
+  const { source: fileId } = await createAttachment(uploader);
   await setDocuments(uploader, event, [fileId]);
 
   const response = await setDocuments(await createStateAdmin(), event, [fileId, LINK]);
@@ -44,7 +37,7 @@ it('lets an organizer keep a file that another organizer attached', async () => 
 });
 
 it('refuses a file that another user uploaded', async () => {
-  const fileId = await uploadPdf(await createStateAdmin());
+  const { source: fileId } = await createAttachment(await createStateAdmin());
 
   const response = await setDocuments(await createStateAdmin(), await createEvent(), [fileId]);
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
-import { clock, dependencies, pool, runJobs } from '../support/context.js';
+import { clock, pool, runJobs } from '../support/context.js';
 import {
   buildEntryBody,
   buildEventBody,
@@ -12,6 +12,7 @@ import {
   createStateAdmin,
   createSubmittedEntryFixture,
   createUser,
+  disablePayments,
 } from '../support/factories/index.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
 
@@ -79,14 +80,14 @@ describe('publish', () => {
   });
 
   it('refuses a fee while payments are off', async () => {
-    dependencies.paymentProvider = null;
+    disablePayments();
     const event = await createEvent({ status: 'draft', feeInr: 50_000 });
 
     expect((await postAction(event, 'publish')).body.code).toBe('event_fee_unavailable');
   });
 
   it('accepts a fee-free event while payments are off', async () => {
-    dependencies.paymentProvider = null;
+    disablePayments();
 
     expect((await postAction(await createEvent({ status: 'draft' }), 'publish')).status).toBe(200);
   });

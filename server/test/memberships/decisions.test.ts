@@ -9,10 +9,8 @@ import {
   createMembershipFixture,
   createStateAdmin,
 } from '../support/factories/index.js';
+import { APPROVAL, fetchSkater, REJECTION } from '../support/requests.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
-
-const APPROVAL = { decision: 'approve' };
-const REJECTION = { decision: 'reject', reason: 'No places left' };
 
 function createPendingFixture() {
   return createMembershipFixture({ membershipStatus: 'pending' });
@@ -22,16 +20,12 @@ function decideRequest(user, requestId, decision) {
   return createClient(user).post(`/membership-requests/${requestId}/decision`).send(decision);
 }
 
-async function getSkater(user, skater) {
-  return (await createClient(user).get(`/skaters/${skater.id}`)).body;
-}
-
 it('approves the membership and notifies the owner', async () => {
   const { owner, skater, clubAdmin } = await createPendingFixture();
 
   await decideRequest(clubAdmin, skater.membershipRequestId, APPROVAL);
 
-  expect((await getSkater(owner, skater)).membershipStatus).toBe('approved');
+  expect((await fetchSkater(owner, skater)).membershipStatus).toBe('approved');
   expect(await listNotificationTypes(owner)).toEqual(['membership_approved']);
 });
 
@@ -40,9 +34,9 @@ it('rejects the membership with its reason and notifies the owner', async () => 
 
   await decideRequest(clubAdmin, skater.membershipRequestId, REJECTION);
 
-  expect(await getSkater(owner, skater)).toMatchObject({
+  expect(await fetchSkater(owner, skater)).toMatchObject({
     membershipStatus: 'rejected',
-    membershipReason: 'No places left',
+    membershipReason: REJECTION.reason,
     registrationNo: null,
   });
   expect(await listNotificationTypes(owner)).toEqual(['membership_rejected']);
@@ -94,7 +88,7 @@ it('does not apply the approval of a replaced request to the new club', async ()
   const response = await decideRequest(clubAdmin, skater.membershipRequestId, APPROVAL);
 
   expect(response.body.code).toBe('already_decided');
-  expect((await getSkater(owner, skater)).membershipStatus).toBe('pending');
+  expect((await fetchSkater(owner, skater)).membershipStatus).toBe('pending');
 });
 
 it.each([
@@ -122,7 +116,7 @@ describe('registrationNo', () => {
 
       await decideRequest(clubAdmin, skater.membershipRequestId, APPROVAL);
 
-      expect((await getSkater(owner, skater)).registrationNo).toBe(expectedRegistrationNo);
+      expect((await fetchSkater(owner, skater)).registrationNo).toBe(expectedRegistrationNo);
     },
   );
 
@@ -135,7 +129,7 @@ describe('registrationNo', () => {
 
     await decideRequest(await createClubAdmin(newClub), request.body.id, APPROVAL);
 
-    expect(await getSkater(owner, skater)).toMatchObject({
+    expect(await fetchSkater(owner, skater)).toMatchObject({
       membershipStatus: 'approved',
       registrationNo: 'RB-000001',
     });

@@ -9,11 +9,8 @@ import {
   createMembershipFixture,
   createSubmittedEntryFixture,
 } from '../support/factories/index.js';
+import { fetchSkater } from '../support/requests.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
-
-async function getSkater(user, skater) {
-  return (await createClient(user).get(`/skaters/${skater.id}`)).body;
-}
 
 describe('leaving', () => {
   function leaveClub(user, skater) {
@@ -25,7 +22,7 @@ describe('leaving', () => {
 
     await leaveClub(owner, skater);
 
-    expect(await getSkater(owner, skater)).toMatchObject({
+    expect(await fetchSkater(owner, skater)).toMatchObject({
       clubId: null,
       membershipStatus: 'none',
       registrationNo: 'RB-000001',
@@ -79,7 +76,7 @@ describe('removal', () => {
 
     await removeMember(clubAdmin, skater);
 
-    expect(await getSkater(owner, skater)).toMatchObject({
+    expect(await fetchSkater(owner, skater)).toMatchObject({
       membershipStatus: 'none',
       membershipReason: 'Moved to another city',
     });

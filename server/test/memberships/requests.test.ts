@@ -10,14 +10,11 @@ import {
   createStateAdmin,
   createUser,
 } from '../support/factories/index.js';
+import { fetchSkater } from '../support/requests.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
 
 function requestMembership(user, skater, club, id = randomUUID()) {
   return createClient(user).post('/membership-requests').send({ id, skaterId: skater.id, clubId: club.id });
-}
-
-async function getSkater(user, skater) {
-  return (await createClient(user).get(`/skaters/${skater.id}`)).body;
 }
 
 it('makes the skater pending and notifies the club admin', async () => {
@@ -25,7 +22,7 @@ it('makes the skater pending and notifies the club admin', async () => {
 
   await requestMembership(owner, skater, club);
 
-  expect(await getSkater(owner, skater)).toMatchObject({ clubId: club.id, membershipStatus: 'pending' });
+  expect(await fetchSkater(owner, skater)).toMatchObject({ clubId: club.id, membershipStatus: 'pending' });
   expect(await listNotificationTypes(clubAdmin)).toEqual(['membership_requested']);
 });
 
@@ -46,7 +43,7 @@ it('keeps one pending request after concurrent requests to several clubs', async
 
   const { rows } = await pool.query(`SELECT club_id FROM membership_requests WHERE status = 'pending'`);
   expect(responses.map((response) => response.status)).toEqual([201, 201, 201]);
-  expect(rows).toEqual([{ club_id: (await getSkater(owner, skater)).clubId }]);
+  expect(rows).toEqual([{ club_id: (await fetchSkater(owner, skater)).clubId }]);
 });
 
 it.each(['pending', 'approved'] as const)(
@@ -74,7 +71,7 @@ it('accepts a new request to a club that rejected the skater, and clears the rea
 
   await requestMembership(owner, skater, club);
 
-  expect(await getSkater(owner, skater)).toMatchObject({
+  expect(await fetchSkater(owner, skater)).toMatchObject({
     membershipStatus: 'pending',
     membershipReason: null,
   });
@@ -86,7 +83,7 @@ it('keeps the current membership when the new club is suspended', async () => {
   const response = await requestMembership(owner, skater, await createClub({ status: 'suspended' }));
 
   expect(response.body.code).toBe('club_unavailable');
-  expect(await getSkater(owner, skater)).toMatchObject({ clubId: club.id, membershipStatus: 'approved' });
+  expect(await fetchSkater(owner, skater)).toMatchObject({ clubId: club.id, membershipStatus: 'approved' });
 });
 
 it('refuses a request for the skater of another owner', async () => {

@@ -33,7 +33,7 @@ function createCommandArbitrary(weight: number, name: string, variants: unknown[
   return { weight, arbitrary: fc.record({ name: fc.constant(name), variant: fc.constantFrom(...variants) }) };
 }
 
-// The commands that end a target's activity are rare, so that most commands act on a live entry.
+// The commands that end a target's activity are rare, so that most commands act on an active entry.
 export const commandArbitrary = fc.oneof(
   createCommandArbitrary(15, 'enter'),
   createCommandArbitrary(20, 'pay', Object.keys(PAYMENT_RESULTS)),

@@ -216,7 +216,7 @@ it('makes streams refetch and resumes after the LISTEN connection is terminated'
   expect(await streams[0].waitForEvent('notification')).toMatchObject({ type: 'role_granted' });
 });
 
-it('forgets a stream whose client disconnects', async () => {
+it('removes a stream whose client disconnects', async () => {
   const user = await createUser();
   const { streams } = await connectUsers(user);
 

@@ -32,7 +32,7 @@ async function startInstance(pushGatewayUrl = '') {
 }
 
 /** Accepts the request that holds `tokenCount` tokens, and never answers another. */
-async function startStallingGateway(tokenCount) {
+async function startPartiallyUnresponsiveGateway(tokenCount) {
   const acceptedTokens = [];
   const server = express()
     .post('/', express.json(), (req, res) => {
@@ -69,7 +69,7 @@ it('completes a circular to 250 users after the sending process is killed at 100
   const englishTokens = [await createPushToken(author), ...(await createUsersWithPushTokens(99, 'en'))];
   const [invalidToken, ...kannadaTokens] = await createUsersWithPushTokens(150, 'kn');
   dependencies.pushSender.invalidTokens.add(invalidToken);
-  const gateway = await startStallingGateway(100);
+  const gateway = await startPartiallyUnresponsiveGateway(100);
   const instance = await startInstance(gateway.url);
   await createCircular({ author });
   await vi.waitUntil(async () => (await countOutboxRows()) === 150, WAIT_OPTIONS);

@@ -69,7 +69,7 @@ it('sends no queued push after sign-out', async () => {
 it('sends no push to an expired session', async () => {
   const user = await createUser();
   await putPushToken(user);
-  clock.advanceMinutes(90 * 24 * 60);
+  clock.advanceDays(90);
 
   await notifyAndDeliver(user);
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { subMinutes } from 'date-fns';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { createClient } from '../support/api.js';
-import { clock, dependencies, runJobs } from '../support/context.js';
+import { clock, dependencies, pool, runJobs } from '../support/context.js';
 import {
   createEntryFixture,
   createOpenOrderFixture,
@@ -114,6 +114,21 @@ it('returns the current result of the open order instead of creating another', a
   const response = await postPayment(owner, entry);
 
   expect(response.body).toMatchObject({ id: payment.id, status: 'success' });
+});
+
+it('commits the order and releases the entry’s lock before it calls the provider', async () => {
+  const { owner, entry } = await createUnpaidEntryFixture();
+  let committedPayments;
+  vi.spyOn(dependencies.paymentProvider, 'submitOrder').mockImplementation(async () => {
+    ({ rows: committedPayments } = await pool.query(
+      'SELECT payments.status FROM payments JOIN entries ON entries.id = entry_id FOR UPDATE NOWAIT',
+    ));
+    return { status: 'created' };
+  });
+
+  await postPayment(owner, entry);
+
+  expect(committedPayments).toEqual([{ status: 'created' }]);
 });
 
 it('creates one order for concurrent requests', async () => {

@@ -31,8 +31,8 @@ it.each([
 });
 
 it('settles one order while the provider times out for another', async () => {
-  const unanswered = await createUnpaidEntryFixture();
-  await payEntry(unanswered.owner, unanswered.entry, 'timeout');
+  const timedOutFixture = await createUnpaidEntryFixture();
+  await payEntry(timedOutFixture.owner, timedOutFixture.entry, 'timeout');
   const { entry, payment } = await createOpenOrderFixture();
   dependencies.paymentProvider.settleOrder(payment.orderId, 'success');
   clock.advanceSeconds(15);
@@ -40,7 +40,7 @@ it('settles one order while the provider times out for another', async () => {
   await runJobs();
 
   expect((await getStoredStatuses(entry)).payments).toEqual(['success']);
-  expect((await getStoredStatuses(unanswered.entry)).payments).toEqual(['created']);
+  expect((await getStoredStatuses(timedOutFixture.entry)).payments).toEqual(['created']);
 });
 
 it('does not call the provider during the lease of the request', async () => {

@@ -1,6 +1,6 @@
 import { createClub, createPendingMember } from '../support/factories/index.js';
+import { APPROVAL } from '../support/requests.js';
 import {
-  APPROVAL,
   CLUB_OR_DISTRICT_SCOPE,
   CLUB_SCOPE,
   createPendingEntry,

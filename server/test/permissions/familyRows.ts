@@ -1,6 +1,5 @@
-import sharp from 'sharp';
-
 import { addSkaterPhoto, buildEntryBody, buildSkaterBody, createSkater } from '../support/factories/index.js';
+import { createImage } from '../support/images.js';
 import {
   createPendingEntry,
   createUnpaidEntry,
@@ -28,9 +27,7 @@ export const FAMILY_ROWS: PermissionTable = {
   replaceSkaterPhoto: {
     allowedActors: OWNER,
     buildRequest: async () => ({
-      body: await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-        .jpeg()
-        .toBuffer(),
+      body: await createImage().jpeg().toBuffer(),
     }),
   },
   deleteSkaterPhoto: {

@@ -22,7 +22,7 @@ export const ACTORS = [
   'stateAdmin',
 ] as const;
 
-export type Actor = (typeof ACTORS)[number];
+type Actor = (typeof ACTORS)[number];
 
 export const EVERYONE: Actor[] = [...ACTORS];
 export const SIGNED_IN_USERS: Actor[] = ACTORS.filter((actor) => actor !== 'anonymous');
@@ -33,7 +33,6 @@ export const DISTRICT_SCOPE: Actor[] = ['official', 'stateAdmin'];
 export const CLUB_OR_DISTRICT_SCOPE: Actor[] = ['clubAdmin', 'official', 'stateAdmin'];
 export const OWNER_AND_STAFF_IN_SCOPE: Actor[] = ['owner', ...CLUB_OR_DISTRICT_SCOPE];
 
-export const APPROVAL = { decision: 'approve' };
 export const REASON_BODY = { reason: 'A sufficient reason' };
 
 export type PermissionRequest = {
@@ -45,7 +44,7 @@ export type PermissionRequest = {
   expectedText?: string;
 };
 
-export type PermissionRow = {
+type PermissionRow = {
   allowedActors: Actor[];
   /** Returns a request that succeeds for every allowed actor. */
   buildRequest?: (fixture: PermissionFixture) => PermissionRequest | Promise<PermissionRequest>;

@@ -12,15 +12,13 @@ import {
   createUser,
 } from '../support/factories/index.js';
 
-const MINUTES_PER_DAY = 24 * 60;
-
 async function countRows(tableName) {
   const { rows } = await pool.query(`SELECT count(*) FROM ${tableName}`);
   return rows[0].count;
 }
 
 async function runJobsAfterDays(dayCount) {
-  clock.advanceMinutes(dayCount * MINUTES_PER_DAY);
+  clock.advanceDays(dayCount);
   await runJobs();
 }
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { insertRoleGrant } from '../../src/features/roles/queries.js';
 import { createClient } from '../support/api.js';
 import { pool } from '../support/context.js';
 import {
@@ -12,6 +13,7 @@ import {
   createMembershipFixture,
   createSkater,
   createStateAdmin,
+  createSubmittedEntryFixture,
   createUser,
 } from '../support/factories/index.js';
 
@@ -142,6 +144,23 @@ describe('ID number', () => {
 
     expect(listedSkater.hasIdNumber).toBe(true);
     expect(listedSkater).not.toHaveProperty('idNumber');
+  });
+
+  it.each([
+    ['the roster', ({ club }) => `/clubs/${club.id}/members`],
+    ['the entry queue', () => '/entry-requests'],
+    ['the entry list', ({ event }) => `/events/${event.id}/entries`],
+    ['the check-in list', ({ event }) => `/events/${event.id}/check-in-list`],
+    ['the skater records', () => '/records/skaters'],
+    ['the inbox', () => '/notifications'],
+  ])('is absent from %s', async (_listName, buildPath) => {
+    const fixture = await createSubmittedEntryFixture({ skater: { idNumber: 'PASSPORT-WXYZ' } });
+    await insertRoleGrant(pool, fixture.clubAdmin.id, { role: 'state_admin' });
+
+    const { text } = await createClient(fixture.clubAdmin).get(buildPath(fixture));
+
+    expect(text).toContain(fixture.skater.fullName);
+    expect(text).not.toContain('WXYZ');
   });
 
   it('is removed by idNumber=null', async () => {

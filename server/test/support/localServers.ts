@@ -1,4 +1,4 @@
-/** Stand-ins for the operator's services, on loopback ports that close when the test ends. */
+/** Fakes of the operator's services, on loopback ports that close when the test ends. */
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 

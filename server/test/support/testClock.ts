@@ -17,5 +17,8 @@ export function createTestClock() {
     advanceMinutes: (minuteCount: number) => {
       currentTime = addSeconds(currentTime, minuteCount * 60);
     },
+    advanceDays: (dayCount: number) => {
+      currentTime = addSeconds(currentTime, dayCount * 24 * 3600);
+    },
   };
 }

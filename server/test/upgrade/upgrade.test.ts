@@ -8,6 +8,7 @@ import { createClient, downloadFile } from '../support/api.js';
 import { clock, databaseUrl, dependencies, pool, runJobs } from '../support/context.js';
 import { listSentPushes } from '../support/factories/index.js';
 import { sendCallback } from '../support/paymentCallbacks.js';
+import { APPROVAL } from '../support/requests.js';
 
 const RELEASED_MIGRATION_COUNT = 12;
 const RELEASED_DATA = readFileSync(new URL('firstRelease.sql', import.meta.url), 'utf8');
@@ -202,10 +203,8 @@ describe('work in progress', () => {
   });
 
   it('continues the registration numbers and the chest numbers', async () => {
-    const approval = { decision: 'approve' };
-
-    await clubAdminClient.post(`/membership-requests/${PENDING_REQUEST_ID}/decision`).send(approval);
-    const response = await clubAdminClient.post(`/entries/${UNDECIDED_ENTRY_ID}/decision`).send(approval);
+    await clubAdminClient.post(`/membership-requests/${PENDING_REQUEST_ID}/decision`).send(APPROVAL);
+    const response = await clubAdminClient.post(`/entries/${UNDECIDED_ENTRY_ID}/decision`).send(APPROVAL);
 
     expect((await listItems(parentClient, '/skaters')).at(-1).registrationNo).toBe('RB-000030');
     expect(response.body.chestNumber).toBe(209);

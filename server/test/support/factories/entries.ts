@@ -3,10 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { decideEntry } from '../../../src/features/entries/decisions.js';
 import { createEntry } from '../../../src/features/entries/service.js';
 import { dependencies } from '../context.js';
-import { createClub, createDistrict } from './association.js';
 import { createEvent, type EventOptions } from './events.js';
-import { createSkater, type SkaterOptions } from './skaters.js';
-import { createClubAdmin, createUser, getSessionUser } from './users.js';
+import { createMembershipFixture, type SkaterOptions } from './skaters.js';
+import { getSessionUser } from './users.js';
 
 export type EntryFixtureOptions = { event?: EventOptions; skater?: SkaterOptions };
 
@@ -16,13 +15,7 @@ export function buildEntryBody(event: { id: string }, skater: { id: string }, ca
 
 /** Everything that an entry needs: an open event, and an eligible member of a club that has an admin. */
 export async function createEntryFixture(options: EntryFixtureOptions = {}) {
-  const district = await createDistrict();
-  const club = await createClub({ districtId: district.id });
-  const clubAdmin = await createClubAdmin(club);
-  const owner = await createUser();
-  const skater = await createSkater(owner, { districtId: district.id, clubId: club.id, ...options.skater });
-  const event = await createEvent(options.event);
-  return { district, club, clubAdmin, owner, skater, event };
+  return { ...(await createMembershipFixture(options.skater)), event: await createEvent(options.event) };
 }
 
 export async function submitEntry(

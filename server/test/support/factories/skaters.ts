@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import sharp from 'sharp';
-
 import { runInTransaction } from '../../../src/database/transaction.js';
 import {
   insertMembershipRequest,
@@ -12,6 +10,7 @@ import { insertSkater, updateEncryptedIdNumber } from '../../../src/features/ska
 import type { NewSkater } from '../../../src/features/skaters/schemas.js';
 import { encryptText } from '../../../src/security/encryption.js';
 import { clock, dependencies, pool } from '../context.js';
+import { createImage } from '../images.js';
 import { createClub, createDistrict } from './association.js';
 import { createClubAdmin, createUser, getSessionUser } from './users.js';
 
@@ -76,8 +75,6 @@ export async function createMembershipFixture(options: SkaterOptions = {}) {
 }
 
 export async function addSkaterPhoto(owner: { token: string }, skater: { id: string }) {
-  const image = await sharp({ create: { width: 400, height: 400, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
+  const image = await createImage(400, 400).jpeg().toBuffer();
   return replacePhoto(dependencies, await getSessionUser(owner), skater.id, image);
 }

@@ -1,8 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { queryClient } from '@/core/api/queryClient';
 import { signOut } from '@/core/session/signOut';
 
+import { createDeferred } from '../support/createDeferred';
 import { enterText, press } from '../support/interactions';
 import { createPhone } from '../support/phone';
 import { renderApp, waitForCache } from '../support/renderApp';
@@ -14,6 +16,37 @@ async function renderWithCachedEntry() {
   await waitForCache(phone, fixture.entry.id);
   return { ...fixture, phone };
 }
+
+describe('a cold start', () => {
+  it('stays signed in after the system has purged the cache', async () => {
+    const { phone } = await renderWithCachedEntry();
+    await waitFor(() => expect(phone.durableKeys).toContain('user'));
+    phone.purgeCache();
+
+    await renderApp({ phone, path: '/entries' });
+
+    expect(await screen.findByText('Ananya Rao')).toBeOnTheScreen();
+  });
+
+  it('is signed out after a reinstall, which keeps the keychain', async () => {
+    const { phone } = await renderWithCachedEntry();
+    phone.storage.cache.clear();
+
+    await renderApp({ phone });
+
+    expect(await screen.findByText('Send code')).toBeOnTheScreen();
+  });
+});
+
+it('announces the loss of the connection to a screen reader once', async () => {
+  const { phone } = await renderWithCachedEntry();
+
+  phone.setAirplaneMode(true);
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['Changes are turned off until the connection is back.'],
+  ]);
+});
 
 describe('an unreachable server', () => {
   it('counts as offline and leaves the user signed in on cached data', async () => {
@@ -124,9 +157,3 @@ describe('the end of a session', () => {
     );
   });
 });
-
-function createDeferred() {
-  let resolve;
-  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
-}

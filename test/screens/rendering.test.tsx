@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '@/core/api/queryClient';
 import { ListRow } from '@/shared/components/ListRow';
 
 import { press } from '../support/interactions';
@@ -47,4 +49,71 @@ it('re-renders no other field on a keystroke in a form', async () => {
 
   expect(nameInput).toHaveDisplayValue('M');
   expect(getProps({ 'aria-label': 'Where it trains' })).toBe(addressProps);
+});
+
+it('re-renders no other row when a refetch inserts one above it', async () => {
+  const { district, owner } = await server.call('createEntryFixture');
+  for (const name of ['Udupi Rollers', 'Yadgir Racers'])
+    await server.call('createClub', { districtId: district.id, name });
+  await renderApp({ user: owner, path: '/directory' });
+  await screen.findByText('Udupi Rollers');
+  const rowProps = getProps({ title: 'Udupi Rollers' });
+
+  await server.call('createClub', { districtId: district.id, name: 'Athani Gliders' });
+  void queryClient.invalidateQueries();
+
+  await screen.findByText('Athani Gliders');
+  expect(getProps({ title: 'Udupi Rollers' }) === rowProps).toBe(true);
+});
+
+describe('a list of several pages', () => {
+  const getList = () => screen.UNSAFE_getAllByType(FlashList).at(-1);
+
+  async function renderLongList() {
+    await server.call('createLargeEventFixture', 300);
+    const phone = await renderApp({ user: await server.call('createStateAdmin'), path: '/records' });
+    await waitFor(() => expect(getList().props.data).toHaveLength(20));
+    return phone;
+  }
+
+  async function scrollToRowCount(rowCount) {
+    act(() => getList().props.onEndReached());
+    await waitFor(() => expect(getList().props.data).toHaveLength(rowCount));
+  }
+
+  it('refetches 220 rows with three requests, however many changes arrive at once', async () => {
+    const phone = await renderLongList();
+    await scrollToRowCount(120);
+    await scrollToRowCount(220);
+    phone.services.fetch.mockClear();
+
+    await Promise.all([queryClient.invalidateQueries(), queryClient.invalidateQueries()]);
+
+    const requests = phone.services.fetch.mock.calls.filter(
+      ([request, { signal }]) => request.url.includes('/records/skaters') && !signal.aborted,
+    );
+    expect(requests).toHaveLength(3);
+    expect(getList().props.data).toHaveLength(220);
+  });
+
+  it('loads the next page when its end was reached during a refetch', async () => {
+    await renderLongList();
+    const refetchPromise = queryClient.invalidateQueries();
+
+    act(() => getList().props.onEndReached());
+    await refetchPromise;
+
+    await waitFor(() => expect(getList().props.data).toHaveLength(120));
+  });
+
+  it('reopens with its first two pages', async () => {
+    await renderLongList();
+    await scrollToRowCount(120);
+    await scrollToRowCount(220);
+
+    await press('Payments', 'tab');
+    await press('Skaters', 'tab');
+
+    await waitFor(() => expect(getList().props.data).toHaveLength(120));
+  });
 });

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { enterText, press } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -19,6 +20,17 @@ it('asks before Back discards a form that was corrected after a refusal', async 
   await press(/^Back$/);
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('announces a field’s error to a screen reader', async () => {
+  await openNameForm();
+  await enterText('Your name', '');
+
+  await press('Save');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Your name. This is required'),
+  );
 });
 
 it('leaves the form on Discard', async () => {

@@ -9,6 +9,7 @@ import { createFakePushGateway } from '../../dev/fakePushGateway';
 /** A phone's storage and device services. Passing the same phone to `renderApp` again is a cold start. */
 export function createPhone() {
   const storage = { token: null, cache: new Map() };
+  const durableKeys = new Set();
   const network = { isConnected: true, isServerReachable: true };
 
   const services = {
@@ -25,7 +26,10 @@ export function createPhone() {
     },
     cacheStore: {
       getItem: async (key) => storage.cache.get(key) ?? null,
-      setItem: async (key, value) => void storage.cache.set(key, value),
+      setItem: async (key, value, options) => {
+        storage.cache.set(key, value);
+        if (options?.isDurable) durableKeys.add(key);
+      },
       clear: async () => storage.cache.clear(),
     },
     pushGateway: createFakePushGateway(server.url),
@@ -47,6 +51,11 @@ export function createPhone() {
     act(() => listener({ isConnected: !isEnabled }));
   }
 
+  /** Deletes what iOS deletes when the phone is short of storage. */
+  function purgeCache() {
+    for (const key of storage.cache.keys()) if (!durableKeys.has(key)) storage.cache.delete(key);
+  }
+
   /** Leaves each later request without a response until it is aborted. */
   function holdRequests() {
     services.fetch.mockImplementation(
@@ -62,5 +71,14 @@ export function createPhone() {
     });
   }
 
-  return { storage, network, services, setAirplaneMode, holdRequests, interceptPost };
+  return {
+    storage,
+    durableKeys,
+    network,
+    services,
+    setAirplaneMode,
+    purgeCache,
+    holdRequests,
+    interceptPost,
+  };
 }

@@ -36,6 +36,13 @@ for (const [name, value] of Object.entries(globalThis.nodeGlobals)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
+// Node parses JSON in another realm, whose objects React Query does not compare by value.
+globalThis.fetch = async (...args) => {
+  const response = await globalThis.nodeGlobals.fetch(...args);
+  response.json = async () => JSON.parse(await response.text());
+  return response;
+};
+
 // Hermes lacks these.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat']) delete Intl[name];
 

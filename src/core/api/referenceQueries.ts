@@ -22,9 +22,11 @@ export function useDistrictOptions(): Option<string>[] {
     queryFn: () => callApi((apiClient) => apiClient.GET('/districts', { params: { query: { limit: 100 } } })),
     meta: OFFLINE_CACHE,
   });
-  return (data?.items ?? []).map(({ id, name, kannadaName }) => ({
+  const options = (data?.items ?? []).map(({ id, name, kannadaName }) => ({
     value: id,
     label: formatDistrictName(name, kannadaName),
     keywords: `${name} ${kannadaName ?? ''}`,
   }));
+  // Code point order is the order of the Kannada alphabet too.
+  return options.sort((left, right) => (left.label < right.label ? -1 : 1));
 }

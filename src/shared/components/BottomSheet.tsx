@@ -52,6 +52,7 @@ export function BottomSheet({ title, onClose, isTall, children }: Props): ReactE
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.overlay}>
         <Pressable
+          testID="sheet-backdrop"
           aria-hidden
           tabIndex={-1}
           onPress={handleBackdropPress}

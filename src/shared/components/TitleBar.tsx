@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacingScale.xs },
   side: { flex: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
   action: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  // numberOfLines clips at the text's box, and a Kannada subscript can extend past the last letter.
+  title: { flexShrink: 1, paddingHorizontal: spacingScale.xs },
 });

@@ -22,9 +22,15 @@ export function formatDistrictName(name: string, kannadaName: string | null): st
   return (getI18n().language === 'kn' && kannadaName) || name;
 }
 
+/** Ends each Latin word of 20 letters or more in an ellipsis, because a narrow row would break it. */
+export function abbreviateLongWords(name: string): string {
+  return name.replace(/([A-Za-z]{17})[A-Za-z]{3,}/g, '$1…');
+}
+
 /** Returns the first word of `fullName` that is not an initial: `Test` for `A. B. Test`. */
 export function getShortName(fullName: string): string {
-  return fullName.split(' ').find((word) => word.replaceAll('.', '').length > 2) ?? fullName;
+  const firstWord = fullName.split(' ').find((word) => word.replaceAll('.', '').length > 2);
+  return abbreviateLongWords(firstWord ?? fullName);
 }
 
 /** Returns the first letters of the first and last word. A Kannada name gives one letter. */

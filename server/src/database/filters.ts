@@ -8,7 +8,8 @@ export function buildOptionalFilter(value: unknown, condition: Sql): Sql {
 /** Returns `AND expression contains search`, ignoring case, or nothing when `search` is empty. */
 export function buildSearchFilter(search: string | undefined, expression: Sql): Sql {
   if (!search) return empty;
-  const pattern = `%${search.replace(/[\\%_]/g, '\\$&')}%`;
+  // iOS types ’ where other keyboards type ', so an apostrophe becomes the wildcard for one character.
+  const pattern = `%${search.replace(/[\\%_]/g, '\\$&').replace(/['‘’]/g, '_')}%`;
   return sql`AND ${expression} ILIKE ${pattern}`;
 }
 

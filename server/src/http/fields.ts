@@ -5,9 +5,17 @@ import { z } from 'zod';
 // PostgreSQL refuses NUL and lone surrogates, and no other control character belongs in user text.
 const UNSUPPORTED_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 
-const storableTextSchema = z
+// Pasted text carries these unseen. The zero-width joiner and non-joiner stay, because Kannada spelling uses them.
+const INVISIBLE_CHARACTER_PATTERN = /[\p{Bidi_Control}\u200b\u2060\ufeff]/gu;
+
+/** Accepts the vertical tab and the form feed, which are line breaks in text that is pasted from slides or a PDF. */
+export const storableTextSchema = z
   .string()
-  .refine((text) => !UNSUPPORTED_CHARACTER_PATTERN.test(text), { error: 'text_unsupported', abort: true })
+  .overwrite((text) => text.replace(/[\v\f]/g, '\n'))
+  .refine((text) => !UNSUPPORTED_CHARACTER_PATTERN.test(text), { error: 'text_unsupported', abort: true });
+
+const normalizedTextSchema = storableTextSchema
+  .overwrite((text) => text.replace(INVISIBLE_CHARACTER_PATTERN, ''))
   .trim()
   .normalize('NFC');
 
@@ -23,12 +31,12 @@ function restrictLength(schema: z.ZodString, minLength: number, maxLength: numbe
 
 /** Text that keeps its line breaks. */
 export function createMultilineTextSchema(minLength: number, maxLength: number): z.ZodString {
-  return restrictLength(storableTextSchema, minLength, maxLength);
+  return restrictLength(normalizedTextSchema, minLength, maxLength);
 }
 
 /** Text on one line: each run of whitespace becomes one space. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
-  const singleLineSchema = storableTextSchema.overwrite((text) => text.replace(/\s+/g, ' '));
+  const singleLineSchema = normalizedTextSchema.overwrite((text) => text.replace(/\s+/g, ' '));
   return restrictLength(singleLineSchema, minLength, maxLength);
 }
 

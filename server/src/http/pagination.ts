@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { calendarDateSchema, createTextSchema, idSchema, instantSchema } from './fields.js';
+import {
+  calendarDateSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  storableTextSchema,
+} from './fields.js';
 
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 100;
@@ -31,7 +37,7 @@ function createPageQuerySchema(sortKeySchema: z.ZodType<string>): z.ZodObject<{
 }
 
 /** Query parameters of a list, by the type of its sort key. */
-export const textPageQuerySchema = createPageQuerySchema(createTextSchema(0, 200));
+export const textPageQuerySchema = createPageQuerySchema(storableTextSchema);
 export const datePageQuerySchema = createPageQuerySchema(calendarDateSchema);
 export const instantPageQuerySchema = createPageQuerySchema(instantSchema);
 

@@ -37,6 +37,27 @@ it('pages through the members by name', async () => {
   expect(secondPage).toMatchObject({ items: [{ fullName: 'Charvi' }], nextCursor: null });
 });
 
+it('continues after a stored name that holds an invisible character', async () => {
+  const { club, clubAdmin } = await createClubFixture();
+  for (const fullName of ['\u202aAnanya', '\u202aBhavana']) await createMember(club, { fullName });
+  const { body: firstPage } = await getRoster(clubAdmin, club, { limit: 1 });
+
+  const response = await getRoster(clubAdmin, club, { limit: 1, cursor: firstPage.nextCursor });
+
+  expect(response.body.items).toMatchObject([{ fullName: '\u202aBhavana' }]);
+});
+
+it.each([
+  ["Rohan D'Souza", 'D’Souza'],
+  ['Rohan D’Souza', "d'souza"],
+])('finds %s by %s, whichever apostrophe the keyboard types', async (fullName, search) => {
+  const { club, clubAdmin } = await createClubFixture();
+  await createMember(club, { fullName });
+  await createMember(club);
+
+  expect((await getRoster(clubAdmin, club, { search })).body.items).toMatchObject([{ fullName }]);
+});
+
 it('searches by registration number', async () => {
   const { club, clubAdmin } = await createClubFixture();
   await createMember(club);

@@ -43,6 +43,7 @@ it('rejects an entry with its reason and notifies its owner', async () => {
 it.each([
   ['no reason', undefined],
   ['a blank reason', '      '],
+  ['a reason of zero-width spaces', '\u200b'.repeat(5)],
   ['a reason of 4 characters', 'Late'],
   ['a reason of 301 characters', 'x'.repeat(301)],
 ])('refuses a rejection with %s and names the field', async (_description, reason) => {

@@ -80,6 +80,12 @@ it('summarizes the distinct disciplines and age groups of the categories', async
   });
 });
 
+it('keeps the vertical tabs and form feeds of a pasted description as line breaks', async () => {
+  const response = await postEvent({ description: 'Rules\vHelmets\fWheels' });
+
+  expect(response.body.description).toBe('Rules\nHelmets\nWheels');
+});
+
 it('sorts the schedule by instant', async () => {
   const schedule = [
     { startsAt: '2027-02-12T02:00:00Z', title: 'Heats' },

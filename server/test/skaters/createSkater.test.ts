@@ -76,7 +76,7 @@ it('ignores server-owned fields', async () => {
 });
 
 describe('validation', () => {
-  it.each(['ಪರೀಕ್ಷಾ ಹೆಸರು', 'A. B. Test', "D'Test", 'Om', 'ಅ'.repeat(80)])(
+  it.each(['ಪರೀಕ್ಷಾ ಹೆಸರು', 'A. B. Test', "D'Test", 'Om', 'ರಾಜ್\u200cಕುಮಾರ್', 'ಅ'.repeat(80)])(
     'stores the name %s intact',
     async (fullName) => {
       expect((await postSkater({ fullName })).body.fullName).toBe(fullName);
@@ -85,6 +85,12 @@ describe('validation', () => {
 
   it('trims and NFC-normalizes the name', async () => {
     expect((await postSkater({ fullName: '  Rene\u0301e   Rao ' })).body.fullName).toBe('Ren\u00e9e Rao');
+  });
+
+  it('removes the direction marks and zero-width spaces of a pasted name', async () => {
+    const response = await postSkater({ fullName: '\u202a Ananya \u200b Rao\u202c' });
+
+    expect(response.body.fullName).toBe('Ananya Rao');
   });
 
   it('stores a repeated discipline once', async () => {

@@ -34,3 +34,7 @@ export async function deleteCodesOnMatch(
   );
   return deletedCount > 0;
 }
+
+export async function deleteExpiredCodes(database: Queryable, now: Date): Promise<void> {
+  await executeStatement(database, sql`DELETE FROM verification_codes WHERE expires_at <= ${now}`);
+}

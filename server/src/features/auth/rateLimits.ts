@@ -55,3 +55,7 @@ export async function insertRateLimitHit(
 export async function deleteRateLimitHit(database: Queryable, hitId: string): Promise<void> {
   await executeStatement(database, sql`DELETE FROM rate_limit_hits WHERE id = ${hitId}`);
 }
+
+export async function deleteExpiredRateLimitHits(database: Queryable, now: Date): Promise<void> {
+  await executeStatement(database, sql`DELETE FROM rate_limit_hits WHERE expires_at <= ${now}`);
+}

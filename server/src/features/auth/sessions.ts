@@ -89,3 +89,10 @@ export async function deleteSession(database: Queryable, sessionId: string): Pro
 export async function deleteUserSessions(database: Queryable, userId: string): Promise<void> {
   await executeStatement(database, sql`DELETE FROM sessions WHERE user_id = ${userId}`);
 }
+
+export async function deleteExpiredSessions(database: Queryable, now: Date): Promise<void> {
+  await executeStatement(
+    database,
+    sql`DELETE FROM sessions WHERE last_used_at <= ${getSessionExpiryThreshold(now)}`,
+  );
+}

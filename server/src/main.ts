@@ -1,4 +1,6 @@
+import { exitWithError } from './cli/exitWithError.js';
 import { readConfigurationOrExit, serverConfigurationSchema } from './configuration.js';
+import { listPendingMigrations } from './database/migrations.js';
 import { createPool } from './database/pool.js';
 import { createCodeSender } from './integrations/codeSender.js';
 import { createGateway, type Gateway } from './integrations/gateway.js';
@@ -17,6 +19,16 @@ function createOptionalGateway(url: string | undefined): Gateway | null {
 
 const logger = createLogger();
 const pool = createPool(configuration.DATABASE_URL, logger);
+
+// The server starts without a reachable database, and connects when there is one.
+const pendingMigrations = await listPendingMigrations(pool).catch((error: unknown) => {
+  logger.warn({ err: error }, 'Cannot check for pending migrations');
+  return [];
+});
+if (pendingMigrations.length > 0) {
+  exitWithError(`Pending migrations: ${pendingMigrations.join(', ')}. Run "npm run migrate" first.`);
+}
+
 const pushGateway = createOptionalGateway(configuration.PUSH_GATEWAY_URL);
 const paymentGateway = createOptionalGateway(configuration.PAYMENT_GATEWAY_URL);
 

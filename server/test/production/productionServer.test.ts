@@ -1,7 +1,9 @@
-import supertest from 'supertest';
-import { describe, expect, it, vi } from 'vitest';
+import { randomUUID } from 'node:crypto';
 
-import { replaceDatabaseName } from '../../dev/database.js';
+import supertest from 'supertest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from '../../dev/database.js';
 import '../support/api.js';
 import { databaseUrl, pool } from '../support/context.js';
 import { createSubmittedEntryFixture } from '../support/factories/index.js';
@@ -55,6 +57,19 @@ describe('configuration', () => {
       code: 1,
       stderr: expect.stringMatching(/^Cannot migrate the database .*rollbook_test_missing.*\n$/),
     });
+  });
+
+  it('refuses to start before the migrations are applied', async () => {
+    const emptyDatabaseUrl = replaceDatabaseName(databaseUrl, `rollbook_test_${randomUUID().slice(0, 8)}`);
+    await createDatabaseIfMissing(emptyDatabaseUrl);
+    onTestFinished(() => dropDatabase(emptyDatabaseUrl));
+
+    const result = await runScript('dist/main.js', {
+      ...PRODUCTION_ENVIRONMENT,
+      DATABASE_URL: emptyDatabaseUrl,
+    });
+
+    expect(result).toMatchObject({ code: 1, stderr: expect.stringContaining('Run "npm run migrate" first') });
   });
 
   it('turns off the features whose gateway URL is unset', async () => {
@@ -150,6 +165,16 @@ describe('operation', () => {
       expect(rows).toHaveLength(expectedAddressCount);
     },
   );
+
+  it('starts while the database is unreachable, and connects afterwards', async () => {
+    const proxy = await startDatabaseProxy();
+    proxy.setAvailable(false);
+    const { url } = await startProductionServer({ DATABASE_URL: proxy.databaseUrl });
+
+    proxy.setAvailable(true);
+
+    await expect.poll(async () => (await supertest(url).get('/health')).status, WAIT_OPTIONS).toBe(200);
+  });
 
   it('reports the database’s availability in /health', async () => {
     const proxy = await startDatabaseProxy();

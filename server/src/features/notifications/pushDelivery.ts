@@ -10,7 +10,7 @@ import {
   clearPushTokens,
   deleteOutboxRows,
   getPushTokensByUserId,
-  type OutboxLane,
+  type OutboxPartition,
   type OutboxRow,
 } from './pushQueries.js';
 import { listNotificationsByKey } from './queries.js';
@@ -34,10 +34,10 @@ export function deliverBroadcastPushes(dependencies: Dependencies): Promise<void
   return deliverPushes(dependencies, { isBroadcast: true, batchSize: MAX_TOKENS_PER_PUSH });
 }
 
-async function deliverPushes(dependencies: Dependencies, lane: OutboxLane): Promise<void> {
+async function deliverPushes(dependencies: Dependencies, partition: OutboxPartition): Promise<void> {
   const { pool, clock } = dependencies;
   for (let batchIndex = 0; batchIndex < MAX_BATCHES_PER_RUN; batchIndex += 1) {
-    const outboxRows = await claimOutboxRows(pool, lane, clock.getCurrentTime());
+    const outboxRows = await claimOutboxRows(pool, partition, clock.getCurrentTime());
     if (outboxRows.length === 0) return;
     const isDelivered = await deliverBatch(dependencies, outboxRows);
     if (!isDelivered) return;

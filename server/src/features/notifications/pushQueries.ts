@@ -8,7 +8,7 @@ import { buildKeyQuery, type NotificationKey } from './queries.js';
 // Longer than the gateway timeout, so that no second instance sends a row that is still being sent.
 const INITIAL_LEASE_SECONDS = 30;
 
-export type OutboxLane = { isBroadcast: boolean; batchSize: number };
+export type OutboxPartition = { isBroadcast: boolean; batchSize: number };
 export type OutboxRow = NotificationKey & { attemptCount: number };
 
 /**
@@ -17,7 +17,7 @@ export type OutboxRow = NotificationKey & { attemptCount: number };
  */
 export function claimOutboxRows(
   database: Queryable,
-  { isBroadcast, batchSize }: OutboxLane,
+  { isBroadcast, batchSize }: OutboxPartition,
   now: Date,
 ): Promise<OutboxRow[]> {
   return queryRows<OutboxRow>(

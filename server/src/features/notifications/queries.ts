@@ -77,14 +77,17 @@ export async function countUnreadNotifications(database: Queryable, userId: stri
 }
 
 /** Throws `not_found` when the user has no such notification. */
-export async function updateAsRead(database: Queryable, { id, userId }: NotificationKey): Promise<void> {
+export async function updateNotificationAsRead(
+  database: Queryable,
+  { id, userId }: NotificationKey,
+): Promise<void> {
   await queryRow(
     database,
     sql`UPDATE notifications SET read = true WHERE id = ${id} AND user_id = ${userId} RETURNING id`,
   );
 }
 
-export async function updateAllAsRead(database: Queryable, userId: string): Promise<void> {
+export async function updateNotificationsAsRead(database: Queryable, userId: string): Promise<void> {
   await executeStatement(
     database,
     sql`UPDATE notifications SET read = true WHERE user_id = ${userId} AND NOT read`,

@@ -6,7 +6,12 @@ import { mapPage, type Page } from '../../http/pagination.js';
 import type { PushToken } from '../../integrations/pushSender.js';
 import type { Language } from '../../locales/language.js';
 import { clearPushTokens, updatePushToken } from './pushQueries.js';
-import { countUnreadNotifications, listNotifications, updateAllAsRead, updateAsRead } from './queries.js';
+import {
+  countUnreadNotifications,
+  listNotifications,
+  updateNotificationsAsRead,
+  updateNotificationAsRead,
+} from './queries.js';
 import { renderNotification } from './rendering.js';
 import type { Notification, NotificationListQuery, UnreadCount } from './schemas.js';
 
@@ -29,11 +34,11 @@ export function markNotificationRead(
   user: SessionUser,
   notificationId: string,
 ): Promise<void> {
-  return updateAsRead(pool, { id: notificationId, userId: user.id });
+  return updateNotificationAsRead(pool, { id: notificationId, userId: user.id });
 }
 
 export function markAllNotificationsRead({ pool }: Dependencies, user: SessionUser): Promise<void> {
-  return updateAllAsRead(pool, user.id);
+  return updateNotificationsAsRead(pool, user.id);
 }
 
 /** A phone that signed out offline leaves its token on the old session, so the last registration wins. */

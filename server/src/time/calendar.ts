@@ -1,5 +1,5 @@
 import { utc } from '@date-fns/utc';
-import { addMinutes, differenceInYears, formatISO } from 'date-fns';
+import { addMinutes, formatISO } from 'date-fns';
 
 // Asia/Kolkata has had no daylight saving time since 1945, so a fixed offset is exact.
 const ASSOCIATION_UTC_OFFSET_MINUTES = 330;
@@ -12,5 +12,6 @@ export function getAssociationDate(instant: Date): string {
 
 /** Returns the completed years from `dob` to `date`, both `YYYY-MM-DD`. */
 export function calculateAge(dob: string, date: string): number {
-  return differenceInYears(date, dob, { in: utc });
+  const isBeforeBirthday = date.slice(5) < dob.slice(5);
+  return Number(date.slice(0, 4)) - Number(dob.slice(0, 4)) - (isBeforeBirthday ? 1 : 0);
 }

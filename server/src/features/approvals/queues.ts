@@ -4,7 +4,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { mapPage, type Page } from '../../http/pagination.js';
 import { decideEntries } from '../entries/decisions.js';
 import { calculateCompetitionAge } from '../entries/eligibility.js';
-import { addThumbnailUrl } from '../files/signedUrls.js';
+import { buildFileUrl } from '../files/signedUrls.js';
 import { decideMembershipRequests } from '../memberships/decisions.js';
 import { getClubQueue } from './countQueries.js';
 import { listPendingEntries, listPendingMemberships } from './queueQueries.js';
@@ -41,9 +41,20 @@ export async function readEntryQueue(
 ): Promise<Page<PendingEntry>> {
   assertQueueScope(user, query.clubId);
   const page = await listPendingEntries(dependencies.pool, user, query);
-  return mapPage(page, ({ dob, startDate, sortKey: _sortKey, ...entry }) => ({
-    ...addThumbnailUrl(dependencies, entry),
-    age: dob === null ? null : calculateCompetitionAge(dob, { startDate }),
+  return mapPage(page, (row) => ({
+    id: row.id,
+    eventId: row.eventId,
+    eventTitle: row.eventTitle,
+    eventEntryCount: row.eventEntryCount,
+    skaterId: row.skaterId,
+    skaterName: row.skaterName,
+    clubId: row.clubId,
+    categories: row.categories,
+    isPaid: row.isPaid,
+    isProfileVisible: row.isProfileVisible,
+    hasDuplicate: row.hasDuplicate,
+    age: row.dob === null ? null : calculateCompetitionAge(row.dob, row),
+    thumbnailUrl: row.photoFileId && buildFileUrl(dependencies, row.photoFileId, 'thumbnail'),
   }));
 }
 

@@ -5,7 +5,7 @@ import { buildSkaterVisibility } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
 import { prepareStatement, type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
-import { ENTRY_CATEGORIES_EXPRESSION } from '../entries/queries.js';
+import { ENTRY_CATEGORIES_EXPRESSION } from '../entries/entryRows.js';
 import type { WithPhotoFileId } from '../files/signedUrls.js';
 import {
   buildApproverCondition,

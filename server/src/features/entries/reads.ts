@@ -30,7 +30,7 @@ export async function readEntry(
   user: SessionUser,
   entryId: string,
 ): Promise<EntryDetail> {
-  const { isVisible, ...entry } = await getEntryWithVisibility(pool, user, entryId);
+  const { entry, isVisible } = await getEntryWithVisibility(pool, user, entryId);
   assertAllowed(isVisible);
   return { ...entry, history: await listEntryHistory(pool, entryId) };
 }

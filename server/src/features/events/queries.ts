@@ -4,6 +4,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildEventManageability } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildJsonArray } from '../../database/json.js';
 import {
   executeStatement,
   prepareStatement,
@@ -41,12 +42,9 @@ const EVENT_SUMMARY_COLUMNS = sql`
 
 /** A JSON array of the `event_categories` rows that match `condition`, as `EntryCategory` objects. */
 export function buildCategoriesExpression(condition: Sql): Sql {
-  return sql`(
-    SELECT coalesce(json_agg(categories), '[]') FROM (
-      SELECT code, name, discipline, min_age AS "minAge", max_age AS "maxAge", gender FROM event_categories
-      WHERE ${condition} ORDER BY sort_index
-    ) AS categories
-  )`;
+  return buildJsonArray(sql`
+    SELECT code, name, discipline, min_age AS "minAge", max_age AS "maxAge", gender FROM event_categories
+    WHERE ${condition} ORDER BY sort_index`);
 }
 
 function buildScopeCondition(user: SessionUser, { scope }: EventListQuery): Sql {

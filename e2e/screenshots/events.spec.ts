@@ -3,6 +3,11 @@ import { test } from '../support/screenshotFixtures';
 test('event list', async ({ page, logins, openApp, capture, captureStates, t }) => {
   await openApp('/events', logins.parent);
   await capture('events');
+  await page.getByRole('button', { name: t('events.search') }).click();
+  await page.getByRole('searchbox').fill('Chennai');
+  await page.getByText(t('common.noMatches.title')).waitFor();
+  await capture('events-no-matches');
+  await page.getByRole('button', { name: t('events.closeSearch') }).click();
 
   await page
     .getByRole('button', { name: t('events.filters.district') })
@@ -20,13 +25,30 @@ test('event detail', async ({ page, logins, openApp, capture, captureStates, ser
   await openApp(getPath('State Speed Championship'), logins.parent);
   await capture('event-detail');
   await page.getByRole('button', { name: t('events.ages', { range: '12–14' }) }).click();
-  await capture('event-detail-full', { height: 2000 });
+  await capture('event-detail-full', { height: 2200 });
 
   await openApp(getPath('Inline Hockey League'), logins.parent);
   await capture('event-detail-closed');
 
   const path = getPath('Udupi Artistic Open');
   await captureStates('event-detail', { path, user: logins.parent, apiPath: path });
+});
+
+test('event detail of an adult skater', async ({ page, logins, openApp, capture, t }) => {
+  await openApp('/events', logins.skater);
+  await page.getByRole('button', { name: 'State Speed Championship' }).click();
+  await page.getByText(t('events.detail.yourSkaters')).waitFor();
+  await capture('event-detail-adult');
+});
+
+test('never-opened event offline', async ({ page, logins, openApp, capture, t }) => {
+  await openApp('/events', logins.parent);
+  const eventCard = page.getByRole('button', { name: 'State Speed Championship' });
+  await eventCard.waitFor();
+  await page.context().setOffline(true);
+  await eventCard.click();
+  await page.getByText(t('events.detail.unsaved.title')).waitFor();
+  await capture('event-detail-unsaved', { height: 900 });
 });
 
 test('empty event list', async ({ server, openApp, capture }) => {

@@ -5,22 +5,24 @@ import { useTranslation } from 'react-i18next';
 
 import type { Eligibility, EventSummary } from '@/core/api/types';
 import { EntryStatusChip } from '@/core/components/EntryStatusChip';
-import { QuerySectionContent } from '@/core/components/QueryContent';
+import { QuerySectionContent, type QueryState } from '@/core/components/QueryContent';
 import { Avatar } from '@/shared/components/Avatar';
 import { IconTile } from '@/shared/components/IconTile';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/SectionHeading';
 
-import { useEligibilityQuery } from '../hooks/eventQueries';
+import { buildEntryFormPath } from '../entryPaths';
 import { useRegistrationStatus } from '../hooks/useRegistrationStatus';
 
+type Props = { event: EventSummary; query: QueryState<Eligibility[]> };
+
 /** Once registration is closed, it lists the entered skaters only. */
-export function EligibilitySection({ event }: { event: EventSummary }): ReactElement | null {
+export function EligibilitySection({ event, query }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const query = useEligibilityQuery(event.id);
   const { isOpen: isRegistrationOpen } = useRegistrationStatus(event);
   const isListed = (skater: Eligibility): boolean => isRegistrationOpen || skater.activeEntry !== null;
+  if (query.isPaused && !query.data) return null;
   if (!isRegistrationOpen && !query.data?.some(isListed)) return null;
 
   return (
@@ -35,7 +37,7 @@ export function EligibilitySection({ event }: { event: EventSummary }): ReactEle
               <ListRow
                 changesData
                 leading={<IconTile icon={UserRoundPlus} size={40} isRound />}
-                title={t('events.detail.addSkater')}
+                title={t('events.nextStep.addSkater')}
                 subtitle={t('events.detail.addSkaterHint')}
                 onPress={() => router.push('/skaters/new')}
               />
@@ -65,7 +67,7 @@ function EligibilityRow({ eventId, skater }: { eventId: string; skater: Eligibil
     <ListRow
       {...rowProps}
       subtitle={refusal?.message ?? t('events.detail.canEnter', { count: categories.length })}
-      onPress={() => router.push(`/events/${eventId}/enter?skaterId=${skaterId}`)}
+      onPress={() => router.push(buildEntryFormPath({ eventId, skaterId }))}
     />
   );
 }

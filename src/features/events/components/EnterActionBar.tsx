@@ -1,5 +1,4 @@
-import { type Href, router } from 'expo-router';
-import type { TFunction } from 'i18next';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,24 +7,30 @@ import type { Eligibility, EventSummary } from '@/core/api/types';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { Typography } from '@/shared/components/Typography';
+import { useFontScale } from '@/shared/hooks/useFontScale';
+import { openTab } from '@/shared/navigation';
 import { useIsOffline } from '@/shared/state/connectionStore';
 import { spacingScale } from '@/shared/theme';
 
 import { formatFee } from '../eventAppearance';
-import { useEligibilityQuery } from '../hooks/eventQueries';
 import { useRegistrationStatus } from '../hooks/useRegistrationStatus';
+import { getNextStep } from '../nextStep';
 
-export function EnterActionBar({ event }: { event: EventSummary }): ReactElement {
+type Props = { event: EventSummary; skaters: Eligibility[] | undefined };
+
+export function EnterActionBar({ event, skaters }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useFontScale();
   const isOffline = useIsOffline();
   const registration = useRegistrationStatus(event);
-  const { data: skaters } = useEligibilityQuery(event.id);
-  const { label, href } = getNextStep(t, event.id, registration.isOpen ? skaters : undefined);
-  const offlineHint = isOffline ? t('events.detail.offlineHint') : undefined;
+  const { type, path } = getNextStep(event.id, registration.isOpen, skaters);
+  const isReadOnly = type === 'viewEntry' || type === 'viewEntries';
+  const isClosed = type === 'enter' && !registration.isOpen;
+  const offlineHint = isOffline && !isReadOnly ? t('events.detail.offlineHint') : undefined;
 
   return (
-    <ActionBar hint={registration.isOpen ? offlineHint : registration.label}>
-      <View style={styles.row}>
+    <ActionBar hint={isClosed ? registration.label : offlineHint}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <View>
           <Typography variant="title">{formatFee(event)}</Typography>
           {event.feeInr > 0 && (
@@ -35,40 +40,19 @@ export function EnterActionBar({ event }: { event: EventSummary }): ReactElement
           )}
         </View>
         <Button
-          changesData
-          label={label}
-          disabled={!registration.isOpen}
-          onPress={() => router.push(href)}
-          style={styles.button}
+          changesData={!isReadOnly}
+          label={t(`events.nextStep.${type}`)}
+          disabled={isClosed}
+          onPress={() => (path === '/entries' ? openTab(path) : router.push(path))}
+          style={!isLargeText && styles.button}
         />
       </View>
     </ActionBar>
   );
 }
 
-function getNextStep(
-  t: TFunction,
-  eventId: string,
-  skaters: Eligibility[] | undefined,
-): { label: string; href: Href } {
-  if (skaters?.length === 0) return { label: t('events.detail.addSkater'), href: '/skaters/new' };
-
-  const enterHref = `/events/${eventId}/enter`;
-  if (
-    !skaters?.every(
-      ({ refusal }) => refusal?.code === 'club_required' || refusal?.code === 'membership_pending',
-    )
-  ) {
-    return { label: t('events.detail.enter'), href: enterHref };
-  }
-  const skaterWithoutClub = skaters.find(({ refusal }) => refusal?.code === 'club_required');
-  return {
-    label: t('events.detail.joinClub'),
-    href: skaterWithoutClub ? `/directory?skaterId=${skaterWithoutClub.skaterId}` : enterHref,
-  };
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.lg },
+  column: { gap: spacingScale.sm },
   button: { flex: 1 },
 });

@@ -6,39 +6,39 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { EventSummary } from '@/core/api/types';
-import { formatAgeGroup } from '@/core/formatting/categories';
 import { Card } from '@/shared/components/Card';
 import { IconText } from '@/shared/components/IconText';
 import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 import { Typography } from '@/shared/components/Typography';
 import { formatDatePattern, formatDateRange } from '@/shared/formatting/dates';
+import { useFontScale } from '@/shared/hooks/useFontScale';
 import { borderRadii, colorTokens, getTint, spacingScale } from '@/shared/theme';
 
 import { formatFee, getEventColor } from '../eventAppearance';
+import { AgeGroupChips } from './AgeGroupChips';
 import { useRegistrationStatus } from '../hooks/useRegistrationStatus';
 
 type Props = { event: EventSummary; onPress: () => void };
 
 export function EventCard({ event, onPress }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useFontScale();
   const registration = useRegistrationStatus(event);
   const color = getEventColor(event);
-  const ageRange = {
-    minAge: Math.min(...event.ageGroups.map((group) => group.minAge)),
-    maxAge: Math.max(...event.ageGroups.map((group) => group.maxAge)),
-  };
 
   return (
     <Card onPress={onPress}>
       <View style={styles.summary}>
-        <View aria-hidden style={[styles.dateTile, { backgroundColor: getTint(color) }]}>
-          <Typography variant="title" color={color}>
-            {formatDatePattern(event.startDate, 'd')}
-          </Typography>
-          <Typography variant="caption" color={color}>
-            {formatDatePattern(event.startDate, 'MMM')}
-          </Typography>
-        </View>
+        {!isLargeText && (
+          <View aria-hidden style={[styles.dateTile, { backgroundColor: getTint(color) }]}>
+            <Typography variant="title" color={color}>
+              {formatDatePattern(event.startDate, 'd')}
+            </Typography>
+            <Typography variant="caption" color={color}>
+              {formatDatePattern(event.startDate, 'MMM')}
+            </Typography>
+          </View>
+        )}
         <View style={styles.details}>
           <Typography variant="heading">{event.title}</Typography>
           <IconText icon={Calendar} text={formatDateRange(event, { hasWeekdays: true })} />
@@ -50,9 +50,7 @@ export function EventCard({ event, onPress }: Props): ReactElement {
         {event.disciplines.map((discipline) => (
           <StatusChip key={discipline} label={t(`common.discipline.${discipline}`)} />
         ))}
-        {event.ageGroups.length > 0 && (
-          <StatusChip label={t('events.ages', { range: formatAgeGroup(ageRange) })} />
-        )}
+        <AgeGroupChips ageGroups={event.ageGroups} />
       </ChipRow>
       <View style={styles.footer}>
         <IconText icon={Clock} weight="semibold" color={registration.color} text={registration.label} />

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
@@ -8,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import type { Event, EventSummary } from '@/core/api/types';
+import { openExternalUrl } from '@/core/device/openExternalUrl';
 import { Button } from '@/shared/components/Button';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ListGroup } from '@/shared/components/ListGroup';
@@ -15,7 +15,6 @@ import { ListRow } from '@/shared/components/ListRow';
 import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 import { Typography } from '@/shared/components/Typography';
 import { formatDateRange, formatDeadline } from '@/shared/formatting/dates';
-import { showToast } from '@/shared/state/toastStore';
 import { spacingScale } from '@/shared/theme';
 
 import { formatLevel, getEventColor } from '../eventAppearance';
@@ -27,12 +26,7 @@ const MAP_SEARCH_URL = Platform.OS === 'ios' ? 'maps:?q=' : 'geo:0,0?q=';
 export function EventOverview({ event }: { event: EventSummary & Partial<Event> }): ReactElement {
   const { t } = useTranslation();
   const registration = useRegistrationStatus(event);
-
-  const openMap = (): void => {
-    openURL(`${MAP_SEARCH_URL}${encodeURIComponent(event.venue)}`).catch(() =>
-      showToast(t('events.detail.noMapApp'), 'danger'),
-    );
-  };
+  const deadline = formatDeadline(event.regDeadline);
 
   return (
     <>
@@ -64,7 +58,7 @@ export function EventOverview({ event }: { event: EventSummary & Partial<Event> 
               isCompact
               label={t('events.detail.map')}
               aria-label={t('events.detail.openMap')}
-              onPress={openMap}
+              onPress={() => void openExternalUrl(MAP_SEARCH_URL + encodeURIComponent(event.venue))}
             />
           }
         />
@@ -72,7 +66,7 @@ export function EventOverview({ event }: { event: EventSummary & Partial<Event> 
           icon={Clock}
           iconColor={registration.color}
           title={registration.label}
-          subtitle={t('events.detail.deadline', { deadline: formatDeadline(event.regDeadline) })}
+          subtitle={registration.isOpen ? deadline : t('events.detail.deadline', { deadline })}
         />
       </ListGroup>
     </>

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import { findListedItem } from '@/core/api/findListedItem';
@@ -20,8 +20,8 @@ export function useEventListQuery(filters: EventFilters): PagedQuery<EventSummar
   });
 }
 
-export function findListedEvent(eventId: string): EventSummary | undefined {
-  return findListedItem<EventSummary>(['events'], eventId)?.item;
+export function findListedEvent(eventId: string): { item: EventSummary; updatedAt: number } | undefined {
+  return findListedItem<EventSummary>(['events'], eventId);
 }
 
 export function fetchEvent(eventId: string): Promise<Event> {
@@ -36,14 +36,16 @@ export function useEventQuery(eventId: string): UseQueryResult<Event> {
   });
 }
 
-/** For each of the user's skaters, the categories open to them or the reason there is none. */
-export function useEligibilityQuery(eventId: string): UseQueryResult<Eligibility[]> {
+/** For each of the user's skaters, the categories open to them or the reason there is none. Disabled without `eventId`. */
+export function useEligibilityQuery(eventId: string | undefined): UseQueryResult<Eligibility[]> {
   return useQuery({
     queryKey: ['eligibility', eventId],
-    queryFn: () =>
-      callApi((apiClient) =>
-        apiClient.GET('/events/{eventId}/eligibility', { params: { path: { eventId } } }),
-      ),
+    queryFn: eventId
+      ? () =>
+          callApi((apiClient) =>
+            apiClient.GET('/events/{eventId}/eligibility', { params: { path: { eventId } } }),
+          )
+      : skipToken,
     select: (page) => page.items,
     meta: OFFLINE_CACHE,
   });

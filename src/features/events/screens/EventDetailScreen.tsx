@@ -15,6 +15,7 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Section } from '@/shared/components/SectionHeading';
 import { Typography } from '@/shared/components/Typography';
 import { formatDateRange, formatDeadline } from '@/shared/formatting/dates';
+import { useIsOffline } from '@/shared/state/connectionStore';
 
 import { CategorySection } from '../components/CategorySection';
 import { EligibilitySection } from '../components/EligibilitySection';
@@ -22,15 +23,19 @@ import { EnterActionBar } from '../components/EnterActionBar';
 import { EventBackdrop } from '../components/EventBackdrop';
 import { EventOverview } from '../components/EventOverview';
 import { ScheduleSection } from '../components/ScheduleSection';
+import { UnsavedDetails } from '../components/UnsavedDetails';
 import { getEventColor } from '../eventAppearance';
-import { fetchEvent, findListedEvent, useEventQuery } from '../hooks/eventQueries';
+import { fetchEvent, findListedEvent, useEligibilityQuery, useEventQuery } from '../hooks/eventQueries';
 
 export function EventDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
+  const isOffline = useIsOffline();
   const query = useEventQuery(eventId);
+  const eligibilityQuery = useEligibilityQuery(eventId);
   // The list's row fills the top of the screen at once, and offline for an event that was never opened.
-  const event: EventSummary | undefined = query.data ?? findListedEvent(eventId);
+  const listedEvent = findListedEvent(eventId);
+  const event: EventSummary | undefined = query.data ?? listedEvent?.item;
 
   const shareEvent = ({ title, venue, regDeadline, ...dates }: EventSummary): void => {
     const url = createURL(`events/${eventId}`);
@@ -46,8 +51,11 @@ export function EventDetailScreen(): ReactElement {
 
   return (
     <Screen
-      updatedAt={query.dataUpdatedAt}
-      backdrop={event && <EventBackdrop color={getEventColor(event)} height={280} rinkWidth={330} />}
+      updatedAt={query.dataUpdatedAt || listedEvent?.updatedAt}
+      // The offline notice is translucent, so the rink's lines would cross its text.
+      backdrop={
+        event && !isOffline && <EventBackdrop color={getEventColor(event)} height={280} rinkWidth={330} />
+      }
       action={
         event &&
         event.status !== 'draft' && (
@@ -60,12 +68,16 @@ export function EventDetailScreen(): ReactElement {
           <>
             <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
               <EventOverview event={summary} />
-              {summary.status !== 'draft' && <EligibilitySection event={summary} />}
-              <QuerySectionContent query={query} placeholder="rows">
-                {(detail) => <EventSections event={detail} />}
-              </QuerySectionContent>
+              {summary.status !== 'draft' && <EligibilitySection event={summary} query={eligibilityQuery} />}
+              {query.isPaused && !query.data ? (
+                <UnsavedDetails event={summary} />
+              ) : (
+                <QuerySectionContent query={query} placeholder="rows">
+                  {(detail) => <EventSections event={detail} />}
+                </QuerySectionContent>
+              )}
             </ScrollContent>
-            <EnterActionBar event={summary} />
+            <EnterActionBar event={summary} skaters={eligibilityQuery.data} />
           </>
         )}
       </QueryContent>

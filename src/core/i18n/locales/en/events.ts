@@ -22,6 +22,7 @@ export const events = {
     action: 'Clear filters',
   },
   ages: 'Ages {{range}}',
+  moreAgeGroups: '{{count}} more',
   registration: {
     closesToday: 'Closes today, {{time}}',
     closesTomorrow: 'Closes tomorrow',
@@ -32,12 +33,19 @@ export const events = {
     finished: 'Finished',
     draft: 'Draft',
   },
+  nextStep: {
+    enter: 'Enter skater',
+    addSkater: 'Add a skater',
+    joinClub: 'Join a club first',
+    pay: 'Pay now',
+    viewEntry: 'View entry',
+    viewEntries: 'View entries',
+  },
   detail: {
     share: 'Share event',
     shareMessage:
       '{{title}}\n{{dates}}, {{venue}}\nEntries close {{deadline}}. Enter in the Rollbook app:\n{{url}}',
     deadline: 'Deadline: {{deadline}}',
-    noMapApp: 'This phone has no maps app',
     map: 'Map',
     openMap: 'Open the venue in maps',
     cancelled: 'This event was cancelled',
@@ -45,7 +53,6 @@ export const events = {
     yourSkaters: 'Your skaters',
     canEnter_one: 'Can enter {{count}} category',
     canEnter_other: 'Can enter {{count}} categories',
-    addSkater: 'Add a skater',
     addSkaterHint: 'Then join a club to enter',
     about: 'About',
     schedule: 'Schedule',
@@ -56,8 +63,11 @@ export const events = {
     categoryLimit_other: 'A skater can enter up to {{count}} categories.',
     categoryGender: { any: 'Open to all', female: 'Female', male: 'Male' },
     perSkater: 'per skater',
-    enter: 'Enter skater',
-    joinClub: 'Join a club first',
+    unsaved: {
+      title: 'More when you are online',
+      message:
+        'The schedule, categories and documents are saved on this phone once you have opened the event online.',
+    },
     offlineHint: 'You can enter once you are back online.',
   },
 } as const;

@@ -15,6 +15,7 @@ export const events: Translations<typeof englishEvents> = {
   },
   emptyFiltered: { title: 'ಇಲ್ಲಿ ಸ್ಪರ್ಧೆಗಳಿಲ್ಲ', message: 'ಈ ಫಿಲ್ಟರ್‌ಗಳಿಗೆ ಏನೂ ಸಿಗಲಿಲ್ಲ.', action: 'ಫಿಲ್ಟರ್‌ಗಳನ್ನು ತೆಗೆಯಿರಿ' },
   ages: 'ವಯಸ್ಸು {{range}}',
+  moreAgeGroups: 'ಇನ್ನೂ {{count}}',
   registration: {
     closesToday: 'ನೋಂದಣಿ ಇಂದು {{time}} ವರೆಗೆ',
     closesTomorrow: 'ನಾಳೆ ಕೊನೆಯ ದಿನ',
@@ -25,12 +26,19 @@ export const events: Translations<typeof englishEvents> = {
     finished: 'ಮುಕ್ತಾಯವಾಗಿದೆ',
     draft: 'ಕರಡು',
   },
+  nextStep: {
+    enter: 'ನೋಂದಾಯಿಸಿ',
+    addSkater: 'ಸ್ಕೇಟರ್ ಸೇರಿಸಿ',
+    joinClub: 'ಮೊದಲು ಕ್ಲಬ್ ಸೇರಿ',
+    pay: 'ಈಗ ಪಾವತಿಸಿ',
+    viewEntry: 'ನೋಂದಣಿ ನೋಡಿ',
+    viewEntries: 'ನೋಂದಣಿಗಳನ್ನು ನೋಡಿ',
+  },
   detail: {
     share: 'ಸ್ಪರ್ಧೆಯನ್ನು ಹಂಚಿಕೊಳ್ಳಿ',
     shareMessage:
       '{{title}}\n{{dates}}, {{venue}}\nನೋಂದಣಿಗೆ ಕೊನೆಯ ದಿನ {{deadline}}. Rollbook ಆ್ಯಪ್‌ನಲ್ಲಿ ನೋಂದಾಯಿಸಿ:\n{{url}}',
     deadline: 'ಕೊನೆಯ ದಿನ: {{deadline}}',
-    noMapApp: 'ಈ ಫೋನ್‌ನಲ್ಲಿ ನಕ್ಷೆಯ ಆ್ಯಪ್ ಇಲ್ಲ',
     map: 'ನಕ್ಷೆ',
     openMap: 'ಸ್ಥಳವನ್ನು ನಕ್ಷೆಯಲ್ಲಿ ತೆರೆಯಿರಿ',
     cancelled: 'ಈ ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ',
@@ -38,7 +46,6 @@ export const events: Translations<typeof englishEvents> = {
     yourSkaters: 'ನಿಮ್ಮ ಸ್ಕೇಟರ್‌ಗಳು',
     canEnter_one: '{{count}} ವಿಭಾಗಕ್ಕೆ ಅರ್ಹರು',
     canEnter_other: '{{count}} ವಿಭಾಗಗಳಿಗೆ ಅರ್ಹರು',
-    addSkater: 'ಸ್ಕೇಟರ್ ಸೇರಿಸಿ',
     addSkaterHint: 'ನಂತರ ನೋಂದಾಯಿಸಲು ಕ್ಲಬ್ ಸೇರಿ',
     about: 'ವಿವರ',
     schedule: 'ವೇಳಾಪಟ್ಟಿ',
@@ -49,8 +56,10 @@ export const events: Translations<typeof englishEvents> = {
     categoryLimit_other: 'ಒಬ್ಬ ಸ್ಕೇಟರ್ ಗರಿಷ್ಠ {{count}} ವಿಭಾಗಗಳಲ್ಲಿ ಭಾಗವಹಿಸಬಹುದು.',
     categoryGender: { any: 'ಎಲ್ಲರಿಗೂ ಮುಕ್ತ', female: 'ಹೆಣ್ಣು', male: 'ಗಂಡು' },
     perSkater: 'ಪ್ರತಿ ಸ್ಕೇಟರ್‌ಗೆ',
-    enter: 'ನೋಂದಾಯಿಸಿ',
-    joinClub: 'ಮೊದಲು ಕ್ಲಬ್ ಸೇರಿ',
+    unsaved: {
+      title: 'ಉಳಿದ ವಿವರಕ್ಕೆ ಸಂಪರ್ಕ ಬೇಕು',
+      message: 'ಸಂಪರ್ಕ ಇರುವಾಗ ಈ ಸ್ಪರ್ಧೆಯನ್ನು ಒಮ್ಮೆ ತೆರೆದರೆ ವೇಳಾಪಟ್ಟಿ, ವಿಭಾಗಗಳು ಮತ್ತು ದಾಖಲೆಗಳು ಈ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಯುತ್ತವೆ.',
+    },
     offlineHint: 'ಸಂಪರ್ಕ ಬಂದ ನಂತರ ನೋಂದಾಯಿಸಬಹುದು.',
   },
 };

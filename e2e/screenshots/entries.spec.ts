@@ -13,7 +13,8 @@ test('the season’s entries', async ({ page, server, logins, openApp, capture, 
   const unpaidEntry = entries.find((entry) => entry.status === 'pending_payment');
 
   await openApp('/entries', user);
-  await capture('entries', { height: 1500 });
+  await capture('entries');
+  await capture('entries-full', { height: 2400 });
   await openApp(`/entries/${unpaidEntry.id}`, user);
   await capture('entry-payment-due');
 
@@ -80,6 +81,23 @@ test('expired entry', async ({ server, openApp, capture }) => {
   await server.call('runJobs');
   await openApp(`/entries/${entry.id}`, owner);
   await capture('entry-expired');
+});
+
+test('fee-free entry with a sibling', async ({ page, server, openApp, capture, t }) => {
+  const { owner, club, skater, event } = await server.call('createEntryFixture', {
+    skater: { fullName: 'ಅನನ್ಯಾ ರಾವ್' },
+    event: { title: 'Mysuru District Trials' },
+  });
+  await server.call('createSkater', owner, { fullName: 'ಅರ್ಜುನ್ ರಾವ್', clubId: club.id });
+  await server.call('createSkater', owner, { fullName: 'ಮೀರಾ ರಾವ್' });
+  await openApp(`/events/${event.id}/enter?skaterId=${skater.id}`, owner);
+  await capture('enter-skater-free');
+
+  await getButton(page, t('entries.form.submitFree')).click();
+  await getButton(page, t('entries.enterNext', { name: 'ಅರ್ಜುನ್' })).waitFor();
+  await capture('entry-next-skater');
+  await openApp('/entries', owner);
+  await capture('entries-siblings');
 });
 
 test('no skaters', async ({ server, openApp, capture }) => {

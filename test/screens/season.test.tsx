@@ -129,7 +129,7 @@ async function enterAndPay(phone) {
   await openTab(phone, 'Events');
   await press(/Dasara Open/);
   await press('Enter skater');
-  await press(/^10–11 Girls/, 'checkbox');
+  await screen.findByRole('checkbox', { name: /^10–11 Girls/, checked: true });
   await press('Continue to pay ₹750');
   await press('Pay ₹750');
   await screen.findByText('Payment received');

@@ -1,4 +1,4 @@
-import type { Entry } from '@/core/api/types';
+import type { Entry, Skater } from '@/core/api/types';
 import { i18n } from '@/core/i18n/i18n';
 import { getAssociationDate } from '@/shared/formatting/dates';
 
@@ -12,6 +12,14 @@ export function hasEventEnded({ event }: Entry): boolean {
 
 export function hasPass(entry: Entry): boolean {
   return entry.status === 'confirmed' && !hasEventEnded(entry);
+}
+
+/** True when the entry's skater is one of `ownSkaters` and has no active entry in its event. */
+export function isEntryReplaceable(entry: Entry, ownSkaters: Skater[], upcomingEntries: Entry[]): boolean {
+  const isEntered = [entry, ...upcomingEntries].some(
+    (other) => other.eventId === entry.eventId && other.skaterId === entry.skaterId && isActiveEntry(other),
+  );
+  return !isEntered && ownSkaters.some(({ id }) => id === entry.skaterId);
 }
 
 export function getSkaterName({ skaterName }: Entry): string {

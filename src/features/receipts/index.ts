@@ -1,1 +1,1 @@
-export { hasReceipt, useReceiptSharing } from './hooks/useReceiptSharing';
+export { hasReceipt, type ReceiptSharing, useReceiptSharing } from './hooks/useReceiptSharing';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Category } from '@/core/api/types';
@@ -34,17 +34,13 @@ export function CategoryField({ categories, limit }: Props): ReactElement {
         <ListGroup>
           {categories.map((category) => {
             const isSelected = selectedCodes.includes(category.code);
-            const otherCodes = selectedCodes.filter((code) => code !== category.code);
             return (
-              <ListRow
+              <CategoryRow
                 key={category.code}
-                role="checkbox"
-                aria-checked={isSelected}
+                category={category}
+                isSelected={isSelected}
                 disabled={!isSelected && isLimited && count >= limit}
-                leading={<SelectionMark isSelected={isSelected} />}
-                title={getCategoryName(category)}
-                subtitle={formatDobRange(category)}
-                onPress={() => field.handleChange(isSelected ? otherCodes : [...otherCodes, category.code])}
+                onChange={field.handleChange}
               />
             );
           })}
@@ -53,3 +49,32 @@ export function CategoryField({ categories, limit }: Props): ReactElement {
     </Section>
   );
 }
+
+type RowProps = {
+  category: Category;
+  isSelected: boolean;
+  disabled: boolean;
+  onChange: (updateCodes: (codes: string[]) => string[]) => void;
+};
+
+const CategoryRow = memo(function CategoryRow({
+  category,
+  isSelected,
+  disabled,
+  onChange,
+}: RowProps): ReactElement {
+  const toggleCode = (codes: string[]): string[] =>
+    isSelected ? codes.filter((code) => code !== category.code) : [...codes, category.code];
+
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
+      disabled={disabled}
+      leading={<SelectionMark isSelected={isSelected} />}
+      title={getCategoryName(category)}
+      subtitle={formatDobRange(category)}
+      onPress={() => onChange(toggleCode)}
+    />
+  );
+});

@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Entry } from '@/core/api/types';
+import type { Eligibility, Entry } from '@/core/api/types';
+import { buildEntryFormPath, buildPaymentPath } from '@/features/events';
 import { Button } from '@/shared/components/Button';
 import { formatRupees } from '@/shared/formatting/numbers';
+import { getShortName } from '@/shared/formatting/text';
 
 type Props = { entry: Entry; isCompact?: boolean };
 
@@ -15,7 +17,7 @@ export function PayButton({ entry, isCompact }: Props): ReactElement {
       changesData
       isCompact={isCompact}
       label={t('entries.pay', { amount: formatRupees(entry.feePaise) })}
-      onPress={() => router.push(`/entries/${entry.id}/payment`)}
+      onPress={() => router.push(buildPaymentPath(entry))}
     />
   );
 }
@@ -28,7 +30,22 @@ export function EnterAgainButton({ entry, isCompact }: Props): ReactElement {
       variant={isCompact ? 'secondary' : 'primary'}
       isCompact={isCompact}
       label={t('entries.enterAgain')}
-      onPress={() => router.push(`/events/${entry.eventId}/enter?skaterId=${entry.skaterId}`)}
+      onPress={() => router.push(buildEntryFormPath(entry))}
+    />
+  );
+}
+
+type NextSkaterProps = { eventId: string; skater: Eligibility };
+
+/** Replaces the current screen, so that Back returns to the event however many skaters were entered. */
+export function NextSkaterButton({ eventId, skater: { skaterId, fullName } }: NextSkaterProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Button
+      changesData
+      label={t('entries.enterNext', { name: getShortName(fullName) })}
+      onPress={() => router.replace(buildEntryFormPath({ eventId, skaterId }))}
     />
   );
 }

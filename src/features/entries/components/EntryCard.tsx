@@ -4,13 +4,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import Flag from 'lucide-react-native/icons/flag';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Entry } from '@/core/api/types';
-import { getCategoryName } from '@/core/formatting/categories';
-import { hasReceipt, useReceiptSharing } from '@/features/receipts';
+import { hasReceipt, type ReceiptSharing } from '@/features/receipts';
 import { Button } from '@/shared/components/Button';
 import { ButtonRow } from '@/shared/components/ButtonRow';
 import { Card } from '@/shared/components/Card';
@@ -19,45 +18,61 @@ import { Touchable } from '@/shared/components/Touchable';
 import { Typography } from '@/shared/components/Typography';
 import { formatDateRange } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
-import { colorTokens, spacingScale } from '@/shared/theme';
+import { useFontScale } from '@/shared/hooks/useFontScale';
+import { colorTokens, MIN_TOUCH_SIZE, spacingScale } from '@/shared/theme';
 
 import { EnterAgainButton, PayButton } from './EntryButtons';
 import { EntryChips } from './EntryChips';
-import { WithdrawalSheet } from './WithdrawalSheet';
+import { formatCategoryLines } from '../categoryLines';
 import { hasPass } from '../entryState';
 import { useEntryActions } from '../hooks/useEntryActions';
 import { usePaymentMinutesLeft } from '../hooks/usePaymentMinutesLeft';
 
-export function EntryCard({ entry }: { entry: Entry }): ReactElement {
+type Props = { entry: Entry; isReplaceable: boolean; receiptSharing: ReceiptSharing; onWithdraw: () => void };
+
+/** Holds no state and no query, because the list recycles it. */
+export function EntryCard({ entry, isReplaceable, receiptSharing, onWithdraw }: Props): ReactElement {
   const { t } = useTranslation();
-  const { canPay, canWithdraw, canEnterAgain } = useEntryActions(entry);
+  const { isLargeText } = useFontScale();
+  const { canPay, canWithdraw, canEnterAgain } = useEntryActions(entry, isReplaceable);
   const minutesLeft = usePaymentMinutesLeft(entry);
-  const { shareReceipt, isBusy } = useReceiptSharing(entry);
-  const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
+  // The pass and the receipt already fill the button row.
+  const hasWithdrawalLink = canWithdraw && hasPass(entry) && !isLargeText;
   const openEntry = (): void => router.push(`/entries/${entry.id}`);
 
   return (
     <Card style={styles.card}>
       <Touchable onPress={openEntry} style={styles.summary}>
-        <View style={styles.titleRow}>
-          <Typography weight="semibold" style={styles.title}>
+        <View style={styles.row}>
+          <Typography weight="semibold" style={styles.expanded}>
             {entry.event.title}
           </Typography>
           <ChevronRight size={18} color={colorTokens.secondaryText} />
         </View>
         <IconText icon={Calendar} text={joinDetails([formatDateRange(entry.event), entry.event.venue])} />
-        <IconText icon={Flag} text={entry.categories.map(getCategoryName).join('\n')} />
-        <EntryChips entry={entry}>
-          {entry.status === 'pending_payment' && (
-            <Typography variant="small" color="secondaryText">
-              {canPay
-                ? t('entries.minutesLeft', { count: minutesLeft })
-                : t('common.entryStatus.payment_expired')}
-            </Typography>
-          )}
-        </EntryChips>
+        <IconText icon={Flag} text={formatCategoryLines(entry.categories)} />
       </Touchable>
-      {(canPay || canWithdraw || canEnterAgain || hasPass(entry) || hasReceipt(entry)) && (
+      <View style={styles.row}>
+        <View style={styles.expanded}>
+          <EntryChips entry={entry}>
+            {entry.status === 'pending_payment' && (
+              <Typography variant="small" color="secondaryText">
+                {canPay
+                  ? t('entries.minutesLeft', { count: minutesLeft })
+                  : t('common.entryStatus.payment_expired')}
+              </Typography>
+            )}
+          </EntryChips>
+        </View>
+        {hasWithdrawalLink && (
+          <Touchable changesData onPress={onWithdraw} style={styles.withdrawalLink}>
+            <Typography variant="small" weight="semibold" color="secondaryText">
+              {t('entries.withdrawal.action')}
+            </Typography>
+          </Touchable>
+        )}
+      </View>
+      {(canPay || canWithdraw || canEnterAgain || hasReceipt(entry)) && (
         <ButtonRow>
           {canPay && <PayButton entry={entry} isCompact />}
           {hasPass(entry) && (
@@ -75,23 +90,22 @@ export function EntryCard({ entry }: { entry: Entry }): ReactElement {
               isCompact
               icon={Download}
               label={t('receipts.action')}
-              isLoading={isBusy}
-              onPress={shareReceipt}
+              isLoading={receiptSharing.isReceiptBusy(entry)}
+              onPress={() => receiptSharing.shareReceipt(entry)}
             />
           )}
           {canEnterAgain && <EnterAgainButton entry={entry} isCompact />}
-          {canWithdraw && (
+          {canWithdraw && !hasWithdrawalLink && (
             <Button
               changesData
               variant="secondary"
               isCompact
               label={t('entries.withdrawal.action')}
-              onPress={() => setIsWithdrawalOpen(true)}
+              onPress={onWithdraw}
             />
           )}
         </ButtonRow>
       )}
-      {isWithdrawalOpen && <WithdrawalSheet entry={entry} onClose={() => setIsWithdrawalOpen(false)} />}
     </Card>
   );
 }
@@ -99,6 +113,8 @@ export function EntryCard({ entry }: { entry: Entry }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacingScale.md },
   summary: { gap: spacingScale.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.sm },
-  title: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.sm },
+  expanded: { flex: 1 },
+  // The touch area extends into the card's gaps, so that the row stays as high as its chip.
+  withdrawalLink: { minHeight: MIN_TOUCH_SIZE, marginVertical: -spacingScale.md, justifyContent: 'center' },
 });

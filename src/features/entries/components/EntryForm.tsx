@@ -1,3 +1,4 @@
+import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
@@ -10,6 +11,7 @@ import type { Eligibility, Event } from '@/core/api/types';
 import { useRecordCreation } from '@/core/api/useRecordCreation';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { buildPaymentPath } from '@/features/events';
 import { Card } from '@/shared/components/Card';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
@@ -19,13 +21,16 @@ import { showToast } from '@/shared/state/toastStore';
 import { CategoryField, filterOfferedCodes } from './CategoryField';
 import { StepRow } from './StepRow';
 
-type Props = { event: Event; skater: Eligibility; skaterPicker: ReactNode };
+type Props = { event: Event; skater: Eligibility; header: ReactNode };
 type Values = { categoryCodes: string[] };
 
-const DEFAULT_VALUES: Values = { categoryCodes: [] };
+/** A skater's only category is already chosen. */
+function buildDefaultValues({ categories }: Eligibility): Values {
+  return { categoryCodes: categories.length === 1 ? categories.map(({ code }) => code) : [] };
+}
 
 /** Key it by skater: the chosen categories and the ID that a retry reuses belong to one skater. */
-export function EntryForm({ event, skater, skaterPicker }: Props): ReactElement {
+export function EntryForm({ event, skater, header }: Props): ReactElement {
   const { t } = useTranslation();
   const createRecord = useRecordCreation();
   const hasFee = event.feeInr > 0;
@@ -43,17 +48,19 @@ export function EntryForm({ event, skater, skaterPicker }: Props): ReactElement 
       );
     },
     onSuccess: ({ id, wasAlreadySaved }) => {
-      if (hasFee && !wasAlreadySaved) return router.replace(`/entries/${id}/payment`);
+      if (hasFee && !wasAlreadySaved) return router.replace(buildPaymentPath({ id, eventId: event.id }));
       showToast(t(wasAlreadySaved ? 'common.alreadySaved' : 'entries.form.done'));
-      router.replace(`/entries/${id}`);
+      router.replace(`/entries/${id}?eventId=${event.id}`);
     },
   });
-  const form = useAppForm({ ...FORM_OPTIONS, defaultValues: DEFAULT_VALUES, onSubmit });
+  const form = useAppForm({ ...FORM_OPTIONS, defaultValues: buildDefaultValues(skater), onSubmit });
+  const hasCategory = useStore(form.store, ({ values }) => values.categoryCodes.length > 0);
+  const feeHint = t(hasFee ? 'entries.form.paidHint' : 'entries.form.freeHint');
 
   return (
     <>
       <ScrollContent>
-        {skaterPicker}
+        {header}
         <form.AppField
           name="categoryCodes"
           validators={{
@@ -73,7 +80,7 @@ export function EntryForm({ event, skater, skaterPicker }: Props): ReactElement 
       </ScrollContent>
       <form.AppForm>
         <form.SubmitBar
-          hint={t(hasFee ? 'entries.form.paidHint' : 'entries.form.freeHint')}
+          hint={hasCategory ? feeHint : t('entries.form.categoryHint')}
           label={
             hasFee
               ? t('entries.form.submitPaid', { amount: formatRupees(event.feeInr) })

@@ -13,16 +13,16 @@ import { getShortName } from '@/shared/formatting/text';
 import { openTab } from '@/shared/navigation';
 
 type Refusal = NonNullable<Eligibility['refusal']>;
-type Props = { skater: Eligibility; refusal: Refusal; skaterPicker: ReactNode };
+type Props = { skater: Eligibility; refusal: Refusal; header: ReactNode };
 
 /** Replaces the entry form with the reason that the skater cannot enter, and the next step. */
-export function EntryRefusal({ skater, refusal: { code, message }, skaterPicker }: Props): ReactElement {
+export function EntryRefusal({ skater, refusal: { code, message }, header }: Props): ReactElement {
   const { t } = useTranslation();
   const isEntered = code === 'already_entered';
   return (
     <>
       <ScrollContent>
-        {skaterPicker}
+        {header}
         <InlineAlert
           tone={isEntered ? 'accent' : 'warning'}
           icon={isEntered ? CircleCheck : Info}

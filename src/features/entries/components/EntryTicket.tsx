@@ -4,29 +4,31 @@ import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
 
-import type { Entry, EntryCategory } from '@/core/api/types';
+import type { Entry } from '@/core/api/types';
 import { ENTRY_STATUS_APPEARANCES } from '@/core/components/EntryStatusChip';
-import { getCategoryName } from '@/core/formatting/categories';
 import { encodePass } from '@/features/checkIn';
 import { IconText } from '@/shared/components/IconText';
 import { RinkIllustration } from '@/shared/components/RinkIllustration';
 import { Typography } from '@/shared/components/Typography';
 import { formatDateRange } from '@/shared/formatting/dates';
-import { joinDetails } from '@/shared/formatting/text';
+import { getLongestWordLength, joinDetails } from '@/shared/formatting/text';
+import { useFontScale } from '@/shared/hooks/useFontScale';
 import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
 
+import { formatCategoryColumn, formatCategoryLines } from '../categoryLines';
 import { getSkaterName, hasPass, isActiveEntry } from '../entryState';
 
 const QR_CODE_SIZE = 148;
-
-/** Puts a category's age group and race on separate lines, because the column beside the QR code is narrow. */
-function formatCategoryLines(category: EntryCategory): string {
-  return getCategoryName(category).replace(' · ', '\n');
-}
+const CATEGORY_COLUMN_WIDTH = 130;
+const NAME_CHARACTER_WIDTH = 11;
 
 /** An entry that is no longer active has a gray header, so that nobody takes it for a valid one. */
 export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useFontScale();
+  const skaterName = getSkaterName(entry);
+  // The chest number moves below a name whose longest word does not fit beside it.
+  const nameWidth = getLongestWordLength(skaterName) * NAME_CHARACTER_WIDTH * fontScale;
   return (
     <View style={styles.ticket}>
       <View style={[styles.header, !isActiveEntry(entry) && styles.inactiveHeader]}>
@@ -39,9 +41,9 @@ export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
         </Typography>
       </View>
       <View style={styles.section}>
-        <View style={styles.details}>
+        <View style={[styles.details, { flexBasis: nameWidth }]}>
           <Typography variant="heading" color="onAccent">
-            {getSkaterName(entry)}
+            {skaterName}
           </Typography>
           <Typography variant="small" color="onAccent">
             {entry.clubName}
@@ -74,7 +76,7 @@ export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
           strokeDasharray="6 4"
         />
       </Svg>
-      <View style={[styles.section, styles.codeSection]}>
+      <View style={[styles.section, hasPass(entry) && styles.codeSection]}>
         {hasPass(entry) && (
           <View accessible role="img" aria-label={t('entries.pass.qrCode')}>
             <QRCode
@@ -85,15 +87,13 @@ export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
             />
           </View>
         )}
-        <View style={styles.details}>
+        <View style={[styles.details, { flexBasis: CATEGORY_COLUMN_WIDTH * fontScale }]}>
           <Typography variant="caption" color="onAccent" style={styles.overline}>
             {t('entries.detail.categories')}
           </Typography>
-          {entry.categories.map((category) => (
-            <Typography key={category.code} variant="small" color="onAccent" style={styles.category}>
-              {formatCategoryLines(category)}
-            </Typography>
-          ))}
+          <Typography variant="small" color="onAccent">
+            {hasPass(entry) ? formatCategoryColumn(entry.categories) : formatCategoryLines(entry.categories)}
+          </Typography>
           <View style={styles.status}>
             <IconText
               icon={ENTRY_STATUS_APPEARANCES[entry.status].icon}
@@ -122,11 +122,10 @@ const styles = StyleSheet.create({
   inactiveHeader: { backgroundColor: colorTokens.secondaryText },
   rink: { position: 'absolute', top: -78, right: -130, opacity: 0.55 },
   overline: { textTransform: 'uppercase' },
-  section: { flexDirection: 'row', gap: spacingScale.lg, padding: spacingScale.lg },
+  section: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.lg, padding: spacingScale.lg },
   // The padding and gap are also the QR code's quiet zone of 4 modules.
-  codeSection: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 18, padding: 18 },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
+  codeSection: { alignItems: 'center', justifyContent: 'center', gap: 18, padding: 18 },
+  details: { flexGrow: 1, flexShrink: 1, gap: 2 },
   chestNumber: { alignItems: 'flex-end' },
-  category: { marginBottom: spacingScale.xs },
-  status: { marginTop: spacingScale.xs },
+  status: { marginTop: spacingScale.sm },
 });

@@ -1,29 +1,35 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Skater } from '@/core/api/types';
+import { hasActiveMembership } from '@/features/skaters';
 import { Button } from '@/shared/components/Button';
 import { Typography } from '@/shared/components/Typography';
 import { openTab } from '@/shared/navigation';
 import { borderRadii, colorTokens, MIN_TOUCH_SIZE, spacingScale } from '@/shared/theme';
 
-type Props = { message: string; hasEventsLink?: boolean };
+type Props = {
+  message: string;
+  /** The user's own skater. Without a club, the next step is to find one. */
+  skater?: Skater;
+  hasNextStep?: boolean;
+};
 
-export function NoEntriesRow({ message, hasEventsLink = true }: Props): ReactElement {
+export function NoEntriesRow({ message, skater, hasNextStep = true }: Props): ReactElement {
   const { t } = useTranslation();
+  const nextStep =
+    skater && !hasActiveMembership(skater)
+      ? { label: t('entries.findClub'), onPress: () => router.push(`/directory?skaterId=${skater.id}`) }
+      : { label: t('entries.browseEvents'), onPress: () => openTab('/events') };
+
   return (
     <View style={styles.row}>
       <Typography variant="small" color="secondaryText" style={styles.message}>
         {message}
       </Typography>
-      {hasEventsLink && (
-        <Button
-          variant="link"
-          isCompact
-          label={t('entries.browseEvents')}
-          onPress={() => openTab('/events')}
-        />
-      )}
+      {hasNextStep && <Button variant="link" isCompact {...nextStep} />}
     </View>
   );
 }

@@ -6,10 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Entry } from '@/core/api/types';
+import { buildPaymentPath } from '@/features/events';
 import { Touchable } from '@/shared/components/Touchable';
 import { Typography } from '@/shared/components/Typography';
 import { formatRupees } from '@/shared/formatting/numbers';
 import { getShortName } from '@/shared/formatting/text';
+import { useFontScale } from '@/shared/hooks/useFontScale';
 import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
 
 import { getSkaterName } from '../entryState';
@@ -25,14 +27,17 @@ export function PaymentDueCards(): ReactElement[] {
 
 function PaymentDueCard({ entry }: { entry: Entry }): ReactElement | null {
   const { t } = useTranslation();
+  const { isLargeText } = useFontScale();
   const minutesLeft = usePaymentMinutesLeft(entry);
   if (minutesLeft === 0) return null;
 
   return (
-    <Touchable changesData onPress={() => router.push(`/entries/${entry.id}/payment`)} style={styles.card}>
-      <View style={styles.icon}>
-        <Wallet size={22} color={colorTokens.accent} />
-      </View>
+    <Touchable changesData onPress={() => router.push(buildPaymentPath(entry))} style={styles.card}>
+      {!isLargeText && (
+        <View style={styles.icon}>
+          <Wallet size={22} color={colorTokens.accent} />
+        </View>
+      )}
       <View style={styles.text}>
         <Typography weight="bold" color="onAccent">
           {t('entries.payToEnter', {

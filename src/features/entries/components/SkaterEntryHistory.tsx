@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QuerySectionContent } from '@/core/components/QueryContent';
 import { useOwnSkatersQuery } from '@/features/skaters';
+import { ListGroup } from '@/shared/components/ListGroup';
 import { Section } from '@/shared/components/SectionHeading';
 
-import { EntryHistoryList } from './EntryHistoryList';
+import { EntryHistoryRow } from './EntryHistoryRow';
+import { NextPageButton } from './NextPageButton';
 import { NoEntriesRow } from './NoEntriesRow';
 import { useSkaterEntriesQuery } from '../hooks/entryQueries';
 
@@ -17,11 +20,20 @@ export function SkaterEntryHistory({ skaterId }: { skaterId: string }): ReactEle
 
   return (
     <Section title={t('entries.historyTitle')}>
-      {entriesQuery.data?.length === 0 ? (
-        <NoEntriesRow message={t('entries.noEntries')} hasEventsLink={isOwnSkater} />
-      ) : (
-        <EntryHistoryList query={entriesQuery} getDetail={(entry) => entry.event.venue} />
-      )}
+      <QuerySectionContent query={entriesQuery} placeholder="rows">
+        {(entries) =>
+          entries.length === 0 ? (
+            <NoEntriesRow message={t('entries.noEntries')} hasNextStep={isOwnSkater} />
+          ) : (
+            <ListGroup>
+              {entries.map((entry) => (
+                <EntryHistoryRow key={entry.id} entry={entry} detail={entry.event.venue} />
+              ))}
+            </ListGroup>
+          )
+        }
+      </QuerySectionContent>
+      <NextPageButton query={entriesQuery} />
     </Section>
   );
 }

@@ -13,6 +13,9 @@ import { Typography } from '@/shared/components/Typography';
 import { getShortName } from '@/shared/formatting/text';
 import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
 
+// From this count on, a card has its avatar above its text, so that three fit across a narrow phone.
+const MIN_TILED_SKATER_COUNT = 3;
+
 type Props = {
   event: Event;
   skaters: Eligibility[];
@@ -25,6 +28,8 @@ export function SkaterPicker({ event, skaters, selectedSkaterId, onSelect }: Pro
   const { t } = useTranslation();
   const hasUniqueShortNames =
     new Set(skaters.map(({ fullName }) => getShortName(fullName))).size === skaters.length;
+  const isTiled = skaters.length >= MIN_TILED_SKATER_COUNT;
+  const align = isTiled ? 'center' : undefined;
 
   return (
     <Section title={t('entries.form.who')}>
@@ -35,14 +40,28 @@ export function SkaterPicker({ event, skaters, selectedSkaterId, onSelect }: Pro
             role="radio"
             aria-checked={skater.skaterId === selectedSkaterId}
             onPress={() => onSelect(skater.skaterId)}
-            style={[styles.card, skater.skaterId === selectedSkaterId && styles.selectedCard]}
+            style={[
+              styles.card,
+              isTiled && styles.tile,
+              skater.skaterId === selectedSkaterId && styles.selectedCard,
+            ]}
           >
             <Avatar name={skater.fullName} photoUrl={skater.thumbnailUrl} />
             <View style={styles.text}>
-              <Typography weight="semibold" color={skater.refusal ? 'secondaryText' : 'text'}>
+              <Typography
+                variant={isTiled ? 'small' : 'body'}
+                weight="semibold"
+                align={align}
+                color={skater.refusal ? 'secondaryText' : 'text'}
+              >
                 {hasUniqueShortNames ? getShortName(skater.fullName) : skater.fullName}
               </Typography>
-              <Typography variant="small" color="secondaryText">
+              <Typography
+                variant={isTiled ? 'caption' : 'small'}
+                weight="regular"
+                align={align}
+                color="secondaryText"
+              >
                 {describeSkater(t, skater)}
               </Typography>
             </View>
@@ -60,7 +79,7 @@ function describeSkater(t: TFunction, { age, refusal, activeEntry }: Eligibility
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.md },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.sm },
   card: {
     flexGrow: 1,
     minWidth: '45%',
@@ -74,6 +93,12 @@ const styles = StyleSheet.create({
     borderRadius: borderRadii.large,
     backgroundColor: colorTokens.card,
   },
+  tile: {
+    minWidth: '30%',
+    flexDirection: 'column',
+    gap: spacingScale.xs,
+    paddingHorizontal: spacingScale.xs,
+  },
   selectedCard: { borderColor: colorTokens.accent, boxShadow: `inset 0 0 0 1px ${colorTokens.accent}` },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -2,18 +2,19 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import { findListedItem } from '@/core/api/findListedItem';
+import { MAX_PAGE_SIZE } from '@/core/api/pagedData';
 import { OFFLINE_CACHE } from '@/core/api/queryClient';
 import type { Entry, EntryDetail } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 
-// Upcoming entries are grouped and sorted on the phone, so they are loaded in the largest page.
-const PAGE_SIZES = { upcoming: 100, past: 20 };
-
 export function useOwnEntriesQuery(period: 'upcoming' | 'past'): PagedQuery<Entry> {
+  // Upcoming entries are grouped and sorted on the phone, so their first page has the maximum size too.
+  const limit = period === 'upcoming' ? MAX_PAGE_SIZE : undefined;
+
   return usePagedQuery({
     queryKey: ['entries', period],
-    requestPage: (apiClient, { cursor }) =>
-      apiClient.GET('/entries', { params: { query: { period, limit: PAGE_SIZES[period], cursor } } }),
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/entries', { params: { query: { period, limit, ...page } } }),
     meta: OFFLINE_CACHE,
   });
 }
@@ -22,8 +23,7 @@ export function useOwnEntriesQuery(period: 'upcoming' | 'past'): PagedQuery<Entr
 export function useSkaterEntriesQuery(skaterId: string, isOwnSkater: boolean): PagedQuery<Entry> {
   return usePagedQuery({
     queryKey: ['entries', { skaterId }],
-    requestPage: (apiClient, { cursor }) =>
-      apiClient.GET('/entries', { params: { query: { skaterId, cursor } } }),
+    requestPage: (apiClient, page) => apiClient.GET('/entries', { params: { query: { skaterId, ...page } } }),
     meta: isOwnSkater ? OFFLINE_CACHE : undefined,
   });
 }

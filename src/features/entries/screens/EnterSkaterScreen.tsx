@@ -1,12 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Eligibility, Event } from '@/core/api/types';
 import { QueryContent } from '@/core/components/QueryContent';
 import { useEligibilityQuery, useEventQuery } from '@/features/events';
+import { IconText } from '@/shared/components/IconText';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
+import { formatDateRange } from '@/shared/formatting/dates';
+import { joinDetails } from '@/shared/formatting/text';
 
 import { EntryForm } from '../components/EntryForm';
 import { EntryRefusal } from '../components/EntryRefusal';
@@ -48,15 +52,18 @@ function EnterSkaterContent({ event, skaters, initialSkaterId }: ContentProps): 
     );
   }
 
-  const skaterPicker = (
-    <SkaterPicker
-      event={event}
-      skaters={skaters}
-      selectedSkaterId={skater.skaterId}
-      onSelect={setSelectedSkaterId}
-    />
+  const header = (
+    <>
+      <IconText icon={Trophy} weight="semibold" text={joinDetails([event.title, formatDateRange(event)])} />
+      <SkaterPicker
+        event={event}
+        skaters={skaters}
+        selectedSkaterId={skater.skaterId}
+        onSelect={setSelectedSkaterId}
+      />
+    </>
   );
-  if (skater.refusal)
-    return <EntryRefusal skater={skater} refusal={skater.refusal} skaterPicker={skaterPicker} />;
-  return <EntryForm key={skater.skaterId} event={event} skater={skater} skaterPicker={skaterPicker} />;
+
+  if (skater.refusal) return <EntryRefusal skater={skater} refusal={skater.refusal} header={header} />;
+  return <EntryForm key={skater.skaterId} event={event} skater={skater} header={header} />;
 }

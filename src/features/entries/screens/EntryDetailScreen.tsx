@@ -5,9 +5,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Entry, EntryDetail } from '@/core/api/types';
+import type { Eligibility, EntryDetail } from '@/core/api/types';
 import { QueryContent } from '@/core/components/QueryContent';
 import { hasReceipt, useReceiptSharing } from '@/features/receipts';
+import { useOwnSkatersQuery } from '@/features/skaters';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListGroup } from '@/shared/components/ListGroup';
@@ -17,51 +18,74 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
 import { formatDeadline } from '@/shared/formatting/dates';
 
-import { EnterAgainButton, PayButton } from '../components/EntryButtons';
+import { EnterAgainButton, NextSkaterButton, PayButton } from '../components/EntryButtons';
 import { EntryNotices } from '../components/EntryNotices';
 import { EntryProgress } from '../components/EntryProgress';
 import { EntryTicket } from '../components/EntryTicket';
 import { WithdrawalSheet } from '../components/WithdrawalSheet';
-import { hasPass, isActiveEntry } from '../entryState';
-import { useEntryQuery } from '../hooks/entryQueries';
+import { hasPass, isActiveEntry, isEntryReplaceable } from '../entryState';
+import { useEntryQuery, useOwnEntriesQuery } from '../hooks/entryQueries';
 import { useEntryActions } from '../hooks/useEntryActions';
+import { useNextSkater } from '../hooks/useNextSkater';
 
 export function EntryDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const entryQuery = useEntryQuery(entryId);
-  const { data } = entryQuery;
+  const { data: ownSkaters = [] } = useOwnSkatersQuery();
+  const { data: upcomingEntries = [] } = useOwnEntriesQuery('upcoming');
+  const { shareReceipt, isReceiptBusy } = useReceiptSharing();
+  const { data: loadedEntry } = entryQuery;
+  const nextSkater = useNextSkater(loadedEntry);
 
   return (
     <Screen
       title={t('entries.detail.title')}
       updatedAt={entryQuery.dataUpdatedAt}
-      action={data && hasReceipt(data) && <ReceiptIconButton entry={data} />}
+      action={
+        loadedEntry &&
+        hasReceipt(loadedEntry) && (
+          <IconButton
+            icon={Download}
+            label={t('receipts.download')}
+            disabled={isReceiptBusy(loadedEntry)}
+            onPress={() => shareReceipt(loadedEntry)}
+          />
+        )
+      }
     >
       <QueryContent query={entryQuery} placeholder="summary">
-        {(entry) => <EntryDetailContent entry={entry} onRefresh={entryQuery.refetch} />}
+        {(entry) => (
+          <EntryDetailContent
+            entry={entry}
+            isReplaceable={isEntryReplaceable(entry, ownSkaters, upcomingEntries)}
+            nextSkater={nextSkater}
+            onRefresh={entryQuery.refetch}
+          />
+        )}
       </QueryContent>
     </Screen>
   );
 }
 
-function ReceiptIconButton({ entry }: { entry: Entry }): ReactElement {
-  const { t } = useTranslation();
-  const { shareReceipt, isBusy } = useReceiptSharing(entry);
-  return (
-    <IconButton icon={Download} label={t('receipts.download')} disabled={isBusy} onPress={shareReceipt} />
-  );
-}
+type ContentProps = {
+  entry: EntryDetail;
+  isReplaceable: boolean;
+  nextSkater: Eligibility | undefined;
+  onRefresh: () => Promise<unknown>;
+};
 
-type ContentProps = { entry: EntryDetail; onRefresh: () => Promise<unknown> };
-
-function EntryDetailContent({ entry, onRefresh }: ContentProps): ReactElement {
+function EntryDetailContent({ entry, isReplaceable, nextSkater, onRefresh }: ContentProps): ReactElement {
   const { t } = useTranslation();
-  const { isOwner, canPay, canWithdraw, canEnterAgain } = useEntryActions(entry);
+  const { isOwner, canPay, canWithdraw, canEnterAgain } = useEntryActions(entry, isReplaceable);
   const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
   const withdrawalHint = canWithdraw
     ? t('entries.withdrawal.openUntil', { deadline: formatDeadline(entry.event.regDeadline) })
     : t('entries.withdrawal.closed');
+  const primaryButton =
+    (canPay && <PayButton entry={entry} />) ||
+    (canEnterAgain && <EnterAgainButton entry={entry} />) ||
+    (nextSkater && <NextSkaterButton eventId={entry.eventId} skater={nextSkater} />);
 
   return (
     <>
@@ -93,9 +117,7 @@ function EntryDetailContent({ entry, onRefresh }: ContentProps): ReactElement {
           )}
         </ListGroup>
       </ScrollContent>
-      {(canPay || canEnterAgain) && (
-        <ActionBar>{canPay ? <PayButton entry={entry} /> : <EnterAgainButton entry={entry} />}</ActionBar>
-      )}
+      {primaryButton && <ActionBar>{primaryButton}</ActionBar>}
       {isWithdrawalOpen && <WithdrawalSheet entry={entry} onClose={() => setIsWithdrawalOpen(false)} />}
     </>
   );

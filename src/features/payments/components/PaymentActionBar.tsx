@@ -4,19 +4,32 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Checkout } from '@/core/api/types';
+import type { Checkout, Eligibility } from '@/core/api/types';
+import { openExternalUrl } from '@/core/device/openExternalUrl';
+import { NextSkaterButton } from '@/features/entries';
+import { buildEntryFormPath } from '@/features/events';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
+import { ButtonRow } from '@/shared/components/ButtonRow';
 import { formatRupees } from '@/shared/formatting/numbers';
 import { useServerTime } from '@/shared/state/serverTime';
 
 import { usePaymentMutation } from '../hooks/paymentQueries';
-import { openCheckoutPage } from '../openCheckoutPage';
 import type { PaymentStep } from '../paymentStep';
 
-type Props = { step: PaymentStep; checkout: Checkout; minutesLeft: number };
+type Props = {
+  step: PaymentStep;
+  checkout: Checkout;
+  minutesLeft: number;
+  nextSkater: Eligibility | undefined;
+};
 
-export function PaymentActionBar({ step, checkout: { entry, payment }, minutesLeft }: Props): ReactElement {
+export function PaymentActionBar({
+  step,
+  checkout: { entry, payment },
+  minutesLeft,
+  nextSkater,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const mutation = usePaymentMutation(entry.id);
   const isBeforeDeadline = useServerTime((now) => isBefore(now, entry.event.regDeadline));
@@ -30,7 +43,7 @@ export function PaymentActionBar({ step, checkout: { entry, payment }, minutesLe
       <ActionBar hint={step === 'due' ? refundHint : timeLeft}>
         <Button
           changesData
-          label={t(step === 'due' ? 'payments.pay' : 'payments.retry', { amount })}
+          label={t(step === 'due' ? 'entries.pay' : 'payments.retry', { amount })}
           isLoading={mutation.isPending}
           onPress={() => mutation.mutate()}
         />
@@ -45,7 +58,7 @@ export function PaymentActionBar({ step, checkout: { entry, payment }, minutesLe
           changesData
           icon={ExternalLink}
           label={t('payments.openCheckout')}
-          onPress={() => void openCheckoutPage(checkoutUrl)}
+          onPress={() => void openExternalUrl(checkoutUrl)}
         />
       </ActionBar>
     );
@@ -55,20 +68,25 @@ export function PaymentActionBar({ step, checkout: { entry, payment }, minutesLe
     return (
       <ActionBar>
         <Button
-          label={t('payments.enterAgain')}
-          onPress={() => router.replace(`/events/${entry.eventId}/enter?skaterId=${entry.skaterId}`)}
+          changesData
+          label={t('entries.enterAgain')}
+          onPress={() => router.replace(buildEntryFormPath(entry))}
         />
       </ActionBar>
     );
   }
 
+  const isNextSkaterOffered = step === 'paid' && nextSkater !== undefined;
   return (
     <ActionBar hint={timeLeft}>
-      <Button
-        variant={step === 'paid' ? 'primary' : 'secondary'}
-        label={t('payments.viewEntry')}
-        onPress={() => router.dismissTo(`/entries/${entry.id}`)}
-      />
+      <ButtonRow>
+        <Button
+          variant={step === 'paid' && !isNextSkaterOffered ? 'primary' : 'secondary'}
+          label={t('entries.viewEntry')}
+          onPress={() => router.dismissTo(`/entries/${entry.id}`)}
+        />
+        {isNextSkaterOffered && <NextSkaterButton eventId={entry.eventId} skater={nextSkater} />}
+      </ButtonRow>
     </ActionBar>
   );
 }

@@ -6,13 +6,14 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Checkout } from '@/core/api/types';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { formatRupees } from '@/shared/formatting/numbers';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import type { ColorToken } from '@/shared/theme';
 
 import type { PaymentStep } from '../paymentStep';
@@ -42,8 +43,9 @@ export function PaymentResult({ step, checkout, supportContact = '' }: Props): R
   });
 
   // A result can arrive without any action of the user.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
+  // The wrapper stops the message from growing, so that the summary follows it directly.
   return (
     <View>
       <EmptyListMessage {...APPEARANCES[step]} title={title} message={message} />

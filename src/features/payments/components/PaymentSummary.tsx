@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Checkout } from '@/core/api/types';
-import { getCategoryName } from '@/core/formatting/categories';
+import { formatCategoryLines, getSkaterName } from '@/features/entries';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatDateRange } from '@/shared/formatting/dates';
@@ -22,11 +22,7 @@ export function PaymentSummary({ step, checkout: { entry, payment } }: Props): R
   const { t } = useTranslation();
   return (
     <ListGroup>
-      <ListRow
-        icon={UserRound}
-        title={entry.skaterName ?? t('common.removedSkater')}
-        subtitle={entry.clubName}
-      />
+      <ListRow icon={UserRound} title={getSkaterName(entry)} subtitle={entry.clubName} />
       <ListRow
         icon={Trophy}
         title={entry.event.title}
@@ -36,7 +32,7 @@ export function PaymentSummary({ step, checkout: { entry, payment } }: Props): R
         <ListRow
           icon={Flag}
           title={t('payments.categories', { count: entry.categories.length })}
-          subtitle={entry.categories.map(getCategoryName).join('\n')}
+          subtitle={formatCategoryLines(entry.categories)}
         />
       ) : (
         <ListRow

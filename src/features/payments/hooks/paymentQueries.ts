@@ -4,8 +4,7 @@ import { callApi } from '@/core/api/apiClient';
 import { queryClient } from '@/core/api/queryClient';
 import type { Checkout } from '@/core/api/types';
 import { useRecordCreation } from '@/core/api/useRecordCreation';
-
-import { openCheckoutPage } from '../openCheckoutPage';
+import { openExternalUrl } from '@/core/device/openExternalUrl';
 
 const POLL_INTERVAL_MS = 3000;
 
@@ -30,7 +29,7 @@ export function usePaymentMutation(entryId: string): UseMutationResult<unknown, 
         const { checkoutUrl } = await callApi((apiClient) =>
           apiClient.POST('/payments', { body: { id, entryId } }),
         );
-        if (checkoutUrl) await openCheckoutPage(checkoutUrl);
+        if (checkoutUrl) await openExternalUrl(checkoutUrl);
       }),
     // The mutation stays pending until the result is on screen, so that the button cannot be pressed again.
     onSuccess: () => queryClient.refetchQueries({ queryKey: ['checkout', entryId] }),

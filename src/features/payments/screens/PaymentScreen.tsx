@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfigQuery } from '@/core/api/referenceQueries';
-import type { Checkout, PublicConfig } from '@/core/api/types';
+import type { Checkout, Eligibility, PublicConfig } from '@/core/api/types';
 import { QueryContent } from '@/core/components/QueryContent';
-import { usePaymentMinutesLeft } from '@/features/entries';
+import { useNextSkater, usePaymentMinutesLeft } from '@/features/entries';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 
@@ -21,19 +21,24 @@ export function PaymentScreen(): ReactElement {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const query = useCheckoutQuery(entryId);
   const { data: config } = useConfigQuery();
+  const nextSkater = useNextSkater(query.data?.entry);
 
   return (
     <Screen title={t('payments.title')} updatedAt={query.dataUpdatedAt}>
       <QueryContent query={query} placeholder="summary">
-        {(checkout) => <PaymentContent checkout={checkout} config={config} />}
+        {(checkout) => <PaymentContent checkout={checkout} config={config} nextSkater={nextSkater} />}
       </QueryContent>
     </Screen>
   );
 }
 
-type ContentProps = { checkout: Checkout; config: PublicConfig | undefined };
+type ContentProps = {
+  checkout: Checkout;
+  config: PublicConfig | undefined;
+  nextSkater: Eligibility | undefined;
+};
 
-function PaymentContent({ checkout, config }: ContentProps): ReactElement {
+function PaymentContent({ checkout, config, nextSkater }: ContentProps): ReactElement {
   const { entry } = checkout;
   const minutesLeft = usePaymentMinutesLeft(entry);
   const step = getPaymentStep(checkout, {
@@ -52,7 +57,7 @@ function PaymentContent({ checkout, config }: ContentProps): ReactElement {
         )}
         <PaymentSummary step={step} checkout={checkout} />
       </ScrollContent>
-      <PaymentActionBar step={step} checkout={checkout} minutesLeft={minutesLeft} />
+      <PaymentActionBar step={step} checkout={checkout} minutesLeft={minutesLeft} nextSkater={nextSkater} />
     </>
   );
 }

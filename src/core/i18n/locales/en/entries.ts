@@ -7,6 +7,7 @@ export const entries = {
   noEntries: 'No entries yet',
   noUpcomingEntries: 'No upcoming entries',
   browseEvents: 'Browse events',
+  findClub: 'Find a club',
   noSkaters: {
     title: 'Add a skater first',
     message: 'Add a skater and join a club. Then you can enter events.',
@@ -19,6 +20,8 @@ export const entries = {
   minutesLeft_one: '{{count}} minute left',
   minutesLeft_other: '{{count}} minutes left',
   enterAgain: 'Enter again',
+  enterNext: 'Enter {{name}} too',
+  viewEntry: 'View entry',
   refundStatus: { due: 'Refund due', refunded: 'Refunded' },
   withdrawal: {
     action: 'Withdraw',
@@ -39,6 +42,7 @@ export const entries = {
     chosenCount: '{{count}} chosen',
     chosenOfLimit: '{{count}} of {{limit}} chosen',
     categoryRequired: 'Choose at least one category',
+    categoryHint: 'Choose a category to continue.',
     nextSteps: 'What happens next',
     payStep: 'Pay within 30 minutes',
     approvalStep: 'Your club approves the entry',

@@ -4,12 +4,8 @@ export const payments = {
   categories_one: '{{count}} category',
   categories_other: '{{count}} categories',
   reference: 'Reference {{reference}}',
-  pay: 'Pay {{amount}}',
   retry: 'Try again',
   openCheckout: 'Open payment page',
-  enterAgain: 'Enter again',
-  viewEntry: 'View entry',
-  browserFailed: 'The payment page could not be opened. Check that this phone has a browser.',
   dueMessage:
     'Once you pay, the entry goes to your club for approval. Unpaid, it is withdrawn when the time is up.',
   titles: {

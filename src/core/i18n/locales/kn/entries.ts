@@ -10,6 +10,7 @@ export const entries: Translations<typeof englishEntries> = {
   noEntries: 'ಇನ್ನೂ ನೋಂದಣಿಗಳಿಲ್ಲ',
   noUpcomingEntries: 'ಮುಂಬರುವ ನೋಂದಣಿಗಳಿಲ್ಲ',
   browseEvents: 'ಸ್ಪರ್ಧೆಗಳನ್ನು ನೋಡಿ',
+  findClub: 'ಕ್ಲಬ್ ಹುಡುಕಿ',
   noSkaters: {
     title: 'ಮೊದಲು ಸ್ಕೇಟರ್ ಸೇರಿಸಿ',
     message: 'ಸ್ಕೇಟರ್ ಸೇರಿಸಿ, ಕ್ಲಬ್ ಸೇರಿ. ನಂತರ ಸ್ಪರ್ಧೆಗಳಿಗೆ ನೋಂದಾಯಿಸಬಹುದು.',
@@ -22,6 +23,8 @@ export const entries: Translations<typeof englishEntries> = {
   minutesLeft_one: '{{count}} ನಿಮಿಷ ಬಾಕಿ',
   minutesLeft_other: '{{count}} ನಿಮಿಷ ಬಾಕಿ',
   enterAgain: 'ಮತ್ತೆ ನೋಂದಾಯಿಸಿ',
+  enterNext: '{{name}} ಅವರನ್ನೂ ನೋಂದಾಯಿಸಿ',
+  viewEntry: 'ನೋಂದಣಿ ನೋಡಿ',
   refundStatus: { due: 'ಮರುಪಾವತಿ ಬಾಕಿ', refunded: 'ಮರುಪಾವತಿಯಾಗಿದೆ' },
   withdrawal: {
     action: 'ಹಿಂಪಡೆಯಿರಿ',
@@ -42,15 +45,16 @@ export const entries: Translations<typeof englishEntries> = {
     chosenCount: '{{count}} ಆರಿಸಲಾಗಿದೆ',
     chosenOfLimit: '{{limit}} ರಲ್ಲಿ {{count}} ಆರಿಸಲಾಗಿದೆ',
     categoryRequired: 'ಕನಿಷ್ಠ ಒಂದು ವಿಭಾಗ ಆರಿಸಿ',
+    categoryHint: 'ಮುಂದುವರಿಯಲು ವಿಭಾಗ ಆರಿಸಿ.',
     nextSteps: 'ಮುಂದೆ ಏನಾಗುತ್ತದೆ',
     payStep: '30 ನಿಮಿಷದೊಳಗೆ ಪಾವತಿಸಿ',
     approvalStep: 'ನಿಮ್ಮ ಕ್ಲಬ್ ನೋಂದಣಿಯನ್ನು ಅನುಮೋದಿಸುತ್ತದೆ',
     receiptStep: 'ನಿಮಗೆ ಪಾಸ್ ಮತ್ತು ರಸೀದಿ ಸಿಗುತ್ತದೆ',
     paidHint: 'ಕೊನೆಯ ದಿನದೊಳಗೆ ಹಿಂಪಡೆದರೆ ಪೂರ್ತಿ ಮರುಪಾವತಿ.',
     freeHint: 'ಈ ಸ್ಪರ್ಧೆಗೆ ನೋಂದಣಿ ಶುಲ್ಕ ಇಲ್ಲ.',
-    submitPaid: '{{amount}} ಪಾವತಿಗೆ ಮುಂದುವರಿಸಿ',
+    submitPaid: '{{amount}} ಪಾವತಿಗೆ ಮುಂದುವರಿಯಿರಿ',
     submitFree: 'ನೋಂದಣಿ ಸಲ್ಲಿಸಿ',
-    done: 'ನೋಂದಣಿ ಕ್ಲಬ್‌ಗೆ ಕಳುಹಿಸಲಾಗಿದೆ',
+    done: 'ನೋಂದಣಿಯನ್ನು ಕ್ಲಬ್‌ಗೆ ಕಳುಹಿಸಲಾಗಿದೆ',
   },
   refusal: {
     already_entered: {
@@ -80,7 +84,7 @@ export const entries: Translations<typeof englishEntries> = {
     },
     no_eligible_category: {
       label: 'ವಿಭಾಗ ಇಲ್ಲ',
-      message: 'ಇದು ತಪ್ಪೆನಿಸಿದರೆ {{name}} ಅವರ ಜನ್ಮ ದಿನಾಂಕ ಮತ್ತು ಲಿಂಗವನ್ನು ಪರಿಶೀಲಿಸಿ.',
+      message: 'ಇದು ತಪ್ಪೆನಿಸಿದರೆ {{name}} ಅವರ ಹುಟ್ಟಿದ ದಿನಾಂಕ ಮತ್ತು ಲಿಂಗವನ್ನು ಪರಿಶೀಲಿಸಿ.',
       action: 'ಪ್ರೊಫೈಲ್ ನೋಡಿ',
     },
   },
@@ -98,7 +102,7 @@ export const entries: Translations<typeof englishEntries> = {
     refunded: '{{date}} ರಂದು {{amount}} ಮರುಪಾವತಿಯಾಗಿದೆ.',
   },
   pass: {
-    action: 'ಪಾಸ್ ತೋರಿಸಿ',
+    action: 'ಪಾಸ್',
     chestNumber: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ',
     qrCode: 'ಹಾಜರಾತಿ QR ಕೋಡ್',
     hint: 'ಇದನ್ನು ಡೆಸ್ಕ್‌ನಲ್ಲಿ ತೋರಿಸಿ. ಸಿಗ್ನಲ್ ಇಲ್ಲದೆಯೂ ತೆರೆಯುತ್ತದೆ.',

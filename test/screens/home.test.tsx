@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { press } from '../support/interactions';
 import { createPhone } from '../support/phone';
 import { renderApp, waitForCache } from '../support/renderApp';
 import { server } from '../support/server';
@@ -32,4 +33,33 @@ it('sends its requests without waiting for one another', async () => {
   expect([...listRequestedPaths(phone)]).toEqual(
     expect.arrayContaining(['/events', '/entries', '/skaters', '/circulars', '/notifications/unread-count']),
   );
+});
+
+describe('first steps', () => {
+  it('leads a user without skaters to Add Skater', async () => {
+    await renderApp({ user: await server.call('createUser') });
+
+    await press(/^Add a skater/);
+
+    expect(await screen.findByLabelText('Full name')).toBeOnTheScreen();
+  });
+
+  it('leads a skater without a club to the directory', async () => {
+    const { owner } = await server.call('createEntryFixture', {
+      skater: { fullName: 'Meera Rao', clubId: null },
+    });
+    await renderApp({ user: owner });
+
+    await press(/^Find a club for Meera/);
+
+    expect(await screen.findByRole('tab', { name: 'Clubs' })).toBeSelected();
+  });
+
+  it('names the club that has yet to approve a skater', async () => {
+    const { owner, club } = await server.call('createMembershipFixture', { membershipStatus: 'pending' });
+
+    await renderApp({ user: owner });
+
+    expect(await screen.findByText(`Waiting for ${club.name}`)).toBeOnTheScreen();
+  });
 });

@@ -26,7 +26,7 @@ it('opens Role Setup for a new user', async () => {
 
   await enterText('6-digit code', await server.call('getLastCode'));
 
-  expect(await screen.findByText('Who is skating?')).toBeOnTheScreen();
+  expect(await screen.findByText('Which are you?')).toBeOnTheScreen();
 });
 
 it('shows the server’s message beside an invalid contact and keeps the text', async () => {
@@ -50,7 +50,7 @@ it('accepts the right code after a wrong one', async () => {
 
   await enterText('6-digit code', `Code: ${code}`);
 
-  expect(await screen.findByText('Who is skating?')).toBeOnTheScreen();
+  expect(await screen.findByText('Which are you?')).toBeOnTheScreen();
 });
 
 it('submits an unchanged form again after a refusal', async () => {

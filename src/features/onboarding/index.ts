@@ -1,1 +1,2 @@
+export { FirstStepsSection } from './components/FirstStepsSection';
 export { useAddSkaterPrompt } from './hooks/useAddSkaterPrompt';

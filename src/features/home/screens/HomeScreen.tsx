@@ -11,6 +11,7 @@ import { LatestCircularSection } from '@/features/circulars';
 import { HomeEntriesSection, PaymentDueCards } from '@/features/entries';
 import { UpcomingEventsSection, useEventListQuery } from '@/features/events';
 import { PushPermissionTip } from '@/features/notifications';
+import { FirstStepsSection } from '@/features/onboarding';
 import { IconTile } from '@/shared/components/IconTile';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactElement {
           </ListGroup>
         )}
         <PushPermissionTip />
+        <FirstStepsSection />
         <UpcomingEventsSection />
         <HomeEntriesSection />
         <LatestCircularSection />

@@ -60,6 +60,8 @@ export function RoleSetupScreen(): ReactElement {
               hint={t('onboarding.nameHint')}
               autoComplete="name"
               autoCapitalize="words"
+              autoCorrect={false}
+              enterKeyHint="done"
             />
           )}
         </form.AppField>
@@ -71,20 +73,24 @@ export function RoleSetupScreen(): ReactElement {
         >
           {(field) => (
             <FormField label={t('onboarding.roleQuestion')} hint={t('onboarding.staffNote')}>
-              <ListGroup>
-                {ROLE_OPTIONS.map(({ role, icon, color }) => (
-                  <ListRow
-                    key={role}
-                    role="radio"
-                    aria-checked={field.state.value.includes(role)}
-                    leading={<IconTile icon={icon} color={color} />}
-                    title={t(`common.role.${role}`)}
-                    subtitle={t(`onboarding.roleDescription.${role}`)}
-                    accessory={<SelectionMark shape="radio" isSelected={field.state.value.includes(role)} />}
-                    onPress={() => field.handleChange([role])}
-                  />
-                ))}
-              </ListGroup>
+              <View role="radiogroup" aria-label={t('onboarding.roleQuestion')}>
+                <ListGroup>
+                  {ROLE_OPTIONS.map(({ role, icon, color }) => (
+                    <ListRow
+                      key={role}
+                      role="radio"
+                      aria-checked={field.state.value.includes(role)}
+                      leading={<IconTile icon={icon} color={color} />}
+                      title={t(`common.role.${role}`)}
+                      subtitle={t(`onboarding.roleDescription.${role}`)}
+                      accessory={
+                        <SelectionMark shape="radio" isSelected={field.state.value.includes(role)} />
+                      }
+                      onPress={() => field.handleChange([role])}
+                    />
+                  ))}
+                </ListGroup>
+              </View>
             </FormField>
           )}
         </form.AppField>

@@ -1,10 +1,15 @@
 export const onboarding = {
   title: 'Welcome to Rollbook',
-  roleQuestion: 'Who is skating?',
+  roleQuestion: 'Which are you?',
   roleRequired: 'Choose Parent or Skater',
-  roleDescription: { parent: 'I manage one or more children', skater: 'I am 18 or older and skate myself' },
+  roleDescription: { parent: 'I enter my children in events', skater: 'I am 18 or older and skate myself' },
   staffNote: 'Coach or official? Choose either one. The state association gives you your staff role.',
   name: 'Your name',
   nameHint: 'Your own name, not your child’s.',
   signOut: 'Use a different number or e-mail',
+  firstSteps: {
+    title: 'Before your first entry',
+    findClub: 'Find a club for {{name}}',
+    findClubHint: 'Entries go through a club',
+  },
 } as const;

@@ -30,6 +30,23 @@ describe('new event', () => {
     });
   });
 
+  it('lets an official of two districts choose one', async () => {
+    const districts = [
+      await server.call('createDistrict', { name: 'Mysuru' }),
+      await server.call('createDistrict', { name: 'Udupi' }),
+    ];
+    const official = await server.call('createUser', {
+      roles: districts.map(({ id }) => ({ role: 'district_official', districtId: id })),
+    });
+    await renderApp({ user: official, path: '/manage-events/new' });
+    await fillRequiredFields();
+
+    await press(/^District/);
+    await press('Udupi', 'radio');
+
+    expect(await saveDraft(official)).toMatchObject({ districtName: 'Udupi' });
+  });
+
   it('marks each missing field', async () => {
     await renderAsStateAdmin('/manage-events/new');
 

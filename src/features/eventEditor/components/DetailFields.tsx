@@ -17,6 +17,8 @@ export const DetailFields = withForm({
     const { t } = useTranslation();
     const user = useCurrentUser();
     const isStateAdmin = hasAnyRole(user, ['state_admin']);
+    const hasDistrictChoice =
+      isStateAdmin || user.roleGrants.filter((grant) => grant.role === 'district_official').length > 1;
     const level = useStore(form.store, (state) => state.values.level);
     const districtOptions = useDistrictOptions().filter(({ value }) => hasDistrictScope(user, value));
 
@@ -32,7 +34,7 @@ export const DetailFields = withForm({
             )}
           </form.AppField>
         )}
-        {level === 'district' && (
+        {level === 'district' && hasDistrictChoice && (
           <form.AppField name="districtId" validators={{ onDynamic: validateRequired }}>
             {(field) => (
               <field.FormSelect label={t('eventEditor.fields.districtId')} options={districtOptions} />

@@ -40,6 +40,16 @@ test('all refunds at once', async ({ page, server, logins, openApp, capture, t }
   await capture('refund-bulk-sheet-stopped');
 });
 
+test('refused refund', async ({ page, server, openApp, capture, t }) => {
+  const { skater } = await server.call('createRefundFixture');
+  await server.call('setNextRefundResult', 'failed');
+  await openApp('/refunds', await server.call('createStateAdmin'));
+  await clickButton(page, skater.fullName);
+  await clickButton(page, t('refunds.methods.provider.action', { amount: '₹750' }));
+  await page.getByText(t('refunds.refused.message')).waitFor();
+  await capture('refund-sheet-refused');
+});
+
 test('empty refund queue', async ({ server, openApp, capture }) => {
   await openApp('/refunds', await server.call('createStateAdmin'));
   await capture('refunds-empty');

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fillRequiredFields, openEditForm, saveChanges, saveDraft } from '../support/eventForm';
 import { enterText, press } from '../support/interactions';
 import { renderAsStateAdmin } from '../support/renderAsStateAdmin';
+import { getProps } from '../support/rendering';
 import { server } from '../support/server';
 
 it('generates categories from an edited preset', async () => {
@@ -102,11 +103,8 @@ it('re-renders no other field of an event with 300 categories on a keystroke', a
   const category = await server.call('buildCategory');
   const categories = Array.from({ length: 300 }, (_, index) => ({ ...category, code: `Race ${index}` }));
   await openEditForm(await server.call('createEvent', { categories }));
-  // An element gets a new props object whenever its parent renders.
   const listOtherProps = () =>
-    [{ title: '300 categories' }, { 'aria-label': 'Venue' }, { label: 'First day' }].map(
-      (props) => screen.UNSAFE_getAllByProps(props).at(-1).props,
-    );
+    [{ title: '300 categories' }, { 'aria-label': 'Venue' }, { label: 'First day' }].map(getProps);
   const initialProps = listOtherProps();
 
   fireEvent.changeText(screen.getByLabelText('Event name'), 'D');

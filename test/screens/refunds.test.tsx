@@ -103,6 +103,17 @@ describe('one refund', () => {
     expect(screen.queryAllByRole('radio')).toEqual([]);
   });
 
+  it('switches to a bank transfer when the provider refuses', async () => {
+    await server.call('setNextRefundResult', 'failed');
+    await openRefundSheet(await server.call('createRefundFixture'));
+
+    await press('Refund ₹750');
+
+    await screen.findByText(/then record it here/);
+    expect(screen.getByRole('radio')).toHaveTextContent(/^Bank transfer/);
+    expect(screen.getByLabelText('Bank reference')).toBeOnTheScreen();
+  });
+
   it('shows the refusal when another admin was first', async () => {
     const fixture = await server.call('createRefundFixture');
     await openRefundSheet(fixture);
@@ -178,6 +189,32 @@ describe('all refunds', () => {
 
     await screen.findByText(/so sending has stopped/);
     expect((await listStatuses(refunds)).sort()).toEqual(['pending', 'processing']);
+  });
+
+  it('stops at a refund that the provider refuses', async () => {
+    const refunds = await createRefunds(['Dasara Open', 'Dasara Relay']);
+    await server.call('setNextRefundResult', 'failed');
+    await renderAsStateAdmin('/refunds');
+
+    await press('Refund all');
+    await press('Refund ₹1,500');
+
+    await screen.findByText(/That one needs a bank transfer/);
+    expect(await listStatuses(refunds)).toEqual(['pending', 'pending']);
+  });
+
+  it('leaves out a refund that the provider has refused', async () => {
+    const [refund] = await createRefunds(['Dasara Open', 'Dasara Relay', 'Winter Cup']);
+    const user = await server.call('createStateAdmin');
+    await server.call('setNextRefundResult', 'failed');
+    await expect(server.request(user, 'POST', `/refunds/${refund.id}/process`, {})).rejects.toThrow(
+      'refund_refused',
+    );
+    await renderApp({ user, path: '/refunds' });
+
+    await press('Refund all');
+
+    expect(await screen.findByRole('button', { name: 'Refund ₹1,500' })).toBeOnTheScreen();
   });
 
   it('resumes with the remaining refunds after a stop', async () => {

@@ -1,4 +1,3 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -63,8 +62,8 @@ function BulkRefundContent({ refunds, onClose }: { refunds: Refund[]; onClose: (
           />
         )}
         {mutation.error && <InlineAlert message={getErrorMessage(mutation.error)} />}
-        {mutation.data === 'unconfirmed' && (
-          <InlineAlert tone="warning" icon={Hourglass} message={t('refunds.bulk.unconfirmed')} />
+        {(mutation.data === 'unconfirmed' || mutation.data === 'refused') && (
+          <InlineAlert message={t(`refunds.bulk.${mutation.data}`)} />
         )}
         {remainingRefunds.length > 0 ? (
           <Button

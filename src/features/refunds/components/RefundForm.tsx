@@ -7,6 +7,7 @@ import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { createLengthValidator } from '@/core/forms/validators';
 import { ActionBar } from '@/shared/components/ActionBar';
+import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { ScrollContent } from '@/shared/components/ScrollContent';
@@ -16,9 +17,9 @@ import { showToast } from '@/shared/state/toastStore';
 
 import { RefundDetails } from './RefundDetails';
 import { processRefund } from '../processRefund';
+import { listRefundMethods, type RefundMethod } from '../refundMethods';
 
-type Method = 'provider' | 'bankTransfer';
-type Values = { method: Method; bankReference: string };
+type Values = { method: RefundMethod; bankReference: string };
 type Props = { refund: Refund; isPaymentEnabled: boolean; onProcessed: () => void };
 
 const validateBankReference = createLengthValidator(4, 60);
@@ -26,7 +27,7 @@ const validateBankReference = createLengthValidator(4, 60);
 export function RefundForm({ refund, isPaymentEnabled, onProcessed }: Props): ReactElement {
   const { t } = useTranslation();
   const amount = formatRupees(refund.amountPaise);
-  const methods = listMethods(refund, isPaymentEnabled);
+  const methods = listRefundMethods(refund, isPaymentEnabled);
   const onSubmit = useFormSubmission({
     mutationFn: ({ method, bankReference }: Values) =>
       processRefund(refund.id, method === 'bankTransfer' ? bankReference : undefined),
@@ -42,6 +43,9 @@ export function RefundForm({ refund, isPaymentEnabled, onProcessed }: Props): Re
   return (
     <>
       <ScrollContent>
+        {refund.isRefusedByProvider && (
+          <InlineAlert title={t('refunds.refused.title')} message={t('refunds.refused.message')} />
+        )}
         <RefundDetails refund={refund} />
         <ListGroup>
           {methods.map((method) => (
@@ -78,10 +82,4 @@ export function RefundForm({ refund, isPaymentEnabled, onProcessed }: Props): Re
       </ActionBar>
     </>
   );
-}
-
-/** The money of a deleted account goes back to the original payment method. */
-function listMethods({ ownerContact }: Refund, isPaymentEnabled: boolean): [Method, ...Method[]] {
-  if (!isPaymentEnabled) return ['bankTransfer'];
-  return ownerContact ? ['provider', 'bankTransfer'] : ['provider'];
 }

@@ -1,3 +1,4 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,9 @@ export function RefundRow({ refund, onPress }: Props): ReactElement {
       </Typography>
       {refund.status === 'processing' && (
         <IconText icon={Hourglass} color="accent" weight="semibold" text={t('refunds.processing.title')} />
+      )}
+      {refund.isRefusedByProvider && (
+        <IconText icon={CircleX} color="danger" weight="semibold" text={t('refunds.refused.title')} />
       )}
     </ListRow>
   );

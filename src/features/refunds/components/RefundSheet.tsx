@@ -1,5 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfigQuery } from '@/core/api/referenceQueries';
@@ -18,13 +18,15 @@ type Props = { refund: Refund; onClose: () => void };
 export function RefundSheet({ refund, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const configQuery = useConfigQuery();
+  // The form's own request also passes through `processing`.
+  const [wasProcessingOnOpen] = useState(refund.status === 'processing');
 
   return (
     <BottomSheet
       title={t('refunds.sheetTitle', { amount: formatRupees(refund.amountPaise) })}
       onClose={onClose}
     >
-      {refund.status === 'processing' ? (
+      {wasProcessingOnOpen && refund.status === 'processing' ? (
         <ScrollContent>
           <RefundDetails refund={refund} />
           <InlineAlert
@@ -37,7 +39,12 @@ export function RefundSheet({ refund, onClose }: Props): ReactElement {
       ) : (
         <QueryContent query={configQuery} placeholder="form">
           {({ isPaymentEnabled }) => (
-            <RefundForm refund={refund} isPaymentEnabled={isPaymentEnabled} onProcessed={onClose} />
+            <RefundForm
+              key={String(refund.isRefusedByProvider)}
+              refund={refund}
+              isPaymentEnabled={isPaymentEnabled}
+              onProcessed={onClose}
+            />
           )}
         </QueryContent>
       )}

@@ -5,6 +5,8 @@ import { MAX_PAGE_SIZE } from '@/core/api/pagedData';
 import type { Refund, RefundQueue } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 
+import { canSendToProvider } from '../refundMethods';
+
 export function useRefundListQuery(search: string | undefined): PagedQuery<Refund> {
   return usePagedQuery({
     queryKey: ['refunds', search],
@@ -19,12 +21,12 @@ export function useRefundTotalQuery(): UseQueryResult<Pick<RefundQueue, 'refundC
   });
 }
 
-/** Every pending refund that matches `search`. It is loaded once, so that no refund joins a list that was confirmed. */
+/** The matches of `search` that the provider can return. They load once, so that no refund joins a list that was confirmed. */
 export function usePendingRefundsQuery(search: string | undefined): UseQueryResult<Refund[]> {
   return useQuery({
     queryKey: ['pendingRefunds', search],
     queryFn: () => fetchAllRefunds(search),
-    select: (refunds) => refunds.filter((refund) => refund.status === 'pending'),
+    select: (refunds) => refunds.filter(canSendToProvider),
     staleTime: 'static',
     gcTime: 0,
   });

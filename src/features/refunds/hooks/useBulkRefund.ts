@@ -7,13 +7,13 @@ import type { Refund } from '@/core/api/types';
 
 import { processRefund } from '../processRefund';
 
-type Outcome = 'completed' | 'unconfirmed' | 'aborted';
+type Outcome = 'completed' | 'unconfirmed' | 'refused' | 'aborted';
 
 type BulkRefund = { mutation: UseMutationResult<Outcome, Error, void>; processedCount: number };
 
 /**
  * Sends `refunds` to the provider one at a time, until the caller unmounts. Another `mutate` resumes after a stop.
- * It also stops at a refund that the provider does not confirm, because each such refund blocks a bank transfer.
+ * It also stops at an unconfirmed or refused refund, because each of those rules out one of the two methods.
  */
 export function useBulkRefund(refunds: Refund[], onCompleted: () => void): BulkRefund {
   const [processedCount, setProcessedCount] = useState(0);
@@ -29,9 +29,9 @@ export function useBulkRefund(refunds: Refund[], onCompleted: () => void): BulkR
   const processRemainingRefunds = async (): Promise<Outcome> => {
     for (const { id } of refunds.slice(processedCount)) {
       if (!isMountedRef.current) return 'aborted';
-      const refund = await processRefund(id).catch(ignoreRepeatedAttempt);
+      const outcome = await sendRefund(id);
       setProcessedCount((count) => count + 1);
-      if (refund?.status === 'processing') return 'unconfirmed';
+      if (outcome !== 'completed') return outcome;
     }
     return 'completed';
   };
@@ -46,8 +46,15 @@ export function useBulkRefund(refunds: Refund[], onCompleted: () => void): BulkR
   return { mutation, processedCount };
 }
 
-/** Another admin, or an earlier request that timed out, has already processed the refund. */
-function ignoreRepeatedAttempt(error: unknown): undefined {
-  if (!hasErrorCode(error, 'refund_already_processed') && !hasErrorCode(error, 'refund_in_progress'))
+async function sendRefund(refundId: string): Promise<Outcome> {
+  try {
+    const { status } = await processRefund(refundId);
+    return status === 'processing' ? 'unconfirmed' : 'completed';
+  } catch (error) {
+    if (hasErrorCode(error, 'refund_refused')) return 'refused';
+    // Another admin, or an earlier request that timed out, has already sent it.
+    if (hasErrorCode(error, 'refund_already_processed') || hasErrorCode(error, 'refund_in_progress'))
+      return 'completed';
     throw error;
+  }
 }

@@ -19,6 +19,7 @@ import { RefundRow } from '../components/RefundRow';
 import { RefundSheet } from '../components/RefundSheet';
 import { RefundTotalCard } from '../components/RefundTotalCard';
 import { useRefundListQuery, useRefundTotalQuery } from '../hooks/refundQueries';
+import { canSendToProvider } from '../refundMethods';
 
 export function RefundQueueScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ export function RefundQueueScreen(): ReactElement {
   const query = useRefundListQuery(search);
   const { data: total } = useRefundTotalQuery();
   const { data: config } = useConfigQuery();
-  const pendingCount = query.data?.filter((refund) => refund.status === 'pending').length ?? 0;
+  const sendableCount = query.data?.filter(canSendToProvider).length ?? 0;
 
   const renderRefund = useCallback(
     (refund: Refund) => <RefundRow refund={refund} onPress={() => setSelectedRefund(refund)} />,
@@ -60,7 +61,7 @@ export function RefundQueueScreen(): ReactElement {
           </EmptyListMessage>
         }
       />
-      {config?.isPaymentEnabled && pendingCount > 1 && (
+      {config?.isPaymentEnabled && sendableCount > 1 && (
         <ActionBar>
           <Button
             label={t(search ? 'refunds.bulk.matches' : 'refunds.bulk.all')}
@@ -70,7 +71,12 @@ export function RefundQueueScreen(): ReactElement {
         </ActionBar>
       )}
       {isBulkSheetOpen && <BulkRefundSheet search={search} onClose={() => setIsBulkSheetOpen(false)} />}
-      {selectedRefund && <RefundSheet refund={selectedRefund} onClose={() => setSelectedRefund(undefined)} />}
+      {selectedRefund && (
+        <RefundSheet
+          refund={query.data?.find(({ id }) => id === selectedRefund.id) ?? selectedRefund}
+          onClose={() => setSelectedRefund(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -20,6 +20,11 @@ export const refunds = {
     message:
       'The payment service has not confirmed this refund yet. Rollbook keeps asking, so do not return the money another way.',
   },
+  refused: {
+    title: 'Needs a bank transfer',
+    message:
+      'The payment service refused this refund. Transfer the money from the bank, then record it here.',
+  },
   export: 'Export refunds',
   bulk: {
     all: 'Refund all',
@@ -30,6 +35,8 @@ export const refunds = {
     progress: '{{processedCount}} of {{refundCount}} sent',
     unconfirmed:
       'The payment service has not confirmed the last refund, so sending has stopped. Rollbook keeps asking about that one.',
+    refused:
+      'The payment service refused the last refund, so sending has stopped. That one needs a bank transfer.',
     done: 'Refunds sent',
   },
   sheetTitle: 'Refund {{amount}}',

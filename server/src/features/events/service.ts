@@ -1,3 +1,5 @@
+import type { PoolClient } from 'pg';
+
 import { assertDistrictScope, assertOrganizer } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { assertNotCreated } from '../../database/idempotency.js';
@@ -14,7 +16,7 @@ import {
   hasChangedField,
 } from './contentRules.js';
 import { lockManagedEvent } from './managedEvents.js';
-import { deleteEvent, type EventContent, insertEvent, updateEvent } from './queries.js';
+import { deleteEvent, type EventContent, type EventRow, insertEvent, updateEvent } from './queries.js';
 import { readEvent } from './reads.js';
 import type { Event, EventChanges, NewEvent } from './schemas.js';
 
@@ -45,14 +47,26 @@ export async function createEvent(
   return readEvent(dependencies, user, event.id);
 }
 
-export async function editEvent(
+/** Runs `applyChange` in a transaction that holds the event's lock, and returns the resulting event. */
+export async function changeManagedEvent(
+  dependencies: Dependencies,
+  user: SessionUser,
+  eventId: string,
+  applyChange: (client: PoolClient, event: EventRow) => Promise<void>,
+): Promise<Event> {
+  await runInTransaction(dependencies.pool, async (client) =>
+    applyChange(client, await lockManagedEvent(client, user, eventId)),
+  );
+  return readEvent(dependencies, user, eventId);
+}
+
+export function editEvent(
   dependencies: Dependencies,
   user: SessionUser,
   eventId: string,
   changes: EventChanges,
 ): Promise<Event> {
-  await runInTransaction(dependencies.pool, async (client) => {
-    const storedEvent = await lockManagedEvent(client, user, eventId);
+  return changeManagedEvent(dependencies, user, eventId, async (client, storedEvent) => {
     if (storedEvent.status === 'cancelled') throw new RequestError('event_cancelled');
     if (changes.version !== undefined && changes.version !== storedEvent.version) {
       throw new RequestError('event_version_stale');
@@ -86,7 +100,6 @@ export async function editEvent(
       );
     }
   });
-  return readEvent(dependencies, user, eventId);
 }
 
 export function deleteDraftEvent(

@@ -1,5 +1,4 @@
 import type { SessionUser } from '../../authorization/sessionUser.js';
-import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { insertAuditRecords } from '../audit/records.js';
@@ -8,19 +7,13 @@ import { lockEntriesOfEvent } from '../entries/locking.js';
 import { transitionEntries } from '../entries/transitions.js';
 import { insertBroadcast } from '../notifications/broadcasts.js';
 import { assertFeeCollectable, assertHasCategory } from './contentRules.js';
-import { lockManagedEvent } from './managedEvents.js';
 import { updateEventStatus } from './queries.js';
-import { readEvent } from './reads.js';
 import type { Event } from './schemas.js';
+import { changeManagedEvent } from './service.js';
 
 /** Publishes a draft and notifies the event's scope, or reopens a closed event. */
-export async function publishEvent(
-  dependencies: Dependencies,
-  user: SessionUser,
-  eventId: string,
-): Promise<Event> {
-  await runInTransaction(dependencies.pool, async (client) => {
-    const event = await lockManagedEvent(client, user, eventId);
+export function publishEvent(dependencies: Dependencies, user: SessionUser, eventId: string): Promise<Event> {
+  return changeManagedEvent(dependencies, user, eventId, async (client, event) => {
     if (event.status === 'published') return;
     if (event.status === 'cancelled') throw new RequestError('event_cancelled');
     const createdAt = dependencies.clock.getCurrentTime();
@@ -45,16 +38,10 @@ export async function publishEvent(
       );
     }
   });
-  return readEvent(dependencies, user, eventId);
 }
 
-export async function closeEvent(
-  dependencies: Dependencies,
-  user: SessionUser,
-  eventId: string,
-): Promise<Event> {
-  await runInTransaction(dependencies.pool, async (client) => {
-    const event = await lockManagedEvent(client, user, eventId);
+export function closeEvent(dependencies: Dependencies, user: SessionUser, eventId: string): Promise<Event> {
+  return changeManagedEvent(dependencies, user, eventId, async (client, event) => {
     if (event.status === 'closed') return;
     if (event.status === 'cancelled') throw new RequestError('event_cancelled');
     if (event.status === 'draft') throw new RequestError('event_not_published');
@@ -67,17 +54,15 @@ export async function closeEvent(
       createdAt: dependencies.clock.getCurrentTime(),
     });
   });
-  return readEvent(dependencies, user, eventId);
 }
 
-export async function cancelEvent(
+export function cancelEvent(
   dependencies: Dependencies,
   user: SessionUser,
   eventId: string,
   reason: string,
 ): Promise<Event> {
-  await runInTransaction(dependencies.pool, async (client) => {
-    const event = await lockManagedEvent(client, user, eventId);
+  return changeManagedEvent(dependencies, user, eventId, async (client, event) => {
     if (event.status === 'cancelled') return;
     // A cancelled event is public, so cancelling a draft would disclose it.
     if (event.status === 'draft') throw new RequestError('event_not_published');
@@ -97,5 +82,4 @@ export async function cancelEvent(
       createdAt: changedAt,
     });
   });
-  return readEvent(dependencies, user, eventId);
 }

@@ -27,7 +27,7 @@ test('circular list and reader', async ({ page, logins, openApp, capture, captur
 
   await page.goBack();
   await page.getByRole('searchbox').fill('zebra');
-  await page.getByText(t('common.noMatches.title')).waitFor();
+  await page.getByRole('heading', { name: t('common.noMatches.title') }).waitFor();
   await capture('circulars-no-matches');
 
   await captureStates('circulars', { path: '/circulars', user: logins.parent, apiPath: '/circulars' });

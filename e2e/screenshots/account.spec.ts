@@ -3,7 +3,7 @@ import { test } from '../support/screenshotFixtures';
 test('profile', async ({ page, server, logins, openApp, capture, t }) => {
   await openApp('/profile', logins.parent);
   await capture('profile');
-  await capture('profile-full', { height: 1700 });
+  await capture('profile-full', { height: 1850 });
 
   for (const [name, labelKey] of [
     ['profile-add-role', 'account.addRole.skater.title'],

@@ -1,11 +1,8 @@
+import { clickButton } from '../support/clickButton';
 import { test } from '../support/screenshotFixtures';
 
 const LONG_CIRCULAR_TITLE = 'Helmet and wheel rules for this season';
 const KANNADA_CIRCULAR_TITLE = 'ಜಿಲ್ಲಾ ಮಟ್ಟದ ಆಯ್ಕೆ ಸ್ಪರ್ಧೆಗೆ ಸೂಚನೆಗಳು';
-
-function clickButton(page, name: string) {
-  return page.getByRole('button', { name }).filter({ visible: true }).last().click();
-}
 
 async function choosePdf(page, t, content: string) {
   const fileChooserPromise = page.waitForEvent('filechooser');

@@ -9,7 +9,10 @@ it('requests membership for the skater whose profile opened it', async () => {
     fullName: 'Ananya Rao',
     clubId: null,
   });
-  const sibling = await server.call('createSkater', owner, { fullName: 'Meera Rao' });
+  const sibling = await server.call('createSkater', owner, {
+    fullName: 'Meera Rao',
+    districtId: club.districtId,
+  });
   await renderApp({ user: owner, path: `/skaters/${sibling.id}` });
 
   await press('Join a club');
@@ -22,6 +25,19 @@ it('requests membership for the skater whose profile opened it', async () => {
     clubId: club.id,
     membershipStatus: 'pending',
   });
+});
+
+it('lists the clubs of the skater’s district, and finds others by search', async () => {
+  const { owner, skater, club } = await server.call('createMembershipFixture', { clubId: null });
+  await server.call('createClub', { name: 'Udupi Rollers' });
+  await renderApp({ user: owner, path: `/directory?skaterId=${skater.id}` });
+  await screen.findByText('Search to find a club in another district.');
+  await screen.findByText(club.name);
+  expect(screen.queryByText('Udupi Rollers')).toBeNull();
+
+  await enterText('Search by club or district', 'udupi');
+
+  expect(await screen.findByText('Udupi Rollers')).toBeOnTheScreen();
 });
 
 it('asks which skater is to leave their club when several are members', async () => {

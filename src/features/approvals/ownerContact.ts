@@ -3,8 +3,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 
 import type { Member } from '@/core/api/types';
+import { openExternalUrl } from '@/core/device/openExternalUrl';
 import { i18n } from '@/core/i18n/i18n';
-import { openContactUrl } from '@/features/directory';
 import { formatContact } from '@/shared/formatting/text';
 
 type ContactAction = { icon: LucideIcon; label: string; contact: string; openContact: () => void };
@@ -16,6 +16,6 @@ export function getContactAction({ name, phone, email }: Member['owner']): Conta
     icon: phone ? Phone : Mail,
     label: i18n.t(phone ? 'approvals.owner.call' : 'approvals.owner.write', { name: name ?? contact }),
     contact,
-    openContact: () => openContactUrl(phone ? `tel:${phone}` : `mailto:${contact}`),
+    openContact: () => void openExternalUrl(phone ? `tel:${phone}` : `mailto:${contact}`),
   };
 }

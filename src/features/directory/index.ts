@@ -10,4 +10,3 @@ export {
   useDistrictListQuery,
   useDistrictQuery,
 } from './hooks/directoryQueries';
-export { openContactUrl } from './openContactUrl';

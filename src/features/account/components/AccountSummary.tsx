@@ -15,7 +15,7 @@ export function AccountSummary({ user }: { user: User }): ReactElement {
   const name = user.name ?? '';
 
   return (
-    <ProfileHeader image={<Avatar name={name} size={72} />} name={name}>
+    <ProfileHeader image={<Avatar name={name} size={80} />} name={name}>
       {user.roleGrants.map(({ id, role, clubName, districtName, districtKannadaName }) => (
         <StatusChip
           key={id}

@@ -1,7 +1,7 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 
-import { openContactUrl } from '@/features/directory';
+import { openExternalUrl } from '@/core/device/openExternalUrl';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatContact } from '@/shared/formatting/text';
 
@@ -17,7 +17,7 @@ export function SupportRow({ title, supportContact }: Props): ReactElement {
       icon={LifeBuoy}
       title={title}
       subtitle={formatContact(supportContact)}
-      onPress={url ? () => openContactUrl(url) : undefined}
+      onPress={url ? () => void openExternalUrl(url) : undefined}
     />
   );
 }

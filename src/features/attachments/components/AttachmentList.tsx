@@ -1,10 +1,10 @@
-import { openURL } from 'expo-linking';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { getErrorMessage } from '@/core/api/queryClient';
 import type { Attachment } from '@/core/api/types';
+import { openExternalUrl } from '@/core/device/openExternalUrl';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { Typography } from '@/shared/components/Typography';
 import { useIsOffline } from '@/shared/state/connectionStore';
@@ -30,7 +30,7 @@ export function AttachmentList({ attachments, refetchAttachments }: Props): Reac
       const currentAttachments =
         type !== 'link' && refetchAttachments ? await refetchAttachments() : attachments;
       const url = currentAttachments?.find((attachment) => attachment.source === source)?.url;
-      if (url) await openURL(url);
+      if (url) await openExternalUrl(url);
       else showToast(t('attachments.unavailable'), 'danger');
     } catch (error) {
       showToast(getErrorMessage(error), 'danger');

@@ -1,10 +1,8 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { getErrorMessage } from '@/core/api/queryClient';
+import { openExternalUrl } from '@/core/device/openExternalUrl';
 import { Typography } from '@/shared/components/Typography';
-import { showToast } from '@/shared/state/toastStore';
 import { colorTokens, fontFamilies, spacingScale } from '@/shared/theme';
 
 const PARAGRAPH_SEPARATOR = /\n\s*\n/;
@@ -32,12 +30,7 @@ function renderTextWithLinks(text: string): ReactNode[] {
     index % 2 === 0 ? (
       part
     ) : (
-      <Text
-        key={index}
-        role="link"
-        style={styles.link}
-        onPress={() => void openURL(part).catch((error) => showToast(getErrorMessage(error), 'danger'))}
-      >
+      <Text key={index} role="link" style={styles.link} onPress={() => void openExternalUrl(part)}>
         {part}
       </Text>
     ),

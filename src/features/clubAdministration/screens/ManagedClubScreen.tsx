@@ -41,12 +41,7 @@ export function ManagedClubScreen(): ReactElement {
                 <>
                   <ApplicantSection club={club} />
                   <Section title={t('manage.contactDetails')}>
-                    <ContactGroup
-                      names={[]}
-                      roleLabel=""
-                      phone={club.contactPhone}
-                      email={club.contactEmail}
-                    />
+                    <ContactGroup phone={club.contactPhone} email={club.contactEmail} />
                   </Section>
                 </>
               ) : (

@@ -10,6 +10,7 @@ import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/SectionHeading';
+import { Typography } from '@/shared/components/Typography';
 import { formatDistrictName, getShortName } from '@/shared/formatting/text';
 
 import { ClubRow } from './ClubRow';
@@ -20,9 +21,12 @@ type Props = { search: string | undefined; skaterId: string | undefined };
 
 export function ClubList({ search, skaterId }: Props): ReactElement {
   const { t } = useTranslation();
-  const query = useClubListQuery({ search });
   const applications = useClubListQuery({ scope: 'applied', status: 'any' }).data ?? [];
   const skater = useOwnSkatersQuery().data?.find(({ id }) => id === skaterId);
+  // As in the club picker, the list starts with the skater's district and a search covers the whole state.
+  const districtId = search ? undefined : skater?.districtId;
+  const query = useClubListQuery({ search, districtId });
+  const emptyKey = districtId ? 'directory.noDistrictClubs' : 'directory.noClubs';
   const hasApplications = !search && !skater && applications.length > 0;
   const heading = skater
     ? t('directory.chooseClubFor', { name: getShortName(skater.fullName) })
@@ -38,11 +42,18 @@ export function ClubList({ search, skaterId }: Props): ReactElement {
       header={hasApplications && <ApplicationsSection applications={applications} />}
       getSectionKey={() => heading}
       renderItem={renderClub}
+      footer={
+        districtId && query.data?.length ? (
+          <Typography variant="small" color="secondaryText" align="center">
+            {t('directory.noDistrictClubs.message')}
+          </Typography>
+        ) : null
+      }
       emptyMessage={
         <EmptyListMessage
           icon={UsersRound}
-          title={t('directory.noClubs.title')}
-          message={t('directory.noClubs.message')}
+          title={t(`${emptyKey}.title`)}
+          message={t(`${emptyKey}.message`)}
         />
       }
     />

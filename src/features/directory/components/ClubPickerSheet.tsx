@@ -65,8 +65,8 @@ export function ClubPickerSheet({
         emptyMessage={
           <EmptyListMessage
             icon={UsersRound}
-            title={t('directory.picker.emptyTitle')}
-            message={t('directory.picker.emptyMessage')}
+            title={t('directory.noDistrictClubs.title')}
+            message={t('directory.noDistrictClubs.message')}
           />
         }
       />

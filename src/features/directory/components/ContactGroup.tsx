@@ -4,11 +4,10 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openExternalUrl } from '@/core/device/openExternalUrl';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatContact } from '@/shared/formatting/text';
-
-import { openContactUrl } from '../openContactUrl';
 
 type Props = {
   /** The people to contact, who all have the role in `roleLabel`. */
@@ -32,7 +31,7 @@ export function ContactGroup({ names = [], roleLabel, phone, email }: Props): Re
           iconColor="accent"
           title={formatContact(phone)}
           subtitle={t('directory.contact.call')}
-          onPress={() => openContactUrl(`tel:${phone}`)}
+          onPress={() => void openExternalUrl(`tel:${phone}`)}
         />
       )}
       {email && (
@@ -41,7 +40,7 @@ export function ContactGroup({ names = [], roleLabel, phone, email }: Props): Re
           iconColor="accent"
           title={email}
           subtitle={t('directory.contact.email')}
-          onPress={() => openContactUrl(`mailto:${email}`)}
+          onPress={() => void openExternalUrl(`mailto:${email}`)}
         />
       )}
       {!phone && !email && (

@@ -7,8 +7,7 @@ import { ChipRow } from '@/shared/components/StatusChip';
 import { Typography } from '@/shared/components/Typography';
 import { type ColorToken, spacingScale } from '@/shared/theme';
 
-// At 320 points wide, a line of the title variant holds about 16 characters.
-const MAX_TITLE_WORD_LENGTH = 16;
+// Three lines of the title variant at 320 points wide.
 const MAX_TITLE_LENGTH = 40;
 
 type Props = {
@@ -23,15 +22,16 @@ type Props = {
 
 /** The card at the top of a person's, a club's or a district's screen. */
 export function ProfileHeader({ image, name, subtitle, color, children }: Props): ReactElement {
-  const isLongName =
-    name.length > MAX_TITLE_LENGTH || name.split(' ').some((word) => word.length > MAX_TITLE_WORD_LENGTH);
-
   return (
     <Card style={styles.card}>
       <RinkIllustration width={240} color={color} style={styles.rink} />
       {image}
       <View>
-        <Typography role="heading" variant={isLongName ? 'heading' : 'title'} weight="serif">
+        <Typography
+          role="heading"
+          variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          weight="serif"
+        >
           {name}
         </Typography>
         {subtitle ? <Typography color="secondaryText">{subtitle}</Typography> : null}

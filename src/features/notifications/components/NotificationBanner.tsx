@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import type { PushPayload } from '@/core/push/pushGateway';
 import { IconButton } from '@/shared/components/IconButton';
 import { Touchable } from '@/shared/components/Touchable';
 import { Typography } from '@/shared/components/Typography';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
 
 import { NotificationIcon } from './NotificationIcon';
@@ -23,8 +24,9 @@ export function NotificationBanner({ payload, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
+  useAnnouncement(`${payload.title}. ${payload.body}`);
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${payload.title}. ${payload.body}`);
     const timeoutId = setTimeout(onClose, DISPLAY_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [payload, onClose]);

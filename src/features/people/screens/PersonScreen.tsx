@@ -72,7 +72,7 @@ function PersonSummary({ person }: { person: User }): ReactElement {
         {selfServiceRoles.length > 0 &&
           selfServiceRoles.map((role) => <StatusChip key={role} label={t(`common.role.${role}`)} />)}
       </ProfileHeader>
-      <ContactGroup names={[]} roleLabel="" phone={phone} email={email} />
+      <ContactGroup phone={phone} email={email} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,17 +45,23 @@ export function OwnSkatersSection(): ReactElement {
 
 function AddSkaterRow({ skaterCount }: { skaterCount: number }): ReactElement {
   const { t } = useTranslation();
-  const isAtLimit = skaterCount >= MAX_SKATER_COUNT;
-  const hint = skaterCount === 0 ? t('skaters.addHint') : null;
+  if (skaterCount >= MAX_SKATER_COUNT) {
+    return (
+      <ListRow
+        icon={Info}
+        title={t('skaters.limit', { maxCount: MAX_SKATER_COUNT })}
+        titleColor="secondaryText"
+      />
+    );
+  }
 
   return (
     <ListRow
       changesData
-      disabled={isAtLimit}
       leading={<IconTile icon={Plus} size={40} isRound />}
       title={t('skaters.add')}
       titleColor="accent"
-      subtitle={isAtLimit ? t('skaters.limit', { maxCount: MAX_SKATER_COUNT }) : hint}
+      subtitle={skaterCount === 0 ? t('skaters.addHint') : null}
       onPress={() => router.push('/skaters/new')}
     />
   );

@@ -11,6 +11,7 @@ import { Avatar } from '@/shared/components/Avatar';
 import { Button } from '@/shared/components/Button';
 import { ButtonRow } from '@/shared/components/ButtonRow';
 import { InlineAlert } from '@/shared/components/InlineAlert';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { spacingScale } from '@/shared/theme';
 
 import type { SkaterFormValues } from '../skaterFormValues';
@@ -26,6 +27,8 @@ export function PhotoField(): ReactElement {
   // Compression continues after the system's picker has closed.
   const [pendingSource, setPendingSource] = useState<ImageOptions['source']>();
   const photo = field.state.value;
+  const failureMessage = failure && t(`skaters.photo.${failure}`);
+  useAnnouncement(failureMessage);
 
   const pickPhoto = async (source: ImageOptions['source']): Promise<void> => {
     setFailure(undefined);
@@ -70,8 +73,8 @@ export function PhotoField(): ReactElement {
           onPress={() => void pickPhoto('library')}
         />
       </ButtonRow>
-      {failure && (
-        <InlineAlert tone="warning" message={t(`skaters.photo.${failure}`)}>
+      {failureMessage && (
+        <InlineAlert tone="warning" message={failureMessage}>
           {failure === 'permission_denied' && (
             <Button
               variant="link"

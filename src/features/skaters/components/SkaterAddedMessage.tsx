@@ -10,6 +10,7 @@ import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { getShortName } from '@/shared/formatting/text';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { navigateBack } from '@/shared/navigation';
 
 import { useOwnSkatersQuery } from '../hooks/skaterQueries';
@@ -26,6 +27,8 @@ export function SkaterAddedMessage({
   const { t } = useTranslation();
   const isParent = useCurrentUser().roles.includes('parent');
   const isAtLimit = (useOwnSkatersQuery().data?.length ?? 0) >= MAX_SKATER_COUNT;
+  const title = t('skaters.saved.title', { name: getShortName(fullName.trim()) });
+  useAnnouncement(title);
 
   return (
     <>
@@ -33,7 +36,7 @@ export function SkaterAddedMessage({
         <EmptyListMessage
           icon={CircleCheck}
           color="success"
-          title={t('skaters.saved.title', { name: getShortName(fullName.trim()) })}
+          title={title}
           message={clubName ? t('skaters.saved.withClub', { clubName }) : t('skaters.saved.withoutClub')}
         />
       </ScrollContent>

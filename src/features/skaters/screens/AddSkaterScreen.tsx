@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { callApi } from '@/core/api/apiClient';
 import { useDistrictOptions } from '@/core/api/referenceQueries';
@@ -13,6 +14,7 @@ import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
+import { spacingScale } from '@/shared/theme';
 
 import { SkaterAddedMessage } from '../components/SkaterAddedMessage';
 import { SkaterForm } from '../components/SkaterForm';
@@ -60,7 +62,13 @@ export function AddSkaterScreen(): ReactElement {
       action={
         source === 'onboarding' &&
         !addedSkater && (
-          <Button variant="link" isCompact label={t('skaters.form.skip')} onPress={navigateBack} />
+          <Button
+            variant="link"
+            isCompact
+            label={t('skaters.form.skip')}
+            onPress={navigateBack}
+            style={styles.skipButton}
+          />
         )
       }
     >
@@ -80,3 +88,7 @@ export function AddSkaterScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skipButton: { paddingHorizontal: spacingScale.md },
+});

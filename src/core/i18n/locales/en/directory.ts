@@ -15,6 +15,7 @@ export const directory = {
   clubCount_one: '{{count}} club',
   clubCount_other: '{{count}} clubs',
   noClubs: { title: 'No clubs yet', message: 'Clubs appear here once their district has approved them.' },
+  noDistrictClubs: { title: 'No clubs here yet', message: 'Search to find a club in another district.' },
   noDistricts: { title: 'No districts yet', message: 'The state association has not added its districts.' },
   clubStatus: {
     pending: 'Waiting for approval',
@@ -25,15 +26,12 @@ export const directory = {
   picker: {
     title: 'Choose a club',
     search: 'Search all clubs',
-    emptyTitle: 'No clubs here yet',
-    emptyMessage: 'Search to find a club in another district.',
   },
   contact: {
     title: 'Contact',
     call: 'Call',
     email: 'Send an e-mail',
     none: 'No contact details yet',
-    noApp: 'This phone has no app for that',
   },
   club: {
     title: 'Club',

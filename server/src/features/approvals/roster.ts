@@ -3,7 +3,7 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import { mapPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { getClub } from '../clubs/queries.js';
-import { evaluateEligibility } from '../entries/eligibility.js';
+import { findRefusalCode } from '../entries/eligibility.js';
 import { getVisibleEvent } from '../events/reads.js';
 import {
   type EntryCandidate,
@@ -68,6 +68,6 @@ export function filterUnenteredMembers(
 ): EntryCandidate[] {
   return candidates.filter((skater) => {
     const hasActiveEntry = skater.enteredEventIds.includes(event.id);
-    return evaluateEligibility({ event, skater, hasActiveEntry, now }).refusalCode === null;
+    return findRefusalCode({ event, skater, hasActiveEntry, now }) === null;
   });
 }

@@ -34,7 +34,7 @@ export function addDobRange(category: EntryCategory, event: EventStart): Categor
   return { ...category, ...getDobRange(category, event) };
 }
 
-export function fitsCategory(
+export function matchesCategory(
   { dob, gender }: Pick<Skater, 'dob' | 'gender'>,
   category: EntryCategory,
   event: EventStart,
@@ -58,19 +58,22 @@ export function evaluateEligibility(input: EligibilityInput): {
   const isOwnDiscipline = (category: EntryCategory): boolean =>
     skater.disciplines.includes(category.discipline);
   const categories = event.categories
-    .filter((category) => fitsCategory(skater, category, event))
+    .filter((category) => matchesCategory(skater, category, event))
     .sort((left, right) => Number(isOwnDiscipline(right)) - Number(isOwnDiscipline(left)));
-  return { categories, refusalCode: findRefusalCode(input, categories) };
+  return { categories, refusalCode: findRefusalCode(input) };
 }
 
-function findRefusalCode(
-  { event, skater, hasActiveEntry, now }: EligibilityInput,
-  categories: EntryCategory[],
-): RefusalCode | null {
+export function findRefusalCode({
+  event,
+  skater,
+  hasActiveEntry,
+  now,
+}: EligibilityInput): RefusalCode | null {
   if (hasActiveEntry) return 'already_entered';
   if (event.status !== 'published' || !isBeforeDeadline(event, now)) return 'registration_closed';
   if (skater.membershipStatus === 'pending') return 'membership_pending';
   if (skater.membershipStatus !== 'approved') return 'club_required';
   if (skater.isClubSuspended) return 'club_suspended';
-  return categories.length === 0 ? 'no_eligible_category' : null;
+  const hasMatchingCategory = event.categories.some((category) => matchesCategory(skater, category, event));
+  return hasMatchingCategory ? null : 'no_eligible_category';
 }

@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { getAssociationDate } from '../../time/calendar.js';
 import { assertDistrictActive } from '../districts/service.js';
-import { fitsCategory } from '../entries/eligibility.js';
+import { matchesCategory } from '../entries/eligibility.js';
 import { listActiveEntrants } from '../entries/queries.js';
 import { assertAttachable } from '../files/attachments.js';
 import type { EventContent } from './queries.js';
@@ -64,7 +64,7 @@ export async function assertEntriesStayValid(
   const ineligibleEntrants = entrants.filter((entrant) =>
     entrant.categoryCodes.some((code) => {
       const category = categoriesByCode.get(code);
-      return !category || !fitsCategory(entrant, category, event);
+      return !category || !matchesCategory(entrant, category, event);
     }),
   );
   if (ineligibleEntrants.length > 0) {

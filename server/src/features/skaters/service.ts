@@ -11,7 +11,7 @@ import { encryptText } from '../../security/encryption.js';
 import { calculateAge, getAssociationDate } from '../../time/calendar.js';
 import { lockActiveUser } from '../account/queries.js';
 import { assertDistrictActive } from '../districts/service.js';
-import { fitsCategory } from '../entries/eligibility.js';
+import { matchesCategory } from '../entries/eligibility.js';
 import { listActiveEntriesOfSkaters } from '../entries/queries.js';
 import { changeClub } from '../memberships/service.js';
 import {
@@ -109,7 +109,7 @@ async function assertEntriesStayEligible(client: PoolClient, skater: SkaterRow, 
   const ineligibleEntries = (await listActiveEntriesOfSkaters(client, [skater.id])).filter(
     ({ event, categories }) =>
       event.endDate >= getAssociationDate(now) &&
-      !categories.every((category) => fitsCategory(skater, category, event)),
+      !categories.every((category) => matchesCategory(skater, category, event)),
   );
   if (ineligibleEntries.length > 0) {
     const eventTitles = ineligibleEntries.map((entry) => entry.event.title).join(', ');

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, instantSchema } from '../../http/fields.js';
 import { entrySchema } from '../entries/schemas.js';
+import { paymentStatusSchema } from '../payments/schemas.js';
 
 export const entryRecordSchema = entrySchema
   .pick({
@@ -24,7 +25,7 @@ export const paymentRecordSchema = entryRecordSchema
     orderId: z.string(),
     providerTxnId: z.string().nullable(),
     amountPaise: z.int(),
-    status: z.enum(['created', 'success', 'failed', 'refunded']),
+    status: paymentStatusSchema,
     isRefundDue: z.boolean(),
     createdAt: instantSchema,
   })

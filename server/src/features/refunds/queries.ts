@@ -3,7 +3,13 @@ import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
-import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
+import {
+  executeStatement,
+  prepareStatement,
+  type Queryable,
+  queryRow,
+  queryRows,
+} from '../../database/query.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { PROVIDER_LEASE_SECONDS, RECONCILIATION_BATCH_SIZE } from '../payments/provider.js';
 import type { Refund, RefundQueue } from './schemas.js';
@@ -82,7 +88,7 @@ export function getRefundQueueSummary(
 export function getRefund(database: Queryable, refundId: string): Promise<Refund> {
   return queryRow<Refund>(
     database,
-    sql`SELECT ${REFUND_COLUMNS} FROM ${REFUND_TABLES} WHERE refunds.id = ${refundId}`,
+    prepareStatement(sql`SELECT ${REFUND_COLUMNS} FROM ${REFUND_TABLES} WHERE refunds.id = ${refundId}`),
   );
 }
 

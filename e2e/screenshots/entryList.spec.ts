@@ -1,11 +1,8 @@
+import { clickButton } from '../support/clickButton';
 import { expect, test } from '../support/screenshotFixtures';
 
 const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subrahmanya Lakshminarayana Chandrashekhara Sharma';
 const MAX_MOUNTED_ROW_COUNT = 60;
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 async function createNumberedEventFixture(server, entryCount) {
   const fixture = await server.call('createLargeEventFixture', entryCount);

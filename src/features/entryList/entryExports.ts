@@ -10,7 +10,7 @@ import type { EntryFilters } from './entryFilters';
 import { buildStartListHtml } from './startListHtml';
 import { PAGE_MARGIN_POINTS } from './startListStyles';
 
-export type EntrySelection = { eventId: string; event: EntrySummary['event']; filters: EntryFilters };
+type EntrySelection = { eventId: string; event: EntrySummary['event']; filters: EntryFilters };
 
 export function shareEntryCsv({ eventId, event, filters }: EntrySelection): Promise<void> {
   return shareCsv(`${i18n.t('entryList.title')} ${event.title}`, (apiClient, binaryResponse) =>

@@ -30,13 +30,16 @@ export function ChestNumberSheet({ eventId, summary: { countsByStatus }, onClose
       ),
     onSuccess: (range) => {
       onClose();
-      showToast(t('entryList.numbers.assigned', range));
+      showToast(
+        t('entryList.numbers.assigned', { ...range, count: range.lastNumber - range.firstNumber + 1 }),
+      );
     },
   });
   const form = useAppForm({ ...FORM_OPTIONS, defaultValues: { startNumber: '1' }, onSubmit });
   const firstNumber = useStore(form.store, (state) => parseInteger(state.values.startNumber));
   const actionLabel = firstNumber
     ? t('entryList.numbers.actionWithRange', {
+        count: countsByStatus.confirmed,
         firstNumber,
         lastNumber: firstNumber + countsByStatus.confirmed - 1,
       })

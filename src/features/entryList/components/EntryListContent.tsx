@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Hash from 'lucide-react-native/icons/hash';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -17,9 +18,10 @@ import { SearchField } from '@/shared/components/SearchField';
 import { formatCount } from '@/shared/formatting/numbers';
 import { spacingScale } from '@/shared/theme';
 
+import { EntrantRow } from './EntrantRow';
 import { EntryFilterBar } from './EntryFilterBar';
-import { ListedEntryRow } from './ListedEntryRow';
 import { SummaryCard } from './SummaryCard';
+import { formatCategorySummary } from '../categorySummary';
 import { type EntryFilters, hasFilters } from '../entryFilters';
 
 // Below this window height, at the default text size, a pinned summary would leave room for fewer than four rows.
@@ -83,7 +85,15 @@ export function EntryListContent(props: Props): ReactElement {
   );
 
   const renderEntry = useCallback(
-    (entry: ListedEntry) => <ListedEntryRow entry={entry} summary={summary} />,
+    (entry: ListedEntry) => (
+      <EntrantRow
+        entry={entry}
+        subtitle={formatSubtitle(entry, summary)}
+        hasChestNumbers={summary.hasChestNumbers}
+        hasCheckInStarted={summary.checkedInCount > 0}
+        onOpen={openEntry}
+      />
+    ),
     [summary],
   );
 
@@ -92,7 +102,12 @@ export function EntryListContent(props: Props): ReactElement {
       {isSummaryPinned && !isKeyboardVisible && <View style={styles.summary}>{summaryCard}</View>}
       {summary.clubs.length > 0 && (
         <>
-          <SearchField placeholder={t('entryList.searchPlaceholder')} onChangeText={onSearchTextChange} />
+          <SearchField
+            placeholder={t(
+              summary.isOrganizer ? 'entryList.searchPlaceholder' : 'checkIn.search.placeholder',
+            )}
+            onChangeText={onSearchTextChange}
+          />
           <EntryFilterBar summary={summary} filters={filters} onChange={onFiltersChange} />
         </>
       )}
@@ -106,6 +121,19 @@ export function EntryListContent(props: Props): ReactElement {
       />
     </>
   );
+}
+
+function formatSubtitle({ clubName, categoryCodes }: ListedEntry, summary: EntrySummary): string {
+  if (summary.isOrganizer || summary.clubs.length > 1) return clubName;
+  return formatCategorySummary(
+    categoryCodes.map(
+      (code) => summary.categories.find((category) => category.code === code) ?? { code, name: null },
+    ),
+  );
+}
+
+function openEntry(entryId: string): void {
+  router.push(`/entries/${entryId}`);
 }
 
 const styles = StyleSheet.create({

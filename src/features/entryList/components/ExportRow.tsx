@@ -12,6 +12,7 @@ export function ExportRow({ isLoading, disabled, ...rowProps }: Props): ReactEle
     <ListRow
       {...rowProps}
       changesData
+      hasChevron={false}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       action={isLoading && <ActivityIndicator aria-hidden color={colorTokens.accent} />}

@@ -13,7 +13,7 @@ import { colorTokens, spacingScale } from '@/shared/theme';
 type Props = { summary: EntrySummary; onPress: () => void };
 
 export function SummaryCard({
-  summary: { event, countsByStatus, checkedInCount },
+  summary: { event, isOrganizer, countsByStatus, checkedInCount },
   onPress,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function SummaryCard({
       : [
           { label: t('common.entryStatus.confirmed'), count: confirmedCount },
           { label: t('entryList.checkedIn'), count: checkedInCount },
-          { label: t('entryList.withClubs'), count: undecidedCount },
+          { label: t(isOrganizer ? 'entryList.withClubs' : 'entryList.toDecide'), count: undecidedCount },
         ];
 
   return (

@@ -46,7 +46,7 @@ export function SummarySheet({ summary, onFilter, onClose }: Props): ReactElemen
               icon={ENTRY_STATUS_APPEARANCES[status].icon}
               iconColor={ENTRY_STATUS_APPEARANCES[status].color}
               title={t(`common.entryStatus.${status}`)}
-              trailing={
+              accessory={
                 <Typography weight="semibold">{formatCount(summary.countsByStatus[status])}</Typography>
               }
               hasChevron
@@ -67,7 +67,7 @@ export function SummarySheet({ summary, onFilter, onClose }: Props): ReactElemen
             </ListGroup>
           </Section>
         )}
-        {undecidedClubs.length > 0 && (
+        {summary.isOrganizer && undecidedClubs.length > 0 && (
           <Section title={t('entryList.summary.undecidedClubs')}>
             <ListGroup>
               {undecidedClubs.map((club) => (

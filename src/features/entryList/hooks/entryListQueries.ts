@@ -6,9 +6,6 @@ import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 
 import type { EntryFilters } from '../entryFilters';
 
-// A live update refetches every loaded page in sequence, so the pages are as large as the API allows.
-const PAGE_SIZE = 100;
-
 export function useEventEntriesQuery(
   eventId: string,
   selection: EntryFilters & { search?: string },
@@ -17,7 +14,7 @@ export function useEventEntriesQuery(
     queryKey: ['eventEntries', eventId, selection],
     requestPage: (apiClient, page) =>
       apiClient.GET('/events/{eventId}/entries', {
-        params: { path: { eventId }, query: { ...selection, limit: PAGE_SIZE, ...page } },
+        params: { path: { eventId }, query: { ...selection, ...page } },
       }),
   });
 }

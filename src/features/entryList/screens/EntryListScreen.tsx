@@ -1,17 +1,15 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/core/components/QueryContent';
-import { ActionBar } from '@/shared/components/ActionBar';
-import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 
 import { ChestNumberSheet } from '../components/ChestNumberSheet';
+import { EntryListActionBar } from '../components/EntryListActionBar';
 import { EntryListContent } from '../components/EntryListContent';
 import { ExportSheet } from '../components/ExportSheet';
 import { SummarySheet } from '../components/SummarySheet';
@@ -28,7 +26,7 @@ export function EntryListScreen(): ReactElement {
   const entriesQuery = useEventEntriesQuery(eventId, { ...filters, search });
   const closeSheet = (): void => setSheetName(undefined);
 
-  // Pull to refresh renews the totals too.
+  // Pull to refresh refetches the totals too.
   const refetchAll: typeof entriesQuery.refetch = () => {
     void summaryQuery.refetch();
     return entriesQuery.refetch();
@@ -60,15 +58,7 @@ export function EntryListScreen(): ReactElement {
               onFiltersChange={setFilters}
               onOpenSheet={setSheetName}
             />
-            {summary.isOrganizer && summary.countsByStatus.confirmed > 0 && (
-              <ActionBar>
-                <Button
-                  icon={ScanLine}
-                  label={t('entryList.scanPass')}
-                  onPress={() => router.push(`/events/${eventId}/check-in`)}
-                />
-              </ActionBar>
-            )}
+            <EntryListActionBar eventId={eventId} summary={summary} />
             {sheetName === 'summary' && (
               <SummarySheet summary={summary} onFilter={setFilters} onClose={closeSheet} />
             )}

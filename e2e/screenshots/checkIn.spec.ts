@@ -48,7 +48,9 @@ test('scan results', async ({ page, server, logins, openApp, capture, t }) => {
   const eventId = events[0].id;
   const { entries } = await server.request(user, 'GET', `/events/${eventId}/check-in-list`);
   const { items: ownEntries } = await server.request(logins.parent, 'GET', '/entries?period=upcoming');
-  const [validEntry, offlineEntry] = entries.filter((row) => row.status === 'confirmed' && !row.isCheckedIn);
+  const [validEntry, slowEntry, offlineEntry] = entries.filter(
+    (row) => row.status === 'confirmed' && !row.isCheckedIn,
+  );
   const buildCode = ({ id }) => encodePass({ eventId, entryId: id });
   const waitForResult = (type) =>
     page.getByRole('heading', { name: t(`checkIn.result.${type}`), exact: true }).waitFor();
@@ -82,6 +84,12 @@ test('scan results', async ({ page, server, logins, openApp, capture, t }) => {
     await capture(`check-in-${type.replaceAll('_', '-')}`);
     await getButton(page, t('common.close')).click();
   }
+
+  // The request gets no response.
+  await page.route(`**/check-ins/${slowEntry.id}`, () => {});
+  await scanCode(buildCode(slowEntry), 'checking');
+  await capture('check-in-checking');
+  await getButton(page, t('common.close')).click();
 
   await page.context().setOffline(true);
   await scanCode(buildCode(offlineEntry), 'valid');

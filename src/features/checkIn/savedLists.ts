@@ -43,6 +43,22 @@ export function saveEntry(eventId: string, entry: CheckInEntry): Promise<void> {
   );
 }
 
+/** Marks the rows of `entryIds` as checked in, and returns the event's list if one is saved. */
+export async function saveCheckIns(eventId: string, entryIds: string[]): Promise<SavedList | undefined> {
+  const idSet = new Set(entryIds);
+  const isOutdated = (row: CheckInListRow): boolean => !row.isCheckedIn && idSet.has(row.id);
+  await updateLists((lists) =>
+    lists.map((list) => {
+      if (list.event.id !== eventId || !list.entries.some(isOutdated)) return list;
+      return {
+        ...list,
+        entries: list.entries.map((row) => (isOutdated(row) ? { ...row, isCheckedIn: true } : row)),
+      };
+    }),
+  );
+  return queryClient.getQueryData<SavedList[]>(QUERY_KEY)?.find(({ event }) => event.id === eventId);
+}
+
 export function deleteList(eventId: string): Promise<void> {
   return updateLists((lists) => lists.filter(({ event }) => event.id !== eventId));
 }

@@ -9,7 +9,6 @@ import { formatDobRange, getCategoryName } from '@/core/formatting/categories';
 import { Avatar } from '@/shared/components/Avatar';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 import { Typography } from '@/shared/components/Typography';
 import { formatFullDate } from '@/shared/formatting/dates';
 import { spacingScale } from '@/shared/theme';
@@ -33,17 +32,24 @@ export function AgeCheckCard({ row, entry, list }: Props): ReactElement {
   return (
     <ListGroup>
       <View style={styles.identity}>
-        <Avatar name={skaterName} photoUrl={entry?.thumbnailUrl} size={88} />
-        <View style={styles.text}>
+        <View style={styles.photoRow}>
+          <Avatar name={skaterName} photoUrl={entry?.thumbnailUrl} size={88} />
+          {row.chestNumber !== null && (
+            <View accessible style={styles.chestNumber}>
+              <Typography variant="caption" color="secondaryText">
+                {t('checkIn.chestNumber')}
+              </Typography>
+              <Typography variant="display" color="accent">
+                {row.chestNumber}
+              </Typography>
+            </View>
+          )}
+        </View>
+        <View>
           <Typography variant="heading">{skaterName}</Typography>
           <Typography variant="small" color="secondaryText">
             {row.clubName}
           </Typography>
-          {row.chestNumber !== null && (
-            <ChipRow>
-              <StatusChip color="accent" label={t('checkIn.chestNumber', { number: row.chestNumber })} />
-            </ChipRow>
-          )}
         </View>
       </View>
       {entry?.dob && entry.age !== null && (
@@ -66,6 +72,7 @@ export function AgeCheckCard({ row, entry, list }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.lg, padding: spacingScale.lg },
-  text: { flex: 1, gap: spacingScale.xs },
+  identity: { gap: spacingScale.sm, padding: spacingScale.lg },
+  photoRow: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.lg },
+  chestNumber: { flex: 1, alignItems: 'flex-end' },
 });

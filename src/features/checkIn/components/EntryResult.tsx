@@ -24,7 +24,7 @@ import { convertToListRow, type SavedList } from '../savedLists';
 
 type Props = { pass: Pass; list: SavedList; onClose: () => void };
 
-/** Shows the server's entry, or its row of the saved list when the server cannot answer. */
+/** Shows the entry's row of the saved list at once, and the server's entry when it arrives. */
 export function EntryResult({ pass, list, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
@@ -33,24 +33,24 @@ export function EntryResult({ pass, list, onClose }: Props): ReactElement {
   const undoMutation = useCheckInMutation(pass, 'undo');
   const { data: entry, error } = entryQuery;
 
-  const savedRow = isOffline || error ? list.entries.find(({ id }) => id === pass.entryId) : undefined;
-  const row = entry ? convertToListRow(entry) : savedRow;
+  const row = entry ? convertToListRow(entry) : list.entries.find(({ id }) => id === pass.entryId);
   if (!row && (isOffline || hasErrorCode(error, 'not_found'))) {
     const message = t(isOffline ? 'checkIn.message.notSaved' : 'checkIn.message.notListed');
     return <RefusalResult type="not_listed" message={message} onClose={onClose} />;
   }
   if (!row) {
     return (
-      <QueryContent query={entryQuery} placeholder="detail">
+      <QueryContent query={entryQuery} placeholder="profile">
         {() => null}
       </QueryContent>
     );
   }
 
+  const isChecking = !entry && !error && !isOffline;
   const isOwnCheckIn = entry !== undefined && checkInMutation.data?.checkedInAt === entry.checkedInAt;
-  // A live update can deliver this desk's check-in before the response to its own request does.
-  const type = checkInMutation.isPending ? 'valid' : getResultType(row, isOwnCheckIn);
-  const mutation = type === 'valid' ? checkInMutation : undoMutation;
+  const type = getResultType(row, { isChecking, isSaving: checkInMutation.isPending, isOwnCheckIn });
+  const hasCheckInButton = type === 'valid' || type === 'checking';
+  const mutation = hasCheckInButton ? checkInMutation : undoMutation;
 
   return (
     <>
@@ -63,45 +63,55 @@ export function EntryResult({ pass, list, onClose }: Props): ReactElement {
         <AgeCheckCard row={row} entry={entry} list={list} />
       </ScrollContent>
       <ActionBar>
-        {type === 'valid' ? (
-          <Button
-            changesData
-            label={t('checkIn.action')}
-            isLoading={mutation.isPending}
-            onPress={() => mutation.mutate()}
-          />
-        ) : (
-          <ButtonRow>
-            {type !== 'not_confirmed' && (
-              <Button
-                changesData
-                variant="secondary"
-                icon={Undo2}
-                label={t('checkIn.undo')}
-                isLoading={mutation.isPending}
-                onPress={() => mutation.mutate()}
-              />
-            )}
-            <Button label={t('checkIn.nextSkater')} onPress={onClose} />
-          </ButtonRow>
-        )}
+        <ButtonRow>
+          {hasCheckInButton && (
+            <Button
+              changesData
+              variant={isOffline ? 'secondary' : 'primary'}
+              label={t('checkIn.action')}
+              disabled={isChecking}
+              isLoading={checkInMutation.isPending}
+              onPress={() => checkInMutation.mutate()}
+            />
+          )}
+          {(type === 'checked_in' || type === 'already_checked_in') && (
+            <Button
+              changesData
+              variant="secondary"
+              icon={Undo2}
+              label={t('checkIn.undo')}
+              isLoading={undoMutation.isPending}
+              onPress={() => undoMutation.mutate()}
+            />
+          )}
+          {(!hasCheckInButton || isOffline) && <Button label={t('checkIn.nextSkater')} onPress={onClose} />}
+        </ButtonRow>
       </ActionBar>
     </>
   );
 }
 
-function getResultType({ status, isCheckedIn }: CheckInListRow, isOwnCheckIn: boolean): ResultType {
+function getResultType(
+  { status, isCheckedIn }: CheckInListRow,
+  { isChecking, isSaving, isOwnCheckIn }: { isChecking: boolean; isSaving: boolean; isOwnCheckIn: boolean },
+): ResultType {
+  if (isChecking) return 'checking';
+  // A live update can deliver this desk's check-in before the response to its own request does.
+  if (isSaving) return 'valid';
   if (status !== 'confirmed') return 'not_confirmed';
   if (!isCheckedIn) return 'valid';
   return isOwnCheckIn ? 'checked_in' : 'already_checked_in';
 }
 
 function formatResultMessage(type: ResultType, row: CheckInListRow, entry: CheckInEntry | undefined): string {
+  if (type === 'checking') return i18n.t('checkIn.message.checking');
   if (type === 'not_confirmed') {
     return i18n.t('checkIn.message.notConfirmed', { status: i18n.t(`common.entryStatus.${row.status}`) });
   }
   if (!entry) return i18n.t('checkIn.message.fromSavedList');
-  if (type === 'valid' || !entry.checkedInAt) return i18n.t('checkIn.message.valid');
+  if (type === 'valid' || !entry.checkedInAt) {
+    return i18n.t(entry.thumbnailUrl ? 'checkIn.message.valid' : 'checkIn.message.validWithoutPhoto');
+  }
   return i18n.t('checkIn.message.checkedIn', {
     time: formatDateTime(entry.checkedInAt),
     name: entry.checkedInByName ?? i18n.t('checkIn.formerOfficial'),

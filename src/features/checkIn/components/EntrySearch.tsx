@@ -1,18 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { CheckInListRow } from '@/core/api/types';
-import { EntryStatusChip } from '@/core/components/EntryStatusChip';
+import { EntrantRow } from '@/features/entryList';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListGroupCell } from '@/shared/components/ListGroup';
-import { ListRow } from '@/shared/components/ListRow';
 import { SearchField } from '@/shared/components/SearchField';
-import { StatusChip } from '@/shared/components/StatusChip';
-import { Typography } from '@/shared/components/Typography';
 import { useRefreshControl } from '@/shared/hooks/useRefreshControl';
 import { spacingScale } from '@/shared/theme';
 
@@ -30,6 +26,7 @@ export function EntrySearch({ entries, onSelect, onRefresh }: Props): ReactEleme
   const [text, setText] = useState('');
   const search = useDeferredValue(text.trim());
   const matches = useMemo(() => searchEntries(entries, search), [entries, search]);
+  const hasChestNumbers = entries.some(({ chestNumber }) => chestNumber !== null);
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
@@ -42,7 +39,13 @@ export function EntrySearch({ entries, onSelect, onRefresh }: Props): ReactEleme
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <ListGroupCell isFirst={index === 0} isLast={index === matches.length - 1}>
-            <EntryRow row={item} onPress={() => onSelect(item.id)} />
+            <EntrantRow
+              entry={item}
+              subtitle={item.clubName}
+              hasChestNumbers={hasChestNumbers}
+              hasCheckInStarted
+              onOpen={onSelect}
+            />
           </ListGroupCell>
         )}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -62,32 +65,10 @@ export function EntrySearch({ entries, onSelect, onRefresh }: Props): ReactEleme
   );
 }
 
-function EntryRow({ row, onPress }: { row: CheckInListRow; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const checkInChip = row.isCheckedIn && (
-    <StatusChip icon={UserRoundCheck} color="success" label={t('checkIn.result.checked_in')} />
-  );
-
-  return (
-    <ListRow
-      title={row.skaterName ?? t('common.removedSkater')}
-      subtitle={row.clubName}
-      leading={
-        <Typography variant="heading" color="accent" align="center" style={styles.chestNumber}>
-          {row.chestNumber}
-        </Typography>
-      }
-      trailing={row.status === 'confirmed' ? checkInChip : <EntryStatusChip status={row.status} />}
-      onPress={onPress}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   content: {
     paddingHorizontal: spacingScale.lg,
     paddingTop: spacingScale.xs,
     paddingBottom: spacingScale.lg,
   },
-  chestNumber: { minWidth: 46, fontVariant: ['tabular-nums'] },
 });

@@ -4,17 +4,20 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import History from 'lucide-react-native/icons/history';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/shared/components/Typography';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { borderRadii, type ColorToken, colorTokens, getTint, spacingScale } from '@/shared/theme';
 
 export type ResultType =
+  | 'checking'
   | 'valid'
   | 'checked_in'
   | 'already_checked_in'
@@ -23,9 +26,10 @@ export type ResultType =
   | 'other_event'
   | 'unreadable';
 
-type Feedback = { icon: LucideIcon; color: ColorToken; playHaptic: () => Promise<void> };
+type Feedback = { icon: LucideIcon; color: ColorToken; playHaptic?: () => Promise<void> };
 
 const FEEDBACK_BY_TYPE: Record<ResultType, Feedback> = {
+  checking: { icon: Hourglass, color: 'secondaryText' },
   valid: {
     icon: CircleCheck,
     color: 'success',
@@ -65,10 +69,8 @@ export function ResultBanner({ type, message }: Props): ReactElement {
   // A solid background tells a recorded check-in from a valid entry that still needs one.
   const isSolid = type === 'checked_in';
 
-  useEffect(() => {
-    void playHaptic();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [playHaptic, title]);
+  useAnnouncement(title);
+  useEffect(() => void playHaptic?.(), [playHaptic]);
 
   return (
     <View style={[styles.banner, { backgroundColor: isSolid ? colorTokens[color] : getTint(color) }]}>

@@ -45,28 +45,27 @@ export function ScanTab({ isPaused, onScan, onOpenSearch }: Props): ReactElement
           color={isUndetermined ? 'accent' : 'warning'}
           title={t(`checkIn.camera.${status}.title`)}
           message={t(`checkIn.camera.${status}.message`)}
-        >
-          {status === 'denied' && permission.canAskAgain && (
-            <Button
-              variant="link"
-              label={t('checkIn.camera.allow')}
-              onPress={() => void requestPermission()}
-            />
-          )}
-        </EmptyListMessage>
+        />
       </ScrollContent>
       <ActionBar>
         <ButtonRow>
           {status === 'failed' && (
             <Button variant="secondary" label={t('common.retry')} onPress={() => setHasMountError(false)} />
           )}
-          {status === 'denied' && (
-            <Button
-              variant="secondary"
-              label={t('common.openSettings')}
-              onPress={() => void getServices().openSystemSettings()}
-            />
-          )}
+          {status === 'denied' &&
+            (permission.canAskAgain ? (
+              <Button
+                variant="secondary"
+                label={t('checkIn.camera.allow')}
+                onPress={() => void requestPermission()}
+              />
+            ) : (
+              <Button
+                variant="secondary"
+                label={t('common.openSettings')}
+                onPress={() => void getServices().openSystemSettings()}
+              />
+            ))}
           {isUndetermined ? (
             <Button label={t('checkIn.camera.allow')} onPress={() => void requestPermission()} />
           ) : (

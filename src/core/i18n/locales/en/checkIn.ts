@@ -7,7 +7,7 @@ export const checkIn = {
   undo: 'Undo',
   nextSkater: 'Next skater',
   scanAgain: 'Scan again',
-  chestNumber: 'Chest no. {{number}}',
+  chestNumber: 'Chest no.',
   born: 'Born {{date}}',
   competitionAge: 'Age {{age}} on 1 January',
   formerOfficial: 'a former official',
@@ -21,7 +21,7 @@ export const checkIn = {
     },
     denied: {
       title: 'The camera is off',
-      message: 'Allow the camera in settings, or search by name or chest number.',
+      message: 'Allow Rollbook to use it, or search by name or chest number.',
     },
     failed: {
       title: 'The camera did not start',
@@ -35,6 +35,7 @@ export const checkIn = {
   },
   result: {
     title: 'Entry check',
+    checking: 'Checking…',
     valid: 'Valid entry',
     checked_in: 'Checked in',
     already_checked_in: 'Already checked in',
@@ -44,7 +45,9 @@ export const checkIn = {
     unreadable: 'Cannot read this code',
   },
   message: {
+    checking: 'Getting the latest status.',
     valid: 'Check the photo and date of birth.',
+    validWithoutPhoto: 'No photo. Check the date of birth.',
     checkedIn: '{{time}}, by {{name}}',
     notConfirmed: '{{status}}. This entry cannot be checked in.',
     fromSavedList: 'From the list saved on this phone, which has no photo or date of birth.',

@@ -7,10 +7,10 @@ export const checkIn: Translations<typeof englishCheckIn> = {
   progress: '{{total}} ರಲ್ಲಿ {{checkedIn}} ಹಾಜರು',
   tabs: { scan: 'ಸ್ಕ್ಯಾನ್', search: 'ಹುಡುಕಿ' },
   action: 'ಹಾಜರಾತಿ ದಾಖಲಿಸಿ',
-  undo: 'ಹಿಂಪಡೆಯಿರಿ',
+  undo: 'ಹಾಜರಾತಿ ಅಳಿಸಿ',
   nextSkater: 'ಮುಂದಿನವರು',
   scanAgain: 'ಮತ್ತೆ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ',
-  chestNumber: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ {{number}}',
+  chestNumber: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ',
   born: 'ಜನನ {{date}}',
   competitionAge: 'ಜನವರಿ 1 ರಂದು ವಯಸ್ಸು {{age}}',
   formerOfficial: 'ಹಿಂದಿನ ಅಧಿಕಾರಿ',
@@ -24,7 +24,7 @@ export const checkIn: Translations<typeof englishCheckIn> = {
     },
     denied: {
       title: 'ಕ್ಯಾಮೆರಾ ಆಫ್ ಆಗಿದೆ',
-      message: 'ಸೆಟ್ಟಿಂಗ್ಸ್‌ನಲ್ಲಿ ಅನುಮತಿ ನೀಡಿ, ಅಥವಾ ಹೆಸರು ಇಲ್ಲವೇ ಸಂಖ್ಯೆಯಿಂದ ಹುಡುಕಿ.',
+      message: 'ಕ್ಯಾಮೆರಾಗೆ ಅನುಮತಿ ನೀಡಿ, ಅಥವಾ ಹೆಸರು ಇಲ್ಲವೇ ಸಂಖ್ಯೆಯಿಂದ ಹುಡುಕಿ.',
     },
     failed: {
       title: 'ಕ್ಯಾಮೆರಾ ಆರಂಭವಾಗಲಿಲ್ಲ',
@@ -38,6 +38,7 @@ export const checkIn: Translations<typeof englishCheckIn> = {
   },
   result: {
     title: 'ನೋಂದಣಿ ಪರಿಶೀಲನೆ',
+    checking: 'ಪರಿಶೀಲಿಸಲಾಗುತ್ತಿದೆ…',
     valid: 'ಮಾನ್ಯ ನೋಂದಣಿ',
     checked_in: 'ಹಾಜರಾಗಿದ್ದಾರೆ',
     already_checked_in: 'ಈಗಾಗಲೇ ಹಾಜರಾಗಿದ್ದಾರೆ',
@@ -47,7 +48,9 @@ export const checkIn: Translations<typeof englishCheckIn> = {
     unreadable: 'ಈ ಕೋಡ್ ಓದಲಾಗಲಿಲ್ಲ',
   },
   message: {
+    checking: 'ಇತ್ತೀಚಿನ ಸ್ಥಿತಿ ಪಡೆಯಲಾಗುತ್ತಿದೆ.',
     valid: 'ಫೋಟೋ ಮತ್ತು ಹುಟ್ಟಿದ ದಿನಾಂಕ ಪರಿಶೀಲಿಸಿ.',
+    validWithoutPhoto: 'ಫೋಟೋ ಇಲ್ಲ. ಹುಟ್ಟಿದ ದಿನಾಂಕ ಪರಿಶೀಲಿಸಿ.',
     checkedIn: '{{time}}, {{name}} ಅವರಿಂದ',
     notConfirmed: '{{status}}. ಈ ನೋಂದಣಿಗೆ ಹಾಜರಾತಿ ದಾಖಲಿಸಲು ಆಗುವುದಿಲ್ಲ.',
     fromSavedList: 'ಈ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಿದ ಪಟ್ಟಿಯಿಂದ. ಅದರಲ್ಲಿ ಫೋಟೋ ಅಥವಾ ಹುಟ್ಟಿದ ದಿನಾಂಕ ಇಲ್ಲ.',

@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 
 /** Holds the name, because a request whose decision fails has left the queue by the time it is reported. */
-export type SelectedRequest = { id: string; skaterName: string; sectionId: string };
+export type QueuedRequest = { id: string; skaterName: string; sectionId: string };
 
 type SelectionState = {
-  requestsById: ReadonlyMap<string, SelectedRequest>;
-  selectRequests: (requests: SelectedRequest[]) => void;
-  deselectRequests: (shouldDeselect: (request: SelectedRequest) => boolean) => void;
+  requestsById: ReadonlyMap<string, QueuedRequest>;
+  selectRequests: (requests: QueuedRequest[]) => void;
+  deselectRequests: (shouldDeselect: (request: QueuedRequest) => boolean) => void;
 };
 
 export type SelectionStore = StoreApi<SelectionState>;
@@ -14,8 +14,8 @@ export type SelectionStore = StoreApi<SelectionState>;
 /** The selection of one queue. Each row subscribes to its own ID, so a press re-renders no other row. */
 export function createSelectionStore(): SelectionStore {
   return createStore<SelectionState>((setState, getState) => {
-    const listRequests = (): SelectedRequest[] => [...getState().requestsById.values()];
-    const storeRequests = (requests: SelectedRequest[]): void =>
+    const listRequests = (): QueuedRequest[] => [...getState().requestsById.values()];
+    const storeRequests = (requests: QueuedRequest[]): void =>
       setState({ requestsById: new Map(requests.map((request) => [request.id, request])) });
 
     return {

@@ -1,80 +1,51 @@
 import { useMutation } from '@tanstack/react-query';
-import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ReasonSheet } from '@/core/components/ReasonSheet';
 import { ActionBar } from '@/shared/components/ActionBar';
-import { Button } from '@/shared/components/Button';
-import { spacingScale } from '@/shared/theme';
+import { BottomSheet } from '@/shared/components/BottomSheet';
 
+import { DecisionButtons } from './DecisionButtons';
 import { DecisionFailureAlert } from './DecisionFailureAlert';
-import { useQueueDecision } from '../hooks/useQueueDecision';
-import type { QueueName } from '../queueRequests';
-import type { SelectionStore } from '../selectionStore';
+import { formatRejectionTitle, RejectionForm } from './RejectionForm';
+import type { DecisionQueue } from '../hooks/useDecisionQueue';
+import type { QueuedRequest } from '../selectionStore';
 
-type Props = { queueName: QueueName; selectionStore: SelectionStore; hasRows: boolean };
+type Props = { queue: DecisionQueue; hasRows: boolean };
 
 /** Approves or rejects the selected requests of a queue. */
-export function DecisionBar({ queueName, selectionStore, hasRows }: Props): ReactElement {
+export function DecisionBar({ queue, hasRows }: Props): ReactElement {
   const { t } = useTranslation();
-  const requestsById = useStore(selectionStore, (state) => state.requestsById);
-  const { decideSelection, failureReport, clearFailureReport } = useQueueDecision(queueName, selectionStore);
-  const approval = useMutation({ mutationFn: () => decideSelection({ decision: 'approve' }) });
-  const [rejectionTitle, setRejectionTitle] = useState<string>();
+  const requestsById = useStore(queue.selectionStore, (state) => state.requestsById);
+  const approval = useMutation({
+    mutationFn: () => queue.decideRequests([...requestsById.values()], { decision: 'approve' }),
+  });
+  const [requestsToReject, setRequestsToReject] = useState<QueuedRequest[]>();
+  const closeSheet = (): void => setRequestsToReject(undefined);
   const count = requestsById.size;
-
-  const openRejectionSheet = (): void => {
-    const [firstRequest] = requestsById.values();
-    setRejectionTitle(
-      t(`approvals.${queueName}.rejectTitle`, { count, name: firstRequest?.skaterName ?? '' }),
-    );
-  };
 
   return (
     <>
-      {failureReport && <DecisionFailureAlert {...failureReport} onDismiss={clearFailureReport} />}
+      {queue.failureReport && (
+        <DecisionFailureAlert {...queue.failureReport} onDismiss={queue.clearFailureReport} />
+      )}
       {(hasRows || count > 0) && (
         <ActionBar hint={count === 0 ? t('approvals.selectionHint') : undefined}>
-          <View style={styles.buttons}>
-            <Button
-              variant="danger"
-              label={t('approvals.reject')}
-              changesData
-              disabled={count === 0 || approval.isPending}
-              onPress={openRejectionSheet}
-              style={styles.rejectButton}
-            />
-            <Button
-              icon={Check}
-              label={count === 0 ? t('approvals.approve') : t('approvals.approveSelected', { count })}
-              changesData
-              disabled={count === 0}
-              isLoading={approval.isPending}
-              onPress={() => approval.mutate()}
-              style={styles.approveButton}
-            />
-          </View>
+          <DecisionButtons
+            approveLabel={count === 0 ? t('approvals.approve') : t('approvals.approveSelected', { count })}
+            disabled={count === 0}
+            isApproving={approval.isPending}
+            onApprove={() => approval.mutate()}
+            onReject={() => setRequestsToReject([...requestsById.values()])}
+          />
         </ActionBar>
       )}
-      {rejectionTitle !== undefined && (
-        <ReasonSheet
-          title={rejectionTitle}
-          message={t(`approvals.${queueName}.rejectMessage`)}
-          confirmLabel={t('approvals.reject')}
-          commonReasons={Object.values(t(`approvals.${queueName}.commonReasons`, { returnObjects: true }))}
-          mutationFn={(reason) => decideSelection({ decision: 'reject', reason })}
-          onClose={() => setRejectionTitle(undefined)}
-        />
+      {requestsToReject && (
+        <BottomSheet title={formatRejectionTitle(queue, requestsToReject)} onClose={closeSheet}>
+          <RejectionForm queue={queue} requests={requestsToReject} onClose={closeSheet} />
+        </BottomSheet>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.sm },
-  rejectButton: { flexGrow: 1 },
-  approveButton: { flexGrow: 2 },
-});

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '@/shared/components/Avatar';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
 import { InlineAlert } from '@/shared/components/InlineAlert';
@@ -11,15 +10,16 @@ import { ListRow } from '@/shared/components/ListRow';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { spacingScale } from '@/shared/theme';
 
-import type { FailureReport } from '../hooks/useQueueDecision';
+import type { FailureReport } from '../hooks/useDecisionQueue';
 
 type Props = FailureReport & { onDismiss: () => void };
 
-/** Says how many requests a decision left unchanged, and opens the reason for each. */
+/** Says how many requests a decision left unchanged, and lists their skaters by cause. */
 export function DecisionFailureAlert({ failures, successMessage, onDismiss }: Props): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const summary = t('approvals.failures.summary', { count: failures.length });
+  const outcomes = [...new Set(failures.map(({ outcome }) => outcome))];
 
   return (
     <View style={styles.container}>
@@ -35,12 +35,14 @@ export function DecisionFailureAlert({ failures, successMessage, onDismiss }: Pr
         <BottomSheet title={summary} onClose={onDismiss}>
           <ScrollContent>
             <ListGroup>
-              {failures.map(({ id, skaterName, outcome }) => (
+              {outcomes.map((outcome) => (
                 <ListRow
-                  key={id}
-                  leading={<Avatar name={skaterName} />}
-                  title={skaterName}
-                  subtitle={t(`approvals.failures.outcome.${outcome}`)}
+                  key={outcome}
+                  title={t(`approvals.failures.outcome.${outcome}`)}
+                  subtitle={failures
+                    .filter((failure) => failure.outcome === outcome)
+                    .map(({ skaterName }) => skaterName)
+                    .join(', ')}
                 />
               ))}
             </ListGroup>

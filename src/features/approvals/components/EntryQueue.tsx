@@ -1,61 +1,58 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { PendingEntry } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
-import { formatAgeGroup, getCategoryName } from '@/core/formatting/categories';
 import { i18n } from '@/core/i18n/i18n';
-import { ClubEntryListsRow } from '@/features/entryList';
+import { ClubEntryListsRow, formatCategorySummary } from '@/features/entryList';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListGroup } from '@/shared/components/ListGroup';
-import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
 import { StatusChip } from '@/shared/components/StatusChip';
 import { joinDetails } from '@/shared/formatting/text';
+import { spacingScale } from '@/shared/theme';
 
+import { ClubRemindersRow } from './ClubRemindersRow';
 import { DecisionBar } from './DecisionBar';
+import { EntryDetails } from './EntryDetails';
 import { QueueHeading } from './QueueHeading';
-import { ReminderSection } from './ReminderSection';
+import { ReminderRow } from './ReminderRow';
 import { RequestRow } from './RequestRow';
-import { SkaterSheet } from './SkaterSheet';
+import { RequestSheet } from './RequestSheet';
 import { type ClubListFilters, useEntryQueueQuery, useOpenEventsQuery } from '../hooks/clubQueries';
+import { useDecisionQueue } from '../hooks/useDecisionQueue';
 import { listAllItems } from '../queueRequests';
-import { createSelectionStore, type SelectedRequest } from '../selectionStore';
+import type { QueuedRequest } from '../selectionStore';
 
-function describeRequest({ id, skaterName, eventId }: PendingEntry): SelectedRequest {
+function convertToRequest({ id, skaterName, eventId }: PendingEntry): QueuedRequest {
   return { id, skaterName: skaterName ?? i18n.t('common.removedSkater'), sectionId: eventId };
-}
-
-/** `Age 12 · U14` or `Age 12 · 2 categories` */
-function formatEntrySummary({ age, categories }: PendingEntry): string {
-  const categoryLabels =
-    categories.length === 1
-      ? categories.map(getCategoryName)
-      : [i18n.t('approvals.entries.categoryCount', { count: categories.length })];
-  return joinDetails([age !== null && i18n.t('common.age', { age }), ...categoryLabels]);
 }
 
 export function EntryQueue({ clubId, search }: ClubListFilters): ReactElement {
   const { t } = useTranslation();
   const query = useEntryQueueQuery({ clubId, search });
-  const openEventsQuery = useOpenEventsQuery(clubId);
-  const [selectionStore] = useState(createSelectionStore);
+  const { data: openEvents } = useOpenEventsQuery(clubId);
+  const queue = useDecisionQueue('entries');
+  const { selectionStore } = queue;
   const [openEntry, setOpenEntry] = useState<PendingEntry>();
 
-  const listRequests = async (eventId: string): Promise<SelectedRequest[]> => {
+  const listRequests = async (eventId: string): Promise<QueuedRequest[]> => {
     const entries = await listAllItems((apiClient, page) =>
       apiClient.GET('/entry-requests', { params: { query: { clubId, eventId, search, ...page } } }),
     );
-    return entries.map(describeRequest);
+    return entries.map(convertToRequest);
   };
 
   const renderEntry = useCallback(
     (entry: PendingEntry) => (
       <RequestRow
-        request={describeRequest(entry)}
+        request={convertToRequest(entry)}
         selectionStore={selectionStore}
-        subtitle={formatEntrySummary(entry)}
+        subtitle={joinDetails([
+          entry.age !== null && t('common.age', { age: entry.age }),
+          formatCategorySummary(entry.categories),
+        ])}
         thumbnailUrl={entry.thumbnailUrl}
         hasDuplicate={entry.hasDuplicate}
         trailing={entry.isPaid && <StatusChip color="success" label={t('approvals.entries.paid')} />}
@@ -64,6 +61,18 @@ export function EntryQueue({ clubId, search }: ClubListFilters): ReactElement {
     ),
     [selectionStore, t],
   );
+
+  const renderReminder = ({ eventId }: PendingEntry): ReactNode => {
+    const event = openEvents?.find(({ id }) => id === eventId);
+    if (search || !event?.unenteredCount) return null;
+    return (
+      <View style={styles.reminder}>
+        <ListGroup>
+          <ReminderRow key={eventId} clubId={clubId} event={event} />
+        </ListGroup>
+      </View>
+    );
+  };
 
   return (
     <>
@@ -74,6 +83,7 @@ export function EntryQueue({ clubId, search }: ClubListFilters): ReactElement {
         getSectionKey={(entry) => entry.eventId}
         renderSectionHeading={({ eventId, eventTitle, eventEntryCount }) => (
           <QueueHeading
+            key={eventId}
             title={eventTitle}
             sectionId={eventId}
             rowCount={eventEntryCount}
@@ -83,6 +93,7 @@ export function EntryQueue({ clubId, search }: ClubListFilters): ReactElement {
           />
         )}
         renderItem={renderEntry}
+        renderSectionFooter={renderReminder}
         emptyMessage={
           <EmptyListMessage
             icon={ClipboardCheck}
@@ -93,52 +104,27 @@ export function EntryQueue({ clubId, search }: ClubListFilters): ReactElement {
         footer={
           !search &&
           !query.hasNextPage && (
-            <>
-              <ListGroup>
-                <ClubEntryListsRow clubId={clubId} />
-              </ListGroup>
-              <ReminderSection clubId={clubId} query={openEventsQuery} />
-            </>
+            <ListGroup>
+              <ClubEntryListsRow clubId={clubId} />
+              <ClubRemindersRow clubId={clubId} />
+            </ListGroup>
           )
         }
       />
-      <DecisionBar
-        queueName="entries"
-        selectionStore={selectionStore}
-        hasRows={Boolean(query.data?.length)}
-      />
-      {openEntry && <EntrySheet entry={openEntry} onClose={() => setOpenEntry(undefined)} />}
+      <DecisionBar queue={queue} hasRows={Boolean(query.data?.length)} />
+      {openEntry && (
+        <RequestSheet
+          queue={queue}
+          request={convertToRequest(openEntry)}
+          skaterId={openEntry.isProfileVisible ? openEntry.skaterId : null}
+          hasDuplicate={openEntry.hasDuplicate}
+          onClose={() => setOpenEntry(undefined)}
+        >
+          <EntryDetails entry={openEntry} />
+        </RequestSheet>
+      )}
     </>
   );
 }
 
-function EntrySheet({ entry, onClose }: { entry: PendingEntry; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
-
-  return (
-    <SkaterSheet
-      name={describeRequest(entry).skaterName}
-      skaterId={entry.isProfileVisible ? entry.skaterId : null}
-      hasDuplicate={entry.hasDuplicate}
-      onClose={onClose}
-    >
-      <Section
-        title={entry.eventTitle}
-        action={{ label: t(entry.isPaid ? 'approvals.entries.paid' : 'common.free') }}
-      >
-        <ListGroup>
-          {entry.categories.map((category) => (
-            <ListRow
-              key={category.code}
-              title={getCategoryName(category)}
-              subtitle={joinDetails([
-                t(`common.discipline.${category.discipline}`),
-                t('events.ages', { range: formatAgeGroup(category) }),
-              ])}
-            />
-          ))}
-        </ListGroup>
-      </Section>
-    </SkaterSheet>
-  );
-}
+const styles = StyleSheet.create({ reminder: { paddingTop: spacingScale.md } });

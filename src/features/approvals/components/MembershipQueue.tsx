@@ -10,37 +10,39 @@ import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
 
 import { DecisionBar } from './DecisionBar';
+import { MembershipDetails } from './MembershipDetails';
 import { QueueHeading } from './QueueHeading';
 import { RequestRow } from './RequestRow';
-import { SkaterDetails } from './SkaterDetails';
-import { SkaterSheet } from './SkaterSheet';
+import { RequestSheet } from './RequestSheet';
 import { type ClubListFilters, useMembershipQueueQuery } from '../hooks/clubQueries';
+import { useDecisionQueue } from '../hooks/useDecisionQueue';
 import { listAllItems } from '../queueRequests';
-import { createSelectionStore, type SelectedRequest } from '../selectionStore';
+import type { QueuedRequest } from '../selectionStore';
 
 type Props = ClubListFilters & { requestCount: number | undefined; onOpenRoster: () => void };
 
-function describeRequest({ id, fullName, clubId }: PendingMembership): SelectedRequest {
+function convertToRequest({ id, fullName, clubId }: PendingMembership): QueuedRequest {
   return { id, skaterName: fullName, sectionId: clubId };
 }
 
 export function MembershipQueue({ clubId, search, requestCount, onOpenRoster }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useMembershipQueueQuery({ clubId, search });
-  const [selectionStore] = useState(createSelectionStore);
+  const queue = useDecisionQueue('memberships');
+  const { selectionStore } = queue;
   const [openRequest, setOpenRequest] = useState<PendingMembership>();
 
-  const listRequests = async (): Promise<SelectedRequest[]> => {
+  const listRequests = async (): Promise<QueuedRequest[]> => {
     const requests = await listAllItems((apiClient, page) =>
       apiClient.GET('/membership-requests', { params: { query: { clubId, search, ...page } } }),
     );
-    return requests.map(describeRequest);
+    return requests.map(convertToRequest);
   };
 
   const renderRequest = useCallback(
     (request: PendingMembership) => (
       <RequestRow
-        request={describeRequest(request)}
+        request={convertToRequest(request)}
         selectionStore={selectionStore}
         subtitle={joinDetails([
           t('common.age', { age: request.age }),
@@ -88,20 +90,17 @@ export function MembershipQueue({ clubId, search, requestCount, onOpenRoster }: 
           </EmptyListMessage>
         }
       />
-      <DecisionBar
-        queueName="memberships"
-        selectionStore={selectionStore}
-        hasRows={Boolean(query.data?.length)}
-      />
+      <DecisionBar queue={queue} hasRows={Boolean(query.data?.length)} />
       {openRequest && (
-        <SkaterSheet
-          name={openRequest.fullName}
+        <RequestSheet
+          queue={queue}
+          request={convertToRequest(openRequest)}
           skaterId={openRequest.skaterId}
           hasDuplicate={openRequest.hasDuplicate}
           onClose={() => setOpenRequest(undefined)}
         >
-          <SkaterDetails skater={openRequest} />
-        </SkaterSheet>
+          <MembershipDetails request={openRequest} />
+        </RequestSheet>
       )}
     </>
   );

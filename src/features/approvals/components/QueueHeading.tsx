@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { SectionHeading } from '@/shared/components/SectionHeading';
 
-import type { SelectedRequest, SelectionStore } from '../selectionStore';
+import type { QueuedRequest, SelectionStore } from '../selectionStore';
 
 type Props = {
   title: string;
@@ -15,14 +15,14 @@ type Props = {
   hasSearch: boolean;
   selectionStore: SelectionStore;
   /** Loads all of the section's rows, including those that the list has not loaded. */
-  listRequests: () => Promise<SelectedRequest[]>;
+  listRequests: () => Promise<QueuedRequest[]>;
 };
 
 export function QueueHeading(props: Props): ReactElement {
   const { title, sectionId, rowCount, hasSearch, selectionStore, listRequests } = props;
   const { t } = useTranslation();
   const { selectRequests, deselectRequests } = selectionStore.getState();
-  const isInSection = (request: SelectedRequest): boolean => request.sectionId === sectionId;
+  const isInSection = (request: QueuedRequest): boolean => request.sectionId === sectionId;
   const selectedCount = useStore(
     selectionStore,
     (state) => [...state.requestsById.values()].filter(isInSection).length,

@@ -2,7 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Avatar } from '@/shared/components/Avatar';
@@ -12,10 +12,13 @@ import { SelectionMark } from '@/shared/components/SelectionMark';
 import { spacingScale } from '@/shared/theme';
 
 import { DuplicateLabel } from './DuplicateLabel';
-import type { SelectedRequest, SelectionStore } from '../selectionStore';
+import type { QueuedRequest, SelectionStore } from '../selectionStore';
+
+// Below this window width, at the default text size, the avatar would leave too little room for a name.
+const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 type Props = {
-  request: SelectedRequest;
+  request: QueuedRequest;
   selectionStore: SelectionStore;
   subtitle: string;
   thumbnailUrl: string | null;
@@ -28,6 +31,7 @@ type Props = {
 export function RequestRow(props: Props): ReactElement {
   const { request, selectionStore, subtitle, thumbnailUrl, hasDuplicate, trailing, onOpenDetails } = props;
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const isSelected = useStore(selectionStore, (state) => state.requestsById.has(request.id));
 
   const toggleSelection = (): void => {
@@ -45,7 +49,9 @@ export function RequestRow(props: Props): ReactElement {
       leading={
         <>
           <SelectionMark isSelected={isSelected} />
-          <Avatar name={request.skaterName} photoUrl={thumbnailUrl} />
+          {width / fontScale >= MIN_AVATAR_WINDOW_WIDTH && (
+            <Avatar name={request.skaterName} photoUrl={thumbnailUrl} />
+          )}
         </>
       }
       title={request.skaterName}

@@ -31,7 +31,6 @@ export function Roster({ clubId, search, club, canRemove }: Props): ReactElement
     search || !club
       ? t('approvals.roster.heading')
       : t('approvals.roster.memberCount', { count: club.memberCount });
-
   const renderMember = useCallback(
     (member: Member) => (
       <MemberRow member={member} onRemove={isEditing ? () => setMemberToRemove(member) : undefined} />

@@ -42,12 +42,14 @@ export function useRosterQuery({ clubId, search }: ClubListFilters): PagedQuery<
   });
 }
 
-export function useOpenEventsQuery(clubId: string): UseQueryResult<OpenEvent[]> {
-  return useQuery({
-    queryKey: ['openEvents', clubId],
-    queryFn: () =>
-      callApi((apiClient) => apiClient.GET('/clubs/{clubId}/open-events', { params: { path: { clubId } } })),
-    select: (page) => page.items,
+/** The events in which the club has a waiting entry come first. */
+export function useOpenEventsQuery(clubId: string, eventId?: string): PagedQuery<OpenEvent> {
+  return usePagedQuery({
+    queryKey: ['openEvents', clubId, eventId],
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/clubs/{clubId}/open-events', {
+        params: { path: { clubId }, query: { eventId, ...page } },
+      }),
   });
 }
 

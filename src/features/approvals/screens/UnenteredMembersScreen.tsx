@@ -20,7 +20,7 @@ export function UnenteredMembersScreen(): ReactElement {
   const { t } = useTranslation();
   const { clubId, eventId } = useLocalSearchParams<{ clubId: string; eventId: string }>();
   const query = useUnenteredMembersQuery({ clubId, eventId });
-  const event = useOpenEventsQuery(clubId).data?.find(({ id }) => id === eventId);
+  const event = useOpenEventsQuery(clubId, eventId).data?.[0];
   const reminder = useReminderMutation({ clubId, eventId });
 
   return (

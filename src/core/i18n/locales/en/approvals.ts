@@ -37,8 +37,6 @@ export const approvals = {
     tab: 'Entries',
     searchPlaceholder: 'Skater or event',
     paid: 'Paid',
-    categoryCount_one: '{{count}} category',
-    categoryCount_other: '{{count}} categories',
     rejectTitle_one: 'Reject {{name}}’s entry?',
     rejectTitle_other: 'Reject {{count}} entries?',
     rejectMessage:
@@ -106,6 +104,7 @@ export const approvals = {
   },
   reminders: {
     heading: 'Yet to enter',
+    summary: 'Remind members before a deadline',
     unentered_one: '{{count}} can enter and has not',
     unentered_other: '{{count}} can enter and have not',
     remind: 'Remind',
@@ -116,6 +115,7 @@ export const approvals = {
     sentTodayHint: 'Reminded today. You can send another tomorrow.',
     sent_one: 'Reminder sent for {{count}} skater',
     sent_other: 'Reminder sent for {{count}} skaters',
+    noEvents: { title: 'No open events', message: 'An event shows up here while it takes entries.' },
     empty: { title: 'No one to remind', message: 'No more of your members can enter this event.' },
   },
   contact: {

@@ -14,13 +14,13 @@ export const approvals: Translations<typeof englishApprovals> = {
     tab: 'ಸದಸ್ಯತ್ವ',
     heading: 'ಸೇರಲು ಕೇಳಿದವರು',
     searchPlaceholder: 'ಸ್ಕೇಟರ್ ಅಥವಾ ಪೋಷಕರು',
-    askedOn: '{{date}}',
+    askedOn: 'ವಿನಂತಿ {{date}}',
     rejectTitle_one: '{{name}} ಅವರ ವಿನಂತಿ ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     rejectTitle_other: '{{count}} ವಿನಂತಿಗಳನ್ನು ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     rejectMessage: 'ನೀವು ನೀಡುವ ಕಾರಣ ಕುಟುಂಬಕ್ಕೆ ಕಾಣುತ್ತದೆ. ಅವರು ಮತ್ತೆ ವಿನಂತಿಸಬಹುದು.',
     commonReasons: {
       notTraining: 'ನಮ್ಮಲ್ಲಿ ತರಬೇತಿ ಪಡೆಯುತ್ತಿಲ್ಲ',
-      wrongDetails: 'ಹೆಸರು ಅಥವಾ ಜನ್ಮ ದಿನಾಂಕ ತಪ್ಪಾಗಿದೆ',
+      wrongDetails: 'ಹೆಸರು ಅಥವಾ ಹುಟ್ಟಿದ ದಿನಾಂಕ ತಪ್ಪಾಗಿದೆ',
       duplicate: 'ಈಗಾಗಲೇ ದಾಖಲಾಗಿದ್ದಾರೆ',
       full: 'ಸದ್ಯಕ್ಕೆ ಸ್ಥಳಾವಕಾಶ ಇಲ್ಲ',
     },
@@ -40,8 +40,6 @@ export const approvals: Translations<typeof englishApprovals> = {
     tab: 'ನೋಂದಣಿ',
     searchPlaceholder: 'ಸ್ಕೇಟರ್ ಅಥವಾ ಸ್ಪರ್ಧೆ',
     paid: 'ಪಾವತಿಸಿದೆ',
-    categoryCount_one: '{{count}} ವಿಭಾಗ',
-    categoryCount_other: '{{count}} ವಿಭಾಗ',
     rejectTitle_one: '{{name}} ಅವರ ನೋಂದಣಿ ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     rejectTitle_other: '{{count}} ನೋಂದಣಿಗಳನ್ನು ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     rejectMessage:
@@ -64,7 +62,7 @@ export const approvals: Translations<typeof englishApprovals> = {
     tab: 'ಸದಸ್ಯರು',
     heading: 'ಸದಸ್ಯರು',
     searchPlaceholder: 'ಹೆಸರು ಅಥವಾ RB ಸಂಖ್ಯೆ',
-    memberCount_one: '{{count}} ಸದಸ್ಯ',
+    memberCount_one: '{{count}} ಸದಸ್ಯರು',
     memberCount_other: '{{count}} ಸದಸ್ಯರು',
     empty: {
       title: 'ಇನ್ನೂ ಸದಸ್ಯರಿಲ್ಲ',
@@ -83,7 +81,7 @@ export const approvals: Translations<typeof englishApprovals> = {
   },
   duplicate: {
     title: 'ನಕಲು ಇರಬಹುದು',
-    message: 'ಇದೇ ಹೆಸರು ಮತ್ತು ಜನ್ಮ ದಿನಾಂಕದ ಇನ್ನೊಬ್ಬ ಸ್ಕೇಟರ್ ಇದ್ದಾರೆ. ಎರಡು ಬಾರಿ ದಾಖಲಿಸಿದ್ದಾರೆಯೇ ಎಂದು ಕುಟುಂಬವನ್ನು ಕೇಳಿ.',
+    message: 'ಇದೇ ಹೆಸರು ಮತ್ತು ಹುಟ್ಟಿದ ದಿನಾಂಕದ ಇನ್ನೊಬ್ಬ ಸ್ಕೇಟರ್ ಇದ್ದಾರೆ. ಎರಡು ಬಾರಿ ದಾಖಲಿಸಿದ್ದಾರೆಯೇ ಎಂದು ಕುಟುಂಬವನ್ನು ಕೇಳಿ.',
   },
   details: {
     open: '{{name}} ಅವರ ವಿವರಗಳು',
@@ -108,6 +106,7 @@ export const approvals: Translations<typeof englishApprovals> = {
   },
   reminders: {
     heading: 'ಇನ್ನೂ ನೋಂದಾಯಿಸದವರು',
+    summary: 'ಕೊನೆಯ ದಿನಕ್ಕೆ ಮೊದಲು ಸದಸ್ಯರಿಗೆ ನೆನಪಿಸಿ',
     unentered_one: '{{count}} ಅರ್ಹ ಸ್ಕೇಟರ್ ನೋಂದಾಯಿಸಿಲ್ಲ',
     unentered_other: '{{count}} ಅರ್ಹರು ನೋಂದಾಯಿಸಿಲ್ಲ',
     remind: 'ನೆನಪಿಸಿ',
@@ -118,6 +117,7 @@ export const approvals: Translations<typeof englishApprovals> = {
     sentTodayHint: 'ಇಂದು ನೆನಪಿಸಲಾಗಿದೆ. ನಾಳೆ ಮತ್ತೆ ಕಳುಹಿಸಬಹುದು.',
     sent_one: '{{count}} ಸ್ಕೇಟರ್‌ಗೆ ಜ್ಞಾಪನೆ ಕಳುಹಿಸಲಾಗಿದೆ',
     sent_other: '{{count}} ಸ್ಕೇಟರ್‌ಗಳಿಗೆ ಜ್ಞಾಪನೆ ಕಳುಹಿಸಲಾಗಿದೆ',
+    noEvents: { title: 'ತೆರೆದ ಸ್ಪರ್ಧೆಗಳಿಲ್ಲ', message: 'ನೋಂದಣಿ ತೆರೆದಿರುವ ಸ್ಪರ್ಧೆಗಳು ಇಲ್ಲಿ ಕಾಣುತ್ತವೆ.' },
     empty: { title: 'ನೆನಪಿಸಲು ಯಾರೂ ಇಲ್ಲ', message: 'ಈ ಸ್ಪರ್ಧೆಗೆ ನೋಂದಾಯಿಸಬಹುದಾದ ಸದಸ್ಯರು ಯಾರೂ ಉಳಿದಿಲ್ಲ.' },
   },
   contact: {

@@ -11,21 +11,21 @@ import { joinDetails } from '@/shared/formatting/text';
 
 import { getContactAction } from '../ownerContact';
 
-export function SkaterDetails({ skater }: { skater: PendingMembership }): ReactElement {
+export function MembershipDetails({ request }: { request: PendingMembership }): ReactElement {
   const { t } = useTranslation();
-  const { icon, label, contact, openContact } = getContactAction(skater.owner);
+  const { icon, label, contact, openContact } = getContactAction(request.owner);
 
   return (
     <ListGroup>
       <ListRow
         icon={Cake}
-        title={formatFullDate(skater.dob)}
-        subtitle={joinDetails([t('common.age', { age: skater.age }), t(`common.gender.${skater.gender}`)])}
+        title={formatFullDate(request.dob)}
+        subtitle={joinDetails([t('common.age', { age: request.age }), t(`common.gender.${request.gender}`)])}
       />
       <ListRow
         icon={IdCard}
-        title={skater.registrationNo ?? t('approvals.details.newSkater')}
-        subtitle={joinDetails(skater.disciplines.map((discipline) => t(`common.discipline.${discipline}`)))}
+        title={request.registrationNo ?? t('approvals.details.newSkater')}
+        subtitle={joinDetails(request.disciplines.map((discipline) => t(`common.discipline.${discipline}`)))}
       />
       <ListRow icon={icon} iconColor="accent" title={label} subtitle={contact} onPress={openContact} />
     </ListGroup>

@@ -6,10 +6,9 @@ import type { Decision, DecisionResult } from '@/core/api/types';
 import { showToast } from '@/shared/state/toastStore';
 
 import { type QueueName, sendDecisions } from '../queueRequests';
-import type { SelectionStore } from '../selectionStore';
+import { createSelectionStore, type QueuedRequest, type SelectionStore } from '../selectionStore';
 
 type DecisionFailure = {
-  id: string;
   skaterName: string;
   outcome: Exclude<DecisionResult['outcome'], 'decided' | 'unchanged'>;
 };
@@ -17,9 +16,11 @@ type DecisionFailure = {
 /** `successMessage` is absent when every request failed. */
 export type FailureReport = { failures: DecisionFailure[]; successMessage: string | undefined };
 
-type QueueDecision = {
-  /** Decides the selected requests and acknowledges the result. A thrown error keeps the selection. */
-  decideSelection: (decision: Decision) => Promise<void>;
+export type DecisionQueue = {
+  name: QueueName;
+  selectionStore: SelectionStore;
+  /** Decides `requests`, deselects them and acknowledges the result. A thrown error keeps the selection. */
+  decideRequests: (requests: QueuedRequest[], decision: Decision) => Promise<void>;
   /** Set when the last decision could not change some requests. */
   failureReport: FailureReport | null;
   clearFailureReport: () => void;
@@ -30,22 +31,23 @@ const FEEDBACK_TYPES = {
   reject: NotificationFeedbackType.Warning,
 };
 
-export function useQueueDecision(queueName: QueueName, selectionStore: SelectionStore): QueueDecision {
+export function useDecisionQueue(name: QueueName): DecisionQueue {
   const { t } = useTranslation();
+  const [selectionStore] = useState(createSelectionStore);
   const [failureReport, setFailureReport] = useState<FailureReport | null>(null);
 
-  const decideSelection = async (decision: Decision): Promise<void> => {
-    const { requestsById, deselectRequests } = selectionStore.getState();
-    const results = await sendDecisions(queueName, [...requestsById.keys()], decision);
+  const decideRequests = async (requests: QueuedRequest[], decision: Decision): Promise<void> => {
+    const namesById = new Map(requests.map(({ id, skaterName }) => [id, skaterName]));
+    const results = await sendDecisions(name, [...namesById.keys()], decision);
     const failures = results.flatMap(({ id, outcome }) =>
       outcome === 'decided' || outcome === 'unchanged'
         ? []
-        : { id, outcome, skaterName: requestsById.get(id)?.skaterName ?? '' },
+        : { outcome, skaterName: namesById.get(id) ?? '' },
     );
     const count = results.length - failures.length;
-    const successMessage = t(`approvals.${queueName}.decided.${decision.decision}`, { count });
+    const successMessage = t(`approvals.${name}.decided.${decision.decision}`, { count });
 
-    deselectRequests(({ id }) => requestsById.has(id));
+    selectionStore.getState().deselectRequests(({ id }) => namesById.has(id));
     if (failures.length > 0) {
       setFailureReport({ failures, successMessage: count > 0 ? successMessage : undefined });
       void notificationAsync(NotificationFeedbackType.Error);
@@ -56,5 +58,11 @@ export function useQueueDecision(queueName: QueueName, selectionStore: Selection
     void notificationAsync(FEEDBACK_TYPES[decision.decision]);
   };
 
-  return { decideSelection, failureReport, clearFailureReport: () => setFailureReport(null) };
+  return {
+    name,
+    selectionStore,
+    decideRequests,
+    failureReport,
+    clearFailureReport: () => setFailureReport(null),
+  };
 }

@@ -1,16 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
-import { openURL } from 'expo-linking';
 
 import { sendDecisions } from '@/features/approvals/queueRequests';
 
+import { renderConsole } from '../support/clubConsole';
 import { enterText, press } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { getProps } from '../support/rendering';
 import { server } from '../support/server';
-
-function renderConsole({ club, clubAdmin }, tab) {
-  return renderApp({ user: clubAdmin, path: `/clubs/${club.id}/console?tab=${tab}` });
-}
 
 /** Ananya Rao and Dhruv Shetty wait in the event "State Open". */
 async function createQueueFixture() {
@@ -93,17 +89,38 @@ describe('entry queue', () => {
     expect(await listWaitingNames(fixture)).toEqual(['Dhruv Shetty']);
   });
 
+  it('approves only the entry whose details are open', async () => {
+    const fixture = await createQueueFixture();
+    await renderConsole(fixture, 'entries');
+    await press(/^Dhruv Shetty/, 'checkbox');
+    await press('Details of Ananya Rao');
+
+    await press('Approve');
+
+    await screen.findByText('1 entry confirmed');
+    expect(await listWaitingNames(fixture)).toEqual(['Dhruv Shetty']);
+    expect(screen.getByRole('checkbox', { name: /^Dhruv Shetty/ })).toBeChecked();
+  });
+
+  it('names the selected skaters before a rejection', async () => {
+    await renderConsole(await createQueueFixture(), 'entries');
+    await press(/^Ananya Rao/, 'checkbox');
+    await press(/^Dhruv Shetty/, 'checkbox');
+
+    await press('Reject');
+
+    expect(await screen.findByText('Ananya Rao, Dhruv Shetty')).toBeOnTheScreen();
+  });
+
   it('re-renders only the row that was selected', async () => {
     await renderConsole(await createQueueFixture(), 'entries');
     await screen.findByText('Dhruv Shetty');
-    // An element gets a new props object whenever its parent renders.
-    const getRowProps = (title) => screen.UNSAFE_getByProps({ title }).props;
-    const [ananyaProps, dhruvProps] = ['Ananya Rao', 'Dhruv Shetty'].map(getRowProps);
+    const [ananyaProps, dhruvProps] = ['Ananya Rao', 'Dhruv Shetty'].map((title) => getProps({ title }));
 
     fireEvent.press(screen.getByRole('checkbox', { name: /^Ananya Rao/ }));
 
-    expect(getRowProps('Ananya Rao')).not.toBe(ananyaProps);
-    expect(getRowProps('Dhruv Shetty')).toBe(dhruvProps);
+    expect(getProps({ title: 'Ananya Rao' })).not.toBe(ananyaProps);
+    expect(getProps({ title: 'Dhruv Shetty' })).toBe(dhruvProps);
   });
 
   it('names the entry that was withdrawn before the decision', async () => {
@@ -164,6 +181,22 @@ describe('membership queue', () => {
     });
   });
 
+  it('rejects a request from its details', async () => {
+    const fixture = await server.call('createClubFixture');
+    const skater = await server.call('createPendingMember', fixture.club, { fullName: 'Meera Rao' });
+    await renderConsole(fixture, 'memberships');
+    await press('Details of Meera Rao');
+    await press('Reject');
+
+    await press('No places at present', 'radio');
+    await press('Reject');
+
+    await screen.findByText('1 request rejected');
+    expect(await server.request(skater.owner, 'GET', `/skaters/${skater.id}`)).toMatchObject({
+      membershipReason: 'No places at present',
+    });
+  });
+
   it('warns of a possible duplicate', async () => {
     const fixture = await server.call('createClubFixture');
     await server.call('createPendingMember', fixture.club, { fullName: 'Meera Rao' });
@@ -183,99 +216,5 @@ describe('membership queue', () => {
     await press('Open profile');
 
     expect(await screen.findByText(skater.owner.name)).toBeOnTheScreen();
-  });
-});
-
-describe('reminders', () => {
-  it('reminds the members who have not entered, once', async () => {
-    const fixture = await server.call('createEntryFixture', { event: { title: 'State Open' } });
-    await renderConsole(fixture, 'entries');
-
-    await press('Remind: State Open');
-
-    expect(await screen.findByRole('button', { name: 'Sent today: State Open' })).toBeDisabled();
-    expect(await server.call('listNotificationTypes', fixture.owner)).toEqual(['member_reminder']);
-  });
-
-  it('lists the members who have not entered', async () => {
-    const fixture = await server.call('createEntryFixture', { skater: { fullName: 'Ananya Rao' } });
-    await renderConsole(fixture, 'entries');
-
-    await press(/^1 can enter and has not/);
-
-    expect(await screen.findByText('Ananya Rao')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Remind 1 skater' })).toBeEnabled();
-  });
-});
-
-describe('roster', () => {
-  async function createRosterFixture() {
-    return server.call('createEntryFixture', { skater: { fullName: 'Ananya Rao' } });
-  }
-
-  it('calls the parent', async () => {
-    const fixture = await createRosterFixture();
-    await renderConsole(fixture, 'memberships');
-    await press('Roster', 'tab');
-
-    await press(`Call ${fixture.owner.name}`);
-
-    expect(openURL).toHaveBeenCalledWith(`tel:${fixture.owner.contact}`);
-  });
-
-  it('removes a member with a reason', async () => {
-    const fixture = await createRosterFixture();
-    await renderConsole(fixture, 'roster');
-    await press('Edit: 1 member');
-    await press('Remove Ananya Rao from the club');
-
-    await press('Moved to another club', 'radio');
-    await press('Remove');
-
-    expect(await screen.findByText('No members yet')).toBeOnTheScreen();
-    expect(await server.request(fixture.owner, 'GET', `/skaters/${fixture.skater.id}`)).toMatchObject({
-      membershipStatus: 'none',
-      membershipReason: 'Moved to another club',
-    });
-  });
-
-  it('shows a district official no queue and no removal', async () => {
-    const { club, district } = await createRosterFixture();
-    const official = await server.call('createDistrictOfficial', district);
-    await renderApp({ user: official, path: `/clubs/${club.id}/console?tab=roster` });
-
-    await screen.findByText('Ananya Rao');
-    expect(screen.queryByText('Edit')).toBeNull();
-    expect(screen.queryByText('Membership')).toBeNull();
-  });
-});
-
-describe('contact details', () => {
-  async function submitPhone(phoneNumber) {
-    const fixture = await server.call('createClubFixture');
-    await renderConsole(fixture, 'roster');
-    await press(/^Club contact details/);
-    await enterText('Public phone number', phoneNumber);
-    await press('Save');
-    return fixture;
-  }
-
-  it('saves the public phone number', async () => {
-    const { club, clubAdmin } = await submitPhone('81234 56789');
-
-    await screen.findByText('Saved');
-    expect(await server.request(clubAdmin, 'GET', `/clubs/${club.id}`)).toMatchObject({
-      contactPhone: '+918123456789',
-      contactEmail: null,
-    });
-  });
-
-  it('keeps an invalid number and shows its error', async () => {
-    await submitPhone('12');
-
-    expect(
-      await screen.findByText('Enter a mobile number, or a landline with its STD code'),
-    ).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('12')).toBeOnTheScreen();
   });
 });

@@ -1,0 +1,1 @@
+export { OpenEventListScreen as default } from '@/features/approvals/screens/OpenEventListScreen';

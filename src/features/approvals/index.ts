@@ -1,0 +1,1 @@
+export { ClubRemindersRow } from './components/ClubRemindersRow';

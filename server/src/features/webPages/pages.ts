@@ -6,7 +6,7 @@ import { renderPrivacyNotice } from '../../locales/privacyNotice.js';
 import { WEB_PAGE_TEXT } from '../../locales/webPages.js';
 
 const STYLESHEET = `
-  body { max-width: 40rem; margin: 0 auto; padding: 1.5rem; background: #0e0e0d; color: #f6f5f0; font: 1rem/1.6 system-ui, sans-serif; }
+  body { max-width: 40rem; margin: 0 auto; padding: 1.5rem; background: #0e0e0d; color: #f6f5f0; font: 1rem/1.6 system-ui, sans-serif; overflow-wrap: break-word; }
   header { display: flex; justify-content: space-between; gap: 1rem; color: #a8a8a3; }
   h1 { font-family: Georgia, serif; line-height: 1.3; }
   h2, a { color: #ffc82c; font-size: 1rem; }

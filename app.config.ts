@@ -45,6 +45,14 @@ const config: ExpoConfig = {
     buildNumber: '1',
     googleServicesFile: hasFirebase ? './GoogleService-Info.plist' : undefined,
   },
+  locales: {
+    kn: {
+      ios: {
+        NSCameraUsageDescription: 'ಸ್ಕೇಟರ್ ಅಥವಾ ದಾಖಲೆಯ ಫೋಟೋ ತೆಗೆಯಲು ಮತ್ತು ಪಾಸ್ ಸ್ಕ್ಯಾನ್ ಮಾಡಲು Rollbook ಕ್ಯಾಮೆರಾ ಬಳಸುತ್ತದೆ.',
+        NSPhotoLibraryUsageDescription: 'ನೀವು ಆರಿಸಿದ ಫೋಟೋವನ್ನು Rollbook ಸ್ಕೇಟರ್ ಫೋಟೋ ಅಥವಾ ದಾಖಲೆಯಾಗಿ ಬಳಸುತ್ತದೆ.',
+      },
+    },
+  },
   plugins: [
     ['expo-router', { sitemap: false }],
     [

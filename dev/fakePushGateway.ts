@@ -2,7 +2,7 @@ import type { PushGateway, PushHandler, PushPayload } from '@/core/push/pushGate
 
 const POLL_INTERVAL_MS = 1000;
 
-export type FakePushGateway = PushGateway & {
+type FakePushGateway = PushGateway & {
   /** Survives `unregisterToken`, as a phone's token does when that call finds no network. */
   token: string;
   isPermissionGranted: boolean;

@@ -12,7 +12,7 @@ export { CrashScreen as ErrorBoundary } from '@/core/navigation/CrashScreen';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-export default function RootLayout(): ReactElement {
+export default function AppLayout(): ReactElement {
   return (
     <AppProviders>
       <RootStack />

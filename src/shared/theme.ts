@@ -37,6 +37,7 @@ export const borderRadii = { small: 8, medium: 12, large: 16, full: 999 } as con
 export const MIN_TOUCH_SIZE = 48;
 export const CONTROL_HEIGHT = 52;
 export const MAX_FONT_SCALE = 2;
+export const MAX_FIXED_FONT_SCALE = 1.4;
 
 export const textVariants = {
   display: { fontSize: 40, lineHeight: 44, weight: 'serif' },

@@ -2,6 +2,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { closeApp } from './renderApp';
 import { server } from './server';
@@ -45,6 +46,9 @@ globalThis.fetch = async (...args) => {
 
 // Hermes lacks these.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat']) delete Intl[name];
+
+// The preset's font scale is 2, which would select the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -5,7 +5,7 @@ import { TabBar } from '@/core/navigation/TabBar';
 import { isStaff, useSessionStore } from '@/core/session/sessionStore';
 import { useAddSkaterPrompt } from '@/features/onboarding';
 
-export default function TabsLayout(): ReactElement {
+export default function MainTabs(): ReactElement {
   useAddSkaterPrompt();
   const hasManageTab = useSessionStore((state) => isStaff(state.user));
 

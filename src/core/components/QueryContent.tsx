@@ -4,6 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
@@ -11,6 +12,7 @@ import { InlineAlert } from '@/shared/components/InlineAlert';
 import { LoadingPlaceholder, type PlaceholderShape } from '@/shared/components/LoadingPlaceholder';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { navigateBack } from '@/shared/navigation';
+import { spacingScale } from '@/shared/theme';
 
 import { hasErrorCode } from '../api/ApiError';
 import { getErrorMessage } from '../api/queryClient';
@@ -57,7 +59,13 @@ export function RetryAlert({
   const { t } = useTranslation();
   return (
     <InlineAlert message={getErrorMessage(error)}>
-      <Button variant="link" isCompact label={t('common.retry')} onPress={() => void onRetry()} />
+      <Button
+        variant="link"
+        isCompact
+        label={t('common.retry')}
+        onPress={() => void onRetry()}
+        style={styles.retryLink}
+      />
     </InlineAlert>
   );
 }
@@ -98,3 +106,8 @@ function QueryStatus({
     </EmptyListMessage>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch area extends over the alert's padding.
+  retryLink: { justifyContent: 'flex-start', marginTop: -spacingScale.xs, marginBottom: -spacingScale.md },
+});

@@ -12,18 +12,18 @@ export const LANGUAGE_OPTIONS: { value: Language; label: string }[] = [
   { value: 'kn', label: 'ಕನ್ನಡ' },
 ];
 
-export function getLanguage(): Language {
+export function getAppLanguage(): Language {
   return i18n.language === 'kn' ? 'kn' : 'en';
 }
 
 /** Changes this phone's language. The account's `language`, which pushes use, is changed through the API. */
-export async function setLanguage(language: Language): Promise<void> {
+export async function changeAppLanguage(language: Language): Promise<void> {
   await i18n.changeLanguage(language);
   await saveLanguage();
 }
 
 export function saveLanguage(): Promise<void> {
-  return getServices().cacheStore.setItem(LANGUAGE_KEY, getLanguage(), { isDurable: true });
+  return getServices().cacheStore.setItem(LANGUAGE_KEY, getAppLanguage(), { isDurable: true });
 }
 
 /** Until the user chooses, the app follows the phone's language. */

@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     borderTopColor: colorTokens.cardBorder,
     backgroundColor: colorTokens.screen,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacingScale.sm },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingVertical: spacingScale.sm },
   count: { position: 'absolute', top: 2, left: '55%' },
 });

@@ -27,9 +27,11 @@ export function monitorConnection(): () => void {
       );
   });
   onlineManager.setOnline(!selectIsOffline(useConnectionStore.getState()));
-  const appStateSubscription = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // iOS reports no change of network to an app in the background.
+    if (state === 'active') void NetInfo.refresh();
+  });
 
   // Any response marks the server as reachable again.
   const intervalId = setInterval(() => {

@@ -32,6 +32,7 @@ export function persistQueryChanges(): () => void {
 
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || !event.query.meta?.isCachedOffline || timeoutId) return;
+    if (event.action.type !== 'success' && event.action.type !== 'error') return;
     timeoutId = setTimeout(() => {
       timeoutId = undefined;
       saveQueries().catch(getServices().crashReporter.recordError);

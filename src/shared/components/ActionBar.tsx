@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colorTokens, spacingScale } from '../theme';
+import { FixedRegion } from './FixedRegion';
 import { Typography } from './Typography';
 
 type Props = {
@@ -13,14 +14,16 @@ type Props = {
 /** The screen's primary action, fixed below its scrolling content. */
 export function ActionBar({ hint, children }: Props): ReactElement {
   return (
-    <View style={styles.bar}>
-      {hint ? (
-        <Typography variant="small" color="secondaryText" align="center">
-          {hint}
-        </Typography>
-      ) : null}
-      {children}
-    </View>
+    <FixedRegion>
+      <View style={styles.bar}>
+        {hint ? (
+          <Typography variant="small" color="secondaryText" align="center">
+            {hint}
+          </Typography>
+        ) : null}
+        {children}
+      </View>
+    </FixedRegion>
   );
 }
 

@@ -8,7 +8,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { presentSheet, useSheetStore } from '../state/sheetStore';
-import { borderRadii, colorTokens, spacingScale } from '../theme';
+import { borderRadii, colorTokens, MAX_FIXED_FONT_SCALE, MAX_FONT_SCALE, spacingScale } from '../theme';
+import { MaxFontScaleContext } from './FixedRegion';
 import { IconButton } from './IconButton';
 import { OfflineNotice } from './OfflineNotice';
 import { ToastHost } from './ToastHost';
@@ -63,13 +64,19 @@ export function BottomSheet({ title, onClose, isTall, children }: Props): ReactE
           style={[styles.sheet, isTall && styles.expanded, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Typography role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+            <Typography
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Typography>
             <IconButton icon={X} color="secondaryText" label={t('common.close')} onPress={onClose} />
           </View>
           <OfflineNotice />
-          {children}
+          {/* A sheet can be opened from within a FixedRegion. */}
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
         </View>
       </KeyboardAvoidingView>
       <ToastHost sheetId={sheetId} />

@@ -40,7 +40,12 @@ export function ChoiceChip({
 }
 
 const styles = StyleSheet.create({
-  touchArea: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  touchArea: {
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: spacingScale.xs,
+  },
   chip: {
     minHeight: 40,
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../hooks/useFontScale';
 import { type ColorToken, spacingScale } from '../theme';
 import { IconTile } from './IconTile';
 import { RinkIllustration } from './RinkIllustration';
@@ -18,11 +19,13 @@ type Props = {
 
 /** Fills a screen that has nothing else to show: an empty list, an error or a result. */
 export function EmptyListMessage({ icon, title, message, color = 'accent', children }: Props): ReactElement {
+  const { isLargeText } = useFontScale();
+
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>
-        <RinkIllustration width={280} color={color} style={styles.rink} />
-        <View style={styles.icon}>
+        {!isLargeText && <RinkIllustration width={280} color={color} style={styles.rink} />}
+        <View style={!isLargeText && styles.icon}>
           <IconTile icon={icon} color={color} size={76} isRound />
         </View>
       </View>

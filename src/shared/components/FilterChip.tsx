@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacingScale } from '../theme';
 import { ChoiceChip } from './ChoiceChip';
+import { FixedRegion } from './FixedRegion';
 import { type Option, OptionSheet } from './OptionSheet';
 
 type Props<Value extends string> = {
@@ -62,15 +63,17 @@ export function FilterChip<Value extends string>({
 /** One horizontally scrolling line of chips, between a screen's title bar and its list. */
 export function FilterBar({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.barContent}
-    >
-      {children}
-    </ScrollView>
+    <FixedRegion>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.bar}
+        contentContainerStyle={styles.barContent}
+      >
+        {children}
+      </ScrollView>
+    </FixedRegion>
   );
 }
 

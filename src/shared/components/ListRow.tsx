@@ -54,9 +54,12 @@ export function ListRow(props: Props): ReactElement {
     touchableProps.onPress && !touchableProps.role && !trailing && !accessory && !action,
   );
 
+  // Large text takes the width of the icon and the chevron, and moves `leading` above itself.
   const content = (
     <>
-      {Icon && <Icon size={20} color={colorTokens[iconColor ?? titleColor ?? 'secondaryText']} />}
+      {Icon && !isLargeText && (
+        <Icon size={20} color={colorTokens[iconColor ?? titleColor ?? 'secondaryText']} />
+      )}
       {!isLargeText && leading}
       <View style={styles.body}>
         {isLargeText && leading ? <View style={styles.stackedLeading}>{leading}</View> : null}
@@ -74,7 +77,9 @@ export function ListRow(props: Props): ReactElement {
         {trailing}
       </View>
       {accessory}
-      {(hasChevron ?? isNavigationRow) && <ChevronRight size={18} color={colorTokens.secondaryText} />}
+      {!isLargeText && (hasChevron ?? isNavigationRow) && (
+        <ChevronRight size={18} color={colorTokens.secondaryText} />
+      )}
     </>
   );
 

@@ -43,7 +43,7 @@ export function LoadingPlaceholder({ shape, count = SHAPES[shape].count }: Props
   );
 }
 
-function Block({ width, height = 14 }: { width: DimensionValue; height?: number }): ReactElement {
+function GrayBar({ width, height = 14 }: { width: DimensionValue; height?: number }): ReactElement {
   return <View style={[styles.block, { width, height }]} />;
 }
 
@@ -54,10 +54,10 @@ function Lines({ children }: { children: ReactNode }): ReactElement {
 function RowPlaceholder(): ReactElement {
   return (
     <View style={styles.row}>
-      <Block width={40} height={40} />
+      <GrayBar width={40} height={40} />
       <View style={styles.rowText}>
-        <Block width="70%" />
-        <Block width="45%" height={12} />
+        <GrayBar width="70%" />
+        <GrayBar width="45%" height={12} />
       </View>
     </View>
   );
@@ -68,8 +68,8 @@ function CardPlaceholder(): ReactElement {
     <Card style={styles.card}>
       <RowPlaceholder />
       <View style={styles.cardFooter}>
-        <Block width="50%" height={24} />
-        <Block width="35%" />
+        <GrayBar width="50%" height={24} />
+        <GrayBar width="35%" />
       </View>
     </Card>
   );
@@ -78,7 +78,7 @@ function CardPlaceholder(): ReactElement {
 function FieldPlaceholder(): ReactElement {
   return (
     <Lines>
-      <Block width="30%" />
+      <GrayBar width="30%" />
       <View style={styles.input} />
     </Lines>
   );
@@ -87,9 +87,9 @@ function FieldPlaceholder(): ReactElement {
 function ParagraphPlaceholder(): ReactElement {
   return (
     <View style={[styles.lines, styles.paragraph]}>
-      <Block width="100%" />
-      <Block width="92%" />
-      <Block width="60%" />
+      <GrayBar width="100%" />
+      <GrayBar width="92%" />
+      <GrayBar width="60%" />
     </View>
   );
 }
@@ -97,9 +97,9 @@ function ParagraphPlaceholder(): ReactElement {
 function TitlePlaceholder(): ReactElement {
   return (
     <Lines>
-      <Block width={96} height={24} />
-      <Block width="80%" height={26} />
-      <Block width="55%" height={26} />
+      <GrayBar width={96} height={24} />
+      <GrayBar width="80%" height={26} />
+      <GrayBar width="55%" height={26} />
     </Lines>
   );
 }
@@ -118,9 +118,9 @@ function ProfilePlaceholder(): ReactElement {
     <Card>
       <Lines>
         <View style={[styles.block, styles.avatar]} />
-        <Block width="65%" height={26} />
-        <Block width="35%" />
-        <Block width={96} height={24} />
+        <GrayBar width="65%" height={26} />
+        <GrayBar width="35%" />
+        <GrayBar width={96} height={24} />
       </Lines>
     </Card>
   );
@@ -129,12 +129,12 @@ function ProfilePlaceholder(): ReactElement {
 function FiguresPlaceholder(): ReactElement {
   return (
     <Card>
-      <Block width="50%" height={20} />
+      <GrayBar width="50%" height={20} />
       <View style={styles.figures}>
         {[0, 1, 2].map((index) => (
           <View key={index} style={styles.rowText}>
-            <Block width="50%" height={28} />
-            <Block width="75%" height={12} />
+            <GrayBar width="50%" height={28} />
+            <GrayBar width="75%" height={12} />
           </View>
         ))}
       </View>

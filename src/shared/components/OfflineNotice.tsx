@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatShortDate, getAssociationDate, getAssociationTime } from '../formatting/dates';
 import { useConnectionStore, useIsOffline } from '../state/connectionStore';
 import { spacingScale } from '../theme';
+import { FixedRegion } from './FixedRegion';
 import { InlineAlert } from './InlineAlert';
 import { Typography } from './Typography';
 
@@ -16,19 +17,21 @@ export function OfflineNotice({ updatedAt }: { updatedAt?: number }): ReactEleme
   if (!isOffline) return null;
 
   return (
-    <View style={styles.notice}>
-      <InlineAlert
-        tone="warning"
-        icon={WifiOff}
-        title={t(isDeviceConnected ? 'common.offline.serverTitle' : 'common.offline.deviceTitle')}
-        message={t('common.offline.message')}
-      />
-      {updatedAt ? (
-        <Typography variant="small" color="secondaryText" align="center">
-          {t('common.offline.lastUpdated', { time: formatUpdateTime(updatedAt) })}
-        </Typography>
-      ) : null}
-    </View>
+    <FixedRegion>
+      <View style={styles.notice}>
+        <InlineAlert
+          tone="warning"
+          icon={WifiOff}
+          title={t(isDeviceConnected ? 'common.offline.serverTitle' : 'common.offline.deviceTitle')}
+          message={t('common.offline.message')}
+        />
+        {updatedAt ? (
+          <Typography variant="small" color="secondaryText" align="center">
+            {t('common.offline.lastUpdated', { time: formatUpdateTime(updatedAt) })}
+          </Typography>
+        ) : null}
+      </View>
+    </FixedRegion>
   );
 }
 

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacingScale } from '../theme';
+import { MAX_FIXED_FONT_SCALE, spacingScale } from '../theme';
 import { IconButton } from './IconButton';
 import { FramedTextInput } from './InputFrame';
 
@@ -34,6 +34,7 @@ export function SearchField({ placeholder, onChangeText, autoFocus }: Props): Re
         selectTextOnFocus
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         maxLength={MAX_SEARCH_LENGTH}
         trailing={
           text ? (

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     gap: spacingScale.md,
     paddingHorizontal: spacingScale.xs,
   },
-  title: { flex: 1, letterSpacing: 0.8, textTransform: 'uppercase' },
+  title: { flex: 1, paddingVertical: spacingScale.sm, letterSpacing: 0.8, textTransform: 'uppercase' },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

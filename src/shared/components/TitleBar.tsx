@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { navigateBack } from '../navigation';
-import { MIN_TOUCH_SIZE, spacingScale } from '../theme';
+import { MAX_FIXED_FONT_SCALE, MIN_TOUCH_SIZE, spacingScale } from '../theme';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
@@ -30,7 +30,7 @@ export function TitleBar({ title, hasBackButton = true, action }: TitleBarProps)
           variant="heading"
           align="center"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           style={styles.title}
         >
           {title}

@@ -1,8 +1,9 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode, use } from 'react';
 import { Dimensions, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { containsKannada, getLongestWordLength } from '../formatting/text';
-import { type ColorToken, colorTokens, fontFamilies, MAX_FONT_SCALE, textVariants } from '../theme';
+import { type ColorToken, colorTokens, fontFamilies, textVariants } from '../theme';
+import { MaxFontScaleContext } from './FixedRegion';
 
 // Kannada stacks consonants below the baseline, so its lines are taller and its letters sit high in them.
 const KANNADA_LINE_HEIGHT_RATIO = 1.55;
@@ -36,8 +37,10 @@ export function Typography({
   ...textProps
 }: Props): ReactElement {
   const fontWeight = weight ?? textVariants[variant].weight;
+  const maxRegionScale = use(MaxFontScaleContext);
   const maxFontSizeMultiplier =
-    textProps.maxFontSizeMultiplier ?? (fontWeight === 'serif' ? MAX_SERIF_FONT_SCALE : MAX_FONT_SCALE);
+    textProps.maxFontSizeMultiplier ??
+    (fontWeight === 'serif' ? Math.min(MAX_SERIF_FONT_SCALE, maxRegionScale) : maxRegionScale);
   const text = Children.toArray(children)
     .filter((child) => typeof child === 'string')
     .join('');

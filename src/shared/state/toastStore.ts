@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-export type Toast = { message: string; tone: 'success' | 'danger' };
+type Toast = { message: string; tone: 'success' | 'danger' };
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 

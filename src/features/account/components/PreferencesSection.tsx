@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Language } from '@/core/api/types';
-import { getLanguage, LANGUAGE_OPTIONS, setLanguage } from '@/core/i18n/language';
+import { getAppLanguage, LANGUAGE_OPTIONS, changeAppLanguage } from '@/core/i18n/language';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { OptionSheet } from '@/shared/components/OptionSheet';
@@ -16,7 +16,7 @@ import { updateAccount } from '../updateAccount';
 
 /** The phone's language changes the screens; the account's changes the pushes. */
 async function changeLanguage(language: Language): Promise<void> {
-  await setLanguage(language);
+  await changeAppLanguage(language);
   await updateAccount({ language });
 }
 
@@ -31,7 +31,7 @@ export function PreferencesSection(): ReactElement {
         <ListRow
           icon={Languages}
           title={t('auth.language')}
-          subtitle={LANGUAGE_OPTIONS.find(({ value }) => value === getLanguage())?.label}
+          subtitle={LANGUAGE_OPTIONS.find(({ value }) => value === getAppLanguage())?.label}
           changesData
           onPress={() => setIsSheetOpen(true)}
         />
@@ -46,7 +46,7 @@ export function PreferencesSection(): ReactElement {
         <OptionSheet
           title={t('auth.language')}
           options={LANGUAGE_OPTIONS}
-          value={getLanguage()}
+          value={getAppLanguage()}
           onSelect={(language) => languageMutation.mutate(language)}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { callApi } from '@/core/api/apiClient';
 import { OFFLINE_CACHE } from '@/core/api/queryClient';
 import { QueryContent } from '@/core/components/QueryContent';
-import { getLanguage } from '@/core/i18n/language';
+import { getAppLanguage } from '@/core/i18n/language';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
@@ -15,7 +15,7 @@ import { spacingScale } from '@/shared/theme';
 export function PrivacyNoticeScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery({
-    queryKey: ['privacyNotice', getLanguage()],
+    queryKey: ['privacyNotice', getAppLanguage()],
     queryFn: () => callApi((apiClient) => apiClient.GET('/privacy-notice')),
     meta: OFFLINE_CACHE,
   });

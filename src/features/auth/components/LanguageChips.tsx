@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getLanguage, LANGUAGE_OPTIONS, setLanguage } from '@/core/i18n/language';
+import { getAppLanguage, LANGUAGE_OPTIONS, changeAppLanguage } from '@/core/i18n/language';
 import { ChoiceChip } from '@/shared/components/ChoiceChip';
 import { spacingScale } from '@/shared/theme';
 
@@ -15,8 +15,8 @@ export function LanguageChips(): ReactElement {
         <ChoiceChip
           key={value}
           label={label}
-          isSelected={value === getLanguage()}
-          onPress={() => void setLanguage(value)}
+          isSelected={value === getAppLanguage()}
+          onPress={() => void changeAppLanguage(value)}
         />
       ))}
     </View>

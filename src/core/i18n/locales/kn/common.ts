@@ -51,7 +51,7 @@ export const common: Translations<typeof englishCommon> = {
     discardTitle: 'ಬದಲಾವಣೆಗಳನ್ನು ಕೈಬಿಡಬೇಕೇ?',
     discardMessage: 'ನೀವು ಇಲ್ಲಿ ನಮೂದಿಸಿದ್ದನ್ನು ಇನ್ನೂ ಉಳಿಸಿಲ್ಲ.',
     discard: 'ಕೈಬಿಡಿ',
-    keepEditing: 'ಮುಂದುವರಿಸಿ',
+    keepEditing: 'ಇಲ್ಲೇ ಇರಿ',
     reason: 'ಕಾರಣ',
     reasonRequired: '5 ರಿಂದ 300 ಅಕ್ಷರಗಳಲ್ಲಿ ಕಾರಣ ನೀಡಿ',
   },

@@ -9,11 +9,21 @@ test('sign-in and Role Setup', async ({ page, server, openApp, capture, t }) => 
 
   await page.getByLabel(t('auth.contact')).fill('81234 56789');
   await capture('sign-in');
+  await page.context().setOffline(true);
+  await page.getByText(t('common.offline.message')).waitFor();
+  await capture('sign-in-offline');
+  await page.context().setOffline(false);
+
   await page.getByRole('button', { name: t('auth.sendCode') }).click();
   await page.getByLabel(t('auth.verify.code')).fill('482');
   await capture('verify-code');
 
-  await page.getByLabel(t('auth.verify.code')).fill(await server.call('getLastCode'));
+  const code = await server.call('getLastCode');
+  await page.getByLabel(t('auth.verify.code')).fill(code === '000000' ? '111111' : '000000');
+  await page.getByRole('alert').filter({ visible: true }).waitFor();
+  await capture('verify-code-wrong');
+
+  await page.getByLabel(t('auth.verify.code')).fill(code);
   await page.getByRole('button', { name: t('common.continue') }).click();
   await capture('role-setup-invalid');
   await page.getByLabel(t('onboarding.name')).fill('Lakshmi Rao');

@@ -14,13 +14,16 @@ test('the season’s entries', async ({ page, server, logins, openApp, capture, 
 
   await openApp('/entries', user);
   await capture('entries');
-  await capture('entries-full', { height: 2400 });
   await openApp(`/entries/${unpaidEntry.id}`, user);
   await capture('entry-payment-due');
 
   const entryPath = `/entries/${paidEntry.id}`;
   await openApp(entryPath, user);
   await capture('entry-confirmed');
+  await page.context().setOffline(true);
+  await page.getByText(t('common.offline.message')).filter({ visible: true }).waitFor();
+  await capture('entry-confirmed-offline');
+  await page.context().setOffline(false);
   await getButton(page, t('entries.withdrawal.rowTitle')).click();
   await capture('entry-withdrawal');
   await getButton(page, t('entries.withdrawal.action')).click();
@@ -98,6 +101,21 @@ test('fee-free entry with a sibling', async ({ page, server, openApp, capture, t
   await capture('entry-next-skater');
   await openApp('/entries', owner);
   await capture('entries-siblings');
+});
+
+test('pass with a long name', async ({ server, openApp, capture }) => {
+  const { owner, event, entry } = await server.call('createConfirmedEntryFixture', {
+    skater: { fullName: LONG_NAME },
+  });
+  await server.request(await server.call('createStateAdmin'), 'POST', `/events/${event.id}/chest-numbers`, {
+    startNumber: 1024,
+  });
+  await openApp(`/entries/${entry.id}`, owner);
+  await capture('entry-confirmed-long-name');
+
+  await server.call('setCurrentTime', '2027-03-01T04:00:00Z');
+  await openApp('/entries', owner);
+  await capture('entries-past');
 });
 
 test('no skaters', async ({ server, openApp, capture }) => {

@@ -5,7 +5,7 @@ test('event list', async ({ page, logins, openApp, capture, captureStates, t }) 
   await capture('events');
   await page.getByRole('button', { name: t('events.search') }).click();
   await page.getByRole('searchbox').fill('Chennai');
-  await page.getByText(t('common.noMatches.title')).waitFor();
+  await page.getByRole('heading', { name: t('common.noMatches.title') }).waitFor();
   await capture('events-no-matches');
   await page.getByRole('button', { name: t('events.closeSearch') }).click();
 

@@ -64,6 +64,16 @@ describe('Enter skater', () => {
     expect(await screen.findByRole('radio', { name: /Meera/ })).toBeChecked();
   });
 
+  it('says why the form cannot be submitted while offline', async () => {
+    const { owner, event } = await server.call('createEntryFixture');
+    const phone = await renderApp({ user: owner, path: `/events/${event.id}/enter` });
+    await screen.findByRole('button', { name: 'Submit entry' });
+
+    phone.setAirplaneMode(true);
+
+    expect(screen.getByText('You can enter once you are back online.')).toBeOnTheScreen();
+  });
+
   it('explains why the selected skater cannot enter, with the next step', async () => {
     const { owner, event } = await server.call('createEntryFixture');
     await server.call('createSkater', owner, { fullName: 'Meera Rao' });

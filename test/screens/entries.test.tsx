@@ -98,6 +98,16 @@ describe('My entries', () => {
     expect((await screen.findAllByText('Waiting for club')).length).toBeLessThan(25);
   });
 
+  it('abbreviates a word of a name that is too long for a narrow phone', async () => {
+    const { owner } = await server.call('createEntryFixture', {
+      skater: { fullName: 'Venkatanarasimharajuvaripeta Rao' },
+    });
+
+    await renderApp({ user: owner, path: '/entries' });
+
+    expect(await screen.findByRole('heading', { name: 'Venkatanarasimhar… Rao' })).toBeOnTheScreen();
+  });
+
   it('keeps the entry of a deleted skater with its refund', async () => {
     const { owner, skater } = await server.call('createPaidEntryFixture');
     await server.request(owner, 'DELETE', `/skaters/${skater.id}`);

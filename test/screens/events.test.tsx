@@ -47,6 +47,14 @@ describe('Events', () => {
     await waitFor(() => expect(listTitles()).toEqual(['State Championship', 'Udupi Open']));
   });
 
+  it('names past events in the title, because their chip can be scrolled out of view', async () => {
+    await renderApp({ user: await server.call('createUser'), path: '/events' });
+
+    await press('See past events');
+
+    expect(await screen.findByRole('heading', { name: 'Past events' })).toBeOnTheScreen();
+  });
+
   it('searches by title', async () => {
     await renderEventList();
     await press('Search events');

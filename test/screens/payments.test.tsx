@@ -116,5 +116,6 @@ describe('Payment', () => {
     phone.setAirplaneMode(true);
 
     expect(screen.getByRole('button', { name: 'Pay ₹750' })).toBeDisabled();
+    expect(screen.getByText('You can pay once you are back online.')).toBeOnTheScreen();
   });
 });

@@ -53,6 +53,26 @@ it('accepts the right code after a wrong one', async () => {
   expect(await screen.findByText('Which are you?')).toBeOnTheScreen();
 });
 
+it('starts a new code with a digit that is typed after a wrong one', async () => {
+  await renderApp();
+  await requestCode('8123456789');
+  const wrongCode = (await server.call('getLastCode')) === '000000' ? '111111' : '000000';
+  await enterText('6-digit code', wrongCode);
+  await screen.findByText('That code is wrong or has expired');
+
+  await enterText('6-digit code', `${wrongCode}4`);
+
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('4');
+});
+
+it('says why no code can be sent while offline', async () => {
+  const phone = await renderApp();
+
+  phone.setAirplaneMode(true);
+
+  expect(screen.getByText('You can sign in once you are back online.')).toBeOnTheScreen();
+});
+
 it('submits an unchanged form again after a refusal', async () => {
   await server.request({}, 'POST', '/auth/code', { contact: '8123456789' });
   await renderApp();

@@ -22,6 +22,14 @@ type Props<Result> = {
   onSuccess: (result: Result) => void;
 };
 
+/** Digits that are typed or pasted after a complete `previousCode` start a new code. */
+function parseCode(text: string, previousCode: string): string {
+  const digits = convertKannadaDigits(text).replace(/\D/g, '');
+  const isAppended =
+    previousCode.length === CODE_LENGTH && digits.length > CODE_LENGTH && digits.startsWith(previousCode);
+  return digits.slice(isAppended ? CODE_LENGTH : 0).slice(0, CODE_LENGTH);
+}
+
 /** The body of a screen that takes the code sent to `contact`. The sixth digit submits it. */
 export function CodeForm<Result>({
   contact,
@@ -61,7 +69,7 @@ export function CodeForm<Result>({
               autoComplete="one-time-code"
               style={styles.codeInput}
               onChangeText={(text) => {
-                const code = convertKannadaDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
+                const code = parseCode(text, field.state.value);
                 if (code === field.state.value) return;
                 field.handleChange(code);
                 if (code.length === CODE_LENGTH) void form.handleSubmit();

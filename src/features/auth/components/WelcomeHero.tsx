@@ -6,22 +6,28 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { BrandMark } from '@/shared/components/BrandMark';
 import { RinkIllustration } from '@/shared/components/RinkIllustration';
 import { Typography } from '@/shared/components/Typography';
+import { useFontScale } from '@/shared/hooks/useFontScale';
+import { useIsOffline } from '@/shared/state/connectionStore';
 import { spacingScale } from '@/shared/theme';
 
 const RINK_HEIGHT_RATIO = 0.38;
+// Leaves room for the offline notice.
+const OFFLINE_RINK_HEIGHT_RATIO = 0.22;
 
 export function WelcomeHero(): ReactElement {
   const { t } = useTranslation();
-  const rinkHeight = useWindowDimensions().height * RINK_HEIGHT_RATIO;
-  // Without the illustration, the field and its button fit above the keyboard.
+  const heightRatio = useIsOffline() ? OFFLINE_RINK_HEIGHT_RATIO : RINK_HEIGHT_RATIO;
+  const rinkHeight = useWindowDimensions().height * heightRatio;
+  // Without the illustration, the field and its button fit above the keyboard, and on the screen with large text.
+  const { isLargeText } = useFontScale();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   return (
     <View style={styles.hero}>
-      {!isKeyboardVisible && (
+      {!isKeyboardVisible && !isLargeText && (
         <View style={[styles.illustration, { height: rinkHeight }]}>
           <RinkIllustration width={rinkHeight * 1.46} style={styles.rink} />
-          <BrandMark size={96} />
+          <BrandMark size={Math.round(rinkHeight * 0.3)} />
         </View>
       )}
       <Typography role="heading" variant="display" align="center">

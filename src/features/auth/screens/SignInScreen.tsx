@@ -12,6 +12,7 @@ import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Touchable } from '@/shared/components/Touchable';
 import { Typography } from '@/shared/components/Typography';
+import { useIsOffline } from '@/shared/state/connectionStore';
 import { MIN_TOUCH_SIZE, spacingScale } from '@/shared/theme';
 
 import { LanguageChips } from '../components/LanguageChips';
@@ -20,6 +21,7 @@ import { requestCode } from '../requestCode';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const isEmailOnly = useConfigQuery().data?.isSmsEnabled === false;
   const onSubmit = useFormSubmission({
     mutationFn: ({ contact }: { contact: string }) => requestCode(contact),
@@ -54,7 +56,7 @@ export function SignInScreen(): ReactElement {
             <form.SubmitButton label={t('auth.sendCode')} />
           </form.AppForm>
           <Typography variant="small" color="secondaryText" align="center">
-            {t('auth.codeExplanation')}
+            {t(isOffline ? 'auth.offlineHint' : 'auth.codeExplanation')}
           </Typography>
         </View>
         <Touchable role="link" onPress={() => router.push('/privacy')} style={styles.privacyLink}>

@@ -16,6 +16,7 @@ import { Card } from '@/shared/components/Card';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
 import { formatRupees } from '@/shared/formatting/numbers';
+import { useIsOffline } from '@/shared/state/connectionStore';
 import { showToast } from '@/shared/state/toastStore';
 
 import { CategoryField, filterOfferedCodes } from './CategoryField';
@@ -33,6 +34,7 @@ function buildDefaultValues({ categories }: Eligibility): Values {
 export function EntryForm({ event, skater, header }: Props): ReactElement {
   const { t } = useTranslation();
   const createRecord = useRecordCreation();
+  const isOffline = useIsOffline();
   const hasFee = event.feeInr > 0;
 
   const onSubmit = useFormSubmission({
@@ -56,6 +58,7 @@ export function EntryForm({ event, skater, header }: Props): ReactElement {
   const form = useAppForm({ ...FORM_OPTIONS, defaultValues: buildDefaultValues(skater), onSubmit });
   const hasCategory = useStore(form.store, ({ values }) => values.categoryCodes.length > 0);
   const feeHint = t(hasFee ? 'entries.form.paidHint' : 'entries.form.freeHint');
+  const onlineHint = hasCategory ? feeHint : t('entries.form.categoryHint');
 
   return (
     <>
@@ -80,7 +83,7 @@ export function EntryForm({ event, skater, header }: Props): ReactElement {
       </ScrollContent>
       <form.AppForm>
         <form.SubmitBar
-          hint={hasCategory ? feeHint : t('entries.form.categoryHint')}
+          hint={isOffline ? t('events.detail.offlineHint') : onlineHint}
           label={
             hasFee
               ? t('entries.form.submitPaid', { amount: formatRupees(event.feeInr) })

@@ -25,13 +25,19 @@ const NAME_CHARACTER_WIDTH = 11;
 /** An entry that is no longer active has a gray header, so that nobody takes it for a valid one. */
 export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useFontScale();
+  const { fontScale, isLargeText } = useFontScale();
   const skaterName = getSkaterName(entry);
   // The chest number moves below a name whose longest word does not fit beside it.
   const nameWidth = getLongestWordLength(skaterName) * NAME_CHARACTER_WIDTH * fontScale;
   return (
     <View style={styles.ticket}>
-      <View style={[styles.header, !isActiveEntry(entry) && styles.inactiveHeader]}>
+      <View
+        style={[
+          styles.header,
+          !isLargeText && styles.insetHeader,
+          !isActiveEntry(entry) && styles.inactiveHeader,
+        ]}
+      >
         <RinkIllustration width={260} color="onAccent" style={styles.rink} />
         <Typography variant="caption" color="onAccent" style={styles.overline}>
           {joinDetails([formatDateRange(entry.event), entry.event.venue])}
@@ -116,9 +122,9 @@ const styles = StyleSheet.create({
     gap: spacingScale.xs,
     overflow: 'hidden',
     padding: spacingScale.lg,
-    paddingRight: 56,
     backgroundColor: colorTokens.accent,
   },
+  insetHeader: { paddingRight: 56 },
   inactiveHeader: { backgroundColor: colorTokens.secondaryText },
   rink: { position: 'absolute', top: -78, right: -130, opacity: 0.55 },
   overline: { textTransform: 'uppercase' },
@@ -126,6 +132,6 @@ const styles = StyleSheet.create({
   // The padding and gap are also the QR code's quiet zone of 4 modules.
   codeSection: { alignItems: 'center', justifyContent: 'center', gap: 18, padding: 18 },
   details: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  chestNumber: { alignItems: 'flex-end' },
+  chestNumber: { marginLeft: 'auto', alignItems: 'flex-end' },
   status: { marginTop: spacingScale.sm },
 });

@@ -7,6 +7,7 @@ import type { Skater } from '@/core/api/types';
 import { hasActiveMembership } from '@/features/skaters';
 import { Avatar } from '@/shared/components/Avatar';
 import { Typography } from '@/shared/components/Typography';
+import { abbreviateLongWords } from '@/shared/formatting/text';
 import { spacingScale } from '@/shared/theme';
 
 type Props = {
@@ -23,7 +24,7 @@ export function SkaterHeading({ name, skater }: Props): ReactElement {
       <Avatar name={name} photoUrl={skater?.thumbnailUrl} />
       <View style={styles.text}>
         <Typography role="heading" variant="heading">
-          {name}
+          {abbreviateLongWords(name)}
         </Typography>
         <Typography variant="small" color="secondaryText">
           {describeClub(t, skater)}

@@ -10,7 +10,7 @@ import { IconText } from '@/shared/components/IconText';
 import { Section } from '@/shared/components/SectionHeading';
 import { Touchable } from '@/shared/components/Touchable';
 import { Typography } from '@/shared/components/Typography';
-import { getShortName } from '@/shared/formatting/text';
+import { abbreviateLongWords, getShortName } from '@/shared/formatting/text';
 import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
 
 // From this count on, a card has its avatar above its text, so that three fit across a narrow phone.
@@ -54,7 +54,7 @@ export function SkaterPicker({ event, skaters, selectedSkaterId, onSelect }: Pro
                 align={align}
                 color={skater.refusal ? 'secondaryText' : 'text'}
               >
-                {hasUniqueShortNames ? getShortName(skater.fullName) : skater.fullName}
+                {hasUniqueShortNames ? getShortName(skater.fullName) : abbreviateLongWords(skater.fullName)}
               </Typography>
               <Typography
                 variant={isTiled ? 'caption' : 'small'}

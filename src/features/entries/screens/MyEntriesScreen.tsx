@@ -7,6 +7,7 @@ import { useReceiptSharing } from '@/features/receipts';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { Screen } from '@/shared/components/Screen';
 import { SectionHeading } from '@/shared/components/SectionHeading';
+import { abbreviateLongWords } from '@/shared/formatting/text';
 
 import { EntryCard } from '../components/EntryCard';
 import { EntryHistoryRow } from '../components/EntryHistoryRow';
@@ -46,7 +47,7 @@ export function MyEntriesScreen(): ReactElement {
         case 'past':
           return (
             <ListGroup>
-              <EntryHistoryRow entry={row.entry} detail={getSkaterName(row.entry)} />
+              <EntryHistoryRow entry={row.entry} detail={abbreviateLongWords(getSkaterName(row.entry))} />
             </ListGroup>
           );
       }

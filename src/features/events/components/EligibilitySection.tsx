@@ -11,6 +11,7 @@ import { IconTile } from '@/shared/components/IconTile';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/SectionHeading';
+import { abbreviateLongWords } from '@/shared/formatting/text';
 
 import { buildEntryFormPath } from '../entryPaths';
 import { useRegistrationStatus } from '../hooks/useRegistrationStatus';
@@ -52,7 +53,10 @@ export function EligibilitySection({ event, query }: Props): ReactElement | null
 function EligibilityRow({ eventId, skater }: { eventId: string; skater: Eligibility }): ReactElement {
   const { t } = useTranslation();
   const { skaterId, fullName, thumbnailUrl, activeEntry, refusal, categories } = skater;
-  const rowProps = { title: fullName, leading: <Avatar name={fullName} photoUrl={thumbnailUrl} /> };
+  const rowProps = {
+    title: abbreviateLongWords(fullName),
+    leading: <Avatar name={fullName} photoUrl={thumbnailUrl} />,
+  };
 
   if (activeEntry) {
     return (

@@ -30,7 +30,7 @@ export function ScheduleSection({ schedule }: { schedule: ScheduleRow[] }): Reac
                     variant="small"
                     weight="semibold"
                     color="secondaryText"
-                    style={{ width: isLargeText ? '100%' : '38%' }}
+                    style={isLargeText ? styles.stackedTime : styles.time}
                   >
                     {formatTime(startsAt)}
                   </Typography>
@@ -53,5 +53,7 @@ const styles = StyleSheet.create({
     columnGap: spacingScale.sm,
     paddingVertical: spacingScale.xs,
   },
+  time: { minWidth: 102 },
+  stackedTime: { width: '100%' },
   title: { flexGrow: 1, flexBasis: '50%' },
 });

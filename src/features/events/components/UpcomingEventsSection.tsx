@@ -17,6 +17,7 @@ import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 import { Typography } from '@/shared/components/Typography';
 import { formatDateRange } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
+import { useFontScale } from '@/shared/hooks/useFontScale';
 import { getServerTime } from '@/shared/state/serverTime';
 import { spacingScale } from '@/shared/theme';
 
@@ -58,7 +59,9 @@ function selectFeaturedEvents(events: EventSummary[]): EventSummary[] {
 function EventCarousel({ events }: { events: EventSummary[] }): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const cardWidth = events.length === 1 ? width - 2 * spacingScale.lg : Math.round(width * CARD_WIDTH_RATIO);
+  const { isLargeText } = useFontScale();
+  const cardWidth =
+    events.length === 1 || isLargeText ? width - 2 * spacingScale.lg : Math.round(width * CARD_WIDTH_RATIO);
 
   if (events.length === 0) {
     return (
@@ -97,7 +100,7 @@ function FeaturedEventCard({ event, width }: { event: EventSummary; width: numbe
       <ChipRow>
         <StatusChip color={color} label={formatLevel(event)} />
       </ChipRow>
-      <Typography variant="title" numberOfLines={3} style={styles.cardTitle}>
+      <Typography variant="title" numberOfLines={3} maxFontSizeMultiplier={1.2} style={styles.cardTitle}>
         {event.title}
       </Typography>
       <View style={styles.cardDetails}>

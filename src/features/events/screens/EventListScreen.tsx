@@ -35,7 +35,7 @@ export function EventListScreen(): ReactElement {
 
   return (
     <Screen
-      title={t('events.title')}
+      title={t(filters.period === 'past' ? 'events.filters.past' : 'events.title')}
       hasBackButton={false}
       updatedAt={query.dataUpdatedAt}
       action={

@@ -12,6 +12,7 @@ import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { ButtonRow } from '@/shared/components/ButtonRow';
 import { formatRupees } from '@/shared/formatting/numbers';
+import { useIsOffline } from '@/shared/state/connectionStore';
 import { useServerTime } from '@/shared/state/serverTime';
 
 import { usePaymentMutation } from '../hooks/paymentQueries';
@@ -31,6 +32,7 @@ export function PaymentActionBar({
   nextSkater,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const mutation = usePaymentMutation(entry.id);
   const isBeforeDeadline = useServerTime((now) => isBefore(now, entry.event.regDeadline));
   const amount = formatRupees(entry.feePaise);
@@ -39,8 +41,9 @@ export function PaymentActionBar({
 
   if (step === 'due' || step === 'failed') {
     const refundHint = isBeforeDeadline ? t('entries.form.paidHint') : undefined;
+    const onlineHint = step === 'due' ? refundHint : timeLeft;
     return (
-      <ActionBar hint={step === 'due' ? refundHint : timeLeft}>
+      <ActionBar hint={isOffline ? t('payments.offlineHint') : onlineHint}>
         <Button
           changesData
           label={t(step === 'due' ? 'entries.pay' : 'payments.retry', { amount })}

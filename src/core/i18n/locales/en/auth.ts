@@ -8,6 +8,7 @@ export const auth = {
   emailRequired: 'Enter your e-mail address',
   sendCode: 'Send code',
   codeExplanation: 'We will send you a 6-digit code.',
+  offlineHint: 'You can sign in once you are back online.',
   privacyNotice: 'Privacy notice',
   verify: {
     title: 'Enter your code',

@@ -8,7 +8,7 @@ export const onboarding = {
   nameHint: 'Your own name, not your child’s.',
   signOut: 'Use a different number or e-mail',
   firstSteps: {
-    title: 'Before your first entry',
+    title: 'Before you can enter',
     findClub: 'Find a club for {{name}}',
     findClubHint: 'Entries go through a club',
   },

@@ -6,6 +6,7 @@ export const payments = {
   reference: 'Reference {{reference}}',
   retry: 'Try again',
   openCheckout: 'Open payment page',
+  offlineHint: 'You can pay once you are back online.',
   dueMessage:
     'Once you pay, the entry goes to your club for approval. Unpaid, it is withdrawn when the time is up.',
   titles: {

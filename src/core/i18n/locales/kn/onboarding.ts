@@ -11,7 +11,7 @@ export const onboarding: Translations<typeof englishOnboarding> = {
   nameHint: 'ಮಗುವಿನ ಹೆಸರಲ್ಲ, ನಿಮ್ಮದೇ ಹೆಸರು.',
   signOut: 'ಬೇರೆ ಸಂಖ್ಯೆ ಅಥವಾ ಇ-ಮೇಲ್ ಬಳಸಿ',
   firstSteps: {
-    title: 'ಮೊದಲ ನೋಂದಣಿಗೆ ಮುನ್ನ',
+    title: 'ನೋಂದಾಯಿಸುವ ಮುನ್ನ',
     findClub: '{{name}} ಅವರಿಗೆ ಕ್ಲಬ್ ಹುಡುಕಿ',
     findClubHint: 'ನೋಂದಣಿ ಕ್ಲಬ್ ಮೂಲಕ ನಡೆಯುತ್ತದೆ',
   },

@@ -9,6 +9,7 @@ export const payments: Translations<typeof englishPayments> = {
   reference: 'ಉಲ್ಲೇಖ {{reference}}',
   retry: 'ಮತ್ತೆ ಪಾವತಿಸಿ',
   openCheckout: 'ಪಾವತಿ ಪುಟ ತೆರೆಯಿರಿ',
+  offlineHint: 'ಸಂಪರ್ಕ ಬಂದ ನಂತರ ಪಾವತಿಸಬಹುದು.',
   dueMessage: 'ಪಾವತಿಸಿದ ನಂತರ ನೋಂದಣಿ ಅನುಮೋದನೆಗಾಗಿ ನಿಮ್ಮ ಕ್ಲಬ್‌ಗೆ ಹೋಗುತ್ತದೆ. ಸಮಯದೊಳಗೆ ಪಾವತಿಸದಿದ್ದರೆ ಅದನ್ನು ಹಿಂಪಡೆಯಲಾಗುತ್ತದೆ.',
   titles: {
     checkout: 'ಬ್ರೌಸರ್‌ನಲ್ಲಿ ಪೂರ್ಣಗೊಳಿಸಿ',

@@ -9,10 +9,10 @@ import { buildPage, type Page } from '../../http/pagination.js';
 import { type Audience, buildAudienceQuery } from '../notifications/broadcasts.js';
 import type { Circular, CircularListQuery, NewCircular } from './schemas.js';
 
-export type CircularRow = Omit<Circular, 'attachments'> & { attachments: string[] };
+type CircularRow = Omit<Circular, 'attachments'> & { attachments: string[] };
 
 type CircularContent = Pick<CircularRow, 'id' | 'title' | 'body' | 'attachments'>;
-export type LockedCircular = CircularContent & Pick<CircularRow, 'districtId' | 'retractedAt'>;
+type LockedCircular = CircularContent & Pick<CircularRow, 'districtId' | 'retractedAt'>;
 
 const CIRCULAR_TABLES = sql`
   circulars

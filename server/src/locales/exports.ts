@@ -5,6 +5,7 @@ export const EXPORT_LABELS = {
   ageGroup: { en: 'Age group', kn: 'ವಯೋಮಾನ' },
   amount: { en: 'Amount (₹)', kn: 'ಮೊತ್ತ (₹)' },
   category: { en: 'Category', kn: 'ವಿಭಾಗ' },
+  categoryCode: { en: 'Category code', kn: 'ವಿಭಾಗದ ಕೋಡ್' },
   checkedIn: { en: 'Checked in', kn: 'ಹಾಜರಾತಿ' },
   chestNumber: { en: 'Chest number', kn: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ' },
   club: { en: 'Club', kn: 'ಕ್ಲಬ್' },

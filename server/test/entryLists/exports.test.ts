@@ -60,9 +60,20 @@ describe('entry export', () => {
       'Checked in': 'No',
     };
     expect(records).toEqual([
-      { ...expectedCells, Category: 'Sprint' },
-      { ...expectedCells, Category: 'R' },
+      { ...expectedCells, 'Category code': 'S', Category: 'Sprint' },
+      { ...expectedCells, 'Category code': 'R', Category: 'R' },
     ]);
+  });
+
+  it('keeps the position of each column', async () => {
+    const { official, event } = await createEntryListFixture();
+
+    const { text } = await createClient(official).get(`/events/${event.id}/entries.csv`);
+
+    expect(parseCsv(text)[0].join()).toBe(
+      'Chest number,Skater,Registration number,Date of birth,Gender,Club,District,Category code,Category,' +
+        'Discipline,Status,Checked in,Age group',
+    );
   });
 
   it('keeps formulas, quotes, commas and Kannada as text', async () => {

@@ -19,6 +19,7 @@ function formatContact(contact: string | null): string | null {
   return contact?.replace(/^\+91(\d{5})(\d{5})$/, '$1 $2') ?? null;
 }
 
+// Organizers' spreadsheets refer to these columns by position, so a new one goes last.
 const ENTRY_COLUMNS: CsvColumns<{ entry: ExportedEntry; category: EntryCategory }> = {
   chestNumber: ({ entry }) => entry.chestNumber,
   skater: ({ entry }, language) => entry.skaterName ?? REMOVED_SKATER_LABEL[language],
@@ -27,13 +28,15 @@ const ENTRY_COLUMNS: CsvColumns<{ entry: ExportedEntry; category: EntryCategory 
   gender: ({ entry }, language) => entry.gender && getLabel(entry.gender, language),
   club: ({ entry }) => entry.clubName,
   district: ({ entry }, language) => (language === 'kn' && entry.districtKannadaName) || entry.districtName,
-  // Without the unit, Excel would read a range such as 10–12 as a date.
-  ageGroup: ({ category }, language) =>
-    `${category.minAge}–${category.maxAge} ${getLabel('years', language)}`,
+  // Tells equally named categories apart, and stays the same when a category is renamed.
+  categoryCode: ({ category }) => category.code,
   category: ({ category }) => category.name ?? category.code,
   discipline: ({ category }, language) => getLabel(category.discipline, language),
   status: ({ entry }, language) => getLabel(entry.status, language),
   checkedIn: ({ entry }, language) => getLabel(entry.isCheckedIn ? 'yes' : 'no', language),
+  // Without the unit, Excel would read a range such as 10–12 as a date.
+  ageGroup: ({ category }, language) =>
+    `${category.minAge}–${category.maxAge} ${getLabel('years', language)}`,
 };
 
 const MEMBER_COLUMNS: CsvColumns<MemberRow> = {

@@ -27,7 +27,7 @@ await createDatabaseIfMissing(databaseUrl).catch((error: Error) => {
 await applyMigrations(databaseUrl);
 
 const logStream = pinoPretty({ ignore: 'pid,hostname', singleLine: true });
-// Request lines are logged at level info and would bury the sign-in codes, which get their own logger.
+// Request lines are logged at level info and would far outnumber the sign-in codes, which get their own logger.
 const logger = pino({ level: 'warn' }, logStream);
 const dependencies: FakeDependencies = {
   pool: createPool(databaseUrl, logger),

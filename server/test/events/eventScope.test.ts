@@ -41,25 +41,25 @@ const STAFF_REQUESTS = [
 ] as const;
 
 describe.each(STAFF_REQUESTS)('%s', (_name, status, sendRequest) => {
-  async function sendAs(role, { level }) {
+  async function sendRequestAs(role, { level }) {
     const district = await createDistrict();
     const event = await createEvent({ status, districtId: level === 'district' ? district.id : null });
     return sendRequest(createClient(await USER_FACTORIES[role](district)), event);
   }
 
   it.each(['official of the district', 'state admin'])('is allowed for the %s', async (role) => {
-    expect((await sendAs(role, { level: 'district' })).ok).toBe(true);
+    expect((await sendRequestAs(role, { level: 'district' })).ok).toBe(true);
   });
 
   it.each(['parent', 'club admin in the district', 'official of another district'])(
     'is forbidden for the %s',
     async (role) => {
-      expect((await sendAs(role, { level: 'district' })).status).toBe(403);
+      expect((await sendRequestAs(role, { level: 'district' })).status).toBe(403);
     },
   );
 
   it('is forbidden for a district official at state level', async () => {
-    expect((await sendAs('official of the district', { level: 'state' })).status).toBe(403);
+    expect((await sendRequestAs('official of the district', { level: 'state' })).status).toBe(403);
   });
 });
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
-import { pool } from '../support/context.js';
+import { clock, pool } from '../support/context.js';
 import {
   createClub,
   createClubAdmin,
@@ -47,6 +47,19 @@ describe('leaving', () => {
 
     expect((await leaveClub(owner, skater)).body.code).toBe('membership_has_pending_entries');
   });
+
+  it.each([
+    ['payment window', 50_000, '2027-02-02T04:30:00Z'],
+    ['event', 0, '2027-02-15T04:00:00Z'],
+  ])(
+    'is accepted after a pending entry’s %s has ended, before the job has run',
+    async (_period, feeInr, time) => {
+      const { owner, skater } = await createSubmittedEntryFixture({ event: { feeInr } });
+      clock.setCurrentTime(time);
+
+      expect((await leaveClub(owner, skater)).status).toBe(204);
+    },
+  );
 
   it('keeps a confirmed entry with its club', async () => {
     const { owner, skater, club, entry } = await createConfirmedEntryFixture();

@@ -135,6 +135,13 @@ describe('with an active entry', () => {
     expect((await patchSkater(owner, skater, { dob: '2014-06-15' })).status).toBe(200);
   });
 
+  it('accepts any dob once the entry’s payment window has ended, before the job has run', async () => {
+    const { owner, skater } = await createSubmittedEntryFixture({ event: { feeInr: 50_000 } });
+    clock.advanceMinutes(30);
+
+    expect((await patchSkater(owner, skater, { dob: '2019-06-15' })).status).toBe(200);
+  });
+
   it('accepts any dob once the event has ended', async () => {
     const { owner, skater } = await createConfirmedEntryFixture();
     clock.setCurrentTime('2027-02-15T04:00:00Z');

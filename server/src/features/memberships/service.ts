@@ -10,8 +10,8 @@ import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { insertAuditRecords } from '../audit/records.js';
 import { findApprovedClub } from '../clubs/queries.js';
-import { listActiveEntriesOfSkaters } from '../entries/queries.js';
 import { insertNotifications } from '../notifications/outbox.js';
+import { listCurrentEntries } from '../skaters/currentEntries.js';
 import { lockSkater } from '../skaters/queries.js';
 import type { Skater } from '../skaters/schemas.js';
 import { clearMemberships, getMembershipRequest, insertMembershipRequest } from './queries.js';
@@ -32,17 +32,18 @@ export function requestMembership(
       throw new RequestError('membership_exists');
     }
 
-    await endMembership(client, skater);
-    await openMembershipRequest(client, request, clock.getCurrentTime());
+    const now = clock.getCurrentTime();
+    await endMembership(client, skater, now);
+    await openMembershipRequest(client, request, now);
     return getMembershipRequest(client, request.id);
   });
 }
 
-export function leaveClub({ pool }: Dependencies, user: SessionUser, skaterId: string): Promise<void> {
+export function leaveClub({ pool, clock }: Dependencies, user: SessionUser, skaterId: string): Promise<void> {
   return runInTransaction(pool, async (client) => {
     const skater = await lockSkater(client, skaterId);
     assertSkaterOwner(user, skater.ownerUserId);
-    await endMembership(client, skater);
+    await endMembership(client, skater, clock.getCurrentTime());
   });
 }
 
@@ -91,13 +92,13 @@ export async function changeClub(
   clubId: string | null,
   now: Date,
 ): Promise<void> {
-  await endMembership(client, skater);
+  await endMembership(client, skater, now);
   if (clubId) await openMembershipRequest(client, { id: randomUUID(), skaterId: skater.id, clubId }, now);
 }
 
 /** A pending entry of a club that has removed the skater does not block the change. */
-async function endMembership(client: PoolClient, skater: Member): Promise<void> {
-  const entries = await listActiveEntriesOfSkaters(client, [skater.id]);
+async function endMembership(client: PoolClient, skater: Member, now: Date): Promise<void> {
+  const entries = await listCurrentEntries(client, skater.id, now);
   if (entries.some((entry) => entry.clubId === skater.clubId && entry.status !== 'confirmed')) {
     throw new RequestError('membership_has_pending_entries', { field: 'clubId' });
   }

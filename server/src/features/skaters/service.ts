@@ -14,6 +14,7 @@ import { assertDistrictActive } from '../districts/service.js';
 import { matchesCategory } from '../entries/eligibility.js';
 import { listActiveEntriesOfSkaters } from '../entries/queries.js';
 import { changeClub } from '../memberships/service.js';
+import { listCurrentEntries } from './currentEntries.js';
 import {
   insertSkater,
   listSkatersByOwner,
@@ -101,15 +102,13 @@ function assertGuardianConsent(
   }
 }
 
-/** Entries of finished events are history; they do not block the correction of a date of birth. */
 async function assertEntriesStayEligible(client: PoolClient, skater: SkaterRow, now: Date): Promise<void> {
   const eventIds = (await listActiveEntriesOfSkaters(client, [skater.id])).map((entry) => entry.eventId);
   await lockEventsShared(client, eventIds);
 
-  const ineligibleEntries = (await listActiveEntriesOfSkaters(client, [skater.id])).filter(
-    ({ event, categories }) =>
-      event.endDate >= getAssociationDate(now) &&
-      !categories.every((category) => matchesCategory(skater, category, event)),
+  // Read again, because an event can change until its lock is held.
+  const ineligibleEntries = (await listCurrentEntries(client, skater.id, now)).filter(
+    ({ event, categories }) => !categories.every((category) => matchesCategory(skater, category, event)),
   );
   if (ineligibleEntries.length > 0) {
     const eventTitles = ineligibleEntries.map((entry) => entry.event.title).join(', ');

@@ -82,6 +82,20 @@ describe('status', () => {
     expect(screen.queryByRole('button', { name: /^(Publish|Reopen entries)$/ })).toBeNull();
   });
 
+  it('does not suggest reopening a finished event', async () => {
+    const event = await server.call('createEvent', {
+      status: 'closed',
+      startDate: '2027-01-09',
+      endDate: '2027-01-09',
+      regDeadline: '2027-01-02T18:29:00Z',
+    });
+
+    await renderAsStateAdmin(`/manage-events/${event.id}`);
+
+    await screen.findByRole('button', { name: 'Copy event' });
+    expect(screen.queryByText(/reopen entries/i)).toBeNull();
+  });
+
   it('shows why the server refused to publish', async () => {
     const event = await server.call('createEvent', { status: 'draft', feeInr: 75_000 });
     await server.call('disablePayments');

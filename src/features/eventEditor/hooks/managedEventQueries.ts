@@ -1,8 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
-import type { EventEntryCounts, EventSummary } from '@/core/api/types';
+import { useConfigQuery, useDistrictOptions } from '@/core/api/referenceQueries';
+import type { Event, EventEntryCounts, EventSummary } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+import { useEventQuery } from '@/features/events';
 
 const TAB_FILTERS = {
   upcoming: { scope: 'managed', period: 'upcoming' },
@@ -21,6 +23,13 @@ export function useManagedEventListQuery(
     requestPage: (apiClient, page) =>
       apiClient.GET('/events', { params: { query: { ...TAB_FILTERS[tab], search, ...page } } }),
   });
+}
+
+/** The event that fills the form. The requests of the form's fields start with it, instead of after it. */
+export function useFormEventQuery(eventId: string): UseQueryResult<Event> {
+  useConfigQuery();
+  useDistrictOptions();
+  return useEventQuery(eventId);
 }
 
 export function useEntryCountsQuery(eventId: string): UseQueryResult<EventEntryCounts> {

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '@/core/api/queryClient';
+
 import { enterText, press } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { renderAsStateAdmin } from '../support/renderAsStateAdmin';
@@ -215,6 +217,21 @@ describe('all refunds', () => {
     await press('Refund all');
 
     expect(await screen.findByRole('button', { name: 'Refund ₹1,500' })).toBeOnTheScreen();
+  });
+
+  it('sends no further refund once the sheet is closed', async () => {
+    const [firstRefund] = await createRefunds(['Dasara Open']);
+    await server.call('advanceMinutes', 1);
+    const [secondRefund] = await createRefunds(['Dasara Relay']);
+    const phone = await renderApp({ user: await server.call('createStateAdmin'), path: '/refunds' });
+    phone.interceptPost(`/refunds/${firstRefund.id}/process`, () => press('Close'));
+
+    await press('Refund all');
+    await press('Refund ₹1,500');
+
+    await waitFor(() => expect(screen.queryByText(/^Each goes back/)).toBeNull());
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+    expect(await listStatuses([firstRefund, secondRefund])).toEqual(['refunded', 'pending']);
   });
 
   it('resumes with the remaining refunds after a stop', async () => {

@@ -7,6 +7,7 @@ import { QueryContent } from '@/core/components/QueryContent';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
+import { ButtonRow } from '@/shared/components/ButtonRow';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ProportionBar } from '@/shared/components/ProportionBar';
 import { ScrollContent } from '@/shared/components/ScrollContent';
@@ -65,18 +66,23 @@ function BulkRefundContent({ refunds, onClose }: { refunds: Refund[]; onClose: (
         {(mutation.data === 'unconfirmed' || mutation.data === 'refused') && (
           <InlineAlert message={t(`refunds.bulk.${mutation.data}`)} />
         )}
-        {remainingRefunds.length > 0 ? (
+        <ButtonRow>
           <Button
-            label={t('refunds.methods.provider.action', {
-              amount: formatRupees(sumAmounts(remainingRefunds)),
-            })}
-            changesData
-            isLoading={mutation.isPending}
-            onPress={() => mutation.mutate()}
+            variant="secondary"
+            label={t(mutation.isIdle ? 'common.notNow' : 'common.close')}
+            onPress={onClose}
           />
-        ) : (
-          <Button variant="secondary" label={t('common.done')} onPress={onClose} />
-        )}
+          {remainingRefunds.length > 0 && (
+            <Button
+              label={t('refunds.methods.provider.action', {
+                amount: formatRupees(sumAmounts(remainingRefunds)),
+              })}
+              changesData
+              isLoading={mutation.isPending}
+              onPress={() => mutation.mutate()}
+            />
+          )}
+        </ButtonRow>
       </ActionBar>
     </>
   );

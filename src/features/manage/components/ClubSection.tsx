@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClubRemindersRow } from '@/features/approvals';
 import { ClubEntryListsRow } from '@/features/entryList';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
@@ -23,6 +24,7 @@ export function ClubSection({ clubId, clubName }: { clubId: string; clubName: st
           onPress={() => router.push(`/clubs/${clubId}/console?tab=entries`)}
         />
         <ClubEntryListsRow clubId={clubId} />
+        <ClubRemindersRow clubId={clubId} />
         <ListRow
           icon={Users}
           title={t('manage.club.roster')}

@@ -6,7 +6,7 @@ import type { User } from '@/core/api/types';
 import { IconText } from '@/shared/components/IconText';
 import { ListRow } from '@/shared/components/ListRow';
 
-import { formatPersonName, formatPrimaryContact } from '../personNames';
+import { formatPrimaryContact } from '../personNames';
 import { formatGrantScope, isStaffGrant } from '../roleGrants';
 import { PersonAvatar } from './PersonAvatar';
 
@@ -19,8 +19,8 @@ export function PersonRow({ person, hasRoles = true, onPress }: Props): ReactEle
   return (
     <ListRow
       leading={<PersonAvatar name={person.name} />}
-      title={formatPersonName(person)}
-      subtitle={person.name ? formatPrimaryContact(person) : t('people.notSignedUp')}
+      title={person.name ?? t('people.notSignedUp')}
+      subtitle={formatPrimaryContact(person)}
       onPress={onPress}
     >
       {grants.map((grant) => (

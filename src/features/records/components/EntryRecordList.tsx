@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { EntryRecord } from '@/core/api/types';
 import { usePagedQuery } from '@/core/api/usePagedQuery';
@@ -10,9 +9,9 @@ import { EntryStatusChip } from '@/core/components/EntryStatusChip';
 import { PagedList } from '@/core/components/PagedList';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListRow } from '@/shared/components/ListRow';
+import { ChipRow } from '@/shared/components/StatusChip';
 import { formatWeekdayDate, getAssociationDate } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
-import { spacingScale } from '@/shared/theme';
 
 export function EntryRecordList({ search }: { search: string | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -29,9 +28,9 @@ export function EntryRecordList({ search }: { search: string | undefined }): Rea
         subtitle={`${entry.eventTitle}\n${joinDetails([entry.registrationNo, entry.clubName])}`}
         onPress={() => router.push(`/entries/${entry.id}`)}
       >
-        <View style={styles.status}>
+        <ChipRow>
           <EntryStatusChip status={entry.status} statusCause={entry.statusCause} />
-        </View>
+        </ChipRow>
       </ListRow>
     ),
     [t],
@@ -54,5 +53,3 @@ export function EntryRecordList({ search }: { search: string | undefined }): Rea
     />
   );
 }
-
-const styles = StyleSheet.create({ status: { alignItems: 'flex-start', marginTop: spacingScale.xs } });

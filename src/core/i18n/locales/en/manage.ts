@@ -46,7 +46,7 @@ export const manage = {
   contactDetails: 'Contact details',
   club: {
     approvals: 'Approvals',
-    approvalsHint: 'Memberships, entries and reminders',
+    approvalsHint: 'Membership and entry requests',
     roster: 'Roster',
     rosterHint: 'Skaters and their parents’ numbers',
     contactHint: 'What families see in the directory',

@@ -4,7 +4,7 @@ import type { Translations } from '../translations';
 export const audit: Translations<typeof englishAudit> = {
   title: 'ಚಟುವಟಿಕೆ ದಾಖಲೆ',
   searchPlaceholder: 'ಅಧಿಕಾರಿ ಅಥವಾ ನಿರ್ವಾಹಕರು',
-  actorAndTime: '{{actorName}} ಅವರಿಂದ, {{time}}',
+  actorAndTime: '{{actorName}} · {{time}}',
   removedUser: 'ಅಳಿಸಿದ ಖಾತೆ',
   removedTarget: 'ಅಳಿಸಿದ ದಾಖಲೆ',
   empty: { title: 'ಇನ್ನೂ ಏನೂ ದಾಖಲಾಗಿಲ್ಲ', message: 'ಕ್ಲಬ್, ಜಿಲ್ಲೆ ಮತ್ತು ರಾಜ್ಯದ ನಿರ್ಧಾರಗಳು ಹಾಗೂ ಬದಲಾವಣೆಗಳು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತವೆ.' },
@@ -35,7 +35,7 @@ export const audit: Translations<typeof englishAudit> = {
     district_reactivated: 'ಜಿಲ್ಲೆ ಸಕ್ರಿಯಗೊಳಿಸಲಾಗಿದೆ',
     district_updated: 'ಜಿಲ್ಲೆಯ ವಿವರ ಬದಲಿಸಲಾಗಿದೆ',
     entry_check_in_undone: 'ಹಾಜರಾತಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ',
-    entry_checked_in: 'ಸ್ಕೇಟರ್ ಹಾಜರಾತಿ ದಾಖಲಿಸಲಾಗಿದೆ',
+    entry_checked_in: 'ಹಾಜರಾತಿ ದಾಖಲಾಗಿದೆ',
     entry_confirmed: 'ನೋಂದಣಿ ದೃಢಪಡಿಸಲಾಗಿದೆ',
     entry_rejected: 'ನೋಂದಣಿ ತಿರಸ್ಕರಿಸಲಾಗಿದೆ',
     event_cancelled: 'ಸ್ಪರ್ಧೆ ರದ್ದುಮಾಡಲಾಗಿದೆ',

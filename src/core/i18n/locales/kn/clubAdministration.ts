@@ -7,7 +7,7 @@ export const clubAdministration: Translations<typeof englishClubAdministration> 
   searchPlaceholder: 'ಕ್ಲಬ್ ಅಥವಾ ಜಿಲ್ಲೆ',
   register: 'ಕ್ಲಬ್ ನೋಂದಾಯಿಸಿ',
   applicant: 'ಅರ್ಜಿದಾರರು',
-  appliedOn: '{{date}} ರಂದು ಅರ್ಜಿ',
+  appliedOn: 'ಅರ್ಜಿ: {{date}}',
   memberCount_zero: 'ಸದಸ್ಯರಿಲ್ಲ',
   memberCount_one: '{{count}} ಸದಸ್ಯರು',
   memberCount_other: '{{count}} ಸದಸ್ಯರು',

@@ -144,7 +144,7 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
     maxAge: 'ಗರಿಷ್ಠ ವಯಸ್ಸು',
     noMaxAge: 'ಮಿತಿಯಿಲ್ಲ',
     gender: 'ಲಿಂಗ',
-    removeShown: 'ಎಲ್ಲಾ {{count}} ತೆಗೆಯಿರಿ',
+    removeShown: '{{count}} ತೆಗೆಯಿರಿ',
     removeTitle: '{{count}} ವಿಭಾಗಗಳನ್ನು ತೆಗೆಯಬೇಕೇ?',
     removeMessage: 'ಈ ಪಟ್ಟಿಯ ಎಲ್ಲಾ ವಿಭಾಗಗಳನ್ನು ಫಾರ್ಮ್‌ನಿಂದ ತೆಗೆಯಲಾಗುತ್ತದೆ.',
   },

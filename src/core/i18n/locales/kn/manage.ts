@@ -52,7 +52,7 @@ export const manage: Translations<typeof englishManage> = {
   contactDetails: 'ಸಂಪರ್ಕ ವಿವರಗಳು',
   club: {
     approvals: 'ಅನುಮೋದನೆಗಳು',
-    approvalsHint: 'ಸದಸ್ಯತ್ವ, ನೋಂದಣಿ ಮತ್ತು ಜ್ಞಾಪನೆಗಳು',
+    approvalsHint: 'ಸದಸ್ಯತ್ವ ಮತ್ತು ನೋಂದಣಿ ವಿನಂತಿಗಳು',
     roster: 'ಸದಸ್ಯರ ಪಟ್ಟಿ',
     rosterHint: 'ಸ್ಕೇಟರ್‌ಗಳು ಮತ್ತು ಪೋಷಕರ ಸಂಖ್ಯೆಗಳು',
     contactHint: 'ಡೈರೆಕ್ಟರಿಯಲ್ಲಿ ಕುಟುಂಬಗಳಿಗೆ ಕಾಣುವ ವಿವರ',

@@ -89,6 +89,16 @@ describe('entry queue', () => {
     expect(await listWaitingNames(fixture)).toEqual(['Dhruv Shetty']);
   });
 
+  it('names a selected skater whom the search hides', async () => {
+    await renderConsole(await createQueueFixture(), 'entries');
+    await press(/^Dhruv Shetty/, 'checkbox');
+    await press('Search');
+
+    await enterText('Skater or event', 'rao');
+
+    expect(await screen.findByText('Selected: Dhruv Shetty')).toBeOnTheScreen();
+  });
+
   it('approves only the entry whose details are open', async () => {
     const fixture = await createQueueFixture();
     await renderConsole(fixture, 'entries');

@@ -12,10 +12,10 @@ import { formatRejectionTitle, RejectionForm } from './RejectionForm';
 import type { DecisionQueue } from '../hooks/useDecisionQueue';
 import type { QueuedRequest } from '../selectionStore';
 
-type Props = { queue: DecisionQueue; hasRows: boolean };
+type Props = { queue: DecisionQueue; hasRows: boolean; hasSearch: boolean };
 
 /** Approves or rejects the selected requests of a queue. */
-export function DecisionBar({ queue, hasRows }: Props): ReactElement {
+export function DecisionBar({ queue, hasRows, hasSearch }: Props): ReactElement {
   const { t } = useTranslation();
   const requestsById = useStore(queue.selectionStore, (state) => state.requestsById);
   const approval = useMutation({
@@ -25,13 +25,22 @@ export function DecisionBar({ queue, hasRows }: Props): ReactElement {
   const closeSheet = (): void => setRequestsToReject(undefined);
   const count = requestsById.size;
 
+  const formatHint = (): string | undefined => {
+    const [firstRequest] = requestsById.values();
+    if (!firstRequest) return t('approvals.selectionHint');
+    // A search can hide selected rows.
+    if (hasSearch)
+      return t('approvals.selected', { count, name: firstRequest.skaterName, otherCount: count - 1 });
+    return undefined;
+  };
+
   return (
     <>
       {queue.failureReport && (
         <DecisionFailureAlert {...queue.failureReport} onDismiss={queue.clearFailureReport} />
       )}
       {(hasRows || count > 0) && (
-        <ActionBar hint={count === 0 ? t('approvals.selectionHint') : undefined}>
+        <ActionBar hint={formatHint()}>
           <DecisionButtons
             approveLabel={count === 0 ? t('approvals.approve') : t('approvals.approveSelected', { count })}
             disabled={count === 0}

@@ -111,7 +111,7 @@ export function EntryQueue({ clubId, search }: ClubListFilters): ReactElement {
           )
         }
       />
-      <DecisionBar queue={queue} hasRows={Boolean(query.data?.length)} />
+      <DecisionBar queue={queue} hasSearch={Boolean(search)} hasRows={Boolean(query.data?.length)} />
       {openEntry && (
         <RequestSheet
           queue={queue}

@@ -90,7 +90,7 @@ export function MembershipQueue({ clubId, search, requestCount, onOpenRoster }: 
           </EmptyListMessage>
         }
       />
-      <DecisionBar queue={queue} hasRows={Boolean(query.data?.length)} />
+      <DecisionBar queue={queue} hasSearch={Boolean(search)} hasRows={Boolean(query.data?.length)} />
       {openRequest && (
         <RequestSheet
           queue={queue}

@@ -21,15 +21,11 @@ type Props = {
 /** Counts the members who can enter the event and have not, and reminds them. */
 export function ReminderRow({ clubId, event, hasEventTitle }: Props): ReactElement {
   const { t } = useTranslation();
-  const { isOpen, label: closingLabel, color } = useRegistrationStatus(event);
-  const reminder = useReminderMutation({ clubId, eventId: event.id });
+  const { label: closingLabel, color } = useRegistrationStatus(event);
   const hasUnenteredMembers = event.unenteredCount > 0;
   const countLabel = hasUnenteredMembers
     ? t('approvals.reminders.unentered', { count: event.unenteredCount })
     : t('approvals.reminders.empty.title');
-  const buttonLabel = t(
-    event.isRemindedToday ? 'approvals.reminders.sentToday' : 'approvals.reminders.remind',
-  );
 
   return (
     <ListRow
@@ -37,20 +33,7 @@ export function ReminderRow({ clubId, event, hasEventTitle }: Props): ReactEleme
       title={hasEventTitle ? event.title : countLabel}
       subtitle={hasEventTitle ? countLabel : closingLabel}
       onPress={hasUnenteredMembers ? () => router.push(`/clubs/${clubId}/unentered/${event.id}`) : undefined}
-      action={
-        hasUnenteredMembers && (
-          <Button
-            variant="link"
-            isCompact
-            label={buttonLabel}
-            aria-label={`${buttonLabel}: ${event.title}`}
-            changesData
-            disabled={event.isRemindedToday || !isOpen}
-            isLoading={reminder.isPending}
-            onPress={() => reminder.mutate()}
-          />
-        )
-      }
+      action={hasUnenteredMembers && <ReminderAction clubId={clubId} event={event} />}
     >
       {hasEventTitle && (
         <Typography variant="small" color={color}>
@@ -58,5 +41,31 @@ export function ReminderRow({ clubId, event, hasEventTitle }: Props): ReactEleme
         </Typography>
       )}
     </ListRow>
+  );
+}
+
+function ReminderAction({ clubId, event }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { isOpen } = useRegistrationStatus(event);
+  const reminder = useReminderMutation({ clubId, eventId: event.id });
+
+  if (event.isRemindedToday) {
+    return (
+      <Typography variant="small" weight="semibold" color="success" align="right">
+        {t('approvals.reminders.sentToday')}
+      </Typography>
+    );
+  }
+  return (
+    <Button
+      variant="link"
+      isCompact
+      label={t('approvals.reminders.remind')}
+      aria-label={`${t('approvals.reminders.remind')}: ${event.title}`}
+      changesData
+      disabled={!isOpen}
+      isLoading={reminder.isPending}
+      onPress={() => reminder.mutate()}
+    />
   );
 }

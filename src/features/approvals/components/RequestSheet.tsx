@@ -28,7 +28,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Shows one request and decides it. The rejection form replaces the details, because iOS cannot swap two modals. */
+/** Shows one request and decides it. The rejection form replaces the details within the open sheet. */
 export function RequestSheet({
   queue,
   request,

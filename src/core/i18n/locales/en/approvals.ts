@@ -7,6 +7,8 @@ export const approvals = {
   deselectAll: 'Clear',
   selecting: 'Selecting…',
   selectionHint: 'Tick the skaters to approve or reject.',
+  selected_one: 'Selected: {{name}}',
+  selected_other: 'Selected: {{name}} and {{otherCount}} more',
   memberships: {
     tab: 'Membership',
     heading: 'Asking to join',
@@ -115,7 +117,7 @@ export const approvals = {
     sentTodayHint: 'Reminded today. You can send another tomorrow.',
     sent_one: 'Reminder sent for {{count}} skater',
     sent_other: 'Reminder sent for {{count}} skaters',
-    noEvents: { title: 'No open events', message: 'An event shows up here while it takes entries.' },
+    noEvents: { title: 'No open events', message: 'Events show up here once registration opens.' },
     empty: { title: 'No one to remind', message: 'No more of your members can enter this event.' },
   },
   contact: {

@@ -10,6 +10,8 @@ export const approvals: Translations<typeof englishApprovals> = {
   deselectAll: 'ಆಯ್ಕೆ ತೆಗೆಯಿರಿ',
   selecting: 'ಆರಿಸಲಾಗುತ್ತಿದೆ…',
   selectionHint: 'ಮೊದಲು ಸ್ಕೇಟರ್‌ಗಳನ್ನು ಆರಿಸಿ.',
+  selected_one: 'ಆಯ್ಕೆ: {{name}}',
+  selected_other: 'ಆಯ್ಕೆ: {{name}} ಮತ್ತು ಇನ್ನೂ {{otherCount}} ಮಂದಿ',
   memberships: {
     tab: 'ಸದಸ್ಯತ್ವ',
     heading: 'ಸೇರಲು ಕೇಳಿದವರು',
@@ -105,7 +107,7 @@ export const approvals: Translations<typeof englishApprovals> = {
     done: '{{name}} ಅವರನ್ನು ಕ್ಲಬ್‌ನಿಂದ ತೆಗೆದುಹಾಕಲಾಗಿದೆ',
   },
   reminders: {
-    heading: 'ಇನ್ನೂ ನೋಂದಾಯಿಸದವರು',
+    heading: 'ನೋಂದಾಯಿಸದವರು',
     summary: 'ಕೊನೆಯ ದಿನಕ್ಕೆ ಮೊದಲು ಸದಸ್ಯರಿಗೆ ನೆನಪಿಸಿ',
     unentered_one: '{{count}} ಅರ್ಹ ಸ್ಕೇಟರ್ ನೋಂದಾಯಿಸಿಲ್ಲ',
     unentered_other: '{{count}} ಅರ್ಹರು ನೋಂದಾಯಿಸಿಲ್ಲ',
@@ -113,7 +115,7 @@ export const approvals: Translations<typeof englishApprovals> = {
     remindCounted_one: '{{count}} ಸ್ಕೇಟರ್‌ಗೆ ನೆನಪಿಸಿ',
     remindCounted_other: '{{count}} ಸ್ಕೇಟರ್‌ಗಳಿಗೆ ನೆನಪಿಸಿ',
     hint: 'ಅವರ ಕುಟುಂಬಗಳಿಗೆ ಅಧಿಸೂಚನೆ ಹೋಗುತ್ತದೆ. ದಿನಕ್ಕೆ ಒಮ್ಮೆ ಕಳುಹಿಸಬಹುದು.',
-    sentToday: 'ಇಂದು ಕಳುಹಿಸಿದೆ',
+    sentToday: 'ಕಳುಹಿಸಿದೆ',
     sentTodayHint: 'ಇಂದು ನೆನಪಿಸಲಾಗಿದೆ. ನಾಳೆ ಮತ್ತೆ ಕಳುಹಿಸಬಹುದು.',
     sent_one: '{{count}} ಸ್ಕೇಟರ್‌ಗೆ ಜ್ಞಾಪನೆ ಕಳುಹಿಸಲಾಗಿದೆ',
     sent_other: '{{count}} ಸ್ಕೇಟರ್‌ಗಳಿಗೆ ಜ್ಞಾಪನೆ ಕಳುಹಿಸಲಾಗಿದೆ',

@@ -141,6 +141,16 @@ describe('check-in desk', () => {
     expect(impactAsync.mock.calls).toEqual([['light']]);
   });
 
+  it('leads from an unreadable code to the search', async () => {
+    await renderDesk();
+    await scanCode('upi://pay?pa=shop@bank');
+
+    await press('Search instead');
+
+    expect(await screen.findByRole('searchbox')).toBeOnTheScreen();
+    expect(screen.queryByText('Cannot read this code')).toBeNull();
+  });
+
   it('asks for the camera only when the official turns it on', async () => {
     const requestPermission = setCameraPermission('undetermined');
     await renderDesk();

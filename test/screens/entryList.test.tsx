@@ -116,6 +116,16 @@ it('shares the confirmed skaters as a start list', async () => {
   expect(html.match(/Ananya Rao|Esha Murthy/g)).toEqual(['Ananya Rao']);
 });
 
+it('offers no start list for a club without a confirmed entry', async () => {
+  await renderEntryList(await createTwoClubFixture());
+  await press('Filter: Club');
+  await press('Udupi Rollers', 'radio');
+
+  await press('Export');
+
+  expect(await screen.findByRole('button', { name: /Needs a confirmed entry/ })).toBeDisabled();
+});
+
 it('shows a club admin their own skaters, without the organizer’s actions', async () => {
   const { clubAdmin } = await createTwoClubFixture();
   await renderApp({ user: clubAdmin, path: '/manage' });

@@ -34,7 +34,11 @@ export function AgeCheckCard({ row, entry, list }: Props): ReactElement {
       <View style={styles.identity}>
         <View style={styles.photoRow}>
           <Avatar name={skaterName} photoUrl={entry?.thumbnailUrl} size={88} />
-          {row.chestNumber !== null && (
+          {row.chestNumber === null ? (
+            <Typography variant="small" color="secondaryText" align="right" style={styles.chestNumber}>
+              {t('entryList.noChestNumber')}
+            </Typography>
+          ) : (
             <View accessible style={styles.chestNumber}>
               <Typography variant="caption" color="secondaryText">
                 {t('checkIn.chestNumber')}

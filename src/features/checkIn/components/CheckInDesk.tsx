@@ -33,6 +33,10 @@ export function CheckInDesk({ list, totals, onRefresh }: Props): ReactElement {
     },
     [eventId],
   );
+  const openSearch = (): void => {
+    setSelection(undefined);
+    setTab('search');
+  };
 
   return (
     <>
@@ -44,15 +48,18 @@ export function CheckInDesk({ list, totals, onRefresh }: Props): ReactElement {
         onChange={setTab}
       />
       {tab === 'scan' ? (
-        <ScanTab
-          isPaused={selection !== undefined}
-          onScan={selectCode}
-          onOpenSearch={() => setTab('search')}
-        />
+        <ScanTab isPaused={selection !== undefined} onScan={selectCode} onOpenSearch={openSearch} />
       ) : (
         <EntrySearch entries={list.entries} onSelect={selectEntry} onRefresh={onRefresh} />
       )}
-      {selection && <ResultSheet pass={selection.pass} list={list} onClose={() => setSelection(undefined)} />}
+      {selection && (
+        <ResultSheet
+          pass={selection.pass}
+          list={list}
+          onOpenSearch={openSearch}
+          onClose={() => setSelection(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -22,10 +22,10 @@ import { useCheckInEntryQuery, useCheckInMutation } from '../hooks/checkInQuerie
 import type { Pass } from '../passCode';
 import { convertToListRow, type SavedList } from '../savedLists';
 
-type Props = { pass: Pass; list: SavedList; onClose: () => void };
+type Props = { pass: Pass; list: SavedList; onOpenSearch: () => void; onClose: () => void };
 
 /** Shows the entry's row of the saved list at once, and the server's entry when it arrives. */
-export function EntryResult({ pass, list, onClose }: Props): ReactElement {
+export function EntryResult({ pass, list, onOpenSearch, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const entryQuery = useCheckInEntryQuery(pass);
@@ -36,7 +36,9 @@ export function EntryResult({ pass, list, onClose }: Props): ReactElement {
   const row = entry ? convertToListRow(entry) : list.entries.find(({ id }) => id === pass.entryId);
   if (!row && (isOffline || hasErrorCode(error, 'not_found'))) {
     const message = t(isOffline ? 'checkIn.message.notSaved' : 'checkIn.message.notListed');
-    return <RefusalResult type="not_listed" message={message} onClose={onClose} />;
+    return (
+      <RefusalResult type="not_listed" message={message} onOpenSearch={onOpenSearch} onClose={onClose} />
+    );
   }
   if (!row) {
     return (

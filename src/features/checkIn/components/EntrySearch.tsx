@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -31,7 +32,7 @@ export function EntrySearch({ entries, onSelect, onRefresh }: Props): ReactEleme
 
   return (
     <>
-      <SearchField placeholder={t('checkIn.search.placeholder')} onChangeText={setText} />
+      <SearchField autoFocus placeholder={t('entryList.skaterSearchPlaceholder')} onChangeText={setText} />
       <FlashList
         // A new search starts at the first row.
         key={search}
@@ -55,9 +56,9 @@ export function EntrySearch({ entries, onSelect, onRefresh }: Props): ReactEleme
         contentContainerStyle={styles.content}
         ListEmptyComponent={
           <EmptyListMessage
-            icon={SearchX}
-            title={t(search ? 'common.noMatches.title' : 'checkIn.search.emptyTitle')}
-            message={search ? t('common.noMatches.message', { search }) : t('checkIn.search.emptyMessage')}
+            icon={search ? SearchX : Ticket}
+            title={t(search ? 'common.noMatches.title' : 'entryList.empty.title')}
+            message={search ? t('common.noMatches.message', { search }) : t('entryList.empty.message')}
           />
         }
       />

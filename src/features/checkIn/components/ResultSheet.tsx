@@ -13,31 +13,33 @@ type Props = {
   /** `null` for a scanned code that is not a pass. */
   pass: Pass | null;
   list: SavedList;
+  onOpenSearch: () => void;
   onClose: () => void;
 };
 
-export function ResultSheet({ pass, list, onClose }: Props): ReactElement {
+export function ResultSheet({ pass, list, ...actions }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <BottomSheet title={t('checkIn.result.title')} onClose={onClose}>
-      {!pass && (
-        <RefusalResult type="unreadable" message={t('checkIn.message.unreadable')} onClose={onClose} />
-      )}
+    <BottomSheet title={t('checkIn.result.title')} onClose={actions.onClose}>
+      {!pass && <RefusalResult type="unreadable" message={t('checkIn.message.unreadable')} {...actions} />}
       {pass &&
         (pass.eventId === list.event.id ? (
-          <EntryResult pass={pass} list={list} onClose={onClose} />
+          <EntryResult pass={pass} list={list} {...actions} />
         ) : (
-          <OtherEventResult eventId={pass.eventId} onClose={onClose} />
+          <OtherEventResult eventId={pass.eventId} {...actions} />
         ))}
     </BottomSheet>
   );
 }
 
-function OtherEventResult({ eventId, onClose }: { eventId: string; onClose: () => void }): ReactElement {
+function OtherEventResult({
+  eventId,
+  ...actions
+}: { eventId: string } & Pick<Props, 'onOpenSearch' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const eventTitle = useEventQuery(eventId).data?.title;
   const message = eventTitle
     ? t('checkIn.message.namedEvent', { eventTitle })
     : t('checkIn.message.otherEvent');
-  return <RefusalResult type="other_event" message={message} onClose={onClose} />;
+  return <RefusalResult type="other_event" message={message} {...actions} />;
 }

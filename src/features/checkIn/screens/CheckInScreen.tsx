@@ -34,7 +34,7 @@ export function CheckInScreen(): ReactElement {
           </EmptyListMessage>
         </ScrollContent>
       ) : (
-        <QueryContent query={listQuery} placeholder="summary">
+        <QueryContent query={listQuery} placeholder="detail">
           {(list) => (
             <CheckInDesk
               list={list}

@@ -47,7 +47,8 @@ export function EntryListContent(props: Props): ReactElement {
   const canAssignNumbers = summary.isOrganizer && !summary.hasChestNumbers && confirmedCount > 0;
   const summaryCard = <SummaryCard summary={summary} onPress={() => onOpenSheet('summary')} />;
 
-  const header = !search && (!isSummaryPinned || canAssignNumbers) && (
+  const hasNoMatches = hasFilters(filters) && query.data?.length === 0;
+  const header = !search && !hasNoMatches && (!isSummaryPinned || canAssignNumbers) && (
     <>
       {!isSummaryPinned && summaryCard}
       {canAssignNumbers && (
@@ -104,7 +105,7 @@ export function EntryListContent(props: Props): ReactElement {
         <>
           <SearchField
             placeholder={t(
-              summary.isOrganizer ? 'entryList.searchPlaceholder' : 'checkIn.search.placeholder',
+              summary.isOrganizer ? 'entryList.searchPlaceholder' : 'entryList.skaterSearchPlaceholder',
             )}
             onChangeText={onSearchTextChange}
           />

@@ -33,7 +33,11 @@ export function ExportSheet({ eventId, summary, filters, onClose }: Props): Reac
     meta: INLINE_ERROR,
   });
   const hasActiveEntriesOnly = !filters.status && summary.event.status !== 'cancelled';
-  const hasStarters = summary.countsByStatus.confirmed > 0;
+  const hasStarters = [
+    summary.countsByStatus.confirmed,
+    summary.categories.find(({ code }) => code === filters.categoryCode)?.confirmedCount,
+    summary.clubs.find(({ id }) => id === filters.clubId)?.confirmedCount,
+  ].every((confirmedCount) => confirmedCount !== 0);
 
   return (
     <BottomSheet title={t('entryList.exports.title')} onClose={onClose}>

@@ -8,6 +8,7 @@ import { Card } from '@/shared/components/Card';
 import { FigureRow } from '@/shared/components/FigureRow';
 import { ProportionBar } from '@/shared/components/ProportionBar';
 import { Typography } from '@/shared/components/Typography';
+import { useFontScale } from '@/shared/hooks/useFontScale';
 import { colorTokens, spacingScale } from '@/shared/theme';
 
 type Props = { summary: EntrySummary; onPress: () => void };
@@ -17,6 +18,7 @@ export function SummaryCard({
   onPress,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useFontScale();
   const {
     confirmed: confirmedCount,
     pending_club: undecidedCount,
@@ -34,13 +36,15 @@ export function SummaryCard({
   return (
     <Card onPress={onPress}>
       <View style={styles.heading}>
-        <Typography weight="semibold" numberOfLines={2} style={styles.title}>
+        <Typography weight="semibold" style={[styles.title, isLargeText && styles.fullWidthTitle]}>
           {event.title}
         </Typography>
-        <Typography variant="small" weight="semibold" color="accent">
-          {t('entryList.summary.title')}
-        </Typography>
-        <ChevronRight size={16} color={colorTokens.accent} />
+        <View style={styles.link}>
+          <Typography variant="small" weight="semibold" color="accent">
+            {t('entryList.summary.title')}
+          </Typography>
+          <ChevronRight size={16} color={colorTokens.accent} />
+        </View>
       </View>
       <FigureRow figures={figures} />
       <ProportionBar
@@ -55,6 +59,8 @@ export function SummaryCard({
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs },
-  title: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacingScale.md },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  fullWidthTitle: { flexBasis: '100%' },
+  link: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs },
 });

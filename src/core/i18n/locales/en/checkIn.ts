@@ -28,11 +28,6 @@ export const checkIn = {
       message: 'Close other apps that use it, or search by name or chest number.',
     },
   },
-  search: {
-    placeholder: 'Name or chest number',
-    emptyTitle: 'No entries yet',
-    emptyMessage: 'Skaters appear here once they enter this event.',
-  },
   result: {
     title: 'Entry check',
     checking: 'Checking…',

@@ -1,6 +1,7 @@
 export const entryList = {
   title: 'Entry list',
   searchPlaceholder: 'Name, club or chest number',
+  skaterSearchPlaceholder: 'Name or chest number',
   scanPass: 'Scan a pass',
   chestNumber: 'Chest number {{chestNumber}}',
   noChestNumber: 'No chest number',
@@ -77,7 +78,8 @@ export const entryList = {
   events: {
     title: 'Entry lists',
     summary: 'Your skaters in each event',
-    confirmedCount: '{{count}} confirmed',
+    confirmedCount_one: '{{count}} confirmed',
+    confirmedCount_other: '{{count}} confirmed',
     empty: {
       title: 'No entries yet',
       message: 'An event shows up here once a member of the club is entered in it.',

@@ -7,7 +7,7 @@ export const checkIn: Translations<typeof englishCheckIn> = {
   progress: '{{total}} ರಲ್ಲಿ {{checkedIn}} ಹಾಜರು',
   tabs: { scan: 'ಸ್ಕ್ಯಾನ್', search: 'ಹುಡುಕಿ' },
   action: 'ಹಾಜರಾತಿ ದಾಖಲಿಸಿ',
-  undo: 'ಹಾಜರಾತಿ ಅಳಿಸಿ',
+  undo: 'ಅಳಿಸಿ',
   nextSkater: 'ಮುಂದಿನವರು',
   scanAgain: 'ಮತ್ತೆ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ',
   chestNumber: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ',
@@ -30,11 +30,6 @@ export const checkIn: Translations<typeof englishCheckIn> = {
       title: 'ಕ್ಯಾಮೆರಾ ಆರಂಭವಾಗಲಿಲ್ಲ',
       message: 'ಕ್ಯಾಮೆರಾ ಬಳಸುವ ಬೇರೆ ಆ್ಯಪ್‌ಗಳನ್ನು ಮುಚ್ಚಿ, ಅಥವಾ ಹೆಸರು ಇಲ್ಲವೇ ಚೆಸ್ಟ್ ಸಂಖ್ಯೆಯಿಂದ ಹುಡುಕಿ.',
     },
-  },
-  search: {
-    placeholder: 'ಹೆಸರು ಅಥವಾ ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ',
-    emptyTitle: 'ಇನ್ನೂ ನೋಂದಣಿಗಳಿಲ್ಲ',
-    emptyMessage: 'ಈ ಸ್ಪರ್ಧೆಗೆ ನೋಂದಾಯಿಸಿದ ಸ್ಕೇಟರ್‌ಗಳು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತಾರೆ.',
   },
   result: {
     title: 'ನೋಂದಣಿ ಪರಿಶೀಲನೆ',

@@ -4,6 +4,7 @@ import type { Translations } from '../translations';
 export const entryList: Translations<typeof englishEntryList> = {
   title: 'ನೋಂದಣಿ ಪಟ್ಟಿ',
   searchPlaceholder: 'ಹೆಸರು, ಕ್ಲಬ್ ಅಥವಾ ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ',
+  skaterSearchPlaceholder: 'ಹೆಸರು ಅಥವಾ ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ',
   scanPass: 'ಪಾಸ್ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ',
   chestNumber: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ {{chestNumber}}',
   noChestNumber: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ ಇಲ್ಲ',
@@ -77,7 +78,8 @@ export const entryList: Translations<typeof englishEntryList> = {
   events: {
     title: 'ನೋಂದಣಿ ಪಟ್ಟಿಗಳು',
     summary: 'ಪ್ರತಿ ಸ್ಪರ್ಧೆಯಲ್ಲಿರುವ ನಿಮ್ಮ ಸ್ಕೇಟರ್‌ಗಳು',
-    confirmedCount: '{{count}} ದೃಢಪಟ್ಟಿವೆ',
+    confirmedCount_one: '{{count}} ದೃಢಪಟ್ಟಿದೆ',
+    confirmedCount_other: '{{count}} ದೃಢಪಟ್ಟಿವೆ',
     empty: {
       title: 'ಇನ್ನೂ ನೋಂದಣಿಗಳಿಲ್ಲ',
       message: 'ಕ್ಲಬ್‌ನ ಸದಸ್ಯರು ನೋಂದಾಯಿಸಿದಾಗ ಆ ಸ್ಪರ್ಧೆ ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತದೆ.',

@@ -1,5 +1,6 @@
+import NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { queryClient } from '@/core/api/queryClient';
 import { signOut } from '@/core/session/signOut';
@@ -46,6 +47,14 @@ it('announces the loss of the connection to a screen reader once', async () => {
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
     ['Changes are turned off until the connection is back.'],
   ]);
+});
+
+it('reads the network state again on a return to the foreground', async () => {
+  await renderApp();
+
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 describe('an unreachable server', () => {

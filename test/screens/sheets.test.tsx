@@ -54,6 +54,15 @@ it('shows and announces a toast in the open sheet’s window alone', async () =>
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Saved');
 });
 
+it('removes the toast of an earlier action when it opens', async () => {
+  await renderApp({ user: await server.call('createUser'), path: '/events' });
+  act(() => showToast('Saved'));
+
+  await press('Filter: Level');
+
+  expect(screen.queryByText('Saved', { includeHiddenElements: true })).toBeNull();
+});
+
 it('hides while another screen covers its own', async () => {
   await openFilterSheet();
 

@@ -8,6 +8,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { presentSheet, useSheetStore } from '../state/sheetStore';
+import { hideToast } from '../state/toastStore';
 import { borderRadii, colorTokens, MAX_FIXED_FONT_SCALE, MAX_FONT_SCALE, spacingScale } from '../theme';
 import { MaxFontScaleContext } from './FixedRegion';
 import { IconButton } from './IconButton';
@@ -34,6 +35,8 @@ export function BottomSheet({ title, onClose, isTall, children }: Props): ReactE
   const isVisible = useSheetStore((state) => state.sheetIds.includes(sheetId));
 
   useEffect(() => (isScreenFocused ? presentSheet(sheetId) : undefined), [isScreenFocused, sheetId]);
+  // The toast of an earlier action would cover this sheet's text.
+  useEffect(hideToast, []);
 
   // A tap outside a field is meant for the keyboard, and must not discard what was typed.
   const handleBackdropPress = (): void => {

@@ -37,11 +37,10 @@ describe('reminders', () => {
     expect(await server.call('listNotificationTypes', fixture.owner)).toEqual(['member_reminder']);
   });
 
-  it('lists the members who have not entered', async () => {
-    const { club, clubAdmin } = await server.call('createEntryFixture', {
-      skater: { fullName: 'Ananya Rao' },
-    });
-    await renderApp({ user: clubAdmin, path: `/clubs/${club.id}/unentered` });
+  it('leads from Manage to the members who have not entered', async () => {
+    const { clubAdmin } = await server.call('createEntryFixture', { skater: { fullName: 'Ananya Rao' } });
+    await renderApp({ user: clubAdmin, path: '/manage' });
+    await press(/^Yet to enter/);
 
     await press(/1 can enter and has not/);
 

@@ -53,6 +53,10 @@ function BulkRefundContent({ refunds, onClose }: { refunds: Refund[]; onClose: (
   return (
     <>
       <ScrollContent>
+        {mutation.error && <InlineAlert message={getErrorMessage(mutation.error)} />}
+        {(mutation.data === 'unconfirmed' || mutation.data === 'refused') && (
+          <InlineAlert message={t(`refunds.bulk.${mutation.data}`)} />
+        )}
         <RefundTotalCard refundCount={refunds.length} totalPaise={sumAmounts(refunds)} />
         <Typography color="secondaryText">{t('refunds.bulk.message')}</Typography>
       </ScrollContent>
@@ -61,10 +65,6 @@ function BulkRefundContent({ refunds, onClose }: { refunds: Refund[]; onClose: (
           <ProportionBar
             segments={[{ count: processedCount, color: 'accent' }, { count: remainingRefunds.length }]}
           />
-        )}
-        {mutation.error && <InlineAlert message={getErrorMessage(mutation.error)} />}
-        {(mutation.data === 'unconfirmed' || mutation.data === 'refused') && (
-          <InlineAlert message={t(`refunds.bulk.${mutation.data}`)} />
         )}
         <ButtonRow>
           <Button

@@ -8,7 +8,7 @@ import type { Skater, SkaterDetail } from '@/core/api/types';
 import { QueryContent } from '@/core/components/QueryContent';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { ContactGroup, ProfileHeader } from '@/features/directory';
-import { SkaterEntryHistory } from '@/features/entries';
+import { SkaterEntryHistory, useSkaterEntriesQuery } from '@/features/entries';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Avatar } from '@/shared/components/Avatar';
 import { Button } from '@/shared/components/Button';
@@ -35,8 +35,11 @@ export function SkaterProfileScreen(): ReactElement {
   const user = useCurrentUser();
   const detailQuery = useSkaterQuery(skaterId);
   const ownSkatersQuery = useOwnSkatersQuery();
+  const ownSkater = ownSkatersQuery.data?.find(({ id }) => id === skaterId);
+  // The history mounts after the skater has loaded, so its request starts here.
+  useSkaterEntriesQuery(skaterId, ownSkater !== undefined);
   // The detail is not kept on the phone, so the row of the cached list replaces it while offline.
-  const skater = detailQuery.data ?? ownSkatersQuery.data?.find(({ id }) => id === skaterId);
+  const skater = detailQuery.data ?? ownSkater;
   const isOwner = skater?.ownerUserId === user.id;
 
   return (

@@ -31,6 +31,10 @@ test('profile', async ({ page, server, logins, openApp, capture, t }) => {
   await capture('profile-long-name');
 });
 
+test('profile states', async ({ logins, captureStates }) => {
+  await captureStates('profile-skaters', { path: '/profile', user: logins.skater, apiPath: '/skaters' });
+});
+
 test('profile with ten skaters', async ({ server, openApp, capture }) => {
   const { owner, club } = await server.call('createMembershipFixture', {
     fullName: 'Annapoorneshwari Subrahmanyam',

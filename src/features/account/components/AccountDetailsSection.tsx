@@ -24,8 +24,7 @@ export function AccountDetailsSection({ user }: { user: User }): ReactElement {
       <ListGroup>
         <ListRow
           icon={UserRound}
-          title={t('account.name.label')}
-          subtitle={user.name}
+          title={t('account.name.title')}
           changesData
           onPress={() => router.push('/settings/name')}
         />

@@ -1,7 +1,7 @@
 export const account = {
   details: 'Account',
   preferences: 'Preferences',
-  name: { label: 'Name', title: 'Change your name', hint: 'Your club and the association see this name.' },
+  name: { title: 'Change your name', hint: 'Your club and the association see this name.' },
   phone: {
     label: 'Mobile number',
     add: 'Add a mobile number',

@@ -4,7 +4,7 @@ import type { Translations } from '../translations';
 export const account: Translations<typeof englishAccount> = {
   details: 'ಖಾತೆ',
   preferences: 'ಆದ್ಯತೆಗಳು',
-  name: { label: 'ಹೆಸರು', title: 'ಹೆಸರು ಬದಲಿಸಿ', hint: 'ನಿಮ್ಮ ಕ್ಲಬ್ ಮತ್ತು ಸಂಸ್ಥೆಗೆ ಈ ಹೆಸರು ಕಾಣುತ್ತದೆ.' },
+  name: { title: 'ಹೆಸರು ಬದಲಿಸಿ', hint: 'ನಿಮ್ಮ ಕ್ಲಬ್ ಮತ್ತು ಸಂಸ್ಥೆಗೆ ಈ ಹೆಸರು ಕಾಣುತ್ತದೆ.' },
   phone: {
     label: 'ಮೊಬೈಲ್ ಸಂಖ್ಯೆ',
     add: 'ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಸೇರಿಸಿ',

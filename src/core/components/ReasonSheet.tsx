@@ -1,3 +1,4 @@
+import { useStore } from '@tanstack/react-form';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -49,10 +50,11 @@ export function ReasonForm<Result>(props: FormProps<Result>): ReactElement {
     },
   });
   const form = useAppForm({ ...FORM_OPTIONS, defaultValues: { reason: '' }, onSubmit });
+  const hasError = useStore(form.store, (state) => !state.isFieldsValid);
 
   return (
     <>
-      <ScrollContent>
+      <ScrollContent isPinnedToEnd={hasError}>
         <Typography color="secondaryText">{message}</Typography>
         {children}
         <form.AppField name="reason" validators={{ onDynamic: validateReason }}>

@@ -60,7 +60,7 @@ export function BottomSheet({ title, onClose, isTall, children }: Props): ReactE
           aria-hidden
           tabIndex={-1}
           onPress={handleBackdropPress}
-          style={[!isTall && styles.expanded, { minHeight: insets.top + spacingScale.xxl }]}
+          style={[styles.backdrop, !isTall && styles.expanded, { minHeight: insets.top + spacingScale.xxl }]}
         />
         <View
           onAccessibilityEscape={onClose}
@@ -89,6 +89,7 @@ export function BottomSheet({ title, onClose, isTall, children }: Props): ReactE
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, backgroundColor: colorTokens.backdrop },
+  backdrop: { outlineWidth: 0, outlineStyle: 'solid' },
   expanded: { flex: 1 },
   sheet: {
     flexShrink: 1,

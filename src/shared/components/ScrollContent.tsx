@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacingScale } from '../theme';
@@ -8,12 +8,22 @@ import { spacingScale } from '../theme';
 // Keeps a focused input and its error clear of the action bar above the keyboard.
 const FOCUSED_INPUT_OFFSET = 132;
 
-type Props = { onRefresh?: () => Promise<unknown>; style?: StyleProp<ViewStyle>; children: ReactNode };
+type Props = {
+  onRefresh?: () => Promise<unknown>;
+  /** Scrolls to the end whenever the content's height changes. */
+  isPinnedToEnd?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
 
 /** The scrolling body of a screen, with the standard margins and gaps. */
-export function ScrollContent({ onRefresh, style, children }: Props): ReactElement {
+export function ScrollContent({ onRefresh, isPinnedToEnd, style, children }: Props): ReactElement {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      onContentSizeChange={() => isPinnedToEnd && scrollViewRef.current?.scrollToEnd()}
       bottomOffset={FOCUSED_INPUT_OFFSET}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}

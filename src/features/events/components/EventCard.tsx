@@ -50,8 +50,8 @@ export function EventCard({ event, onPress }: Props): ReactElement {
         {event.disciplines.map((discipline) => (
           <StatusChip key={discipline} label={t(`common.discipline.${discipline}`)} />
         ))}
+        <AgeGroupChips ageGroups={event.ageGroups} />
       </ChipRow>
-      {event.ageGroups.length > 0 && <AgeGroupChips ageGroups={event.ageGroups} />}
       <View style={styles.footer}>
         <IconText icon={Clock} weight="semibold" color={registration.color} text={registration.label} />
         <Typography variant="small" weight="semibold">

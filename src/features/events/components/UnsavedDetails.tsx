@@ -6,6 +6,7 @@ import type { EventSummary } from '@/core/api/types';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/SectionHeading';
+import { ChipRow } from '@/shared/components/StatusChip';
 
 import { AgeGroupChips } from './AgeGroupChips';
 
@@ -15,7 +16,9 @@ export function UnsavedDetails({ event }: { event: EventSummary }): ReactElement
 
   return (
     <Section title={t('events.detail.categories')}>
-      <AgeGroupChips ageGroups={event.ageGroups} />
+      <ChipRow>
+        <AgeGroupChips ageGroups={event.ageGroups} />
+      </ChipRow>
       <ListGroup>
         <ListRow
           icon={CloudOff}

@@ -25,7 +25,7 @@ async function readPickedFile(name: string, blob: Blob, maxByteCount: number): P
 }
 
 export const browserFileService: FileService = {
-  pickImage: async ({ maxEdgePixels, maxByteCount }) => {
+  pickCompressedImage: async ({ maxEdgePixels, maxByteCount }) => {
     const file = await chooseFile('image/*');
     return file
       ? readPickedFile(file.name, await convertToJpeg(file, maxEdgePixels), maxByteCount)

@@ -112,7 +112,7 @@ describe('composing', () => {
 
   it('gives a photographed page a name that no other attachment has', async () => {
     const { services } = await renderComposer(await server.call('createStateAdmin'));
-    services.fileService.pickImage.mockResolvedValue(buildPickResult('page.png', ONE_PIXEL_PNG));
+    services.fileService.pickCompressedImage.mockResolvedValue(buildPickResult('page.png', ONE_PIXEL_PNG));
     for (const name of ['Page 1', 'Page 2']) {
       await photographPage();
       await screen.findByRole('button', { name: `Remove ${name}` });
@@ -148,7 +148,7 @@ describe('composing', () => {
     [buildPickResult('page.jpg', new Uint8Array(8)), 'Use a PDF, JPEG or PNG file'],
   ])('explains why a photographed page was not attached (%#)', async (pickResult, expectedMessage) => {
     const { services } = await renderComposer(await server.call('createStateAdmin'));
-    services.fileService.pickImage.mockResolvedValue(pickResult);
+    services.fileService.pickCompressedImage.mockResolvedValue(pickResult);
 
     await photographPage();
 

@@ -33,7 +33,7 @@ describe('adding a skater', () => {
   }
 
   async function pickPhoto(phone, result) {
-    phone.services.fileService.pickImage.mockResolvedValue(result);
+    phone.services.fileService.pickCompressedImage.mockResolvedValue(result);
     await press('Camera');
     await screen.findByRole('button', {
       name: result.status === 'picked' ? 'Remove photo' : 'Open settings',
@@ -109,7 +109,7 @@ describe('adding a skater', () => {
 
     await saveSkater();
 
-    expect(phone.services.fileService.pickImage).toHaveBeenCalledWith(
+    expect(phone.services.fileService.pickCompressedImage).toHaveBeenCalledWith(
       expect.objectContaining({ source: 'camera', maxByteCount: 512_000 }),
     );
     expect((await getAddedSkater(owner)).thumbnailUrl).not.toBeNull();

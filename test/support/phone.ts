@@ -35,7 +35,7 @@ export function createPhone() {
     pushGateway: createFakePushGateway(server.url),
     crashReporter: { recordError: jest.fn((error) => console.error(error)) },
     fileService: {
-      pickImage: jest.fn(),
+      pickCompressedImage: jest.fn(),
       pickPdf: jest.fn(),
       sharePdf: jest.fn(async () => {}),
       shareCsv: jest.fn(async () => {}),

@@ -12,7 +12,7 @@ const EXPORT_DIRECTORY_NAME = 'Exports';
 // The subdirectories of the cache directory that this module and the libraries above write to.
 const TEMPORARY_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'ImagePicker', 'ImageManipulator', 'Print'];
 
-async function pickImage(options: ImageOptions): Promise<PickResult> {
+async function pickCompressedImage(options: ImageOptions): Promise<PickResult> {
   // The system's photo picker needs no permission; the camera does.
   if (options.source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
     return { status: 'permission_denied' };
@@ -48,7 +48,7 @@ async function readPickedFile(file: File): Promise<PickResult> {
 }
 
 export const phoneFileService: FileService = {
-  pickImage,
+  pickCompressedImage,
   pickPdf: async ({ maxByteCount }) => {
     const { result: file } = await File.pickFileAsync({ mimeTypes: 'application/pdf' });
     if (!file) return { status: 'cancelled' };

@@ -29,7 +29,7 @@ export type ImageOptions = {
 
 export type FileService = {
   /** Returns a JPEG that is resized and compressed to within the limits of `options`. */
-  pickImage: (options: ImageOptions) => Promise<PickResult>;
+  pickCompressedImage: (options: ImageOptions) => Promise<PickResult>;
   pickPdf: (options: { maxByteCount: number }) => Promise<PickResult>;
   /**
    * Prints `html` to an A4 PDF and opens the share sheet. `fileName` includes the extension. iOS ignores the

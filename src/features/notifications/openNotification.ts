@@ -20,7 +20,7 @@ export async function openNotification({
   read,
 }: PushPayload & { read?: boolean }): Promise<void> {
   // Offline, the notification stays unread and its target still opens from the cache.
-  if (!read) markNotificationRead(id).catch(() => undefined);
+  if (!read) saveReadState(id).catch(() => undefined);
 
   const target = getNotificationTarget(targetType);
   if (target && (!target.isAllowed || (await checkAccess(target.isAllowed)))) {
@@ -32,7 +32,7 @@ export async function openNotification({
   }
 }
 
-async function markNotificationRead(notificationId: string): Promise<void> {
+async function saveReadState(notificationId: string): Promise<void> {
   await callApi((apiClient) =>
     apiClient.POST('/notifications/{notificationId}/read', { params: { path: { notificationId } } }),
   );

@@ -35,7 +35,7 @@ export function SectionHeading({ title, action }: Props): ReactElement {
 }
 
 /** A heading with its content, for use inside `ScrollContent`. */
-export function Section({ children, ...headingProps }: Props & { children: ReactNode }): ReactElement {
+export function TitledSection({ children, ...headingProps }: Props & { children: ReactNode }): ReactElement {
   return (
     <View style={styles.section}>
       <SectionHeading {...headingProps} />

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfigQuery } from '@/core/api/referenceQueries';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { SupportRow } from './SupportRow';
 
@@ -17,7 +17,7 @@ export function AboutSection(): ReactElement {
   const { data: config } = useConfigQuery();
 
   return (
-    <Section title={t('account.about.title')}>
+    <TitledSection title={t('account.about.title')}>
       <ListGroup>
         {config && <SupportRow title={t('account.about.support')} supportContact={config.supportContact} />}
         <ListRow icon={Shield} title={t('auth.privacyNotice')} onPress={() => router.push('/privacy')} />
@@ -27,6 +27,6 @@ export function AboutSection(): ReactElement {
           subtitle={config?.associationName}
         />
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }

@@ -9,7 +9,7 @@ import { useConfigQuery } from '@/core/api/referenceQueries';
 import type { User } from '@/core/api/types';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { formatContact } from '@/shared/formatting/text';
 
 import { AddRoleRow } from './AddRoleRow';
@@ -20,7 +20,7 @@ export function AccountDetailsSection({ user }: { user: User }): ReactElement {
   const isSmsEnabled = useConfigQuery().data?.isSmsEnabled;
 
   return (
-    <Section title={t('account.details')}>
+    <TitledSection title={t('account.details')}>
       <ListGroup>
         <ListRow
           icon={UserRound}
@@ -34,7 +34,7 @@ export function AccountDetailsSection({ user }: { user: User }): ReactElement {
           <AddRoleRow key={role} role={role} currentRoles={user.roles} />
         ))}
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }
 

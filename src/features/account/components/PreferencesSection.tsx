@@ -10,7 +10,7 @@ import { getAppLanguage, LANGUAGE_OPTIONS, changeAppLanguage } from '@/core/i18n
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { OptionSheet } from '@/shared/components/OptionSheet';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { updateAccount } from '../updateAccount';
 
@@ -26,7 +26,7 @@ export function PreferencesSection(): ReactElement {
   const languageMutation = useMutation({ mutationFn: changeLanguage });
 
   return (
-    <Section title={t('account.preferences')}>
+    <TitledSection title={t('account.preferences')}>
       <ListGroup>
         <ListRow
           icon={Languages}
@@ -51,6 +51,6 @@ export function PreferencesSection(): ReactElement {
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </Section>
+    </TitledSection>
   );
 }

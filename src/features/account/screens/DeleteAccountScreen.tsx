@@ -19,7 +19,7 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { Typography } from '@/shared/components/Typography';
 import { openTab } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
@@ -62,7 +62,7 @@ export function DeleteAccountScreen(): ReactElement {
             />
           ))}
         </ListGroup>
-        <Section title={t('account.deletion.copies.title')}>
+        <TitledSection title={t('account.deletion.copies.title')}>
           <ListGroup>
             <ListRow
               icon={Download}
@@ -76,7 +76,7 @@ export function DeleteAccountScreen(): ReactElement {
               />
             )}
           </ListGroup>
-        </Section>
+        </TitledSection>
       </ScrollContent>
       <ActionBar>
         <Button

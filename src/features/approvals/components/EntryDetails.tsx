@@ -5,7 +5,7 @@ import type { PendingEntry } from '@/core/api/types';
 import { formatAgeGroup, getCategoryName } from '@/core/formatting/categories';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { joinDetails } from '@/shared/formatting/text';
 
 export function EntryDetails({ entry }: { entry: PendingEntry }): ReactElement {
@@ -16,7 +16,7 @@ export function EntryDetails({ entry }: { entry: PendingEntry }): ReactElement {
   ]);
 
   return (
-    <Section title={entry.eventTitle} action={{ label: summary }}>
+    <TitledSection title={entry.eventTitle} action={{ label: summary }}>
       <ListGroup>
         {entry.categories.map((category) => (
           <ListRow
@@ -29,6 +29,6 @@ export function EntryDetails({ entry }: { entry: PendingEntry }): ReactElement {
           />
         ))}
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }

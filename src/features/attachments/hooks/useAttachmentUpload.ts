@@ -25,7 +25,11 @@ type AttachmentUpload = {
 function pickFile(source: FileSource): Promise<PickResult> {
   const { fileService } = getServices();
   if (source === 'pdf') return fileService.pickPdf({ maxByteCount: MAX_BYTE_COUNT });
-  return fileService.pickImage({ source, maxEdgePixels: MAX_PAGE_EDGE_PIXELS, maxByteCount: MAX_BYTE_COUNT });
+  return fileService.pickCompressedImage({
+    source,
+    maxEdgePixels: MAX_PAGE_EDGE_PIXELS,
+    maxByteCount: MAX_BYTE_COUNT,
+  });
 }
 
 function uploadFile({ name, bytes }: PickedFile): Promise<Attachment> {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Circular } from '@/core/api/types';
 import { AttachmentList } from '@/features/attachments';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 import { Typography } from '@/shared/components/Typography';
 import { formatDateTime } from '@/shared/formatting/dates';
@@ -48,9 +48,9 @@ export function CircularArticle({ circular, audienceLabel, refetchAttachments }:
       </View>
       <CircularBody body={body} />
       {attachments.length > 0 && (
-        <Section title={t('circulars.attachments')}>
+        <TitledSection title={t('circulars.attachments')}>
           <AttachmentList attachments={attachments} refetchAttachments={refetchAttachments} />
-        </Section>
+        </TitledSection>
       )}
     </>
   );

@@ -7,7 +7,7 @@ import { QuerySectionContent } from '@/core/components/QueryContent';
 import { IconTile } from '@/shared/components/IconTile';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { CircularRow } from './CircularRow';
 import { useCircularListQuery } from '../hooks/circularQueries';
@@ -18,7 +18,7 @@ export function LatestCircularSection(): ReactElement {
   const query = useCircularListQuery({});
 
   return (
-    <Section
+    <TitledSection
       title={t('circulars.latest')}
       action={{ label: t('common.seeAll'), onPress: () => router.push('/circulars') }}
     >
@@ -37,6 +37,6 @@ export function LatestCircularSection(): ReactElement {
           </ListGroup>
         )}
       </QuerySectionContent>
-    </Section>
+    </TitledSection>
   );
 }

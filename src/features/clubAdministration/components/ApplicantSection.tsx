@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ClubDetail } from '@/core/api/types';
 import { ContactGroup } from '@/features/directory';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
 
 export function ApplicantSection({ club: { applicant, createdAt } }: { club: ClubDetail }): ReactElement {
@@ -12,7 +12,7 @@ export function ApplicantSection({ club: { applicant, createdAt } }: { club: Clu
   const isEmail = contact?.includes('@');
 
   return (
-    <Section title={t('clubAdministration.applicant')}>
+    <TitledSection title={t('clubAdministration.applicant')}>
       <ContactGroup
         names={[applicant?.name ?? t('common.unavailable')]}
         roleLabel={t('clubAdministration.appliedOn', {
@@ -21,6 +21,6 @@ export function ApplicantSection({ club: { applicant, createdAt } }: { club: Clu
         phone={isEmail ? null : contact}
         email={isEmail ? contact : null}
       />
-    </Section>
+    </TitledSection>
   );
 }

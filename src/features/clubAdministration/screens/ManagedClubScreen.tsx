@@ -9,7 +9,7 @@ import { ContactGroup, useClubQuery } from '@/features/directory';
 import { useRoleHoldersQuery } from '@/features/people';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { ApplicantSection } from '../components/ApplicantSection';
 import { ClubActionBar } from '../components/ClubActionBar';
@@ -40,9 +40,9 @@ export function ManagedClubScreen(): ReactElement {
               {club.status === 'pending' || club.status === 'rejected' ? (
                 <>
                   <ApplicantSection club={club} />
-                  <Section title={t('manage.contactDetails')}>
+                  <TitledSection title={t('manage.contactDetails')}>
                     <ContactGroup phone={club.contactPhone} email={club.contactEmail} />
-                  </Section>
+                  </TitledSection>
                 </>
               ) : (
                 <ClubManagementSections

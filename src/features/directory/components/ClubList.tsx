@@ -9,7 +9,7 @@ import { useOwnSkatersQuery } from '@/features/skaters';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { Typography } from '@/shared/components/Typography';
 import { formatDistrictName, getShortName } from '@/shared/formatting/text';
 
@@ -64,7 +64,7 @@ function ApplicationsSection({ applications }: { applications: Club[] }): ReactE
   const { t } = useTranslation();
 
   return (
-    <Section title={t('directory.yourApplications')}>
+    <TitledSection title={t('directory.yourApplications')}>
       <ListGroup>
         {applications.map((club) => (
           <ListRow
@@ -76,6 +76,6 @@ function ApplicationsSection({ applications }: { applications: Club[] }): ReactE
           />
         ))}
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }

@@ -8,7 +8,7 @@ import { EndMembershipButton, hasActiveMembership, MembershipStatusChip } from '
 import { Avatar } from '@/shared/components/Avatar';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { ChipRow } from '@/shared/components/StatusChip';
 import { spacingScale } from '@/shared/theme';
 
@@ -21,7 +21,7 @@ export function OwnMembersSection({ clubId, ownSkaters }: Props): ReactElement |
   if (members.length === 0) return null;
 
   return (
-    <Section title={t('directory.club.yourSkaters')}>
+    <TitledSection title={t('directory.club.yourSkaters')}>
       <ListGroup>
         {members.map((skater) => (
           <ListRow
@@ -41,7 +41,7 @@ export function OwnMembersSection({ clubId, ownSkaters }: Props): ReactElement |
           </ListRow>
         ))}
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }
 

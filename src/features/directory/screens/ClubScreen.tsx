@@ -13,7 +13,7 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { Typography } from '@/shared/components/Typography';
 import { formatDistrictName, joinDetails } from '@/shared/formatting/text';
 
@@ -83,7 +83,7 @@ function ClubContactSection({ club }: { club: Club }): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Section title={t('directory.contact.title')}>
+    <TitledSection title={t('directory.contact.title')}>
       <ContactGroup
         names={club.adminNames}
         roleLabel={t('common.role.club_admin')}
@@ -101,6 +101,6 @@ function ClubContactSection({ club }: { club: Club }): ReactElement {
           onPress={() => router.push(`/districts/${club.districtId}`)}
         />
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }

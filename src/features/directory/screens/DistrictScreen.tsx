@@ -11,7 +11,7 @@ import { IconTile } from '@/shared/components/IconTile';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Screen } from '@/shared/components/Screen';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { formatDistrictName } from '@/shared/formatting/text';
 
 import { ClubRow } from '../components/ClubRow';
@@ -38,7 +38,7 @@ export function DistrictScreen(): ReactElement {
             getSectionKey={() => t('directory.clubs')}
             renderItem={renderClub}
             emptyMessage={
-              <Section title={t('directory.clubs')}>
+              <TitledSection title={t('directory.clubs')}>
                 <ListGroup>
                   <ListRow
                     changesData
@@ -48,7 +48,7 @@ export function DistrictScreen(): ReactElement {
                     onPress={() => router.push(`/clubs/new?districtId=${districtId}`)}
                   />
                 </ListGroup>
-              </Section>
+              </TitledSection>
             }
           />
         )}
@@ -68,14 +68,14 @@ function DistrictSummary({ district }: { district: District }): ReactElement {
         subtitle={t('directory.clubCount', { count: district.clubCount })}
         color="violet"
       />
-      <Section title={t('directory.contact.title')}>
+      <TitledSection title={t('directory.contact.title')}>
         <ContactGroup
           names={district.officialNames}
           roleLabel={t('common.role.district_official')}
           phone={district.contactPhone}
           email={district.contactEmail}
         />
-      </Section>
+      </TitledSection>
     </>
   );
 }

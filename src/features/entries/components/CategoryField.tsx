@@ -7,7 +7,7 @@ import { useFieldContext } from '@/core/forms/formContexts';
 import { FormField } from '@/core/forms/FormField';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { SelectionMark } from '@/shared/components/SelectionMark';
 
 type Props = { categories: Category[]; limit: number | null };
@@ -29,7 +29,7 @@ export function CategoryField({ categories, limit }: Props): ReactElement {
     : t('entries.form.chosenCount', { count });
 
   return (
-    <Section title={t('entries.form.categories')} action={{ label: countLabel }}>
+    <TitledSection title={t('entries.form.categories')} action={{ label: countLabel }}>
       <FormField>
         <ListGroup>
           {categories.map((category) => {
@@ -46,7 +46,7 @@ export function CategoryField({ categories, limit }: Props): ReactElement {
           })}
         </ListGroup>
       </FormField>
-    </Section>
+    </TitledSection>
   );
 }
 

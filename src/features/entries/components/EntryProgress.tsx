@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 import type { EntryDetail } from '@/core/api/types';
 import { ENTRY_STATUS_APPEARANCES } from '@/core/components/EntryStatusChip';
 import { Card } from '@/shared/components/Card';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { type ColorToken, spacingScale } from '@/shared/theme';
 
 import { buildProgressSteps, type ProgressStep } from '../progressSteps';
@@ -29,13 +29,13 @@ const STEP_APPEARANCES: Record<ProgressStep['type'], { icon: LucideIcon; color?:
 export function EntryProgress({ entry }: { entry: EntryDetail }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Section title={t('entries.progress.title')}>
+    <TitledSection title={t('entries.progress.title')}>
       <Card style={styles.card}>
         {buildProgressSteps(entry).map(({ type, ...step }, index) => (
           <StepRow key={index} {...STEP_APPEARANCES[type]} {...step} />
         ))}
       </Card>
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -9,7 +9,7 @@ import { useOwnSkatersQuery } from '@/features/skaters';
 import { Avatar } from '@/shared/components/Avatar';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { getShortName } from '@/shared/formatting/text';
 
 import { getSkaterName, sortUpcomingEntries } from '../entryState';
@@ -28,7 +28,7 @@ export function HomeEntriesSection(): ReactElement | null {
   if (skaters?.length === 0) return null;
 
   return (
-    <Section
+    <TitledSection
       title={t('entries.homeTitle')}
       action={{ label: t('common.seeAll'), onPress: () => router.navigate('/entries') }}
     >
@@ -59,6 +59,6 @@ export function HomeEntriesSection(): ReactElement | null {
           )
         }
       </QuerySectionContent>
-    </Section>
+    </TitledSection>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QuerySectionContent } from '@/core/components/QueryContent';
 import { useOwnSkatersQuery } from '@/features/skaters';
 import { ListGroup } from '@/shared/components/ListGroup';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { EntryHistoryRow } from './EntryHistoryRow';
 import { NextPageButton } from './NextPageButton';
@@ -19,7 +19,7 @@ export function SkaterEntryHistory({ skaterId }: { skaterId: string }): ReactEle
   const entriesQuery = useSkaterEntriesQuery(skaterId, isOwnSkater);
 
   return (
-    <Section title={t('entries.historyTitle')}>
+    <TitledSection title={t('entries.historyTitle')}>
       <QuerySectionContent query={entriesQuery} placeholder="rows">
         {(entries) =>
           entries.length === 0 ? (
@@ -34,6 +34,6 @@ export function SkaterEntryHistory({ skaterId }: { skaterId: string }): ReactEle
         }
       </QuerySectionContent>
       <NextPageButton query={entriesQuery} />
-    </Section>
+    </TitledSection>
   );
 }

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Eligibility, Event } from '@/core/api/types';
 import { Avatar } from '@/shared/components/Avatar';
 import { IconText } from '@/shared/components/IconText';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { Touchable } from '@/shared/components/Touchable';
 import { Typography } from '@/shared/components/Typography';
 import { abbreviateLongWords, getShortName } from '@/shared/formatting/text';
@@ -32,7 +32,7 @@ export function SkaterPicker({ event, skaters, selectedSkaterId, onSelect }: Pro
   const align = isTiled ? 'center' : undefined;
 
   return (
-    <Section title={t('entries.form.who')}>
+    <TitledSection title={t('entries.form.who')}>
       <View role="radiogroup" aria-label={t('entries.form.who')} style={styles.cards}>
         {skaters.map((skater) => (
           <Touchable
@@ -69,7 +69,7 @@ export function SkaterPicker({ event, skaters, selectedSkaterId, onSelect }: Pro
         ))}
       </View>
       <IconText icon={Info} text={t('events.detail.ageRule', { year: event.startDate.slice(0, 4) })} />
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -7,7 +7,7 @@ import { BottomSheet } from '@/shared/components/BottomSheet';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { Typography } from '@/shared/components/Typography';
 import { formatCount, formatRupees } from '@/shared/formatting/numbers';
 
@@ -55,7 +55,7 @@ export function SummarySheet({ summary, onFilter, onClose }: Props): ReactElemen
           ))}
         </ListGroup>
         {amounts.some(([, amountPaise]) => amountPaise > 0) && (
-          <Section title={t('entryList.summary.fees')}>
+          <TitledSection title={t('entryList.summary.fees')}>
             <ListGroup>
               {amounts.map(([name, amountPaise]) => (
                 <ListRow
@@ -65,10 +65,10 @@ export function SummarySheet({ summary, onFilter, onClose }: Props): ReactElemen
                 />
               ))}
             </ListGroup>
-          </Section>
+          </TitledSection>
         )}
         {summary.isOrganizer && undecidedClubs.length > 0 && (
-          <Section title={t('entryList.summary.undecidedClubs')}>
+          <TitledSection title={t('entryList.summary.undecidedClubs')}>
             <ListGroup>
               {undecidedClubs.map((club) => (
                 <ListRow
@@ -79,15 +79,15 @@ export function SummarySheet({ summary, onFilter, onClose }: Props): ReactElemen
                 />
               ))}
             </ListGroup>
-          </Section>
+          </TitledSection>
         )}
         {summary.event.status !== 'cancelled' && categories.length > 0 && (
-          <Section title={t('entryList.summary.categories')}>
+          <TitledSection title={t('entryList.summary.categories')}>
             <CategoryChart
               categories={categories}
               onSelect={(categoryCode) => showEntries({ categoryCode })}
             />
-          </Section>
+          </TitledSection>
         )}
       </ScrollContent>
     </BottomSheet>

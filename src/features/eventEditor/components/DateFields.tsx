@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { withForm } from '@/core/forms/useAppForm';
 import { validateRequired } from '@/core/forms/validators';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { adjustEndDate, EMPTY_EVENT_VALUES } from '../eventFormValues';
 
@@ -17,7 +17,7 @@ export const DateFields = withForm({
       form.setFieldValue('endDate', adjustEndDate({ ...form.state.values, startDate }, value));
 
     return (
-      <Section title={t('eventEditor.form.dates')}>
+      <TitledSection title={t('eventEditor.form.dates')}>
         <form.AppField
           name="startDate"
           validators={{ onDynamic: validateRequired }}
@@ -44,7 +44,7 @@ export const DateFields = withForm({
             />
           )}
         </form.AppField>
-      </Section>
+      </TitledSection>
     );
   },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfigQuery } from '@/core/api/referenceQueries';
 import { createIntegerValidator } from '@/core/forms/integerFields';
 import { withForm } from '@/core/forms/useAppForm';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { MAX_CATEGORY_COUNT } from '../categories';
 import { EMPTY_EVENT_VALUES } from '../eventFormValues';
@@ -19,7 +19,7 @@ export const EntryRuleFields = withForm({
     const isPaymentDisabled = useConfigQuery().data?.isPaymentEnabled === false;
 
     return (
-      <Section title={t('eventEditor.manage.entries')}>
+      <TitledSection title={t('eventEditor.manage.entries')}>
         <form.AppField name="feeInr" validators={{ onDynamic: validateFee }}>
           {(field) => (
             <field.FormTextInput
@@ -41,7 +41,7 @@ export const EntryRuleFields = withForm({
             />
           )}
         </form.AppField>
-      </Section>
+      </TitledSection>
     );
   },
 });

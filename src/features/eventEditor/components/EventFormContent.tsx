@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { withForm } from '@/core/forms/useAppForm';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { CategoriesField } from './CategoriesField';
 import { DateFields } from './DateFields';
@@ -28,9 +28,9 @@ export const EventFormContent = withForm({
           {notice ? <InlineAlert tone="accent" icon={Info} message={notice} /> : null}
           <DetailFields form={form} />
           <DateFields form={form} />
-          <Section title={t('eventEditor.fields.categories')}>
+          <TitledSection title={t('eventEditor.fields.categories')}>
             <form.AppField name="categories">{() => <CategoriesField />}</form.AppField>
-          </Section>
+          </TitledSection>
           <EntryRuleFields form={form} />
           <InformationFields form={form} />
         </ScrollContent>

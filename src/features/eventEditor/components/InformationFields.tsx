@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { withForm } from '@/core/forms/useAppForm';
 import { createLengthValidator } from '@/core/forms/validators';
 import { FormAttachmentsInput } from '@/features/attachments';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { ScheduleField } from './ScheduleField';
 import { EMPTY_EVENT_VALUES } from '../eventFormValues';
@@ -16,7 +16,7 @@ export const InformationFields = withForm({
     const startDate = useStore(form.store, (state) => state.values.startDate);
 
     return (
-      <Section title={t('eventEditor.form.information')}>
+      <TitledSection title={t('eventEditor.form.information')}>
         <form.AppField
           name="description"
           validators={{ onDynamic: createLengthValidator(1, 5000, { isOptional: true }) }}
@@ -29,7 +29,7 @@ export const InformationFields = withForm({
         <form.AppField name="documents">
           {() => <FormAttachmentsInput label={t('eventEditor.fields.documents')} />}
         </form.AppField>
-      </Section>
+      </TitledSection>
     );
   },
 });

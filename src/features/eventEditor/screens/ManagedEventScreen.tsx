@@ -10,7 +10,7 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { CancelEventSheet } from '../components/CancelEventSheet';
 import { EntryCountsCard } from '../components/EntryCountsCard';
@@ -38,7 +38,7 @@ export function ManagedEventScreen(): ReactElement {
                 <InlineAlert title={t('events.detail.cancelled')} message={event.cancelReason} />
               )}
               {event.status !== 'draft' && (
-                <Section title={t('eventEditor.manage.entries')}>
+                <TitledSection title={t('eventEditor.manage.entries')}>
                   <QuerySectionContent query={countsQuery} placeholder="cards">
                     {(counts) => (
                       <EntryCountsCard counts={counts} isCancelled={event.status === 'cancelled'} />
@@ -52,7 +52,7 @@ export function ManagedEventScreen(): ReactElement {
                       onPress={() => router.push(`/events/${eventId}/entry-list`)}
                     />
                   </ListGroup>
-                </Section>
+                </TitledSection>
               )}
               <EventActionList event={event} onOpenSheet={setSheetAction} />
             </ScrollContent>

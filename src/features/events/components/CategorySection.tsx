@@ -10,7 +10,7 @@ import { formatAgeGroup, formatDobRange, getCategoryName } from '@/core/formatti
 import { IconText } from '@/shared/components/IconText';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { Typography } from '@/shared/components/Typography';
 import { joinDetails } from '@/shared/formatting/text';
 import { colorTokens, spacingScale } from '@/shared/theme';
@@ -27,7 +27,7 @@ export function CategorySection({ event }: { event: Event }): ReactElement {
   ];
 
   return (
-    <Section title={t('events.detail.categories')} action={{ label: String(categories.length) }}>
+    <TitledSection title={t('events.detail.categories')} action={{ label: String(categories.length) }}>
       <ListGroup>
         {ageGroups.map((group) => (
           <AgeGroupRow
@@ -40,7 +40,7 @@ export function CategorySection({ event }: { event: Event }): ReactElement {
         ))}
       </ListGroup>
       <IconText icon={Info} text={rules.filter(Boolean).join(' ')} />
-    </Section>
+    </TitledSection>
   );
 }
 

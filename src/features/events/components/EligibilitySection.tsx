@@ -10,7 +10,7 @@ import { Avatar } from '@/shared/components/Avatar';
 import { IconTile } from '@/shared/components/IconTile';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { abbreviateLongWords } from '@/shared/formatting/text';
 
 import { buildEntryFormPath } from '../entryPaths';
@@ -27,7 +27,7 @@ export function EligibilitySection({ event, query }: Props): ReactElement | null
   if (!isRegistrationOpen && !query.data?.some(isListed)) return null;
 
   return (
-    <Section title={t('events.detail.yourSkaters')}>
+    <TitledSection title={t('events.detail.yourSkaters')}>
       <QuerySectionContent query={query} placeholder="rows">
         {(skaters) => (
           <ListGroup>
@@ -46,7 +46,7 @@ export function EligibilitySection({ event, query }: Props): ReactElement | null
           </ListGroup>
         )}
       </QuerySectionContent>
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ScheduleRow } from '@/core/api/types';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { Typography } from '@/shared/components/Typography';
 import { formatTime, formatWeekdayDate, getAssociationDate } from '@/shared/formatting/dates';
 import { useFontScale } from '@/shared/hooks/useFontScale';
@@ -18,7 +18,7 @@ export function ScheduleSection({ schedule }: { schedule: ScheduleRow[] }): Reac
   const dates = new Set(schedule.map(({ startsAt }) => getAssociationDate(startsAt)));
 
   return (
-    <Section title={t('events.detail.schedule')}>
+    <TitledSection title={t('events.detail.schedule')}>
       <ListGroup>
         {[...dates].map((date) => (
           <ListRow key={date} title={formatWeekdayDate(date)}>
@@ -42,7 +42,7 @@ export function ScheduleSection({ schedule }: { schedule: ScheduleRow[] }): Reac
           </ListRow>
         ))}
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { EventSummary } from '@/core/api/types';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { ChipRow } from '@/shared/components/StatusChip';
 
 import { AgeGroupChips } from './AgeGroupChips';
@@ -15,7 +15,7 @@ export function UnsavedDetails({ event }: { event: EventSummary }): ReactElement
   const { t } = useTranslation();
 
   return (
-    <Section title={t('events.detail.categories')}>
+    <TitledSection title={t('events.detail.categories')}>
       <ChipRow>
         <AgeGroupChips ageGroups={event.ageGroups} />
       </ChipRow>
@@ -26,6 +26,6 @@ export function UnsavedDetails({ event }: { event: EventSummary }): ReactElement
           subtitle={t('events.detail.unsaved.message')}
         />
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }

@@ -12,7 +12,7 @@ import { IconText } from '@/shared/components/IconText';
 import { IconTile } from '@/shared/components/IconTile';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 import { Typography } from '@/shared/components/Typography';
 import { formatDateRange } from '@/shared/formatting/dates';
@@ -35,14 +35,14 @@ export function UpcomingEventsSection(): ReactElement {
   const query = useEventListQuery({});
 
   return (
-    <Section
+    <TitledSection
       title={t('events.upcoming')}
       action={{ label: t('common.seeAll'), onPress: () => router.navigate('/events') }}
     >
       <QuerySectionContent query={query} placeholder="cards">
         {(events) => <EventCarousel events={selectFeaturedEvents(events)} />}
       </QuerySectionContent>
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -12,7 +12,7 @@ import { AttachmentList } from '@/features/attachments';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { Typography } from '@/shared/components/Typography';
 import { formatDateRange, formatDeadline } from '@/shared/formatting/dates';
 import { useIsOffline } from '@/shared/state/connectionStore';
@@ -93,17 +93,17 @@ function EventSections({ event }: { event: Event }): ReactElement {
       {event.schedule.length > 0 && <ScheduleSection schedule={event.schedule} />}
       {event.categories.length > 0 && <CategorySection event={event} />}
       {event.description ? (
-        <Section title={t('events.detail.about')}>
+        <TitledSection title={t('events.detail.about')}>
           <Typography selectable>{event.description}</Typography>
-        </Section>
+        </TitledSection>
       ) : null}
       {event.documents.length > 0 && (
-        <Section title={t('events.detail.documents')}>
+        <TitledSection title={t('events.detail.documents')}>
           <AttachmentList
             attachments={event.documents}
             refetchAttachments={async () => (await fetchEvent(event.id)).documents}
           />
-        </Section>
+        </TitledSection>
       )}
     </>
   );

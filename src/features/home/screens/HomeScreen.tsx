@@ -17,7 +17,7 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { GreetingBar } from '../components/GreetingBar';
 
@@ -45,7 +45,7 @@ export function HomeScreen(): ReactElement {
         <UpcomingEventsSection />
         <HomeEntriesSection />
         <LatestCircularSection />
-        <Section title={t('home.association')}>
+        <TitledSection title={t('home.association')}>
           <ListGroup>
             <ListRow icon={Building2} title={t('home.directory')} onPress={() => router.push('/directory')} />
             <ListRow
@@ -54,7 +54,7 @@ export function HomeScreen(): ReactElement {
               onPress={() => router.push('/circulars')}
             />
           </ListGroup>
-        </Section>
+        </TitledSection>
       </ScrollContent>
     </Screen>
   );

@@ -15,7 +15,7 @@ import type { Overview, RoleGrant } from '@/core/api/types';
 import { formatGrantScope } from '@/features/people';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
 
@@ -37,7 +37,7 @@ export function AssociationSection({ grants, statistics, isStateAdmin }: Props):
   const officialGrants = grants.filter((grant) => grant.role === 'district_official');
 
   return (
-    <Section
+    <TitledSection
       title={isStateAdmin ? t('manage.association.title') : joinDetails(officialGrants.map(formatGrantScope))}
     >
       <ListGroup>
@@ -87,7 +87,7 @@ export function AssociationSection({ grants, statistics, isStateAdmin }: Props):
               />
             ))}
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }
 

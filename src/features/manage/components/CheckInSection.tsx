@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSavedListsQuery } from '@/features/checkIn';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 /** The desks whose lists are on the phone. After an offline start, no other screen leads to them. */
 export function CheckInSection(): ReactElement | null {
@@ -15,7 +15,7 @@ export function CheckInSection(): ReactElement | null {
   if (savedLists.length === 0) return null;
 
   return (
-    <Section title={t('checkIn.title')}>
+    <TitledSection title={t('checkIn.title')}>
       <ListGroup>
         {savedLists.map(({ event }) => (
           <ListRow
@@ -28,6 +28,6 @@ export function CheckInSection(): ReactElement | null {
           />
         ))}
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }

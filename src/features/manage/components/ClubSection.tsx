@@ -9,13 +9,13 @@ import { ClubRemindersRow } from '@/features/approvals';
 import { ClubEntryListsRow } from '@/features/entryList';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 export function ClubSection({ clubId, clubName }: { clubId: string; clubName: string }): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Section title={clubName}>
+    <TitledSection title={clubName}>
       <ListGroup>
         <ListRow
           icon={ClipboardCheck}
@@ -38,6 +38,6 @@ export function ClubSection({ clubId, clubName }: { clubId: string; clubName: st
           onPress={() => router.push(`/clubs/${clubId}/contact`)}
         />
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }

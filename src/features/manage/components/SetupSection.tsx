@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import type { Overview } from '@/core/api/types';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 /** The first steps of a new deployment, shown until it has a district, a club and an event. */
 export function SetupSection({ statistics }: { statistics: Overview['statistics'] }): ReactElement | null {
@@ -39,7 +39,7 @@ export function SetupSection({ statistics }: { statistics: Overview['statistics'
   const progress = { doneCount: steps.filter((step) => step.isDone).length, stepCount: steps.length };
 
   return (
-    <Section title={t('manage.setup.title')} action={{ label: t('manage.setup.progress', progress) }}>
+    <TitledSection title={t('manage.setup.title')} action={{ label: t('manage.setup.progress', progress) }}>
       <ListGroup>
         {steps.map((step) => {
           const isBlocked = activeDistrictCount === 0 && (step.name === 'officials' || step.name === 'clubs');
@@ -58,6 +58,6 @@ export function SetupSection({ statistics }: { statistics: Overview['statistics'
           );
         })}
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }

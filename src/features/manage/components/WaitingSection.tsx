@@ -13,7 +13,7 @@ import type { Overview } from '@/core/api/types';
 import { CountIndicator } from '@/shared/components/CountIndicator';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { countDaysBetween, getAssociationDate } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
 
@@ -71,7 +71,7 @@ export function WaitingSection({ queues }: { queues: Overview['queues'] }): Reac
   const waitingQueues = allQueues.filter((queue) => queue.count > 0);
 
   return (
-    <Section title={t('manage.waiting.title')}>
+    <TitledSection title={t('manage.waiting.title')}>
       <ListGroup>
         {waitingQueues.map(({ count, path, ...rowProps }) => (
           <ListRow
@@ -91,6 +91,6 @@ export function WaitingSection({ queues }: { queues: Overview['queues'] }): Reac
           />
         )}
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }

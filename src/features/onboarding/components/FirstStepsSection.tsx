@@ -11,7 +11,7 @@ import { hasActiveMembership, useOwnSkatersQuery } from '@/features/skaters';
 import { IconTile } from '@/shared/components/IconTile';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { getShortName } from '@/shared/formatting/text';
 
 /** What remains to do before the first entry. Renders nothing once a skater is a member, or for staff without skaters. */
@@ -24,7 +24,7 @@ export function FirstStepsSection(): ReactElement | null {
   if (isStaffUser && skaters.length === 0) return null;
 
   return (
-    <Section title={t('onboarding.firstSteps.title')}>
+    <TitledSection title={t('onboarding.firstSteps.title')}>
       <ListGroup>
         {skaters.length === 0 && (
           <ListRow
@@ -39,7 +39,7 @@ export function FirstStepsSection(): ReactElement | null {
           <MembershipStepRow key={skater.id} skater={skater} />
         ))}
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -7,7 +7,7 @@ import type { StaffRole, User } from '@/core/api/types';
 import { QuerySectionContent, type QueryState } from '@/core/components/QueryContent';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { PersonRow } from './PersonRow';
 
@@ -23,7 +23,7 @@ export function RoleHolderSection({ staffRole, query }: Props): ReactElement {
   const { role } = staffRole;
 
   return (
-    <Section title={t(`people.holders.${role}.title`)}>
+    <TitledSection title={t(`people.holders.${role}.title`)}>
       <QuerySectionContent query={query} placeholder="rows">
         {(people) => (
           <ListGroup>
@@ -45,6 +45,6 @@ export function RoleHolderSection({ staffRole, query }: Props): ReactElement {
           </ListGroup>
         )}
       </QuerySectionContent>
-    </Section>
+    </TitledSection>
   );
 }

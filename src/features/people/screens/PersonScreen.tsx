@@ -13,7 +13,7 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { StatusChip } from '@/shared/components/StatusChip';
 import { formatFullDate, getAssociationDate } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
@@ -83,7 +83,7 @@ function RolesSection({ person }: { person: User }): ReactElement {
   const grants = person.roleGrants.filter(isStaffGrant);
 
   return (
-    <Section title={t('people.roles')}>
+    <TitledSection title={t('people.roles')}>
       <ListGroup>
         {grants.map((grant) => {
           const title = t(`common.role.${grant.role}`);
@@ -118,6 +118,6 @@ function RolesSection({ person }: { person: User }): ReactElement {
       {grantToRevoke && (
         <RevokeRoleSheet person={person} grant={grantToRevoke} onClose={() => setGrantToRevoke(undefined)} />
       )}
-    </Section>
+    </TitledSection>
   );
 }

@@ -10,7 +10,7 @@ import { ButtonRow } from '@/shared/components/ButtonRow';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { useMembershipRequestMutation } from '../hooks/useMembershipRequestMutation';
 import { hasActiveMembership } from '../membership';
@@ -22,7 +22,7 @@ export function MembershipSection({ skater, isOwner }: { skater: Skater; isOwner
   const { clubId, clubName, membershipStatus, membershipReason, isClubSuspended } = skater;
 
   return (
-    <Section title={t('skaters.form.club')}>
+    <TitledSection title={t('skaters.form.club')}>
       <ListGroup>
         {clubName ? (
           <ListRow
@@ -66,7 +66,7 @@ export function MembershipSection({ skater, isOwner }: { skater: Skater; isOwner
       {isOwner && clubId && membershipStatus === 'rejected' && !isClubSuspended && (
         <AskAgainButton skaterId={skater.id} clubId={clubId} />
       )}
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -9,7 +9,7 @@ import { Avatar } from '@/shared/components/Avatar';
 import { IconTile } from '@/shared/components/IconTile';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { calculateAge } from '@/shared/formatting/dates';
 
 import { MembershipStatusChip } from './MembershipStatusChip';
@@ -21,7 +21,7 @@ export function OwnSkatersSection(): ReactElement {
   const query = useOwnSkatersQuery();
 
   return (
-    <Section title={t('skaters.yourSkaters')}>
+    <TitledSection title={t('skaters.yourSkaters')}>
       <QuerySectionContent query={query} placeholder="rows">
         {(skaters) => (
           <ListGroup>
@@ -39,7 +39,7 @@ export function OwnSkatersSection(): ReactElement {
           </ListGroup>
         )}
       </QuerySectionContent>
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -34,7 +34,7 @@ export function PhotoField(): ReactElement {
     setFailure(undefined);
     setPendingSource(source);
     try {
-      const result = await fileService.pickImage({ source, ...IMAGE_LIMITS });
+      const result = await fileService.pickCompressedImage({ source, ...IMAGE_LIMITS });
       if (result.status === 'picked') field.handleChange(result.file);
       else if (result.status !== 'cancelled') setFailure(result.status);
     } catch (error) {

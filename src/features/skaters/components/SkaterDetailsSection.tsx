@@ -9,7 +9,7 @@ import type { Skater, SkaterDetail } from '@/core/api/types';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { formatFullDate } from '@/shared/formatting/dates';
 import { formatDistrictName } from '@/shared/formatting/text';
 
@@ -22,7 +22,7 @@ export function SkaterDetailsSection({ skater, isOwner }: Props): ReactElement {
   const isStateAdmin = useCurrentUser().roles.includes('state_admin');
 
   return (
-    <Section title={t('skaters.profile.details')}>
+    <TitledSection title={t('skaters.profile.details')}>
       <ListGroup>
         <ListRow
           icon={Hash}
@@ -47,6 +47,6 @@ export function SkaterDetailsSection({ skater, isOwner }: Props): ReactElement {
           />
         )}
       </ListGroup>
-    </Section>
+    </TitledSection>
   );
 }

@@ -10,7 +10,7 @@ import { createLengthValidator } from '@/core/forms/validators';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import type { Option } from '@/shared/components/OptionSheet';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { isMinor, type SkaterFormValues } from '../skaterFormValues';
 import { PersonalFields } from './PersonalFields';
@@ -39,7 +39,7 @@ export function SkaterForm({ initialValues, districtOptions, storedSkater, onSub
   return (
     <>
       <ScrollContent>
-        <Section title={t('skaters.form.aboutSection')}>
+        <TitledSection title={t('skaters.form.aboutSection')}>
           <PersonalFields form={form} isAdultOnly={isAdultOnly} />
           {isSkaterMinor && !isAdultOnly && !hasStoredConsent && (
             <form.AppField
@@ -53,11 +53,11 @@ export function SkaterForm({ initialValues, districtOptions, storedSkater, onSub
               )}
             </form.AppField>
           )}
-        </Section>
-        <Section title={t('skaters.form.skatingSection')}>
+        </TitledSection>
+        <TitledSection title={t('skaters.form.skatingSection')}>
           <SkatingFields form={form} districtOptions={districtOptions} storedSkater={storedSkater} />
-        </Section>
-        <Section title={t('skaters.form.identitySection')}>
+        </TitledSection>
+        <TitledSection title={t('skaters.form.identitySection')}>
           <form.AppField name="photo">{() => <PhotoField />}</form.AppField>
           <form.AppField name="idNumber" validators={{ onDynamic: validateIdNumber }}>
             {(field) => (
@@ -72,7 +72,7 @@ export function SkaterForm({ initialValues, districtOptions, storedSkater, onSub
               />
             )}
           </form.AppField>
-        </Section>
+        </TitledSection>
       </ScrollContent>
       <form.AppForm>
         <form.SubmitBar label={t('skaters.form.submit')} />

@@ -15,7 +15,7 @@ import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { Section } from '@/shared/components/SectionHeading';
+import { TitledSection } from '@/shared/components/SectionHeading';
 import { StatusChip } from '@/shared/components/StatusChip';
 import { calculateAge } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
@@ -92,14 +92,14 @@ function SkaterProfile({
           ))}
         </ProfileHeader>
         {!isOwner && owner && (
-          <Section title={t('skaters.profile.contact')}>
+          <TitledSection title={t('skaters.profile.contact')}>
             <ContactGroup
               names={owner.name ? [owner.name] : []}
               roleLabel={t(isMinor(dob) ? 'common.role.parent' : 'skaters.profile.accountHolder')}
               phone={owner.phone}
               email={owner.email}
             />
-          </Section>
+          </TitledSection>
         )}
         <MembershipSection skater={skater} isOwner={isOwner} />
         <SkaterDetailsSection skater={skater} isOwner={isOwner} />

@@ -1,20 +1,20 @@
 import { readFileSync } from 'node:fs';
 
-import type { Router } from 'express';
+import { Router } from 'express';
 import { expect, it } from 'vitest';
 
 import { buildOpenApiDocument } from '../scripts/openApiDocument.js';
-import { createPublicRouters, createSessionRouters } from '../src/http/routers.js';
+import { registerPublicRoutes, registerSessionRoutes } from '../src/http/routes.js';
 import './support/api.js';
 import { dependencies } from './support/context.js';
 
 const committedDocument = JSON.parse(readFileSync(new URL('../openapi.json', import.meta.url), 'utf8'));
 
-function listRoutes(routers) {
-  const routes = routers
-    .flatMap((router: Router) => router.stack ?? [])
-    .flatMap((layer) => layer.route ?? []);
-  return routes
+function listRoutes(registerRoutes) {
+  const router = Router();
+  registerRoutes(router, dependencies);
+  return router.stack
+    .flatMap((layer) => layer.route ?? [])
     .map((route) => `${Object.keys(route.methods)} ${route.path.replace(/:(\w+)/g, '{$1}')}`)
     .sort();
 }
@@ -34,9 +34,9 @@ it('has a committed openapi.json that matches the schemas', () => {
 });
 
 it('documents exactly the public routes as public', () => {
-  expect(listDocumentedRoutes({ isPublic: true })).toEqual(listRoutes(createPublicRouters(dependencies)));
+  expect(listDocumentedRoutes({ isPublic: true })).toEqual(listRoutes(registerPublicRoutes));
 });
 
 it('documents exactly the routes that need a session', () => {
-  expect(listDocumentedRoutes({ isPublic: false })).toEqual(listRoutes(createSessionRouters(dependencies)));
+  expect(listDocumentedRoutes({ isPublic: false })).toEqual(listRoutes(registerSessionRoutes));
 });

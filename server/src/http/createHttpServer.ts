@@ -5,10 +5,11 @@ import helmet from 'helmet';
 
 import type { Dependencies } from '../dependencies.js';
 import { createAuthenticationMiddleware } from '../features/auth/middleware.js';
+import { parseJsonBody } from './bodyParsers.js';
 import { createErrorHandler } from './errorHandler.js';
 import { RequestError } from './RequestError.js';
 import { createRequestLogger } from './requestLogger.js';
-import { createPublicRouters, createSessionRouters } from './routers.js';
+import { registerPublicRoutes, registerSessionRoutes } from './routes.js';
 
 /** `middleware` runs before the API's own. */
 export function createHttpServer(dependencies: Dependencies, middleware: RequestHandler[] = []): Server {
@@ -38,9 +39,9 @@ function createExpressApp(dependencies: Dependencies, middleware: RequestHandler
     next();
   });
 
-  app.use(createPublicRouters(dependencies));
-  app.use(createAuthenticationMiddleware(dependencies));
-  app.use(createSessionRouters(dependencies));
+  registerPublicRoutes(app.router, dependencies);
+  app.use(createAuthenticationMiddleware(dependencies), parseJsonBody);
+  registerSessionRoutes(app.router, dependencies);
 
   app.use(() => {
     throw new RequestError('not_found');

@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import { getRequestLanguage } from '../../http/requestLanguage.js';
@@ -9,9 +9,7 @@ import { getUser } from './queries.js';
 import { accountChangesSchema, type PrivacyNotice, type User } from './schemas.js';
 import { addContact, updateAccount } from './service.js';
 
-export function createAccountRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerAccountRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/me', async (req, res: Response<User>) => {
     res.json(await getUser(dependencies.pool, req.user.id));
   });
@@ -28,16 +26,10 @@ export function createAccountRouter(dependencies: Dependencies): Router {
   router.post('/me/contacts', async (req, res: Response<User>) => {
     res.json(await addContact(dependencies, req.user, codeVerificationBodySchema.parse(req.body)));
   });
-
-  return router;
 }
 
-export function createPrivacyNoticeRouter({ settings }: Dependencies): Router {
-  const router = Router();
-
+export function registerPrivacyNoticeRoutes(router: Router, { settings }: Dependencies): void {
   router.get('/privacy-notice', (req, res: Response<PrivacyNotice>) => {
     res.json(renderPrivacyNotice(getRequestLanguage(req), settings));
   });
-
-  return router;
 }

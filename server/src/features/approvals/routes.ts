@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import { type Page, textPageQuerySchema } from '../../http/pagination.js';
@@ -27,9 +27,7 @@ import {
   type ReminderResult,
 } from './schemas.js';
 
-export function createApprovalRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerApprovalRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/membership-requests', async (req, res: Response<Page<PendingMembership>>) => {
     res.json(await readMembershipQueue(dependencies, req.user, membershipQueueQuerySchema.parse(req.query)));
   });
@@ -71,6 +69,4 @@ export function createApprovalRouter(dependencies: Dependencies): Router {
   router.post('/clubs/:clubId/open-events/:eventId/remind', async (req, res: Response<ReminderResult>) => {
     res.json(await remindMembers(dependencies, req.user, clubEventParamsSchema.parse(req.params)));
   });
-
-  return router;
 }

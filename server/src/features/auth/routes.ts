@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import { parseJsonBody } from '../../http/bodyParsers.js';
@@ -12,9 +12,7 @@ import {
 import { sendCode, signIn } from './service.js';
 import { deleteSession, deleteUserSessions } from './sessions.js';
 
-export function createSignInRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerSignInRoutes(router: Router, dependencies: Dependencies): void {
   router.post('/auth/code', parseJsonBody, async (req, res: Response<SentCode>) => {
     const { contact } = codeRequestBodySchema.parse(req.body);
     res.json(
@@ -30,13 +28,9 @@ export function createSignInRouter(dependencies: Dependencies): Router {
     const verification = codeVerificationBodySchema.parse(req.body);
     res.json(await signIn(dependencies, verification, getRequestLanguage(req)));
   });
-
-  return router;
 }
 
-export function createSignOutRouter({ pool }: Dependencies): Router {
-  const router = Router();
-
+export function registerSignOutRoutes(router: Router, { pool }: Dependencies): void {
   router.delete('/auth/session', async (req, res) => {
     await deleteSession(pool, req.user.sessionId);
     res.sendStatus(204);
@@ -46,6 +40,4 @@ export function createSignOutRouter({ pool }: Dependencies): Router {
     await deleteUserSessions(pool, req.user.id);
     res.sendStatus(204);
   });
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import { eventParamsSchema } from '../events/schemas.js';
@@ -11,9 +11,7 @@ import {
   undoCheckIn,
 } from './service.js';
 
-export function createCheckInRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerCheckInRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/events/:eventId/check-in-list', async (req, res: Response<CheckInList>) => {
     const { eventId } = eventParamsSchema.parse(req.params);
     res.json(await readCheckInList(dependencies, req.user, eventId));
@@ -35,6 +33,4 @@ export function createCheckInRouter(dependencies: Dependencies): Router {
   router.delete('/events/:eventId/check-ins/:entryId', async (req, res: Response<CheckInEntry>) => {
     res.json(await undoCheckIn(dependencies, req.user, checkInParamsSchema.parse(req.params)));
   });
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
@@ -15,9 +15,7 @@ import {
 } from './schemas.js';
 import { correctCircular, publishCircular, retractCircular } from './service.js';
 
-export function createCircularRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerCircularRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/circulars', async (req, res: Response<Page<Circular>>) => {
     res.json(await readCirculars(dependencies, req.user, circularListQuerySchema.parse(req.query)));
   });
@@ -46,6 +44,4 @@ export function createCircularRouter(dependencies: Dependencies): Router {
     const { circularId } = circularParamsSchema.parse(req.params);
     res.json(await retractCircular(dependencies, req.user, circularId));
   });
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import { decisionBodySchema, reasonBodySchema } from '../../http/fields.js';
@@ -14,9 +14,7 @@ import {
 import { applyForClub, editClub, readClub, readClubs } from './service.js';
 import { decideClub, reinstateClub, suspendClub } from './statusChanges.js';
 
-export function createClubRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerClubRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/clubs', async (req, res: Response<Page<Club>>) => {
     res.json(await readClubs(dependencies, req.user, clubListQuerySchema.parse(req.query)));
   });
@@ -50,6 +48,4 @@ export function createClubRouter(dependencies: Dependencies): Router {
     const { clubId } = clubParamsSchema.parse(req.params);
     res.json(await reinstateClub(dependencies, req.user, clubId));
   });
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
@@ -12,9 +12,7 @@ import {
 } from './schemas.js';
 import { createDistrict, editDistrict } from './service.js';
 
-export function createDistrictRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerDistrictRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/districts', async (req, res: Response<Page<District>>) => {
     res.json(await listDistricts(dependencies.pool, districtListQuerySchema.parse(req.query)));
   });
@@ -32,6 +30,4 @@ export function createDistrictRouter(dependencies: Dependencies): Router {
     const { districtId } = districtParamsSchema.parse(req.params);
     res.json(await editDistrict(dependencies, req.user, districtId, districtChangesSchema.parse(req.body)));
   });
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import { datePageQuerySchema, type Page } from '../../http/pagination.js';
@@ -20,9 +20,7 @@ import {
   startListFiltersSchema,
 } from './schemas.js';
 
-export function createEntryListRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerEntryListRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/events/:eventId/entries', async (req, res: Response<Page<ListedEntry>>) => {
     const { eventId } = eventParamsSchema.parse(req.params);
     res.json(
@@ -67,6 +65,4 @@ export function createEntryListRouter(dependencies: Dependencies): Router {
     const csv = await exportRefundQueue(dependencies, req.user, getRequestLanguage(req));
     res.attachment('refunds.csv').send(csv);
   });
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import { reasonBodySchema } from '../../http/fields.js';
@@ -16,9 +16,7 @@ import {
 import { createEvent, deleteDraftEvent, editEvent } from './service.js';
 import { cancelEvent, closeEvent, publishEvent } from './statusChanges.js';
 
-export function createEventRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerEventRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/events', async (req, res: Response<Page<EventSummary>>) => {
     res.json(await readEvents(dependencies, req.user, eventListQuerySchema.parse(req.query)));
   });
@@ -62,6 +60,4 @@ export function createEventRouter(dependencies: Dependencies): Router {
     const { eventId } = eventParamsSchema.parse(req.params);
     res.json(await cancelEvent(dependencies, req.user, eventId, reasonBodySchema.parse(req.body).reason));
   });
-
-  return router;
 }

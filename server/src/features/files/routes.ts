@@ -1,4 +1,4 @@
-import { type RequestHandler, type Response, Router } from 'express';
+import type { RequestHandler, Response, Router } from 'express';
 
 import { assertOrganizer } from '../../authorization/scopes.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -14,9 +14,7 @@ const requireOrganizer: RequestHandler = (req, _res, next) => {
   next();
 };
 
-export function createFileUploadRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerFileUploadRoutes(router: Router, dependencies: Dependencies): void {
   router.post(
     '/files',
     requireOrganizer,
@@ -26,13 +24,9 @@ export function createFileUploadRouter(dependencies: Dependencies): Router {
       res.status(201).json(await uploadAttachment(dependencies, req.user, name, getRawBody(req)));
     },
   );
-
-  return router;
 }
 
-export function createFileDownloadRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerFileDownloadRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/files/:fileId', async (req, res) => {
     const { fileId } = fileParamsSchema.parse(req.params);
     const query = downloadQuerySchema.parse(req.query);
@@ -47,6 +41,4 @@ export function createFileDownloadRouter(dependencies: Dependencies): Router {
     res.removeHeader('Content-Security-Policy');
     res.type(contentType).send(content);
   });
-
-  return router;
 }

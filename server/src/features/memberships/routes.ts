@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import { decisionBodySchema, reasonBodySchema } from '../../http/fields.js';
@@ -11,9 +11,7 @@ import {
 } from './schemas.js';
 import { leaveClub, removeMember, requestMembership } from './service.js';
 
-export function createMembershipRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerMembershipRoutes(router: Router, dependencies: Dependencies): void {
   router.post('/membership-requests', async (req, res: Response<MembershipRequest>) => {
     res
       .status(201)
@@ -38,6 +36,4 @@ export function createMembershipRouter(dependencies: Dependencies): Router {
     await removeMember(dependencies, req.user, skaterId, reasonBodySchema.parse(req.body).reason);
     res.sendStatus(204);
   });
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { type Request, type Response, Router } from 'express';
+import type { Request, Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
@@ -20,9 +20,7 @@ import {
 } from './service.js';
 import { openStream } from './streams.js';
 
-export function createNotificationRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerNotificationRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/notifications', async (req, res: Response<Page<Notification>>) => {
     const query = notificationListQuerySchema.parse(req.query);
     res.json(await readNotifications(dependencies, req.user, query, getExplicitLanguage(req)));
@@ -49,8 +47,6 @@ export function createNotificationRouter(dependencies: Dependencies): Router {
     await registerPushToken(dependencies, req.user, pushTokenSchema.parse(req.body));
     res.sendStatus(204);
   });
-
-  return router;
 }
 
 /** Returns `undefined` when the request accepts any language. */

@@ -1,12 +1,10 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import type { Overview, WaitingCount } from './schemas.js';
 import { readOverview, readWaitingCount } from './service.js';
 
-export function createOverviewRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerOverviewRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/me/waiting-count', async (req, res: Response<WaitingCount>) => {
     res.json(await readWaitingCount(dependencies, req.user));
   });
@@ -14,6 +12,4 @@ export function createOverviewRouter(dependencies: Dependencies): Router {
   router.get('/overview', async (req, res: Response<Overview>) => {
     res.json(await readOverview(dependencies, req.user));
   });
-
-  return router;
 }

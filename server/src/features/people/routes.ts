@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
@@ -7,9 +7,7 @@ import { userParamsSchema } from '../roles/schemas.js';
 import { userListQuerySchema } from './schemas.js';
 import { readUser, readUsers } from './service.js';
 
-export function createPeopleRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerPeopleRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/users', async (req, res: Response<Page<User>>) => {
     res.json(await readUsers(dependencies, req.user, userListQuerySchema.parse(req.query)));
   });
@@ -18,6 +16,4 @@ export function createPeopleRouter(dependencies: Dependencies): Router {
     const { userId } = userParamsSchema.parse(req.params);
     res.json(await readUser(dependencies, req.user, userId));
   });
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import { instantPageQuerySchema, type Page, textPageQuerySchema } from '../../http/pagination.js';
@@ -6,9 +6,7 @@ import type { Skater } from '../skaters/schemas.js';
 import type { EntryRecord, PaymentRecord } from './schemas.js';
 import { readEntryRecords, readPaymentRecords, readSkaterRecords } from './service.js';
 
-export function createRecordRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerRecordRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/records/skaters', async (req, res: Response<Page<Skater>>) => {
     res.json(await readSkaterRecords(dependencies, req.user, textPageQuerySchema.parse(req.query)));
   });
@@ -20,6 +18,4 @@ export function createRecordRouter(dependencies: Dependencies): Router {
   router.get('/records/payments', async (req, res: Response<Page<PaymentRecord>>) => {
     res.json(await readPaymentRecords(dependencies, req.user, instantPageQuerySchema.parse(req.query)));
   });
-
-  return router;
 }

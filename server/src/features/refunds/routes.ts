@@ -1,13 +1,11 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import { instantPageQuerySchema } from '../../http/pagination.js';
 import { type Refund, refundParamsSchema, type RefundQueue, refundRequestSchema } from './schemas.js';
 import { processRefund, readRefundQueue } from './service.js';
 
-export function createRefundRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerRefundRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/refunds', async (req, res: Response<RefundQueue>) => {
     res.json(await readRefundQueue(dependencies, req.user, instantPageQuerySchema.parse(req.query)));
   });
@@ -18,6 +16,4 @@ export function createRefundRouter(dependencies: Dependencies): Router {
       await processRefund(dependencies, req.user, refundId, refundRequestSchema.parse(req.body ?? {})),
     );
   });
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import type { User } from '../account/schemas.js';
@@ -10,9 +10,7 @@ import {
 } from './schemas.js';
 import { grantRole, grantRoleToContact, revokeRole } from './service.js';
 
-export function createRoleRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerRoleRoutes(router: Router, dependencies: Dependencies): void {
   router.post('/users/:userId/roles', async (req, res: Response<User>) => {
     const { userId } = userParamsSchema.parse(req.params);
     res
@@ -30,6 +28,4 @@ export function createRoleRouter(dependencies: Dependencies): Router {
     const { userId, grantId } = roleGrantParamsSchema.parse(req.params);
     res.json(await revokeRole(dependencies, req.user, userId, grantId));
   });
-
-  return router;
 }

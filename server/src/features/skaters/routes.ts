@@ -1,4 +1,4 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import { createRawBodyParser, getRawBody } from '../../http/bodyParsers.js';
@@ -16,9 +16,7 @@ import {
 } from './schemas.js';
 import { createSkater, editSkater } from './service.js';
 
-export function createSkaterRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerSkaterRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/skaters', async (req, res: Response<Page<Skater>>) => {
     res.json(await readOwnSkaters(dependencies, req.user));
   });
@@ -62,6 +60,4 @@ export function createSkaterRouter(dependencies: Dependencies): Router {
     const { skaterId } = skaterParamsSchema.parse(req.params);
     res.json(await revealIdNumber(dependencies, req.user, skaterId));
   });
-
-  return router;
 }

@@ -1,12 +1,10 @@
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import type { Health, PublicConfig } from './schemas.js';
 
-export function createSystemRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function registerSystemRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/health', async (_req, res: Response<Health>) => {
     await dependencies.pool.query('SELECT').catch(() => {
       throw new RequestError('service_unavailable');
@@ -24,6 +22,4 @@ export function createSystemRouter(dependencies: Dependencies): Router {
       isPaymentEnabled: paymentProvider !== null,
     });
   });
-
-  return router;
 }

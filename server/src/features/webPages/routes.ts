@@ -1,4 +1,4 @@
-import express, { type Request, Router } from 'express';
+import express, { type Request, type Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
@@ -9,8 +9,7 @@ import { deletionFormSchema, webPageQuerySchema } from './schemas.js';
 import { advanceDeletion } from './service.js';
 
 /** The pages that the app stores require outside the app. */
-export function createWebPageRouter(dependencies: Dependencies): Router {
-  const router = Router();
+export function registerWebPageRoutes(router: Router, dependencies: Dependencies): void {
   const getPageContext = (req: Request): PageContext => ({
     language: webPageQuerySchema.parse(req.query).language ?? getRequestLanguage(req),
     settings: dependencies.settings,
@@ -44,6 +43,4 @@ export function createWebPageRouter(dependencies: Dependencies): Router {
       );
     }
   });
-
-  return router;
 }

@@ -18,7 +18,7 @@ describe('composing', () => {
     return phone;
   }
 
-  async function publish(buttonLabel: string) {
+  async function publishCircular(buttonLabel: string) {
     await press('Preview');
     await press(buttonLabel);
     await screen.findByText('Published');
@@ -33,7 +33,7 @@ describe('composing', () => {
     const { district, owner } = await server.call('createMembershipFixture');
     await renderComposer(await server.call('createDistrictOfficial', district));
 
-    await publish('Publish to 3 people');
+    await publishCircular('Publish to 3 people');
 
     expect(await listCirculars(owner)).toMatchObject([{ title: 'Helmet rules', districtId: district.id }]);
     expect(await screen.findByRole('button', { name: 'Helmet rules' })).toBeOnTheScreen();
@@ -54,7 +54,7 @@ describe('composing', () => {
     await press('Event');
     await press(event.title, 'radio');
 
-    await publish('Publish to 1 person');
+    await publishCircular('Publish to 1 person');
 
     expect(await listCirculars(owner)).toMatchObject([{ circularType: 'announcement', eventId: event.id }]);
   });
@@ -98,7 +98,7 @@ describe('composing', () => {
     await press('Add link');
     await screen.findByRole('button', { name: 'Remove example.org' });
 
-    await publish('Publish to 1 person');
+    await publishCircular('Publish to 1 person');
 
     expect(await listCirculars(author)).toMatchObject([
       {

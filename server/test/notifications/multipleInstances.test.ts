@@ -22,13 +22,13 @@ async function startInstance(pushGatewayUrl = '') {
     execArgv: ['--import', 'tsx'],
   });
   const exitEvent = once(childProcess, 'exit');
-  const kill = async () => {
+  const killProcess = async () => {
     childProcess.kill('SIGKILL');
     await exitEvent;
   };
-  onTestFinished(kill);
+  onTestFinished(killProcess);
   const [port] = await once(childProcess, 'message');
-  return { port, kill };
+  return { port, killProcess };
 }
 
 /** Accepts the request that holds `tokenCount` tokens, and never answers another. */
@@ -74,7 +74,7 @@ it('completes a circular to 250 users after the sending process is killed at 100
   await createCircular({ author });
   await vi.waitUntil(async () => (await countOutboxRows()) === 150, WAIT_OPTIONS);
 
-  await instance.kill();
+  await instance.killProcess();
   clock.advanceSeconds(30);
   await runJobs();
 

@@ -61,29 +61,29 @@ export function renderDeletionPage(
   { step, contact, errorMessage }: DeletionPageState,
 ): string {
   const text = WEB_PAGE_TEXT[context.language];
-  const render = (template: string): string =>
+  const renderText = (template: string): string =>
     escapeHtml(renderTemplate(template, { contact, supportContact: context.settings.supportContact }));
   if (step === 'deleted' || step === 'noAccount') {
-    return renderPage(context, text.deletionTitle, `<p role="status">${render(text[step])}</p>`);
+    return renderPage(context, text.deletionTitle, `<p role="status">${renderText(text[step])}</p>`);
   }
 
   const fieldsHtml =
     step === 'contact'
-      ? `<label for="contact">${render(text.contactLabel)}</label>
+      ? `<label for="contact">${renderText(text.contactLabel)}</label>
          <input id="contact" name="contact" value="${escapeHtml(contact)}" autocomplete="username" autocapitalize="none" required>`
       : `<input type="hidden" name="contact" value="${escapeHtml(contact)}">
-         <label for="code">${render(text.codeLabel)}</label>
+         <label for="code">${renderText(text.codeLabel)}</label>
          <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required autofocus>`;
   return renderPage(
     context,
     text.deletionTitle,
-    `<p>${render(text.deletionConsequences)}</p>
+    `<p>${renderText(text.deletionConsequences)}</p>
      <form method="post">
        ${fieldsHtml}
        ${errorMessage ? `<p role="alert">${escapeHtml(errorMessage)}</p>` : ''}
-       <button>${render(step === 'contact' ? text.sendCode : text.deleteAccount)}</button>
+       <button>${renderText(step === 'contact' ? text.sendCode : text.deleteAccount)}</button>
      </form>
-     ${step === 'code' ? `<p><a href="?language=${context.language}">${render(text.requestNewCode)}</a></p>` : ''}
-     <p>${render(text.deletionAlternatives)}</p>`,
+     ${step === 'code' ? `<p><a href="?language=${context.language}">${renderText(text.requestNewCode)}</a></p>` : ''}
+     <p>${renderText(text.deletionAlternatives)}</p>`,
   );
 }

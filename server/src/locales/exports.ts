@@ -18,10 +18,10 @@ export const EXPORT_LABELS = {
   event: { en: 'Event', kn: 'ಸ್ಪರ್ಧೆ' },
   gender: { en: 'Gender', kn: 'ಲಿಂಗ' },
   owner: { en: 'Account holder', kn: 'ಖಾತೆದಾರರು' },
-  paymentReference: { en: 'Payment reference', kn: 'ಪಾವತಿ ಉಲ್ಲೇಖ' },
+  paymentReference: { en: 'Payment reference', kn: 'ಪಾವತಿ ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ' },
   phone: { en: 'Mobile', kn: 'ಮೊಬೈಲ್' },
   reason: { en: 'Reason', kn: 'ಕಾರಣ' },
-  registrationNo: { en: 'Registration number', kn: 'ನೋಂದಣಿ ಸಂಖ್ಯೆ' },
+  registrationNo: { en: 'Registration number', kn: 'RB ಸಂಖ್ಯೆ' },
   skater: { en: 'Skater', kn: 'ಸ್ಕೇಟರ್' },
   status: { en: 'Status', kn: 'ಸ್ಥಿತಿ' },
 
@@ -39,7 +39,7 @@ export const EXPORT_LABELS = {
   freestyle: { en: 'Freestyle', kn: 'ಫ್ರೀಸ್ಟೈಲ್' },
 
   pending_payment: { en: 'Payment due', kn: 'ಪಾವತಿ ಬಾಕಿ' },
-  pending_club: { en: 'Waiting for club', kn: 'ಕ್ಲಬ್‌ನಲ್ಲಿ ಬಾಕಿ' },
+  pending_club: { en: 'Waiting for club', kn: 'ಅನುಮೋದನೆ ಬಾಕಿ' },
   confirmed: { en: 'Confirmed', kn: 'ದೃಢಪಟ್ಟಿದೆ' },
   rejected: { en: 'Rejected', kn: 'ತಿರಸ್ಕೃತ' },
   withdrawn: { en: 'Withdrawn', kn: 'ಹಿಂಪಡೆಯಲಾಗಿದೆ' },

@@ -1,7 +1,7 @@
 import type { ErrorDefinition } from './definition.js';
 
 export const entryErrors = {
-  registration_closed: { status: 409, en: 'Registration closed', kn: 'ನೋಂದಣಿ ಮುಗಿದಿದೆ' },
+  registration_closed: { status: 409, en: 'Registration closed', kn: 'ನೋಂದಣಿ ಅವಧಿ ಮುಗಿದಿದೆ' },
   already_entered: { status: 409, en: 'Already entered', kn: 'ಈಗಾಗಲೇ ನೋಂದಾಯಿಸಲಾಗಿದೆ' },
   club_required: { status: 409, en: 'Join a club first', kn: 'ಮೊದಲು ಕ್ಲಬ್ ಸೇರಿ' },
   membership_pending: {

@@ -25,7 +25,7 @@ export const eventErrors = {
   event_needs_future_deadline: {
     status: 409,
     en: 'Move the entry deadline to the future first',
-    kn: 'ಮೊದಲು ನೋಂದಣಿಯ ಕೊನೆಯ ದಿನವನ್ನು ಮುಂದಕ್ಕೆ ಹಾಕಿ',
+    kn: 'ಮೊದಲು ನೋಂದಣಿಯ ಕೊನೆಯ ದಿನವನ್ನು ಮುಂದೂಡಿ',
   },
   event_fee_unavailable: {
     status: 409,

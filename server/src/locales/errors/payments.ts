@@ -35,7 +35,7 @@ export const paymentErrors = {
   refund_refused: {
     status: 409,
     en: 'The payment service refused this refund. Transfer the money by bank and record the reference.',
-    kn: 'ಪಾವತಿ ಸೇವೆ ಈ ಮರುಪಾವತಿಯನ್ನು ನಿರಾಕರಿಸಿದೆ. ಬ್ಯಾಂಕ್ ಮೂಲಕ ಹಣ ವರ್ಗಾಯಿಸಿ, ಅದರ ಉಲ್ಲೇಖವನ್ನು ದಾಖಲಿಸಿ.',
+    kn: 'ಪಾವತಿ ಸೇವೆ ಈ ಮರುಪಾವತಿಯನ್ನು ನಿರಾಕರಿಸಿದೆ. ಬ್ಯಾಂಕ್ ಮೂಲಕ ಹಣ ವರ್ಗಾಯಿಸಿ, ಅದರ ಉಲ್ಲೇಖ ಸಂಖ್ಯೆಯನ್ನು ದಾಖಲಿಸಿ.',
   },
   refund_needs_provider: {
     status: 409,

@@ -3,7 +3,7 @@ import type { NotificationDefinition } from './definition.js';
 const queueReminder = {
   topic: 'approvals',
   en: { title: 'Waiting for your decision', body: 'Requests waiting at {clubName}: {requestCount}' },
-  kn: { title: 'ನಿಮ್ಮ ನಿರ್ಧಾರಕ್ಕೆ ಕಾಯುತ್ತಿದೆ', body: '{clubName} ಕ್ಲಬ್‌ನಲ್ಲಿ ಬಾಕಿ ಇರುವ ವಿನಂತಿಗಳು: {requestCount}' },
+  kn: { title: 'ನಿಮ್ಮ ನಿರ್ಧಾರಕ್ಕೆ ಕಾಯುತ್ತಿದೆ', body: '{clubName} ಬಳಿ ಬಾಕಿ ಇರುವ ವಿನಂತಿಗಳು: {requestCount}' },
 } as const;
 
 export const approvalNotifications = {

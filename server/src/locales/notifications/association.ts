@@ -5,7 +5,7 @@ export const associationNotifications = {
     topic: 'approvals',
     targetType: 'club_application',
     en: { title: 'New club to approve', body: '{clubName} has applied to register.' },
-    kn: { title: 'ಅನುಮೋದನೆಗೆ ಹೊಸ ಕ್ಲಬ್', body: '{clubName} ನೋಂದಣಿಗೆ ಅರ್ಜಿ ಸಲ್ಲಿಸಿದೆ.' },
+    kn: { title: 'ಅನುಮೋದನೆಗೆ ಹೊಸ ಕ್ಲಬ್', body: '{clubName} ಸಂಸ್ಥೆಯಲ್ಲಿ ದಾಖಲಾಗಲು ಅರ್ಜಿ ಸಲ್ಲಿಸಿದೆ.' },
   },
   club_approved: {
     topic: 'approvals',
@@ -29,7 +29,7 @@ export const associationNotifications = {
     topic: 'approvals',
     targetType: 'club',
     en: { title: 'Suspension ended', body: '{clubName} can take members and entries again.' },
-    kn: { title: 'ಅಮಾನತು ಕೊನೆಗೊಂಡಿದೆ', body: '{clubName} ಮತ್ತೆ ಸದಸ್ಯರನ್ನು ಮತ್ತು ನೋಂದಣಿಗಳನ್ನು ಸ್ವೀಕರಿಸಬಹುದು.' },
+    kn: { title: 'ಕ್ಲಬ್ ಅಮಾನತು ತೆರವಾಗಿದೆ', body: '{clubName} ಮತ್ತೆ ಸದಸ್ಯರನ್ನು ಮತ್ತು ನೋಂದಣಿಗಳನ್ನು ಸ್ವೀಕರಿಸಬಹುದು.' },
   },
   role_granted: {
     topic: 'approvals',

@@ -15,7 +15,7 @@ export const entryNotifications = {
       body: '{skaterName}’s entry for {eventTitle} is waiting for approval.',
     },
     kn: {
-      title: 'ನೋಂದಣಿ ಕ್ಲಬ್‌ಗೆ ಕಳುಹಿಸಲಾಗಿದೆ',
+      title: 'ನೋಂದಣಿಯನ್ನು ಕ್ಲಬ್‌ಗೆ ಕಳುಹಿಸಲಾಗಿದೆ',
       body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ {skaterName} ಅವರ ನೋಂದಣಿ ಅನುಮೋದನೆಗೆ ಕಾಯುತ್ತಿದೆ.',
     },
   },
@@ -35,7 +35,7 @@ export const entryNotifications = {
     topic: 'skaters',
     targetType: 'entry',
     en: { title: 'Entry withdrawn', body: '{skaterName}’s entry for {eventTitle} was withdrawn.' },
-    kn: { title: 'ನೋಂದಣಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ', body: '{eventTitle} ಸ್ಪರ್ಧೆಯಿಂದ {skaterName} ಅವರ ನೋಂದಣಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ.' },
+    kn: { title: 'ನೋಂದಣಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ', body: '{eventTitle} ಸ್ಪರ್ಧೆಯಿಂದ {skaterName} ಅವರ ನೋಂದಣಿಯನ್ನು ಹಿಂಪಡೆಯಲಾಗಿದೆ.' },
   },
   entry_cancelled: {
     topic: 'skaters',

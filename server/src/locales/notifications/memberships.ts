@@ -14,7 +14,10 @@ export const membershipNotifications = {
       title: 'Membership approved',
       body: '{skaterName} is now a member of {clubName} and can enter events.',
     },
-    kn: { title: 'ಸದಸ್ಯತ್ವ ಅನುಮೋದಿಸಲಾಗಿದೆ', body: '{skaterName} ಈಗ {clubName} ಸದಸ್ಯರು. ಸ್ಪರ್ಧೆಗಳಿಗೆ ನೋಂದಾಯಿಸಬಹುದು.' },
+    kn: {
+      title: 'ಸದಸ್ಯತ್ವ ಅನುಮೋದಿಸಲಾಗಿದೆ',
+      body: '{skaterName} ಅವರು ಈಗ {clubName} ಸದಸ್ಯರು. ಸ್ಪರ್ಧೆಗಳಿಗೆ ನೋಂದಾಯಿಸಬಹುದು.',
+    },
   },
   membership_rejected: {
     topic: 'skaters',

@@ -41,7 +41,7 @@ export const approvals: Translations<typeof englishApprovals> = {
   entries: {
     tab: 'ನೋಂದಣಿ',
     searchPlaceholder: 'ಸ್ಕೇಟರ್ ಅಥವಾ ಸ್ಪರ್ಧೆ',
-    paid: 'ಪಾವತಿಸಿದೆ',
+    paid: 'ಪಾವತಿಯಾಗಿದೆ',
     rejectTitle_one: '{{name}} ಅವರ ನೋಂದಣಿ ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     rejectTitle_other: '{{count}} ನೋಂದಣಿಗಳನ್ನು ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     rejectMessage:
@@ -98,7 +98,8 @@ export const approvals: Translations<typeof englishApprovals> = {
   removal: {
     open: '{{name}} ಅವರನ್ನು ಕ್ಲಬ್‌ನಿಂದ ತೆಗೆದುಹಾಕಿ',
     title: '{{name}} ಅವರನ್ನು ತೆಗೆದುಹಾಕಬೇಕೇ?',
-    message: 'ನೀವು ನೀಡುವ ಕಾರಣ ಕುಟುಂಬಕ್ಕೆ ಕಾಣುತ್ತದೆ. ಈಗಿರುವ ನೋಂದಣಿಗಳು ಉಳಿಯುತ್ತವೆ. ಹೊಸ ನೋಂದಣಿಗೆ ಮೊದಲು ಕ್ಲಬ್ ಸೇರಬೇಕು.',
+    message:
+      'ನೀವು ನೀಡುವ ಕಾರಣ ಕುಟುಂಬಕ್ಕೆ ಕಾಣುತ್ತದೆ. ಈಗಿರುವ ನೋಂದಣಿಗಳು ಉಳಿಯುತ್ತವೆ. ಮತ್ತೆ ನೋಂದಾಯಿಸುವ ಮೊದಲು ಸ್ಕೇಟರ್ ಒಂದು ಕ್ಲಬ್ ಸೇರಬೇಕು.',
     commonReasons: {
       stopped: 'ಈಗ ನಮ್ಮಲ್ಲಿ ತರಬೇತಿ ಪಡೆಯುತ್ತಿಲ್ಲ',
       moved: 'ಬೇರೆ ಕ್ಲಬ್‌ಗೆ ಹೋಗಿದ್ದಾರೆ',
@@ -115,15 +116,15 @@ export const approvals: Translations<typeof englishApprovals> = {
     remindCounted_one: '{{count}} ಸ್ಕೇಟರ್‌ಗೆ ನೆನಪಿಸಿ',
     remindCounted_other: '{{count}} ಸ್ಕೇಟರ್‌ಗಳಿಗೆ ನೆನಪಿಸಿ',
     hint: 'ಅವರ ಕುಟುಂಬಗಳಿಗೆ ಅಧಿಸೂಚನೆ ಹೋಗುತ್ತದೆ. ದಿನಕ್ಕೆ ಒಮ್ಮೆ ಕಳುಹಿಸಬಹುದು.',
-    sentToday: 'ಕಳುಹಿಸಿದೆ',
+    sentToday: 'ನೆನಪಿಸಲಾಗಿದೆ',
     sentTodayHint: 'ಇಂದು ನೆನಪಿಸಲಾಗಿದೆ. ನಾಳೆ ಮತ್ತೆ ಕಳುಹಿಸಬಹುದು.',
     sent_one: '{{count}} ಸ್ಕೇಟರ್‌ಗೆ ಜ್ಞಾಪನೆ ಕಳುಹಿಸಲಾಗಿದೆ',
     sent_other: '{{count}} ಸ್ಕೇಟರ್‌ಗಳಿಗೆ ಜ್ಞಾಪನೆ ಕಳುಹಿಸಲಾಗಿದೆ',
-    noEvents: { title: 'ತೆರೆದ ಸ್ಪರ್ಧೆಗಳಿಲ್ಲ', message: 'ನೋಂದಣಿ ತೆರೆದಿರುವ ಸ್ಪರ್ಧೆಗಳು ಇಲ್ಲಿ ಕಾಣುತ್ತವೆ.' },
+    noEvents: { title: 'ನೋಂದಣಿ ತೆರೆದಿರುವ ಸ್ಪರ್ಧೆಗಳಿಲ್ಲ', message: 'ನೋಂದಣಿ ಆರಂಭವಾದಾಗ ಸ್ಪರ್ಧೆಗಳು ಇಲ್ಲಿ ಕಾಣುತ್ತವೆ.' },
     empty: { title: 'ನೆನಪಿಸಲು ಯಾರೂ ಇಲ್ಲ', message: 'ಈ ಸ್ಪರ್ಧೆಗೆ ನೋಂದಾಯಿಸಬಹುದಾದ ಸದಸ್ಯರು ಯಾರೂ ಉಳಿದಿಲ್ಲ.' },
   },
   contact: {
     title: 'ಕ್ಲಬ್ ಸಂಪರ್ಕ ವಿವರಗಳು',
-    summary: 'ಡೈರೆಕ್ಟರಿಯಲ್ಲಿ ಕುಟುಂಬಗಳಿಗೆ ಕಾಣುವುದು',
+    summary: 'ಡೈರೆಕ್ಟರಿಯಲ್ಲಿ ಕುಟುಂಬಗಳಿಗೆ ಕಾಣುವ ವಿವರ',
   },
 };

@@ -11,7 +11,7 @@ export const auth: Translations<typeof englishAuth> = {
   emailRequired: 'ನಿಮ್ಮ ಇ-ಮೇಲ್ ವಿಳಾಸ ನಮೂದಿಸಿ',
   sendCode: 'ಕೋಡ್ ಕಳುಹಿಸಿ',
   codeExplanation: 'ನಿಮಗೆ 6 ಅಂಕಿಯ ಕೋಡ್ ಕಳುಹಿಸುತ್ತೇವೆ.',
-  offlineHint: 'ಸಂಪರ್ಕ ಬಂದ ನಂತರ ಸೈನ್ ಇನ್ ಮಾಡಬಹುದು.',
+  offlineHint: 'ಇಂಟರ್ನೆಟ್ ಬಂದ ನಂತರ ಸೈನ್ ಇನ್ ಮಾಡಬಹುದು.',
   privacyNotice: 'ಗೌಪ್ಯತಾ ಸೂಚನೆ',
   verify: {
     title: 'ನಿಮ್ಮ ಕೋಡ್ ನಮೂದಿಸಿ',

@@ -3,11 +3,11 @@ import type { Translations } from '../translations';
 
 export const checkIn: Translations<typeof englishCheckIn> = {
   title: 'ಹಾಜರಾತಿ',
-  closed: 'ಹಾಜರಾತಿ ಮುಗಿದಿದೆ',
+  closed: 'ಹಾಜರಾತಿ ಅವಧಿ ಮುಗಿದಿದೆ',
   progress: '{{total}} ರಲ್ಲಿ {{checkedIn}} ಹಾಜರು',
   tabs: { scan: 'ಸ್ಕ್ಯಾನ್', search: 'ಹುಡುಕಿ' },
   action: 'ಹಾಜರಾತಿ ದಾಖಲಿಸಿ',
-  undo: 'ಅಳಿಸಿ',
+  undo: 'ಹಾಜರಾತಿ ರದ್ದು',
   nextSkater: 'ಮುಂದಿನವರು',
   scanAgain: 'ಮತ್ತೆ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ',
   chestNumber: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ',
@@ -50,7 +50,7 @@ export const checkIn: Translations<typeof englishCheckIn> = {
     notConfirmed: '{{status}}. ಈ ನೋಂದಣಿಗೆ ಹಾಜರಾತಿ ದಾಖಲಿಸಲು ಆಗುವುದಿಲ್ಲ.',
     fromSavedList: 'ಈ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಿದ ಪಟ್ಟಿಯಿಂದ. ಅದರಲ್ಲಿ ಫೋಟೋ ಅಥವಾ ಹುಟ್ಟಿದ ದಿನಾಂಕ ಇಲ್ಲ.',
     notListed: 'ಈ ಸ್ಪರ್ಧೆಯಲ್ಲಿ ಈ ಪಾಸ್‌ನ ನೋಂದಣಿ ಇಲ್ಲ. ಹೆಸರಿನಿಂದ ಹುಡುಕಿ.',
-    notSaved: 'ಈ ನೋಂದಣಿ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಿದ ಪಟ್ಟಿಗಿಂತ ಹೊಸದಿರಬಹುದು. ಸಂಪರ್ಕ ಬಂದಾಗ ಮತ್ತೆ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ.',
+    notSaved: 'ಈ ನೋಂದಣಿ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಿದ ಪಟ್ಟಿಗಿಂತ ಹೊಸದಿರಬಹುದು. ಇಂಟರ್ನೆಟ್ ಬಂದಾಗ ಮತ್ತೆ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ.',
     otherEvent: 'ಈ ಪಾಸ್ ಈ ಸ್ಪರ್ಧೆಯದಲ್ಲ. ಸರಿಯಾದ ಪಾಸ್ ಕೇಳಿ, ಅಥವಾ ಹೆಸರಿನಿಂದ ಹುಡುಕಿ.',
     namedEvent: 'ಈ ಪಾಸ್ {{eventTitle}} ಸ್ಪರ್ಧೆಯದು. ಸರಿಯಾದ ಪಾಸ್ ಕೇಳಿ, ಅಥವಾ ಹೆಸರಿನಿಂದ ಹುಡುಕಿ.',
     unreadable: 'ಇದು Rollbook ಪಾಸ್ ಅಲ್ಲ. ಮತ್ತೆ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ, ಅಥವಾ ಹೆಸರಿನಿಂದ ಹುಡುಕಿ.',

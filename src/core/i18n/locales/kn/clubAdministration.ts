@@ -5,7 +5,7 @@ export const clubAdministration: Translations<typeof englishClubAdministration> 
   title: 'ಕ್ಲಬ್‌ಗಳು',
   club: 'ಕ್ಲಬ್',
   searchPlaceholder: 'ಕ್ಲಬ್ ಅಥವಾ ಜಿಲ್ಲೆ',
-  register: 'ಕ್ಲಬ್ ನೋಂದಾಯಿಸಿ',
+  register: 'ಕ್ಲಬ್ ದಾಖಲಿಸಿ',
   applicant: 'ಅರ್ಜಿದಾರರು',
   appliedOn: 'ಅರ್ಜಿ: {{date}}',
   memberCount_zero: 'ಸದಸ್ಯರಿಲ್ಲ',
@@ -20,18 +20,18 @@ export const clubAdministration: Translations<typeof englishClubAdministration> 
   },
   empty: {
     pending: { title: 'ಯಾವುದೇ ಕ್ಲಬ್ ಬಾಕಿ ಇಲ್ಲ', message: 'ತರಬೇತುದಾರರು ಡೈರೆಕ್ಟರಿಯಿಂದ ಅರ್ಜಿ ಸಲ್ಲಿಸಿದಾಗ ಅದು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತದೆ.' },
-    approved: { title: 'ಅನುಮೋದಿತ ಕ್ಲಬ್‌ಗಳು ಇನ್ನೂ ಇಲ್ಲ', message: 'ಹೊಸ ಕ್ಲಬ್ ಅನುಮೋದಿಸಿ, ಅಥವಾ ನೀವೇ ನೋಂದಾಯಿಸಿ.' },
+    approved: { title: 'ಅನುಮೋದಿತ ಕ್ಲಬ್‌ಗಳು ಇನ್ನೂ ಇಲ್ಲ', message: 'ಹೊಸ ಕ್ಲಬ್ ಅನುಮೋದಿಸಿ, ಅಥವಾ ನೀವೇ ದಾಖಲಿಸಿ.' },
     without_admin: {
       title: 'ಪ್ರತಿ ಕ್ಲಬ್‌ಗೂ ನಿರ್ವಾಹಕರಿದ್ದಾರೆ',
       message: 'ಹೊಸದಾಗಿ ಅನುಮೋದಿಸಿದ ಕ್ಲಬ್, ನಿರ್ವಾಹಕರನ್ನು ನೇಮಿಸುವವರೆಗೆ ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತದೆ.',
     },
-    suspended: { title: 'ಅಮಾನತಾದ ಕ್ಲಬ್‌ಗಳಿಲ್ಲ', message: 'ಅಮಾನತು ಮಾಡಿದ ಕ್ಲಬ್, ಅಮಾನತು ಹಿಂಪಡೆಯುವವರೆಗೆ ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತದೆ.' },
+    suspended: { title: 'ಅಮಾನತಾದ ಕ್ಲಬ್‌ಗಳಿಲ್ಲ', message: 'ಅಮಾನತು ಮಾಡಿದ ಕ್ಲಬ್, ಅಮಾನತು ತೆರವಾಗುವವರೆಗೆ ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತದೆ.' },
     rejected: { title: 'ತಿರಸ್ಕೃತ ಅರ್ಜಿಗಳಿಲ್ಲ', message: 'ತಿರಸ್ಕೃತ ಅರ್ಜಿಗಳು ಕಾರಣ ಸಹಿತ ಇಲ್ಲಿ ಉಳಿಯುತ್ತವೆ.' },
   },
   withoutAdmin: {
     stateMessage: 'ನಿರ್ವಾಹಕರನ್ನು ನೇಮಿಸುವವರೆಗೆ ಇದರ ಸದಸ್ಯತ್ವ ಮತ್ತು ನೋಂದಣಿ ವಿನಂತಿಗಳು ನಿಮಗೆ ಬರುತ್ತವೆ.',
     districtMessage: 'ರಾಜ್ಯ ನಿರ್ವಾಹಕರು ಒಬ್ಬರನ್ನು ನೇಮಿಸುತ್ತಾರೆ. ಅಲ್ಲಿಯವರೆಗೆ ಕ್ಲಬ್‌ನ ವಿನಂತಿಗಳನ್ನು ಅವರೇ ನಿರ್ಧರಿಸುತ್ತಾರೆ.',
-    applicantHint: 'ಈ ಕ್ಲಬ್‌ಗೆ {{name}} ಅರ್ಜಿ ಸಲ್ಲಿಸಿದ್ದರು.',
+    applicantHint: 'ಈ ಕ್ಲಬ್ ಪರವಾಗಿ {{name}} ಅವರು ಅರ್ಜಿ ಸಲ್ಲಿಸಿದ್ದರು.',
     action: 'ನಿರ್ವಾಹಕರನ್ನು ನೇಮಿಸಿ',
   },
   rename: {
@@ -48,7 +48,7 @@ export const clubAdministration: Translations<typeof englishClubAdministration> 
     done: '{{clubName}} ತಿರಸ್ಕರಿಸಲಾಗಿದೆ',
     commonReasons: {
       affiliation: 'ಇನ್ನೂ ಮಾನ್ಯತೆ ಪಡೆದಿಲ್ಲ',
-      duplicate: 'ಈಗಾಗಲೇ ನೋಂದಾಯಿಸಲಾಗಿದೆ',
+      duplicate: 'ಈಗಾಗಲೇ ದಾಖಲಾಗಿದೆ',
       district: 'ಜಿಲ್ಲೆ ತಪ್ಪಾಗಿದೆ',
     },
   },
@@ -62,10 +62,10 @@ export const clubAdministration: Translations<typeof englishClubAdministration> 
     commonReasons: { fee: 'ವಾರ್ಷಿಕ ಶುಲ್ಕ ಬಾಕಿ ಇದೆ', inquiry: 'ವಿಚಾರಣೆ ನಡೆಯುತ್ತಿದೆ', closed: 'ಕ್ಲಬ್ ಮುಚ್ಚಿದೆ' },
   },
   reinstate: {
-    action: 'ಅಮಾನತು ಹಿಂಪಡೆಯಿರಿ',
-    title: 'ಅಮಾನತು ಹಿಂಪಡೆಯಬೇಕೇ?',
+    action: 'ಅಮಾನತು ತೆರವುಗೊಳಿಸಿ',
+    title: 'ಅಮಾನತು ತೆರವುಗೊಳಿಸಬೇಕೇ?',
     message: 'ಕ್ಲಬ್ ಮತ್ತೆ ಸದಸ್ಯರನ್ನು ಮತ್ತು ನೋಂದಣಿಗಳನ್ನು ಸ್ವೀಕರಿಸುತ್ತದೆ. ಅದರ ನಿರ್ವಾಹಕರಿಗೆ ಅನುಮತಿ ಮರಳುತ್ತದೆ.',
-    confirm: 'ಹಿಂಪಡೆಯಿರಿ',
-    done: '{{clubName}} ಅಮಾನತು ಹಿಂಪಡೆಯಲಾಗಿದೆ',
+    confirm: 'ತೆರವುಗೊಳಿಸಿ',
+    done: '{{clubName}} ಅಮಾನತು ತೆರವಾಗಿದೆ',
   },
 };

@@ -12,7 +12,7 @@ export const districts: Translations<typeof englishDistricts> = {
   noOfficial: 'ಅಧಿಕಾರಿ ಇಲ್ಲ',
   inactive: 'ನಿಷ್ಕ್ರಿಯ',
   inactiveMessage: 'ಹೊಸ ಸ್ಕೇಟರ್, ಕ್ಲಬ್ ಅಥವಾ ಸ್ಪರ್ಧೆಗೆ ಈ ಜಿಲ್ಲೆಯನ್ನು ಆರಿಸಲು ಆಗುವುದಿಲ್ಲ.',
-  empty: { title: 'ಇನ್ನೂ ಜಿಲ್ಲೆಗಳಿಲ್ಲ', message: 'ಕುಟುಂಬಗಳು ಮತ್ತು ಕ್ಲಬ್‌ಗಳು ನೋಂದಾಯಿಸಲು ಮೊದಲ ಜಿಲ್ಲೆಯನ್ನು ಸೇರಿಸಿ.' },
+  empty: { title: 'ಇನ್ನೂ ಜಿಲ್ಲೆಗಳಿಲ್ಲ', message: 'ಕುಟುಂಬಗಳು ಮತ್ತು ಕ್ಲಬ್‌ಗಳು ದಾಖಲಾಗಲು ಮೊದಲ ಜಿಲ್ಲೆಯನ್ನು ಸೇರಿಸಿ.' },
   name: 'ಇಂಗ್ಲಿಷ್ ಹೆಸರು',
   kannadaName: 'ಕನ್ನಡ ಹೆಸರು',
   kannadaNameHint: 'Rollbook ಅನ್ನು ಕನ್ನಡದಲ್ಲಿ ಬಳಸುವವರಿಗೆ ಕಾಣಿಸುತ್ತದೆ.',

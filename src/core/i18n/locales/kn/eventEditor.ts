@@ -31,7 +31,7 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
     previewHint: 'ಕುಟುಂಬಗಳಿಗೆ ಕಾಣುವಂತೆ ನೋಡಿ',
     copy: 'ಸ್ಪರ್ಧೆಯನ್ನು ನಕಲಿಸಿ',
     copyHint: 'ಇದೇ ವಿಭಾಗಗಳಿರುವ ಹೊಸ ಕರಡು',
-    messageEntrants: 'ನೋಂದಾಯಿಸಿದವರಿಗೆ ಸಂದೇಶ',
+    messageEntrants: 'ಸ್ಪರ್ಧಿಗಳಿಗೆ ಸಂದೇಶ',
     hints: {
       draft: 'ಕರಡು ಕುಟುಂಬಗಳಿಗೆ ಕಾಣುವುದಿಲ್ಲ.',
       needsCategory: 'ಈ ಕರಡನ್ನು ಪ್ರಕಟಿಸಲು ಒಂದು ವಿಭಾಗ ಸೇರಿಸಿ.',
@@ -43,7 +43,7 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
     action: 'ಪ್ರಕಟಿಸಿ',
     title: 'ಈ ಸ್ಪರ್ಧೆಯನ್ನು ಪ್ರಕಟಿಸಬೇಕೇ?',
     message:
-      'ನೋಂದಣಿ ಈಗ ಆರಂಭವಾಗಿ {{deadline}} ಕ್ಕೆ ಮುಗಿಯುತ್ತದೆ. {{audience}} ಪ್ರಕಟಿಸಿದ ಸ್ಪರ್ಧೆಯನ್ನು ಮತ್ತೆ ಕರಡು ಮಾಡಲು ಆಗುವುದಿಲ್ಲ.',
+      'ನೋಂದಣಿ ಈಗ ಆರಂಭವಾಗಿ {{deadline}} ವರೆಗೆ ತೆರೆದಿರುತ್ತದೆ. {{audience}} ಪ್ರಕಟಿಸಿದ ಸ್ಪರ್ಧೆಯನ್ನು ಮತ್ತೆ ಕರಡು ಮಾಡಲು ಆಗುವುದಿಲ್ಲ.',
     audience: {
       state: 'ರಾಜ್ಯದ ಎಲ್ಲರಿಗೂ ಅಧಿಸೂಚನೆ ಹೋಗುತ್ತದೆ.',
       district: 'ಜಿಲ್ಲೆಯ ಕುಟುಂಬಗಳಿಗೆ ಮತ್ತು ಕ್ಲಬ್‌ಗಳಿಗೆ ಅಧಿಸೂಚನೆ ಹೋಗುತ್ತದೆ.',
@@ -72,7 +72,7 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
   cancel: {
     action: 'ಸ್ಪರ್ಧೆ ರದ್ದುಮಾಡಿ',
     title: 'ಈ ಸ್ಪರ್ಧೆಯನ್ನು ರದ್ದುಮಾಡಬೇಕೇ?',
-    message: 'ಎಲ್ಲಾ ನೋಂದಣಿಗಳು ರದ್ದಾಗುತ್ತವೆ ಮತ್ತು ಕುಟುಂಬಗಳಿಗೆ ನಿಮ್ಮ ಕಾರಣ ತಿಳಿಸಲಾಗುತ್ತದೆ. ಇದನ್ನು ಹಿಂಪಡೆಯಲು ಆಗುವುದಿಲ್ಲ.',
+    message: 'ಎಲ್ಲಾ ನೋಂದಣಿಗಳು ರದ್ದಾಗುತ್ತವೆ ಮತ್ತು ಕುಟುಂಬಗಳಿಗೆ ನಿಮ್ಮ ಕಾರಣ ತಿಳಿಸಲಾಗುತ್ತದೆ. ಈ ನಿರ್ಧಾರವನ್ನು ಬದಲಿಸಲು ಆಗುವುದಿಲ್ಲ.',
     refund: '{{amount}} ಶುಲ್ಕ ಮರುಪಾವತಿಗೆ ಬಾಕಿಯಾಗುತ್ತದೆ.',
     reasons: { weather: 'ಪ್ರತಿಕೂಲ ಹವಾಮಾನ', venue: 'ಸ್ಥಳ ಲಭ್ಯವಿಲ್ಲ' },
     done: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ',
@@ -91,7 +91,7 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
     categories: 'ವಿಭಾಗಗಳು',
     maxCategoriesPerEntry: 'ಪ್ರತಿ ಸ್ಕೇಟರ್‌ಗೆ ಗರಿಷ್ಠ ವಿಭಾಗಗಳು',
     schedule: 'ವೇಳಾಪಟ್ಟಿ',
-    documents: 'ದಾಖಲೆಗಳು',
+    documents: 'ಲಗತ್ತುಗಳು',
   },
   form: {
     dates: 'ದಿನಾಂಕಗಳು',
@@ -104,9 +104,9 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
     feeTooHigh: 'ಶುಲ್ಕ ಗರಿಷ್ಠ {{limit}} ಇರಬಹುದು',
     categoryLimitHint: 'ಮಿತಿ ಬೇಡವಾದರೆ ಖಾಲಿ ಬಿಡಿ.',
     removeItem: '{{name}} ತೆಗೆದುಹಾಕಿ',
-    copyNotice: 'ದಿನಾಂಕ ಮತ್ತು ದಾಖಲೆಗಳನ್ನು ಬಿಟ್ಟು ಉಳಿದೆಲ್ಲವನ್ನೂ ನಕಲಿಸಲಾಗಿದೆ.',
+    copyNotice: 'ದಿನಾಂಕ ಮತ್ತು ಲಗತ್ತುಗಳನ್ನು ಬಿಟ್ಟು ಉಳಿದೆಲ್ಲವನ್ನೂ ನಕಲಿಸಲಾಗಿದೆ.',
     publishedNotice:
-      'ದಿನಾಂಕ, ಸ್ಥಳ, ವೇಳಾಪಟ್ಟಿ ಅಥವಾ ಕೊನೆಯ ದಿನ ಬದಲಿಸಿದರೆ ನೋಂದಾಯಿಸಿದವರಿಗೆ ಅಧಿಸೂಚನೆ ಹೋಗುತ್ತದೆ. ಈಗಿರುವ ನೋಂದಣಿಗಳ ಶುಲ್ಕ ಬದಲಾಗುವುದಿಲ್ಲ.',
+      'ದಿನಾಂಕ, ಸ್ಥಳ, ವೇಳಾಪಟ್ಟಿ ಅಥವಾ ಕೊನೆಯ ದಿನ ಬದಲಿಸಿದರೆ ಸ್ಪರ್ಧಿಗಳಿಗೆ ಅಧಿಸೂಚನೆ ಹೋಗುತ್ತದೆ. ಈಗಿರುವ ನೋಂದಣಿಗಳ ಶುಲ್ಕ ಬದಲಾಗುವುದಿಲ್ಲ.',
     saveDraft: 'ಕರಡನ್ನು ಉಳಿಸಿ',
     draftSaved: 'ಕರಡನ್ನು ಉಳಿಸಲಾಗಿದೆ',
     saveChanges: 'ಬದಲಾವಣೆಗಳನ್ನು ಉಳಿಸಿ',
@@ -144,15 +144,15 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
     maxAge: 'ಗರಿಷ್ಠ ವಯಸ್ಸು',
     noMaxAge: 'ಮಿತಿಯಿಲ್ಲ',
     gender: 'ಲಿಂಗ',
-    removeShown: '{{count}} ತೆಗೆಯಿರಿ',
-    removeTitle: '{{count}} ವಿಭಾಗಗಳನ್ನು ತೆಗೆಯಬೇಕೇ?',
-    removeMessage: 'ಈ ಪಟ್ಟಿಯ ಎಲ್ಲಾ ವಿಭಾಗಗಳನ್ನು ಫಾರ್ಮ್‌ನಿಂದ ತೆಗೆಯಲಾಗುತ್ತದೆ.',
+    removeShown: '{{count}} ತೆಗೆದುಹಾಕಿ',
+    removeTitle: '{{count}} ವಿಭಾಗಗಳನ್ನು ತೆಗೆದುಹಾಕಬೇಕೇ?',
+    removeMessage: 'ಈ ಪಟ್ಟಿಯ ಎಲ್ಲಾ ವಿಭಾಗಗಳನ್ನು ಫಾರ್ಮ್‌ನಿಂದ ತೆಗೆದುಹಾಕಲಾಗುತ್ತದೆ.',
   },
   generator: {
     title: 'ವಿಭಾಗಗಳನ್ನು ರಚಿಸಿ',
     summary: 'ವಯೋಮಾನ × ಲಿಂಗ × ರೇಸ್',
     ageGroups: 'ವಯೋಮಾನಗಳು',
-    ageGroupsHint: '1 ಜನವರಿಯಂದು ಇರುವ ವಯಸ್ಸು. ಎರಡೂ ವಯಸ್ಸುಗಳು ಸೇರಿವೆ.',
+    ageGroupsHint: 'ಜನವರಿ 1 ರಂದು ಇರುವ ವಯಸ್ಸು. ಎರಡೂ ವಯಸ್ಸುಗಳು ಸೇರಿವೆ.',
     addAgeGroup: 'ವಯೋಮಾನ ಸೇರಿಸಿ',
     races: 'ರೇಸ್‌ಗಳು',
     racesHint: 'ಒಂದು ಸಾಲಿಗೆ ಒಂದರಂತೆ.',

@@ -8,5 +8,5 @@ export const home: Translations<typeof englishHome> = {
   waitingHint: 'ನಿರ್ಧರಿಸಲು ನಿರ್ವಹಣೆ ತೆರೆಯಿರಿ',
   association: 'ಸಂಸ್ಥೆ',
   circulars: 'ಸುತ್ತೋಲೆಗಳು ಮತ್ತು ಪ್ರಕಟಣೆಗಳು',
-  directory: 'ಕ್ಲಬ್‌ಗಳು ಮತ್ತು ಜಿಲ್ಲೆಗಳು',
+  directory: 'ಕ್ಲಬ್ ಮತ್ತು ಜಿಲ್ಲೆಗಳು',
 };

@@ -7,7 +7,7 @@ export const receipts: Translations<typeof englishReceipts> = {
   title: 'ನೋಂದಣಿ ರಸೀದಿ',
   status: 'ಸ್ಥಿತಿ',
   skater: 'ಸ್ಕೇಟರ್',
-  registrationNo: 'ನೋಂದಣಿ ಸಂಖ್ಯೆ',
+  registrationNo: 'RB ಸಂಖ್ಯೆ',
   club: 'ಕ್ಲಬ್',
   categories: 'ವಿಭಾಗಗಳು',
   enteredOn: 'ನೋಂದಾಯಿಸಿದ ದಿನ',

@@ -71,7 +71,9 @@ it('says that an e-mail address belongs to another account', async () => {
 
   await verifyEmail('lakshmi@example.org');
 
-  expect(await screen.findByText('Another Rollbook account already signs in with this')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Another Rollbook account already signs in with this. Use a different one.'),
+  ).toBeOnTheScreen();
 });
 
 it('adds the other self-service role', async () => {

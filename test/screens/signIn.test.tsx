@@ -46,7 +46,7 @@ it('accepts the right code after a wrong one', async () => {
   await requestCode('8123456789');
   const code = await server.call('getLastCode');
   await enterText('6-digit code', code === '000000' ? '111111' : '000000');
-  await screen.findByText('That code is wrong or has expired');
+  await screen.findByText('That code is wrong or has expired. Check it, or ask for a new one.');
 
   await enterText('6-digit code', `Code: ${code}`);
 
@@ -58,7 +58,7 @@ it('starts a new code with a digit that is typed after a wrong one', async () =>
   await requestCode('8123456789');
   const wrongCode = (await server.call('getLastCode')) === '000000' ? '111111' : '000000';
   await enterText('6-digit code', wrongCode);
-  await screen.findByText('That code is wrong or has expired');
+  await screen.findByText('That code is wrong or has expired. Check it, or ask for a new one.');
 
   await enterText('6-digit code', `${wrongCode}4`);
 

@@ -30,15 +30,15 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
       {
         heading: 'Who can see it',
         paragraphs: [
-          'A skater’s profile and photo, and your name and contact, are visible to the administrators of the skater’s club, the officials of that club’s district or of a district whose event the skater entered, and state administrators. A former club sees only its own entries. Other families see none of this.',
+          'A skater’s profile and photo, and your name and contact details, are visible to the administrators of the skater’s club, the officials of that club’s district or of a district whose event the skater entered, and state administrators. A former club sees only its own entries. Other families see none of this.',
           'Club and district staff see only the last 4 characters of an ID number. A state administrator can ask to see all of it, and each request is recorded.',
         ],
       },
       {
         heading: 'Services we use',
         paragraphs: [
-          'The SMS or e-mail service gets your contact and sign-in code. The notification service gets your phone’s token and the text of each notification, which can name a skater. The payment service gets an order number and the amount.',
-          'If the app crashes, a report goes to Google’s Firebase Crashlytics. It holds the phone’s model, an installation ID and the error, without names or contacts.',
+          'The SMS or e-mail service gets your mobile number or e-mail address and your sign-in code. The notification service gets your phone’s token and the text of each notification, which can name a skater. The payment service gets an order number and the amount.',
+          'If the app crashes, a report goes to Google’s Firebase Crashlytics. It holds the phone’s model, an installation ID and the error, without names or contact details.',
         ],
       },
       {
@@ -52,7 +52,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         heading: 'Deleting your details',
         paragraphs: [
           'We keep your details until you delete your account, which you can do in Profile. Deleting one skater erases their photo and ID number and hides the profile. Their name, date of birth and gender stay with their entry history.',
-          'Deleting your account removes your name and contacts, and your skaters’ names, dates of birth, genders, photos, ID numbers and registration numbers. Entries, payments and refunds stay without names. The association’s backups hold a copy until they are replaced.',
+          'Deleting your account removes your name and contact details, and your skaters’ names, dates of birth, genders, photos, ID numbers and registration numbers. Entries, payments and refunds stay without names. The association’s backups hold a copy until they are replaced.',
         ],
       },
       {
@@ -95,7 +95,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
       {
         heading: 'ನಾವು ಬಳಸುವ ಸೇವೆಗಳು',
         paragraphs: [
-          'SMS ಅಥವಾ ಇ-ಮೇಲ್ ಸೇವೆಗೆ ನಿಮ್ಮ ಸಂಪರ್ಕ ವಿವರ ಮತ್ತು ಸೈನ್ ಇನ್ ಕೋಡ್ ಹೋಗುತ್ತದೆ. ಅಧಿಸೂಚನೆ ಸೇವೆಗೆ ನಿಮ್ಮ ಫೋನ್‌ನ ಟೋಕನ್ ಮತ್ತು ಅಧಿಸೂಚನೆಯ ಪಠ್ಯ ಹೋಗುತ್ತದೆ; ಅದರಲ್ಲಿ ಸ್ಕೇಟರ್ ಹೆಸರು ಇರಬಹುದು. ಪಾವತಿ ಸೇವೆಗೆ ಆರ್ಡರ್ ಸಂಖ್ಯೆ ಮತ್ತು ಮೊತ್ತ ಹೋಗುತ್ತದೆ.',
+          'SMS ಅಥವಾ ಇ-ಮೇಲ್ ಸೇವೆಗೆ ನಿಮ್ಮ ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಅಥವಾ ಇ-ಮೇಲ್ ವಿಳಾಸ ಮತ್ತು ಸೈನ್ ಇನ್ ಕೋಡ್ ಹೋಗುತ್ತದೆ. ಅಧಿಸೂಚನೆ ಸೇವೆಗೆ ನಿಮ್ಮ ಫೋನ್‌ನ ಟೋಕನ್ ಮತ್ತು ಅಧಿಸೂಚನೆಯ ಪಠ್ಯ ಹೋಗುತ್ತದೆ; ಅದರಲ್ಲಿ ಸ್ಕೇಟರ್ ಹೆಸರು ಇರಬಹುದು. ಪಾವತಿ ಸೇವೆಗೆ ಆರ್ಡರ್ ಸಂಖ್ಯೆ ಮತ್ತು ಮೊತ್ತ ಹೋಗುತ್ತದೆ.',
           'ಆ್ಯಪ್ ಕ್ರ್ಯಾಶ್ ಆದರೆ Google ನ Firebase Crashlytics ಗೆ ವರದಿ ಹೋಗುತ್ತದೆ. ಅದರಲ್ಲಿ ಫೋನ್ ಮಾದರಿ, ಇನ್‌ಸ್ಟಾಲೇಶನ್ ಗುರುತು ಮತ್ತು ದೋಷದ ವಿವರ ಇರುತ್ತದೆ; ಹೆಸರು ಅಥವಾ ಸಂಪರ್ಕ ವಿವರ ಇರುವುದಿಲ್ಲ.',
         ],
       },

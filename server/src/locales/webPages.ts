@@ -5,7 +5,7 @@ const en = {
   privacyTitle: 'Privacy notice',
   deletionTitle: 'Delete your Rollbook account',
   deletionConsequences:
-    'This removes your name and contacts, and your skaters’ names, dates of birth, photos and ID numbers. Entries whose deadline has not passed are withdrawn, and their fees go back to the payment method you used. Entries, payments and refunds stay without names. It cannot be undone.',
+    'This removes your name and contact details, and your skaters’ names, dates of birth, photos and ID numbers. Entries whose deadline has not passed are withdrawn, and their fees go back to the payment method you used. Entries, payments and refunds stay without names. It cannot be undone.',
   deletionAlternatives: 'You can also do this in the app, under Profile. For help, contact {supportContact}.',
   contactLabel: 'The mobile number or e-mail address you sign in with',
   sendCode: 'Send code',

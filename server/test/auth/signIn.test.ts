@@ -217,6 +217,6 @@ describe('POST /auth/verify', () => {
   it('writes its message in the language of Accept-Language', async () => {
     const response = await submitCode('0').set('Accept-Language', 'kn-IN');
 
-    expect(response.body.message).toBe('ಈ ಕೋಡ್ ತಪ್ಪಾಗಿದೆ ಅಥವಾ ಅವಧಿ ಮುಗಿದಿದೆ');
+    expect(response.body.message).toBe('ಈ ಕೋಡ್ ತಪ್ಪಾಗಿದೆ ಅಥವಾ ಅದರ ಅವಧಿ ಮುಗಿದಿದೆ. ಪರಿಶೀಲಿಸಿ, ಅಥವಾ ಹೊಸ ಕೋಡ್ ಕೇಳಿ.');
   });
 });

@@ -3,8 +3,8 @@ import type { ErrorDefinition } from './definition.js';
 export const accountErrors = {
   code_incorrect: {
     status: 400,
-    en: 'That code is wrong or has expired',
-    kn: 'ಈ ಕೋಡ್ ತಪ್ಪಾಗಿದೆ ಅಥವಾ ಅವಧಿ ಮುಗಿದಿದೆ',
+    en: 'That code is wrong or has expired. Check it, or ask for a new one.',
+    kn: 'ಈ ಕೋಡ್ ತಪ್ಪಾಗಿದೆ ಅಥವಾ ಅದರ ಅವಧಿ ಮುಗಿದಿದೆ. ಪರಿಶೀಲಿಸಿ, ಅಥವಾ ಹೊಸ ಕೋಡ್ ಕೇಳಿ.',
   },
   sms_unavailable: {
     status: 400,
@@ -28,8 +28,8 @@ export const accountErrors = {
   },
   contact_taken: {
     status: 409,
-    en: 'Another Rollbook account already signs in with this',
-    kn: 'ಇದನ್ನು ಈಗಾಗಲೇ ಬೇರೊಂದು Rollbook ಖಾತೆ ಬಳಸುತ್ತಿದೆ',
+    en: 'Another Rollbook account already signs in with this. Use a different one.',
+    kn: 'ಇದನ್ನು ಈಗಾಗಲೇ ಬೇರೊಂದು Rollbook ಖಾತೆ ಬಳಸುತ್ತಿದೆ. ಬೇರೆಯದನ್ನು ನಮೂದಿಸಿ.',
   },
   phone_already_added: {
     status: 409,

@@ -21,8 +21,8 @@ export const entryErrors = {
   },
   category_not_eligible: {
     status: 409,
-    en: 'This skater cannot enter one of the chosen categories',
-    kn: 'ಆರಿಸಿದ ವಿಭಾಗಗಳಲ್ಲಿ ಒಂದಕ್ಕೆ ಈ ಸ್ಕೇಟರ್ ಅರ್ಹರಲ್ಲ',
+    en: 'This skater cannot enter one of the chosen categories. Choose again.',
+    kn: 'ಆರಿಸಿದ ವಿಭಾಗಗಳಲ್ಲಿ ಒಂದಕ್ಕೆ ಈ ಸ್ಕೇಟರ್ ಅರ್ಹರಲ್ಲ. ಮತ್ತೆ ಆರಿಸಿ.',
   },
   too_many_categories: { status: 409, en: 'Choose no more than {limit}', kn: 'ಗರಿಷ್ಠ {limit} ವಿಭಾಗ ಆರಿಸಿ' },
   fee_changed: {

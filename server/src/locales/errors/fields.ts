@@ -12,8 +12,8 @@ export const fieldErrors = {
   },
   text_unsupported: {
     status: 400,
-    en: 'This contains characters that cannot be saved',
-    kn: 'ಇದರಲ್ಲಿ ಉಳಿಸಲಾಗದ ಅಕ್ಷರಗಳಿವೆ',
+    en: 'This contains characters that cannot be saved. Type it again.',
+    kn: 'ಇದರಲ್ಲಿ ಉಳಿಸಲಾಗದ ಅಕ್ಷರಗಳಿವೆ. ಮತ್ತೆ ಟೈಪ್ ಮಾಡಿ.',
   },
   name_without_letters: {
     status: 400,

@@ -2,7 +2,11 @@ import type { ErrorDefinition } from './definition.js';
 
 export const requestErrors = {
   invalid_input: { status: 400, en: 'Some details need correcting', kn: 'ಕೆಲವು ವಿವರಗಳನ್ನು ಸರಿಪಡಿಸಬೇಕು' },
-  malformed_request: { status: 400, en: 'The request could not be read', kn: 'ವಿನಂತಿಯನ್ನು ಓದಲು ಆಗಲಿಲ್ಲ' },
+  malformed_request: {
+    status: 400,
+    en: 'The request could not be read. Please try again.',
+    kn: 'ವಿನಂತಿಯನ್ನು ಓದಲು ಆಗಲಿಲ್ಲ. ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
+  },
   invalid_session: { status: 401, en: 'Please sign in again', kn: 'ದಯವಿಟ್ಟು ಮತ್ತೆ ಸೈನ್ ಇನ್ ಮಾಡಿ' },
   forbidden: { status: 403, en: 'You do not have access to this', kn: 'ಇದಕ್ಕೆ ನಿಮಗೆ ಅನುಮತಿ ಇಲ್ಲ' },
   not_found: { status: 404, en: 'This is no longer available', kn: 'ಇದು ಈಗ ಲಭ್ಯವಿಲ್ಲ' },

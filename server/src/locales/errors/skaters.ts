@@ -18,8 +18,8 @@ export const skaterErrors = {
   },
   club_unavailable: {
     status: 409,
-    en: 'This club is not taking new members',
-    kn: 'ಈ ಕ್ಲಬ್ ಹೊಸ ಸದಸ್ಯರನ್ನು ಸೇರಿಸಿಕೊಳ್ಳುತ್ತಿಲ್ಲ',
+    en: 'This club is not taking new members. Choose another club.',
+    kn: 'ಈ ಕ್ಲಬ್ ಹೊಸ ಸದಸ್ಯರನ್ನು ಸೇರಿಸಿಕೊಳ್ಳುತ್ತಿಲ್ಲ. ಬೇರೆ ಕ್ಲಬ್ ಆರಿಸಿ.',
   },
   membership_exists: {
     status: 409,

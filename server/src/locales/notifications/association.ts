@@ -28,7 +28,7 @@ export const associationNotifications = {
   club_reinstated: {
     topic: 'approvals',
     targetType: 'club',
-    en: { title: 'Suspension ended', body: '{clubName} can take members and entries again.' },
+    en: { title: 'Club reinstated', body: '{clubName} can take members and entries again.' },
     kn: { title: 'ಕ್ಲಬ್ ಅಮಾನತು ತೆರವಾಗಿದೆ', body: '{clubName} ಮತ್ತೆ ಸದಸ್ಯರನ್ನು ಮತ್ತು ನೋಂದಣಿಗಳನ್ನು ಸ್ವೀಕರಿಸಬಹುದು.' },
   },
   role_granted: {

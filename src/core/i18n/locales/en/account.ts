@@ -39,7 +39,8 @@ export const account = {
     title: 'Notifications',
     subtitle: 'Choose what alerts you',
     explanation: 'Choose what alerts you on your phone. Everything still arrives in your inbox in Rollbook.',
-    pushDisabled: 'The association has not set up phone alerts yet. Your choices will apply once it does.',
+    pushDisabled:
+      'The association has not set up phone notifications yet. Your choices will apply once it does.',
     topic: {
       skaters: { title: 'Your skaters', subtitle: 'Membership, entries, payments and refunds' },
       events: { title: 'Events', subtitle: 'New events, changes and reminders' },
@@ -50,7 +51,7 @@ export const account = {
       },
     },
     systemSettings: 'Phone settings',
-    systemSettingsHint: 'Not getting alerts? Allow notifications for Rollbook.',
+    systemSettingsHint: 'Not getting notifications? Allow them for Rollbook.',
   },
   about: {
     title: 'Help and about',
@@ -77,7 +78,7 @@ export const account = {
     details: {
       title: 'Personal details are erased',
       message:
-        'Your name and contacts, and your skaters’ profiles, photos, ID numbers and registration numbers.',
+        'Your name and contact details, and your skaters’ profiles, photos, ID numbers and registration numbers.',
     },
     entries: {
       title: 'Open entries are withdrawn',

@@ -117,7 +117,7 @@ export const approvals = {
     sentTodayHint: 'Reminded today. You can send another tomorrow.',
     sent_one: 'Reminder sent for {{count}} skater',
     sent_other: 'Reminder sent for {{count}} skaters',
-    noEvents: { title: 'No open events', message: 'Events show up here once registration opens.' },
+    noEvents: { title: 'No open events', message: 'Events show up here once entries open.' },
     empty: { title: 'No one to remind', message: 'No more of your members can enter this event.' },
   },
   contact: {

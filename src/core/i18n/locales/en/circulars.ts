@@ -14,7 +14,7 @@ export const circulars = {
   retracted: 'Retracted',
   empty: {
     title: 'No circulars yet',
-    message: 'Notices from the state and your district will show up here.',
+    message: 'Circulars from the state and your district will show up here.',
   },
   emptyFiltered: {
     title: 'No circulars match',

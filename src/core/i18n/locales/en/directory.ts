@@ -14,7 +14,7 @@ export const directory = {
   clubCount_zero: 'No clubs yet',
   clubCount_one: '{{count}} club',
   clubCount_other: '{{count}} clubs',
-  noClubs: { title: 'No clubs yet', message: 'Clubs appear here once their district has approved them.' },
+  noClubs: { title: 'No clubs yet', message: 'Clubs show up here once their district has approved them.' },
   noDistrictClubs: { title: 'No clubs here yet', message: 'Search to find a club in another district.' },
   noDistricts: { title: 'No districts yet', message: 'The state association has not added its districts.' },
   clubStatus: {

@@ -30,7 +30,7 @@ export const entries = {
     closed: 'The deadline for withdrawing has passed',
     title: 'Withdraw {{name}}?',
     message:
-      '{{name}} will no longer be entered in {{eventTitle}}. You can enter again while registration is open, and the club will need to approve the new entry.',
+      '{{name}} will no longer be entered in {{eventTitle}}. You can enter again while entries are open, and the club will need to approve the new entry.',
     refund: 'The {{amount}} you paid will be refunded in full.',
     keep: 'Keep entry',
     done: 'Entry withdrawn',
@@ -66,7 +66,7 @@ export const entries = {
     },
     club_required: {
       label: 'No club yet',
-      message: 'Entries go through a club. Once a club accepts {{name}}, come back here to enter.',
+      message: 'Entries go through a club. Once a club approves {{name}}, come back here to enter.',
       action: 'Find a club',
     },
     membership_pending: {

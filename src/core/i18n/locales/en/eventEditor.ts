@@ -21,7 +21,7 @@ export const eventEditor = {
   manage: {
     title: 'Manage event',
     open: 'Open for entries',
-    deadline: 'Deadline {{deadline}}',
+    deadline: 'Deadline: {{deadline}}',
     entries: 'Entries',
     edit: 'Edit event',
     preview: 'Preview',

@@ -8,7 +8,7 @@ export const payments = {
   openCheckout: 'Open payment page',
   offlineHint: 'You can pay once you are back online.',
   dueMessage:
-    'Once you pay, the entry goes to your club for approval. Unpaid, it is withdrawn when the time is up.',
+    'Once you pay, the entry goes to your club for approval. If you do not pay in time, it is withdrawn.',
   titles: {
     checkout: 'Finish in your browser',
     checking: 'Checking your payment',

@@ -56,7 +56,7 @@ export const skaters = {
       none: 'No club',
       pending: 'Waiting for club',
       approved: 'Member',
-      rejected: 'Not accepted',
+      rejected: 'Rejected',
       suspended: 'Club suspended',
     },
     noClub: 'No club yet',

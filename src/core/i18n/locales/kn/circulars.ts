@@ -15,7 +15,7 @@ export const circulars: Translations<typeof englishCirculars> = {
   attachmentCount_other: '{{count}} ಲಗತ್ತುಗಳು',
   correctedAt: 'ತಿದ್ದುಪಡಿ {{time}}',
   retracted: 'ಹಿಂಪಡೆಯಲಾಗಿದೆ',
-  empty: { title: 'ಇನ್ನೂ ಸುತ್ತೋಲೆಗಳಿಲ್ಲ', message: 'ರಾಜ್ಯ ಮತ್ತು ನಿಮ್ಮ ಜಿಲ್ಲೆಯ ಸೂಚನೆಗಳು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತವೆ.' },
+  empty: { title: 'ಇನ್ನೂ ಸುತ್ತೋಲೆಗಳಿಲ್ಲ', message: 'ರಾಜ್ಯ ಮತ್ತು ನಿಮ್ಮ ಜಿಲ್ಲೆಯ ಸುತ್ತೋಲೆಗಳು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತವೆ.' },
   emptyFiltered: { title: 'ಯಾವ ಸುತ್ತೋಲೆಯೂ ಸಿಗಲಿಲ್ಲ', message: 'ಬೇರೆ ಮಟ್ಟ ಅಥವಾ ಬಗೆ ಆರಿಸಿ.', action: 'ಫಿಲ್ಟರ್ ತೆಗೆಯಿರಿ' },
   managed: {
     title: 'ಪ್ರಕಟಿತ ಸುತ್ತೋಲೆಗಳು',

@@ -69,7 +69,7 @@ export const entries: Translations<typeof englishEntries> = {
     },
     club_required: {
       label: 'ಇನ್ನೂ ಕ್ಲಬ್ ಇಲ್ಲ',
-      message: 'ನೋಂದಣಿ ಕ್ಲಬ್ ಮೂಲಕ ನಡೆಯುತ್ತದೆ. {{name}} ಅವರನ್ನು ಕ್ಲಬ್ ಸೇರಿಸಿಕೊಂಡ ನಂತರ ಇಲ್ಲಿ ನೋಂದಾಯಿಸಿ.',
+      message: 'ನೋಂದಣಿ ಕ್ಲಬ್ ಮೂಲಕ ನಡೆಯುತ್ತದೆ. {{name}} ಅವರನ್ನು ಕ್ಲಬ್ ಅನುಮೋದಿಸಿದ ನಂತರ ಇಲ್ಲಿ ನೋಂದಾಯಿಸಿ.',
       action: 'ಕ್ಲಬ್ ಹುಡುಕಿ',
     },
     membership_pending: {

@@ -1,7 +1,7 @@
 import type { Localized } from './language.js';
 
 /** Stands for the name of a skater whose owner deleted their account. */
-export const REMOVED_SKATER_LABEL: Localized<string> = { en: 'Removed skater', kn: 'ತೆಗೆದುಹಾಕಿದ ಸ್ಕೇಟರ್' };
+export const REMOVED_SKATER_LABEL: Localized<string> = { en: 'Deleted skater', kn: 'ಅಳಿಸಿದ ಪ್ರೊಫೈಲ್' };
 
 export const CODE_EMAIL: Localized<{ subject: string; body: string }> = {
   en: {

@@ -140,7 +140,7 @@ describe('entry export', () => {
 
     expect(await getRecords(official, path)).toEqual([]);
     expect(await getRecords(official, `${path}?status=withdrawn`)).toMatchObject([
-      { Skater: 'Removed skater', 'Date of birth': '', Status: 'Withdrawn' },
+      { Skater: 'Deleted skater', 'Date of birth': '', Status: 'Withdrawn' },
     ]);
   });
 

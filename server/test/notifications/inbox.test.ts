@@ -73,7 +73,7 @@ it('shows no name to staff after the skater is anonymized', async () => {
   await pool.query('UPDATE skaters SET full_name = NULL, deleted_at = now() WHERE id = $1', [skater.id]);
 
   const [notification] = await listInbox(clubAdmin);
-  expect(notification.body).toBe('Removed skater wants to enter Mysuru Open.');
+  expect(notification.body).toBe('Deleted skater wants to enter Mysuru Open.');
 });
 
 it('lists the newest notification first', async () => {

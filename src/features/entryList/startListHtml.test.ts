@@ -58,6 +58,6 @@ it('prints an anonymized skater without a chest number', () => {
   const section = { category: CATEGORY, starters: [{ ...STARTER, chestNumber: null, skaterName: null }] };
 
   expect(buildStartListHtml(EVENT, { sections: [section] }, PRINTED_AT)).toMatch(
-    /<td><\/td>\s*<td>Removed skater<\/td>/,
+    /<td><\/td>\s*<td>Deleted skater<\/td>/,
   );
 });

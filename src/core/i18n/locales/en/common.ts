@@ -22,7 +22,7 @@ export const common = {
   loadFailed: 'That did not load',
   unavailable: 'Not available',
   openSettings: 'Open settings',
-  removedSkater: 'Removed skater',
+  removedSkater: 'Deleted skater',
   noMatches: {
     title: 'No matches',
     message: 'Nothing matches “{{search}}”. Check the spelling or try fewer words.',

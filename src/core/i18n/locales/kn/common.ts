@@ -25,9 +25,9 @@ export const common: Translations<typeof englishCommon> = {
   loadFailed: 'ಲೋಡ್ ಆಗಲಿಲ್ಲ',
   unavailable: 'ಲಭ್ಯವಿಲ್ಲ',
   openSettings: 'ಸೆಟ್ಟಿಂಗ್ಸ್ ತೆರೆಯಿರಿ',
-  removedSkater: 'ತೆಗೆದುಹಾಕಿದ ಸ್ಕೇಟರ್',
+  removedSkater: 'ಅಳಿಸಿದ ಪ್ರೊಫೈಲ್',
   noMatches: { title: 'ಏನೂ ಸಿಗಲಿಲ್ಲ', message: '“{{search}}” ಗೆ ಏನೂ ಸಿಗಲಿಲ್ಲ. ಕಾಗುಣಿತ ನೋಡಿ ಅಥವಾ ಕಡಿಮೆ ಪದ ಬಳಸಿ.' },
-  notSaved: { title: 'ಈ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಿಲ್ಲ', message: 'ಸಂಪರ್ಕ ಬಂದ ಕೂಡಲೇ ಇದು ತಾನಾಗಿ ಲೋಡ್ ಆಗುತ್ತದೆ.' },
+  notSaved: { title: 'ಈ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಿಲ್ಲ', message: 'ಇಂಟರ್ನೆಟ್ ಬಂದ ಕೂಡಲೇ ಇದು ತಾನಾಗಿ ಲೋಡ್ ಆಗುತ್ತದೆ.' },
   offline: {
     deviceTitle: 'ಇಂಟರ್ನೆಟ್ ಸಂಪರ್ಕವಿಲ್ಲ',
     serverTitle: 'Rollbook ಸಂಪರ್ಕ ಸಿಗುತ್ತಿಲ್ಲ',
@@ -77,7 +77,7 @@ export const common: Translations<typeof englishCommon> = {
   },
   entryStatus: {
     pending_payment: 'ಪಾವತಿ ಬಾಕಿ',
-    pending_club: 'ಕ್ಲಬ್‌ನಲ್ಲಿ ಬಾಕಿ',
+    pending_club: 'ಅನುಮೋದನೆ ಬಾಕಿ',
     confirmed: 'ದೃಢಪಟ್ಟಿದೆ',
     rejected: 'ತಿರಸ್ಕೃತ',
     withdrawn: 'ಹಿಂಪಡೆಯಲಾಗಿದೆ',

@@ -155,6 +155,15 @@ describe('all refunds', () => {
     expect(await listStatuses(refunds)).toEqual(['refunded', 'refunded', 'pending']);
   });
 
+  it('totals a queue that is longer than the largest page', async () => {
+    await createRefunds(Array(101).fill('Dasara Open'));
+    await renderAsStateAdmin('/refunds');
+
+    await press('Refund all');
+
+    expect(await screen.findByRole('button', { name: 'Refund ₹75,750' })).toBeOnTheScreen();
+  });
+
   it('leaves out a refund that became due after the total was shown', async () => {
     await createRefunds(['Dasara Open', 'Dasara Relay']);
     await renderAsStateAdmin('/refunds');

@@ -41,7 +41,7 @@ export const approvals: Translations<typeof englishApprovals> = {
   entries: {
     tab: 'ನೋಂದಣಿ',
     searchPlaceholder: 'ಸ್ಕೇಟರ್ ಅಥವಾ ಸ್ಪರ್ಧೆ',
-    paid: 'ಪಾವತಿಯಾಗಿದೆ',
+    paid: 'ಪಾವತಿಸಿದೆ',
     rejectTitle_one: '{{name}} ಅವರ ನೋಂದಣಿ ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     rejectTitle_other: '{{count}} ನೋಂದಣಿಗಳನ್ನು ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     rejectMessage:

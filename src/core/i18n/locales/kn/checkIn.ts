@@ -7,7 +7,7 @@ export const checkIn: Translations<typeof englishCheckIn> = {
   progress: '{{total}} ರಲ್ಲಿ {{checkedIn}} ಹಾಜರು',
   tabs: { scan: 'ಸ್ಕ್ಯಾನ್', search: 'ಹುಡುಕಿ' },
   action: 'ಹಾಜರಾತಿ ದಾಖಲಿಸಿ',
-  undo: 'ಹಾಜರಾತಿ ರದ್ದು',
+  undo: 'ಹಾಜರಿ ರದ್ದು',
   nextSkater: 'ಮುಂದಿನವರು',
   scanAgain: 'ಮತ್ತೆ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ',
   chestNumber: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ',

@@ -13,7 +13,7 @@ export const entryList: Translations<typeof englishEntryList> = {
   checkedIn: 'ಹಾಜರು',
   notYet: 'ಬಂದಿಲ್ಲ',
   notCheckedIn: 'ಇನ್ನೂ ಹಾಜರಾಗಿಲ್ಲ',
-  withClubs: 'ಅನುಮೋದನೆ ಬಾಕಿ',
+  withClubs: 'ಕ್ಲಬ್ ಬಳಿ',
   toDecide: 'ನಿರ್ಧಾರ ಬಾಕಿ',
   decide_one: '{{count}} ನೋಂದಣಿ ನಿರ್ಧರಿಸಿ',
   decide_other: '{{count}} ನೋಂದಣಿಗಳನ್ನು ನಿರ್ಧರಿಸಿ',

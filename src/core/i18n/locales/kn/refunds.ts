@@ -13,7 +13,7 @@ export const refunds: Translations<typeof englishRefunds> = {
   },
   reasons: {
     rejected: 'ನೋಂದಣಿ ತಿರಸ್ಕೃತ',
-    withdrawn: 'ನೋಂದಣಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ',
+    withdrawn: 'ಹಿಂಪಡೆಯಲಾಗಿದೆ',
     cancelled: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ',
     late_payment: 'ತಡವಾದ ಪಾವತಿ',
     duplicate_payment: 'ಎರಡು ಬಾರಿ ಪಾವತಿ',

@@ -1,4 +1,5 @@
 import { formatFullDate } from '@/shared/formatting/dates';
+import { preventLineBreaks } from '@/shared/formatting/text';
 
 import type { AgeGroup, Category, EntryCategory } from '../api/types';
 import { i18n } from '../i18n/i18n';
@@ -18,7 +19,8 @@ export function formatAgeGroup({ minAge, maxAge }: AgeGroup): string {
 
 /** `Born 2 Jan 2013 – 1 Jan 2015` */
 export function formatDobRange({ maxAge, earliestDob, latestDob }: Category): string {
-  const latestDate = formatFullDate(latestDob);
+  const latestDate = preventLineBreaks(formatFullDate(latestDob));
   if (maxAge >= MAX_SKATER_AGE) return i18n.t('common.category.bornBy', { latestDate });
-  return i18n.t('common.category.bornBetween', { earliestDate: formatFullDate(earliestDob), latestDate });
+  const earliestDate = preventLineBreaks(formatFullDate(earliestDob));
+  return i18n.t('common.category.bornBetween', { earliestDate, latestDate });
 }

@@ -13,6 +13,10 @@ export function joinDetails(parts: (string | false | null | undefined)[]): strin
   return parts.filter(Boolean).join(' · ');
 }
 
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** `+91 81234 56789` for a mobile number; any other contact is returned unchanged. */
 export function formatContact(contact: string): string {
   return contact.replace(/^\+91([6-9]\d{4})(\d{5})$/, '+91 $1 $2');

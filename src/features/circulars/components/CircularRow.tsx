@@ -8,7 +8,7 @@ import { IconTile } from '@/shared/components/IconTile';
 import { ListRow } from '@/shared/components/ListRow';
 import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
-import { joinDetails } from '@/shared/formatting/text';
+import { joinDetails, preventLineBreaks } from '@/shared/formatting/text';
 
 import { CIRCULAR_APPEARANCES, formatAudience } from '../circularAppearance';
 
@@ -36,8 +36,4 @@ export function CircularRow({ circular }: { circular: Circular }): ReactElement 
       ) : null}
     </ListRow>
   );
-}
-
-function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
 }

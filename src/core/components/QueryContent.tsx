@@ -4,7 +4,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
@@ -12,7 +11,6 @@ import { InlineAlert } from '@/shared/components/InlineAlert';
 import { LoadingPlaceholder, type PlaceholderShape } from '@/shared/components/LoadingPlaceholder';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { navigateBack } from '@/shared/navigation';
-import { spacingScale } from '@/shared/theme';
 
 import { hasErrorCode } from '../api/ApiError';
 import { getErrorMessage } from '../api/queryClient';
@@ -58,15 +56,10 @@ export function RetryAlert({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <InlineAlert message={getErrorMessage(error)}>
-      <Button
-        variant="link"
-        isCompact
-        label={t('common.retry')}
-        onPress={() => void onRetry()}
-        style={styles.retryLink}
-      />
-    </InlineAlert>
+    <InlineAlert
+      message={getErrorMessage(error)}
+      action={{ label: t('common.retry'), onPress: () => void onRetry() }}
+    />
   );
 }
 
@@ -106,8 +99,3 @@ function QueryStatus({
     </EmptyListMessage>
   );
 }
-
-const styles = StyleSheet.create({
-  // The touch area extends over the alert's padding.
-  retryLink: { justifyContent: 'flex-start', marginTop: -spacingScale.xs, marginBottom: -spacingScale.md },
-});

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { borderRadii, colorTokens, getTint, spacingScale } from '../theme';
+import { Button } from './Button';
 import { Typography } from './Typography';
 
 type Props = {
@@ -12,7 +13,9 @@ type Props = {
   title?: string;
   tone?: 'danger' | 'warning' | 'success' | 'accent';
   icon?: LucideIcon;
-  /** An action below the message. */
+  /** A link below the message. */
+  action?: { label: string; onPress: () => void };
+  /** Other content below the message. */
   children?: ReactNode;
 };
 
@@ -21,6 +24,7 @@ export function InlineAlert({
   title,
   tone = 'danger',
   icon: Icon = CircleAlert,
+  action,
   children,
 }: Props): ReactElement {
   useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
@@ -36,6 +40,7 @@ export function InlineAlert({
         ) : null}
         <Typography variant="small">{message}</Typography>
         {children}
+        {action && <Button variant="link" isCompact {...action} style={styles.action} />}
       </View>
     </View>
   );
@@ -49,4 +54,6 @@ const styles = StyleSheet.create({
     borderRadius: borderRadii.medium,
   },
   text: { flex: 1, alignItems: 'flex-start' },
+  // The touch area extends over the alert's padding.
+  action: { justifyContent: 'flex-start', marginTop: -spacingScale.xs, marginBottom: -spacingScale.md },
 });

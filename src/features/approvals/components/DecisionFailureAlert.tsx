@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/shared/components/BottomSheet';
-import { Button } from '@/shared/components/Button';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
@@ -23,14 +22,12 @@ export function DecisionFailureAlert({ failures, successMessage, onDismiss }: Pr
 
   return (
     <View style={styles.container}>
-      <InlineAlert tone="warning" title={successMessage} message={summary}>
-        <Button
-          variant="link"
-          isCompact
-          label={t('approvals.failures.open')}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </InlineAlert>
+      <InlineAlert
+        tone="warning"
+        title={successMessage}
+        message={summary}
+        action={{ label: t('approvals.failures.open'), onPress: () => setIsSheetOpen(true) }}
+      />
       {isSheetOpen && (
         <BottomSheet title={summary} onClose={onDismiss}>
           <ScrollContent>

@@ -10,7 +10,6 @@ import { ApiError } from '@/core/api/ApiError';
 import type { Attachment } from '@/core/api/types';
 import { RetryAlert } from '@/core/components/QueryContent';
 import { getServices } from '@/core/device/services';
-import { Button } from '@/shared/components/Button';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
@@ -60,16 +59,14 @@ export function AttachmentSourceList({ imageName, onAdd, onSelectLink }: Props):
           <RetryAlert error={uploadError} onRetry={retryUpload} />
         ))}
       {pickFailure && (
-        <InlineAlert message={t(`attachments.pickFailure.${pickFailure}`)}>
-          {pickFailure === 'permission_denied' && (
-            <Button
-              variant="link"
-              isCompact
-              label={t('common.openSettings')}
-              onPress={() => void getServices().openSystemSettings()}
-            />
-          )}
-        </InlineAlert>
+        <InlineAlert
+          message={t(`attachments.pickFailure.${pickFailure}`)}
+          action={
+            pickFailure === 'permission_denied'
+              ? { label: t('common.openSettings'), onPress: () => void getServices().openSystemSettings() }
+              : undefined
+          }
+        />
       )}
       <ListGroup>
         {FILE_SOURCES.map(({ source, icon }) => (

@@ -74,16 +74,15 @@ export function PhotoField(): ReactElement {
         />
       </ButtonRow>
       {failureMessage && (
-        <InlineAlert tone="warning" message={failureMessage}>
-          {failure === 'permission_denied' && (
-            <Button
-              variant="link"
-              isCompact
-              label={t('common.openSettings')}
-              onPress={() => void openSystemSettings()}
-            />
-          )}
-        </InlineAlert>
+        <InlineAlert
+          tone="warning"
+          message={failureMessage}
+          action={
+            failure === 'permission_denied'
+              ? { label: t('common.openSettings'), onPress: () => void openSystemSettings() }
+              : undefined
+          }
+        />
       )}
     </FormField>
   );

@@ -11,6 +11,7 @@ type Props = Omit<TouchableProps, 'children' | 'style'> & {
   /** Read by screen readers. */
   label: string;
   color?: ColorToken;
+  iconSize?: number;
   count?: number;
 };
 
@@ -18,12 +19,13 @@ export function IconButton({
   icon: Icon,
   label,
   color = 'text',
+  iconSize = 24,
   count = 0,
   ...touchableProps
 }: Props): ReactElement {
   return (
     <Touchable aria-label={label} {...touchableProps} style={styles.button}>
-      <Icon size={24} color={colorTokens[color]} />
+      <Icon size={iconSize} color={colorTokens[color]} />
       <View style={styles.count}>
         <CountIndicator count={count} />
       </View>

@@ -61,6 +61,7 @@ export function RequestRow(props: Props): ReactElement {
         <View style={styles.detailsButton}>
           <IconButton
             icon={ChevronRight}
+            iconSize={18}
             color="secondaryText"
             label={t('approvals.details.open', { name: request.skaterName })}
             onPress={onOpenDetails}

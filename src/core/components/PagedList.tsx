@@ -7,12 +7,15 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListGroupCell } from '@/shared/components/ListGroup';
+import type { PlaceholderShape } from '@/shared/components/LoadingPlaceholder';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { useRefreshControl } from '@/shared/hooks/useRefreshControl';
 import { colorTokens, spacingScale } from '@/shared/theme';
 
 import { QueryContent, type QueryState, RetryAlert } from './QueryContent';
 import type { PagedQuery } from '../api/usePagedQuery';
+
+const SECTION_PLACEHOLDERS = { rows: 'rowSection', cards: 'cardSection' } as const;
 
 export type PagedListQuery<Item> = QueryState<Item[]> &
   Pick<PagedQuery<Item>, 'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError' | 'isRefetchError'> & {
@@ -33,6 +36,8 @@ type Props<Item> = {
   renderSectionHeading?: (firstItem: Item) => ReactElement;
   /** Drawn below a section's last item, once the whole section is loaded. */
   renderSectionFooter?: (lastItem: Item) => ReactNode;
+  /** By default, the shape of `layout`, below a heading if the list has sections. */
+  placeholder?: PlaceholderShape;
   header?: ReactNode;
   footer?: ReactNode;
 };
@@ -48,6 +53,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
     getSectionKey,
     renderSectionHeading,
     renderSectionFooter,
+    placeholder = getSectionKey ? SECTION_PLACEHOLDERS[layout] : layout,
     header,
     footer,
   } = props;
@@ -65,7 +71,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
     const isLast = !nextItem || getSectionKey?.(nextItem) !== sectionKey;
     const row = <MemoizedRow item={item} renderItem={renderItem} />;
     return (
-      <View style={layout === 'cards' && !isLast ? styles.card : isLast && styles.lastCell}>
+      <View style={layout === 'cards' && !isLast ? styles.card : isLast && styles.sectionEnd}>
         {isFirst &&
           sectionKey !== undefined &&
           (renderSectionHeading?.(item) ?? <SectionHeading title={sectionKey} />)}
@@ -82,7 +88,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
   };
 
   return (
-    <QueryContent query={query} placeholder={layout}>
+    <QueryContent query={query} placeholder={placeholder}>
       {(items) => (
         <FlashList
           data={items}
@@ -96,7 +102,14 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
           onEndReachedThreshold={1}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
-            <View style={Boolean(header || query.isRefetchError) && styles.header}>
+            <View
+              style={
+                Boolean(header || query.isRefetchError) && [
+                  styles.header,
+                  getSectionKey && items.length > 0 && styles.sectionEnd,
+                ]
+              }
+            >
               {query.isRefetchError && <RetryAlert error={query.error} onRetry={query.refetch} />}
               {header}
             </View>
@@ -163,7 +176,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacingScale.lg,
   },
   card: { paddingBottom: spacingScale.md },
-  lastCell: { paddingBottom: spacingScale.xs },
+  sectionEnd: { paddingBottom: spacingScale.xs },
   header: { gap: spacingScale.md, paddingBottom: spacingScale.md },
   footer: { gap: spacingScale.md, paddingTop: spacingScale.sm },
 });

@@ -43,6 +43,7 @@ export function Roster({ clubId, search, club, canRemove }: Props): ReactElement
       <PagedList
         query={query}
         layout="rows"
+        placeholder="rows"
         search={search}
         header={
           !search && (

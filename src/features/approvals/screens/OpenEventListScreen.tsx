@@ -28,6 +28,7 @@ export function OpenEventListScreen(): ReactElement {
       <PagedList
         query={query}
         layout="rows"
+        placeholder="textRows"
         renderItem={renderEvent}
         emptyMessage={
           <EmptyListMessage

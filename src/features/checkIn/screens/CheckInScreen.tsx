@@ -34,7 +34,7 @@ export function CheckInScreen(): ReactElement {
           </EmptyListMessage>
         </ScrollContent>
       ) : (
-        <QueryContent query={listQuery} placeholder="detail">
+        <QueryContent query={listQuery} placeholder="scanner">
           {(list) => (
             <CheckInDesk
               list={list}

@@ -25,9 +25,9 @@ export function EnterSkaterScreen(): ReactElement {
 
   return (
     <Screen title={t('entries.form.title')} updatedAt={eligibilityQuery.dataUpdatedAt}>
-      <QueryContent query={eventQuery} placeholder="rows">
+      <QueryContent query={eventQuery} placeholder="choices">
         {(event) => (
-          <QueryContent query={eligibilityQuery} placeholder="rows">
+          <QueryContent query={eligibilityQuery} placeholder="choices">
             {(skaters) => <EnterSkaterContent event={event} skaters={skaters} initialSkaterId={skaterId} />}
           </QueryContent>
         )}

@@ -60,6 +60,7 @@ export function MyEntriesScreen(): ReactElement {
       <PagedList
         query={query}
         layout="cards"
+        placeholder="actionCards"
         getSectionKey={(row) => (row.type === 'past' ? row.type : row.section.skaterId)}
         renderSectionHeading={(row) =>
           row.type === 'past' ? (

@@ -59,6 +59,7 @@ export function EnteredEventListScreen(): ReactElement {
       <PagedList
         query={query}
         layout="rows"
+        placeholder="textRows"
         renderItem={renderEvent}
         emptyMessage={
           <EmptyListMessage

@@ -46,7 +46,7 @@ export function EntryListScreen(): ReactElement {
         )
       }
     >
-      <QueryContent query={{ ...summaryQuery, refetch: refetchAll }} placeholder="figures">
+      <QueryContent query={{ ...summaryQuery, refetch: refetchAll }} placeholder="filteredFigures">
         {(summary) => (
           <>
             <EntryListContent

@@ -37,6 +37,7 @@ export function InboxScreen(): ReactElement {
       <PagedList
         query={query}
         layout="cards"
+        placeholder="messages"
         header={unreadCount > 0 && <UnreadSummary unreadCount={unreadCount} />}
         getSectionKey={(notification) => formatDay(getAssociationDate(notification.createdAt))}
         renderItem={renderNotification}

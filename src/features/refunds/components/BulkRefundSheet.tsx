@@ -45,6 +45,7 @@ function BulkRefundContent({ refunds, onClose }: { refunds: Refund[]; onClose: (
     showToast(t('refunds.bulk.done'));
   });
   const remainingRefunds = refunds.slice(processedCount);
+  const remainingPaise = remainingRefunds.reduce((totalPaise, refund) => totalPaise + refund.amountPaise, 0);
   const progress = t('refunds.bulk.progress', {
     processedCount: formatCount(processedCount),
     refundCount: formatCount(refunds.length),
@@ -57,7 +58,9 @@ function BulkRefundContent({ refunds, onClose }: { refunds: Refund[]; onClose: (
         {(mutation.data === 'unconfirmed' || mutation.data === 'refused') && (
           <InlineAlert message={t(`refunds.bulk.${mutation.data}`)} />
         )}
-        <RefundTotalCard refundCount={refunds.length} totalPaise={sumAmounts(refunds)} />
+        {remainingRefunds.length > 0 && (
+          <RefundTotalCard refundCount={remainingRefunds.length} totalPaise={remainingPaise} />
+        )}
         <Typography color="secondaryText">{t('refunds.bulk.message')}</Typography>
       </ScrollContent>
       <ActionBar hint={mutation.isIdle ? undefined : progress}>
@@ -75,7 +78,7 @@ function BulkRefundContent({ refunds, onClose }: { refunds: Refund[]; onClose: (
           {remainingRefunds.length > 0 && (
             <Button
               label={t('refunds.methods.provider.action', {
-                amount: formatRupees(sumAmounts(remainingRefunds)),
+                amount: formatRupees(remainingPaise),
               })}
               changesData
               isLoading={mutation.isPending}
@@ -86,8 +89,4 @@ function BulkRefundContent({ refunds, onClose }: { refunds: Refund[]; onClose: (
       </ActionBar>
     </>
   );
-}
-
-function sumAmounts(refunds: Refund[]): number {
-  return refunds.reduce((totalPaise, refund) => totalPaise + refund.amountPaise, 0);
 }

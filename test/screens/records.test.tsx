@@ -18,6 +18,15 @@ describe('All records', () => {
     await waitFor(() => expect(screen.queryByText(/Dhruv Shetty/)).toBeNull());
     expect(await screen.findByText('₹750 · Ananya Rao')).toBeOnTheScreen();
   });
+
+  it('labels the transaction reference of a payment', async () => {
+    const { payment } = await server.call('createPaidEntryFixture');
+    await renderAsStateAdmin('/records');
+
+    await press('Payments', 'tab');
+
+    expect(await screen.findByText(new RegExp(`Reference ${payment.providerTxnId}$`))).toBeOnTheScreen();
+  });
 });
 
 describe('Audit log', () => {

@@ -6,19 +6,16 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { PaymentRecord } from '@/core/api/types';
 import { usePagedQuery } from '@/core/api/usePagedQuery';
 import { PagedList } from '@/core/components/PagedList';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListRow } from '@/shared/components/ListRow';
-import { StatusChip } from '@/shared/components/StatusChip';
-import { Typography } from '@/shared/components/Typography';
+import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 import { formatWeekdayDate, getAssociationDate } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
 import { joinDetails } from '@/shared/formatting/text';
-import { spacingScale } from '@/shared/theme';
 
 const STATUS_APPEARANCES = {
   created: { icon: Hourglass, color: 'accent' },
@@ -57,6 +54,7 @@ export function PaymentRecordList({ search }: { search: string | undefined }): R
 function PaymentRecordRow({ payment }: { payment: PaymentRecord }): ReactElement {
   const { t } = useTranslation();
   const status = payment.isRefundDue ? 'refund_due' : payment.status;
+  const reference = t('payments.reference', { reference: payment.providerTxnId ?? payment.orderId });
 
   return (
     <ListRow
@@ -64,15 +62,12 @@ function PaymentRecordRow({ payment }: { payment: PaymentRecord }): ReactElement
         formatRupees(payment.amountPaise),
         payment.skaterName ?? t('common.removedSkater'),
       ])}
-      subtitle={payment.eventTitle}
+      subtitle={`${payment.eventTitle}\n${reference}`}
       onPress={() => router.push(`/entries/${payment.entryId}`)}
     >
-      <Typography variant="caption" weight="regular" color="secondaryText">
-        {[payment.orderId, payment.providerTxnId].filter(Boolean).join('\n')}
-      </Typography>
-      <View style={styles.status}>
+      <ChipRow>
         <StatusChip label={t(`records.payments.status.${status}`)} {...STATUS_APPEARANCES[status]} />
-      </View>
+      </ChipRow>
     </ListRow>
   );
 }
@@ -80,5 +75,3 @@ function PaymentRecordRow({ payment }: { payment: PaymentRecord }): ReactElement
 function renderPayment(payment: PaymentRecord): ReactElement {
   return <PaymentRecordRow payment={payment} />;
 }
-
-const styles = StyleSheet.create({ status: { alignItems: 'flex-start', marginTop: spacingScale.xs } });

@@ -64,5 +64,7 @@ test('payment that cannot be made', async ({ page, server, openApp, capture, t }
 
   await server.call('advanceMinutes', 30);
   await page.getByRole('heading', { name: t('payments.titles.expired') }).waitFor();
+  // A reload removes the expiry notification's banner, which would cover the title bar.
+  await openApp(path, owner);
   await capture('payment-expired');
 });

@@ -8,13 +8,13 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Checkout } from '@/core/api/types';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { formatRupees } from '@/shared/formatting/numbers';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
-import type { ColorToken } from '@/shared/theme';
+import { type ColorToken, spacingScale } from '@/shared/theme';
 
 import type { PaymentStep } from '../paymentStep';
 
@@ -45,9 +45,8 @@ export function PaymentResult({ step, checkout, supportContact = '' }: Props): R
   // A result can arrive without any action of the user.
   useAnnouncement(title);
 
-  // The wrapper stops the message from growing, so that the summary follows it directly.
   return (
-    <View>
+    <View style={styles.result}>
       <EmptyListMessage {...APPEARANCES[step]} title={title} message={message} />
     </View>
   );
@@ -63,3 +62,8 @@ function getMessageKey(
   if (entry.refundStatus) return entry.refundStatus === 'due' ? 'refundDue' : 'refunded';
   return payment?.status === 'created' ? 'unsettled' : step;
 }
+
+const styles = StyleSheet.create({
+  // Stops the message from growing and cancels its bottom padding, so that the summary follows it directly.
+  result: { marginBottom: -spacingScale.xxl },
+});

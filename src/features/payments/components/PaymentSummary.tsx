@@ -11,7 +11,7 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatDateRange } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
-import { abbreviateLongWords, joinDetails } from '@/shared/formatting/text';
+import { joinDetails } from '@/shared/formatting/text';
 
 import type { PaymentStep } from '../paymentStep';
 
@@ -22,7 +22,7 @@ export function PaymentSummary({ step, checkout: { entry, payment } }: Props): R
   const { t } = useTranslation();
   return (
     <ListGroup>
-      <ListRow icon={UserRound} title={abbreviateLongWords(getSkaterName(entry))} subtitle={entry.clubName} />
+      <ListRow icon={UserRound} title={getSkaterName(entry)} subtitle={entry.clubName} />
       <ListRow
         icon={Trophy}
         title={entry.event.title}

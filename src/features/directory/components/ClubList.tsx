@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import UsersRound from 'lucide-react-native/icons/users-round';
+import Building2 from 'lucide-react-native/icons/building-2';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,7 +51,7 @@ export function ClubList({ search, skaterId }: Props): ReactElement {
       }
       emptyMessage={
         <EmptyListMessage
-          icon={UsersRound}
+          icon={Building2}
           title={t(`${emptyKey}.title`)}
           message={t(`${emptyKey}.message`)}
         />

@@ -1,4 +1,4 @@
-import UsersRound from 'lucide-react-native/icons/users-round';
+import Building2 from 'lucide-react-native/icons/building-2';
 import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -64,7 +64,7 @@ export function ClubPickerSheet({
         renderItem={renderClub}
         emptyMessage={
           <EmptyListMessage
-            icon={UsersRound}
+            icon={Building2}
             title={t('directory.noDistrictClubs.title')}
             message={t('directory.noDistrictClubs.message')}
           />

@@ -1,4 +1,4 @@
-import UsersRound from 'lucide-react-native/icons/users-round';
+import Building2 from 'lucide-react-native/icons/building-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -47,7 +47,7 @@ export function ClubField({ clubName, districtId, storedSkater, onClubNameChange
         label={t('skaters.form.club')}
         hint={t('skaters.form.clubHint')}
         isOptional
-        icon={UsersRound}
+        icon={Building2}
         valueLabel={clubName}
         onPress={() => setIsPickerOpen(true)}
       />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import UsersRound from 'lucide-react-native/icons/users-round';
+import Building2 from 'lucide-react-native/icons/building-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +26,7 @@ export function MembershipSection({ skater, isOwner }: { skater: Skater; isOwner
       <ListGroup>
         {clubName ? (
           <ListRow
-            icon={UsersRound}
+            icon={Building2}
             title={clubName}
             trailing={<MembershipStatusChip skater={skater} />}
             hasChevron
@@ -34,7 +34,7 @@ export function MembershipSection({ skater, isOwner }: { skater: Skater; isOwner
           />
         ) : (
           <ListRow
-            icon={UsersRound}
+            icon={Building2}
             title={t('skaters.membership.noClub')}
             subtitle={t('skaters.membership.noClubHint')}
           />

@@ -78,7 +78,7 @@ function SkaterProfile({
     <>
       <ScrollContent onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <ProfileHeader
-          image={<Avatar name={fullName} photoUrl={skater.photoUrl ?? skater.thumbnailUrl} size={88} />}
+          image={<Avatar name={fullName} photoUrl={skater.photoUrl ?? skater.thumbnailUrl} size={80} />}
           name={fullName}
           subtitle={joinDetails([t('common.age', { age: calculateAge(dob) }), t(`common.gender.${gender}`)])}
           color={disciplineColors[disciplines[0] ?? 'speed']}

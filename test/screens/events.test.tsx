@@ -106,7 +106,7 @@ describe('Event Detail', () => {
     await press('Share event');
 
     expect(share.mock.lastCall[0].message).toContain(
-      'State Championship\n12–14 Feb, University Rink\nEntries close Fri 5 Feb, 11:59 pm IST.',
+      'State Championship\n12–14 Feb, University Rink\nEntries close Fri 5 Feb, 11:59\u00A0pm\u00A0IST.',
     );
   });
 

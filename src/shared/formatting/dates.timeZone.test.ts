@@ -7,6 +7,7 @@ import {
   formatDateRange,
   formatDeadline,
   formatFullDate,
+  formatTime,
   getAssociationDate,
 } from './dates';
 import { setServerTime } from '../state/serverTime';
@@ -23,7 +24,7 @@ it('shows a calendar date unshifted', () => {
 });
 
 it('shows a deadline in IST', () => {
-  expect(formatDeadline('2027-01-31T18:29:00.000Z')).toBe('Sun 31 Jan, 11:59 pm IST');
+  expect(formatDeadline('2027-01-31T18:29:00.000Z')).toBe('Sun 31 Jan, 11:59\u00A0pm\u00A0IST');
 });
 
 it('builds an instant from a date and a time in IST', () => {
@@ -60,4 +61,17 @@ it.each([
   await i18n.changeLanguage('kn');
 
   expect(formatFullDate(date)).toBe(expectedText);
+});
+
+it.each([
+  ['03:59', 'ರಾತ್ರಿ 3:59'],
+  ['04:00', 'ಬೆಳಿಗ್ಗೆ 4:00'],
+  ['12:00', 'ಮಧ್ಯಾಹ್ನ 12:00'],
+  ['16:00', 'ಸಂಜೆ 4:00'],
+  ['20:00', 'ರಾತ್ರಿ 8:00'],
+  ['23:59', 'ರಾತ್ರಿ 11:59'],
+])('formats the time %s in Kannada as %s', async (time, expectedText) => {
+  await i18n.changeLanguage('kn');
+
+  expect(formatTime(buildInstant('2027-02-05', time))).toBe(expectedText);
 });

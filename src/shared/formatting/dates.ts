@@ -17,6 +17,8 @@ import { getServerTime } from '../state/serverTime';
 const ASSOCIATION_UTC_OFFSET = '+05:30';
 const ASSOCIATION_UTC_OFFSET_MINUTES = 330;
 
+const NO_BREAK_SPACE = '\u00A0';
+
 // The Kannada abbreviations of January and August are also the words for "people" and "then".
 const UNABBREVIATED_MONTH_INDEXES = [0, 7];
 const kannadaLocale: typeof kn = {
@@ -30,6 +32,14 @@ const kannadaLocale: typeof kn = {
       ),
   },
 };
+
+// date-fns' Kannada `pm` means "afternoon", and its flexible day period is "evening" until midnight.
+const KANNADA_DAY_PERIODS = [
+  { startHour: 4, endHour: 12, name: 'ಬೆಳಿಗ್ಗೆ' },
+  { startHour: 12, endHour: 16, name: 'ಮಧ್ಯಾಹ್ನ' },
+  { startHour: 16, endHour: 20, name: 'ಸಂಜೆ' },
+];
+const KANNADA_NIGHT = 'ರಾತ್ರಿ';
 
 type Instant = string | number | Date;
 
@@ -97,9 +107,13 @@ export function formatDateRange(
   return `${formatDatePattern(startDate, hasWeekdays ? 'EEE d – ' : 'd–')}${formatDate(endDate)}`;
 }
 
-/** `11:59 pm` */
+/** `11:59 pm`, or `ರಾತ್ರಿ 11:59` in Kannada. */
 export function formatTime(instant: Instant): string {
-  return formatInstantPattern(instant, 'h:mm aaa');
+  if (getI18n().language !== 'kn') return formatInstantPattern(instant, 'h:mm aaa');
+
+  const hour = Number(formatInstantPattern(instant, 'H'));
+  const dayPeriod = KANNADA_DAY_PERIODS.find(({ startHour, endHour }) => hour >= startHour && hour < endHour);
+  return `${dayPeriod?.name ?? KANNADA_NIGHT} ${formatInstantPattern(instant, 'h:mm')}`;
 }
 
 /** `2 Feb, 9:12 am` */
@@ -109,7 +123,8 @@ export function formatDateTime(instant: Instant): string {
 
 /** `Fri 5 Feb, 11:59 pm IST`. It names the zone, because the phone may be abroad. */
 export function formatDeadline(instant: Instant): string {
-  return `${formatWeekdayDate(getAssociationDate(instant))}, ${formatTime(instant)} IST`;
+  const unbreakableTime = `${formatTime(instant)} IST`.replaceAll(' ', NO_BREAK_SPACE);
+  return `${formatWeekdayDate(getAssociationDate(instant))}, ${unbreakableTime}`;
 }
 
 function isInCurrentYear(date: string): boolean {

@@ -11,13 +11,12 @@ import { enIN } from 'date-fns/locale/en-IN';
 import { kn } from 'date-fns/locale/kn';
 import { getI18n } from 'react-i18next';
 
+import { preventLineBreaks } from './text';
 import { getServerTime } from '../state/serverTime';
 
 // Asia/Kolkata has no daylight saving time, so a fixed offset is exact and needs no Intl time zone data.
 const ASSOCIATION_UTC_OFFSET = '+05:30';
 const ASSOCIATION_UTC_OFFSET_MINUTES = 330;
-
-const NO_BREAK_SPACE = '\u00A0';
 
 // The Kannada abbreviations of January and August are also the words for "people" and "then".
 const UNABBREVIATED_MONTH_INDEXES = [0, 7];
@@ -123,7 +122,7 @@ export function formatDateTime(instant: Instant): string {
 
 /** `Fri 5 Feb, 11:59 pm IST`. It names the zone, because the phone may be abroad. */
 export function formatDeadline(instant: Instant): string {
-  const unbreakableTime = `${formatTime(instant)} IST`.replaceAll(' ', NO_BREAK_SPACE);
+  const unbreakableTime = preventLineBreaks(`${formatTime(instant)} IST`);
   return `${formatWeekdayDate(getAssociationDate(instant))}, ${unbreakableTime}`;
 }
 

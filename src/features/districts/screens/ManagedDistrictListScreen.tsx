@@ -45,6 +45,7 @@ export function ManagedDistrictListScreen(): ReactElement {
       <PagedList
         query={query}
         layout="rows"
+        placeholder="textRows"
         search={search}
         renderItem={renderDistrict}
         emptyMessage={

@@ -40,6 +40,7 @@ export function EntryRecordList({ search }: { search: string | undefined }): Rea
     <PagedList
       query={query}
       layout="rows"
+      placeholder="textRowSection"
       search={search}
       getSectionKey={(entry) => formatWeekdayDate(getAssociationDate(entry.createdAt))}
       renderItem={renderEntry}

@@ -37,6 +37,7 @@ export function PaymentRecordList({ search }: { search: string | undefined }): R
     <PagedList
       query={query}
       layout="rows"
+      placeholder="textRowSection"
       search={search}
       getSectionKey={(payment) => formatWeekdayDate(getAssociationDate(payment.createdAt))}
       renderItem={renderPayment}

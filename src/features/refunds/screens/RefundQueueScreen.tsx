@@ -48,6 +48,7 @@ export function RefundQueueScreen(): ReactElement {
       <PagedList
         query={query}
         layout="rows"
+        placeholder={search ? 'textRows' : 'total'}
         search={search}
         header={!search && total && total.refundCount > 0 && <RefundTotalCard {...total} />}
         renderItem={renderRefund}

@@ -65,6 +65,16 @@ describe('entry export', () => {
     ]);
   });
 
+  it('writes an age group without an upper limit as open-ended', async () => {
+    const categories = [buildCategory({ code: 'O', minAge: 10, maxAge: 80 })];
+    const { official, event, club } = await createEntryListFixture({ categories });
+    await createListedEntry(club, event, { categoryCodes: ['O'] });
+
+    const records = await getRecords(official, `/events/${event.id}/entries.csv`);
+
+    expect(records).toMatchObject([{ 'Age group': '10+ years' }]);
+  });
+
   it('keeps the position of each column', async () => {
     const { official, event } = await createEntryListFixture();
 

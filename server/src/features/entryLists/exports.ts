@@ -9,6 +9,7 @@ import { getClub } from '../clubs/queries.js';
 import type { EntryCategory } from '../events/schemas.js';
 import { listAllUnfinishedRefunds } from '../refunds/queries.js';
 import type { Refund } from '../refunds/schemas.js';
+import { MAX_SKATER_AGE } from '../skaters/service.js';
 import { buildCsv, type CsvColumns, getLabel } from './csv.js';
 import type { ExportedEntry } from './queries.js';
 import { readCategorySections } from './reads.js';
@@ -17,6 +18,10 @@ import type { EntryFilters } from './schemas.js';
 /** `81234 56789` for a mobile number, which Excel keeps as text; with `+91` it would need escaping as a formula. */
 function formatContact(contact: string | null): string | null {
   return contact?.replace(/^\+91(\d{5})(\d{5})$/, '$1 $2') ?? null;
+}
+
+function formatAgeRange({ minAge, maxAge }: EntryCategory): string {
+  return maxAge >= MAX_SKATER_AGE ? `${minAge}+` : `${minAge}–${maxAge}`;
 }
 
 // Organizers' spreadsheets refer to these columns by position, so a new one goes last.
@@ -35,8 +40,7 @@ const ENTRY_COLUMNS: CsvColumns<{ entry: ExportedEntry; category: EntryCategory 
   status: ({ entry }, language) => getLabel(entry.status, language),
   checkedIn: ({ entry }, language) => getLabel(entry.isCheckedIn ? 'yes' : 'no', language),
   // Without the unit, Excel would read a range such as 10–12 as a date.
-  ageGroup: ({ category }, language) =>
-    `${category.minAge}–${category.maxAge} ${getLabel('years', language)}`,
+  ageGroup: ({ category }, language) => `${formatAgeRange(category)} ${getLabel('years', language)}`,
 };
 
 const MEMBER_COLUMNS: CsvColumns<MemberRow> = {

@@ -27,8 +27,8 @@ import { readSkater } from './reads.js';
 import type { NewSkater, SkaterChanges, SkaterDetail } from './schemas.js';
 
 const MAX_SKATERS_PER_OWNER = 10;
-const MIN_AGE = 3;
-const MAX_AGE = 80;
+const MIN_SKATER_AGE = 3;
+export const MAX_SKATER_AGE = 80;
 const ADULT_AGE = 18;
 
 export async function createSkater(
@@ -67,7 +67,7 @@ export async function editSkater(
     const skater = { ...storedSkater, ...changes };
     const now = dependencies.clock.getCurrentTime();
 
-    // A skater who has since passed MAX_AGE can still change the other fields.
+    // A skater who has since passed MAX_SKATER_AGE can still change the other fields.
     if (skater.dob !== storedSkater.dob) assertAgeInRange(skater.dob, now);
     assertGuardianConsent(skater, now);
     if (skater.districtId !== storedSkater.districtId) await assertDistrictActive(client, skater.districtId);
@@ -85,10 +85,10 @@ export async function editSkater(
 
 function assertAgeInRange(dob: string, now: Date): void {
   const age = calculateAge(dob, getAssociationDate(now));
-  if (age < MIN_AGE || age > MAX_AGE) {
+  if (age < MIN_SKATER_AGE || age > MAX_SKATER_AGE) {
     throw new RequestError('age_out_of_range', {
       field: 'dob',
-      parameters: { minAge: MIN_AGE, maxAge: MAX_AGE },
+      parameters: { minAge: MIN_SKATER_AGE, maxAge: MAX_SKATER_AGE },
     });
   }
 }

@@ -7,7 +7,9 @@ import {
   createEntryFixture,
   createNotification,
   createSubmittedEntryFixture,
+  createUnpaidEntryFixture,
   createUser,
+  payEntry,
   submitEntry,
 } from '../support/factories/index.js';
 
@@ -150,3 +152,18 @@ it('marks all of one user’s notifications as read', async () => {
   expect(await getUnreadCount(user)).toBe(0);
   expect(await getUnreadCount(otherUser)).toBe(1);
 });
+
+it.each([
+  { status: 'success', expectedRead: true },
+  { status: 'failed', expectedRead: false },
+])(
+  'sets read=$expectedRead on the payment reminder after a payment with status=$status',
+  async ({ status, expectedRead }) => {
+    const { owner, entry } = await createUnpaidEntryFixture();
+
+    await payEntry(owner, entry, { status });
+
+    const reminder = (await listInbox(owner)).find(({ type }) => type === 'entry_pending_payment');
+    expect(reminder.read).toBe(expectedRead);
+  },
+);

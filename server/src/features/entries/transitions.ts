@@ -2,6 +2,7 @@ import type { PoolClient } from 'pg';
 
 import { assignNextChestNumbers } from '../entryLists/chestNumberQueries.js';
 import { insertNotifications, type NotificationDraft } from '../notifications/outbox.js';
+import { updatePaymentRemindersAsRead } from '../notifications/queries.js';
 import type { LockedEntry } from './locking.js';
 import { ALLOWED_TRANSITIONS, isActiveStatus } from './statuses.js';
 import {
@@ -39,6 +40,10 @@ export async function transitionEntries(
     await assignNextChestNumbers(client, eventIds);
   }
   await recordStatusChange(client, entries, change);
+
+  // An unread request to pay would read as a second fee once the entry is paid or has ended.
+  const unpaidEntries = entries.filter((entry) => entry.status === 'pending_payment');
+  if (unpaidEntries.length > 0) await updatePaymentRemindersAsRead(client, unpaidEntries);
 }
 
 /** Writes the history rows and notifications of a transition, or of a new entry's first status. */

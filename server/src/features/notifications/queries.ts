@@ -93,3 +93,20 @@ export async function updateNotificationsAsRead(database: Queryable, userId: str
     sql`UPDATE notifications SET read = true WHERE user_id = ${userId} AND NOT read`,
   );
 }
+
+/** Skips locked rows, because their owner's request is already marking them as read or deleting them. */
+export async function updatePaymentRemindersAsRead(
+  database: Queryable,
+  entries: { id: string; ownerUserId: string }[],
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      UPDATE notifications SET read = true WHERE (id, user_id) IN (
+        SELECT id, user_id FROM notifications
+        WHERE user_id = ANY(${entries.map((entry) => entry.ownerUserId)}) AND NOT read
+          AND type = 'entry_pending_payment' AND target_id = ANY(${entries.map((entry) => entry.id)})
+        FOR NO KEY UPDATE SKIP LOCKED
+      )`,
+  );
+}

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { kn } from '@/core/i18n/locales/kn';
+
 import { press } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { stubListLayout } from '../support/rendering';
@@ -120,6 +122,16 @@ describe('My entries', () => {
 });
 
 describe('Entry', () => {
+  it('shows a common reason that the club chose in Kannada in the reader’s language', async () => {
+    const { owner, clubAdmin, entry } = await server.call('createSubmittedEntryFixture');
+    const decision = { decision: 'reject', reason: kn.approvals.entries.commonReasons.wrongCategory };
+    await server.request(clubAdmin, 'POST', `/entries/${entry.id}/decision`, decision);
+
+    await renderApp({ user: owner, path: `/entries/${entry.id}` });
+
+    expect(await screen.findByText('Wrong category chosen')).toBeOnTheScreen();
+  });
+
   it('shows the club’s reason for a rejection', async () => {
     const { owner, clubAdmin, entry } = await server.call('createSubmittedEntryFixture');
     const decision = { decision: 'reject', reason: 'Not training this season' };

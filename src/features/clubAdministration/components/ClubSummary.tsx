@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClubDetail } from '@/core/api/types';
+import { translateReason } from '@/core/formatting/reasons';
 import { ClubStatusChip, ProfileHeader } from '@/features/directory';
 import { Avatar } from '@/shared/components/Avatar';
 import { InlineAlert } from '@/shared/components/InlineAlert';
@@ -25,7 +26,7 @@ export function ClubSummary({ club }: { club: ClubDetail }): ReactElement {
         <InlineAlert
           tone={status === 'rejected' ? 'danger' : 'warning'}
           title={t('common.form.reason')}
-          message={statusReason}
+          message={translateReason(statusReason)}
         />
       ) : null}
     </>

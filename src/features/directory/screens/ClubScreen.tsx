@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Club, ClubDetail } from '@/core/api/types';
 import { QueryContent } from '@/core/components/QueryContent';
+import { translateReason } from '@/core/formatting/reasons';
 import { useOwnSkatersQuery } from '@/features/skaters';
 import { Avatar } from '@/shared/components/Avatar';
 import { InlineAlert } from '@/shared/components/InlineAlert';
@@ -70,7 +71,7 @@ function ClubSummary({ club }: { club: ClubDetail }): ReactElement {
         <InlineAlert tone={NOTICE_TONES[status]} message={t(`directory.club.notice.${status}`)}>
           {statusReason ? (
             <Typography variant="small" weight="semibold">
-              {t('directory.club.reason', { reason: statusReason })}
+              {t('directory.club.reason', { reason: translateReason(statusReason) })}
             </Typography>
           ) : null}
         </InlineAlert>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Entry, EntryPayment } from '@/core/api/types';
 import { ENTRY_STATUS_APPEARANCES } from '@/core/components/EntryStatusChip';
+import { translateReason } from '@/core/formatting/reasons';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { formatShortDate, formatTime, getAssociationDate } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
@@ -28,9 +29,11 @@ function EndReasonNotice({ entry }: { entry: Entry }): ReactElement | null {
   const { status, statusCause, rejectReason, event } = entry;
   if (statusCause) return <InlineAlert tone="warning" message={t(`entries.detail.${statusCause}`)} />;
   if (status === 'rejected' && rejectReason)
-    return <InlineAlert title={t('entries.detail.rejected')} message={rejectReason} />;
+    return <InlineAlert title={t('entries.detail.rejected')} message={translateReason(rejectReason)} />;
   if (status === 'cancelled' && event.cancelReason)
-    return <InlineAlert title={t('entries.detail.cancelled')} message={event.cancelReason} />;
+    return (
+      <InlineAlert title={t('entries.detail.cancelled')} message={translateReason(event.cancelReason)} />
+    );
   return null;
 }
 

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent, QuerySectionContent } from '@/core/components/QueryContent';
+import { translateReason } from '@/core/formatting/reasons';
 import { useEventQuery } from '@/features/events';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ListGroup } from '@/shared/components/ListGroup';
@@ -35,7 +36,10 @@ export function ManagedEventScreen(): ReactElement {
             <ScrollContent onRefresh={() => Promise.all([eventQuery.refetch(), countsQuery.refetch()])}>
               <EventOverviewCard event={event} />
               {event.cancelReason !== null && (
-                <InlineAlert title={t('events.detail.cancelled')} message={event.cancelReason} />
+                <InlineAlert
+                  title={t('events.detail.cancelled')}
+                  message={translateReason(event.cancelReason)}
+                />
               )}
               {event.status !== 'draft' && (
                 <TitledSection title={t('eventEditor.manage.entries')}>

@@ -8,6 +8,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import type { Event, EventSummary } from '@/core/api/types';
 import { openExternalUrl } from '@/core/device/openExternalUrl';
+import { translateReason } from '@/core/formatting/reasons';
 import { Button } from '@/shared/components/Button';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ListGroup } from '@/shared/components/ListGroup';
@@ -45,7 +46,7 @@ export function EventOverview({ event }: { event: EventSummary & Partial<Event> 
         <InlineAlert tone="accent" icon={Eye} message={t('events.detail.draft')} />
       )}
       {event.cancelReason ? (
-        <InlineAlert title={t('events.detail.cancelled')} message={event.cancelReason} />
+        <InlineAlert title={t('events.detail.cancelled')} message={translateReason(event.cancelReason)} />
       ) : null}
       <ListGroup>
         <ListRow icon={Calendar} title={formatDateRange(event, { hasWeekdays: true })} />

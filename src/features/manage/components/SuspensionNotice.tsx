@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { QuerySectionContent } from '@/core/components/QueryContent';
+import { translateReason } from '@/core/formatting/reasons';
 import { useClubQuery } from '@/features/directory';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -27,7 +28,11 @@ export function SuspensionNotice({ clubId }: { clubId: string }): ReactElement {
             {t('manage.suspension.title', { clubName: club.name })}
           </Typography>
           {club.statusReason ? (
-            <InlineAlert tone="warning" title={t('common.form.reason')} message={club.statusReason} />
+            <InlineAlert
+              tone="warning"
+              title={t('common.form.reason')}
+              message={translateReason(club.statusReason)}
+            />
           ) : null}
           <Typography color="secondaryText">{t('manage.suspension.message')}</Typography>
           <Button

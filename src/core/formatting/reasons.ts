@@ -19,7 +19,7 @@ export function translateReason(reason: string): string {
     const sourceReasons: Record<string, string> = i18n.t(group, { lng: otherLanguage, returnObjects: true });
     const translatedReasons: Record<string, string> = i18n.t(group, { returnObjects: true });
     const key = Object.keys(sourceReasons).find((name) => sourceReasons[name] === reason);
-    if (key) return translatedReasons[key];
+    if (key) return translatedReasons[key] ?? reason;
   }
   return reason;
 }

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browser/preview.css';
 
 import { createApp } from '@/createApp';
 import { registerRootComponent } from 'expo';

@@ -25,13 +25,13 @@ test('event detail', async ({ page, logins, openApp, capture, captureStates, ser
   await openApp(getPath('State Speed Championship'), logins.parent);
   await capture('event-detail');
   await page.getByRole('button', { name: t('events.ages', { range: '12–14' }) }).click();
-  await capture('event-detail-full', { height: 2200 });
+  await capture('event-detail-full', { height: 2400 });
 
   await openApp(getPath('Inline Hockey League'), logins.parent);
   await capture('event-detail-closed');
 
   const path = getPath('Udupi Artistic Open');
-  await captureStates('event-detail', { path, user: logins.parent, apiPath: path });
+  await captureStates('event-detail', { path, user: logins.parent, apiPath: path, height: 950 });
 });
 
 test('event detail of an adult skater', async ({ page, logins, openApp, capture, t }) => {

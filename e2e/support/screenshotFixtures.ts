@@ -46,7 +46,7 @@ export const test = baseTest.extend({
 
   /** Captures `<name>-loading`, `<name>-error` and `<name>-offline`, by holding and failing the GETs of `apiPath`. */
   captureStates: async ({ page, server, openApp, capture, t }, use) => {
-    await use(async (name, { path, user, apiPath }) => {
+    await use(async (name, { path, user, apiPath, height = undefined }) => {
       const matchesApiPath = (url) => url.origin === server.url && url.pathname === apiPath;
       const errorResponse = { status: 500, headers: { 'Access-Control-Allow-Origin': '*' }, json: {} };
       let releaseRequests;
@@ -54,12 +54,12 @@ export const test = baseTest.extend({
       await page.route(matchesApiPath, (route) => releasePromise.then(() => route.fulfill(errorResponse)));
 
       await openApp(path, user);
-      await capture(`${name}-loading`, { isLoading: true });
+      await capture(`${name}-loading`, { height, isLoading: true });
 
       releaseRequests();
       const retryButtons = page.getByRole('button', { name: t('common.retry') });
       await retryButtons.first().waitFor();
-      await capture(`${name}-error`);
+      await capture(`${name}-error`, { height });
 
       await page.unroute(matchesApiPath);
       await openApp(path, user);

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   illustration: { alignItems: 'center', justifyContent: 'center' },
   rink: { opacity: 0.6 },
   icon: { position: 'absolute' },
-  message: { maxWidth: 300, marginBottom: spacingScale.md },
+  message: { maxWidth: 320, marginBottom: spacingScale.md },
 });

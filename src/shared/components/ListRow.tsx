@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getLongestWordLength } from '../formatting/text';
@@ -72,7 +72,7 @@ export function ListRow(props: Props): ReactElement {
               {subtitle}
             </Typography>
           ) : null}
-          {children ? <View style={styles.details}>{children}</View> : null}
+          {Children.toArray(children).some(Boolean) && <View style={styles.details}>{children}</View>}
         </View>
         {trailing}
       </View>

@@ -34,12 +34,18 @@ export function SectionHeading({ title, action }: Props): ReactElement {
   );
 }
 
+type SectionProps = Props & {
+  /** Spaces the children like the form fields outside a section. */
+  hasFields?: boolean;
+  children: ReactNode;
+};
+
 /** A heading with its content, for use inside `ScrollContent`. */
-export function TitledSection({ children, ...headingProps }: Props & { children: ReactNode }): ReactElement {
+export function TitledSection({ hasFields, children, ...headingProps }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
       <SectionHeading {...headingProps} />
-      <View style={styles.sectionContent}>{children}</View>
+      <View style={hasFields ? styles.fields : styles.sectionContent}>{children}</View>
     </View>
   );
 }
@@ -62,4 +68,5 @@ const styles = StyleSheet.create({
   // The heading's touch height already separates it from the content above.
   section: { marginTop: -spacingScale.sm },
   sectionContent: { gap: spacingScale.md },
+  fields: { gap: spacingScale.lg },
 });

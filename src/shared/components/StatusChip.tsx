@@ -19,7 +19,7 @@ export function StatusChip({ label, color = 'secondaryText', icon: Icon }: Props
   );
 }
 
-/** Keeps chips at their own width, and wraps them. */
+/** Wraps chips at their own width. Those on one line share a height, since Kannada labels are taller. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.row}>{children}</View>;
 }
@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     borderRadius: borderRadii.medium,
   },
   label: { flexShrink: 1 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

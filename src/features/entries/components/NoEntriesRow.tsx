@@ -29,7 +29,7 @@ export function NoEntriesRow({ message, skater, hasNextStep = true }: Props): Re
       <Typography variant="small" color="secondaryText" style={styles.message}>
         {message}
       </Typography>
-      {hasNextStep && <Button variant="link" isCompact {...nextStep} />}
+      {hasNextStep && <Button variant="link" isCompact style={styles.link} {...nextStep} />}
     </View>
   );
 }
@@ -42,11 +42,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacingScale.md,
+    rowGap: spacingScale.xs,
     paddingHorizontal: spacingScale.lg,
+    paddingVertical: spacingScale.md,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colorTokens.cardBorder,
     borderRadius: borderRadii.large,
   },
-  message: { flexShrink: 1, paddingVertical: spacingScale.lg },
+  message: { flexShrink: 1 },
+  // The link's touch area extends into the row's padding, so that it adds no gap when it wraps.
+  link: { marginVertical: -spacingScale.md },
 });

@@ -17,7 +17,7 @@ export const DateFields = withForm({
       form.setFieldValue('endDate', adjustEndDate({ ...form.state.values, startDate }, value));
 
     return (
-      <TitledSection title={t('eventEditor.form.dates')}>
+      <TitledSection hasFields title={t('eventEditor.form.dates')}>
         <form.AppField
           name="startDate"
           validators={{ onDynamic: validateRequired }}

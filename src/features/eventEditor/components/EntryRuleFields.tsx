@@ -19,7 +19,7 @@ export const EntryRuleFields = withForm({
     const isPaymentDisabled = useConfigQuery().data?.isPaymentEnabled === false;
 
     return (
-      <TitledSection title={t('eventEditor.manage.entries')}>
+      <TitledSection hasFields title={t('eventEditor.manage.entries')}>
         <form.AppField name="feeInr" validators={{ onDynamic: validateFee }}>
           {(field) => (
             <field.FormTextInput

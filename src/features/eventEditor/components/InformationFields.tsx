@@ -16,7 +16,7 @@ export const InformationFields = withForm({
     const startDate = useStore(form.store, (state) => state.values.startDate);
 
     return (
-      <TitledSection title={t('eventEditor.form.information')}>
+      <TitledSection hasFields title={t('eventEditor.form.information')}>
         <form.AppField
           name="description"
           validators={{ onDynamic: createLengthValidator(1, 5000, { isOptional: true }) }}

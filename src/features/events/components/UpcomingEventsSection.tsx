@@ -67,7 +67,7 @@ function EventCarousel({ events }: { events: EventSummary[] }): ReactElement {
     return (
       <ListGroup>
         <ListRow
-          leading={<IconTile icon={Trophy} />}
+          leading={<IconTile icon={Trophy} color="secondaryText" />}
           title={t('events.empty.title')}
           subtitle={t('events.empty.message')}
         />
@@ -104,7 +104,7 @@ function FeaturedEventCard({ event, width }: { event: EventSummary; width: numbe
         {event.title}
       </Typography>
       <View style={styles.cardDetails}>
-        <Typography variant="small" color="secondaryText" numberOfLines={1}>
+        <Typography variant="small" color="secondaryText" numberOfLines={2}>
           {joinDetails([formatDateRange(event), event.venue])}
         </Typography>
         <IconText icon={Clock} weight="semibold" color={registration.color} text={registration.label} />

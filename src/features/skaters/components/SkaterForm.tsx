@@ -39,7 +39,7 @@ export function SkaterForm({ initialValues, districtOptions, storedSkater, onSub
   return (
     <>
       <ScrollContent>
-        <TitledSection title={t('skaters.form.aboutSection')}>
+        <TitledSection hasFields title={t('skaters.form.aboutSection')}>
           <PersonalFields form={form} isAdultOnly={isAdultOnly} />
           {isSkaterMinor && !isAdultOnly && !hasStoredConsent && (
             <form.AppField
@@ -54,10 +54,10 @@ export function SkaterForm({ initialValues, districtOptions, storedSkater, onSub
             </form.AppField>
           )}
         </TitledSection>
-        <TitledSection title={t('skaters.form.skatingSection')}>
+        <TitledSection hasFields title={t('skaters.form.skatingSection')}>
           <SkatingFields form={form} districtOptions={districtOptions} storedSkater={storedSkater} />
         </TitledSection>
-        <TitledSection title={t('skaters.form.identitySection')}>
+        <TitledSection hasFields title={t('skaters.form.identitySection')}>
           <form.AppField name="photo">{() => <PhotoField />}</form.AppField>
           <form.AppField name="idNumber" validators={{ onDynamic: validateIdNumber }}>
             {(field) => (

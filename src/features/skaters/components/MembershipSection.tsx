@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/core/api/queryClient';
 import type { Skater } from '@/core/api/types';
+import { translateReason } from '@/core/formatting/reasons';
 import { Button } from '@/shared/components/Button';
 import { ButtonRow } from '@/shared/components/ButtonRow';
 import { InlineAlert } from '@/shared/components/InlineAlert';
@@ -48,7 +49,7 @@ export function MembershipSection({ skater, isOwner }: { skater: Skater; isOwner
               ? 'skaters.membership.rejectionTitle'
               : 'skaters.membership.removalTitle',
           )}
-          message={membershipReason}
+          message={translateReason(membershipReason)}
         />
       )}
       {isOwner && hasActiveMembership(skater) && (

@@ -7,8 +7,9 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { type ApiClient, type ApiResult, callApi } from './apiClient';
+import { callApi } from './apiClient';
 import { countPages, dropLaterPages, MAX_PAGE_SIZE } from './pagedData';
+import type { PageRequest } from './pageRequests';
 import { queryClient } from './queryClient';
 import type { Page } from './types';
 
@@ -16,11 +17,7 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 type Options<Item> = {
   queryKey: QueryKey;
-  /** Spread `page` into the request's query parameters. */
-  requestPage: (
-    apiClient: ApiClient,
-    page: { cursor?: string; limit?: number },
-  ) => Promise<ApiResult<Page<Item>>>;
+  requestPage: PageRequest<Item>;
   meta?: QueryMeta;
   enabled?: boolean;
 };

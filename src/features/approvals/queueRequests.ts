@@ -1,6 +1,5 @@
-import { type ApiClient, type ApiResult, callApi } from '@/core/api/apiClient';
-import { MAX_PAGE_SIZE } from '@/core/api/pagedData';
-import type { Decision, DecisionResult, Page } from '@/core/api/types';
+import { callApi } from '@/core/api/apiClient';
+import type { Decision, DecisionResult } from '@/core/api/types';
 
 // The server's limit for one request.
 const MAX_BULK_ID_COUNT = 500;
@@ -11,23 +10,6 @@ const DECISION_PATHS = {
 } as const;
 
 export type QueueName = keyof typeof DECISION_PATHS;
-
-/** Loads every page of a list. */
-export async function listAllItems<Item>(
-  requestPage: (
-    apiClient: ApiClient,
-    page: { cursor?: string; limit: number },
-  ) => Promise<ApiResult<Page<Item>>>,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await callApi((apiClient) => requestPage(apiClient, { cursor, limit: MAX_PAGE_SIZE }));
-    items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
-}
 
 /** Decides any number of requests. After a failure it can be repeated: a decided ID is reported as `unchanged`. */
 export async function sendDecisions(

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { listAllItems } from '@/core/api/pageRequests';
 import type { PendingEntry } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { i18n } from '@/core/i18n/i18n';
@@ -22,7 +23,6 @@ import { RequestRow } from './RequestRow';
 import { RequestSheet } from './RequestSheet';
 import { type ClubListFilters, useEntryQueueQuery, useOpenEventsQuery } from '../hooks/clubQueries';
 import { useDecisionQueue } from '../hooks/useDecisionQueue';
-import { listAllItems } from '../queueRequests';
 import type { QueuedRequest } from '../selectionStore';
 
 function convertToRequest({ id, skaterName, eventId }: PendingEntry): QueuedRequest {

@@ -2,6 +2,7 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listAllItems } from '@/core/api/pageRequests';
 import type { PendingMembership } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { Button } from '@/shared/components/Button';
@@ -16,7 +17,6 @@ import { RequestRow } from './RequestRow';
 import { RequestSheet } from './RequestSheet';
 import { type ClubListFilters, useMembershipQueueQuery } from '../hooks/clubQueries';
 import { useDecisionQueue } from '../hooks/useDecisionQueue';
-import { listAllItems } from '../queueRequests';
 import type { QueuedRequest } from '../selectionStore';
 
 type Props = ClubListFilters & { requestCount: number | undefined; onOpenRoster: () => void };

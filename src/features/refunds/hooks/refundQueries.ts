@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
-import { MAX_PAGE_SIZE } from '@/core/api/pagedData';
+import { listAllItems } from '@/core/api/pageRequests';
 import type { Refund, RefundQueue } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 
@@ -25,16 +25,12 @@ export function useRefundTotalQuery(): UseQueryResult<Pick<RefundQueue, 'refundC
 export function usePendingRefundsQuery(search: string | undefined): UseQueryResult<Refund[]> {
   return useQuery({
     queryKey: ['pendingRefunds', search],
-    queryFn: () => fetchAllRefunds(search),
+    queryFn: () =>
+      listAllItems((apiClient, page) =>
+        apiClient.GET('/refunds', { params: { query: { search, ...page } } }),
+      ),
     select: (refunds) => refunds.filter(canSendToProvider),
     staleTime: 'static',
     gcTime: 0,
   });
-}
-
-async function fetchAllRefunds(search: string | undefined, cursor?: string): Promise<Refund[]> {
-  const { items, nextCursor } = await callApi((apiClient) =>
-    apiClient.GET('/refunds', { params: { query: { search, cursor, limit: MAX_PAGE_SIZE } } }),
-  );
-  return nextCursor ? [...items, ...(await fetchAllRefunds(search, nextCursor))] : items;
 }

@@ -1,0 +1,21 @@
+import { type ApiClient, type ApiResult, callApi } from './apiClient';
+import { MAX_PAGE_SIZE } from './pagedData';
+import type { Page } from './types';
+
+/** Spread `page` into the request's query parameters. */
+export type PageRequest<Item> = (
+  apiClient: ApiClient,
+  page: { cursor?: string; limit?: number },
+) => Promise<ApiResult<Page<Item>>>;
+
+/** Loads every page of a list. */
+export async function listAllItems<Item>(requestPage: PageRequest<Item>): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await callApi((apiClient) => requestPage(apiClient, { cursor, limit: MAX_PAGE_SIZE }));
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}

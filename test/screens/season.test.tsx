@@ -8,7 +8,7 @@ const SEASON_TIMEOUT_MS = 400_000;
 const STATE_ADMIN_CONTACT = 'secretary@example.org';
 const OFFICIAL_CONTACT = 'official@example.org';
 
-/** Signs in on a new phone and completes Role Setup. Returns the phone. */
+/** Signs in on a new phone and completes Role Setup, which leads to Add Skater. Returns the phone. */
 async function signUp(contact, name) {
   const phone = await renderApp();
   await enterText('Mobile number or e-mail', contact);
@@ -18,12 +18,7 @@ async function signUp(contact, name) {
   await press(/^Parent/, 'radio');
   await enterText('Your name', name);
   await press('Continue');
-  return phone;
-}
-
-async function signUpAppointedStaff(contact, name) {
-  const phone = await signUp(contact, name);
-  await screen.findByRole('tab', { name: /^Manage/ });
+  await screen.findByLabelText('Full name');
   return phone;
 }
 
@@ -163,10 +158,10 @@ it(
   'runs a season from an empty database to a refunded entry, through screens alone',
   async () => {
     expect(await server.call('runGrantStateAdmin', [STATE_ADMIN_CONTACT])).toMatchObject({ status: 0 });
-    const stateAdminPhone = await signUpAppointedStaff(STATE_ADMIN_CONTACT, 'Joseph Pinto');
+    const stateAdminPhone = await signUpWithoutSkater(STATE_ADMIN_CONTACT, 'Joseph Pinto');
     await addDistrict(stateAdminPhone);
     await appointOfficial(stateAdminPhone);
-    const officialPhone = await signUpAppointedStaff(OFFICIAL_CONTACT, 'Kavitha Urs');
+    const officialPhone = await signUpWithoutSkater(OFFICIAL_CONTACT, 'Kavitha Urs');
     const coachPhone = await signUpWithoutSkater('8123456701', 'Suresh Hegde');
     await registerClub(coachPhone);
     await approveClub(officialPhone);

@@ -9,7 +9,7 @@ import { FormField } from '@/core/forms/FormField';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { validateName } from '@/core/forms/validators';
-import { isStaff, updateCurrentUser } from '@/core/session/sessionStore';
+import { updateCurrentUser } from '@/core/session/sessionStore';
 import { signOut } from '@/core/session/signOut';
 import { BrandMark } from '@/shared/components/BrandMark';
 import { Button } from '@/shared/components/Button';
@@ -38,7 +38,7 @@ export function RoleSetupScreen(): ReactElement {
   const onSubmit = useFormSubmission({
     mutationFn: (body: Values) => callApi((apiClient) => apiClient.PATCH('/me', { body })),
     onSuccess: (user) => {
-      if (!isStaff(user)) scheduleAddSkaterPrompt();
+      scheduleAddSkaterPrompt();
       updateCurrentUser(user);
     },
   });

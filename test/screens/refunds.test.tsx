@@ -243,6 +243,18 @@ describe('all refunds', () => {
     expect(await listStatuses([firstRefund, secondRefund])).toEqual(['refunded', 'pending']);
   });
 
+  it('counts only the unsent refunds after a stop', async () => {
+    await createRefunds(['Dasara Open', 'Dasara Relay']);
+    await server.call('setNextRefundResult', 'timeout');
+    await renderAsStateAdmin('/refunds');
+
+    await press('Refund all');
+    await press('Refund ₹1,500');
+
+    await screen.findByText(/so sending has stopped/);
+    expect(screen.getByText('1 refund')).toBeOnTheScreen();
+  });
+
   it('resumes with the remaining refunds after a stop', async () => {
     await createRefunds(['Dasara Open', 'Dasara Relay']);
     await server.call('setNextRefundResult', 'timeout');

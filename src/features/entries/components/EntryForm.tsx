@@ -83,6 +83,7 @@ export function EntryForm({ event, skater, header }: Props): ReactElement {
       </ScrollContent>
       <form.AppForm>
         <form.SubmitBar
+          hasErrorSummary={hasCategory}
           hint={isOffline ? t('events.detail.offlineHint') : onlineHint}
           label={
             hasFee

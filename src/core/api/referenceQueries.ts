@@ -1,9 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Option } from '@/shared/components/OptionSheet';
-import { formatDistrictName } from '@/shared/formatting/text';
+import { formatDistrictName, sortDistricts } from '@/shared/formatting/text';
 
 import { callApi } from './apiClient';
+import { MAX_PAGE_SIZE } from './pagedData';
 import { OFFLINE_CACHE } from './queryClient';
 import type { PublicConfig } from './types';
 
@@ -19,14 +20,13 @@ export function useConfigQuery(): UseQueryResult<PublicConfig> {
 export function useDistrictOptions(): Option<string>[] {
   const { data } = useQuery({
     queryKey: ['districtOptions'],
-    queryFn: () => callApi((apiClient) => apiClient.GET('/districts', { params: { query: { limit: 100 } } })),
+    queryFn: () =>
+      callApi((apiClient) => apiClient.GET('/districts', { params: { query: { limit: MAX_PAGE_SIZE } } })),
     meta: OFFLINE_CACHE,
   });
-  const options = (data?.items ?? []).map(({ id, name, kannadaName }) => ({
+  return sortDistricts(data?.items ?? []).map(({ id, name, kannadaName }) => ({
     value: id,
     label: formatDistrictName(name, kannadaName),
     keywords: `${name} ${kannadaName ?? ''}`,
   }));
-  // Code point order is the order of the Kannada alphabet too.
-  return options.sort((left, right) => (left.label < right.label ? -1 : 1));
 }

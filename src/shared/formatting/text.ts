@@ -26,6 +26,15 @@ export function formatDistrictName(name: string, kannadaName: string | null): st
   return (getI18n().language === 'kn' && kannadaName) || name;
 }
 
+/** Sorts by the name that is shown. Code point order is the order of the Kannada alphabet too. */
+export function sortDistricts<District extends { name: string; kannadaName: string | null }>(
+  districts: District[],
+): District[] {
+  const getSortKey = ({ name, kannadaName }: District): string =>
+    formatDistrictName(name, kannadaName).toLowerCase();
+  return [...districts].sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
+}
+
 /** Ends each Latin word of 20 letters or more in an ellipsis, because a narrow row would break it. */
 export function abbreviateLongWords(name: string): string {
   return name.replace(/([A-Za-z]{17})[A-Za-z]{3,}/g, '$1…');

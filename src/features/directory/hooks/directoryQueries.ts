@@ -1,9 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
+import { MAX_PAGE_SIZE } from '@/core/api/pagedData';
 import { queryClient } from '@/core/api/queryClient';
 import type { Club, ClubDetail, District, operations } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+import type { PagedListQuery } from '@/core/components/PagedList';
+import { sortDistricts } from '@/shared/formatting/text';
 
 type ListFilters<OperationId extends 'listClubs' | 'listDistricts'> = Omit<
   NonNullable<operations[OperationId]['parameters']['query']>,
@@ -29,12 +32,16 @@ export function findLoadedClub(clubId: string): ClubDetail | undefined {
   return queryClient.getQueryData(['club', clubId]);
 }
 
-export function useDistrictListQuery(filters: ListFilters<'listDistricts'>): PagedQuery<District> {
-  return usePagedQuery({
+/** One page holds a state's districts, so they can be sorted in the reader's language. */
+export function useDistrictListQuery(
+  filters: ListFilters<'listDistricts'>,
+): PagedListQuery<District> & { dataUpdatedAt: number } {
+  const query = usePagedQuery({
     queryKey: ['districts', filters],
     requestPage: (apiClient, page) =>
-      apiClient.GET('/districts', { params: { query: { ...filters, ...page } } }),
+      apiClient.GET('/districts', { params: { query: { ...filters, limit: MAX_PAGE_SIZE, ...page } } }),
   });
+  return { ...query, data: query.data && sortDistricts(query.data) };
 }
 
 export function useDistrictQuery(districtId: string): UseQueryResult<District> {

@@ -7,7 +7,7 @@ import { server } from '../support/server';
 
 async function openNameForm() {
   await renderApp({ user: await server.call('createUser'), path: '/profile' });
-  await press(/^Name/);
+  await press('Change your name');
 }
 
 it('asks before Back discards a form that was corrected after a refusal', async () => {

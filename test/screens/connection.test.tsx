@@ -40,7 +40,9 @@ describe('a cold start', () => {
 });
 
 it('announces the loss of the connection to a screen reader once', async () => {
-  const { phone } = await renderWithCachedEntry();
+  // A user without entries, whose notifications would be announced too.
+  const phone = await renderApp({ user: await server.call('createUser'), path: '/entries' });
+  await screen.findByRole('tab', { name: 'Entries' });
 
   phone.setAirplaneMode(true);
 

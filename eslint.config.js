@@ -3,7 +3,29 @@ const { readdirSync } = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const featureNames = readdirSync(`${__dirname}/src/features`);
+/** A feature imports only the features that precede it in this list, so no cycle is possible. */
+const FEATURE_LAYERS = {
+  foundation: ['auth', 'attachments', 'notifications', 'receipts'],
+  registry: ['clubs', 'skaters', 'directory', 'people'],
+  competition: ['events', 'circulars', 'entryList', 'checkIn', 'entries', 'payments'],
+  administration: [
+    'approvals',
+    'clubAdministration',
+    'districts',
+    'eventEditor',
+    'refunds',
+    'records',
+    'audit',
+  ],
+  overview: ['onboarding', 'skaterProfile', 'account', 'home', 'manage'],
+};
+
+const featureNames = Object.values(FEATURE_LAYERS).flat();
+const unlistedNames = readdirSync(`${__dirname}/src/features`, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory() && !featureNames.includes(entry.name))
+  .map(({ name }) => name);
+if (unlistedNames.length > 0)
+  throw new Error(`Features missing from FEATURE_LAYERS: ${unlistedNames.join(', ')}`);
 
 /** Imports go app → features → core → shared, and one feature reaches another through its index.ts only. */
 const IMPORT_ZONES = [
@@ -11,10 +33,14 @@ const IMPORT_ZONES = [
   { target: './src/core', from: ['./src/features', './src/app'] },
   { target: './src/features', from: './src/app' },
   { target: ['./src', './index.ts'], from: ['./dev', './test', './e2e', './server'] },
-  ...featureNames.map((featureName) => ({
+  ...featureNames.map((featureName, index) => ({
     target: `./src/features/${featureName}`,
     from: './src/features',
-    except: [`./${featureName}`, ...featureNames.map((otherName) => `./${otherName}/index.ts`)],
+    except: [
+      `./${featureName}`,
+      ...featureNames.slice(0, index).map((otherName) => `./${otherName}/index.ts`),
+    ],
+    message: 'A feature imports only the index.ts of the features that precede it in FEATURE_LAYERS.',
   })),
 ];
 
@@ -66,6 +92,25 @@ module.exports = defineConfig([
         },
       ],
       'react/jsx-no-literals': 'error',
+    },
+  },
+  {
+    files: ['src/features/**/*.{ts,tsx}'],
+    ignores: ['src/features/*/api.ts', '**/*.test.*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group: ['**/core/api/apiClient', '**/core/api/pageRequests', '**/core/api/shareCsv'] },
+            { group: ['**/core/api/usePagedQuery'], importNames: ['usePagedQuery'] },
+            { group: ['@tanstack/react-query'], importNamePattern: '^use.*Quer(y|ies)$' },
+          ].map((pattern) => ({
+            ...pattern,
+            message: 'Requests and queries belong in the feature’s api.ts.',
+          })),
+        },
+      ],
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -3,7 +3,7 @@ import type { PushGateway, PushHandler, PushPayload } from '@/core/push/pushGate
 const POLL_INTERVAL_MS = 1000;
 
 type FakePushGateway = PushGateway & {
-  /** Survives `unregisterToken`, as a phone's token does when that call finds no network. */
+  /** Stays valid after `unregisterToken`, like a phone's token when that call fails offline. */
   token: string;
   isPermissionGranted: boolean;
   /** Taps the system's notification for `payload`. While the app is closed, the tap applies to its next start. */
@@ -27,7 +27,7 @@ export function createFakePushGateway(apiBaseUrl: string): FakePushGateway {
 
   const gateway: FakePushGateway = {
     token,
-    // In the browser preview, storing this item stands for refusing the system's prompt.
+    // In the browser preview, storing this item simulates a denied permission.
     isPermissionGranted: globalThis.sessionStorage?.getItem('pushPermission') !== 'denied',
     tapPush: (payload) => {
       receivedIds.add(payload.id);
@@ -37,7 +37,7 @@ export function createFakePushGateway(apiBaseUrl: string): FakePushGateway {
 
     requestPermission: () => Promise.resolve(gateway.isPermissionGranted),
     registerToken: () => Promise.resolve({ token, platform: 'android' }),
-    // A push service drops the messages that still wait for an unregistered token.
+    // A push service drops the queued messages of an unregistered token.
     unregisterToken: () => pollPushes(() => undefined),
     onReceive: (handler) => {
       const controller = new AbortController();

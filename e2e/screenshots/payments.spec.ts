@@ -45,7 +45,7 @@ test('payment with a sibling', async ({ page, server, openApp, capture, t }) => 
     skater: { fullName: 'Ananya Rao' },
   });
   await server.call('createSkater', owner, { fullName: 'Arjun Rao', clubId: club.id });
-  await openApp(`/entries/${entry.id}/payment?eventId=${entry.eventId}`, owner);
+  await openApp(`/entries/${entry.id}/payment`, owner);
   await page.getByRole('button', { name: t('entries.pay', { amount: '₹750' }) }).click();
   await page.getByRole('button', { name: t('entries.enterNext', { name: 'Arjun' }) }).waitFor();
   await capture('payment-next-skater');

@@ -39,7 +39,7 @@ describe('Acceptance check 2: join a club', () => {
 });
 
 describe('Acceptance check 4: fee-free entry', () => {
-  it('raises the club admin’s badge by 1', async () => {
+  it('increments the club admin’s badge by 1', async () => {
     const { club, clubAdmin, owner, event, skater } = await server.call('createEntryFixture');
     await server.call('createPendingMember', club);
     await renderApp({ user: clubAdmin });

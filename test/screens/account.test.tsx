@@ -65,7 +65,7 @@ it('returns from the code to a mistyped e-mail address', async () => {
   expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('lakshmi@exmaple.org');
 });
 
-it('says that an e-mail address belongs to another account', async () => {
+it('reports that an e-mail address belongs to another account', async () => {
   await server.call('createUser', { contact: 'lakshmi@example.org' });
   await renderProfile();
 
@@ -94,7 +94,7 @@ it('opens the skater form after a role is added', async () => {
   expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Lakshmi Rao');
 });
 
-it('says why an eleventh skater cannot be added', async () => {
+it('shows why an eleventh skater cannot be added', async () => {
   const user = await server.call('createUser');
   for (let index = 0; index < 10; index += 1) await server.call('createSkater', user);
 
@@ -176,7 +176,7 @@ it('deletes the account after stating the consequences, and clears the phone', a
   await waitFor(() => expect([...phone.storage.cache.keys()]).toEqual(['language']));
 });
 
-it('leads to the receipts before the account is deleted', async () => {
+it('navigates to the receipts before the account is deleted', async () => {
   await renderProfile();
   await press('Delete account');
 

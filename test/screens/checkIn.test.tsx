@@ -84,7 +84,7 @@ describe('check-in desk', () => {
     expect(await screen.findByText('0 of 1 checked in')).toBeOnTheScreen();
   });
 
-  it('shows the time and the official of another desk’s check-in', async () => {
+  it('shows the time and the official of another device’s check-in', async () => {
     const { entry, checkInPath } = await renderDesk();
     const stateAdmin = await server.call('createUser', {
       name: 'Joseph Pinto',
@@ -141,7 +141,7 @@ describe('check-in desk', () => {
     expect(impactAsync.mock.calls).toEqual([['light']]);
   });
 
-  it('leads from an unreadable code to the search', async () => {
+  it('navigates from an unreadable code to the search', async () => {
     await renderDesk();
     await scanCode('upi://pay?pa=shop@bank');
 

@@ -66,7 +66,7 @@ it('opens a link in the text without its closing punctuation', async () => {
   expect(openURL).toHaveBeenCalledWith('https://example.org/rules');
 });
 
-it('says that a retracted circular is no longer available', async () => {
+it('reports that a retracted circular is no longer available', async () => {
   const author = await server.call('createStateAdmin');
   const circular = await server.call('createCircular', { author });
   await server.request(author, 'POST', `/circulars/${circular.id}/retract`);

@@ -7,7 +7,7 @@ import { renderApp } from '../support/renderApp';
 import { server } from '../support/server';
 
 describe('reminders', () => {
-  it('shows an event’s reminder directly below its waiting entries', async () => {
+  it('shows an event’s reminder directly below its pending entries', async () => {
     const fixture = await server.call('createClubFixture');
     const event = await server.call('createEvent', { title: 'State Open' });
     const laterEvent = await server.call('createEvent', { title: 'Udupi Open', startDate: '2027-02-13' });
@@ -26,7 +26,7 @@ describe('reminders', () => {
     ]);
   });
 
-  it('reminds the members of an event without waiting entries, once', async () => {
+  it('reminds the members of an event without pending entries, once', async () => {
     const fixture = await server.call('createEntryFixture', { event: { title: 'State Open' } });
     await renderConsole(fixture, 'entries');
     await press(/^Yet to enter/);
@@ -37,7 +37,7 @@ describe('reminders', () => {
     expect(await server.call('listNotificationTypes', fixture.owner)).toEqual(['member_reminder']);
   });
 
-  it('leads from Manage to the members who have not entered', async () => {
+  it('navigates from Manage to the members who have not entered', async () => {
     const { clubAdmin } = await server.call('createEntryFixture', { skater: { fullName: 'Ananya Rao' } });
     await renderApp({ user: clubAdmin, path: '/manage' });
     await press(/^Yet to enter/);

@@ -141,7 +141,7 @@ describe('the end of a session', () => {
     await expectEmptyPhone(phone);
   });
 
-  it('leaves nothing of user A after user B signs in, even when A’s responses arrive late', async () => {
+  it('retains no data of user A after user B signs in, even when A’s responses arrive late', async () => {
     const { phone, owner, skater } = await renderWithCachedEntry();
     const userB = await server.call('createUser');
     await server.call('createSkater', userB, { fullName: 'Dhruv Shetty' });

@@ -152,6 +152,15 @@ describe('Entry', () => {
     expect(steps.map((step) => step.props.children)).toEqual(['Entered', 'Paid ₹750', 'Refunded ₹750']);
   });
 
+  it('offers the next skater who can enter when it is opened by its path', async () => {
+    const { owner, club, entry } = await server.call('createSubmittedEntryFixture');
+    await server.call('createSkater', owner, { fullName: 'Meera Rao', clubId: club.id });
+
+    await renderApp({ user: owner, path: `/entries/${entry.id}` });
+
+    expect(await screen.findByRole('button', { name: 'Enter Meera too' })).toBeOnTheScreen();
+  });
+
   it('offers staff none of the owner’s actions', async () => {
     const { clubAdmin, entry } = await server.call('createUnpaidEntryFixture');
 
@@ -206,7 +215,7 @@ describe('embedded sections', () => {
   it.each([
     ['My entries', () => '/entries'],
     ['a skater’s profile', (skater) => `/skaters/${skater.id}`],
-  ])('leads from %s without entries to the event list', async (_description, getPath) => {
+  ])('navigates from %s without entries to the event list', async (_description, getPath) => {
     const { owner, skater } = await server.call('createEntryFixture');
     await renderApp({ user: owner, path: getPath(skater) });
 

@@ -121,6 +121,20 @@ describe('edit', () => {
     });
   });
 
+  it("replaces the fee's hint with the server's refusal of the fee", async () => {
+    await server.call('disablePayments');
+    await openEditForm(await server.call('createEvent'));
+    await screen.findByText('Payments are not set up, so only free events can be published.');
+    await enterText('Fee per skater', '750');
+
+    await press('Save changes');
+
+    expect(
+      await screen.findByText('Payments are not set up, so only free events can be published'),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Payments are not set up, so only free events can be published.')).toBeNull();
+  });
+
   it('moves the last day with a postponed first day', async () => {
     const event = await server.call('createEvent', { startDate: '2027-02-12', endDate: '2027-02-14' });
     const user = await openEditForm(event);

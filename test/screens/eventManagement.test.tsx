@@ -73,7 +73,7 @@ describe('status', () => {
       'The deadline has passed. Move it to publish this draft.',
     ],
     [{ status: 'closed', regDeadline: PAST_DEADLINE }, 'The deadline has passed. Move it to reopen entries.'],
-  ])('says what to edit before the event %j can open', async (eventOptions, expectedHint) => {
+  ])('shows what to edit before the event %j can open', async (eventOptions, expectedHint) => {
     const event = await server.call('createEvent', eventOptions);
 
     await renderAsStateAdmin(`/manage-events/${event.id}`);

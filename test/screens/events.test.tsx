@@ -110,7 +110,7 @@ describe('Event Detail', () => {
     );
   });
 
-  it('says that an unknown event is no longer available', async () => {
+  it('reports that an unknown event is no longer available', async () => {
     await renderApp({ user: await server.call('createUser'), path: `/events/${crypto.randomUUID()}` });
 
     expect(await screen.findByText('This is no longer available')).toBeOnTheScreen();
@@ -135,7 +135,7 @@ describe('Event Detail', () => {
     ]);
   });
 
-  it('leads to the entry once the only skater has entered', async () => {
+  it('navigates to the entry once the only skater has entered', async () => {
     const { owner, event } = await server.call('createConfirmedEntryFixture');
     await renderApp({ user: owner, path: `/events/${event.id}` });
 
@@ -144,7 +144,7 @@ describe('Event Detail', () => {
     expect(await screen.findByLabelText('QR code for check-in')).toBeOnTheScreen();
   });
 
-  it('shows the age groups of a never-opened event offline, and says what is missing', async () => {
+  it('shows the age groups of a never-opened event offline, and reports the missing details', async () => {
     const { owner, event } = await server.call('createEntryFixture');
     const phone = await renderApp({ user: owner });
     await waitForCache(phone, event.id);

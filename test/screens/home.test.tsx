@@ -39,7 +39,7 @@ describe('first steps', () => {
     expect(await screen.findByRole('tab', { name: 'Clubs' })).toBeSelected();
   });
 
-  it('names the club that has yet to approve a skater', async () => {
+  it('shows the club of a pending membership request', async () => {
     const { owner, club } = await server.call('createMembershipFixture', { membershipStatus: 'pending' });
 
     await renderApp({ user: owner });

@@ -63,7 +63,7 @@ it('marks all as read', async () => {
   await waitFor(() => expect(screen.queryAllByLabelText('Unread').length).toBe(0));
 });
 
-it('says that a target is no longer available after its role was revoked', async () => {
+it('reports that a target is no longer available after its role was revoked', async () => {
   const user = await server.call('createUser');
   await server.call('createNotification', user, { type: 'role_granted' });
   await renderApp({ user, path: '/notifications' });
@@ -73,7 +73,7 @@ it('says that a target is no longer available after its role was revoked', async
   expect(await screen.findByText('This is no longer available')).toBeOnTheScreen();
 });
 
-it('leads from the empty inbox to the events', async () => {
+it('navigates from the empty inbox to the events', async () => {
   await renderApp({ user: await server.call('createUser') });
   await press('Notifications');
 

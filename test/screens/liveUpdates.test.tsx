@@ -20,7 +20,7 @@ beforeEach(() => {
   AppState.currentState = 'active';
 });
 
-it('raises the club admin’s badges when an entry arrives', async () => {
+it('increments the club admin’s badges when an entry arrives', async () => {
   const { clubAdmin, owner, event, skater } = await server.call('createEntryFixture');
   await renderConnectedApp({ user: clubAdmin, phone: createPhoneWithoutPermission() });
 
@@ -30,7 +30,7 @@ it('raises the club admin’s badges when an entry arrives', async () => {
   expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
 });
 
-it('lowers a second admin’s badge after a decision', async () => {
+it('decrements a second admin’s badge after a decision', async () => {
   const { club, clubAdmin, entry } = await server.call('createSubmittedEntryFixture');
   await renderConnectedApp({ user: await server.call('createClubAdmin', club) });
   await screen.findByRole('tab', { name: 'Manage, 1 waiting' });
@@ -52,7 +52,7 @@ it('closes the stream in the background and refetches on return', async () => {
   expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
 });
 
-it('reconnects after refused attempts and refetches what it missed', async () => {
+it('reconnects after refused attempts and refetches the changed data', async () => {
   const user = await server.call('createUser');
   const phone = createPhoneWithoutPermission();
   refuseStreamRequests(phone, 2);

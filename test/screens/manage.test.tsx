@@ -15,7 +15,7 @@ async function revokeFirstRole(user) {
   );
 }
 
-it('shows a state admin queues whose counts add up to the badge', async () => {
+it('shows a state admin queues whose counts sum to the badge count', async () => {
   await server.call('createRefundFixture');
   await server.call('createClubApplicationFixture');
   await server.call('createClubApplicationFixture');
@@ -105,7 +105,7 @@ it('lists the consoles before any response arrives', async () => {
   expect(await screen.findByRole('button', { name: 'All records' })).toBeOnTheScreen();
 });
 
-it('leads to a saved check-in list after an offline start', async () => {
+it('navigates to a saved check-in list after an offline start', async () => {
   const { official, event } = await server.call('createCheckInFixture');
   const phone = await renderApp({ user: official, path: `/events/${event.id}/check-in` });
   await waitFor(() => expect(phone.storage.cache.get('checkInLists')).toContain(event.id));

@@ -29,7 +29,7 @@ describe('Payment', () => {
     expect(await screen.findByText('24 minutes left')).toBeOnTheScreen();
   });
 
-  it('opens a checkoutUrl in the browser and picks up the result', async () => {
+  it('opens a checkoutUrl in the browser and polls for the result', async () => {
     await startPayment(CHECKOUT_RESULT);
     await screen.findByText('Finish in your browser');
 
@@ -49,7 +49,7 @@ describe('Payment', () => {
     expect(openURL).toHaveBeenCalledWith(CHECKOUT_RESULT.checkoutUrl);
   });
 
-  it('says so when the browser cannot be opened', async () => {
+  it('shows an error when the browser cannot be opened', async () => {
     openURL.mockRejectedValueOnce(new Error('No activity found to handle the intent'));
 
     await startPayment(CHECKOUT_RESULT);
@@ -67,7 +67,7 @@ describe('Payment', () => {
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
-  it('promises a refund for a success that arrives after the time ran out', async () => {
+  it('promises a refund for a success that arrives after the payment deadline', async () => {
     const fixture = await server.call('createOpenOrderFixture');
     await server.call('advanceMinutes', 31);
     await server.call('settleOpenOrders', 'success');
@@ -87,7 +87,7 @@ describe('Payment', () => {
     expect(screen.queryByRole('button', { name: 'Pay ₹750' })).toBeNull();
   });
 
-  it('leads from a received payment to the entry', async () => {
+  it('navigates from a received payment to the entry', async () => {
     await startPayment({ status: 'success' });
     await screen.findByText('Payment received');
 

@@ -61,7 +61,7 @@ it('revokes a role after a confirmation', async () => {
   expect(await screen.findByText('No staff role')).toBeOnTheScreen();
 });
 
-it('says why the last state admin cannot be revoked', async () => {
+it('shows why the last state admin cannot be revoked', async () => {
   const stateAdmin = await renderAsStateAdmin('/people');
   await press(stateAdmin.name);
 

@@ -49,7 +49,7 @@ describe('queue', () => {
 });
 
 describe('one refund', () => {
-  it('removes a refund from the queue once the provider returns the money', async () => {
+  it('removes a refund from the queue once the provider has refunded it', async () => {
     await openRefundSheet(await server.call('createRefundFixture'));
 
     await press('Refund ₹750');
@@ -116,7 +116,7 @@ describe('one refund', () => {
     expect(screen.getByLabelText('Bank reference')).toBeOnTheScreen();
   });
 
-  it('shows the refusal when another admin was first', async () => {
+  it('shows the refusal when another admin has already processed the refund', async () => {
     const fixture = await server.call('createRefundFixture');
     await openRefundSheet(fixture);
     await server.request(
@@ -164,7 +164,7 @@ describe('all refunds', () => {
     expect(await screen.findByRole('button', { name: 'Refund ₹75,750' })).toBeOnTheScreen();
   });
 
-  it('leaves out a refund that became due after the total was shown', async () => {
+  it('omits a refund that became due after the total was shown', async () => {
     await createRefunds(['Dasara Open', 'Dasara Relay']);
     await renderAsStateAdmin('/refunds');
     await press('Refund all');
@@ -214,7 +214,7 @@ describe('all refunds', () => {
     expect(await listStatuses(refunds)).toEqual(['pending', 'pending']);
   });
 
-  it('leaves out a refund that the provider has refused', async () => {
+  it('omits a refund that the provider has refused', async () => {
     const [refund] = await createRefunds(['Dasara Open', 'Dasara Relay', 'Winter Cup']);
     const user = await server.call('createStateAdmin');
     await server.call('setNextRefundResult', 'failed');

@@ -65,7 +65,7 @@ it('starts a new code with a digit that is typed after a wrong one', async () =>
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('4');
 });
 
-it('says why no code can be sent while offline', async () => {
+it('shows why no code can be sent while offline', async () => {
   const phone = await renderApp();
 
   phone.setAirplaneMode(true);

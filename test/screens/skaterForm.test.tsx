@@ -133,7 +133,7 @@ describe('adding a skater', () => {
     expect(phone.services.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('saves the skater and says so when the upload fails', async () => {
+  it('saves the skater and shows a warning when the upload fails', async () => {
     const { phone } = await fillSiblingForm();
     await pickPhoto(phone, buildPickResult('photo.png', new Uint8Array(9)));
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-/** Presses the control once it is present and enabled. A sheet's control comes after the screen's, and wins. */
+/** Presses the control once it is present and enabled. A sheet's control comes after the screen's, so the last match is used. */
 export async function press(name: string | RegExp, role = 'button') {
   const control = await waitFor(() => {
     const lastControl = screen.getAllByRole(role, { name }).at(-1);

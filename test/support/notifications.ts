@@ -33,14 +33,14 @@ export async function renderConnectedApp(options) {
   return phone;
 }
 
-/** Without pushes, only the stream can bring an update. */
+/** Without pushes, only the stream can deliver an update. */
 export function createPhoneWithoutPermission() {
   const phone = createPhone();
   phone.services.pushGateway.isPermissionGranted = false;
   return phone;
 }
 
-/** Makes a proxy answer the first `failureCount` stream requests with 503. */
+/** Simulates a proxy that fails the first `failureCount` stream requests with 503. */
 export function refuseStreamRequests({ services }, failureCount = Infinity) {
   const sendRequest = services.fetch.getMockImplementation();
   services.fetch.mockImplementation((request, init) =>

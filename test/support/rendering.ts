@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 /** The preset lays nothing out. FlashList passes `index` to each cell; every other view fills the screen. */
@@ -6,9 +5,4 @@ export function stubListLayout() {
   View.prototype.measureLayout.mockImplementation(function (_relativeView, onSuccess) {
     onSuccess(0, 0, 390, 'index' in this.props ? 72 : 844);
   });
-}
-
-/** An element gets a new props object whenever its parent renders. */
-export function getProps(matchingProps) {
-  return screen.UNSAFE_getAllByProps(matchingProps).at(-1).props;
 }

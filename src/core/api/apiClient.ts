@@ -11,7 +11,7 @@ import { useSessionStore } from '../session/sessionStore';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
-// What a proxy answers when the server behind it is down.
+// The statuses that a proxy returns when its upstream server is unavailable.
 const BAD_GATEWAY_STATUSES = [502, 504];
 
 export type ApiClient = Client<paths>;

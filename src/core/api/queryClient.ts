@@ -39,7 +39,7 @@ export function getErrorMessage(error: unknown): string {
 
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
-    // A collected query would also drop out of the offline cache.
+    // A garbage-collected query would also be removed from the offline cache.
     queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: shouldRetry },
     // A write is never queued for later: it is sent now, or fails visibly.
     mutations: { networkMode: 'always', gcTime: 0 },

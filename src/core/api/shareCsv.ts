@@ -3,7 +3,7 @@ import { buildFileName } from '@/shared/formatting/text';
 import { type ApiClient, type ApiResult, callApi } from './apiClient';
 import { getServices } from '../device/services';
 
-/** The whole body of an export has to arrive within it, also on a venue's network. */
+/** Covers the download of an export's whole body on a slow network. */
 export const EXPORT_TIMEOUT_MS = 60_000;
 
 /** Downloads a CSV file and opens the share sheet. Spread `binaryResponse` into the request's options. */

@@ -8,8 +8,11 @@ import { InlineAlert } from '@/shared/components/InlineAlert';
 
 import { useFormContext } from './formContexts';
 
-type ButtonProps = Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'icon' | 'changesData'> & {
-  /** Says that a field is invalid, for a form whose fields can be scrolled out of view. */
+type ButtonProps = Pick<
+  ComponentProps<typeof Button>,
+  'label' | 'variant' | 'icon' | 'requiresConnection'
+> & {
+  /** Indicates that a field is invalid, for a form whose fields can be scrolled out of view. */
   hasErrorSummary?: boolean;
 };
 
@@ -26,7 +29,7 @@ export function SubmitButton({ hasErrorSummary, ...buttonProps }: ButtonProps): 
     <>
       {errorMessage ? <InlineAlert message={errorMessage} /> : null}
       <Button
-        changesData
+        requiresConnection
         {...buttonProps}
         isLoading={isSubmitting}
         onPress={() => void form.handleSubmit()}

@@ -9,7 +9,7 @@ import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { useFormContext } from './formContexts';
 import { isFormSaved } from './savedForms';
 
-/** Asks before Back discards a changed form. Leaving from the submission's `onSuccess` is not blocked. */
+/** Requires a confirmation before Back discards a changed form. Navigation from the submission's `onSuccess` is not blocked. */
 export function UnsavedChangesGuard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -13,7 +13,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { Typography } from '@/shared/components/Typography';
 import { colorTokens, spacingScale } from '@/shared/theme';
 
-import { useWaitingCount } from '../session/useWaitingCount';
+import { usePendingCount } from '../session/usePendingCount';
 
 const TABS = {
   index: { labelKey: 'common.tabs.home', icon: House },
@@ -25,7 +25,7 @@ const TABS = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
-  const waitingCount = useWaitingCount();
+  const waitingCount = usePendingCount();
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -1,7 +1,7 @@
 import { useSessionStore } from './sessionStore';
 import { callApi } from '../api/apiClient';
 
-/** Signs this phone out, which clears everything on it. The server is told when it is reachable. */
+/** Signs this phone out, which clears everything on it. The server's session is deleted if the server is reachable. */
 export function signOut(): void {
   callApi((apiClient) => apiClient.DELETE('/auth/session')).catch(() => undefined);
   endSession();

@@ -1,2 +1,2 @@
+export { requestCode } from './api';
 export { CodeForm } from './components/CodeForm';
-export { requestCode } from './requestCode';

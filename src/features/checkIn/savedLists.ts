@@ -1,7 +1,8 @@
 /**
  * The check-in lists are the only staff data on the phone. They are stored apart from the query cache, so that
- * `purgeLists` can delete them. Sign-out clears them with the rest of the cache store.
+ * `purgeCheckInLists` can delete them. Sign-out clears them with the rest of the cache store.
  */
+// eslint-disable-next-line no-restricted-imports -- this query reads the phone's storage, not the API
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryClient } from '@/core/api/queryClient';
@@ -21,7 +22,7 @@ export function useSavedListsQuery(): UseQueryResult<SavedList[]> {
   return useQuery({ queryKey: QUERY_KEY, queryFn: readLists, staleTime: 'static', networkMode: 'always' });
 }
 
-export function saveList(list: CheckInList): Promise<void> {
+export function storeCheckInList(list: CheckInList): Promise<void> {
   return updateLists((lists) => [
     ...lists.filter(({ event }) => event.id !== list.event.id),
     { ...list, savedAt: Date.now() },
@@ -29,7 +30,7 @@ export function saveList(list: CheckInList): Promise<void> {
 }
 
 /** Updates the entry's row between two downloads of its list. */
-export function saveEntry(eventId: string, entry: CheckInEntry): Promise<void> {
+export function storeCheckInEntry(eventId: string, entry: CheckInEntry): Promise<void> {
   const savedRow = convertToListRow(entry);
   return updateLists((lists) =>
     lists.map((list) => {
@@ -44,7 +45,7 @@ export function saveEntry(eventId: string, entry: CheckInEntry): Promise<void> {
 }
 
 /** Marks the rows of `entryIds` as checked in, and returns the event's list if one is saved. */
-export async function saveCheckIns(eventId: string, entryIds: string[]): Promise<SavedList | undefined> {
+export async function storeCheckIns(eventId: string, entryIds: string[]): Promise<SavedList | undefined> {
   const idSet = new Set(entryIds);
   const isOutdated = (row: CheckInListRow): boolean => !row.isCheckedIn && idSet.has(row.id);
   await updateLists((lists) =>
@@ -59,12 +60,12 @@ export async function saveCheckIns(eventId: string, entryIds: string[]): Promise
   return queryClient.getQueryData<SavedList[]>(QUERY_KEY)?.find(({ event }) => event.id === eventId);
 }
 
-export function deleteList(eventId: string): Promise<void> {
+export function deleteCheckInList(eventId: string): Promise<void> {
   return updateLists((lists) => lists.filter(({ event }) => event.id !== eventId));
 }
 
 /** Deletes the lists of the events that ended before `today`, and of those that `user` does not organize. */
-export function purgeLists(user: User | null, today: string): Promise<void> {
+export function purgeCheckInLists(user: User | null, today: string): Promise<void> {
   return updateLists((lists) =>
     lists.filter(({ event }) => event.endDate >= today && hasDistrictScope(user, event.districtId)),
   );

@@ -1,7 +1,7 @@
 import type { Attachment, CircularChanges, CircularType, NewCircular } from '@/core/api/types';
 
 export type AudienceType = 'state' | 'district' | 'event';
-type AudienceSelection = Pick<NewCircular, 'level'> & { districtId?: string; eventId?: string };
+export type AudienceSelection = Pick<NewCircular, 'level'> & { districtId?: string; eventId?: string };
 
 export type CircularValues = {
   circularType: CircularType;

@@ -1,12 +1,2 @@
-export { ClubPickerSheet } from './components/ClubPickerSheet';
-export { ClubStatusChip } from './components/ClubStatusChip';
-export { ContactGroup } from './components/ContactGroup';
-export { ProfileHeader } from './components/ProfileHeader';
+export { useDistrictListQuery, useDistrictQuery } from './api';
 export { PublicEmailInput, PublicPhoneInput } from './components/PublicContactInputs';
-export {
-  findLoadedClub,
-  useClubListQuery,
-  useClubQuery,
-  useDistrictListQuery,
-  useDistrictQuery,
-} from './hooks/directoryQueries';

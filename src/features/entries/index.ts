@@ -4,6 +4,5 @@ export { HomeEntriesSection } from './components/HomeEntriesSection';
 export { PaymentDueCards } from './components/PaymentDueCards';
 export { SkaterEntryHistory } from './components/SkaterEntryHistory';
 export { getSkaterName } from './entryState';
-export { useSkaterEntriesQuery } from './hooks/entryQueries';
 export { useNextSkater } from './hooks/useNextSkater';
 export { usePaymentMinutesLeft } from './hooks/usePaymentMinutesLeft';

@@ -14,7 +14,7 @@ export type ProgressStep = {
 
 type PastStep = Omit<ProgressStep, 'detail'> & { time: string };
 
-/** Returns what has happened to the entry in time order, then what is still to come. */
+/** Returns the entry's completed steps in chronological order, then its remaining steps. */
 export function buildProgressSteps(entry: EntryDetail): ProgressStep[] {
   const pastSteps: PastStep[] = [
     { type: 'completed', label: i18n.t('entries.progress.entered'), time: entry.createdAt },
@@ -37,7 +37,7 @@ function buildPaymentStep({ amountPaise, paidAt }: EntryPayment): PastStep {
 }
 
 function buildStatusSteps({ status, statusCause, createdAt: time }: EntryHistoryRow): PastStep[] {
-  // The steps of the entry's creation and payment already stand for these two.
+  // The steps of the entry's creation and payment already represent these two statuses.
   if (status === 'pending_payment' || status === 'pending_club') return [];
   if (status === 'confirmed')
     return [{ type: 'completed', label: i18n.t('entries.progress.confirmed'), time }];

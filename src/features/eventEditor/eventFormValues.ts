@@ -27,8 +27,7 @@ export type EventFormValues = {
   /** The calendar date of the deadline, in the association's time zone. */
   regDeadline: string;
   deadlineTime: string;
-  /** Rupees, as typed. */
-  feeInr: string;
+  feeRupees: string;
   categories: EntryCategory[];
   maxCategoriesPerEntry: string;
   schedule: ScheduleItem[];
@@ -47,7 +46,7 @@ export const EMPTY_EVENT_VALUES: EventFormValues = {
   endDate: '',
   regDeadline: '',
   deadlineTime: '23:59',
-  feeInr: '',
+  feeRupees: '',
   categories: [],
   maxCategoriesPerEntry: '',
   schedule: [],
@@ -58,7 +57,7 @@ export function getEventDay(startDate: string, dayOffset: number): string {
   return formatDatePattern(addDays(startDate, dayOffset, { in: utc }), 'yyyy-MM-dd');
 }
 
-/** Returns the last day that goes with `newStartDate`: the current one if it still fits, else one that keeps the duration. */
+/** Returns the end date for `newStartDate`: the current one if it is still valid, else one that keeps the duration. */
 export function adjustEndDate(
   { startDate, endDate, schedule }: Pick<EventFormValues, 'startDate' | 'endDate' | 'schedule'>,
   newStartDate: string,
@@ -81,7 +80,7 @@ export function buildFormValues(event: Event): EventFormValues {
     endDate: event.endDate,
     regDeadline: getAssociationDate(event.regDeadline),
     deadlineTime: getAssociationTime(event.regDeadline),
-    feeInr: formatFeeInput(event.feeInr),
+    feeRupees: formatFeeInput(event.feeInr),
     categories: event.categories.map(({ earliestDob, latestDob, ...category }) => category),
     maxCategoriesPerEntry: event.maxCategoriesPerEntry?.toString() ?? '',
     schedule: event.schedule.map(({ startsAt, title }) => ({
@@ -99,12 +98,12 @@ export function buildCopyValues(event: Event): EventFormValues {
 }
 
 /** `values` has passed the form's validators. */
-export function buildEventBody({ deadlineTime, ...values }: EventFormValues): NewEvent {
+export function buildEventBody({ deadlineTime, feeRupees, ...values }: EventFormValues): NewEvent {
   return {
     ...values,
     districtId: values.level === 'district' ? values.districtId : null,
     regDeadline: buildInstant(values.regDeadline, deadlineTime),
-    feeInr: parseFee(values.feeInr),
+    feeInr: parseFee(feeRupees),
     maxCategoriesPerEntry: parseInteger(values.maxCategoriesPerEntry) ?? null,
     schedule: values.schedule.map((item) => ({
       startsAt: buildInstant(getEventDay(values.startDate, item.dayOffset), item.time),

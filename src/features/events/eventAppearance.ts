@@ -8,8 +8,8 @@ export function getEventColor({ disciplines: [discipline = 'speed'] }: EventSumm
   return disciplineColors[discipline];
 }
 
-export function formatFee({ feeInr }: EventSummary): string {
-  return feeInr > 0 ? formatRupees(feeInr) : i18n.t('common.free');
+export function formatFee({ feeInr: feePaise }: EventSummary): string {
+  return feePaise > 0 ? formatRupees(feePaise) : i18n.t('common.free');
 }
 
 /** `State`, or the district's name. */

@@ -22,7 +22,7 @@ describe('while registration is open', () => {
     ['a skater without a club', [buildRefused('club_required')], 'joinClub', '/directory?skaterId=refused'],
     ['a pending membership', [buildRefused('membership_pending')], 'joinClub', '/events/event/enter'],
     ['a skater without a category', [buildRefused('no_eligible_category')], 'enter', '/events/event/enter'],
-    ['an unpaid entry', [buildEntered('pending_payment')], 'pay', '/entries/entry/payment?eventId=event'],
+    ['an unpaid entry', [buildEntered('pending_payment')], 'pay', '/entries/entry/payment'],
     ['one entry', [buildEntered('confirmed')], 'viewEntry', '/entries/entry'],
     ['two entries', [buildEntered('confirmed'), buildEntered('pending_club')], 'viewEntries', '/entries'],
   ])('returns the step for %s', (_description, skaters, type, path) => {

@@ -18,7 +18,7 @@ export function getNextStep(
 
   const entries = skaters.flatMap(({ activeEntry }) => activeEntry ?? []);
   const unpaidEntry = entries.find(({ status }) => status === 'pending_payment');
-  if (unpaidEntry) return { type: 'pay', path: buildPaymentPath({ id: unpaidEntry.id, eventId }) };
+  if (unpaidEntry) return { type: 'pay', path: buildPaymentPath(unpaidEntry.id) };
   if (entries.length > 1) return { type: 'viewEntries', path: '/entries' };
   if (entries[0]) return { type: 'viewEntry', path: `/entries/${entries[0].id}` };
 

@@ -1,7 +1,7 @@
 const INITIAL_DELAY_MS = 1000;
 const MAX_DELAY_MS = 30_000;
 
-/** Doubles with each failure. The jitter spreads out the phones that lost one server at the same moment. */
+/** Doubles with each failure. The jitter staggers the retries of clients that disconnected simultaneously. */
 export function calculateBackoffMs(failureCount: number): number {
   const delayMs = Math.min(INITIAL_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS);
   return delayMs * (0.5 + Math.random() / 2);
@@ -10,13 +10,13 @@ export function calculateBackoffMs(failureCount: number): number {
 /** Resolves after `delayMs`, or as soon as `signal` aborts. */
 export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
-    const finishWaiting = (): void => {
+    const resolveDelay = (): void => {
       clearTimeout(timeoutId);
-      signal.removeEventListener('abort', finishWaiting);
+      signal.removeEventListener('abort', resolveDelay);
       resolve();
     };
-    const timeoutId = setTimeout(finishWaiting, signal.aborted ? 0 : delayMs);
-    signal.addEventListener('abort', finishWaiting);
+    const timeoutId = setTimeout(resolveDelay, signal.aborted ? 0 : delayMs);
+    signal.addEventListener('abort', resolveDelay);
   });
 }
 

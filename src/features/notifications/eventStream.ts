@@ -1,11 +1,11 @@
 import { createParser, type EventSourceMessage } from 'eventsource-parser';
 
-import { createApiClient } from '@/core/api/apiClient';
 import type { Notification } from '@/core/api/types';
 
+import { openEventStream } from './api';
 import { calculateBackoffMs, waitForDelay } from './backoff';
 
-// The server sends a heartbeat every 20 s; a connection that misses two has died without closing.
+// The server sends a heartbeat every 20 s; a connection that misses two is treated as half-open.
 const IDLE_TIMEOUT_MS = 45_000;
 
 type StreamHandlers = {
@@ -19,7 +19,7 @@ type StreamHandlers = {
 export async function maintainEventStream(handlers: StreamHandlers, signal: AbortSignal): Promise<void> {
   let failureCount = 0;
   const handleEvent = ({ event, data }: EventSourceMessage): void => {
-    // A connection counts as stable at its first heartbeat, so a server that accepts and drops is not flooded.
+    // A connection counts as stable at its first heartbeat, so a server that accepts and then closes connections still gets a backoff.
     if (event === 'heartbeat') failureCount = 0;
     if (event === 'ready' || event === 'change') handlers.onChange();
     if (event === 'notification') handlers.onNotification(JSON.parse(data) as Notification);
@@ -45,9 +45,7 @@ async function readEventStream(
   let idleTimeoutId = setTimeout(closeConnection, IDLE_TIMEOUT_MS);
 
   try {
-    const { data: body } = await createApiClient(controller.signal).GET('/notifications/stream', {
-      parseAs: 'stream',
-    });
+    const body = await openEventStream(controller.signal);
     if (!body) return;
 
     const reader = body.getReader();

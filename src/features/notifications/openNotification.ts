@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
 
-import { callApi } from '@/core/api/apiClient';
-import { queryClient } from '@/core/api/queryClient';
 import type { User } from '@/core/api/types';
 import { i18n } from '@/core/i18n/i18n';
 import type { PushPayload } from '@/core/push/pushGateway';
@@ -9,7 +7,7 @@ import { updateCurrentUser, useSessionStore } from '@/core/session/sessionStore'
 import { openTab } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
-import { INBOX_QUERY_KEY } from './hooks/inboxQueries';
+import { fetchAccount, markNotificationRead } from './api';
 import { getNotificationTarget } from './notificationTargets';
 
 /** Marks the notification as read and opens its target, whose screen reports a record that no longer exists. */
@@ -20,7 +18,7 @@ export async function openNotification({
   read,
 }: PushPayload & { read?: boolean }): Promise<void> {
   // Offline, the notification stays unread and its target still opens from the cache.
-  if (!read) saveReadState(id).catch(() => undefined);
+  if (!read) markNotificationRead(id).catch(() => undefined);
 
   const target = getNotificationTarget(targetType);
   if (target && (!target.isAllowed || (await checkAccess(target.isAllowed)))) {
@@ -32,17 +30,10 @@ export async function openNotification({
   }
 }
 
-async function saveReadState(notificationId: string): Promise<void> {
-  await callApi((apiClient) =>
-    apiClient.POST('/notifications/{notificationId}/read', { params: { path: { notificationId } } }),
-  );
-  await queryClient.invalidateQueries({ queryKey: INBOX_QUERY_KEY });
-}
-
-/** Asks the server before refusing, because the role may have been granted while the app was closed. */
+/** Refetches the account before denying access, because the role may have been granted while the app was closed. */
 async function checkAccess(isAllowed: (user: User | null) => boolean): Promise<boolean> {
   if (!isAllowed(useSessionStore.getState().user)) {
-    await callApi((apiClient) => apiClient.GET('/me')).then(updateCurrentUser, () => undefined);
+    await fetchAccount().then(updateCurrentUser, () => undefined);
   }
   return isAllowed(useSessionStore.getState().user);
 }

@@ -6,7 +6,7 @@ const MIN_REFRESH_INTERVAL_MS = 500;
 
 /**
  * Returns a function that refetches the queries on screen. Calls during a refresh cause one more afterwards, so a
- * burst of changes neither floods the server nor keeps cancelling a slow request.
+ * burst of changes neither overloads the server nor repeatedly cancels a slow request.
  */
 export function createQueryRefresher(signal: AbortSignal): () => void {
   let isRefreshing = false;

@@ -12,7 +12,7 @@ export function getPaymentStep(
   if (entry.status === 'pending_club' || entry.status === 'confirmed') return 'paid';
   if (entry.statusCause === 'payment_expired') return 'expired';
   if (entry.status !== 'pending_payment') return 'inactive';
-  // An open order may have succeeded in time, so only the server can say that its entry expired.
+  // An open order may have succeeded in time, so only the server can determine that its entry expired.
   if (isPastPaymentDeadline) return payment?.status === 'created' ? 'checking' : 'expired';
   if (!isPaymentEnabled) return 'unavailable';
   if (!payment) return 'due';

@@ -1,3 +1,2 @@
 export { RoleHolderSection } from './components/RoleHolderSection';
-export { useRoleHoldersQuery } from './hooks/userQueries';
 export { formatGrantScope, isStaffGrant } from './roleGrants';

@@ -84,7 +84,7 @@ it('prints no payment for a fee-free entry', () => {
   expect(html).not.toContain('Amount paid');
 });
 
-it('leaves out the association when its configuration was never loaded', () => {
+it('omits the association when its configuration was never loaded', () => {
   expect(buildReceiptHtml(buildEntry(), undefined)).not.toMatch(/undefined|Questions/);
 });
 

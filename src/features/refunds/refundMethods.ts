@@ -6,7 +6,7 @@ export function canSendToProvider({ status, isRefusedByProvider }: Refund): bool
   return status === 'pending' && !isRefusedByProvider;
 }
 
-/** The money of a deleted account goes back to the original payment method, unless the provider cannot return it. */
+/** A deleted account is refunded to the original payment method, unless the provider cannot refund it. */
 export function listRefundMethods(
   refund: Refund,
   isPaymentEnabled: boolean,

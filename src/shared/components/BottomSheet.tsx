@@ -38,7 +38,7 @@ export function BottomSheet({ title, onClose, isTall, children }: Props): ReactE
   // The toast of an earlier action would cover this sheet's text.
   useEffect(hideToast, []);
 
-  // A tap outside a field is meant for the keyboard, and must not discard what was typed.
+  // A tap outside a field dismisses the keyboard, and must not discard what was typed.
   const handleBackdropPress = (): void => {
     if (KeyboardController.isVisible()) void KeyboardController.dismiss();
     else onClose();

@@ -6,7 +6,7 @@ import { borderRadii, colorTokens, MIN_TOUCH_SIZE, spacingScale } from '../theme
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
 
-type Props = Pick<TouchableProps, 'onPress' | 'aria-label' | 'changesData' | 'disabled'> & {
+type Props = Pick<TouchableProps, 'onPress' | 'aria-label' | 'requiresConnection' | 'disabled'> & {
   label: string;
   isSelected?: boolean;
   role?: 'radio' | 'checkbox' | 'button';

@@ -48,7 +48,7 @@ export function ConfirmationSheet(props: Props): ReactElement {
           <Button
             variant={isDestructive ? 'destructive' : 'primary'}
             label={confirmLabel}
-            changesData={mutation !== undefined}
+            requiresConnection={mutation !== undefined}
             isLoading={mutation?.isPending}
             onPress={onConfirm}
           />

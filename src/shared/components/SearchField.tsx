@@ -12,7 +12,7 @@ const MAX_SEARCH_LENGTH = 100;
 
 type Props = { placeholder: string; onChangeText: (text: string) => void; autoFocus?: boolean };
 
-/** Sits above a list, and brings its own side margins. Pair it with `useSearchText`. */
+/** Rendered above a list; includes its horizontal margins. Pair it with `useSearchText`. */
 export function SearchField({ placeholder, onChangeText, autoFocus }: Props): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');

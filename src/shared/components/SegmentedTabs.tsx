@@ -12,7 +12,7 @@ type Props<Value extends string> = {
   onChange: (value: Value) => void;
 };
 
-/** Sits between a screen's title bar and its list, and brings its own side margins. */
+/** Rendered between a screen's title bar and its list; includes its horizontal margins. */
 export function SegmentedTabs<Value extends string>({ tabs, value, onChange }: Props<Value>): ReactElement {
   return (
     <View role="tablist" style={styles.tabList}>

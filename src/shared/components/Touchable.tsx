@@ -5,14 +5,19 @@ import { useIsOffline } from '../state/connectionStore';
 
 export type TouchableProps = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
-  /** The action writes to the server, so it is disabled while offline. */
-  changesData?: boolean;
+  /** The action writes to the server or downloads from it, so the control is disabled while offline. */
+  requiresConnection?: boolean;
 };
 
-/** The base of every control: a role, pressed and disabled states, and the one offline rule for writes. */
-export function Touchable({ style, changesData, disabled, ...pressableProps }: TouchableProps): ReactElement {
+/** The base of every control: a role, pressed and disabled states, and the offline state. */
+export function Touchable({
+  style,
+  requiresConnection,
+  disabled,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   const isOffline = useIsOffline();
-  const isDisabled = Boolean(disabled || (changesData && isOffline));
+  const isDisabled = Boolean(disabled || (requiresConnection && isOffline));
 
   return (
     <Pressable

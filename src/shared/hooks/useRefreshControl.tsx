@@ -4,7 +4,7 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useIsOffline } from '../state/connectionStore';
 import { colorTokens } from '../theme';
 
-/** Pull to refresh. It spins for the user's pull only, not for background refetches. */
+/** Pull to refresh. The indicator shows for the user's gesture only, not for background refetches. */
 export function useRefreshControl(
   onRefresh: (() => Promise<unknown>) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {

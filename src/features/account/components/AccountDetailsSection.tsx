@@ -25,7 +25,7 @@ export function AccountDetailsSection({ user }: { user: User }): ReactElement {
         <ListRow
           icon={UserRound}
           title={t('account.name.title')}
-          changesData
+          requiresConnection
           onPress={() => router.push('/settings/name')}
         />
         {(user.phone !== null || isSmsEnabled) && <ContactRow contactType="phone" contact={user.phone} />}
@@ -57,7 +57,7 @@ function ContactRow({
       icon={icon}
       title={t(`account.${contactType}.add`)}
       subtitle={t('account.contact.benefit')}
-      changesData
+      requiresConnection
       onPress={() => router.push('/settings/contact')}
     />
   );

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { User } from '@/core/api/types';
-import { ProfileHeader } from '@/features/directory';
 import { Avatar } from '@/shared/components/Avatar';
+import { ProfileHeader } from '@/shared/components/ProfileHeader';
 import { StatusChip } from '@/shared/components/StatusChip';
 import { formatDistrictName, joinDetails } from '@/shared/formatting/text';
 

@@ -10,8 +10,8 @@ import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { ListRow } from '@/shared/components/ListRow';
 import { showToast } from '@/shared/state/toastStore';
 
+import { updateAccount } from '../api';
 import { isSelfServiceRole, type SelfServiceRole } from '../selfServiceRoles';
-import { updateAccount } from '../updateAccount';
 
 type Props = { role: SelfServiceRole; currentRoles: Role[] };
 
@@ -33,7 +33,7 @@ export function AddRoleRow({ role, currentRoles }: Props): ReactElement {
         icon={UserRoundPlus}
         title={t(`account.addRole.${role}.title`)}
         subtitle={t(`onboarding.roleDescription.${role}`)}
-        changesData
+        requiresConnection
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -30,7 +30,7 @@ export function ContactForm({ contactType, initialContact, onCodeSent }: Props):
   });
   const form = useAppForm({ ...FORM_OPTIONS, defaultValues: { contact: initialContact }, onSubmit });
 
-  // POST /auth/code takes either type, so the wrong one is caught before a code is sent.
+  // POST /auth/code takes either type, so the type is validated before a code is sent.
   const validateContactType = ({ value }: { value: string }): string | undefined =>
     value.trim() && value.includes('@') === (contactType === 'email')
       ? undefined

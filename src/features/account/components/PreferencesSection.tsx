@@ -6,13 +6,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Language } from '@/core/api/types';
-import { getAppLanguage, LANGUAGE_OPTIONS, changeAppLanguage } from '@/core/i18n/language';
+import { changeAppLanguage, getAppLanguage, LANGUAGE_OPTIONS } from '@/core/i18n/language';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { OptionSheet } from '@/shared/components/OptionSheet';
 import { TitledSection } from '@/shared/components/SectionHeading';
 
-import { updateAccount } from '../updateAccount';
+import { updateAccount } from '../api';
 
 /** The phone's language changes the screens; the account's changes the pushes. */
 async function changeLanguage(language: Language): Promise<void> {
@@ -32,7 +32,7 @@ export function PreferencesSection(): ReactElement {
           icon={Languages}
           title={t('auth.language')}
           subtitle={LANGUAGE_OPTIONS.find(({ value }) => value === getAppLanguage())?.label}
-          changesData
+          requiresConnection
           onPress={() => setIsSheetOpen(true)}
         />
         <ListRow

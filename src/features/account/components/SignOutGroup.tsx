@@ -6,7 +6,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import { endSession, signOut } from '@/core/session/signOut';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
@@ -15,11 +14,13 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Typography } from '@/shared/components/Typography';
 import { useIsOffline } from '@/shared/state/connectionStore';
 
+import { signOutEverywhere } from '../api';
+
 export function SignOutGroup(): ReactElement {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'signOutEverywhere'>();
   const signOutEverywhereMutation = useMutation({
-    mutationFn: () => callApi((apiClient) => apiClient.DELETE('/auth/sessions')),
+    mutationFn: signOutEverywhere,
     meta: INLINE_ERROR,
     onSuccess: endSession,
   });
@@ -39,7 +40,7 @@ export function SignOutGroup(): ReactElement {
           icon={MonitorSmartphone}
           title={t('account.signOutEverywhere.action')}
           hasChevron={false}
-          changesData
+          requiresConnection
           onPress={() => setOpenSheet('signOutEverywhere')}
         />
         <ListRow

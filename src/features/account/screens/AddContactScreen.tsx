@@ -2,7 +2,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { updateCurrentUser } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { CodeForm } from '@/features/auth';
@@ -11,6 +10,7 @@ import { Screen } from '@/shared/components/Screen';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
+import { addContact } from '../api';
 import { ContactForm, type SentCode } from '../components/ContactForm';
 
 export function AddContactScreen(): ReactElement {
@@ -43,11 +43,7 @@ export function AddContactScreen(): ReactElement {
         <CodeForm
           {...sentCode}
           submitLabel={t('account.contact.verify')}
-          verifyCode={(code) =>
-            callApi((apiClient) =>
-              apiClient.POST('/me/contacts', { body: { contact: sentCode.contact, code } }),
-            )
-          }
+          verifyCode={(code) => addContact(sentCode.contact, code)}
           onSuccess={(user) => {
             updateCurrentUser(user);
             showToast(t(`account.${contactType}.success`));

@@ -7,7 +7,6 @@ import TicketX from 'lucide-react-native/icons/ticket-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import { useConfigQuery } from '@/core/api/referenceQueries';
 import { endSession } from '@/core/session/signOut';
@@ -24,6 +23,7 @@ import { Typography } from '@/shared/components/Typography';
 import { openTab } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
+import { deleteAccount } from '../api';
 import { SupportRow } from '../components/SupportRow';
 
 const CONSEQUENCES = [
@@ -38,7 +38,7 @@ export function DeleteAccountScreen(): ReactElement {
   const { data: config } = useConfigQuery();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const deleteMutation = useMutation({
-    mutationFn: () => callApi((apiClient) => apiClient.DELETE('/me')),
+    mutationFn: deleteAccount,
     meta: INLINE_ERROR,
     onSuccess: () => {
       endSession();
@@ -81,7 +81,7 @@ export function DeleteAccountScreen(): ReactElement {
       <ActionBar>
         <Button
           variant="danger"
-          changesData
+          requiresConnection
           label={t('account.deletion.action')}
           onPress={() => setIsSheetOpen(true)}
         />

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
-import { updateAccount } from '../updateAccount';
+import { updateAccount } from '../api';
 
 export function EditNameScreen(): ReactElement {
   const { t } = useTranslation();

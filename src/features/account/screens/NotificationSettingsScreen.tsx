@@ -15,8 +15,8 @@ import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
 
+import { updateAccount } from '../api';
 import { SwitchMark } from '../components/SwitchMark';
-import { updateAccount } from '../updateAccount';
 
 const TOPICS: NotificationTopic[] = ['skaters', 'events', 'circulars', 'approvals'];
 
@@ -26,10 +26,10 @@ export function NotificationSettingsScreen(): ReactElement {
   const isPushDisabled = useConfigQuery().data?.isPushEnabled === false;
   const mutedTopicsMutation = useMutation({
     mutationFn: (mutedTopics: NotificationTopic[]) => updateAccount({ mutedTopics }),
-    // One scope sends the requests in order, so that the last of several quick taps wins.
+    // One scope sends the requests in order, so that the value of the last tap is stored.
     scope: { id: 'mutedTopics' },
   });
-  // A refetch of the account can lag behind the taps, so the last request decides unless it failed.
+  // A refetch of the account can return a stale value, so the last request's value is shown unless that request failed.
   const { variables: requestedTopics, isError } = mutedTopicsMutation;
   const mutedTopics = requestedTopics && !isError ? requestedTopics : user.mutedTopics;
 
@@ -56,7 +56,7 @@ export function NotificationSettingsScreen(): ReactElement {
               title={t(`account.notifications.topic.${topic}.title`)}
               subtitle={t(`account.notifications.topic.${topic}.subtitle`)}
               accessory={<SwitchMark isOn={!mutedTopics.includes(topic)} />}
-              changesData
+              requiresConnection
               onPress={() => toggleTopic(topic)}
             />
           ))}

@@ -2,11 +2,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import type { ClubDetail } from '@/core/api/types';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { createLengthValidator } from '@/core/forms/validators';
+import { updateClub } from '@/features/clubs';
 import { PublicEmailInput, PublicPhoneInput } from '@/features/directory';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
@@ -22,16 +22,11 @@ export function ClubContactForm({ club }: { club: ClubDetail }): ReactElement {
   const { t } = useTranslation();
   const onSubmit = useFormSubmission({
     mutationFn: ({ address, contactPhone, contactEmail }: Values) =>
-      callApi((apiClient) =>
-        apiClient.PATCH('/clubs/{clubId}', {
-          params: { path: { clubId: club.id } },
-          body: {
-            address: address.trim() || null,
-            contactPhone: contactPhone.trim() || null,
-            contactEmail: contactEmail.trim() || null,
-          },
-        }),
-      ),
+      updateClub(club.id, {
+        address: address.trim() || null,
+        contactPhone: contactPhone.trim() || null,
+        contactEmail: contactEmail.trim() || null,
+      }),
     onSuccess: () => {
       showToast(t('common.saved'));
       navigateBack();

@@ -28,7 +28,7 @@ export function DecisionButtons({
       <Button
         variant="danger"
         label={t('approvals.reject')}
-        changesData
+        requiresConnection
         disabled={disabled || isApproving}
         onPress={onReject}
         style={styles.rejectButton}
@@ -36,7 +36,7 @@ export function DecisionButtons({
       <Button
         icon={Check}
         label={approveLabel}
-        changesData
+        requiresConnection
         disabled={disabled}
         isLoading={isApproving}
         onPress={onApprove}

@@ -13,7 +13,7 @@ import type { FailureReport } from '../hooks/useDecisionQueue';
 
 type Props = FailureReport & { onDismiss: () => void };
 
-/** Says how many requests a decision left unchanged, and lists their skaters by cause. */
+/** Shows how many requests a decision left unchanged, and lists their skaters by cause. */
 export function DecisionFailureAlert({ failures, successMessage, onDismiss }: Props): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

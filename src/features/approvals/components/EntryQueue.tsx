@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listAllItems } from '@/core/api/pageRequests';
 import type { PendingEntry } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { i18n } from '@/core/i18n/i18n';
@@ -21,7 +20,7 @@ import { QueueHeading } from './QueueHeading';
 import { ReminderRow } from './ReminderRow';
 import { RequestRow } from './RequestRow';
 import { RequestSheet } from './RequestSheet';
-import { type ClubListFilters, useEntryQueueQuery, useOpenEventsQuery } from '../hooks/clubQueries';
+import { type ClubListFilters, listPendingEntries, useEntryQueueQuery, useOpenEventsQuery } from '../api';
 import { useDecisionQueue } from '../hooks/useDecisionQueue';
 import type { QueuedRequest } from '../selectionStore';
 
@@ -38,9 +37,7 @@ export function EntryQueue({ clubId, search }: ClubListFilters): ReactElement {
   const [openEntry, setOpenEntry] = useState<PendingEntry>();
 
   const listRequests = async (eventId: string): Promise<QueuedRequest[]> => {
-    const entries = await listAllItems((apiClient, page) =>
-      apiClient.GET('/entry-requests', { params: { query: { clubId, eventId, search, ...page } } }),
-    );
+    const entries = await listPendingEntries({ clubId, search }, eventId);
     return entries.map(convertToRequest);
   };
 

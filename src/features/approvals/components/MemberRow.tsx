@@ -37,7 +37,7 @@ export function MemberRow({ member, onRemove }: Props): ReactElement {
               icon={CircleMinus}
               color="danger"
               label={t('approvals.removal.open', { name: member.fullName })}
-              changesData
+              requiresConnection
               onPress={onRemove}
             />
           ) : (

@@ -2,7 +2,6 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listAllItems } from '@/core/api/pageRequests';
 import type { PendingMembership } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { Button } from '@/shared/components/Button';
@@ -15,7 +14,7 @@ import { MembershipDetails } from './MembershipDetails';
 import { QueueHeading } from './QueueHeading';
 import { RequestRow } from './RequestRow';
 import { RequestSheet } from './RequestSheet';
-import { type ClubListFilters, useMembershipQueueQuery } from '../hooks/clubQueries';
+import { type ClubListFilters, listPendingMemberships, useMembershipQueueQuery } from '../api';
 import { useDecisionQueue } from '../hooks/useDecisionQueue';
 import type { QueuedRequest } from '../selectionStore';
 
@@ -33,9 +32,7 @@ export function MembershipQueue({ clubId, search, requestCount, onOpenRoster }: 
   const [openRequest, setOpenRequest] = useState<PendingMembership>();
 
   const listRequests = async (): Promise<QueuedRequest[]> => {
-    const requests = await listAllItems((apiClient, page) =>
-      apiClient.GET('/membership-requests', { params: { query: { clubId, search, ...page } } }),
-    );
+    const requests = await listPendingMemberships({ clubId, search });
     return requests.map(convertToRequest);
   };
 

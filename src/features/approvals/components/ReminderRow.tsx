@@ -62,7 +62,7 @@ function ReminderAction({ clubId, event }: Props): ReactElement {
       isCompact
       label={t('approvals.reminders.remind')}
       aria-label={`${t('approvals.reminders.remind')}: ${event.title}`}
-      changesData
+      requiresConnection
       disabled={!isOpen}
       isLoading={reminder.isPending}
       onPress={() => reminder.mutate()}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import type { Member } from '@/core/api/types';
 import { ReasonSheet } from '@/core/components/ReasonSheet';
 import { showToast } from '@/shared/state/toastStore';
+
+import { removeMember } from '../api';
 
 type Props = { member: Member; onClose: () => void };
 
@@ -18,14 +19,7 @@ export function RemovalSheet({ member, onClose }: Props): ReactElement {
       message={t('approvals.removal.message')}
       confirmLabel={t('common.remove')}
       commonReasons={Object.values(t('approvals.removal.commonReasons', { returnObjects: true }))}
-      mutationFn={(reason) =>
-        callApi((apiClient) =>
-          apiClient.POST('/skaters/{skaterId}/membership/removal', {
-            params: { path: { skaterId } },
-            body: { reason },
-          }),
-        )
-      }
+      mutationFn={(reason) => removeMember(skaterId, reason)}
       onSuccess={() => showToast(t('approvals.removal.done', { name }))}
       onClose={onClose}
     />

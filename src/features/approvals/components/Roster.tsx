@@ -14,7 +14,7 @@ import { SectionHeading } from '@/shared/components/SectionHeading';
 
 import { MemberRow } from './MemberRow';
 import { RemovalSheet } from './RemovalSheet';
-import { type ClubListFilters, useRosterQuery } from '../hooks/clubQueries';
+import { type ClubListFilters, useRosterQuery } from '../api';
 
 type Props = ClubListFilters & { club: Club | undefined; canRemove: boolean };
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Decision, DecisionResult } from '@/core/api/types';
 import { showToast } from '@/shared/state/toastStore';
 
-import { type QueueName, sendDecisions } from '../queueRequests';
+import { type QueueName, sendDecisions } from '../api';
 import { createSelectionStore, type QueuedRequest, type SelectionStore } from '../selectionStore';
 
 type DecisionFailure = {

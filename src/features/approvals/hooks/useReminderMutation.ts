@@ -1,8 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { showToast } from '@/shared/state/toastStore';
+
+import { remindMembers } from '../api';
 
 /** Reminds the club's members who can enter the event and have not. */
 export function useReminderMutation(path: {
@@ -11,10 +12,7 @@ export function useReminderMutation(path: {
 }): UseMutationResult<{ remindedCount: number }, Error, void> {
   const { t } = useTranslation();
   return useMutation({
-    mutationFn: () =>
-      callApi((apiClient) =>
-        apiClient.POST('/clubs/{clubId}/open-events/{eventId}/remind', { params: { path } }),
-      ),
+    mutationFn: () => remindMembers(path),
     onSuccess: ({ remindedCount }) => showToast(t('approvals.reminders.sent', { count: remindedCount })),
   });
 }

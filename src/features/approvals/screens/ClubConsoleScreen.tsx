@@ -6,17 +6,17 @@ import { useTranslation } from 'react-i18next';
 
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
-import { useClubQuery } from '@/features/directory';
+import { useClubQuery } from '@/features/clubs';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { SearchField } from '@/shared/components/SearchField';
 import { SegmentedTabs } from '@/shared/components/SegmentedTabs';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 
+import { useQueueCountQuery } from '../api';
 import { EntryQueue } from '../components/EntryQueue';
 import { MembershipQueue } from '../components/MembershipQueue';
 import { Roster } from '../components/Roster';
-import { useQueueCountQuery } from '../hooks/clubQueries';
 
 const TABS = ['memberships', 'entries', 'roster'] as const;
 

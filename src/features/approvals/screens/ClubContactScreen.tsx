@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/core/components/QueryContent';
-import { useClubQuery } from '@/features/directory';
+import { useClubQuery } from '@/features/clubs';
 import { Screen } from '@/shared/components/Screen';
 
 import { ClubContactForm } from '../components/ClubContactForm';

@@ -10,8 +10,8 @@ import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { Screen } from '@/shared/components/Screen';
 import { navigateBack } from '@/shared/navigation';
 
+import { useOpenEventsQuery } from '../api';
 import { ReminderRow } from '../components/ReminderRow';
-import { useOpenEventsQuery } from '../hooks/clubQueries';
 
 export function OpenEventListScreen(): ReactElement {
   const { t } = useTranslation();

@@ -12,8 +12,8 @@ import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { Screen } from '@/shared/components/Screen';
 import { navigateBack } from '@/shared/navigation';
 
+import { useOpenEventsQuery, useUnenteredMembersQuery } from '../api';
 import { MemberRow } from '../components/MemberRow';
-import { useOpenEventsQuery, useUnenteredMembersQuery } from '../hooks/clubQueries';
 import { useReminderMutation } from '../hooks/useReminderMutation';
 
 export function UnenteredMembersScreen(): ReactElement {
@@ -47,7 +47,7 @@ export function UnenteredMembersScreen(): ReactElement {
           <Button
             icon={BellRing}
             label={t('approvals.reminders.remindCounted', { count: event.unenteredCount })}
-            changesData
+            requiresConnection
             disabled={event.isRemindedToday}
             isLoading={reminder.isPending}
             onPress={() => reminder.mutate()}

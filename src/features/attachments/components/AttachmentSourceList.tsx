@@ -74,7 +74,7 @@ export function AttachmentSourceList({ imageName, onAdd, onSelectLink }: Props):
             key={source}
             icon={icon}
             title={t(`attachments.source.${source}`)}
-            changesData
+            requiresConnection
             onPress={() => void pickAndUpload(source)}
           />
         ))}

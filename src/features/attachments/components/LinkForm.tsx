@@ -46,7 +46,11 @@ export function LinkForm({ onAdd }: Props): ReactElement {
         </form.AppField>
       </ScrollContent>
       <form.AppForm>
-        <form.SubmitBar label={t('attachments.link.submit')} changesData={false} hasErrorSummary={false} />
+        <form.SubmitBar
+          label={t('attachments.link.submit')}
+          requiresConnection={false}
+          hasErrorSummary={false}
+        />
       </form.AppForm>
     </>
   );

@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { uploadBytes } from '@/core/api/apiClient';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import type { Attachment } from '@/core/api/types';
 import { getServices, type PickedFile, type PickResult } from '@/core/device/services';
 
+import { uploadFile } from '../api';
+
 const MAX_BYTE_COUNT = 10 * 1024 * 1024;
 // The size at which the server stores a page.
 const MAX_PAGE_EDGE_PIXELS = 2600;
-const MAX_NAME_LENGTH = 200;
 
 type FileSource = 'pdf' | 'camera' | 'library';
 type PickFailure = 'permission_denied' | 'too_large' | 'unreadable';
@@ -30,13 +30,6 @@ function pickFile(source: FileSource): Promise<PickResult> {
     maxEdgePixels: MAX_PAGE_EDGE_PIXELS,
     maxByteCount: MAX_BYTE_COUNT,
   });
-}
-
-function uploadFile({ name, bytes }: PickedFile): Promise<Attachment> {
-  const query = { name: [...name].slice(0, MAX_NAME_LENGTH).join('') };
-  return uploadBytes(bytes, (apiClient, rawBody) =>
-    apiClient.POST('/files', { ...rawBody, params: { query } }),
-  );
 }
 
 /** `onUploaded` is not called after unmount, so closing the sheet abandons the upload. */

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AuditRecord, AuditSubject } from '@/core/api/types';
-import { usePagedQuery } from '@/core/api/usePagedQuery';
 import { PagedList } from '@/core/components/PagedList';
 import { ChoiceChip } from '@/shared/components/ChoiceChip';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
@@ -13,6 +12,7 @@ import { SearchField } from '@/shared/components/SearchField';
 import { formatWeekdayDate, getAssociationDate } from '@/shared/formatting/dates';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 
+import { useAuditRecordsQuery } from '../api';
 import { AUDIT_SUBJECTS } from '../auditSubjects';
 import { AuditRecordRow } from '../components/AuditRecordRow';
 
@@ -20,11 +20,7 @@ export function AuditLogScreen(): ReactElement {
   const { t } = useTranslation();
   const [subject, setSubject] = useState<AuditSubject>();
   const [search, setSearchText] = useSearchText();
-  const query = usePagedQuery<AuditRecord>({
-    queryKey: ['auditRecords', { subject, search }],
-    requestPage: (apiClient, page) =>
-      apiClient.GET('/audit-records', { params: { query: { subject, search, ...page } } }),
-  });
+  const query = useAuditRecordsQuery(subject, search);
 
   return (
     <Screen title={t('audit.title')} updatedAt={query.dataUpdatedAt}>

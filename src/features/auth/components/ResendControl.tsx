@@ -7,7 +7,7 @@ import { Typography } from '@/shared/components/Typography';
 import { getServerTime, useServerTime } from '@/shared/state/serverTime';
 import { showToast } from '@/shared/state/toastStore';
 
-import { requestCode } from '../requestCode';
+import { requestCode } from '../api';
 
 type Props = { contact: string; resendAfterSeconds: number };
 
@@ -36,7 +36,7 @@ export function ResendControl({ contact, resendAfterSeconds }: Props): ReactElem
     <Button
       variant="link"
       isCompact
-      changesData
+      requiresConnection
       label={t('auth.verify.resend')}
       isLoading={resendMutation.isPending}
       onPress={() => resendMutation.mutate()}

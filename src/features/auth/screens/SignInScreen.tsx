@@ -15,9 +15,9 @@ import { Typography } from '@/shared/components/Typography';
 import { useIsOffline } from '@/shared/state/connectionStore';
 import { MIN_TOUCH_SIZE, spacingScale } from '@/shared/theme';
 
+import { requestCode } from '../api';
 import { LanguageChips } from '../components/LanguageChips';
 import { WelcomeHero } from '../components/WelcomeHero';
-import { requestCode } from '../requestCode';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { useSessionStore } from '@/core/session/sessionStore';
 import { Screen } from '@/shared/components/Screen';
 
+import { signIn } from '../api';
 import { CodeForm } from '../components/CodeForm';
 
 export function VerifyCodeScreen(): ReactElement {
@@ -21,9 +21,7 @@ export function VerifyCodeScreen(): ReactElement {
         contact={contact}
         resendAfterSeconds={Number(resendAfterSeconds)}
         submitLabel={t('auth.verify.submit')}
-        verifyCode={(code) =>
-          callApi((apiClient) => apiClient.POST('/auth/verify', { body: { contact, code } }))
-        }
+        verifyCode={(code) => signIn(contact, code)}
         onSuccess={({ token, user }) => useSessionStore.setState({ token, user })}
       />
     </Screen>

@@ -18,7 +18,7 @@ import { useIsOffline } from '@/shared/state/connectionStore';
 import { AgeCheckCard } from './AgeCheckCard';
 import { RefusalResult } from './RefusalResult';
 import { ResultBanner, type ResultType } from './ResultBanner';
-import { useCheckInEntryQuery, useCheckInMutation } from '../hooks/checkInQueries';
+import { useCheckInEntryQuery, useCheckInMutation } from '../api';
 import type { Pass } from '../passCode';
 import { convertToListRow, type SavedList } from '../savedLists';
 
@@ -68,7 +68,7 @@ export function EntryResult({ pass, list, onOpenSearch, onClose }: Props): React
         <ButtonRow>
           {hasCheckInButton && (
             <Button
-              changesData
+              requiresConnection
               variant={isOffline ? 'secondary' : 'primary'}
               label={t('checkIn.action')}
               disabled={isChecking}
@@ -78,7 +78,7 @@ export function EntryResult({ pass, list, onOpenSearch, onClose }: Props): React
           )}
           {(type === 'checked_in' || type === 'already_checked_in') && (
             <Button
-              changesData
+              requiresConnection
               variant="secondary"
               icon={Undo2}
               label={t('checkIn.undo')}
@@ -98,7 +98,7 @@ function getResultType(
   { isChecking, isSaving, isOwnCheckIn }: { isChecking: boolean; isSaving: boolean; isOwnCheckIn: boolean },
 ): ResultType {
   if (isChecking) return 'checking';
-  // A live update can deliver this desk's check-in before the response to its own request does.
+  // A live update can deliver this device's check-in before the response to its own request does.
   if (isSaving) return 'valid';
   if (status !== 'confirmed') return 'not_confirmed';
   if (!isCheckedIn) return 'valid';

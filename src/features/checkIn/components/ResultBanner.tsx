@@ -66,7 +66,7 @@ export function ResultBanner({ type, message }: Props): ReactElement {
   const { t } = useTranslation();
   const { icon: Icon, color, playHaptic } = FEEDBACK_BY_TYPE[type];
   const title = t(`checkIn.result.${type}`);
-  // A solid background tells a recorded check-in from a valid entry that still needs one.
+  // A solid background distinguishes a recorded check-in from a valid entry that still needs one.
   const isSolid = type === 'checked_in';
 
   useAnnouncement(title);

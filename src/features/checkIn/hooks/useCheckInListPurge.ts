@@ -4,7 +4,7 @@ import { useSessionStore } from '@/core/session/sessionStore';
 import { getAssociationDate } from '@/shared/formatting/dates';
 import { useServerTime } from '@/shared/state/serverTime';
 
-import { purgeLists } from '../savedLists';
+import { purgeCheckInLists } from '../savedLists';
 
 /** Purges the saved check-in lists at startup, and whenever the account or the date changes. */
 export function useCheckInListPurge(): void {
@@ -12,6 +12,6 @@ export function useCheckInListPurge(): void {
   const today = useServerTime(getAssociationDate);
 
   useEffect(() => {
-    void purgeLists(user, today);
+    void purgeCheckInLists(user, today);
   }, [user, today]);
 }

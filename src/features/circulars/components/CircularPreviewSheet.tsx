@@ -1,9 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { QueryContent } from '@/core/components/QueryContent';
 import { SubmitBar } from '@/core/forms/SubmitBar';
 import { BottomSheet } from '@/shared/components/BottomSheet';
@@ -11,6 +9,7 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { formatCount } from '@/shared/formatting/numbers';
 
 import { CircularArticle } from './CircularArticle';
+import { useRecipientCountQuery } from '../api';
 import { buildAudienceSelection, type CircularValues } from '../circularForm';
 import { useAudienceOptions } from '../hooks/useAudienceOptions';
 
@@ -21,12 +20,7 @@ export function CircularPreviewSheet({ values, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { districtOptions, eventOptions } = useAudienceOptions();
   const selection = buildAudienceSelection(values);
-  const recipientCountQuery = useQuery({
-    queryKey: ['circularRecipientCount', selection],
-    queryFn: () =>
-      callApi((apiClient) => apiClient.GET('/circulars/recipient-count', { params: { query: selection } })),
-    gcTime: 0,
-  });
+  const recipientCountQuery = useRecipientCountQuery(selection);
   const audienceLabels = {
     state: t('common.level.state'),
     district: t('circulars.districtAudience', {

@@ -4,7 +4,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
@@ -12,14 +11,13 @@ import { ButtonRow } from '@/shared/components/ButtonRow';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { showToast } from '@/shared/state/toastStore';
 
+import { retractCircular } from '../api';
+
 export function CircularStaffActions({ circularId }: { circularId: string }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const retractMutation = useMutation({
-    mutationFn: () =>
-      callApi((apiClient) =>
-        apiClient.POST('/circulars/{circularId}/retract', { params: { path: { circularId } } }),
-      ),
+    mutationFn: () => retractCircular(circularId),
     meta: INLINE_ERROR,
     onSuccess: () => {
       setIsSheetOpen(false);
@@ -32,13 +30,13 @@ export function CircularStaffActions({ circularId }: { circularId: string }): Re
       <ButtonRow>
         <Button
           variant="danger"
-          changesData
+          requiresConnection
           label={t('circulars.retraction.action')}
           onPress={() => setIsSheetOpen(true)}
         />
         <Button
           variant="secondary"
-          changesData
+          requiresConnection
           icon={Pencil}
           label={t('circulars.correction.action')}
           onPress={() => router.push(`/manage-circulars/${circularId}`)}

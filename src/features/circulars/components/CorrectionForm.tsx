@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import type { Circular } from '@/core/api/types';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
@@ -10,6 +9,7 @@ import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
 import { CircularContentFields } from './CircularContentFields';
+import { correctCircular } from '../api';
 import { buildCircularContent, type CircularValues, EMPTY_CIRCULAR_VALUES } from '../circularForm';
 
 export function CorrectionForm({ circular }: { circular: Circular }): ReactElement {
@@ -18,13 +18,7 @@ export function CorrectionForm({ circular }: { circular: Circular }): ReactEleme
   // Fixed at mount: a refetch brings new signed URLs, which would count as unsaved changes.
   const [defaultValues] = useState({ ...EMPTY_CIRCULAR_VALUES, title, body, attachments });
   const onSubmit = useFormSubmission({
-    mutationFn: (values: CircularValues) =>
-      callApi((apiClient) =>
-        apiClient.PATCH('/circulars/{circularId}', {
-          params: { path: { circularId } },
-          body: buildCircularContent(values),
-        }),
-      ),
+    mutationFn: (values: CircularValues) => correctCircular(circularId, buildCircularContent(values)),
     onSuccess: () => {
       showToast(t('circulars.correction.success'));
       navigateBack();

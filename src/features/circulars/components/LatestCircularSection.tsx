@@ -10,7 +10,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { CircularRow } from './CircularRow';
-import { useCircularListQuery } from '../hooks/circularQueries';
+import { useCircularListQuery } from '../api';
 
 /** Shares the list screen's query, so that opening Home saves the recent circulars for offline reading. */
 export function LatestCircularSection(): ReactElement {

@@ -10,9 +10,9 @@ import { Screen } from '@/shared/components/Screen';
 import { SearchField } from '@/shared/components/SearchField';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 
+import { type CircularFilters, useCircularListQuery } from '../api';
 import { getCircularTypeOptions } from '../circularAppearance';
 import { CircularList } from '../components/CircularList';
-import { type CircularFilters, useCircularListQuery } from '../hooks/circularQueries';
 
 export function CircularListScreen(): ReactElement {
   const { t } = useTranslation();

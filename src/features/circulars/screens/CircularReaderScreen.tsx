@@ -9,10 +9,10 @@ import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { formatDateTime } from '@/shared/formatting/dates';
 
+import { fetchCircular, useCircularQuery } from '../api';
 import { formatAudience } from '../circularAppearance';
 import { CircularArticle } from '../components/CircularArticle';
 import { CircularStaffActions } from '../components/CircularStaffActions';
-import { fetchCircular, useCircularQuery } from '../hooks/circularQueries';
 
 export function CircularReaderScreen(): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { callApi } from '@/core/api/apiClient';
 import type { User } from '@/core/api/types';
 import { useRecordCreation } from '@/core/api/useRecordCreation';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
@@ -16,6 +15,7 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
+import { publishCircular } from '../api';
 import { getCircularTypeOptions } from '../circularAppearance';
 import {
   buildAudienceSelection,
@@ -35,7 +35,15 @@ export function ComposeCircularScreen(): ReactElement {
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const createRecord = useRecordCreation();
   const submitCircular = useFormSubmission({
-    mutationFn: (values: CircularValues) => createRecord((id) => publishCircular(id, values)),
+    mutationFn: (values: CircularValues) =>
+      createRecord((id) =>
+        publishCircular({
+          id,
+          circularType: values.circularType,
+          ...buildAudienceSelection(values),
+          ...buildCircularContent(values),
+        }),
+      ),
     onSuccess: ({ id, wasAlreadySaved }) => {
       setIsPreviewOpen(false);
       showToast(t(wasAlreadySaved ? 'common.alreadySaved' : 'circulars.composer.success'));
@@ -85,14 +93,4 @@ function buildDefaultValues(user: User, eventId = ''): CircularValues {
     districtId: user.districtId ?? '',
     eventId,
   };
-}
-
-function publishCircular(id: string, values: CircularValues): Promise<unknown> {
-  const body = {
-    id,
-    circularType: values.circularType,
-    ...buildAudienceSelection(values),
-    ...buildCircularContent(values),
-  };
-  return callApi((apiClient) => apiClient.POST('/circulars', { body }));
 }

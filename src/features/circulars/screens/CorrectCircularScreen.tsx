@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/core/components/QueryContent';
 import { Screen } from '@/shared/components/Screen';
 
+import { useCircularQuery } from '../api';
 import { CorrectionForm } from '../components/CorrectionForm';
-import { useCircularQuery } from '../hooks/circularQueries';
 
 export function CorrectCircularScreen(): ReactElement {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import { Screen } from '@/shared/components/Screen';
 import { SearchField } from '@/shared/components/SearchField';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 
+import { useCircularListQuery } from '../api';
 import { CircularList } from '../components/CircularList';
-import { useCircularListQuery } from '../hooks/circularQueries';
 
 export function ManagedCircularListScreen(): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function ManagedCircularListScreen(): ReactElement {
       />
       <ActionBar>
         <Button
-          changesData
+          requiresConnection
           icon={Plus}
           label={t('circulars.composer.title')}
           onPress={() => router.push('/manage-circulars/new')}

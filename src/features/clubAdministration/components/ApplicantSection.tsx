@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClubDetail } from '@/core/api/types';
-import { ContactGroup } from '@/features/directory';
+import { ContactGroup } from '@/core/components/ContactGroup';
 import { TitledSection } from '@/shared/components/SectionHeading';
 import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
 

@@ -13,12 +13,12 @@ import { Button } from '@/shared/components/Button';
 import { ButtonRow } from '@/shared/components/ButtonRow';
 import { showToast } from '@/shared/state/toastStore';
 
-import { decideClub } from '../clubRequests';
 import type { ClubSheetName } from './ClubStatusSheet';
+import { decideClub } from '../api';
 
 type Props = { club: ClubDetail; isStateAdmin: boolean; onOpenSheet: (name: ClubSheetName) => void };
 
-/** The next step for a club that waits for a decision, a reinstatement or an admin. */
+/** The next step for a club that is pending, is suspended or has no admin. */
 export function ClubActionBar({ club, isStateAdmin, onOpenSheet }: Props): ReactElement | null {
   const { t } = useTranslation();
   const user = useCurrentUser();
@@ -37,14 +37,14 @@ export function ClubActionBar({ club, isStateAdmin, onOpenSheet }: Props): React
           <Button
             variant="danger"
             label={t('clubAdministration.reject.action')}
-            changesData
+            requiresConnection
             disabled={approval.isPending}
             onPress={() => onOpenSheet('reject')}
           />
           <Button
             icon={Check}
             label={t('clubAdministration.approve.action')}
-            changesData
+            requiresConnection
             isLoading={approval.isPending}
             onPress={() => approval.mutate()}
           />
@@ -57,7 +57,7 @@ export function ClubActionBar({ club, isStateAdmin, onOpenSheet }: Props): React
       <ActionBar>
         <Button
           label={t('clubAdministration.reinstate.action')}
-          changesData
+          requiresConnection
           onPress={() => onOpenSheet('reinstate')}
         />
       </ActionBar>
@@ -79,7 +79,7 @@ export function ClubActionBar({ club, isStateAdmin, onOpenSheet }: Props): React
       <Button
         icon={UserPlus}
         label={t('clubAdministration.withoutAdmin.action')}
-        changesData
+        requiresConnection
         onPress={() => router.push({ pathname: '/people/grant', params })}
       />
     </ActionBar>

@@ -8,8 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ClubDetail, User } from '@/core/api/types';
-import type { QueryState } from '@/core/components/QueryContent';
+import type { ClubDetail } from '@/core/api/types';
 import { RoleHolderSection } from '@/features/people';
 import { Button } from '@/shared/components/Button';
 import { InlineAlert } from '@/shared/components/InlineAlert';
@@ -20,12 +19,11 @@ import { formatContact } from '@/shared/formatting/text';
 type Props = {
   club: ClubDetail;
   isStateAdmin: boolean;
-  adminsQuery: QueryState<User[]>;
   onSuspend: () => void;
 };
 
 /** The console, admins and suspension of a club that is approved or suspended. */
-export function ClubManagementSections({ club, isStateAdmin, adminsQuery, onSuspend }: Props): ReactElement {
+export function ClubManagementSections({ club, isStateAdmin, onSuspend }: Props): ReactElement {
   const { t } = useTranslation();
   const consolePath = `/clubs/${club.id}/console`;
   // The screen's action bar offers the appointment.
@@ -78,14 +76,14 @@ export function ClubManagementSections({ club, isStateAdmin, adminsQuery, onSusp
         )}
       </ListGroup>
       {isStateAdmin && !isAppointmentOffered && (
-        <RoleHolderSection staffRole={{ role: 'club_admin', clubId: club.id }} query={adminsQuery} />
+        <RoleHolderSection staffRole={{ role: 'club_admin', clubId: club.id }} />
       )}
       {club.status === 'approved' && (
         <Button
           variant="danger"
           icon={Ban}
           label={t('clubAdministration.suspend.action')}
-          changesData
+          requiresConnection
           onPress={onSuspend}
         />
       )}

@@ -9,7 +9,7 @@ import { ReasonSheet } from '@/core/components/ReasonSheet';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { showToast } from '@/shared/state/toastStore';
 
-import { decideClub, reinstateClub, suspendClub } from '../clubRequests';
+import { decideClub, reinstateClub, suspendClub } from '../api';
 
 export type ClubSheetName = 'reject' | 'suspend' | 'reinstate';
 

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { ClubDetail } from '@/core/api/types';
 import { translateReason } from '@/core/formatting/reasons';
-import { ClubStatusChip, ProfileHeader } from '@/features/directory';
+import { ClubStatusChip } from '@/features/clubs';
 import { Avatar } from '@/shared/components/Avatar';
 import { InlineAlert } from '@/shared/components/InlineAlert';
+import { ProfileHeader } from '@/shared/components/ProfileHeader';
 import { formatDistrictName, joinDetails } from '@/shared/formatting/text';
 
 export function ClubSummary({ club }: { club: ClubDetail }): ReactElement {

@@ -6,12 +6,11 @@ import type { Club } from '@/core/api/types';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { validateName } from '@/core/forms/validators';
+import { updateClub } from '@/features/clubs';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { IconButton } from '@/shared/components/IconButton';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { showToast } from '@/shared/state/toastStore';
-
-import { renameClub } from '../clubRequests';
 
 export function RenameClubButton({ club }: { club: Club }): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +21,7 @@ export function RenameClubButton({ club }: { club: Club }): ReactElement {
       <IconButton
         icon={Pencil}
         label={t('clubAdministration.rename.action')}
-        changesData
+        requiresConnection
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <RenameClubSheet club={club} onClose={() => setIsSheetOpen(false)} />}
@@ -33,7 +32,7 @@ export function RenameClubButton({ club }: { club: Club }): ReactElement {
 function RenameClubSheet({ club, onClose }: { club: Club; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const onSubmit = useFormSubmission({
-    mutationFn: ({ name }: { name: string }) => renameClub(club.id, name),
+    mutationFn: ({ name }: { name: string }) => updateClub(club.id, { name }),
     onSuccess: () => {
       onClose();
       showToast(t('clubAdministration.rename.done'));

@@ -9,7 +9,7 @@ import type { Club } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
-import { useClubListQuery } from '@/features/directory';
+import { useClubListQuery } from '@/features/clubs';
 import { Avatar } from '@/shared/components/Avatar';
 import { Button } from '@/shared/components/Button';
 import { ChoiceChip } from '@/shared/components/ChoiceChip';
@@ -54,7 +54,7 @@ export function ManagedClubListScreen(): ReactElement {
         <IconButton
           icon={Plus}
           label={t('clubAdministration.register')}
-          changesData
+          requiresConnection
           onPress={() => router.push('/clubs/new')}
         />
       }
@@ -86,7 +86,7 @@ export function ManagedClubListScreen(): ReactElement {
               <Button
                 variant="secondary"
                 label={t('clubAdministration.register')}
-                changesData
+                requiresConnection
                 onPress={() => router.push('/clubs/new')}
               />
             )}

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContactGroup } from '@/core/components/ContactGroup';
 import { QueryContent } from '@/core/components/QueryContent';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
-import { ContactGroup, useClubQuery } from '@/features/directory';
-import { useRoleHoldersQuery } from '@/features/people';
+import { useClubQuery } from '@/features/clubs';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { TitledSection } from '@/shared/components/SectionHeading';
@@ -23,7 +23,6 @@ export function ManagedClubScreen(): ReactElement {
   const { clubId } = useLocalSearchParams<{ clubId: string }>();
   const isStateAdmin = hasAnyRole(useCurrentUser(), ['state_admin']);
   const query = useClubQuery(clubId);
-  const adminsQuery = useRoleHoldersQuery({ clubId });
   const [sheetName, setSheetName] = useState<ClubSheetName>();
 
   return (
@@ -48,7 +47,6 @@ export function ManagedClubScreen(): ReactElement {
                 <ClubManagementSections
                   club={club}
                   isStateAdmin={isStateAdmin}
-                  adminsQuery={adminsQuery}
                   onSuspend={() => setSheetName('suspend')}
                 />
               )}

@@ -24,7 +24,7 @@ export function ClubActionBar({ club, ownSkaters, initialSkaterId }: Props): Rea
     return (
       <ActionBar>
         <Button
-          changesData
+          requiresConnection
           label={t('directory.club.applyAgain')}
           onPress={() => router.push({ pathname: '/clubs/new', params: buildApplicationValues(club) })}
         />
@@ -36,7 +36,7 @@ export function ClubActionBar({ club, ownSkaters, initialSkaterId }: Props): Rea
     return (
       <ActionBar hint={t('directory.join.needsSkater')}>
         <Button
-          changesData
+          requiresConnection
           label={t('skaters.add')}
           onPress={() => router.push(`/skaters/new?clubId=${club.id}`)}
         />
@@ -47,7 +47,7 @@ export function ClubActionBar({ club, ownSkaters, initialSkaterId }: Props): Rea
 
   return (
     <ActionBar>
-      <Button changesData label={t('directory.join.action')} onPress={() => setIsSheetOpen(true)} />
+      <Button requiresConnection label={t('directory.join.action')} onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && (
         <JoinRequestSheet
           club={club}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Club } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
+import { ClubStatusChip, useClubListQuery } from '@/features/clubs';
 import { useOwnSkatersQuery } from '@/features/skaters';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListGroup } from '@/shared/components/ListGroup';
@@ -14,8 +15,6 @@ import { Typography } from '@/shared/components/Typography';
 import { formatDistrictName, getShortName } from '@/shared/formatting/text';
 
 import { ClubRow } from './ClubRow';
-import { ClubStatusChip } from './ClubStatusChip';
-import { useClubListQuery } from '../hooks/directoryQueries';
 
 type Props = { search: string | undefined; skaterId: string | undefined };
 

@@ -9,7 +9,7 @@ import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatDistrictName, joinDetails } from '@/shared/formatting/text';
 
-import { useDistrictListQuery } from '../hooks/directoryQueries';
+import { useDistrictListQuery } from '../api';
 
 type Props = { search: string | undefined; skaterId: string | undefined };
 

@@ -5,13 +5,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Club, ClubDetail } from '@/core/api/types';
+import { ContactGroup } from '@/core/components/ContactGroup';
 import { QueryContent } from '@/core/components/QueryContent';
 import { translateReason } from '@/core/formatting/reasons';
+import { ClubStatusChip, useClubQuery } from '@/features/clubs';
 import { useOwnSkatersQuery } from '@/features/skaters';
 import { Avatar } from '@/shared/components/Avatar';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
+import { ProfileHeader } from '@/shared/components/ProfileHeader';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { TitledSection } from '@/shared/components/SectionHeading';
@@ -19,11 +22,7 @@ import { Typography } from '@/shared/components/Typography';
 import { formatDistrictName, joinDetails } from '@/shared/formatting/text';
 
 import { ClubActionBar } from '../components/ClubActionBar';
-import { ClubStatusChip } from '../components/ClubStatusChip';
-import { ContactGroup } from '../components/ContactGroup';
 import { OwnMembersSection } from '../components/OwnMembersSection';
-import { ProfileHeader } from '../components/ProfileHeader';
-import { useClubQuery } from '../hooks/directoryQueries';
 
 const NOTICE_TONES = { pending: 'accent', rejected: 'danger', suspended: 'warning' } as const;
 

@@ -43,7 +43,7 @@ export function DirectoryScreen(): ReactElement {
           <Button
             variant="secondary"
             icon={Plus}
-            changesData
+            requiresConnection
             label={t('directory.registration.title')}
             onPress={() => router.push('/clubs/new')}
           />

@@ -5,19 +5,20 @@ import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Club, District } from '@/core/api/types';
+import { ContactGroup } from '@/core/components/ContactGroup';
 import { PagedList } from '@/core/components/PagedList';
 import { QueryContent } from '@/core/components/QueryContent';
+import { useClubListQuery } from '@/features/clubs';
 import { IconTile } from '@/shared/components/IconTile';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
+import { ProfileHeader } from '@/shared/components/ProfileHeader';
 import { Screen } from '@/shared/components/Screen';
 import { TitledSection } from '@/shared/components/SectionHeading';
 import { formatDistrictName } from '@/shared/formatting/text';
 
+import { useDistrictQuery } from '../api';
 import { ClubRow } from '../components/ClubRow';
-import { ContactGroup } from '../components/ContactGroup';
-import { ProfileHeader } from '../components/ProfileHeader';
-import { useClubListQuery, useDistrictQuery } from '../hooks/directoryQueries';
 
 export function DistrictScreen(): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +42,7 @@ export function DistrictScreen(): ReactElement {
               <TitledSection title={t('directory.clubs')}>
                 <ListGroup>
                   <ListRow
-                    changesData
+                    requiresConnection
                     icon={Plus}
                     title={t('directory.registration.title')}
                     titleColor="accent"

@@ -3,7 +3,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { useDistrictOptions } from '@/core/api/referenceQueries';
 import { useRecordCreation } from '@/core/api/useRecordCreation';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
@@ -17,6 +16,7 @@ import { Typography } from '@/shared/components/Typography';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
+import { applyForClub } from '../api';
 import { type ApplicationValues, buildApplicationValues } from '../applicationValues';
 import { PublicEmailInput, PublicPhoneInput } from '../components/PublicContactInputs';
 
@@ -38,14 +38,12 @@ export function RegisterClubScreen(): ReactElement {
         contactPhone: values.contactPhone.trim() || null,
         contactEmail: values.contactEmail.trim() || null,
       };
-      return createRecord((id) =>
-        callApi((apiClient) => apiClient.POST('/clubs', { body: { ...body, id } })),
-      );
+      return createRecord((id) => applyForClub({ ...body, id }));
     },
     onSuccess: ({ id, wasAlreadySaved }, { districtId }) => {
       showToast(t(wasAlreadySaved ? 'common.alreadySaved' : 'directory.registration.sent'));
       navigateBack();
-      // An applicant who can approve the club goes straight to that decision.
+      // An applicant who can approve the club is taken to the decision screen.
       router.push(hasDistrictScope(user, districtId) ? `/manage-clubs/${id}` : `/clubs/${id}`);
     },
   });

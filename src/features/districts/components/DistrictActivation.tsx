@@ -11,7 +11,7 @@ import { InlineAlert } from '@/shared/components/InlineAlert';
 import { formatDistrictName } from '@/shared/formatting/text';
 import { showToast } from '@/shared/state/toastStore';
 
-import { updateDistrict } from '../updateDistrict';
+import { updateDistrict } from '../api';
 
 /** Deactivates an active district or reactivates an inactive one, after a confirmation. */
 export function DistrictActivation({ district }: { district: District }): ReactElement {
@@ -41,7 +41,7 @@ export function DistrictActivation({ district }: { district: District }): ReactE
       <Button
         variant={district.active ? 'danger' : 'secondary'}
         label={t(`${textKey}.action`)}
-        changesData
+        requiresConnection
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { useRecordCreation } from '@/core/api/useRecordCreation';
 import { Screen } from '@/shared/components/Screen';
 
+import { createDistrict } from '../api';
 import { type DistrictFields, DistrictForm } from '../components/DistrictForm';
 
 export function AddDistrictScreen(): ReactElement {
@@ -12,9 +12,7 @@ export function AddDistrictScreen(): ReactElement {
   const createRecord = useRecordCreation();
 
   const addDistrict = async (fields: DistrictFields): Promise<string> => {
-    const { wasAlreadySaved } = await createRecord((id) =>
-      callApi((apiClient) => apiClient.POST('/districts', { body: { ...fields, id } })),
-    );
+    const { wasAlreadySaved } = await createRecord((id) => createDistrict({ ...fields, id }));
     return wasAlreadySaved ? t('common.alreadySaved') : t('districts.added', { name: fields.name });
   };
 

@@ -6,13 +6,13 @@ import { QueryContent } from '@/core/components/QueryContent';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { useDistrictQuery } from '@/features/directory';
-import { RoleHolderSection, useRoleHoldersQuery } from '@/features/people';
+import { RoleHolderSection } from '@/features/people';
 import { Screen } from '@/shared/components/Screen';
 import { formatDistrictName } from '@/shared/formatting/text';
 
+import { updateDistrict } from '../api';
 import { DistrictActivation } from '../components/DistrictActivation';
 import { type DistrictFields, DistrictForm } from '../components/DistrictForm';
-import { updateDistrict } from '../updateDistrict';
 
 /** A district official edits the contact details; a state admin edits everything. */
 export function EditDistrictScreen(): ReactElement {
@@ -20,7 +20,6 @@ export function EditDistrictScreen(): ReactElement {
   const { districtId } = useLocalSearchParams<{ districtId: string }>();
   const isStateAdmin = hasAnyRole(useCurrentUser(), ['state_admin']);
   const query = useDistrictQuery(districtId);
-  const officialsQuery = useRoleHoldersQuery({ districtId });
 
   const saveDistrict = async (fields: DistrictFields): Promise<string> => {
     const { contactPhone, contactEmail } = fields;
@@ -38,10 +37,7 @@ export function EditDistrictScreen(): ReactElement {
         {(district) => (
           <DistrictForm district={district} hasNameFields={isStateAdmin} saveDistrict={saveDistrict}>
             {isStateAdmin && district.active && (
-              <RoleHolderSection
-                staffRole={{ role: 'district_official', districtId }}
-                query={officialsQuery}
-              />
+              <RoleHolderSection staffRole={{ role: 'district_official', districtId }} />
             )}
             {isStateAdmin && <DistrictActivation district={district} />}
           </DistrictForm>

@@ -60,7 +60,7 @@ export function ManagedDistrictListScreen(): ReactElement {
         <Button
           icon={Plus}
           label={t('districts.add')}
-          changesData
+          requiresConnection
           onPress={() => router.push('/manage-districts/new')}
         />
       </ActionBar>

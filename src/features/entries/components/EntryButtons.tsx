@@ -14,10 +14,10 @@ export function PayButton({ entry, isCompact }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Button
-      changesData
+      requiresConnection
       isCompact={isCompact}
       label={t('entries.pay', { amount: formatRupees(entry.feePaise) })}
-      onPress={() => router.push(buildPaymentPath(entry))}
+      onPress={() => router.push(buildPaymentPath(entry.id))}
     />
   );
 }
@@ -26,7 +26,7 @@ export function EnterAgainButton({ entry, isCompact }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Button
-      changesData
+      requiresConnection
       variant={isCompact ? 'secondary' : 'primary'}
       isCompact={isCompact}
       label={t('entries.enterAgain')}
@@ -43,7 +43,7 @@ export function NextSkaterButton({ eventId, skater: { skaterId, fullName } }: Ne
 
   return (
     <Button
-      changesData
+      requiresConnection
       label={t('entries.enterNext', { name: getShortName(fullName) })}
       onPress={() => router.replace(buildEntryFormPath({ eventId, skaterId }))}
     />

@@ -65,7 +65,7 @@ export function EntryCard({ entry, isReplaceable, receiptSharing, onWithdraw }: 
           </EntryChips>
         </View>
         {hasWithdrawalLink && (
-          <Touchable changesData onPress={onWithdraw} style={styles.withdrawalLink}>
+          <Touchable requiresConnection onPress={onWithdraw} style={styles.withdrawalLink}>
             <Typography variant="small" weight="semibold" color="secondaryText">
               {t('entries.withdrawal.action')}
             </Typography>
@@ -97,7 +97,7 @@ export function EntryCard({ entry, isReplaceable, receiptSharing, onWithdraw }: 
           {canEnterAgain && <EnterAgainButton entry={entry} isCompact />}
           {canWithdraw && !hasWithdrawalLink && (
             <Button
-              changesData
+              requiresConnection
               variant="secondary"
               isCompact
               label={t('entries.withdrawal.action')}

@@ -6,7 +6,6 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import type { Eligibility, Event } from '@/core/api/types';
 import { useRecordCreation } from '@/core/api/useRecordCreation';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
@@ -21,6 +20,7 @@ import { showToast } from '@/shared/state/toastStore';
 
 import { CategoryField, filterOfferedCodes } from './CategoryField';
 import { StepRow } from './StepRow';
+import { createEntry } from '../api';
 
 type Props = { event: Event; skater: Eligibility; header: ReactNode };
 type Values = { categoryCodes: string[] };
@@ -35,7 +35,8 @@ export function EntryForm({ event, skater, header }: Props): ReactElement {
   const { t } = useTranslation();
   const createRecord = useRecordCreation();
   const isOffline = useIsOffline();
-  const hasFee = event.feeInr > 0;
+  const feePaise = event.feeInr;
+  const hasFee = feePaise > 0;
 
   const onSubmit = useFormSubmission({
     mutationFn: ({ categoryCodes }: Values) => {
@@ -43,16 +44,14 @@ export function EntryForm({ event, skater, header }: Props): ReactElement {
         eventId: event.id,
         skaterId: skater.skaterId,
         categoryCodes: filterOfferedCodes(categoryCodes, skater.categories),
-        expectedFeePaise: event.feeInr,
+        expectedFeePaise: feePaise,
       };
-      return createRecord((id) =>
-        callApi((apiClient) => apiClient.POST('/entries', { body: { id, ...body } })),
-      );
+      return createRecord((id) => createEntry({ id, ...body }));
     },
     onSuccess: ({ id, wasAlreadySaved }) => {
-      if (hasFee && !wasAlreadySaved) return router.replace(buildPaymentPath({ id, eventId: event.id }));
+      if (hasFee && !wasAlreadySaved) return router.replace(buildPaymentPath(id));
       showToast(t(wasAlreadySaved ? 'common.alreadySaved' : 'entries.form.done'));
-      router.replace(`/entries/${id}?eventId=${event.id}`);
+      router.replace(`/entries/${id}`);
     },
   });
   const form = useAppForm({ ...FORM_OPTIONS, defaultValues: buildDefaultValues(skater), onSubmit });
@@ -87,7 +86,7 @@ export function EntryForm({ event, skater, header }: Props): ReactElement {
           hint={isOffline ? t('events.detail.offlineHint') : onlineHint}
           label={
             hasFee
-              ? t('entries.form.submitPaid', { amount: formatRupees(event.feeInr) })
+              ? t('entries.form.submitPaid', { amount: formatRupees(feePaise) })
               : t('entries.form.submitFree')
           }
         />

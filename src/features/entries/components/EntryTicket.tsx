@@ -22,7 +22,7 @@ const QR_CODE_SIZE = 148;
 const CATEGORY_COLUMN_WIDTH = 130;
 const NAME_CHARACTER_WIDTH = 11;
 
-/** An entry that is no longer active has a gray header, so that nobody takes it for a valid one. */
+/** An entry that is no longer active has a gray header, to distinguish it from an active one. */
 export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation();
   const { fontScale, isLargeText } = useFontScale();

@@ -12,9 +12,9 @@ import { ListRow } from '@/shared/components/ListRow';
 import { TitledSection } from '@/shared/components/SectionHeading';
 import { getShortName } from '@/shared/formatting/text';
 
-import { getSkaterName, sortUpcomingEntries } from '../entryState';
 import { NoEntriesRow } from './NoEntriesRow';
-import { useOwnEntriesQuery } from '../hooks/entryQueries';
+import { useOwnEntriesQuery } from '../api';
+import { getSkaterName, sortUpcomingEntries } from '../entryState';
 
 const MAX_ROW_COUNT = 4;
 
@@ -23,7 +23,7 @@ export function HomeEntriesSection(): ReactElement | null {
   const { t } = useTranslation();
   const entriesQuery = useOwnEntriesQuery('upcoming');
   const { data: skaters } = useOwnSkatersQuery();
-  // Loaded with the entries, so that a receipt that is opened offline names the association.
+  // Loaded with the entries, so that a receipt that is opened offline contains the association's name.
   useConfigQuery();
   if (skaters?.length === 0) return null;
 

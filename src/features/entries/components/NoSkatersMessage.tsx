@@ -15,7 +15,7 @@ export function NoSkatersMessage(): ReactElement {
       message={t('entries.noSkaters.message')}
     >
       <Button
-        changesData
+        requiresConnection
         variant="secondary"
         label={t('entries.noSkaters.action')}
         onPress={() => router.push('/skaters/new')}

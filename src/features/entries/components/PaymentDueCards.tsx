@@ -14,8 +14,8 @@ import { getShortName } from '@/shared/formatting/text';
 import { useFontScale } from '@/shared/hooks/useFontScale';
 import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
 
+import { useOwnEntriesQuery } from '../api';
 import { getSkaterName } from '../entryState';
-import { useOwnEntriesQuery } from '../hooks/entryQueries';
 import { usePaymentMinutesLeft } from '../hooks/usePaymentMinutesLeft';
 
 export function PaymentDueCards(): ReactElement[] {
@@ -32,7 +32,7 @@ function PaymentDueCard({ entry }: { entry: Entry }): ReactElement | null {
   if (minutesLeft === 0) return null;
 
   return (
-    <Touchable changesData onPress={() => router.push(buildPaymentPath(entry))} style={styles.card}>
+    <Touchable requiresConnection onPress={() => router.push(buildPaymentPath(entry.id))} style={styles.card}>
       {!isLargeText && (
         <View style={styles.icon}>
           <Wallet size={22} color={colorTokens.accent} />

@@ -9,7 +9,7 @@ import { TitledSection } from '@/shared/components/SectionHeading';
 import { EntryHistoryRow } from './EntryHistoryRow';
 import { NextPageButton } from './NextPageButton';
 import { NoEntriesRow } from './NoEntriesRow';
-import { useSkaterEntriesQuery } from '../hooks/entryQueries';
+import { useSkaterEntriesQuery } from '../api';
 
 /** The skater's entries that the user may read, newest first, under their own heading. */
 export function SkaterEntryHistory({ skaterId }: { skaterId: string }): ReactElement {

@@ -3,7 +3,6 @@ import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import type { Entry } from '@/core/api/types';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
@@ -12,6 +11,7 @@ import { formatRupees } from '@/shared/formatting/numbers';
 import { getShortName } from '@/shared/formatting/text';
 import { showToast } from '@/shared/state/toastStore';
 
+import { withdrawEntry } from '../api';
 import { getSkaterName } from '../entryState';
 
 type Props = { entry: Entry; onClose: () => void };
@@ -20,10 +20,7 @@ export function WithdrawalSheet({ entry, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const name = getShortName(getSkaterName(entry));
   const mutation = useMutation({
-    mutationFn: () =>
-      callApi((apiClient) =>
-        apiClient.POST('/entries/{entryId}/withdraw', { params: { path: { entryId: entry.id } } }),
-      ),
+    mutationFn: () => withdrawEntry(entry.id),
     meta: INLINE_ERROR,
     onSuccess: () => {
       onClose();

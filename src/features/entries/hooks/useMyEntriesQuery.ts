@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import type { PagedListQuery } from '@/core/components/PagedList';
 import { useOwnSkatersQuery } from '@/features/skaters';
 
+import { useOwnEntriesQuery } from '../api';
 import { buildMyEntriesRows, type MyEntriesRow } from '../myEntriesRows';
-import { useOwnEntriesQuery } from './entryQueries';
 
 /** The user's skaters, upcoming entries and past entries as one paged list. */
 export function useMyEntriesQuery(): PagedListQuery<MyEntriesRow> & { dataUpdatedAt: number } {

@@ -5,7 +5,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Eligibility, EntryDetail } from '@/core/api/types';
+import type { EntryDetail } from '@/core/api/types';
 import { QueryContent } from '@/core/components/QueryContent';
 import { hasReceipt, useReceiptSharing } from '@/features/receipts';
 import { useOwnSkatersQuery } from '@/features/skaters';
@@ -18,13 +18,13 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
 import { formatDeadline } from '@/shared/formatting/dates';
 
+import { useEntryQuery, useOwnEntriesQuery } from '../api';
 import { EnterAgainButton, NextSkaterButton, PayButton } from '../components/EntryButtons';
 import { EntryNotices } from '../components/EntryNotices';
 import { EntryProgress } from '../components/EntryProgress';
 import { EntryTicket } from '../components/EntryTicket';
 import { WithdrawalSheet } from '../components/WithdrawalSheet';
 import { hasPass, isActiveEntry, isEntryReplaceable } from '../entryState';
-import { useEntryQuery, useOwnEntriesQuery } from '../hooks/entryQueries';
 import { useEntryActions } from '../hooks/useEntryActions';
 import { useNextSkater } from '../hooks/useNextSkater';
 
@@ -32,11 +32,8 @@ export function EntryDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const entryQuery = useEntryQuery(entryId);
-  const { data: ownSkaters = [] } = useOwnSkatersQuery();
-  const { data: upcomingEntries = [] } = useOwnEntriesQuery('upcoming');
   const { shareReceipt, isReceiptBusy } = useReceiptSharing();
   const { data: loadedEntry } = entryQuery;
-  const nextSkater = useNextSkater(loadedEntry);
 
   return (
     <Screen
@@ -55,14 +52,7 @@ export function EntryDetailScreen(): ReactElement {
       }
     >
       <QueryContent query={entryQuery} placeholder="summary">
-        {(entry) => (
-          <EntryDetailContent
-            entry={entry}
-            isReplaceable={isEntryReplaceable(entry, ownSkaters, upcomingEntries)}
-            nextSkater={nextSkater}
-            onRefresh={entryQuery.refetch}
-          />
-        )}
+        {(entry) => <EntryDetailContent entry={entry} onRefresh={entryQuery.refetch} />}
       </QueryContent>
     </Screen>
   );
@@ -70,13 +60,15 @@ export function EntryDetailScreen(): ReactElement {
 
 type ContentProps = {
   entry: EntryDetail;
-  isReplaceable: boolean;
-  nextSkater: Eligibility | undefined;
   onRefresh: () => Promise<unknown>;
 };
 
-function EntryDetailContent({ entry, isReplaceable, nextSkater, onRefresh }: ContentProps): ReactElement {
+function EntryDetailContent({ entry, onRefresh }: ContentProps): ReactElement {
   const { t } = useTranslation();
+  const { data: ownSkaters = [] } = useOwnSkatersQuery();
+  const { data: upcomingEntries = [] } = useOwnEntriesQuery('upcoming');
+  const nextSkater = useNextSkater(entry);
+  const isReplaceable = isEntryReplaceable(entry, ownSkaters, upcomingEntries);
   const { isOwner, canPay, canWithdraw, canEnterAgain } = useEntryActions(entry, isReplaceable);
   const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
   const withdrawalHint = canWithdraw
@@ -85,7 +77,9 @@ function EntryDetailContent({ entry, isReplaceable, nextSkater, onRefresh }: Con
   const primaryButton =
     (canPay && <PayButton entry={entry} />) ||
     (canEnterAgain && <EnterAgainButton entry={entry} />) ||
-    (nextSkater && <NextSkaterButton eventId={entry.eventId} skater={nextSkater} />);
+    (isOwner && isActiveEntry(entry) && nextSkater && (
+      <NextSkaterButton eventId={entry.eventId} skater={nextSkater} />
+    ));
 
   return (
     <>
@@ -106,7 +100,7 @@ function EntryDetailContent({ entry, isReplaceable, nextSkater, onRefresh }: Con
           />
           {isOwner && isActiveEntry(entry) && (
             <ListRow
-              changesData
+              requiresConnection
               icon={Undo2}
               title={t('entries.withdrawal.rowTitle')}
               titleColor={canWithdraw ? 'danger' : 'secondaryText'}

@@ -3,7 +3,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import type { EntrySummary } from '@/core/api/types';
 import { createIntegerValidator, parseInteger } from '@/core/forms/integerFields';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
@@ -14,6 +13,8 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
 import { showToast } from '@/shared/state/toastStore';
 
+import { assignChestNumbers } from '../api';
+
 const validateStartNumber = createIntegerValidator(1, 99_999);
 
 type Props = { eventId: string; summary: EntrySummary; onClose: () => void };
@@ -22,12 +23,7 @@ export function ChestNumberSheet({ eventId, summary: { countsByStatus }, onClose
   const { t } = useTranslation();
   const onSubmit = useFormSubmission({
     mutationFn: ({ startNumber }: { startNumber: string }) =>
-      callApi((apiClient) =>
-        apiClient.POST('/events/{eventId}/chest-numbers', {
-          params: { path: { eventId } },
-          body: { startNumber: parseInteger(startNumber) },
-        }),
-      ),
+      assignChestNumbers(eventId, parseInteger(startNumber)),
     onSuccess: (range) => {
       onClose();
       showToast(

@@ -61,7 +61,7 @@ export function EntryListContent(props: Props): ReactElement {
               count: confirmedCount,
               formattedCount: formatCount(confirmedCount),
             })}
-            changesData
+            requiresConnection
             onPress={() => onOpenSheet('numbers')}
           />
         </ListGroup>

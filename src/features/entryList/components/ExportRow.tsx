@@ -6,12 +6,11 @@ import { colorTokens } from '@/shared/theme';
 
 type Props = ComponentProps<typeof ListRow> & { isLoading: boolean };
 
-/** An export is downloaded, so `changesData` disables it offline like a write. */
 export function ExportRow({ isLoading, disabled, ...rowProps }: Props): ReactElement {
   return (
     <ListRow
       {...rowProps}
-      changesData
+      requiresConnection
       hasChevron={false}
       aria-busy={isLoading}
       disabled={disabled || isLoading}

@@ -13,7 +13,7 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 
 import { ExportRow } from './ExportRow';
-import { shareEntryCsv, shareStartList } from '../entryExports';
+import { shareEntryCsv, shareStartList } from '../api';
 import { type EntryFilters, hasFilters } from '../entryFilters';
 
 type Props = { eventId: string; summary: EntrySummary; filters: EntryFilters; onClose: () => void };

@@ -3,20 +3,13 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { shareCsv } from '@/core/api/shareCsv';
-
 import { ExportRow } from './ExportRow';
+import { shareRosterCsv } from '../api';
 
 export function RosterExportRow({ club }: { club: { id: string; name: string } }): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending } = useMutation({
-    mutationFn: () =>
-      shareCsv(`${t('approvals.roster.tab')} ${club.name}`, (apiClient, binaryResponse) =>
-        apiClient.GET('/clubs/{clubId}/members.csv', {
-          params: { path: { clubId: club.id } },
-          ...binaryResponse,
-        }),
-      ),
+    mutationFn: () => shareRosterCsv(club),
   });
 
   return (

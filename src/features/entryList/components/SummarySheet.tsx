@@ -22,7 +22,7 @@ export function SummarySheet({ summary, onFilter, onClose }: Props): ReactElemen
   const undecidedClubs = summary.clubs
     .filter((club) => club.undecidedCount > 0)
     .sort((first, second) => second.undecidedCount - first.undecidedCount);
-  // An organizer needs to see the categories that nobody entered; a club does not.
+  // An organizer needs to see the categories without entries; a club does not.
   const categories = summary.categories.filter(
     (category) => summary.isOrganizer || category.confirmedCount + category.undecidedCount > 0,
   );

@@ -17,7 +17,7 @@ import { formatDateRange } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
 import { navigateBack } from '@/shared/navigation';
 
-import { useEnteredEventsQuery } from '../hooks/entryListQueries';
+import { useEnteredEventsQuery } from '../api';
 
 export function EnteredEventListScreen(): ReactElement {
   const { t } = useTranslation();

@@ -8,13 +8,13 @@ import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 
+import { useEntrySummaryQuery, useEventEntriesQuery } from '../api';
 import { ChestNumberSheet } from '../components/ChestNumberSheet';
 import { EntryListActionBar } from '../components/EntryListActionBar';
 import { EntryListContent } from '../components/EntryListContent';
 import { ExportSheet } from '../components/ExportSheet';
 import { SummarySheet } from '../components/SummarySheet';
 import type { EntryFilters } from '../entryFilters';
-import { useEntrySummaryQuery, useEventEntriesQuery } from '../hooks/entryListQueries';
 
 export function EntryListScreen(): ReactElement {
   const { t } = useTranslation();

@@ -90,7 +90,7 @@ function AgeGroupSheet({ onAdd, onClose }: SheetProps): ReactElement {
         <AgeRangeFields form={form} fields="ageRange" />
       </ScrollContent>
       <form.AppForm>
-        <form.SubmitBar label={t('common.done')} changesData={false} hasErrorSummary={false} />
+        <form.SubmitBar label={t('common.done')} requiresConnection={false} hasErrorSummary={false} />
       </form.AppForm>
     </BottomSheet>
   );

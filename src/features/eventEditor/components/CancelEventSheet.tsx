@@ -2,7 +2,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import type { Event } from '@/core/api/types';
 import { QuerySectionContent } from '@/core/components/QueryContent';
 import { ReasonSheet } from '@/core/components/ReasonSheet';
@@ -11,7 +10,7 @@ import { formatRupees } from '@/shared/formatting/numbers';
 import { showToast } from '@/shared/state/toastStore';
 
 import { EntryCountsCard } from './EntryCountsCard';
-import { useEntryCountsQuery } from '../hooks/managedEventQueries';
+import { cancelEvent, useEntryCountsQuery } from '../api';
 
 type Props = { event: Event; onClose: () => void };
 
@@ -25,14 +24,7 @@ export function CancelEventSheet({ event, onClose }: Props): ReactElement {
       message={t('eventEditor.cancel.message')}
       confirmLabel={t('eventEditor.cancel.action')}
       commonReasons={[t('eventEditor.cancel.reasons.weather'), t('eventEditor.cancel.reasons.venue')]}
-      mutationFn={(reason) =>
-        callApi((apiClient) =>
-          apiClient.POST('/events/{eventId}/cancel', {
-            params: { path: { eventId: event.id } },
-            body: { reason },
-          }),
-        )
-      }
+      mutationFn={(reason) => cancelEvent(event.id, reason)}
       onSuccess={() => showToast(t('eventEditor.cancel.done'))}
       onClose={onClose}
     >

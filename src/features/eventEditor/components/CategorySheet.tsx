@@ -57,7 +57,7 @@ export function CategorySheet({ category, onSave, onClose }: Props): ReactElemen
         </form.AppField>
       </ScrollContent>
       <form.AppForm>
-        <form.SubmitBar label={t('common.done')} changesData={false} />
+        <form.SubmitBar label={t('common.done')} requiresConnection={false} />
       </form.AppForm>
     </BottomSheet>
   );

@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { hasErrorCode } from '@/core/api/ApiError';
 import type { Event } from '@/core/api/types';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
@@ -11,6 +10,7 @@ import { showToast } from '@/shared/state/toastStore';
 
 import { EventFormContent } from './EventFormContent';
 import { VersionConflictSheet } from './VersionConflictSheet';
+import { updateEvent } from '../api';
 import {
   buildEventBody,
   buildFormValues,
@@ -18,7 +18,7 @@ import {
   type EventFormValues,
 } from '../eventFormValues';
 
-/** `latestEvent` follows the server; the form stays on the version that it opened with until the user merges. */
+/** `latestEvent` is the server's current version; the form keeps the version that it opened with until the user merges. */
 export function EditEventForm({ latestEvent }: { latestEvent: Event }): ReactElement {
   const { t } = useTranslation();
   const [baseEvent, setBaseEvent] = useState(latestEvent);
@@ -29,9 +29,7 @@ export function EditEventForm({ latestEvent }: { latestEvent: Event }): ReactEle
   const saveChanges = async (values: EventFormValues): Promise<Event> => {
     const body = { ...buildEventBody(values), version: baseEvent.version };
     try {
-      return await callApi((apiClient) =>
-        apiClient.PATCH('/events/{eventId}', { params: { path: { eventId: baseEvent.id } }, body }),
-      );
+      return await updateEvent(baseEvent.id, body);
     } catch (error) {
       setIsVersionStale(hasErrorCode(error, 'event_version_stale'));
       throw error;

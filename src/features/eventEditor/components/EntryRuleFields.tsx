@@ -20,10 +20,10 @@ export const EntryRuleFields = withForm({
 
     return (
       <TitledSection hasFields title={t('eventEditor.manage.entries')}>
-        <form.AppField name="feeInr" validators={{ onDynamic: validateFee }}>
+        <form.AppField name="feeRupees" validators={{ onDynamic: validateFee }}>
           {(field) => (
             <field.FormTextInput
-              label={t('eventEditor.fields.feeInr')}
+              label={t('eventEditor.fields.feeRupees')}
               hint={t(isPaymentDisabled ? 'eventEditor.form.paymentsOffHint' : 'eventEditor.form.feeHint')}
               icon={IndianRupee}
               inputMode="decimal"

@@ -44,7 +44,7 @@ export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
       <ListGroup>
         {primaryAction !== 'edit' && status !== 'cancelled' && (
           <ListRow
-            changesData
+            requiresConnection
             icon={Pencil}
             title={t('eventEditor.manage.edit')}
             onPress={() => openEditForm(event)}
@@ -58,7 +58,7 @@ export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
         />
         {primaryAction !== 'copy' && (
           <ListRow
-            changesData
+            requiresConnection
             icon={Copy}
             title={t('eventEditor.manage.copy')}
             subtitle={t('eventEditor.manage.copyHint')}
@@ -67,7 +67,7 @@ export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
         )}
         {(status === 'published' || status === 'closed') && (
           <ListRow
-            changesData
+            requiresConnection
             icon={Megaphone}
             title={t('eventEditor.manage.messageEntrants')}
             onPress={() => router.push(`/manage-circulars/new?eventId=${event.id}`)}
@@ -75,7 +75,7 @@ export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
         )}
         {isOpen && (
           <ListRow
-            changesData
+            requiresConnection
             icon={Lock}
             title={t('eventEditor.close.action')}
             onPress={() => onOpenSheet('close')}
@@ -85,7 +85,7 @@ export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
       {status !== 'cancelled' && (
         <Button
           variant="danger"
-          changesData
+          requiresConnection
           icon={destructiveAction === 'delete' ? Trash : Ban}
           label={t(`eventEditor.${destructiveAction}.action`)}
           onPress={() => onOpenSheet(destructiveAction)}
@@ -107,7 +107,7 @@ export function EventActionBar({ event, onOpenSheet }: Props): ReactElement {
 
   return (
     <ActionBar hint={hintName && t(`eventEditor.manage.hints.${hintName}`)}>
-      <Button changesData {...buttonProps} />
+      <Button requiresConnection {...buttonProps} />
     </ActionBar>
   );
 }

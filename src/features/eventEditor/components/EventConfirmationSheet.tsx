@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import type { Event } from '@/core/api/types';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
@@ -10,15 +9,16 @@ import { formatDeadline } from '@/shared/formatting/dates';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
+import { closeEvent, deleteDraftEvent, publishEvent } from '../api';
+
 export type ConfirmedAction = 'publish' | 'close' | 'reopen' | 'delete';
 
 type Props = { event: Event; action: ConfirmedAction; onClose: () => void };
 
 function sendAction(action: ConfirmedAction, eventId: string): Promise<unknown> {
-  const options = { params: { path: { eventId } } };
-  if (action === 'delete') return callApi((apiClient) => apiClient.DELETE('/events/{eventId}', options));
-  if (action === 'close') return callApi((apiClient) => apiClient.POST('/events/{eventId}/close', options));
-  return callApi((apiClient) => apiClient.POST('/events/{eventId}/publish', options));
+  if (action === 'delete') return deleteDraftEvent(eventId);
+  if (action === 'close') return closeEvent(eventId);
+  return publishEvent(eventId);
 }
 
 export function EventConfirmationSheet({ event, action, onClose }: Props): ReactElement {

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { useRecordCreation } from '@/core/api/useRecordCreation';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { showToast } from '@/shared/state/toastStore';
 
 import { EventFormContent } from './EventFormContent';
+import { createEvent } from '../api';
 import { buildEventBody, type EventFormValues } from '../eventFormValues';
 
 type Props = { defaultValues: EventFormValues; notice?: string };
@@ -18,9 +18,7 @@ export function NewEventForm({ defaultValues, notice }: Props): ReactElement {
   const createRecord = useRecordCreation();
   const onSubmit = useFormSubmission({
     mutationFn: (values: EventFormValues) =>
-      createRecord((id) =>
-        callApi((apiClient) => apiClient.POST('/events', { body: { id, ...buildEventBody(values) } })),
-      ),
+      createRecord((id) => createEvent({ id, ...buildEventBody(values) })),
     onSuccess: ({ id, wasAlreadySaved }) => {
       showToast(t(wasAlreadySaved ? 'common.alreadySaved' : 'eventEditor.form.draftSaved'));
       router.replace(`/manage-events/${id}`);

@@ -46,7 +46,7 @@ export function ScheduleItemSheet({ item, startDate, onSave, onClose }: Props): 
         </form.AppField>
       </ScrollContent>
       <form.AppForm>
-        <form.SubmitBar label={t('common.done')} changesData={false} hasErrorSummary={false} />
+        <form.SubmitBar label={t('common.done')} requiresConnection={false} hasErrorSummary={false} />
       </form.AppForm>
     </BottomSheet>
   );

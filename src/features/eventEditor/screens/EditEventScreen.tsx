@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/core/components/QueryContent';
+import { useEventQuery } from '@/features/events';
 import { Screen } from '@/shared/components/Screen';
 
 import { EditEventForm } from '../components/EditEventForm';
-import { useFormEventQuery } from '../hooks/managedEventQueries';
 
 export function EditEventScreen(): ReactElement {
   const { t } = useTranslation();
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
-  const query = useFormEventQuery(eventId);
+  const query = useEventQuery(eventId);
 
   return (
     <Screen title={t('eventEditor.manage.edit')}>

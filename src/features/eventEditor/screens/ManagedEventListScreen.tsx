@@ -15,7 +15,7 @@ import { SearchField } from '@/shared/components/SearchField';
 import { SegmentedTabs } from '@/shared/components/SegmentedTabs';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 
-import { type ManagedEventTab, useManagedEventListQuery } from '../hooks/managedEventQueries';
+import { type ManagedEventTab, useManagedEventListQuery } from '../api';
 
 const TABS: ManagedEventTab[] = ['upcoming', 'drafts', 'past'];
 
@@ -49,7 +49,7 @@ export function ManagedEventListScreen(): ReactElement {
       />
       <ActionBar>
         <Button
-          changesData
+          requiresConnection
           icon={Plus}
           label={t('eventEditor.newEvent')}
           onPress={() => router.push('/manage-events/new')}

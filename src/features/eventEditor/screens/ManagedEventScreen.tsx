@@ -13,12 +13,12 @@ import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { TitledSection } from '@/shared/components/SectionHeading';
 
+import { useEntryCountsQuery } from '../api';
 import { CancelEventSheet } from '../components/CancelEventSheet';
 import { EntryCountsCard } from '../components/EntryCountsCard';
 import { EventActionBar, EventActionList, type SheetAction } from '../components/EventActions';
 import { EventConfirmationSheet } from '../components/EventConfirmationSheet';
 import { EventOverviewCard } from '../components/EventOverviewCard';
-import { useEntryCountsQuery } from '../hooks/managedEventQueries';
 
 export function ManagedEventScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import type { Event } from '@/core/api/types';
 import { QueryContent } from '@/core/components/QueryContent';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
+import { useEventQuery } from '@/features/events';
 import { Screen } from '@/shared/components/Screen';
 
 import { NewEventForm } from '../components/NewEventForm';
 import { buildCopyValues, EMPTY_EVENT_VALUES } from '../eventFormValues';
-import { useFormEventQuery } from '../hooks/managedEventQueries';
 
 export function NewEventScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function NewEventScreen(): ReactElement {
 
 function CopyEventScreen({ sourceEventId }: { sourceEventId: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useFormEventQuery(sourceEventId);
+  const query = useEventQuery(sourceEventId);
 
   return (
     <Screen title={t('eventEditor.manage.copy')}>

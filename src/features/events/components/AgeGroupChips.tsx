@@ -7,7 +7,7 @@ import { StatusChip } from '@/shared/components/StatusChip';
 
 const MAX_CHIP_COUNT = 7;
 
-/** For use inside a `ChipRow`. The first chip says that the numbers are ages. */
+/** For use inside a `ChipRow`. The first chip labels the numbers as ages. */
 export function AgeGroupChips({ ageGroups }: { ageGroups: AgeGroup[] }): ReactElement {
   const { t } = useTranslation();
   const ranges = ageGroups.slice(0, MAX_CHIP_COUNT).map(formatAgeGroup);

@@ -36,7 +36,7 @@ export function EligibilitySection({ event, query }: Props): ReactElement | null
             ))}
             {skaters.length === 0 && (
               <ListRow
-                changesData
+                requiresConnection
                 leading={<IconTile icon={UserRoundPlus} size={40} isRound />}
                 title={t('events.nextStep.addSkater')}
                 subtitle={t('events.detail.addSkaterHint')}

@@ -40,7 +40,7 @@ export function EnterActionBar({ event, skaters }: Props): ReactElement {
           )}
         </View>
         <Button
-          changesData={!isReadOnly}
+          requiresConnection={!isReadOnly}
           label={t(`events.nextStep.${type}`)}
           disabled={isClosed}
           onPress={() => (path === '/entries' ? openTab(path) : router.push(path))}

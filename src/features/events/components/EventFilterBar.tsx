@@ -10,7 +10,7 @@ import { FilterBar, FilterChip } from '@/shared/components/FilterChip';
 import type { Option } from '@/shared/components/OptionSheet';
 import { formatDatePattern, getAssociationDate } from '@/shared/formatting/dates';
 
-import type { EventFilters } from '../hooks/eventQueries';
+import type { EventFilters } from '../api';
 
 const MONTH_OPTION_COUNT = 12;
 

@@ -21,9 +21,9 @@ import { useFontScale } from '@/shared/hooks/useFontScale';
 import { getServerTime } from '@/shared/state/serverTime';
 import { spacingScale } from '@/shared/theme';
 
-import { formatLevel, getEventColor } from '../eventAppearance';
 import { EventBackdrop } from './EventBackdrop';
-import { useEventListQuery } from '../hooks/eventQueries';
+import { useEventListQuery } from '../api';
+import { formatLevel, getEventColor } from '../eventAppearance';
 import { isRegistrationOpen, useRegistrationStatus } from '../hooks/useRegistrationStatus';
 
 const MAX_CARD_COUNT = 5;
@@ -46,7 +46,7 @@ export function UpcomingEventsSection(): ReactElement {
   );
 }
 
-/** Events that still take entries come first. */
+/** Events with open registration come first. */
 function selectFeaturedEvents(events: EventSummary[]): EventSummary[] {
   const now = getServerTime();
   const openEvents = events.filter((event) => isRegistrationOpen(event, now));

@@ -17,6 +17,7 @@ import { Typography } from '@/shared/components/Typography';
 import { formatDateRange, formatDeadline } from '@/shared/formatting/dates';
 import { useIsOffline } from '@/shared/state/connectionStore';
 
+import { fetchEvent, findListedEvent, useEligibilityQuery, useEventQuery } from '../api';
 import { CategorySection } from '../components/CategorySection';
 import { EligibilitySection } from '../components/EligibilitySection';
 import { EnterActionBar } from '../components/EnterActionBar';
@@ -25,7 +26,6 @@ import { EventOverview } from '../components/EventOverview';
 import { ScheduleSection } from '../components/ScheduleSection';
 import { UnsavedDetails } from '../components/UnsavedDetails';
 import { getEventColor } from '../eventAppearance';
-import { fetchEvent, findListedEvent, useEligibilityQuery, useEventQuery } from '../hooks/eventQueries';
 
 export function EventDetailScreen(): ReactElement {
   const { t } = useTranslation();

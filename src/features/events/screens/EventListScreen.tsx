@@ -15,9 +15,9 @@ import { SearchField } from '@/shared/components/SearchField';
 import { formatDatePattern } from '@/shared/formatting/dates';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 
+import { type EventFilters, useEventListQuery } from '../api';
 import { EventCard } from '../components/EventCard';
 import { EventFilterBar } from '../components/EventFilterBar';
-import { type EventFilters, useEventListQuery } from '../hooks/eventQueries';
 
 export function EventListScreen(): ReactElement {
   const { t } = useTranslation();

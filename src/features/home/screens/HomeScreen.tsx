@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { queryClient } from '@/core/api/queryClient';
-import { useWaitingCount } from '@/core/session/useWaitingCount';
+import { usePendingCount } from '@/core/session/usePendingCount';
 import { LatestCircularSection } from '@/features/circulars';
 import { HomeEntriesSection, PaymentDueCards } from '@/features/entries';
 import { UpcomingEventsSection, useEventListQuery } from '@/features/events';
@@ -23,7 +23,7 @@ import { GreetingBar } from '../components/GreetingBar';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const waitingCount = useWaitingCount();
+  const waitingCount = usePendingCount();
   const { dataUpdatedAt } = useEventListQuery({});
 
   return (

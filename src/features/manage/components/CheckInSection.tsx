@@ -8,7 +8,7 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { TitledSection } from '@/shared/components/SectionHeading';
 
-/** The desks whose lists are on the phone. After an offline start, no other screen leads to them. */
+/** The events with a stored check-in list. After an offline start, no other screen links to them. */
 export function CheckInSection(): ReactElement | null {
   const { t } = useTranslation();
   const { data: savedLists = [] } = useSavedListsQuery();

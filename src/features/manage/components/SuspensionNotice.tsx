@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { QuerySectionContent } from '@/core/components/QueryContent';
 import { translateReason } from '@/core/formatting/reasons';
-import { useClubQuery } from '@/features/directory';
+import { useClubQuery } from '@/features/clubs';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { IconTile } from '@/shared/components/IconTile';

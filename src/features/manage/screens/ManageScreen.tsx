@@ -10,6 +10,7 @@ import { isStaffGrant } from '@/features/people';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 
+import { useOverviewQuery } from '../api';
 import { AssociationSection } from '../components/AssociationSection';
 import { CheckInSection } from '../components/CheckInSection';
 import { ClubSection } from '../components/ClubSection';
@@ -17,7 +18,6 @@ import { ScopeSummary } from '../components/ScopeSummary';
 import { SetupSection } from '../components/SetupSection';
 import { SuspensionNotice } from '../components/SuspensionNotice';
 import { WaitingSection } from '../components/WaitingSection';
-import { useOverviewQuery } from '../hooks/useOverviewQuery';
 
 /** The links need no response, so that they work while the overview is slow, has failed or is not on the phone. */
 export function ManageScreen(): ReactElement {

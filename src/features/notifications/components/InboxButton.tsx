@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/shared/components/IconButton';
 
-import { useInboxQuery, useUnreadCount } from '../hooks/inboxQueries';
+import { useInboxQuery, useUnreadCount } from '../api';
 
 export function InboxButton(): ReactElement {
   const { t } = useTranslation();
   const unreadCount = useUnreadCount();
-  // Keeps the inbox on the phone, so that what the count announces can be read offline.
+  // Prefetches the inbox, so that the unread notifications can be read offline.
   useInboxQuery();
 
   return (

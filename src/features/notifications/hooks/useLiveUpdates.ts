@@ -27,7 +27,7 @@ function receiveUpdates(onNotification: PushHandler, signal: AbortSignal): Promi
   );
 }
 
-/** The outcome tells an ended session, which signs out, from an unreachable server, which counts as offline. */
+/** The response distinguishes an ended session, which signs out, from an unreachable server, which counts as offline. */
 function refetchAccount(): void {
   void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
 }

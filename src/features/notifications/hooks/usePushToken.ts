@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
-import { callApi } from '@/core/api/apiClient';
 import { getServices } from '@/core/device/services';
 import { useSessionStore } from '@/core/session/sessionStore';
 import { useIsOffline } from '@/shared/state/connectionStore';
 
 import { useConnectedTask } from './useConnectedTask';
+import { savePushToken } from '../api';
 import { retryWithBackoff } from '../backoff';
 
 /** Registers again at each return to the foreground, because the system can replace the token at any time. */
@@ -33,6 +33,6 @@ export function usePushTokenRemoval(): void {
 function registerPushToken(signal: AbortSignal): Promise<void> {
   return retryWithBackoff(async () => {
     const body = await getServices().pushGateway.registerToken();
-    if (!signal.aborted) await callApi((apiClient) => apiClient.PUT('/me/push-token', { body }));
+    if (!signal.aborted) await savePushToken(body);
   }, signal);
 }

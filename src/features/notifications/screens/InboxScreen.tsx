@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { callApi } from '@/core/api/apiClient';
 import type { Notification } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { Button } from '@/shared/components/Button';
@@ -17,8 +16,8 @@ import { useServerTime } from '@/shared/state/serverTime';
 import { showToast } from '@/shared/state/toastStore';
 import { spacingScale } from '@/shared/theme';
 
+import { markAllNotificationsRead, useInboxQuery, useUnreadCount } from '../api';
 import { NotificationCard } from '../components/NotificationCard';
-import { useInboxQuery, useUnreadCount } from '../hooks/inboxQueries';
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +61,7 @@ export function InboxScreen(): ReactElement {
 function UnreadSummary({ unreadCount }: { unreadCount: number }): ReactElement {
   const { t } = useTranslation();
   const markAllRead = useMutation({
-    mutationFn: () => callApi((apiClient) => apiClient.POST('/notifications/read')),
+    mutationFn: markAllNotificationsRead,
     onSuccess: () => showToast(t('notifications.allMarkedRead')),
   });
 
@@ -74,7 +73,7 @@ function UnreadSummary({ unreadCount }: { unreadCount: number }): ReactElement {
       <Button
         variant="link"
         isCompact
-        changesData
+        requiresConnection
         label={t('notifications.markAllRead')}
         isLoading={markAllRead.isPending}
         onPress={() => markAllRead.mutate()}

@@ -28,7 +28,7 @@ export function FirstStepsSection(): ReactElement | null {
       <ListGroup>
         {skaters.length === 0 && (
           <ListRow
-            changesData
+            requiresConnection
             leading={<IconTile icon={UserRoundPlus} />}
             title={t('events.nextStep.addSkater')}
             subtitle={t('events.detail.addSkaterHint')}

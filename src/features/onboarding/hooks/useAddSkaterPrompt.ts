@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 let isPromptScheduled = false;
 
-/** Add Skater sits behind the guard that Role Setup opens, so it can be shown only once the tabs are mounted. */
+/** Add Skater's route guard passes only after Role Setup, so it can be shown only once the tabs are mounted. */
 export function scheduleAddSkaterPrompt(): void {
   isPromptScheduled = true;
 }

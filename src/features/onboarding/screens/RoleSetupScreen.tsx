@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { callApi } from '@/core/api/apiClient';
 import { FormField } from '@/core/forms/FormField';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
@@ -22,6 +21,7 @@ import { SelectionMark } from '@/shared/components/SelectionMark';
 import { Typography } from '@/shared/components/Typography';
 import { spacingScale } from '@/shared/theme';
 
+import { saveRoleSetup } from '../api';
 import { scheduleAddSkaterPrompt } from '../hooks/useAddSkaterPrompt';
 
 const ROLE_OPTIONS = [
@@ -36,7 +36,7 @@ const DEFAULT_VALUES: Values = { name: '', roles: [] };
 export function RoleSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const onSubmit = useFormSubmission({
-    mutationFn: (body: Values) => callApi((apiClient) => apiClient.PATCH('/me', { body })),
+    mutationFn: (body: Values) => saveRoleSetup(body),
     onSuccess: (user) => {
       scheduleAddSkaterPrompt();
       updateCurrentUser(user);

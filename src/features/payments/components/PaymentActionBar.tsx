@@ -4,9 +4,9 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Checkout, Eligibility } from '@/core/api/types';
+import type { Checkout } from '@/core/api/types';
 import { openExternalUrl } from '@/core/device/openExternalUrl';
-import { NextSkaterButton } from '@/features/entries';
+import { NextSkaterButton, useNextSkater } from '@/features/entries';
 import { buildEntryFormPath } from '@/features/events';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
@@ -15,25 +15,20 @@ import { formatRupees } from '@/shared/formatting/numbers';
 import { useIsOffline } from '@/shared/state/connectionStore';
 import { useServerTime } from '@/shared/state/serverTime';
 
-import { usePaymentMutation } from '../hooks/paymentQueries';
+import { usePaymentMutation } from '../hooks/usePaymentMutation';
 import type { PaymentStep } from '../paymentStep';
 
 type Props = {
   step: PaymentStep;
   checkout: Checkout;
   minutesLeft: number;
-  nextSkater: Eligibility | undefined;
 };
 
-export function PaymentActionBar({
-  step,
-  checkout: { entry, payment },
-  minutesLeft,
-  nextSkater,
-}: Props): ReactElement {
+export function PaymentActionBar({ step, checkout: { entry, payment }, minutesLeft }: Props): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const mutation = usePaymentMutation(entry.id);
+  const nextSkater = useNextSkater(entry);
   const isBeforeDeadline = useServerTime((now) => isBefore(now, entry.event.regDeadline));
   const amount = formatRupees(entry.feePaise);
   const timeLeft = minutesLeft > 0 ? t('entries.minutesLeft', { count: minutesLeft }) : undefined;
@@ -45,7 +40,7 @@ export function PaymentActionBar({
     return (
       <ActionBar hint={isOffline ? t('payments.offlineHint') : onlineHint}>
         <Button
-          changesData
+          requiresConnection
           label={t(step === 'due' ? 'entries.pay' : 'payments.retry', { amount })}
           isLoading={mutation.isPending}
           onPress={() => mutation.mutate()}
@@ -58,7 +53,7 @@ export function PaymentActionBar({
     return (
       <ActionBar hint={timeLeft}>
         <Button
-          changesData
+          requiresConnection
           icon={ExternalLink}
           label={t('payments.openCheckout')}
           onPress={() => void openExternalUrl(checkoutUrl)}
@@ -71,7 +66,7 @@ export function PaymentActionBar({
     return (
       <ActionBar>
         <Button
-          changesData
+          requiresConnection
           label={t('entries.enterAgain')}
           onPress={() => router.replace(buildEntryFormPath(entry))}
         />

@@ -52,7 +52,7 @@ export function PaymentResult({ step, checkout, supportContact = '' }: Props): R
   );
 }
 
-/** For an entry that can no longer be paid, the message says what happens to the money. */
+/** For an entry that can no longer be paid, the message states whether the payment is refunded. */
 function getMessageKey(
   step: ResultStep,
   { entry, payment }: Checkout,

@@ -3,43 +3,36 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfigQuery } from '@/core/api/referenceQueries';
-import type { Checkout, Eligibility, PublicConfig } from '@/core/api/types';
+import type { Checkout } from '@/core/api/types';
 import { QueryContent } from '@/core/components/QueryContent';
-import { useNextSkater, usePaymentMinutesLeft } from '@/features/entries';
+import { usePaymentMinutesLeft } from '@/features/entries';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 
+import { useCheckoutQuery } from '../api';
 import { AmountDueCard } from '../components/AmountDueCard';
 import { PaymentActionBar } from '../components/PaymentActionBar';
 import { PaymentResult } from '../components/PaymentResult';
 import { PaymentSummary } from '../components/PaymentSummary';
-import { useCheckoutQuery } from '../hooks/paymentQueries';
 import { getPaymentStep } from '../paymentStep';
 
 export function PaymentScreen(): ReactElement {
   const { t } = useTranslation();
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const query = useCheckoutQuery(entryId);
-  const { data: config } = useConfigQuery();
-  const nextSkater = useNextSkater(query.data?.entry);
 
   return (
     <Screen title={t('payments.title')} updatedAt={query.dataUpdatedAt}>
       <QueryContent query={query} placeholder="summary">
-        {(checkout) => <PaymentContent checkout={checkout} config={config} nextSkater={nextSkater} />}
+        {(checkout) => <PaymentContent checkout={checkout} />}
       </QueryContent>
     </Screen>
   );
 }
 
-type ContentProps = {
-  checkout: Checkout;
-  config: PublicConfig | undefined;
-  nextSkater: Eligibility | undefined;
-};
-
-function PaymentContent({ checkout, config, nextSkater }: ContentProps): ReactElement {
+function PaymentContent({ checkout }: { checkout: Checkout }): ReactElement {
   const { entry } = checkout;
+  const { data: config } = useConfigQuery();
   const minutesLeft = usePaymentMinutesLeft(entry);
   const step = getPaymentStep(checkout, {
     isPaymentEnabled: config?.isPaymentEnabled ?? true,
@@ -57,7 +50,7 @@ function PaymentContent({ checkout, config, nextSkater }: ContentProps): ReactEl
         )}
         <PaymentSummary step={step} checkout={checkout} />
       </ScrollContent>
-      <PaymentActionBar step={step} checkout={checkout} minutesLeft={minutesLeft} nextSkater={nextSkater} />
+      <PaymentActionBar step={step} checkout={checkout} minutesLeft={minutesLeft} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import type { Club } from '@/core/api/types';
 import { QuerySectionContent } from '@/core/components/QueryContent';
 import { useFieldContext } from '@/core/forms/formContexts';
 import { FormPickerButton } from '@/core/forms/FormPickerButton';
-import { ClubPickerSheet, useClubQuery } from '@/features/directory';
+import { ClubPickerSheet, useClubQuery } from '@/features/clubs';
 import { formatDistrictName } from '@/shared/formatting/text';
 
 /** The field's value is a club's ID, or `''`. */

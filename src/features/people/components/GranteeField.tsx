@@ -7,8 +7,8 @@ import { QuerySectionContent } from '@/core/components/QueryContent';
 import { useFieldContext } from '@/core/forms/formContexts';
 import { FormPickerButton } from '@/core/forms/FormPickerButton';
 
-import { type Grantee, GranteeSheet } from './GranteeSheet';
-import { useUserQuery } from '../hooks/userQueries';
+import { GranteeSheet } from './GranteeSheet';
+import { type Grantee, useUserQuery } from '../api';
 import { formatPersonName, formatPrimaryContact } from '../personNames';
 
 /** The field's value is a `Grantee`, or `null`. */

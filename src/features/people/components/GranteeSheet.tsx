@@ -13,10 +13,7 @@ import { convertKannadaDigits } from '@/shared/formatting/numbers';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 
 import { PersonRow } from './PersonRow';
-import { useUserListQuery } from '../hooks/userQueries';
-
-/** A stored user, or a contact that the state admin typed. */
-export type Grantee = { userId: string } | { contact: string };
+import { type Grantee, useUserListQuery } from '../api';
 
 const MOBILE_DIGIT_COUNT = 10;
 

@@ -3,7 +3,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import type { RoleGrant, User } from '@/core/api/types';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
@@ -12,6 +11,7 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { showToast } from '@/shared/state/toastStore';
 
+import { revokeRole } from '../api';
 import { formatPersonName } from '../personNames';
 import { formatGrantScope } from '../roleGrants';
 
@@ -21,12 +21,7 @@ export function RevokeRoleSheet({ person, grant, onClose }: Props): ReactElement
   const { t } = useTranslation();
   const isOwnRole = useCurrentUser().id === person.id;
   const mutation = useMutation({
-    mutationFn: () =>
-      callApi((apiClient) =>
-        apiClient.DELETE('/users/{userId}/roles/{grantId}', {
-          params: { path: { userId: person.id, grantId: grant.id } },
-        }),
-      ),
+    mutationFn: () => revokeRole(person.id, grant.id),
     meta: INLINE_ERROR,
     onSuccess: () => {
       onClose();

@@ -3,24 +3,25 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StaffRole, User } from '@/core/api/types';
-import { QuerySectionContent, type QueryState } from '@/core/components/QueryContent';
+import { MAX_PAGE_SIZE } from '@/core/api/pagedData';
+import type { StaffRole } from '@/core/api/types';
+import { QuerySectionContent } from '@/core/components/QueryContent';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { PersonRow } from './PersonRow';
+import { useUserListQuery } from '../api';
 
 type Props = {
   staffRole: Exclude<StaffRole, { role: 'state_admin' }>;
-  /** From `useRoleHoldersQuery`, which the screen calls so that its requests run in parallel. */
-  query: QueryState<User[]>;
 };
 
 /** For a state admin: the admins of one club or the officials of one district, and a row that adds another. */
-export function RoleHolderSection({ staffRole, query }: Props): ReactElement {
+export function RoleHolderSection({ staffRole }: Props): ReactElement {
   const { t } = useTranslation();
-  const { role } = staffRole;
+  const { role, ...scope } = staffRole;
+  const query = useUserListQuery({ ...scope, limit: MAX_PAGE_SIZE });
 
   return (
     <TitledSection title={t(`people.holders.${role}.title`)}>
@@ -38,7 +39,7 @@ export function RoleHolderSection({ staffRole, query }: Props): ReactElement {
             <ListRow
               icon={UserPlus}
               titleColor="accent"
-              changesData
+              requiresConnection
               title={t(`people.holders.${role}.add`)}
               onPress={() => router.push({ pathname: '/people/grant', params: staffRole })}
             />

@@ -3,7 +3,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { useDistrictOptions } from '@/core/api/referenceQueries';
 import type { StaffRole, User } from '@/core/api/types';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
@@ -14,9 +13,9 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
+import { type Grantee, grantRole } from '../api';
 import { GrantedClubField } from '../components/GrantedClubField';
 import { GranteeField } from '../components/GranteeField';
-import type { Grantee } from '../components/GranteeSheet';
 import { StaffRoleField } from '../components/StaffRoleField';
 import { formatPersonName } from '../personNames';
 import { isStaffRoleName, type StaffRoleName } from '../roleGrants';
@@ -36,16 +35,10 @@ function buildStaffRole({ role, clubId, districtId }: GrantValues): StaffRole {
   return role === 'district_official' ? { role, districtId } : { role };
 }
 
-function grantRole(values: GrantValues): Promise<User> {
+function submitGrant(values: GrantValues): Promise<User> {
   const { contact: grantee } = values;
-  if (!grantee) throw new Error('grantRole was called with contact=null');
-  const staffRole = buildStaffRole(values);
-
-  return callApi((apiClient) =>
-    'userId' in grantee
-      ? apiClient.POST('/users/{userId}/roles', { params: { path: grantee }, body: staffRole })
-      : apiClient.POST('/role-grants', { body: { ...grantee, staffRole } }),
-  );
+  if (!grantee) throw new Error('submitGrant was called with contact=null');
+  return grantRole(grantee, buildStaffRole(values));
 }
 
 /** The route's parameters preselect the fields. */
@@ -60,7 +53,7 @@ export function GrantRoleScreen(): ReactElement {
     districtId,
   };
   const onSubmit = useFormSubmission({
-    mutationFn: grantRole,
+    mutationFn: submitGrant,
     onSuccess: (person) => {
       showToast(t('people.grant.done', { name: formatPersonName(person) }));
       navigateBack();

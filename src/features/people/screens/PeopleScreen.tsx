@@ -13,8 +13,8 @@ import { Screen } from '@/shared/components/Screen';
 import { SearchField } from '@/shared/components/SearchField';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 
+import { useUserListQuery } from '../api';
 import { PersonRow } from '../components/PersonRow';
-import { useUserListQuery } from '../hooks/userQueries';
 
 export function PeopleScreen(): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export function PeopleScreen(): ReactElement {
         <Button
           icon={UserPlus}
           label={t('people.grant.title')}
-          changesData
+          requiresConnection
           onPress={() => router.push('/people/grant')}
         />
       </ActionBar>

@@ -5,12 +5,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RoleGrant, User } from '@/core/api/types';
+import { ContactGroup } from '@/core/components/ContactGroup';
 import { QueryContent } from '@/core/components/QueryContent';
-import { ContactGroup, ProfileHeader } from '@/features/directory';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
+import { ProfileHeader } from '@/shared/components/ProfileHeader';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { TitledSection } from '@/shared/components/SectionHeading';
@@ -18,9 +19,9 @@ import { StatusChip } from '@/shared/components/StatusChip';
 import { formatFullDate, getAssociationDate } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
 
+import { useUserQuery } from '../api';
 import { PersonAvatar } from '../components/PersonAvatar';
 import { RevokeRoleSheet } from '../components/RevokeRoleSheet';
-import { useUserQuery } from '../hooks/userQueries';
 import { formatPersonName } from '../personNames';
 import { formatGrantScope, isStaffGrant, isStaffRoleName } from '../roleGrants';
 
@@ -42,7 +43,7 @@ export function PersonScreen(): ReactElement {
               <Button
                 icon={UserPlus}
                 label={t('people.grant.title')}
-                changesData
+                requiresConnection
                 onPress={() => router.push(`/people/grant?userId=${userId}`)}
               />
             </ActionBar>
@@ -104,7 +105,7 @@ function RolesSection({ person }: { person: User }): ReactElement {
                   isCompact
                   label={t('common.remove')}
                   aria-label={t('people.revoke.label', { role: joinDetails([title, scope]) })}
-                  changesData
+                  requiresConnection
                   onPress={() => setGrantToRevoke(grant)}
                 />
               }

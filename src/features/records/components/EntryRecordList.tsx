@@ -4,7 +4,6 @@ import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EntryRecord } from '@/core/api/types';
-import { usePagedQuery } from '@/core/api/usePagedQuery';
 import { EntryStatusChip } from '@/core/components/EntryStatusChip';
 import { PagedList } from '@/core/components/PagedList';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
@@ -13,13 +12,11 @@ import { ChipRow } from '@/shared/components/StatusChip';
 import { formatWeekdayDate, getAssociationDate } from '@/shared/formatting/dates';
 import { joinDetails } from '@/shared/formatting/text';
 
+import { useEntryRecordsQuery } from '../api';
+
 export function EntryRecordList({ search }: { search: string | undefined }): ReactElement {
   const { t } = useTranslation();
-  const query = usePagedQuery<EntryRecord>({
-    queryKey: ['entryRecords', search],
-    requestPage: (apiClient, page) =>
-      apiClient.GET('/records/entries', { params: { query: { search, ...page } } }),
-  });
+  const query = useEntryRecordsQuery(search);
 
   const renderEntry = useCallback(
     (entry: EntryRecord) => (

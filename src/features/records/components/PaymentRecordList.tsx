@@ -8,7 +8,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PaymentRecord } from '@/core/api/types';
-import { usePagedQuery } from '@/core/api/usePagedQuery';
 import { PagedList } from '@/core/components/PagedList';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListRow } from '@/shared/components/ListRow';
@@ -16,6 +15,8 @@ import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 import { formatWeekdayDate, getAssociationDate } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
 import { joinDetails } from '@/shared/formatting/text';
+
+import { usePaymentRecordsQuery } from '../api';
 
 const STATUS_APPEARANCES = {
   created: { icon: Hourglass, color: 'accent' },
@@ -27,11 +28,7 @@ const STATUS_APPEARANCES = {
 
 export function PaymentRecordList({ search }: { search: string | undefined }): ReactElement {
   const { t } = useTranslation();
-  const query = usePagedQuery<PaymentRecord>({
-    queryKey: ['paymentRecords', search],
-    requestPage: (apiClient, page) =>
-      apiClient.GET('/records/payments', { params: { query: { search, ...page } } }),
-  });
+  const query = usePaymentRecordsQuery(search);
 
   return (
     <PagedList

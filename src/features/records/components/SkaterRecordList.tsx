@@ -4,20 +4,17 @@ import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Skater } from '@/core/api/types';
-import { usePagedQuery } from '@/core/api/usePagedQuery';
 import { PagedList } from '@/core/components/PagedList';
 import { Avatar } from '@/shared/components/Avatar';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListRow } from '@/shared/components/ListRow';
 import { joinDetails } from '@/shared/formatting/text';
 
+import { useSkaterRecordsQuery } from '../api';
+
 export function SkaterRecordList({ search }: { search: string | undefined }): ReactElement {
   const { t } = useTranslation();
-  const query = usePagedQuery<Skater>({
-    queryKey: ['skaterRecords', search],
-    requestPage: (apiClient, page) =>
-      apiClient.GET('/records/skaters', { params: { query: { search, ...page } } }),
-  });
+  const query = useSkaterRecordsQuery(search);
 
   const renderSkater = useCallback(
     (skater: Skater) => (

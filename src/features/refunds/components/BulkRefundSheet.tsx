@@ -16,12 +16,12 @@ import { formatCount, formatRupees } from '@/shared/formatting/numbers';
 import { showToast } from '@/shared/state/toastStore';
 
 import { RefundTotalCard } from './RefundTotalCard';
-import { usePendingRefundsQuery } from '../hooks/refundQueries';
+import { usePendingRefundsQuery } from '../api';
 import { useBulkRefund } from '../hooks/useBulkRefund';
 
 type Props = { search: string | undefined; onClose: () => void };
 
-/** Returns every pending refund that matches `search` to its original payment method. */
+/** Sends every pending refund that matches `search` to its original payment method. */
 export function BulkRefundSheet({ search, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const query = usePendingRefundsQuery(search);
@@ -80,7 +80,7 @@ function BulkRefundContent({ refunds, onClose }: { refunds: Refund[]; onClose: (
               label={t('refunds.methods.provider.action', {
                 amount: formatRupees(remainingPaise),
               })}
-              changesData
+              requiresConnection
               isLoading={mutation.isPending}
               onPress={() => mutation.mutate()}
             />

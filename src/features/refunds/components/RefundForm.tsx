@@ -16,7 +16,7 @@ import { formatRupees } from '@/shared/formatting/numbers';
 import { showToast } from '@/shared/state/toastStore';
 
 import { RefundDetails } from './RefundDetails';
-import { processRefund } from '../processRefund';
+import { processRefund } from '../api';
 import { listRefundMethods, type RefundMethod } from '../refundMethods';
 
 type Values = { method: RefundMethod; bankReference: string };
@@ -61,7 +61,7 @@ export function RefundForm({ refund, isPaymentEnabled, onProcessed }: Props): Re
           ))}
         </ListGroup>
       </ScrollContent>
-      {/* The field sits in the bar so that it stays above the keyboard on a small phone. */}
+      {/* The field is in the action bar so that it stays above the keyboard on a small phone. */}
       <ActionBar hint={selectedMethod === 'provider' ? t('refunds.irreversible') : undefined}>
         {selectedMethod === 'bankTransfer' && (
           <form.AppField name="bankReference" validators={{ onDynamic: validateBankReference }}>

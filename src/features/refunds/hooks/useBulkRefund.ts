@@ -5,7 +5,7 @@ import { hasErrorCode } from '@/core/api/ApiError';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import type { Refund } from '@/core/api/types';
 
-import { processRefund } from '../processRefund';
+import { processRefund } from '../api';
 
 type Outcome = 'completed' | 'unconfirmed' | 'refused' | 'aborted';
 

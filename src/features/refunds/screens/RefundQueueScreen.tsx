@@ -13,12 +13,12 @@ import { SearchField } from '@/shared/components/SearchField';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 import { navigateBack } from '@/shared/navigation';
 
+import { useRefundListQuery, useRefundTotalQuery } from '../api';
 import { BulkRefundSheet } from '../components/BulkRefundSheet';
 import { RefundExportButton } from '../components/RefundExportButton';
 import { RefundRow } from '../components/RefundRow';
 import { RefundSheet } from '../components/RefundSheet';
 import { RefundTotalCard } from '../components/RefundTotalCard';
-import { useRefundListQuery, useRefundTotalQuery } from '../hooks/refundQueries';
 import { canSendToProvider } from '../refundMethods';
 
 export function RefundQueueScreen(): ReactElement {
@@ -66,7 +66,7 @@ export function RefundQueueScreen(): ReactElement {
         <ActionBar>
           <Button
             label={t(search ? 'refunds.bulk.matches' : 'refunds.bulk.all')}
-            changesData
+            requiresConnection
             onPress={() => setIsBulkSheetOpen(true)}
           />
         </ActionBar>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Club, Skater } from '@/core/api/types';
 import { useFieldContext } from '@/core/forms/formContexts';
 import { FormPickerButton } from '@/core/forms/FormPickerButton';
-import { ClubPickerSheet } from '@/features/directory';
+import { ClubPickerSheet } from '@/features/clubs';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';

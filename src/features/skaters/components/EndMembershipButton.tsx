@@ -4,7 +4,6 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/core/api/apiClient';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import { Button } from '@/shared/components/Button';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
@@ -12,6 +11,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { getShortName } from '@/shared/formatting/text';
 import { showToast } from '@/shared/state/toastStore';
 
+import { endMembership } from '../api';
 import { describeMembershipEnd, type SkaterWithMembership } from '../membership';
 
 const ICONS = { pending: X, approved: LogOut };
@@ -34,12 +34,18 @@ export function EndMembershipButton({ skater, isIconOnly }: Props): ReactElement
         <IconButton
           icon={ICONS[skater.membershipStatus]}
           color="secondaryText"
-          changesData
+          requiresConnection
           label={`${label}: ${skater.fullName}`}
           onPress={() => setIsSheetOpen(true)}
         />
       ) : (
-        <Button variant="danger" isCompact changesData label={label} onPress={() => setIsSheetOpen(true)} />
+        <Button
+          variant="danger"
+          isCompact
+          requiresConnection
+          label={label}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
       {isSheetOpen && <EndMembershipSheet skater={skater} onClose={() => setIsSheetOpen(false)} />}
     </>
@@ -56,10 +62,7 @@ function EndMembershipSheet({
   const { t } = useTranslation();
   const textKey = `skaters.membership.end.${skater.membershipStatus}` as const;
   const mutation = useMutation({
-    mutationFn: () =>
-      callApi((apiClient) =>
-        apiClient.DELETE('/skaters/{skaterId}/membership', { params: { path: { skaterId: skater.id } } }),
-      ),
+    mutationFn: () => endMembership(skater.id),
     onSuccess: () => {
       onClose();
       showToast(t(`${textKey}.done`, { name: getShortName(skater.fullName), clubName: skater.clubName }));

@@ -13,7 +13,7 @@ import { TitledSection } from '@/shared/components/SectionHeading';
 import { calculateAge } from '@/shared/formatting/dates';
 
 import { MembershipStatusChip } from './MembershipStatusChip';
-import { useOwnSkatersQuery } from '../hooks/skaterQueries';
+import { useOwnSkatersQuery } from '../api';
 import { MAX_SKATER_COUNT } from '../skaterLimit';
 
 export function OwnSkatersSection(): ReactElement {
@@ -57,7 +57,7 @@ function AddSkaterRow({ skaterCount }: { skaterCount: number }): ReactElement {
 
   return (
     <ListRow
-      changesData
+      requiresConnection
       leading={<IconTile icon={Plus} size={40} isRound />}
       title={t('skaters.add')}
       titleColor="accent"

@@ -13,7 +13,7 @@ import { getShortName } from '@/shared/formatting/text';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { navigateBack } from '@/shared/navigation';
 
-import { useOwnSkatersQuery } from '../hooks/skaterQueries';
+import { useOwnSkatersQuery } from '../api';
 import type { SkaterFormValues } from '../skaterFormValues';
 import { MAX_SKATER_COUNT } from '../skaterLimit';
 

@@ -8,26 +8,24 @@ import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { createLengthValidator } from '@/core/forms/validators';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
-import type { Option } from '@/shared/components/OptionSheet';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { TitledSection } from '@/shared/components/SectionHeading';
 
-import { isMinor, type SkaterFormValues } from '../skaterFormValues';
 import { PersonalFields } from './PersonalFields';
 import { PhotoField } from './PhotoField';
 import { SkatingFields } from './SkatingFields';
+import { isMinor, type SkaterFormValues } from '../skaterFormValues';
 
 const validateIdNumber = createLengthValidator(6, 30, { isOptional: true });
 
 type Props = {
   /** Read once, so that a refetch does not replace what the user has typed. */
   initialValues: SkaterFormValues;
-  districtOptions: Option<string>[];
   storedSkater?: Skater;
   onSubmit: ReturnType<typeof useFormSubmission<SkaterFormValues, unknown>>;
 };
 
-export function SkaterForm({ initialValues, districtOptions, storedSkater, onSubmit }: Props): ReactElement {
+export function SkaterForm({ initialValues, storedSkater, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
   const { roles } = useCurrentUser();
   const [defaultValues] = useState(initialValues);
@@ -55,7 +53,7 @@ export function SkaterForm({ initialValues, districtOptions, storedSkater, onSub
           )}
         </TitledSection>
         <TitledSection hasFields title={t('skaters.form.skatingSection')}>
-          <SkatingFields form={form} districtOptions={districtOptions} storedSkater={storedSkater} />
+          <SkatingFields form={form} storedSkater={storedSkater} />
         </TitledSection>
         <TitledSection hasFields title={t('skaters.form.identitySection')}>
           <form.AppField name="photo">{() => <PhotoField />}</form.AppField>

@@ -3,20 +3,23 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDistrictOptions } from '@/core/api/referenceQueries';
 import type { Skater } from '@/core/api/types';
 import { getDisciplineOptions } from '@/core/formatting/options';
 import { withForm } from '@/core/forms/useAppForm';
 import { validateRequired } from '@/core/forms/validators';
 import type { Option } from '@/shared/components/OptionSheet';
+import { formatDistrictName } from '@/shared/formatting/text';
 
-import { EMPTY_VALUES } from '../skaterFormValues';
 import { ClubField } from './ClubField';
+import { EMPTY_VALUES } from '../skaterFormValues';
 
 export const SkatingFields = withForm({
   defaultValues: EMPTY_VALUES,
-  props: {} as { districtOptions: Option<string>[]; storedSkater?: Skater },
-  render: function SkatingFields({ form, districtOptions, storedSkater }): ReactElement {
+  props: {} as { storedSkater?: Skater },
+  render: function SkatingFields({ form, storedSkater }): ReactElement {
     const { t } = useTranslation();
+    const districtOptions = addStoredDistrict(useDistrictOptions(), storedSkater);
     const districtId = useStore(form.store, (state) => state.values.districtId);
     const clubName = useStore(form.store, (state) => state.values.clubName);
 
@@ -54,3 +57,12 @@ export const SkatingFields = withForm({
     );
   },
 });
+
+/** A skater keeps a district that was deactivated, although `options` holds the active ones only. */
+function addStoredDistrict(options: Option<string>[], skater: Skater | undefined): Option<string>[] {
+  if (!skater || options.some((option) => option.value === skater.districtId)) return options;
+  return [
+    { value: skater.districtId, label: formatDistrictName(skater.districtName, skater.districtKannadaName) },
+    ...options,
+  ];
+}

@@ -3,22 +3,20 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { callApi } from '@/core/api/apiClient';
-import { useDistrictOptions } from '@/core/api/referenceQueries';
 import { useRecordCreation } from '@/core/api/useRecordCreation';
 import { QueryContent } from '@/core/components/QueryContent';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
-import { findLoadedClub } from '@/features/directory';
+import { findLoadedClub } from '@/features/clubs';
 import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 import { spacingScale } from '@/shared/theme';
 
+import { createSkater, useOwnSkatersQuery } from '../api';
 import { SkaterAddedMessage } from '../components/SkaterAddedMessage';
 import { SkaterForm } from '../components/SkaterForm';
-import { useOwnSkatersQuery } from '../hooks/skaterQueries';
 import { savePhoto } from '../savePhoto';
 import {
   buildClubValues,
@@ -33,16 +31,13 @@ export function AddSkaterScreen(): ReactElement {
   const club = clubId ? findLoadedClub(clubId) : undefined;
   const user = useCurrentUser();
   const ownSkatersQuery = useOwnSkatersQuery();
-  const districtOptions = useDistrictOptions();
   const createRecord = useRecordCreation();
   const [addedSkater, setAddedSkater] = useState<{ values: SkaterFormValues; isPhotoSaved: boolean }>();
   const [siblingValues, setSiblingValues] = useState<SkaterFormValues>();
 
   const onSubmit = useFormSubmission({
     mutationFn: async (values: SkaterFormValues) => {
-      const creation = await createRecord((id) =>
-        callApi((apiClient) => apiClient.POST('/skaters', { body: { ...buildSkaterBody(values), id } })),
-      );
+      const creation = await createRecord((id) => createSkater({ ...buildSkaterBody(values), id }));
       return { ...creation, isPhotoSaved: await savePhoto(creation.id, values.photo) };
     },
     onSuccess: ({ id, wasAlreadySaved, isPhotoSaved }, values) => {
@@ -79,7 +74,6 @@ export function AddSkaterScreen(): ReactElement {
           {(ownSkaters) => (
             <SkaterForm
               initialValues={siblingValues ?? buildNewSkaterValues(user, ownSkaters, club)}
-              districtOptions={districtOptions}
               onSubmit={onSubmit}
             />
           )}

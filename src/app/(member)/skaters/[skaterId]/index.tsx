@@ -1,1 +1,1 @@
-export { SkaterProfileScreen as default } from '@/features/skaters/screens/SkaterProfileScreen';
+export { SkaterProfileScreen as default } from '@/features/skaterProfile/screens/SkaterProfileScreen';

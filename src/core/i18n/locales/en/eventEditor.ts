@@ -84,7 +84,7 @@ export const eventEditor = {
     endDate: 'Last day',
     regDeadline: 'Entries close on',
     deadlineTime: 'Closing time (IST)',
-    feeInr: 'Fee per skater',
+    feeRupees: 'Fee per skater',
     categories: 'Categories',
     maxCategoriesPerEntry: 'Maximum categories per skater',
     schedule: 'Schedule',

@@ -87,7 +87,7 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
     endDate: 'ಮುಕ್ತಾಯದ ದಿನ',
     regDeadline: 'ನೋಂದಣಿಗೆ ಕೊನೆಯ ದಿನ',
     deadlineTime: 'ಮುಗಿಯುವ ಸಮಯ (IST)',
-    feeInr: 'ಪ್ರತಿ ಸ್ಕೇಟರ್‌ಗೆ ಶುಲ್ಕ',
+    feeRupees: 'ಪ್ರತಿ ಸ್ಕೇಟರ್‌ಗೆ ಶುಲ್ಕ',
     categories: 'ವಿಭಾಗಗಳು',
     maxCategoriesPerEntry: 'ಪ್ರತಿ ಸ್ಕೇಟರ್‌ಗೆ ಗರಿಷ್ಠ ವಿಭಾಗಗಳು',
     schedule: 'ವೇಳಾಪಟ್ಟಿ',

@@ -1,0 +1,82 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from '@/core/api/apiClient';
+import { hasErrorCode } from '@/core/api/ApiError';
+import { INLINE_ERROR, queryClient } from '@/core/api/queryClient';
+import type { CheckInCounts, CheckInEntry } from '@/core/api/types';
+
+import type { Pass } from './passCode';
+import { deleteCheckInList, storeCheckInEntry, storeCheckInList } from './savedLists';
+
+const ENTRY_PATH = '/events/{eventId}/check-ins/{entryId}';
+const DOWNLOAD_INTERVAL_MS = 60_000;
+const REFUSAL_CODES = ['check_in_closed', 'forbidden', 'not_found'];
+
+export function useCheckInEntryQuery(pass: Pass): UseQueryResult<CheckInEntry> {
+  return useQuery({
+    queryKey: ['checkInEntry', pass],
+    queryFn: async () => {
+      const entry = await callApi((apiClient) => apiClient.GET(ENTRY_PATH, { params: { path: pass } }));
+      void storeCheckInEntry(pass.eventId, entry);
+      return entry;
+    },
+    // A second scan must not show the result of the first.
+    gcTime: 0,
+  });
+}
+
+export function useCheckInMutation(
+  pass: Pass,
+  action: 'check_in' | 'undo',
+): UseMutationResult<CheckInEntry, Error, void> {
+  return useMutation({
+    mutationFn: () =>
+      callApi((apiClient) =>
+        action === 'undo'
+          ? apiClient.DELETE(ENTRY_PATH, { params: { path: pass } })
+          : apiClient.POST(ENTRY_PATH, { params: { path: pass } }),
+      ),
+    onSuccess: (entry) => {
+      queryClient.setQueryData(['checkInEntry', pass], entry);
+      void storeCheckInEntry(pass.eventId, entry);
+    },
+    meta: INLINE_ERROR,
+  });
+}
+
+/** Downloads the list into the phone's storage, from which `useSavedListsQuery` reads it. */
+export function useListDownloadQuery(eventId: string): UseQueryResult<null> {
+  return useQuery({
+    queryKey: ['checkInListDownload', eventId],
+    queryFn: () => downloadCheckInList(eventId),
+    // 'static' ignores invalidation, and so live updates.
+    staleTime: 'static',
+    refetchInterval: DOWNLOAD_INTERVAL_MS,
+    gcTime: 0,
+  });
+}
+
+async function downloadCheckInList(eventId: string): Promise<null> {
+  try {
+    await storeCheckInList(
+      await callApi((apiClient) =>
+        apiClient.GET('/events/{eventId}/check-in-list', { params: { path: { eventId } } }),
+      ),
+    );
+    return null;
+  } catch (error) {
+    if (REFUSAL_CODES.some((code) => hasErrorCode(error, code))) await deleteCheckInList(eventId);
+    throw error;
+  }
+}
+
+export function useCheckInCountsQuery(eventId: string): UseQueryResult<CheckInCounts> {
+  return useQuery({
+    queryKey: ['checkInCounts', eventId],
+    queryFn: () =>
+      callApi((apiClient) =>
+        apiClient.GET('/events/{eventId}/check-in-counts', { params: { path: { eventId } } }),
+      ),
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,3 @@
+export { findLoadedClub, updateClub, useClubListQuery, useClubQuery } from './api';
+export { ClubPickerSheet } from './components/ClubPickerSheet';
+export { ClubStatusChip } from './components/ClubStatusChip';

@@ -1,0 +1,62 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from '@/core/api/apiClient';
+import { findListedItem } from '@/core/api/findListedItem';
+import { MAX_PAGE_SIZE } from '@/core/api/pagedData';
+import { OFFLINE_CACHE } from '@/core/api/queryClient';
+import type { Entry, EntryDetail, RequestBody } from '@/core/api/types';
+import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+
+export function useOwnEntriesQuery(period: 'upcoming' | 'past'): PagedQuery<Entry> {
+  // Upcoming entries are grouped and sorted on the phone, so their first page has the maximum size too.
+  const limit = period === 'upcoming' ? MAX_PAGE_SIZE : undefined;
+
+  return usePagedQuery({
+    queryKey: ['entries', period],
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/entries', { params: { query: { period, limit, ...page } } }),
+    meta: OFFLINE_CACHE,
+  });
+}
+
+/** Staff read other families' skaters too; only the entries of the user's own are kept on the phone. */
+export function useSkaterEntriesQuery(skaterId: string, isOwnSkater: boolean): PagedQuery<Entry> {
+  return usePagedQuery({
+    queryKey: ['entries', { skaterId }],
+    requestPage: (apiClient, page) => apiClient.GET('/entries', { params: { query: { skaterId, ...page } } }),
+    meta: isOwnSkater ? OFFLINE_CACHE : undefined,
+  });
+}
+
+/** Starts from the entry's row in a loaded list, which is what opens offline. */
+export function useEntryQuery(entryId: string): UseQueryResult<EntryDetail> {
+  return useQuery({
+    queryKey: ['entry', entryId],
+    queryFn: () =>
+      callApi((apiClient) => apiClient.GET('/entries/{entryId}', { params: { path: { entryId } } })),
+    initialData: () => findListedEntry(entryId),
+    initialDataUpdatedAt: () => findListedItem(['entries'], entryId)?.updatedAt,
+    staleTime: 0,
+  });
+}
+
+/** A list row has no history, so the result's history holds the current status alone. */
+function findListedEntry(entryId: string): EntryDetail | undefined {
+  const entry = findListedItem<Entry>(['entries'], entryId)?.item;
+  return (
+    entry && {
+      ...entry,
+      history: [{ status: entry.status, statusCause: entry.statusCause, createdAt: entry.updatedAt }],
+    }
+  );
+}
+
+export function createEntry(body: RequestBody<'createEntry'>): Promise<Entry> {
+  return callApi((apiClient) => apiClient.POST('/entries', { body }));
+}
+
+export function withdrawEntry(entryId: string): Promise<Entry> {
+  return callApi((apiClient) =>
+    apiClient.POST('/entries/{entryId}/withdraw', { params: { path: { entryId } } }),
+  );
+}

@@ -1,0 +1,78 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from '@/core/api/apiClient';
+import { ApiError } from '@/core/api/ApiError';
+import type { Event, EventEntryCounts, EventSummary, RequestBody } from '@/core/api/types';
+import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+
+const TAB_FILTERS = {
+  upcoming: { scope: 'managed', period: 'upcoming' },
+  drafts: { scope: 'drafts' },
+  past: { scope: 'managed', period: 'past' },
+} as const;
+
+export type ManagedEventTab = keyof typeof TAB_FILTERS;
+
+export function useManagedEventListQuery(
+  tab: ManagedEventTab,
+  search: string | undefined,
+): PagedQuery<EventSummary> {
+  return usePagedQuery({
+    queryKey: ['managedEvents', tab, search],
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/events', { params: { query: { ...TAB_FILTERS[tab], search, ...page } } }),
+  });
+}
+
+export function useEntryCountsQuery(eventId: string): UseQueryResult<EventEntryCounts> {
+  return useQuery({
+    queryKey: ['eventEntryCounts', eventId],
+    queryFn: () =>
+      callApi((apiClient) =>
+        apiClient.GET('/events/{eventId}/entry-counts', { params: { path: { eventId } } }),
+      ),
+    // The cancellation sheet refetches when it opens, to state the current consequences.
+    staleTime: 0,
+  });
+}
+
+export function createEvent(body: RequestBody<'createEvent'>): Promise<Event> {
+  return callApi((apiClient) => apiClient.POST('/events', { body })).catch(renameFeeError);
+}
+
+export function updateEvent(eventId: string, body: RequestBody<'updateEvent'>): Promise<Event> {
+  return callApi((apiClient) =>
+    apiClient.PATCH('/events/{eventId}', { params: { path: { eventId } }, body }),
+  ).catch(renameFeeError);
+}
+
+export function deleteDraftEvent(eventId: string): Promise<void> {
+  return callApi((apiClient) => apiClient.DELETE('/events/{eventId}', { params: { path: { eventId } } }));
+}
+
+export function closeEvent(eventId: string): Promise<Event> {
+  return callApi((apiClient) => apiClient.POST('/events/{eventId}/close', { params: { path: { eventId } } }));
+}
+
+export function publishEvent(eventId: string): Promise<Event> {
+  return callApi((apiClient) =>
+    apiClient.POST('/events/{eventId}/publish', { params: { path: { eventId } } }),
+  );
+}
+
+export function cancelEvent(eventId: string, reason: string): Promise<Event> {
+  return callApi((apiClient) =>
+    apiClient.POST('/events/{eventId}/cancel', { params: { path: { eventId } }, body: { reason } }),
+  );
+}
+
+/** Rethrows `error` with the API's `feeInr` under the name of its form field, so that it appears beside that field. */
+function renameFeeError(error: unknown): never {
+  if (!(error instanceof ApiError) || !error.fieldErrors.feeInr) throw error;
+  const { feeInr: feeRupees, ...otherErrors } = error.fieldErrors;
+  throw new ApiError(error.status, {
+    code: error.code,
+    message: error.message,
+    fieldErrors: { ...otherErrors, feeRupees },
+  });
+}

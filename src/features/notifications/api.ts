@@ -1,0 +1,52 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { callApi, createApiClient } from '@/core/api/apiClient';
+import { OFFLINE_CACHE, queryClient } from '@/core/api/queryClient';
+import type { Notification, RequestBody, User } from '@/core/api/types';
+import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+
+const INBOX_QUERY_KEY = ['inbox'];
+
+export function useInboxQuery(): PagedQuery<Notification> {
+  return usePagedQuery({
+    queryKey: [...INBOX_QUERY_KEY, 'list'],
+    requestPage: (apiClient, page) => apiClient.GET('/notifications', { params: { query: page } }),
+    meta: OFFLINE_CACHE,
+  });
+}
+
+export function useUnreadCount(): number {
+  const { data } = useQuery({
+    queryKey: [...INBOX_QUERY_KEY, 'unreadCount'],
+    queryFn: () => callApi((apiClient) => apiClient.GET('/notifications/unread-count')),
+    meta: OFFLINE_CACHE,
+  });
+  return data?.unreadCount ?? 0;
+}
+
+export async function markNotificationRead(notificationId: string): Promise<void> {
+  await callApi((apiClient) =>
+    apiClient.POST('/notifications/{notificationId}/read', { params: { path: { notificationId } } }),
+  );
+  await queryClient.invalidateQueries({ queryKey: INBOX_QUERY_KEY });
+}
+
+export function markAllNotificationsRead(): Promise<void> {
+  return callApi((apiClient) => apiClient.POST('/notifications/read'));
+}
+
+export function fetchAccount(): Promise<User> {
+  return callApi((apiClient) => apiClient.GET('/me'));
+}
+
+export function savePushToken(body: RequestBody<'registerPushToken'>): Promise<void> {
+  return callApi((apiClient) => apiClient.PUT('/me/push-token', { body }));
+}
+
+/** Returns no body when the server refuses the stream. It has no timeout, and ends when `signal` aborts. */
+export async function openEventStream(
+  signal: AbortSignal,
+): Promise<ReadableStream<Uint8Array> | null | undefined> {
+  const { data } = await createApiClient(signal).GET('/notifications/stream', { parseAs: 'stream' });
+  return data;
+}

@@ -1,0 +1,27 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from '@/core/api/apiClient';
+import { queryClient } from '@/core/api/queryClient';
+import type { Checkout, Payment, RequestBody } from '@/core/api/types';
+
+const POLL_INTERVAL_MS = 3000;
+
+/** Polls while a result can still arrive. Never fresh, so that a return from the browser refetches at once. */
+export function useCheckoutQuery(entryId: string): UseQueryResult<Checkout> {
+  return useQuery({
+    queryKey: ['checkout', entryId],
+    queryFn: () =>
+      callApi((apiClient) => apiClient.GET('/entries/{entryId}/checkout', { params: { path: { entryId } } })),
+    staleTime: 0,
+    refetchInterval: ({ state: { data } }) =>
+      (data?.entry.status === 'pending_payment' || data?.payment?.status === 'created') && POLL_INTERVAL_MS,
+  });
+}
+
+export function createPayment(body: RequestBody<'createPayment'>): Promise<Payment> {
+  return callApi((apiClient) => apiClient.POST('/payments', { body }));
+}
+
+export function refetchCheckout(entryId: string): Promise<void> {
+  return queryClient.refetchQueries({ queryKey: ['checkout', entryId] });
+}

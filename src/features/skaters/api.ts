@@ -1,0 +1,55 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi, uploadBytes } from '@/core/api/apiClient';
+import { OFFLINE_CACHE } from '@/core/api/queryClient';
+import type { MembershipRequest, RequestBody, Skater, SkaterDetail } from '@/core/api/types';
+
+export function useOwnSkatersQuery(): UseQueryResult<Skater[]> {
+  return useQuery({
+    queryKey: ['ownSkaters'],
+    queryFn: () => callApi((apiClient) => apiClient.GET('/skaters')),
+    select: (page) => page.items,
+    meta: OFFLINE_CACHE,
+  });
+}
+
+/** The result holds the ID number, so it is never kept on the phone. */
+export function useSkaterQuery(skaterId: string): UseQueryResult<SkaterDetail> {
+  return useQuery({
+    queryKey: ['skater', skaterId],
+    queryFn: () =>
+      callApi((apiClient) => apiClient.GET('/skaters/{skaterId}', { params: { path: { skaterId } } })),
+  });
+}
+
+export function createSkater(body: RequestBody<'createSkater'>): Promise<SkaterDetail> {
+  return callApi((apiClient) => apiClient.POST('/skaters', { body }));
+}
+
+export function updateSkater(skaterId: string, body: RequestBody<'updateSkater'>): Promise<SkaterDetail> {
+  return callApi((apiClient) =>
+    apiClient.PATCH('/skaters/{skaterId}', { params: { path: { skaterId } }, body }),
+  );
+}
+
+export function uploadPhoto(skaterId: string, bytes: Uint8Array): Promise<SkaterDetail> {
+  return uploadBytes(bytes, (apiClient, rawBody) =>
+    apiClient.PUT('/skaters/{skaterId}/photo', { params: { path: { skaterId } }, ...rawBody }),
+  );
+}
+
+export function deletePhoto(skaterId: string): Promise<void> {
+  return callApi((apiClient) =>
+    apiClient.DELETE('/skaters/{skaterId}/photo', { params: { path: { skaterId } } }),
+  );
+}
+
+export function requestMembership(body: RequestBody<'requestMembership'>): Promise<MembershipRequest> {
+  return callApi((apiClient) => apiClient.POST('/membership-requests', { body }));
+}
+
+export function endMembership(skaterId: string): Promise<void> {
+  return callApi((apiClient) =>
+    apiClient.DELETE('/skaters/{skaterId}/membership', { params: { path: { skaterId } } }),
+  );
+}

@@ -1,6 +1,66 @@
+import { readdirSync } from 'node:fs';
+
 import eslint from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
+
+/** A feature imports only the features that precede it here, so no cycle can form. */
+const FEATURES_BY_LAYER = {
+  foundation: ['users', 'auth', 'audit', 'files', 'notifications'],
+  register: ['districts', 'clubs', 'roles', 'skaters'],
+  competition: ['events', 'entries', 'refunds', 'payments', 'broadcasts'],
+  workflows: [
+    'memberships',
+    'skaterManagement',
+    'eventManagement',
+    'circulars',
+    'approvals',
+    'rosters',
+    'entryLists',
+    'checkIns',
+    'accountDeletion',
+  ],
+  reports: ['overview', 'records', 'system', 'webPages'],
+};
+
+const featureNames = Object.values(FEATURES_BY_LAYER).flat();
+for (const directoryName of readdirSync(`${import.meta.dirname}/src/features`)) {
+  if (!featureNames.includes(directoryName)) {
+    throw new Error(`Feature is missing from FEATURES_BY_LAYER: directoryName=${directoryName}`);
+  }
+}
+
+const DEVELOPMENT_CODE = {
+  regex: '/(dev|test|bench|scripts)/',
+  message: 'src/ imports no development code.',
+};
+const APP_CODE = {
+  regex: '/(app|features)/',
+  message: 'Only src/app, src/cli and main.ts import this path.',
+};
+const SQL_TAG = { regex: '^sql-template-tag$', message: 'SQL belongs in a queries file.' };
+const QUERIES = { regex: 'queries[.]js$', message: 'A route calls a service, which authorizes the request.' };
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_CODE, ...patterns] }] },
+  };
+}
+
+/** For each file, the last matching entry applies. */
+function restrictFeatureImports(featureName, featureIndex) {
+  const directory = `src/features/${featureName}`;
+  const laterFeatures = {
+    regex: `^[.][.]/(${featureNames.slice(featureIndex + 1).join('|')})/`,
+    message: `${featureName} imports only the features that precede it in FEATURES_BY_LAYER.`,
+  };
+  return [
+    restrictImports([`${directory}/**`], [APP_CODE, laterFeatures, SQL_TAG]),
+    restrictImports([`${directory}/{queries,*Queries}.ts`], [APP_CODE, laterFeatures]),
+    restrictImports([`${directory}/routes.ts`], [APP_CODE, laterFeatures, SQL_TAG, QUERIES]),
+  ];
+}
 
 export default defineConfig([
   { ignores: ['dist'] },
@@ -20,13 +80,7 @@ export default defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  {
-    files: ['src/**/*.ts'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { patterns: [{ regex: '/(dev|test|bench)/', message: 'src/ must not import development code.' }] },
-      ],
-    },
-  },
+  restrictImports(['src/**'], [APP_CODE]),
+  restrictImports(['src/{app,cli}/**', 'src/main.ts'], []),
+  featureNames.flatMap(restrictFeatureImports),
 ]);

@@ -3,9 +3,9 @@ import { networkInterfaces } from 'node:os';
 import { pino } from 'pino';
 import pinoPretty from 'pino-pretty';
 
+import { startServer } from '../src/app/startServer.js';
 import { applyMigrations } from '../src/database/migrations.js';
 import { createPool } from '../src/database/pool.js';
-import { startServer } from '../src/startServer.js';
 import { systemClock } from '../src/time/clock.js';
 import { createDatabaseIfMissing, getDevelopmentDatabaseUrl } from './database.js';
 import { createDevelopmentSettings, createFakeProviders, type FakeDependencies } from './fakeDependencies.js';

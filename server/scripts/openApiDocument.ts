@@ -4,11 +4,11 @@ import {
   type RouteConfig,
   type ZodContentObject,
 } from '@asteasolutions/zod-to-openapi';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { errorBodySchema } from '../src/http/errorHandler.js';
-import type { Operation } from '../src/http/operation.js';
-import { OPERATIONS } from '../src/http/operations.js';
+import type { Operation } from '../src/http/registerRoute.js';
+import { OPERATIONS } from './operations.js';
 
 function buildContent(body: z.ZodType | string): ZodContentObject {
   return typeof body === 'string'
@@ -17,8 +17,18 @@ function buildContent(body: z.ZodType | string): ZodContentObject {
 }
 
 function buildRouteConfig(operation: Operation): RouteConfig {
-  const { operationId, method, path, summary, isPublic, query, body, response, status = 200 } = operation;
-  const parameterNames = path.match(/(?<=\{)\w+/g) ?? [];
+  const {
+    operationId,
+    method,
+    path,
+    summary,
+    isPublic,
+    params,
+    query,
+    body,
+    response,
+    status = 200,
+  } = operation;
   return {
     operationId,
     method,
@@ -26,7 +36,7 @@ function buildRouteConfig(operation: Operation): RouteConfig {
     summary,
     security: isPublic ? [] : [{ sessionToken: [] }],
     request: {
-      params: z.object(Object.fromEntries(parameterNames.map((name) => [name, z.uuid()]))),
+      params,
       query,
       body: body ? { required: true, content: buildContent(body) } : undefined,
     },

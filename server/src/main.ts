@@ -1,3 +1,4 @@
+import { startServer } from './app/startServer.js';
 import { exitWithError } from './cli/exitWithError.js';
 import { readConfigurationOrExit, serverConfigurationSchema } from './configuration.js';
 import { listPendingMigrations } from './database/migrations.js';
@@ -8,7 +9,6 @@ import { createPaymentProvider } from './integrations/paymentProvider.js';
 import { createPushSender } from './integrations/pushSender.js';
 import { createLogger } from './logger.js';
 import { deriveSecretKeys } from './security/secretKeys.js';
-import { startServer } from './startServer.js';
 import { systemClock } from './time/clock.js';
 
 const configuration = readConfigurationOrExit(serverConfigurationSchema);

@@ -1,7 +1,7 @@
+import { expandBroadcasts } from '../../src/features/broadcasts/expansion.js';
 import { newCircularSchema } from '../../src/features/circulars/schemas.js';
 import { publishCircular } from '../../src/features/circulars/service.js';
 import { uploadAttachment } from '../../src/features/files/attachments.js';
-import { expandBroadcasts } from '../../src/features/notifications/broadcasts.js';
 import type { SeededAssociation } from './association.js';
 import { getRequiredValue, type SeedContext } from './context.js';
 import { buildSamplePdf } from './samplePdf.js';

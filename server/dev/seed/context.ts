@@ -1,9 +1,10 @@
 import { addDays, addMinutes, subDays } from 'date-fns';
 
 import type { SessionUser } from '../../src/authorization/sessionUser.js';
-import { findOrInsertUser, updateUser } from '../../src/features/account/queries.js';
-import { createSession, deleteSession, resumeSessions } from '../../src/features/auth/sessions.js';
-import { insertRoleGrant, type ScopedRole } from '../../src/features/roles/queries.js';
+import { deleteSession } from '../../src/features/auth/sessionQueries.js';
+import { createSession, resumeSessions } from '../../src/features/auth/sessions.js';
+import { findOrInsertUser, updateUser } from '../../src/features/users/queries.js';
+import { insertRoleGrant, type ScopedRole } from '../../src/features/users/roleQueries.js';
 import { getAssociationDate } from '../../src/time/calendar.js';
 import type { FakeDependencies } from '../fakeDependencies.js';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { decideEntry } from '../../src/features/entries/decisions.js';
+import { decideEntry } from '../../src/features/approvals/entryDecisions.js';
 import { readEligibility } from '../../src/features/entries/reads.js';
 import { createEntry } from '../../src/features/entries/service.js';
 import { getRequiredValue, type SeedContext } from './context.js';

@@ -1,6 +1,6 @@
+import { createEvent } from '../../src/features/eventManagement/service.js';
+import { publishEvent } from '../../src/features/eventManagement/statusChanges.js';
 import { newEventSchema } from '../../src/features/events/schemas.js';
-import { createEvent } from '../../src/features/events/service.js';
-import { publishEvent } from '../../src/features/events/statusChanges.js';
 import type { Discipline } from '../../src/features/skaters/schemas.js';
 import type { SeededAssociation } from './association.js';
 import type { SeedContext } from './context.js';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import type { SessionUser } from '../../src/authorization/sessionUser.js';
-import { decideMembershipRequest } from '../../src/features/memberships/decisions.js';
+import { decideMembershipRequest } from '../../src/features/approvals/membershipDecisions.js';
 import { requestMembership } from '../../src/features/memberships/service.js';
+import { createSkater } from '../../src/features/skaterManagement/service.js';
 import type { Discipline, Skater } from '../../src/features/skaters/schemas.js';
-import { createSkater } from '../../src/features/skaters/service.js';
 import type { SeededAssociation, SeededClub } from './association.js';
 import { getRequiredValue, type SeedContext, seedUser } from './context.js';
 import { TEST_LOGINS } from './testLogins.js';

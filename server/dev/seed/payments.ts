@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { subMinutes } from 'date-fns';
 
-import { decideEntry } from '../../src/features/entries/decisions.js';
+import { decideEntry } from '../../src/features/approvals/entryDecisions.js';
 import { withdrawEntry } from '../../src/features/entries/service.js';
 import { createPayment } from '../../src/features/payments/service.js';
 import { processRefund, readRefundQueue } from '../../src/features/refunds/service.js';

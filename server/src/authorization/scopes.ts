@@ -22,12 +22,12 @@ export function assertStateAdmin(user: SessionUser): void {
   assertAllowed(user.isStateAdmin);
 }
 
-/** Passes the users who can create events and circulars somewhere. */
+/** Throws unless `user` can create events and circulars in at least one district. */
 export function assertOrganizer(user: SessionUser): void {
   assertAllowed(user.isStateAdmin || user.officialDistrictIds.length > 0);
 }
 
-/** Passes the users who can decide the requests of some club. */
+/** Throws unless `user` can decide the requests of at least one club. */
 export function assertApprover(user: SessionUser): void {
   assertAllowed(user.isStateAdmin || user.adminClubIds.length > 0);
 }
@@ -40,7 +40,7 @@ export function assertDistrictScope(user: SessionUser, districtId: string | null
   assertAllowed(hasDistrictScope(user, districtId));
 }
 
-/** Passes the club's admins and the officials above it. */
+/** Throws unless `user` is an admin of `club`, an official of its district or a state admin. */
 export function assertClubOrDistrictScope(user: SessionUser, club: { id: string; districtId: string }): void {
   assertAllowed(hasClubScope(user, club.id) || hasDistrictScope(user, club.districtId));
 }

@@ -31,11 +31,11 @@ export function buildSkaterVisibility(user: SessionUser): Sql {
   )`;
 }
 
-/** Needs `events` joined to `entries`. */
+/** Needs `events` and `skaters` joined to `entries`. */
 export function buildEntryVisibility(user: SessionUser): Sql {
   if (user.isStateAdmin) return sql`true`;
   return sql`(
-    entries.created_by = ${user.id}
+    skaters.owner_user_id = ${user.id}
     OR ${buildClubStaffCondition(user, sql`entries.club_id`)}
     OR ${buildEventManageability(user)}
   )`;
@@ -52,7 +52,9 @@ export function buildCircularVisibility(user: SessionUser): Sql {
     ${buildCircularManageability(user)}
     OR CASE
       WHEN circulars.event_id IS NOT NULL
-        THEN circulars.event_id IN (SELECT event_id FROM entries WHERE created_by = ${user.id})
+        THEN circulars.event_id IN (
+          SELECT event_id FROM entries JOIN skaters ON skaters.id = entries.skater_id WHERE owner_user_id = ${user.id}
+        )
       WHEN circulars.district_id IS NOT NULL
         THEN circulars.district_id IN (
           SELECT district_id FROM skaters WHERE owner_user_id = ${user.id} AND deleted_at IS NULL

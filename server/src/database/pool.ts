@@ -30,9 +30,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it; its type says void
     onConnect: (client) => client.query(SESSION_SETTINGS),
-    // A client sends each statement without waiting for the result of the one before.
-    pipeline: true,
-    // Releases the locks of an instance that vanished without closing its connection.
+    // Releases the locks of an instance that terminated without closing its connection.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types,
   });

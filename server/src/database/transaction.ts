@@ -1,9 +1,6 @@
 import type { Pool, PoolClient } from 'pg';
 
-/**
- * Statements that `runStatements` starts together, as in `Promise.all`, take one round trip and run in that order.
- * Each member must send its statements before its first `await`, so that none can follow a rollback.
- */
+/** `runStatements` awaits each statement before it sends the next, which keeps the lock order readable. */
 export async function runInTransaction<Result>(
   pool: Pool,
   runStatements: (client: PoolClient) => Promise<Result>,

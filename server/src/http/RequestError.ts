@@ -9,7 +9,7 @@ type Options = {
   retryAfterSeconds?: number;
 };
 
-/** A refusal that the client is told about, with the status and message of `code` in the error catalog. */
+/** A refusal that the client receives, with the status and message of `code` in the error catalog. */
 export class RequestError extends Error {
   constructor(
     readonly code: ErrorCode,

@@ -1,6 +1,7 @@
 import type { Settings } from '../dependencies.js';
-import type { PrivacyNotice } from '../features/account/schemas.js';
 import { type Language, type Localized, renderTemplate } from './language.js';
+
+type PrivacyNotice = { summary: string; sections: { heading: string; paragraphs: string[] }[] };
 
 const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
   en: {

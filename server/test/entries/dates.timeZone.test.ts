@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { addDobRange, calculateCompetitionAge } from '../../src/features/entries/eligibility.js';
+import { addDobRange, calculateCompetitionAge } from '../../src/features/events/categoryRules.js';
 import { createClient } from '../support/api.js';
 import { clock, runJobs } from '../support/context.js';
 import {

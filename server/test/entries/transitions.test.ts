@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { runInTransaction } from '../../src/database/transaction.js';
-import { lockEntry } from '../../src/features/entries/locking.js';
+import { lockEntry } from '../../src/features/entries/lockQueries.js';
 import { type EntryStatus, entryStatusSchema } from '../../src/features/entries/statuses.js';
 import { transitionEntries } from '../../src/features/entries/transitions.js';
 import { createClient } from '../support/api.js';

@@ -52,7 +52,8 @@ const VIOLATION_QUERIES = {
           SELECT type FROM notifications
           WHERE user_id = users.id AND target_id = entries.id AND type <> 'refund_due' ORDER BY 1
         ) AS actual_types
-      FROM entries JOIN users ON users.id = entries.created_by WHERE users.deleted_at IS NULL
+      FROM entries JOIN skaters ON skaters.id = entries.skater_id JOIN users ON users.id = skaters.owner_user_id
+      WHERE users.deleted_at IS NULL
     ) AS notification_types
     WHERE expected_types <> actual_types`,
 

@@ -2,10 +2,10 @@
 import { pino } from 'pino';
 
 import { createDevelopmentSettings, createFakeProviders } from '../../dev/fakeDependencies.js';
+import { startServer } from '../../src/app/startServer.js';
 import { createPool } from '../../src/database/pool.js';
 import { createGateway } from '../../src/integrations/gateway.js';
 import { createPushSender } from '../../src/integrations/pushSender.js';
-import { startServer } from '../../src/startServer.js';
 import { createTestClock } from '../support/testClock.js';
 
 const [databaseUrl, pushGatewayUrl] = process.argv.slice(2);

@@ -1,7 +1,7 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
 
+import { startServer } from '../../src/app/startServer.js';
 import { listOpenStreams } from '../../src/features/notifications/streams.js';
-import { startServer } from '../../src/startServer.js';
 import { createClient } from '../support/api.js';
 import { dependencies, pool } from '../support/context.js';
 import {

@@ -1,8 +1,9 @@
 import { expect, it, vi } from 'vitest';
 
 import { runInTransaction } from '../../src/database/transaction.js';
-import { cancelBroadcast, expandBroadcasts } from '../../src/features/notifications/broadcasts.js';
-import { insertNotifications } from '../../src/features/notifications/outbox.js';
+import { expandBroadcasts } from '../../src/features/broadcasts/expansion.js';
+import { cancelBroadcast } from '../../src/features/broadcasts/queries.js';
+import { insertNotifications } from '../../src/features/notifications/outboxQueries.js';
 import { deliverDirectPushes } from '../../src/features/notifications/pushDelivery.js';
 import { createClient } from '../support/api.js';
 import { clock, dependencies, pool, runJobs } from '../support/context.js';

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
+import { startServer } from '../../src/app/startServer.js';
 import { reconcileOpenOrders } from '../../src/features/payments/settlement.js';
-import { startServer } from '../../src/startServer.js';
 import { createClient } from '../support/api.js';
 import { clock, dependencies, runJobs } from '../support/context.js';
 import {

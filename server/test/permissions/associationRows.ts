@@ -1,4 +1,4 @@
-import { getUser } from '../../src/features/account/queries.js';
+import { getUser } from '../../src/features/users/queries.js';
 import { createClient } from '../support/api.js';
 import { pool } from '../support/context.js';
 import { payEntry } from '../support/factories/index.js';

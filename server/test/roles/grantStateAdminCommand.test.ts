@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
 import { replaceDatabaseName } from '../../dev/database.js';
-import { getUser } from '../../src/features/account/queries.js';
-import { listRoleHolderIds } from '../../src/features/roles/queries.js';
+import { getUser } from '../../src/features/users/queries.js';
+import { listRoleHolderIds } from '../../src/features/users/roleQueries.js';
 import '../support/api.js';
 import { runGrantStateAdmin } from '../support/commands.js';
 import { databaseUrl, pool } from '../support/context.js';

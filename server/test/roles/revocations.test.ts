@@ -1,9 +1,9 @@
 import { expect, it, vi } from 'vitest';
 
 import { runInTransaction } from '../../src/database/transaction.js';
-import { getUser } from '../../src/features/account/queries.js';
-import { insertRoleGrant, listRoleHolderIds } from '../../src/features/roles/queries.js';
 import { lockStateAdmins } from '../../src/features/roles/service.js';
+import { getUser } from '../../src/features/users/queries.js';
+import { insertRoleGrant, listRoleHolderIds } from '../../src/features/users/roleQueries.js';
 import { createClient } from '../support/api.js';
 import { pool } from '../support/context.js';
 import {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { insertRoleGrant } from '../../src/features/roles/queries.js';
+import { insertRoleGrant } from '../../src/features/users/roleQueries.js';
 import { createClient } from '../support/api.js';
 import { pool } from '../support/context.js';
 import {

@@ -4,8 +4,8 @@ import { once } from 'node:events';
 import supertest from 'supertest';
 import { afterAll, beforeEach, expect } from 'vitest';
 
-import { createHttpServer } from '../../src/http/createHttpServer.js';
-import { OPERATIONS } from '../../src/http/operations.js';
+import { OPERATIONS } from '../../scripts/operations.js';
+import { createHttpServer } from '../../src/app/createHttpServer.js';
 import { closeContext, dependencies, resetContext } from './context.js';
 
 export const httpServer = createHttpServer(dependencies).listen(0, '127.0.0.1');

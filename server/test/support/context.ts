@@ -14,9 +14,9 @@ import {
   createFakeProviders,
   type FakeDependencies,
 } from '../../dev/fakeDependencies.js';
+import { JOBS } from '../../src/app/jobs.js';
 import { applyMigrations } from '../../src/database/migrations.js';
 import { createPool } from '../../src/database/pool.js';
-import { JOBS } from '../../src/jobs/jobs.js';
 import { createTestClock, INITIAL_TIME } from './testClock.js';
 
 export const databaseUrl = replaceDatabaseName(

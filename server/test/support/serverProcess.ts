@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import express from 'express';
 
 import { createDevelopmentMiddleware } from '../../dev/middleware.js';
-import { startServer } from '../../src/startServer.js';
+import { startServer } from '../../src/app/startServer.js';
 import { closeContext, dependencies } from './context.js';
 import * as controls from './controls.js';
 

@@ -1,4 +1,4 @@
-import type { Job } from '../../jobs/job.js';
+import type { Job } from '../../job.js';
 import { remindApprovers } from './reminders.js';
 
 // Hourly in the daytime, so that an outage at 09:00 delays the day's reminder and does not skip it.

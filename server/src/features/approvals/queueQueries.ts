@@ -5,7 +5,7 @@ import { buildSkaterVisibility } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
 import { prepareStatement, type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
-import { ENTRY_CATEGORIES_EXPRESSION } from '../entries/entryRows.js';
+import { ENTRY_CATEGORIES_EXPRESSION } from '../entries/rowQueries.js';
 import type { WithPhotoFileId } from '../files/signedUrls.js';
 import {
   buildApproverCondition,
@@ -19,7 +19,7 @@ import {
   SKATER_SUMMARY_COLUMNS,
   SKATER_SUMMARY_TABLES,
   type SkaterSummaryRow,
-} from './skaterSummaries.js';
+} from './summaryQueries.js';
 
 export type PendingEntryRow = WithPhotoFileId<Omit<PendingEntry, 'age'>> & {
   dob: string | null;

@@ -2,11 +2,11 @@ import { assertApprover, assertClubScope } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import { mapPage, type Page } from '../../http/pagination.js';
-import { decideEntries } from '../entries/decisions.js';
-import { calculateCompetitionAge } from '../entries/eligibility.js';
+import { calculateCompetitionAge } from '../events/categoryRules.js';
 import { buildFileUrl } from '../files/signedUrls.js';
-import { decideMembershipRequests } from '../memberships/decisions.js';
 import { getClubQueue } from './countQueries.js';
+import { decideEntries } from './entryDecisions.js';
+import { decideMembershipRequests } from './membershipDecisions.js';
 import { listPendingEntries, listPendingMemberships } from './queueQueries.js';
 import type {
   BulkDecision,

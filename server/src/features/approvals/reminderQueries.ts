@@ -1,25 +1,9 @@
 import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 
-import { executeStatement, queryRows } from '../../database/query.js';
+import { queryRows } from '../../database/query.js';
 import { CLUB_QUEUE_COLUMNS, PENDING_ENTRY_CONDITION, PENDING_REQUEST_CONDITION } from './countQueries.js';
-import type { ClubEventParams, ClubQueue } from './schemas.js';
-
-/** Records the club's reminder for the event. Returns `false` when one is already recorded for `today`. */
-export async function claimMemberReminder(
-  client: PoolClient,
-  { clubId, eventId }: ClubEventParams,
-  today: string,
-): Promise<boolean> {
-  const rowCount = await executeStatement(
-    client,
-    sql`
-      INSERT INTO member_reminders (club_id, event_id, reminded_on) VALUES (${clubId}, ${eventId}, ${today})
-      ON CONFLICT (club_id, event_id) DO UPDATE SET reminded_on = excluded.reminded_on
-      WHERE member_reminders.reminded_on < excluded.reminded_on`,
-  );
-  return rowCount > 0;
-}
+import type { ClubQueue } from './schemas.js';
 
 /**
  * Records a reminder for each club that has none for `today` and has a request waiting since `waitingSince` or

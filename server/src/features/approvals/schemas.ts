@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { decisionBodySchema, idSchema, instantSchema, removeDuplicates } from '../../http/fields.js';
 import { instantPageQuerySchema, textPageQuerySchema } from '../../http/pagination.js';
 import { entrySchema } from '../entries/schemas.js';
-import { eventSummarySchema } from '../events/schemas.js';
 import { skaterDetailSchema } from '../skaters/schemas.js';
 import { DECISION_OUTCOMES } from './decisionOutcomes.js';
 
@@ -22,7 +21,7 @@ export const clubQueueSchema = z
   })
   .meta({ id: 'ClubQueue' });
 
-const skaterSummarySchema = skaterDetailSchema
+export const skaterSummarySchema = skaterDetailSchema
   .pick({
     fullName: true,
     dob: true,
@@ -33,8 +32,6 @@ const skaterSummarySchema = skaterDetailSchema
     owner: true,
   })
   .extend({ age: z.int().describe('Completed years today'), hasDuplicate: hasDuplicateSchema });
-
-export const memberSchema = skaterSummarySchema.extend({ id: idSchema }).meta({ id: 'Member' });
 
 export const pendingMembershipSchema = skaterSummarySchema
   .extend({
@@ -58,16 +55,6 @@ export const pendingEntrySchema = entrySchema
   })
   .meta({ id: 'PendingEntry' });
 
-export const openEventSchema = eventSummarySchema
-  .pick({ id: true, title: true, startDate: true, endDate: true, regDeadline: true, status: true })
-  .extend({
-    unenteredCount: z.int().describe('The club’s members who can enter and have no active entry'),
-    isRemindedToday: z.boolean(),
-  })
-  .meta({ id: 'OpenEvent' });
-
-export const reminderResultSchema = z.object({ remindedCount: z.int() });
-
 export const bulkDecisionSchema = z
   .intersection(
     z.object({ ids: z.array(idSchema).min(1).max(MAX_BULK_ID_COUNT).overwrite(removeDuplicates) }),
@@ -81,10 +68,6 @@ export const bulkDecisionResultSchema = z.object({
   ),
 });
 
-export const clubEventParamsSchema = z.object({ clubId: idSchema, eventId: idSchema });
-
-export const openEventQuerySchema = textPageQuerySchema.extend({ eventId: idSchema.optional() });
-
 const queueClubIdSchema = idSchema
   .optional()
   .describe('Without it, every club whose requests the user decides');
@@ -97,14 +80,9 @@ export const entryQueueQuerySchema = textPageQuerySchema.extend({
 
 export type ClubQueue = z.infer<typeof clubQueueSchema>;
 export type SkaterSummary = z.infer<typeof skaterSummarySchema>;
-export type Member = z.infer<typeof memberSchema>;
 export type PendingMembership = z.infer<typeof pendingMembershipSchema>;
 export type PendingEntry = z.infer<typeof pendingEntrySchema>;
-export type OpenEvent = z.infer<typeof openEventSchema>;
-export type OpenEventQuery = z.infer<typeof openEventQuerySchema>;
-export type ReminderResult = z.infer<typeof reminderResultSchema>;
 export type BulkDecision = z.infer<typeof bulkDecisionSchema>;
 export type BulkDecisionResult = z.infer<typeof bulkDecisionResultSchema>;
-export type ClubEventParams = z.infer<typeof clubEventParamsSchema>;
 export type MembershipQueueQuery = z.infer<typeof membershipQueueQuerySchema>;
 export type EntryQueueQuery = z.infer<typeof entryQueueQuerySchema>;

@@ -1,8 +1,9 @@
 import sql from 'sql-template-tag';
 
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
-import { type Queryable, queryRows } from '../../database/query.js';
+import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
+import type { AuditAction } from './actions.js';
 import type { AuditListQuery, AuditRecord } from './schemas.js';
 
 // A user who has not completed Role Setup has no name yet.
@@ -57,4 +58,25 @@ export async function listAuditRecords(
       ORDER BY records.created_at DESC, records.id DESC`,
   );
   return buildPage(rows, limit, (record) => record.createdAt);
+}
+
+type AuditRecordDraft = {
+  actorId: string;
+  action: AuditAction;
+  /** One row is written per ID. */
+  targetIds: string[];
+  /** IDs and enum values only: a personal field stored here would survive account deletion. */
+  details?: Record<string, string | number | null>;
+  createdAt: Date;
+};
+
+/** Records a staff action. Call it in the transaction of that action. */
+export async function insertAuditRecords(database: Queryable, draft: AuditRecordDraft): Promise<void> {
+  const { actorId, action, targetIds, details = {}, createdAt } = draft;
+  await executeStatement(
+    database,
+    sql`
+      INSERT INTO audit_records (actor_id, action, target_id, details, created_at)
+      SELECT ${actorId}, ${action}, unnest(${targetIds}::uuid[]), ${details}, ${createdAt}`,
+  );
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, instantSchema } from '../../http/fields.js';
 import { instantPageQuerySchema } from '../../http/pagination.js';
-import { roleSchema } from '../roles/schemas.js';
+import { roleSchema } from '../users/schemas.js';
 import { auditActionSchema } from './actions.js';
 
 export const auditSubjectSchema = z

@@ -1,8 +1,8 @@
 import type { Dependencies } from '../../dependencies.js';
-import type { Job } from '../../jobs/job.js';
-import { deleteExpiredCodes } from './queries.js';
-import { deleteExpiredRateLimitHits } from './rateLimits.js';
-import { deleteExpiredSessions } from './sessions.js';
+import type { Job } from '../../job.js';
+import { deleteExpiredCodes } from './codeQueries.js';
+import { deleteExpiredRateLimitHits } from './rateLimitQueries.js';
+import { deleteExpiredSessions } from './sessionQueries.js';
 
 async function purgeExpiredCredentials({ pool, clock }: Dependencies): Promise<void> {
   const now = clock.getCurrentTime();

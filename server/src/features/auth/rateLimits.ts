@@ -1,8 +1,8 @@
 import { addSeconds, differenceInSeconds } from 'date-fns';
-import sql from 'sql-template-tag';
 
-import { executeStatement, type Queryable, queryOptionalRow, queryRow } from '../../database/query.js';
+import type { Queryable } from '../../database/query.js';
 import { RequestError } from '../../http/RequestError.js';
+import { findBlockingHit, insertRateLimitHit } from './rateLimitQueries.js';
 
 export const RATE_LIMITS = {
   resend: { maxHitCount: 1, windowSeconds: 30 },
@@ -15,18 +15,8 @@ export const RATE_LIMITS = {
 export type RateLimit = { name: keyof typeof RATE_LIMITS; subjectHash: string };
 
 /** Throws a 429 that says when to retry, if the sliding window of `limit` is full. */
-export async function assertWithinRateLimit(
-  database: Queryable,
-  { name, subjectHash }: RateLimit,
-  now: Date,
-): Promise<void> {
-  const blockingHit = await queryOptionalRow<{ expiresAt: string }>(
-    database,
-    sql`
-      SELECT expires_at AS "expiresAt" FROM rate_limit_hits
-      WHERE subject_hash = ${subjectHash} AND limit_name = ${name} AND expires_at > ${now}
-      ORDER BY expires_at DESC OFFSET ${RATE_LIMITS[name].maxHitCount - 1} LIMIT 1`,
-  );
+export async function assertWithinRateLimit(database: Queryable, limit: RateLimit, now: Date): Promise<void> {
+  const blockingHit = await findBlockingHit(database, limit, RATE_LIMITS[limit.name].maxHitCount, now);
   if (!blockingHit) return;
 
   const retryAfterSeconds = differenceInSeconds(blockingHit.expiresAt, now, { roundingMethod: 'ceil' });
@@ -37,25 +27,6 @@ export async function assertWithinRateLimit(
 }
 
 /** Returns the ID of the hit. */
-export async function insertRateLimitHit(
-  database: Queryable,
-  { name, subjectHash }: RateLimit,
-  now: Date,
-): Promise<string> {
-  const expiresAt = addSeconds(now, RATE_LIMITS[name].windowSeconds);
-  const { id } = await queryRow<{ id: string }>(
-    database,
-    sql`
-      INSERT INTO rate_limit_hits (limit_name, subject_hash, expires_at)
-      VALUES (${name}, ${subjectHash}, ${expiresAt}) RETURNING id`,
-  );
-  return id;
-}
-
-export async function deleteRateLimitHit(database: Queryable, hitId: string): Promise<void> {
-  await executeStatement(database, sql`DELETE FROM rate_limit_hits WHERE id = ${hitId}`);
-}
-
-export async function deleteExpiredRateLimitHits(database: Queryable, now: Date): Promise<void> {
-  await executeStatement(database, sql`DELETE FROM rate_limit_hits WHERE expires_at <= ${now}`);
+export function recordRateLimitHit(database: Queryable, limit: RateLimit, now: Date): Promise<string> {
+  return insertRateLimitHit(database, limit, addSeconds(now, RATE_LIMITS[limit.name].windowSeconds));
 }

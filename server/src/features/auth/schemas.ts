@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { contactSchema, verificationCodeSchema } from '../../http/contactFields.js';
-import { userSchema } from '../account/schemas.js';
+import { userSchema } from '../users/schemas.js';
 
 export const codeRequestBodySchema = z.object({ contact: contactSchema });
 export const codeVerificationBodySchema = z.object({ contact: contactSchema, code: verificationCodeSchema });

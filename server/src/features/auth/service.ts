@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { addMinutes } from 'date-fns';
 
+import type { SessionUser } from '../../authorization/sessionUser.js';
 import { lockName } from '../../database/locks.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies, Settings } from '../../dependencies.js';
@@ -9,16 +10,12 @@ import { isEmail } from '../../http/contactFields.js';
 import { RequestError } from '../../http/RequestError.js';
 import type { Language } from '../../locales/language.js';
 import { computeHmac } from '../../security/secretKeys.js';
-import { findOrInsertUser, getUser, updateUser } from '../account/queries.js';
-import { deleteCodesOnMatch, type HashedCode, insertCode } from './queries.js';
-import {
-  assertWithinRateLimit,
-  deleteRateLimitHit,
-  insertRateLimitHit,
-  RATE_LIMITS,
-  type RateLimit,
-} from './rateLimits.js';
+import { findOrInsertUser, getUser, updateUser } from '../users/queries.js';
+import { deleteCodesOnMatch, type HashedCode, insertCode } from './codeQueries.js';
+import { deleteRateLimitHit } from './rateLimitQueries.js';
+import { assertWithinRateLimit, RATE_LIMITS, type RateLimit, recordRateLimitHit } from './rateLimits.js';
 import type { CodeVerification, SentCode, SignInResult } from './schemas.js';
+import { deleteSession, deleteUserSessions } from './sessionQueries.js';
 import { createSession } from './sessions.js';
 
 const CODE_LIFETIME_MINUTES = 10;
@@ -45,9 +42,9 @@ export async function sendCode(
     await lockName(client, hashedCode.contactHash);
     const now = clock.getCurrentTime();
     for (const limit of [...hourlyLimits, resendLimit]) await assertWithinRateLimit(client, limit, now);
-    for (const limit of hourlyLimits) await insertRateLimitHit(client, limit, now);
+    for (const limit of hourlyLimits) await recordRateLimitHit(client, limit, now);
     await insertCode(client, hashedCode, addMinutes(now, CODE_LIFETIME_MINUTES));
-    return insertRateLimitHit(client, resendLimit, now);
+    return recordRateLimitHit(client, resendLimit, now);
   });
 
   try {
@@ -62,7 +59,7 @@ export async function sendCode(
   return { contact, resendAfterSeconds: RATE_LIMITS.resend.windowSeconds };
 }
 
-/** Uses up the contact's codes, or throws `code_incorrect` after counting the wrong attempt. */
+/** Deletes the contact's codes, or throws `code_incorrect` after counting the wrong attempt. */
 export async function consumeCode(
   { pool, clock, settings }: Dependencies,
   verification: CodeVerification,
@@ -76,7 +73,7 @@ export async function consumeCode(
     const now = clock.getCurrentTime();
     await assertWithinRateLimit(client, wrongCodeLimit, now);
     const hasMatched = await deleteCodesOnMatch(client, hashedCode, now);
-    if (!hasMatched) await insertRateLimitHit(client, wrongCodeLimit, now);
+    if (!hasMatched) await recordRateLimitHit(client, wrongCodeLimit, now);
     return hasMatched;
   });
   if (!isCodeCorrect) throw new RequestError('code_incorrect', { field: 'code' });
@@ -100,6 +97,14 @@ export async function signIn(
     await updateUser(client, userId, { language });
     return { token: await createSession(client, userId, now), user: await getUser(client, userId) };
   });
+}
+
+export function signOut({ pool }: Dependencies, user: SessionUser): Promise<void> {
+  return deleteSession(pool, user.sessionId);
+}
+
+export function signOutEverywhere({ pool }: Dependencies, user: SessionUser): Promise<void> {
+  return deleteUserSessions(pool, user.id);
 }
 
 function hashCode({ secretKeys }: Settings, { contact, code }: CodeVerification): HashedCode {

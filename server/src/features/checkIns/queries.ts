@@ -2,7 +2,7 @@ import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 
 import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
-import { ENTRY_CATEGORIES_EXPRESSION, ENTRY_TABLES } from '../entries/entryRows.js';
+import { ENTRY_CATEGORIES_EXPRESSION, ENTRY_TABLES } from '../entries/rowQueries.js';
 import type { EntryCategory } from '../events/schemas.js';
 import type { WithPhotoFileId } from '../files/signedUrls.js';
 import {

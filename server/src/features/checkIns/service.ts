@@ -3,11 +3,11 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { getAssociationDate } from '../../time/calendar.js';
-import { insertAuditRecords } from '../audit/records.js';
-import { addDobRange, calculateCompetitionAge } from '../entries/eligibility.js';
-import { lockEntry } from '../entries/locking.js';
-import { listAllCategories } from '../entryLists/queries.js';
-import { getManagedEvent } from '../events/managedEvents.js';
+import { insertAuditRecords } from '../audit/queries.js';
+import { lockEntry } from '../entries/lockQueries.js';
+import { listAllCategories } from '../events/categoryQueries.js';
+import { addDobRange, calculateCompetitionAge } from '../events/categoryRules.js';
+import { readManagedEvent } from '../events/managedEvents.js';
 import type { EventRow } from '../events/queries.js';
 import { addThumbnailUrl } from '../files/signedUrls.js';
 import { countCheckIns, getCheckInEntry, listCheckInRows, updateCheckIn } from './queries.js';
@@ -18,7 +18,7 @@ export async function readCheckInList(
   user: SessionUser,
   eventId: string,
 ): Promise<CheckInList> {
-  const event = await getManagedEvent(pool, user, eventId);
+  const event = await readManagedEvent(pool, user, eventId);
   assertCheckInOpen(event, clock.getCurrentTime());
   const { id, title, districtId, endDate } = event;
   const entries = await listCheckInRows(pool, eventId);
@@ -35,7 +35,7 @@ export async function readCheckInCounts(
   user: SessionUser,
   eventId: string,
 ): Promise<CheckInCounts> {
-  await getManagedEvent(pool, user, eventId);
+  await readManagedEvent(pool, user, eventId);
   return countCheckIns(pool, eventId);
 }
 
@@ -44,7 +44,7 @@ export async function readCheckInEntry(
   user: SessionUser,
   params: CheckInParams,
 ): Promise<CheckInEntry> {
-  const event = await getManagedEvent(dependencies.pool, user, params.eventId);
+  const event = await readManagedEvent(dependencies.pool, user, params.eventId);
   const entry = await getCheckInEntry(dependencies.pool, params);
   return {
     ...addThumbnailUrl(dependencies, entry),
@@ -78,7 +78,7 @@ async function changeCheckIn(
 ): Promise<CheckInEntry> {
   await runInTransaction(dependencies.pool, async (client) => {
     const now = dependencies.clock.getCurrentTime();
-    assertCheckInOpen(await getManagedEvent(client, user, params.eventId), now);
+    assertCheckInOpen(await readManagedEvent(client, user, params.eventId), now);
     await lockEntry(client, params.entryId);
     const entry = await getCheckInEntry(client, params);
     if (isCheckedIn) assertAwaitingCheckIn(entry);

@@ -3,10 +3,9 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Queryable } from '../../database/query.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
+import { type Audience, countAudience } from '../broadcasts/queries.js';
 import { assertDistrictActive } from '../districts/service.js';
-import { getManagedEvent } from '../events/managedEvents.js';
-import type { Audience } from '../notifications/broadcasts.js';
-import { countAudience } from './queries.js';
+import { readManagedEvent } from '../events/managedEvents.js';
 import type { AudienceSelection, RecipientCount } from './schemas.js';
 
 /** Returns the audience that `selection` describes, and refuses one that `user` may not address. */
@@ -18,7 +17,7 @@ export async function resolveAudience(
   assertOrganizer(user);
 
   if (eventId) {
-    const event = await getManagedEvent(database, user, eventId);
+    const event = await readManagedEvent(database, user, eventId);
     if (event.status === 'draft') throw new RequestError('event_not_published', { field: 'eventId' });
     return { districtId: event.districtId, eventId };
   }
@@ -32,7 +31,7 @@ export async function resolveAudience(
   return { districtId, eventId: null };
 }
 
-export async function countRecipients(
+export async function readRecipientCount(
   { pool }: Dependencies,
   user: SessionUser,
   selection: AudienceSelection,

@@ -6,7 +6,7 @@ import { buildCircularManageability, buildCircularVisibility } from '../../autho
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
 import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
-import { type Audience, buildAudienceQuery } from '../notifications/broadcasts.js';
+import type { Audience } from '../broadcasts/queries.js';
 import type { Circular, CircularListQuery, NewCircular } from './schemas.js';
 
 type CircularRow = Omit<Circular, 'attachments'> & { attachments: string[] };
@@ -73,14 +73,6 @@ export function lockCircular(client: PoolClient, circularId: string): Promise<Lo
       SELECT id, title, body, attachments, district_id AS "districtId", retracted_at AS "retractedAt"
       FROM circulars WHERE id = ${circularId} FOR NO KEY UPDATE`,
   );
-}
-
-export async function countAudience(database: Queryable, audience: Audience): Promise<number> {
-  const { userCount } = await queryRow<{ userCount: number }>(
-    database,
-    sql`SELECT count(*) AS "userCount" FROM (${buildAudienceQuery(audience)}) AS audience`,
-  );
-  return userCount;
 }
 
 export async function insertCircular(

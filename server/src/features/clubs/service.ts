@@ -10,11 +10,11 @@ import type { Queryable } from '../../database/query.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
-import { lockActiveUser } from '../account/queries.js';
-import { insertAuditRecords } from '../audit/records.js';
+import { insertAuditRecords } from '../audit/queries.js';
 import { assertDistrictActive } from '../districts/service.js';
-import { insertNotifications } from '../notifications/outbox.js';
-import { listRoleHolderIds } from '../roles/queries.js';
+import { insertNotifications } from '../notifications/outboxQueries.js';
+import { lockActiveUser } from '../users/queries.js';
+import { listRoleHolderIds } from '../users/roleQueries.js';
 import { getClub, insertClub, isClubVisible, listClubs, lockClub, updateClub } from './queries.js';
 import type { Club, ClubChanges, ClubDetail, ClubListQuery, NewClub } from './schemas.js';
 
@@ -27,10 +27,10 @@ export function readClubs(
 }
 
 export function readClub({ pool }: Dependencies, user: SessionUser, clubId: string): Promise<ClubDetail> {
-  return getVisibleClub(pool, user, clubId);
+  return readVisibleClub(pool, user, clubId);
 }
 
-async function getVisibleClub(database: Queryable, user: SessionUser, clubId: string): Promise<ClubDetail> {
+async function readVisibleClub(database: Queryable, user: SessionUser, clubId: string): Promise<ClubDetail> {
   const club = await getClub(database, clubId);
   assertAllowed(await isClubVisible(database, user, clubId));
 
@@ -89,7 +89,7 @@ export function editClub(
       targetIds: [clubId],
       createdAt: clock.getCurrentTime(),
     });
-    return getVisibleClub(client, user, clubId);
+    return readVisibleClub(client, user, clubId);
   });
 }
 

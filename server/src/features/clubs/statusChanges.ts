@@ -4,8 +4,8 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Decision } from '../../http/fields.js';
 import { RequestError } from '../../http/RequestError.js';
-import { insertAuditRecords } from '../audit/records.js';
-import { insertNotifications } from '../notifications/outbox.js';
+import { insertAuditRecords } from '../audit/queries.js';
+import { insertNotifications } from '../notifications/outboxQueries.js';
 import { getClub, lockClub, updateClubStatus } from './queries.js';
 import type { ClubDetail, ClubStatus } from './schemas.js';
 

@@ -4,11 +4,27 @@ import { assertNotCreated } from '../../database/idempotency.js';
 import type { Queryable } from '../../database/query.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Page } from '../../http/pagination.js';
 import { RequestError } from '../../http/RequestError.js';
 import type { AuditAction } from '../audit/actions.js';
-import { insertAuditRecords } from '../audit/records.js';
-import { getDistrict, insertDistrict, isDistrictActive, lockDistrict, updateDistrict } from './queries.js';
-import type { District, DistrictChanges, NewDistrict } from './schemas.js';
+import { insertAuditRecords } from '../audit/queries.js';
+import {
+  getDistrict,
+  insertDistrict,
+  isDistrictActive,
+  listDistricts,
+  lockDistrict,
+  updateDistrict,
+} from './queries.js';
+import type { District, DistrictChanges, DistrictListQuery, NewDistrict } from './schemas.js';
+
+export function readDistricts({ pool }: Dependencies, query: DistrictListQuery): Promise<Page<District>> {
+  return listDistricts(pool, query);
+}
+
+export function readDistrict({ pool }: Dependencies, districtId: string): Promise<District> {
+  return getDistrict(pool, districtId);
+}
 
 export function createDistrict(
   { pool, clock }: Dependencies,

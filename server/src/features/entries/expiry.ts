@@ -4,7 +4,7 @@ import type { PoolClient } from 'pg';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { getAssociationDate } from '../../time/calendar.js';
-import { type LockedEntry, lockEntries } from './locking.js';
+import { type LockedEntry, lockEntries } from './lockQueries.js';
 import type { Entry } from './schemas.js';
 import { listUnapprovedEntryIds, listUnpaidEntryIds } from './transitionQueries.js';
 import { transitionEntries } from './transitions.js';

@@ -1,4 +1,4 @@
-import type { Job } from '../../jobs/job.js';
+import type { Job } from '../../job.js';
 import { expireUnapprovedEntries, expireUnpaidEntries } from './expiry.js';
 
 export const entryJobs: Job[] = [

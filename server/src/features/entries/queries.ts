@@ -4,18 +4,17 @@ import sql from 'sql-template-tag';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildEntryVisibility } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
-import {
-  executeStatement,
-  prepareStatement,
-  type Queryable,
-  queryRow,
-  queryRows,
-} from '../../database/query.js';
+import { prepareStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import type { Skater } from '../skaters/schemas.js';
-import { convertEntryRow, ENTRY_EXPRESSION, ENTRY_TABLES, type EntryRow } from './entryRows.js';
+import {
+  ACTIVE_ENTRY_CONDITION,
+  convertEntryRow,
+  ENTRY_COLUMNS,
+  ENTRY_TABLES,
+  type EntryRow,
+} from './rowQueries.js';
 import type { Entry, EntryHistoryRow, EntryListQuery } from './schemas.js';
-import { ACTIVE_ENTRY_CONDITION } from './statuses.js';
 
 type Entrant = Pick<Skater, 'fullName' | 'dob' | 'gender'> & Pick<Entry, 'categoryCodes'>;
 type NewEntryRow = Pick<
@@ -35,11 +34,11 @@ export async function listEntries(
   const { skaterId, period, search, cursor, limit } = query;
   const scopeCondition = skaterId
     ? sql`entries.skater_id = ${skaterId} AND ${buildEntryVisibility(user)}`
-    : sql`entries.created_by = ${user.id}`;
+    : sql`skaters.owner_user_id = ${user.id}`;
   const rows = await queryRows<EntryRow>(
     database,
     prepareStatement(sql`
-      SELECT ${ENTRY_EXPRESSION} AS entry FROM ${ENTRY_TABLES}
+      SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES}
       WHERE ${scopeCondition}
         ${buildOptionalFilter(period, period === 'past' ? sql`events.end_date < ${today}` : sql`events.end_date >= ${today}`)}
         ${buildSearchFilter(search, sql`concat_ws(' ', events.title, skaters.full_name)`)}
@@ -52,9 +51,7 @@ export async function listEntries(
 export async function getEntry(database: Queryable, entryId: string): Promise<Entry> {
   const row = await queryRow<EntryRow>(
     database,
-    prepareStatement(
-      sql`SELECT ${ENTRY_EXPRESSION} AS entry FROM ${ENTRY_TABLES} WHERE entries.id = ${entryId}`,
-    ),
+    prepareStatement(sql`SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES} WHERE entries.id = ${entryId}`),
   );
   return convertEntryRow(row);
 }
@@ -64,13 +61,13 @@ export async function getEntryWithVisibility(
   user: SessionUser,
   entryId: string,
 ): Promise<{ entry: Entry; isVisible: boolean }> {
-  const row = await queryRow<EntryRow & { isVisible: boolean }>(
+  const { isVisible, ...row } = await queryRow<EntryRow & { isVisible: boolean }>(
     database,
     prepareStatement(sql`
-      SELECT ${ENTRY_EXPRESSION} AS entry, ${buildEntryVisibility(user)} AS "isVisible" FROM ${ENTRY_TABLES}
+      SELECT ${ENTRY_COLUMNS}, ${buildEntryVisibility(user)} AS "isVisible" FROM ${ENTRY_TABLES}
       WHERE entries.id = ${entryId}`),
   );
-  return { entry: convertEntryRow(row), isVisible: row.isVisible };
+  return { entry: convertEntryRow(row), isVisible };
 }
 
 export function listEntryHistory(database: Queryable, entryId: string): Promise<EntryHistoryRow[]> {
@@ -90,7 +87,7 @@ export async function listActiveEntriesOfSkaters(
   const rows = await queryRows<EntryRow>(
     database,
     sql`
-      SELECT ${ENTRY_EXPRESSION} AS entry FROM ${ENTRY_TABLES}
+      SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES}
       WHERE entries.skater_id = ANY(${skaterIds}) AND ${ACTIVE_ENTRY_CONDITION}
         ${buildOptionalFilter(eventId, sql`entries.event_id = ${eventId}`)}`,
   );
@@ -109,17 +106,22 @@ export function listActiveEntrants(database: Queryable, eventId: string): Promis
   );
 }
 
-export async function insertEntry(client: PoolClient, entry: NewEntryRow): Promise<void> {
-  await executeStatement(
+export async function insertEntry(client: PoolClient, entry: NewEntryRow): Promise<Entry> {
+  const row = await queryRow<EntryRow>(
     client,
     prepareStatement(sql`
-      INSERT INTO entries (
-        id, event_id, skater_id, club_id, category_codes, status, fee_paise, payment_deadline, created_by,
-        created_at, updated_at
+      WITH entries AS (
+        INSERT INTO entries (
+          id, event_id, skater_id, club_id, category_codes, status, fee_paise, payment_deadline, created_by,
+          created_at, updated_at
+        )
+        VALUES (
+          ${entry.id}, ${entry.eventId}, ${entry.skaterId}, ${entry.clubId}, ${entry.categoryCodes}, ${entry.status},
+          ${entry.feePaise}, ${entry.paymentDeadline}, ${entry.createdBy}, ${entry.createdAt}, ${entry.createdAt}
+        )
+        RETURNING *
       )
-      VALUES (
-        ${entry.id}, ${entry.eventId}, ${entry.skaterId}, ${entry.clubId}, ${entry.categoryCodes}, ${entry.status},
-        ${entry.feePaise}, ${entry.paymentDeadline}, ${entry.createdBy}, ${entry.createdAt}, ${entry.createdAt}
-      )`),
+      SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES}`),
   );
+  return convertEntryRow(row);
 }

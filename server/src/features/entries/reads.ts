@@ -5,9 +5,10 @@ import type { Page } from '../../http/pagination.js';
 import { ERROR_CATALOG } from '../../locales/errors/index.js';
 import type { Language } from '../../locales/language.js';
 import { getAssociationDate } from '../../time/calendar.js';
-import { getVisibleEvent } from '../events/reads.js';
+import { addDobRange, calculateCompetitionAge } from '../events/categoryRules.js';
+import { readVisibleEvent } from '../events/reads.js';
 import { readOwnSkaters } from '../skaters/reads.js';
-import { addDobRange, calculateCompetitionAge, evaluateEligibility } from './eligibility.js';
+import { evaluateEligibility } from './eligibility.js';
 import { isPaymentOverdue } from './expiry.js';
 import {
   getEntryWithVisibility,
@@ -42,7 +43,7 @@ export async function readEligibility(
   language: Language,
 ): Promise<Page<Eligibility>> {
   const { pool, clock } = dependencies;
-  const event = await getVisibleEvent(pool, user, eventId);
+  const event = await readVisibleEvent(pool, user, eventId);
   const { items: skaters } = await readOwnSkaters(dependencies, user);
   const activeEntries = await listActiveEntriesOfSkaters(
     pool,

@@ -42,6 +42,7 @@ export const entrySchema = z
     skaterId: idSchema,
     skaterName: z.string().nullable().describe('null after the owner deleted their account'),
     registrationNo: z.string().nullable(),
+    ownerUserId: idSchema.describe('The skater’s owner'),
     clubId: idSchema,
     clubName: z.string(),
     categoryCodes: z.array(z.string()),
@@ -122,6 +123,7 @@ export const entryListQuerySchema = instantPageQuerySchema.extend({
 });
 
 export type Entry = z.infer<typeof entrySchema>;
+export type EntryPayment = z.infer<typeof entryPaymentSchema>;
 export type EntryDetail = z.infer<typeof entryDetailSchema>;
 export type EntryHistoryRow = z.infer<typeof entryHistoryRowSchema>;
 export type Eligibility = z.infer<typeof eligibilitySchema>;

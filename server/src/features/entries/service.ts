@@ -2,17 +2,17 @@ import { addMinutes } from 'date-fns';
 
 import { assertSkaterOwner } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
-import { assertNotCreated } from '../../database/idempotency.js';
 import { lockEventsShared } from '../../database/locks.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
+import { isBeforeDeadline } from '../events/deadline.js';
 import { type EventRow, getEvent } from '../events/queries.js';
 import type { EntryCategory } from '../events/schemas.js';
-import { getSkater, lockSkaters } from '../skaters/queries.js';
-import { evaluateEligibility, isBeforeDeadline } from './eligibility.js';
+import { lockSkater } from '../skaters/queries.js';
+import { evaluateEligibility } from './eligibility.js';
 import { expireOverdueEntries } from './expiry.js';
-import { lockActiveEntriesOfSkater, lockEntry } from './locking.js';
+import { lockEntriesOfSkater, lockEntry } from './lockQueries.js';
 import { getEntry, insertEntry } from './queries.js';
 import type { Entry, NewEntry } from './schemas.js';
 import { isActiveStatus } from './statuses.js';
@@ -28,18 +28,15 @@ export function createEntry(
   const { id, eventId, skaterId } = newEntry;
 
   return runInTransaction(pool, async (client) => {
-    // One round trip. PostgreSQL runs the statements in this order, so the reads follow their locks.
-    const [, , , skater, event, activeEntries] = await Promise.all([
-      lockSkaters(client, [skaterId]),
-      assertNotCreated(client, 'entries', id),
-      lockEventsShared(client, [eventId]),
-      getSkater(client, skaterId),
-      getEvent(client, eventId),
-      lockActiveEntriesOfSkater(client, skaterId, eventId),
-    ]);
+    const skater = await lockSkater(client, skaterId);
     assertSkaterOwner(user, skater.ownerUserId);
+    await lockEventsShared(client, [eventId]);
+    const event = await getEvent(client, eventId);
+    const storedEntries = await lockEntriesOfSkater(client, skaterId, eventId);
+    if (storedEntries.some((entry) => entry.id === id)) throw new RequestError('already_created');
 
     const now = clock.getCurrentTime();
+    const activeEntries = storedEntries.filter((entry) => isActiveStatus(entry.status));
     const expiredEntries = await expireOverdueEntries(client, activeEntries, now);
     const { categories, refusalCode } = evaluateEligibility({
       event,
@@ -50,25 +47,21 @@ export function createEntry(
     if (refusalCode || !skater.clubId) throw new RequestError(refusalCode ?? 'club_required');
     assertValidChoices(newEntry, event, categories);
 
-    const hasFee = event.feeInr > 0;
-    const status = hasFee ? 'pending_payment' : 'pending_club';
-    const [, , entry] = await Promise.all([
-      insertEntry(client, {
-        ...newEntry,
-        clubId: skater.clubId,
-        status,
-        feePaise: event.feeInr,
-        paymentDeadline: hasFee ? addMinutes(now, PAYMENT_WINDOW_MINUTES) : null,
-        createdBy: user.id,
-        createdAt: now,
-      }),
-      recordStatusChange(
-        client,
-        [{ id, skaterId, clubId: skater.clubId, ownerUserId: user.id, eventTitle: event.title }],
-        { status, actorId: user.id, changedAt: now },
-      ),
-      getEntry(client, id),
-    ]);
+    const hasFee = event.feePaise > 0;
+    const entry = await insertEntry(client, {
+      ...newEntry,
+      clubId: skater.clubId,
+      status: hasFee ? 'pending_payment' : 'pending_club',
+      feePaise: event.feePaise,
+      paymentDeadline: hasFee ? addMinutes(now, PAYMENT_WINDOW_MINUTES) : null,
+      createdBy: user.id,
+      createdAt: now,
+    });
+    await recordStatusChange(client, [{ ...entry, eventTitle: event.title }], {
+      status: entry.status,
+      actorId: user.id,
+      changedAt: now,
+    });
     return entry;
   });
 }
@@ -93,7 +86,7 @@ export function withdrawEntry(
 
 function assertValidChoices(
   { categoryCodes, expectedFeePaise }: NewEntry,
-  { feeInr, maxCategoriesPerEntry }: EventRow,
+  { feePaise, maxCategoriesPerEntry }: EventRow,
   eligibleCategories: EntryCategory[],
 ): void {
   if (!categoryCodes.every((code) => eligibleCategories.some((category) => category.code === code))) {
@@ -105,5 +98,5 @@ function assertValidChoices(
       parameters: { limit: maxCategoriesPerEntry },
     });
   }
-  if (expectedFeePaise !== undefined && expectedFeePaise !== feeInr) throw new RequestError('fee_changed');
+  if (expectedFeePaise !== undefined && expectedFeePaise !== feePaise) throw new RequestError('fee_changed');
 }

@@ -1,4 +1,3 @@
-import sql from 'sql-template-tag';
 import { z } from 'zod';
 
 export const entryStatusSchema = z
@@ -19,9 +18,6 @@ export const ALLOWED_TRANSITIONS: Record<EntryStatus, EntryStatus[]> = {
   withdrawn: ['cancelled'],
   cancelled: [],
 };
-
-// Literals, not parameters, so that PostgreSQL can use the partial index entries_active_key.
-export const ACTIVE_ENTRY_CONDITION = sql`entries.status IN ('pending_payment', 'pending_club', 'confirmed')`;
 
 export function isActiveStatus(status: EntryStatus): boolean {
   return status === 'pending_payment' || status === 'pending_club' || status === 'confirmed';

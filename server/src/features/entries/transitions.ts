@@ -1,9 +1,9 @@
 import type { PoolClient } from 'pg';
 
-import { assignNextChestNumbers } from '../entryLists/chestNumberQueries.js';
-import { insertNotifications, type NotificationDraft } from '../notifications/outbox.js';
+import { insertNotifications, type NotificationDraft } from '../notifications/outboxQueries.js';
 import { updatePaymentRemindersAsRead } from '../notifications/queries.js';
-import type { LockedEntry } from './locking.js';
+import { assignNextChestNumbers } from './chestNumberQueries.js';
+import type { LockedEntry } from './lockQueries.js';
 import { ALLOWED_TRANSITIONS, isActiveStatus } from './statuses.js';
 import {
   insertEntryRefunds,
@@ -54,10 +54,8 @@ export async function recordStatusChange(
 ): Promise<void> {
   const entryIds = entries.map((entry) => entry.id);
   const notifications = entries.flatMap((entry) => buildNotifications(entry, change));
-  await Promise.all([
-    insertHistoryRows(client, entryIds, change),
-    insertNotifications(client, notifications, change.changedAt),
-  ]);
+  await insertHistoryRows(client, entryIds, change);
+  await insertNotifications(client, notifications, change.changedAt);
 }
 
 function buildNotifications(

@@ -2,13 +2,13 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
-import { insertAuditRecords } from '../audit/records.js';
-import { lockManagedEvent } from '../events/managedEvents.js';
+import { insertAuditRecords } from '../audit/queries.js';
 import {
   assignNextChestNumbers,
   hasChestNumberSequence,
   insertChestNumberSequence,
-} from './chestNumberQueries.js';
+} from '../entries/chestNumberQueries.js';
+import { lockManagedEvent } from '../events/managedEvents.js';
 import type { ChestNumberRange } from './schemas.js';
 
 /** Starts the event's sequence, once. `transitionEntries` continues it for each later confirmation. */

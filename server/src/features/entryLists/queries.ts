@@ -6,8 +6,7 @@ import { buildSkaterVisibility } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
 import { type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, mapPage, type Page } from '../../http/pagination.js';
-import { ACTIVE_ENTRY_CONDITION } from '../entries/statuses.js';
-import type { EntryCategory } from '../events/schemas.js';
+import { ACTIVE_ENTRY_CONDITION } from '../entries/rowQueries.js';
 import type { Skater } from '../skaters/schemas.js';
 import type { EntryFilters, EntryListStatus, EventEntriesQuery, ListedEntry, Starter } from './schemas.js';
 
@@ -85,15 +84,5 @@ export function listExportedEntries(
       WHERE ${scope.condition} AND ${filters.status ? sql`true` : ACTIVE_ENTRY_CONDITION}
         ${buildEntryFilters(filters)}
       ORDER BY entries.chest_number, lower(clubs.name), lower(skaters.full_name), entries.id`,
-  );
-}
-
-/** Includes removed categories, which an inactive entry can still refer to. */
-export function listAllCategories(database: Queryable, eventId: string): Promise<EntryCategory[]> {
-  return queryRows<EntryCategory>(
-    database,
-    sql`
-      SELECT code, name, discipline, min_age AS "minAge", max_age AS "maxAge", gender FROM event_categories
-      WHERE event_id = ${eventId} ORDER BY sort_index, code`,
   );
 }

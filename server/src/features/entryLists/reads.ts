@@ -4,15 +4,18 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import { convertKannadaDigits } from '../../http/contactFields.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
-import { getVisibleEvent } from '../events/reads.js';
+import { hasChestNumberSequence } from '../entries/chestNumberQueries.js';
+import { listAllCategories } from '../events/categoryQueries.js';
+import { readManagedEvent } from '../events/managedEvents.js';
+import { readVisibleEvent } from '../events/reads.js';
 import type { EntryCategory } from '../events/schemas.js';
-import { hasChestNumberSequence } from './chestNumberQueries.js';
-import { type ExportedEntry, listAllCategories, listEventEntries, listExportedEntries } from './queries.js';
+import { type ExportedEntry, listEventEntries, listExportedEntries } from './queries.js';
 import type {
   EnteredEvent,
   EntryFilters,
   EntrySummary,
   EventEntriesQuery,
+  EventEntryCounts,
   ListedEntry,
   Starter,
   StartList,
@@ -22,8 +25,10 @@ import {
   countEntries,
   countEntriesByCategory,
   countEntriesByClub,
+  countEntriesByStatus,
   listEnteredEvents,
   sumPayments,
+  sumRefundablePayments,
 } from './summaryQueries.js';
 
 type CategorySection = { category: EntryCategory; entries: ExportedEntry[] };
@@ -34,7 +39,7 @@ export async function readEventEntries(
   eventId: string,
   query: EventEntriesQuery,
 ): Promise<Page<ListedEntry>> {
-  const scope = getEntryListScope(user, await getVisibleEvent(pool, user, eventId));
+  const scope = getEntryListScope(user, await readVisibleEvent(pool, user, eventId));
   return listEventEntries(pool, scope, {
     ...query,
     search: query.search && convertKannadaDigits(query.search),
@@ -46,7 +51,7 @@ export async function readEntrySummary(
   user: SessionUser,
   eventId: string,
 ): Promise<EntrySummary> {
-  const event = await getVisibleEvent(pool, user, eventId);
+  const event = await readVisibleEvent(pool, user, eventId);
   const scope = getEntryListScope(user, event);
   const [{ checkedInCount, ...countsByStatus }, paymentSums, categories, clubs, hasChestNumbers] =
     await Promise.all([
@@ -77,7 +82,7 @@ export async function readCategorySections(
   eventId: string,
   filters: EntryFilters,
 ): Promise<CategorySection[]> {
-  const event = await getVisibleEvent(pool, user, eventId);
+  const event = await readVisibleEvent(pool, user, eventId);
   // A cancelled event has no active entry, and its organizer still needs the list.
   const status = filters.status ?? (event.status === 'cancelled' ? 'cancelled' : undefined);
   const entries = await listExportedEntries(pool, user, getEntryListScope(user, event), {
@@ -123,4 +128,17 @@ export function readEnteredEvents(
 ): Promise<Page<EnteredEvent>> {
   assertClubScope(user, clubId);
   return listEnteredEvents(pool, clubId, query);
+}
+
+export async function readEventEntryCounts(
+  { pool }: Dependencies,
+  user: SessionUser,
+  eventId: string,
+): Promise<EventEntryCounts> {
+  await readManagedEvent(pool, user, eventId);
+  const [countsByStatus, refundablePaise] = await Promise.all([
+    countEntriesByStatus(pool, eventId),
+    sumRefundablePayments(pool, eventId),
+  ]);
+  return { countsByStatus, refundablePaise };
 }

@@ -4,7 +4,7 @@ import { createTextSchema, idSchema } from '../../http/fields.js';
 import { textPageQuerySchema } from '../../http/pagination.js';
 import { entrySchema } from '../entries/schemas.js';
 import { entryStatusSchema } from '../entries/statuses.js';
-import { entryCategorySchema, eventEntryCountsSchema, eventSchema } from '../events/schemas.js';
+import { entryCategorySchema, eventSchema } from '../events/schemas.js';
 
 const MAX_START_NUMBER = 99_999;
 
@@ -34,6 +34,15 @@ export const listedEntrySchema = entrySchema
   })
   .extend({ chestNumber: z.int().nullable(), isCheckedIn: z.boolean() })
   .meta({ id: 'ListedEntry' });
+
+export const eventEntryCountsSchema = z
+  .object({
+    countsByStatus: z.record(entryStatusSchema, z.int()).meta({ required: entryStatusSchema.options }),
+    refundablePaise: z
+      .int()
+      .describe('The sum of the payments that cancelling the event would flag for refund'),
+  })
+  .meta({ id: 'EventEntryCounts' });
 
 const entryCountFields = {
   confirmedCount: z.int(),
@@ -78,9 +87,9 @@ export const enteredEventSchema = eventSchema
   .extend(entryCountFields)
   .meta({ id: 'EnteredEvent' });
 
-export const chestNumberRequestSchema = z.object({
-  startNumber: z.int().min(1).max(MAX_START_NUMBER).default(1),
-});
+export const chestNumberRequestSchema = z
+  .object({ startNumber: z.int().min(1).max(MAX_START_NUMBER).default(1) })
+  .prefault({});
 
 export const chestNumberRangeSchema = z
   .object({ firstNumber: z.int(), lastNumber: z.int() })
@@ -96,3 +105,4 @@ export type Starter = z.infer<typeof starterSchema>;
 export type StartList = z.infer<typeof startListSchema>;
 export type EnteredEvent = z.infer<typeof enteredEventSchema>;
 export type ChestNumberRange = z.infer<typeof chestNumberRangeSchema>;
+export type EventEntryCounts = z.infer<typeof eventEntryCountsSchema>;

@@ -4,8 +4,15 @@ import type { EntryListScope } from '../../authorization/entryListScope.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
 import { type Queryable, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
-import { STATUS_COUNT_COLUMNS } from '../events/entryCountQueries.js';
-import type { EnteredEvent, EntrySummary } from './schemas.js';
+import type { EnteredEvent, EntrySummary, EventEntryCounts } from './schemas.js';
+
+const STATUS_COUNT_COLUMNS = sql`
+  count(*) FILTER (WHERE status = 'pending_payment') AS pending_payment,
+  count(*) FILTER (WHERE status = 'pending_club') AS pending_club,
+  count(*) FILTER (WHERE status = 'confirmed') AS confirmed,
+  count(*) FILTER (WHERE status = 'rejected') AS rejected,
+  count(*) FILTER (WHERE status = 'withdrawn') AS withdrawn,
+  count(*) FILTER (WHERE status = 'cancelled') AS cancelled`;
 
 const ENTRY_COUNT_COLUMNS = sql`
   count(*) FILTER (WHERE entries.status = 'confirmed') AS "confirmedCount",
@@ -88,4 +95,23 @@ export async function listEnteredEvents(
       GROUP BY events.id ORDER BY events.start_date DESC, events.id DESC LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit, (event) => event.startDate);
+}
+
+export function countEntriesByStatus(
+  database: Queryable,
+  eventId: string,
+): Promise<EventEntryCounts['countsByStatus']> {
+  return queryRow(database, sql`SELECT ${STATUS_COUNT_COLUMNS} FROM entries WHERE event_id = ${eventId}`);
+}
+
+/** Returns the paise of the event's successful payments that have no refund row yet. */
+export async function sumRefundablePayments(database: Queryable, eventId: string): Promise<number> {
+  const { amountPaise } = await queryRow<{ amountPaise: number }>(
+    database,
+    sql`
+      SELECT coalesce(sum(payments.amount_paise), 0) AS "amountPaise"
+      FROM entries JOIN payments ON payments.entry_id = entries.id AND payments.status = 'success'
+      WHERE entries.event_id = ${eventId} AND NOT EXISTS (SELECT FROM refunds WHERE payment_id = payments.id)`,
+  );
+  return amountPaise;
 }

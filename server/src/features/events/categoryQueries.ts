@@ -1,7 +1,8 @@
 import type { PoolClient } from 'pg';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
-import { executeStatement } from '../../database/query.js';
+import { buildJsonArray } from '../../database/json.js';
+import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
 import type { EntryCategory } from './schemas.js';
 
 /** Makes `categories` the ones that the event offers, and rewrites the event's summaries of them. */
@@ -40,4 +41,21 @@ export async function replaceCategories(
         ))
       WHERE id = ${eventId}`,
   );
+}
+
+/** Includes removed categories, which an inactive entry can still refer to. */
+export function listAllCategories(database: Queryable, eventId: string): Promise<EntryCategory[]> {
+  return queryRows<EntryCategory>(
+    database,
+    sql`
+      SELECT code, name, discipline, min_age AS "minAge", max_age AS "maxAge", gender FROM event_categories
+      WHERE event_id = ${eventId} ORDER BY sort_index, code`,
+  );
+}
+
+/** A JSON array of the `event_categories` rows that match `condition`, as `EntryCategory` objects. */
+export function buildCategoriesExpression(condition: Sql): Sql {
+  return buildJsonArray(sql`
+    SELECT code, name, discipline, min_age AS "minAge", max_age AS "maxAge", gender FROM event_categories
+    WHERE ${condition} ORDER BY sort_index`);
 }

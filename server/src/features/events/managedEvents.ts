@@ -6,7 +6,7 @@ import { lockEventExclusive } from '../../database/locks.js';
 import type { Queryable } from '../../database/query.js';
 import { type EventRow, getEvent } from './queries.js';
 
-export async function getManagedEvent(
+export async function readManagedEvent(
   database: Queryable,
   user: SessionUser,
   eventId: string,
@@ -22,7 +22,7 @@ export async function lockManagedEvent(
   eventId: string,
 ): Promise<EventRow> {
   // Checked before the lock too, so that a request without scope cannot block the event's entries.
-  await getManagedEvent(client, user, eventId);
+  await readManagedEvent(client, user, eventId);
   await lockEventExclusive(client, eventId);
-  return getManagedEvent(client, user, eventId);
+  return readManagedEvent(client, user, eventId);
 }

@@ -4,7 +4,6 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildEventManageability } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
-import { buildJsonArray } from '../../database/json.js';
 import {
   executeStatement,
   prepareStatement,
@@ -13,10 +12,11 @@ import {
   queryRows,
 } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
-import { replaceCategories } from './categoryQueries.js';
+import { buildCategoriesExpression, replaceCategories } from './categoryQueries.js';
 import type { EntryCategory, Event, EventListQuery, EventStatus, EventSummary } from './schemas.js';
 
-export type EventRow = Omit<Event, 'categories' | 'documents'> & {
+export type EventRow = Omit<Event, 'feeInr' | 'categories' | 'documents'> & {
+  feePaise: number;
   categories: EntryCategory[];
   documents: string[];
 };
@@ -37,15 +37,8 @@ export type EventContent = Omit<
 const EVENT_SUMMARY_COLUMNS = sql`
   events.id, events.title, events.level, events.district_id AS "districtId", districts.name AS "districtName",
   districts.kannada_name AS "districtKannadaName", events.venue, events.start_date AS "startDate",
-  events.end_date AS "endDate", events.reg_deadline AS "regDeadline", events.fee_paise AS "feeInr",
-  events.disciplines, events.age_groups AS "ageGroups", events.status`;
-
-/** A JSON array of the `event_categories` rows that match `condition`, as `EntryCategory` objects. */
-export function buildCategoriesExpression(condition: Sql): Sql {
-  return buildJsonArray(sql`
-    SELECT code, name, discipline, min_age AS "minAge", max_age AS "maxAge", gender FROM event_categories
-    WHERE ${condition} ORDER BY sort_index`);
-}
+  events.end_date AS "endDate", events.reg_deadline AS "regDeadline", events.disciplines,
+  events.age_groups AS "ageGroups", events.status`;
 
 function buildScopeCondition(user: SessionUser, { scope }: EventListQuery): Sql {
   if (scope === 'drafts') return sql`events.status = 'draft' AND ${buildEventManageability(user)}`;
@@ -73,7 +66,8 @@ export async function listEvents(
   const rows = await queryRows<EventSummary>(
     database,
     prepareStatement(sql`
-      SELECT ${EVENT_SUMMARY_COLUMNS} FROM events LEFT JOIN districts ON districts.id = events.district_id
+      SELECT ${EVENT_SUMMARY_COLUMNS}, events.fee_paise AS "feeInr"
+      FROM events LEFT JOIN districts ON districts.id = events.district_id
       WHERE ${buildScopeCondition(user, query)} AND ${buildDateRangeCondition(query, today)}
         ${buildOptionalFilter(level, sql`events.level = ${level}`)}
         ${buildOptionalFilter(districtId, sql`events.district_id = ${districtId}`)}
@@ -91,7 +85,7 @@ export function getEvent(database: Queryable, eventId: string): Promise<EventRow
     prepareStatement(sql`
       SELECT ${EVENT_SUMMARY_COLUMNS}, events.description, events.schedule, events.documents, events.version,
         events.max_categories_per_entry AS "maxCategoriesPerEntry", events.cancel_reason AS "cancelReason",
-        events.created_by AS "createdBy",
+        events.fee_paise AS "feePaise", events.created_by AS "createdBy",
         ${buildCategoriesExpression(sql`event_id = events.id AND NOT is_removed`)} AS categories
       FROM events LEFT JOIN districts ON districts.id = events.district_id
       WHERE events.id = ${eventId}`),
@@ -113,7 +107,7 @@ export async function insertEvent(
       )
       VALUES (
         ${event.id}, ${event.title}, ${event.description}, ${event.level}, ${event.districtId}, ${event.venue},
-        ${event.startDate}, ${event.endDate}, ${event.regDeadline}, ${event.feeInr}, ${event.maxCategoriesPerEntry},
+        ${event.startDate}, ${event.endDate}, ${event.regDeadline}, ${event.feePaise}, ${event.maxCategoriesPerEntry},
         ${JSON.stringify(event.schedule)}, ${event.documents}, 'draft', ${createdBy}, ${createdAt}
       )`,
   );
@@ -126,7 +120,7 @@ export async function updateEvent(client: PoolClient, event: EventContent): Prom
     sql`
       UPDATE events SET title = ${event.title}, description = ${event.description}, level = ${event.level},
         district_id = ${event.districtId}, venue = ${event.venue}, start_date = ${event.startDate},
-        end_date = ${event.endDate}, reg_deadline = ${event.regDeadline}, fee_paise = ${event.feeInr},
+        end_date = ${event.endDate}, reg_deadline = ${event.regDeadline}, fee_paise = ${event.feePaise},
         max_categories_per_entry = ${event.maxCategoriesPerEntry}, schedule = ${JSON.stringify(event.schedule)},
         documents = ${event.documents}, version = version + 1
       WHERE id = ${event.id}`,

@@ -4,12 +4,10 @@ import type { Queryable } from '../../database/query.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
 import { getAssociationDate } from '../../time/calendar.js';
-import { addDobRange } from '../entries/eligibility.js';
 import { describeAttachments } from '../files/attachments.js';
-import { countEntriesByStatus, sumRefundablePayments } from './entryCountQueries.js';
-import { getManagedEvent } from './managedEvents.js';
+import { addDobRange } from './categoryRules.js';
 import { type EventRow, getEvent, listEvents } from './queries.js';
-import type { Event, EventEntryCounts, EventListQuery, EventSummary } from './schemas.js';
+import type { Event, EventListQuery, EventSummary } from './schemas.js';
 
 export function readEvents(
   { pool, clock }: Dependencies,
@@ -19,7 +17,7 @@ export function readEvents(
   return listEvents(pool, user, query, getAssociationDate(clock.getCurrentTime()));
 }
 
-export async function getVisibleEvent(
+export async function readVisibleEvent(
   database: Queryable,
   user: SessionUser,
   eventId: string,
@@ -34,23 +32,11 @@ export async function readEvent(
   user: SessionUser,
   eventId: string,
 ): Promise<Event> {
-  const event = await getVisibleEvent(dependencies.pool, user, eventId);
+  const { feePaise, ...event } = await readVisibleEvent(dependencies.pool, user, eventId);
   return {
     ...event,
+    feeInr: feePaise,
     categories: event.categories.map((category) => addDobRange(category, event)),
     documents: await describeAttachments(dependencies, dependencies.pool, event.documents),
   };
-}
-
-export async function readEventEntryCounts(
-  { pool }: Dependencies,
-  user: SessionUser,
-  eventId: string,
-): Promise<EventEntryCounts> {
-  await getManagedEvent(pool, user, eventId);
-  const [countsByStatus, refundablePaise] = await Promise.all([
-    countEntriesByStatus(pool, eventId),
-    sumRefundablePayments(pool, eventId),
-  ]);
-  return { countsByStatus, refundablePaise };
 }

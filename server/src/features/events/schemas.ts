@@ -9,7 +9,6 @@ import {
   instantSchema,
 } from '../../http/fields.js';
 import { datePageQuerySchema } from '../../http/pagination.js';
-import { entryStatusSchema } from '../entries/statuses.js';
 import { attachmentSchema, attachmentSourcesSchema } from '../files/schemas.js';
 import { disciplineSchema } from '../skaters/schemas.js';
 
@@ -79,15 +78,6 @@ export const eventSchema = eventSummarySchema
   })
   .meta({ id: 'Event' });
 
-export const eventEntryCountsSchema = z
-  .object({
-    countsByStatus: z.record(entryStatusSchema, z.int()).meta({ required: entryStatusSchema.options }),
-    refundablePaise: z
-      .int()
-      .describe('The sum of the payments that cancelling the event would flag for refund'),
-  })
-  .meta({ id: 'EventEntryCounts' });
-
 const eventFieldsSchema = z.object({
   title: createTextSchema(2, 120),
   description: createMultilineTextSchema(0, 5000).nullish(),
@@ -145,7 +135,6 @@ export const eventListQuerySchema = datePageQuerySchema.extend({
 export type Category = z.infer<typeof categorySchema>;
 export type EntryCategory = z.infer<typeof entryCategorySchema>;
 export type Event = z.infer<typeof eventSchema>;
-export type EventEntryCounts = z.infer<typeof eventEntryCountsSchema>;
 export type EventStatus = z.infer<typeof eventStatusSchema>;
 export type EventSummary = z.infer<typeof eventSummarySchema>;
 export type NewEvent = z.infer<typeof newEventSchema>;

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns';
 
 import type { Dependencies } from '../../dependencies.js';
-import type { Job } from '../../jobs/job.js';
+import type { Job } from '../../job.js';
 import { deleteUnreferencedFiles } from './queries.js';
 
 // An attachment is uploaded while its form is still open, so a new file is unreferenced for a while.

@@ -1,9 +1,7 @@
-import type { Job } from '../../jobs/job.js';
-import { expandBroadcasts } from './broadcasts.js';
+import type { Job } from '../../job.js';
 import { deliverBroadcastPushes, deliverDirectPushes } from './pushDelivery.js';
 
 export const notificationJobs: Job[] = [
-  { pattern: '* * * * * *', run: expandBroadcasts },
   { pattern: '* * * * * *', run: deliverDirectPushes },
   { pattern: '* * * * * *', run: deliverBroadcastPushes },
 ];

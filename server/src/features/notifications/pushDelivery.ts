@@ -85,7 +85,7 @@ async function buildPushGroups({ pool, clock }: Dependencies, outboxRows: Outbox
   return [...groups.values()];
 }
 
-/** Returns false when a gateway request failed. The group is then sent again, unless its attempts are used up. */
+/** Returns false when a gateway request failed. The group is then sent again, unless its attempts are exhausted. */
 async function deliverGroup(
   { pool, logger }: Dependencies,
   pushSender: PushSender,

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 
 import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
 import type { PushToken } from '../../integrations/pushSender.js';
-import { getSessionExpiryThreshold } from '../auth/sessions.js';
+import { getSessionExpiryThreshold } from '../auth/sessionQueries.js';
 import { buildKeyQuery, type NotificationKey } from './queries.js';
 
 // Longer than the gateway timeout, so that no second instance sends a row that is still being sent.

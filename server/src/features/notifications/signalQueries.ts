@@ -2,7 +2,7 @@ import type { PoolClient } from 'pg';
 import sql, { raw } from 'sql-template-tag';
 
 import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
-import { getSessionExpiryThreshold } from '../auth/sessions.js';
+import { getSessionExpiryThreshold } from '../auth/sessionQueries.js';
 
 const SIGNAL_CHANNEL = 'change_signals';
 

@@ -1,4 +1,4 @@
-import type { Job } from '../../jobs/job.js';
+import type { Job } from '../../job.js';
 import { reconcileOpenOrders } from './settlement.js';
 
 export const paymentJobs: Job[] = [{ pattern: '*/2 * * * * *', run: reconcileOpenOrders }];

@@ -12,7 +12,7 @@ import {
   queryRows,
 } from '../../database/query.js';
 import type { OrderResult } from '../../integrations/paymentProvider.js';
-import { PROVIDER_LEASE_SECONDS, RECONCILIATION_BATCH_SIZE } from './provider.js';
+import { PROVIDER_LEASE_SECONDS, RECONCILIATION_BATCH_SIZE } from '../../integrations/providerCalls.js';
 import type { Payment } from './schemas.js';
 
 const PAYMENT_COLUMNS = sql`
@@ -27,7 +27,7 @@ export function getPaymentByOrderId(database: Queryable, orderId: string): Promi
   );
 }
 
-/** Prefers the payment that funded the entry, then any other that took money, then the latest attempt. */
+/** Prefers the payment that funded the entry, then any other successful one, then the latest attempt. */
 export function findCurrentPayment(database: Queryable, entryId: string): Promise<Payment | undefined> {
   return queryOptionalRow<Payment>(
     database,

@@ -27,7 +27,7 @@ export const checkoutSchema = z
     entry: entrySchema,
     payment: paymentSchema
       .nullable()
-      .describe('The payment that took the fee, or else the latest attempt; null before the first attempt'),
+      .describe('The successful payment, or else the latest attempt; null before the first attempt'),
   })
   .meta({ id: 'Checkout' });
 

@@ -2,7 +2,7 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { OrderResult, PaymentProvider } from '../../integrations/paymentProvider.js';
 import { expireOverdueEntries } from '../entries/expiry.js';
-import { lockEntry } from '../entries/locking.js';
+import { lockEntry } from '../entries/lockQueries.js';
 import { transitionEntries } from '../entries/transitions.js';
 import { flagPaymentForRefund } from '../refunds/transitions.js';
 import { claimOpenOrders, getPaymentByOrderId, updateCheckoutUrl, updatePaymentResult } from './queries.js';

@@ -1,10 +1,10 @@
 import sql, { join, type Sql } from 'sql-template-tag';
 
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { queryRowsByName } from '../../database/nameSearch.js';
 import { type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
-import { ENTRY_TABLES } from '../entries/entryRows.js';
-import { queryRowsByName } from '../people/nameSearch.js';
+import { ENTRY_TABLES } from '../entries/rowQueries.js';
 import { SKATER_COLUMNS, SKATER_TABLES, type SkaterRow } from '../skaters/queries.js';
 import type { EntryRecord, PaymentRecord } from './schemas.js';
 

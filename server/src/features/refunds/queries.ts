@@ -11,7 +11,7 @@ import {
   queryRows,
 } from '../../database/query.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
-import { PROVIDER_LEASE_SECONDS, RECONCILIATION_BATCH_SIZE } from '../payments/provider.js';
+import { PROVIDER_LEASE_SECONDS, RECONCILIATION_BATCH_SIZE } from '../../integrations/providerCalls.js';
 import type { Refund, RefundQueue } from './schemas.js';
 
 /** The proof that the money was returned. */
@@ -37,7 +37,7 @@ const REFUND_TABLES = sql`
   JOIN entries ON entries.id = payments.entry_id
   JOIN events ON events.id = entries.event_id
   JOIN skaters ON skaters.id = entries.skater_id
-  JOIN users ON users.id = entries.created_by`;
+  JOIN users ON users.id = skaters.owner_user_id`;
 
 const UNFINISHED_REFUND_CONDITION = sql`refunds.status <> 'refunded'`;
 

@@ -38,11 +38,13 @@ export const refundQueueSchema = z
   .meta({ id: 'RefundQueue' });
 
 // Strict, because a misspelled bankReference would otherwise send the money through the provider as well.
-export const refundRequestSchema = z.strictObject({
-  bankReference: createTextSchema(4, 60)
-    .optional()
-    .describe('Records a bank transfer that was already made; without it the provider returns the money'),
-});
+export const refundRequestSchema = z
+  .strictObject({
+    bankReference: createTextSchema(4, 60)
+      .optional()
+      .describe('Records a bank transfer that was already made; without it the provider returns the money'),
+  })
+  .prefault({});
 
 export const refundParamsSchema = z.object({ refundId: idSchema });
 

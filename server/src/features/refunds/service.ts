@@ -7,9 +7,9 @@ import type { Dependencies } from '../../dependencies.js';
 import type { PageQuery } from '../../http/pagination.js';
 import { RequestError } from '../../http/RequestError.js';
 import type { PaymentProvider } from '../../integrations/paymentProvider.js';
-import { insertAuditRecords } from '../audit/records.js';
-import { type LockedEntry, lockEntry } from '../entries/locking.js';
-import { getPaymentProvider } from '../payments/provider.js';
+import { getPaymentProvider } from '../../integrations/providerCalls.js';
+import { insertAuditRecords } from '../audit/queries.js';
+import { type LockedEntry, lockEntry } from '../entries/lockQueries.js';
 import {
   claimProcessingRefunds,
   getRefund,

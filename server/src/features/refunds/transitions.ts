@@ -1,9 +1,8 @@
-/** Each function writes a refund's status and tells the owner. The caller holds the lock of `entry`. */
+/** Each function writes a refund's status and notifies the owner. The caller holds the lock of `entry`. */
 import type { PoolClient } from 'pg';
 
-import type { LockedEntry } from '../entries/locking.js';
-import { insertNotifications, type NotificationDraft } from '../notifications/outbox.js';
-import type { Payment } from '../payments/schemas.js';
+import type { LockedEntry } from '../entries/lockQueries.js';
+import { insertNotifications, type NotificationDraft } from '../notifications/outboxQueries.js';
 import { insertRefund, markRefunded, type RefundReference } from './queries.js';
 import type { Refund } from './schemas.js';
 
@@ -17,7 +16,7 @@ const rupeeFormat = new Intl.NumberFormat('en-IN', {
 export async function flagPaymentForRefund(
   client: PoolClient,
   entry: LockedEntry,
-  payment: Payment,
+  payment: { id: string; amountPaise: number },
   createdAt: Date,
 ): Promise<void> {
   await insertRefund(client, payment.id, createdAt);

@@ -2,24 +2,7 @@ import { z } from 'zod';
 
 import { contactSchema } from '../../http/contactFields.js';
 import { idSchema } from '../../http/fields.js';
-
-export const selfServiceRoleSchema = z.enum(['skater', 'parent']);
-export const roleSchema = z
-  .enum([...selfServiceRoleSchema.options, 'club_admin', 'district_official', 'state_admin'])
-  .meta({ id: 'Role' });
-
-export const roleGrantSchema = z
-  .object({
-    id: idSchema,
-    role: roleSchema,
-    clubId: idSchema.nullable(),
-    clubName: z.string().nullable(),
-    isClubSuspended: z.boolean(),
-    districtId: idSchema.nullable(),
-    districtName: z.string().nullable(),
-    districtKannadaName: z.string().nullable(),
-  })
-  .meta({ id: 'RoleGrant' });
+import { userParamsSchema } from '../users/schemas.js';
 
 export const staffRoleBodySchema = z
   .discriminatedUnion('role', [
@@ -31,9 +14,7 @@ export const staffRoleBodySchema = z
 
 export const contactRoleBodySchema = z.object({ contact: contactSchema, staffRole: staffRoleBodySchema });
 
-export const userParamsSchema = z.object({ userId: idSchema });
 export const roleGrantParamsSchema = userParamsSchema.extend({ grantId: idSchema });
 
-export type Role = z.infer<typeof roleSchema>;
 export type ContactRole = z.infer<typeof contactRoleBodySchema>;
 export type StaffRole = z.infer<typeof staffRoleBodySchema>;

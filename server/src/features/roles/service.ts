@@ -7,18 +7,14 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { isEmail } from '../../http/contactFields.js';
 import { RequestError } from '../../http/RequestError.js';
-import { findOrInsertUser, getUser, lockActiveUser } from '../account/queries.js';
-import type { User } from '../account/schemas.js';
-import { insertAuditRecords } from '../audit/records.js';
+import { insertAuditRecords } from '../audit/queries.js';
 import { wasClubApproved } from '../clubs/queries.js';
 import { assertDistrictActive } from '../districts/service.js';
-import { insertNotifications } from '../notifications/outbox.js';
-import {
-  deleteOutOfScopeNotifications,
-  deleteStaffRoleGrant,
-  insertRoleGrant,
-  listRoleHolderIds,
-} from './queries.js';
+import { insertNotifications } from '../notifications/outboxQueries.js';
+import { deleteOutOfScopeNotifications } from '../notifications/queries.js';
+import { findOrInsertUser, getUser, lockActiveUser } from '../users/queries.js';
+import { deleteStaffRoleGrant, insertRoleGrant, listRoleHolderIds } from '../users/roleQueries.js';
+import type { User } from '../users/schemas.js';
 import type { ContactRole, StaffRole } from './schemas.js';
 
 type Grant = { actorId: string; userId: string; staffRole: StaffRole; createdAt: Date };

@@ -4,7 +4,6 @@ import sql from 'sql-template-tag';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildSkaterVisibility } from '../../authorization/visibility.js';
 import {
-  buildArrayParameter,
   executeStatement,
   prepareStatement,
   type Queryable,
@@ -73,16 +72,18 @@ export function getSkater(database: Queryable, skaterId: string): Promise<Skater
 export async function lockSkaters(client: PoolClient, skaterIds: string[]): Promise<void> {
   await executeStatement(
     client,
-    prepareStatement(
-      sql`SELECT FROM skaters WHERE id = ANY(${buildArrayParameter(skaterIds, 'uuid')}) ORDER BY id FOR NO KEY UPDATE`,
-    ),
+    sql`SELECT FROM skaters WHERE id = ANY(${skaterIds}) ORDER BY id FOR NO KEY UPDATE`,
   );
 }
 
-export async function lockSkater(client: PoolClient, skaterId: string): Promise<SkaterRow> {
-  // A separate statement: after waiting for a lock, PostgreSQL does not reread the joined rows.
-  await lockSkaters(client, [skaterId]);
-  return getSkater(client, skaterId);
+export function lockSkater(client: PoolClient, skaterId: string): Promise<SkaterRow> {
+  // The lock is in a subquery, because after waiting for a lock PostgreSQL does not repeat the joins beside it.
+  return queryRow<SkaterRow>(
+    client,
+    prepareStatement(sql`
+      WITH skaters AS (SELECT * FROM skaters WHERE id = ${skaterId} AND deleted_at IS NULL FOR NO KEY UPDATE)
+      SELECT ${SKATER_COLUMNS} FROM ${SKATER_TABLES}`),
+  );
 }
 
 export async function insertSkater(

@@ -4,7 +4,7 @@ import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
 import { RequestError } from '../../http/RequestError.js';
 import { decryptText } from '../../security/encryption.js';
-import { insertAuditRecords } from '../audit/records.js';
+import { insertAuditRecords } from '../audit/queries.js';
 import { addThumbnailUrl, buildFileUrl } from '../files/signedUrls.js';
 import { getSkaterDetail, listSkatersByOwner } from './queries.js';
 import type { RevealedIdNumber, Skater, SkaterDetail } from './schemas.js';

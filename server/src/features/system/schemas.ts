@@ -12,5 +12,12 @@ export const publicConfigSchema = z
   })
   .meta({ id: 'PublicConfig' });
 
+export const privacyNoticeSchema = z
+  .object({
+    summary: z.string(),
+    sections: z.array(z.object({ heading: z.string(), paragraphs: z.array(z.string()) })),
+  })
+  .meta({ id: 'PrivacyNotice' });
+
 export type Health = z.infer<typeof healthSchema>;
 export type PublicConfig = z.infer<typeof publicConfigSchema>;

@@ -2,13 +2,13 @@ import type { Dependencies } from '../../dependencies.js';
 import { contactSchema, verificationCodeSchema } from '../../http/contactFields.js';
 import { RequestError } from '../../http/RequestError.js';
 import type { Language } from '../../locales/language.js';
-import { deleteAccount } from '../account/deletion.js';
-import { findUserByContact } from '../account/queries.js';
+import { deleteAccount } from '../accountDeletion/service.js';
 import { consumeCode, sendCode } from '../auth/service.js';
+import { findUserByContact } from '../users/queries.js';
 import type { DeletionPageState } from './pages.js';
 import type { DeletionForm } from './schemas.js';
 
-/** Carries out the form's step, and returns the next one. Throws a `RequestError` to refuse it. */
+/** Executes the form's step, and returns the next one. Throws a `RequestError` to refuse it. */
 export async function advanceDeletion(
   dependencies: Dependencies,
   form: DeletionForm,

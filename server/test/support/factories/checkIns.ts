@@ -1,4 +1,4 @@
-import { decideEntry } from '../../../src/features/entries/decisions.js';
+import { decideEntry } from '../../../src/features/approvals/entryDecisions.js';
 import { dependencies, pool } from '../context.js';
 import { createDistrict } from './association.js';
 import { createConfirmedEntryFixture, type EntryFixtureOptions, submitEntry } from './entries.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { decideEntry } from '../../../src/features/entries/decisions.js';
+import { decideEntry } from '../../../src/features/approvals/entryDecisions.js';
 import { createEntry } from '../../../src/features/entries/service.js';
 import { dependencies } from '../context.js';
 import { createEvent, type EventOptions } from './events.js';

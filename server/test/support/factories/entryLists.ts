@@ -1,4 +1,4 @@
-import { decideEntry } from '../../../src/features/entries/decisions.js';
+import { decideEntry } from '../../../src/features/approvals/entryDecisions.js';
 import { clock, dependencies, pool } from '../context.js';
 import { createClubFixture, createMember } from './approvals.js';
 import { createClub } from './association.js';

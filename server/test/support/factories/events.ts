@@ -6,7 +6,9 @@ import type { EntryCategory, EventStatus } from '../../../src/features/events/sc
 import { clock, pool } from '../context.js';
 import { createUser } from './users.js';
 
-export type EventOptions = Partial<EventContent> & { status?: EventStatus };
+type EventBody = Omit<EventContent, 'feePaise'> & { feeInr: number };
+
+export type EventOptions = Partial<EventBody> & { status?: EventStatus };
 
 let eventCount = 0;
 
@@ -15,7 +17,7 @@ export function buildCategory(options: Partial<EntryCategory> = {}): EntryCatego
 }
 
 /** A fee-free state event, or a district event when `districtId` is given, that is open at the initial time. */
-export function buildEventBody(options: Partial<EventContent> = {}): EventContent {
+export function buildEventBody(options: Partial<EventBody> = {}): EventBody {
   return {
     id: randomUUID(),
     title: `Event ${++eventCount}`,
@@ -39,7 +41,7 @@ export async function createEvent({ status = 'published', ...options }: EventOpt
   const event = buildEventBody(options);
   const creator = await createUser();
   await runInTransaction(pool, async (client) => {
-    await insertEvent(client, event, creator.id, clock.getCurrentTime());
+    await insertEvent(client, { ...event, feePaise: event.feeInr }, creator.id, clock.getCurrentTime());
     await updateEventStatus(client, event.id, status);
   });
   return event;

@@ -1,5 +1,8 @@
 import { runInTransaction } from '../../../src/database/transaction.js';
-import { insertNotifications, type NotificationDraft } from '../../../src/features/notifications/outbox.js';
+import {
+  insertNotifications,
+  type NotificationDraft,
+} from '../../../src/features/notifications/outboxQueries.js';
 import { registerPushToken } from '../../../src/features/notifications/service.js';
 import type { Language } from '../../../src/locales/language.js';
 import { clock, dependencies, pool } from '../context.js';

@@ -1,6 +1,6 @@
-import { findOrInsertUser, updateUser } from '../../../src/features/account/queries.js';
 import { createSession, resumeSessions } from '../../../src/features/auth/sessions.js';
-import { insertRoleGrant, type ScopedRole } from '../../../src/features/roles/queries.js';
+import { findOrInsertUser, updateUser } from '../../../src/features/users/queries.js';
+import { insertRoleGrant, type ScopedRole } from '../../../src/features/users/roleQueries.js';
 import type { Language } from '../../../src/locales/language.js';
 import { clock, pool } from '../context.js';
 

@@ -1,0 +1,71 @@
+import type { PoolClient } from 'pg';
+import sql from 'sql-template-tag';
+
+import { executeStatement, queryRows } from '../../database/query.js';
+import type { User } from '../users/schemas.js';
+
+/** Includes deleted skaters, whose rows still hold a name. */
+export async function listOwnedSkaterIds(client: PoolClient, userId: string): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    client,
+    sql`SELECT id FROM skaters WHERE owner_user_id = ${userId}`,
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function listOwnedEntryIds(client: PoolClient, userId: string): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    client,
+    sql`SELECT entries.id FROM entries JOIN skaters ON skaters.id = entries.skater_id WHERE owner_user_id = ${userId}`,
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Staff can publish their own sign-in contact as that of their club or district. */
+export async function clearPublishedContacts(client: PoolClient, { phone, email }: User): Promise<void> {
+  for (const table of [sql`clubs`, sql`districts`]) {
+    await executeStatement(
+      client,
+      sql`
+        UPDATE ${table} SET contact_phone = nullif(contact_phone, ${phone}), contact_email = nullif(contact_email, ${email})
+        WHERE contact_phone = ${phone} OR contact_email = ${email}`,
+    );
+  }
+}
+
+/** Until a club is approved, its address and contacts are the applicant's. */
+export async function anonymizeClubApplications(client: PoolClient, userId: string): Promise<void> {
+  await executeStatement(
+    client,
+    sql`
+      UPDATE clubs SET address = NULL, contact_phone = NULL, contact_email = NULL, status_reason = NULL
+      WHERE applicant_user_id = ${userId} AND status IN ('pending', 'rejected')`,
+  );
+}
+
+/** A rejection reason is free text, which can name the skater. */
+export async function anonymizeEntries(client: PoolClient, entryIds: string[]): Promise<void> {
+  await executeStatement(client, sql`UPDATE entries SET reject_reason = NULL WHERE id = ANY(${entryIds})`);
+}
+
+export async function anonymizeSkaters(client: PoolClient, skaterIds: string[]): Promise<void> {
+  await executeStatement(
+    client,
+    sql`
+      UPDATE skaters SET full_name = NULL, dob = NULL, gender = NULL, disciplines = '{}', registration_no = NULL,
+        guardian_consent_at = NULL
+      WHERE id = ANY(${skaterIds})`,
+  );
+}
+
+/** Keeps the row, which entries, circulars and audit records refer to. */
+export async function anonymizeUser(client: PoolClient, userId: string, deletedAt: Date): Promise<void> {
+  await executeStatement(client, sql`DELETE FROM notifications WHERE user_id = ${userId}`);
+  await executeStatement(client, sql`DELETE FROM role_grants WHERE user_id = ${userId}`);
+  await executeStatement(
+    client,
+    sql`
+      UPDATE users SET name = NULL, phone = NULL, email = NULL, muted_topics = '{}', deleted_at = ${deletedAt}
+      WHERE id = ${userId}`,
+  );
+}

@@ -1,0 +1,41 @@
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { runInTransaction } from '../../database/transaction.js';
+import type { Dependencies } from '../../dependencies.js';
+import { deleteUserSessions } from '../auth/sessionQueries.js';
+import { lockEntries } from '../entries/lockQueries.js';
+import { assertNotLastStateAdmin, lockStateAdmins } from '../roles/service.js';
+import { softDeleteSkaters } from '../skaterManagement/deletion.js';
+import { lockSkaters } from '../skaters/queries.js';
+import { getUser, lockActiveUser } from '../users/queries.js';
+import {
+  anonymizeClubApplications,
+  anonymizeEntries,
+  anonymizeSkaters,
+  anonymizeUser,
+  clearPublishedContacts,
+  listOwnedEntryIds,
+  listOwnedSkaterIds,
+} from './queries.js';
+
+/** Removes every personal field of the user and their skaters. Entries, payments and refunds stay. */
+export function deleteAccount({ pool, clock }: Dependencies, user: Pick<SessionUser, 'id'>): Promise<void> {
+  return runInTransaction(pool, async (client) => {
+    assertNotLastStateAdmin(await lockStateAdmins(client), user.id);
+    await lockActiveUser(client, user.id);
+    await anonymizeClubApplications(client, user.id);
+    await clearPublishedContacts(client, await getUser(client, user.id));
+
+    const skaterIds = await listOwnedSkaterIds(client, user.id);
+    await lockSkaters(client, skaterIds);
+    // Inactive entries are written too, so all are locked in one call to keep the lock order.
+    const entryIds = await listOwnedEntryIds(client, user.id);
+    await lockEntries(client, entryIds);
+
+    const deletedAt = clock.getCurrentTime();
+    await softDeleteSkaters(client, skaterIds, { actorId: user.id, deletedAt });
+    await anonymizeEntries(client, entryIds);
+    await anonymizeSkaters(client, skaterIds);
+    await deleteUserSessions(client, user.id);
+    await anonymizeUser(client, user.id, deletedAt);
+  });
+}

@@ -1,0 +1,72 @@
+/** How an `Entry` is selected. */
+import sql from 'sql-template-tag';
+
+import { buildJsonArray, convertJsonInstant } from '../../database/json.js';
+import { buildCategoriesExpression } from '../events/categoryQueries.js';
+import type { EventStatus } from '../events/schemas.js';
+import type { Entry, EntryPayment } from './schemas.js';
+
+type PaymentRow = Omit<EntryPayment, 'refund'> & {
+  refundCreatedAt: string | null;
+  refundedAt: string | null;
+};
+
+export type EntryRow = Omit<Entry, 'event' | 'payments' | 'refundStatus'> &
+  Omit<Entry['event'], 'status'> & { eventStatus: EventStatus; payments: PaymentRow[] };
+
+// Literals, not parameters, so that PostgreSQL can use the partial index entries_active_key.
+export const ACTIVE_ENTRY_CONDITION = sql`entries.status IN ('pending_payment', 'pending_club', 'confirmed')`;
+
+export const ENTRY_TABLES = sql`
+  entries
+  JOIN events ON events.id = entries.event_id
+  JOIN skaters ON skaters.id = entries.skater_id
+  JOIN clubs ON clubs.id = entries.club_id`;
+
+export const ENTRY_CATEGORIES_EXPRESSION = buildCategoriesExpression(
+  sql`event_id = entries.event_id AND code = ANY(entries.category_codes)`,
+);
+
+// The fee condition saves an index lookup for each free entry.
+const PAYMENTS_EXPRESSION = buildJsonArray(sql`
+  SELECT payments.id, coalesce(provider_txn_id, order_id) AS reference, amount_paise AS "amountPaise",
+    paid_at AS "paidAt", refunds.created_at AS "refundCreatedAt", refunds.refunded_at AS "refundedAt"
+  FROM payments LEFT JOIN refunds ON refunds.payment_id = payments.id
+  WHERE entries.fee_paise > 0 AND entry_id = entries.id AND paid_at IS NOT NULL ORDER BY attempt_number`);
+
+/** Needs `ENTRY_TABLES`. */
+export const ENTRY_COLUMNS = sql`
+  entries.id, entries.event_id AS "eventId", entries.skater_id AS "skaterId", entries.club_id AS "clubId",
+  entries.category_codes AS "categoryCodes", entries.status, entries.status_cause AS "statusCause",
+  entries.reject_reason AS "rejectReason", entries.fee_paise AS "feePaise",
+  entries.payment_deadline AS "paymentDeadline", entries.payment_id AS "paymentId",
+  entries.chest_number AS "chestNumber", entries.checked_in_at AS "checkedInAt", entries.created_by AS "createdBy",
+  entries.decided_by AS "decidedBy", entries.created_at AS "createdAt", entries.updated_at AS "updatedAt",
+  events.title, events.venue, events.start_date AS "startDate", events.end_date AS "endDate",
+  events.reg_deadline AS "regDeadline", events.status AS "eventStatus", events.cancel_reason AS "cancelReason",
+  skaters.full_name AS "skaterName", skaters.registration_no AS "registrationNo",
+  skaters.owner_user_id AS "ownerUserId", clubs.name AS "clubName",
+  ${ENTRY_CATEGORIES_EXPRESSION} AS categories, ${PAYMENTS_EXPRESSION} AS payments`;
+
+export function convertEntryRow(row: EntryRow): Entry {
+  const { title, venue, startDate, endDate, regDeadline, eventStatus, cancelReason, ...entry } = row;
+  const payments = row.payments.map(convertPaymentRow);
+  const refundStatuses = payments.map((payment) => payment.refund?.status);
+  return {
+    ...entry,
+    event: { title, venue, startDate, endDate, regDeadline, status: eventStatus, cancelReason },
+    payments,
+    refundStatus: refundStatuses.includes('due') ? 'due' : (refundStatuses.find(Boolean) ?? null),
+  };
+}
+
+function convertPaymentRow({ paidAt, refundCreatedAt, refundedAt, ...payment }: PaymentRow): EntryPayment {
+  const refund: EntryPayment['refund'] = refundCreatedAt
+    ? {
+        status: refundedAt ? 'refunded' : 'due',
+        createdAt: convertJsonInstant(refundCreatedAt),
+        refundedAt: refundedAt && convertJsonInstant(refundedAt),
+      }
+    : null;
+  return { ...payment, paidAt: convertJsonInstant(paidAt), refund };
+}

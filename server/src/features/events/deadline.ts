@@ -1,0 +1,6 @@
+import type { EventSummary } from './schemas.js';
+
+// regDeadline is exclusive: a request at exactly regDeadline is refused.
+export function isBeforeDeadline({ regDeadline }: Pick<EventSummary, 'regDeadline'>, now: Date): boolean {
+  return now < new Date(regDeadline);
+}

@@ -1,0 +1,50 @@
+import type { PoolClient } from 'pg';
+
+import { assertSkaterOwner } from '../../authorization/scopes.js';
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { runInTransaction } from '../../database/transaction.js';
+import type { Dependencies } from '../../dependencies.js';
+import { lockEntries } from '../entries/lockQueries.js';
+import { listActiveEntriesOfSkaters } from '../entries/queries.js';
+import { isActiveStatus } from '../entries/statuses.js';
+import { transitionEntries } from '../entries/transitions.js';
+import { isBeforeDeadline } from '../events/deadline.js';
+import { clearMemberships } from '../memberships/queries.js';
+import { deletePhotoFiles, lockSkater, lockSkaters, markSkatersDeleted } from '../skaters/queries.js';
+
+export function deleteSkater(
+  { pool, clock }: Dependencies,
+  user: SessionUser,
+  skaterId: string,
+): Promise<void> {
+  return runInTransaction(pool, async (client) => {
+    const skater = await lockSkater(client, skaterId);
+    assertSkaterOwner(user, skater.ownerUserId);
+    await softDeleteSkaters(client, [skaterId], { actorId: user.id, deletedAt: clock.getCurrentTime() });
+  });
+}
+
+/**
+ * Locks the skaters, withdraws their entries whose deadline has not passed, and ends their memberships.
+ * The rows stay for the entry history, without the photo and the ID number. `skaterIds` may hold deleted skaters.
+ */
+export async function softDeleteSkaters(
+  client: PoolClient,
+  skaterIds: string[],
+  { actorId, deletedAt }: { actorId: string; deletedAt: Date },
+): Promise<void> {
+  await lockSkaters(client, skaterIds);
+  const entryIds = (await listActiveEntriesOfSkaters(client, skaterIds)).map((entry) => entry.id);
+  const withdrawableEntries = (await lockEntries(client, entryIds)).filter(
+    (entry) => isActiveStatus(entry.status) && isBeforeDeadline(entry, deletedAt),
+  );
+
+  await transitionEntries(client, withdrawableEntries, {
+    status: 'withdrawn',
+    actorId,
+    changedAt: deletedAt,
+  });
+  await clearMemberships(client, skaterIds, null);
+  await deletePhotoFiles(client, skaterIds);
+  await markSkatersDeleted(client, skaterIds, deletedAt);
+}

@@ -1,0 +1,108 @@
+import type { PoolClient } from 'pg';
+
+import { assertSkaterOwner } from '../../authorization/scopes.js';
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { assertNotCreated } from '../../database/idempotency.js';
+import { lockEventsShared } from '../../database/locks.js';
+import { runInTransaction } from '../../database/transaction.js';
+import type { Dependencies, Settings } from '../../dependencies.js';
+import { RequestError } from '../../http/RequestError.js';
+import { encryptText } from '../../security/encryption.js';
+import { assertDistrictActive } from '../districts/service.js';
+import { listCurrentEntries } from '../entries/currentEntries.js';
+import { listActiveEntriesOfSkaters } from '../entries/queries.js';
+import { matchesCategory } from '../events/categoryRules.js';
+import { changeClub } from '../memberships/service.js';
+import { assertAgeInRange, assertGuardianConsent } from '../skaters/ageRules.js';
+import {
+  insertSkater,
+  listSkatersByOwner,
+  lockSkater,
+  type SkaterRow,
+  updateEncryptedIdNumber,
+  updateSkater,
+} from '../skaters/queries.js';
+import { readSkater } from '../skaters/reads.js';
+import type { NewSkater, SkaterChanges, SkaterDetail } from '../skaters/schemas.js';
+import { lockActiveUser } from '../users/queries.js';
+
+const MAX_SKATERS_PER_OWNER = 10;
+
+export async function createSkater(
+  dependencies: Dependencies,
+  user: SessionUser,
+  newSkater: NewSkater,
+): Promise<SkaterDetail> {
+  await runInTransaction(dependencies.pool, async (client) => {
+    await lockActiveUser(client, user.id);
+    await assertNotCreated(client, 'skaters', newSkater.id);
+    const now = dependencies.clock.getCurrentTime();
+    assertAgeInRange(newSkater.dob, now);
+    assertGuardianConsent(newSkater, now);
+    await assertDistrictActive(client, newSkater.districtId);
+    if ((await listSkatersByOwner(client, user.id)).length >= MAX_SKATERS_PER_OWNER) {
+      throw new RequestError('skater_limit_reached', { parameters: { limit: MAX_SKATERS_PER_OWNER } });
+    }
+
+    await insertSkater(client, newSkater, user.id, now);
+    if (newSkater.idNumber)
+      await storeIdNumber(client, dependencies.settings, newSkater.id, newSkater.idNumber);
+    if (newSkater.clubId) await changeClub(client, { id: newSkater.id, clubId: null }, newSkater.clubId, now);
+  });
+  return readSkater(dependencies, user, newSkater.id);
+}
+
+export async function editSkater(
+  dependencies: Dependencies,
+  user: SessionUser,
+  skaterId: string,
+  changes: SkaterChanges,
+): Promise<SkaterDetail> {
+  await runInTransaction(dependencies.pool, async (client) => {
+    const storedSkater = await lockSkater(client, skaterId);
+    assertSkaterOwner(user, storedSkater.ownerUserId);
+    const skater = { ...storedSkater, ...changes };
+    const now = dependencies.clock.getCurrentTime();
+
+    // A skater who has since passed MAX_SKATER_AGE can still change the other fields.
+    if (skater.dob !== storedSkater.dob) assertAgeInRange(skater.dob, now);
+    assertGuardianConsent(skater, now);
+    if (skater.districtId !== storedSkater.districtId) await assertDistrictActive(client, skater.districtId);
+    if (skater.dob !== storedSkater.dob || skater.gender !== storedSkater.gender) {
+      await assertEntriesStayEligible(client, skater, now);
+    }
+
+    await updateSkater(client, skater, now);
+    if (changes.idNumber !== undefined)
+      await storeIdNumber(client, dependencies.settings, skaterId, changes.idNumber);
+    if (skater.clubId !== storedSkater.clubId) await changeClub(client, storedSkater, skater.clubId, now);
+  });
+  return readSkater(dependencies, user, skaterId);
+}
+
+async function assertEntriesStayEligible(client: PoolClient, skater: SkaterRow, now: Date): Promise<void> {
+  const eventIds = (await listActiveEntriesOfSkaters(client, [skater.id])).map((entry) => entry.eventId);
+  await lockEventsShared(client, eventIds);
+
+  // Read again, because an event can change until its lock is held.
+  const ineligibleEntries = (await listCurrentEntries(client, skater.id, now)).filter(
+    ({ event, categories }) => !categories.every((category) => matchesCategory(skater, category, event)),
+  );
+  if (ineligibleEntries.length > 0) {
+    const eventTitles = ineligibleEntries.map((entry) => entry.event.title).join(', ');
+    throw new RequestError('skater_edit_breaks_entries', { parameters: { eventTitles } });
+  }
+}
+
+function storeIdNumber(
+  client: PoolClient,
+  { secretKeys }: Settings,
+  skaterId: string,
+  idNumber: string | null,
+): Promise<void> {
+  return updateEncryptedIdNumber(
+    client,
+    skaterId,
+    idNumber === null ? null : encryptText(secretKeys.idNumber, idNumber),
+  );
+}

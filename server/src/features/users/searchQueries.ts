@@ -1,0 +1,44 @@
+import { parseDigits } from 'libphonenumber-js/max';
+import sql, { type Sql } from 'sql-template-tag';
+
+import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { queryRowsByName } from '../../database/nameSearch.js';
+import type { Queryable } from '../../database/query.js';
+import { contactSchema } from '../../http/contactFields.js';
+import { buildPage, type Page } from '../../http/pagination.js';
+import { USER_SELECTION } from './queries.js';
+import type { User, UserListQuery } from './schemas.js';
+
+const STAFF_CONDITION = sql`users.id IN (
+  SELECT user_id FROM role_grants WHERE role = 'state_admin' OR club_id IS NOT NULL OR district_id IS NOT NULL
+)`;
+
+/** `search` is a contact in any notation that sign-in accepts, or a part of a name or contact. */
+function buildUserSearchFilter(search = ''): Sql {
+  const text = contactSchema.safeParse(search).data ?? search;
+  // Leading zeros are a dialing prefix, which the stored E.164 number lacks.
+  const digits = /[\p{L}@]/u.test(text) ? '' : parseDigits(text).replace(/^0+/, '');
+  return digits
+    ? buildSearchFilter(digits, sql`users.phone`)
+    : buildSearchFilter(text, sql`(coalesce(users.name, '') || ' ' || coalesce(users.email, ''))`);
+}
+
+export async function listUsers(database: Queryable, query: UserListQuery): Promise<Page<User>> {
+  const { scope, clubId, districtId, search, limit } = query;
+  const selection = sql`
+    ${USER_SELECTION}
+    WHERE users.deleted_at IS NULL AND ${scope === 'staff' ? STAFF_CONDITION : sql`true`}
+      ${buildOptionalFilter(clubId, sql`users.id IN (SELECT user_id FROM role_grants WHERE club_id = ${clubId})`)}
+      ${buildOptionalFilter(districtId, sql`users.id IN (SELECT user_id FROM role_grants WHERE district_id = ${districtId})`)}`;
+  const rows = await queryRowsByName<User>(
+    database,
+    {
+      selection,
+      nameColumn: sql`users.name`,
+      idColumn: sql`users.id`,
+      searchFilter: buildUserSearchFilter(search),
+    },
+    query,
+  );
+  return buildPage(rows, limit, (user) => user.name ?? '');
+}

@@ -1,0 +1,40 @@
+import { assertStateAdmin } from '../../authorization/scopes.js';
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { runInTransaction } from '../../database/transaction.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { Page } from '../../http/pagination.js';
+import { getUser, lockActiveUser, updateUser } from './queries.js';
+import { replaceSelfServiceRoles } from './roleQueries.js';
+import type { AccountChanges, User, UserListQuery } from './schemas.js';
+import { listUsers } from './searchQueries.js';
+
+export function readAccount({ pool }: Dependencies, user: SessionUser): Promise<User> {
+  return getUser(pool, user.id);
+}
+
+export function updateAccount(
+  { pool }: Dependencies,
+  user: SessionUser,
+  changes: AccountChanges,
+): Promise<User> {
+  return runInTransaction(pool, async (client) => {
+    await lockActiveUser(client, user.id);
+    await updateUser(client, user.id, changes);
+    if (changes.roles) await replaceSelfServiceRoles(client, user.id, changes.roles);
+    return getUser(client, user.id);
+  });
+}
+
+export function readUsers(
+  { pool }: Dependencies,
+  user: SessionUser,
+  query: UserListQuery,
+): Promise<Page<User>> {
+  assertStateAdmin(user);
+  return listUsers(pool, query);
+}
+
+export function readUser({ pool }: Dependencies, user: SessionUser, userId: string): Promise<User> {
+  assertStateAdmin(user);
+  return getUser(pool, userId);
+}

@@ -1,0 +1,31 @@
+import { stringify } from 'csv-stringify/sync';
+import type { Response } from 'express';
+
+import { EXPORT_LABELS, type ExportLabel } from '../locales/exports.js';
+import type { Language } from '../locales/language.js';
+
+type Cell = string | number | null;
+
+/** The cell of each column, keyed by the column's heading, in column order. */
+export type CsvColumns<Row> = Partial<Record<ExportLabel, (row: Row, language: Language) => Cell>>;
+
+export function getLabel(label: ExportLabel, language: Language): string {
+  return EXPORT_LABELS[label][language];
+}
+
+export function buildCsv<Row>(rows: Row[], columns: CsvColumns<Row>, language: Language): string {
+  const headings = (Object.keys(columns) as ExportLabel[]).map((label) => getLabel(label, language));
+  const cellGetters = Object.values(columns);
+  const records = rows.map((row) => cellGetters.map((getCell) => getCell(row, language)));
+  // Excel reads UTF-8 only after a byte order mark, and evaluates a cell that starts with =, +, - or @.
+  return stringify([headings, ...records], { bom: true, escape_formulas: true, record_delimiter: 'windows' });
+}
+
+/** `81234 56789` for a mobile number, which Excel keeps as text; with `+91` it would need escaping as a formula. */
+export function formatContact(contact: string | null): string | null {
+  return contact?.replace(/^\+91(\d{5})(\d{5})$/, '$1 $2') ?? null;
+}
+
+export function sendCsv(res: Response, fileName: string, csv: string): void {
+  res.attachment(fileName).send(csv);
+}

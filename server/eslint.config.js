@@ -5,9 +5,9 @@ import { defineConfig } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
 /** A feature imports only the features that precede it here, so no cycle can form. */
-const FEATURES_BY_LAYER = {
+const FEATURE_LAYERS = {
   foundation: ['users', 'auth', 'audit', 'files', 'notifications'],
-  register: ['districts', 'clubs', 'roles', 'skaters'],
+  registry: ['districts', 'clubs', 'roles', 'skaters'],
   competition: ['events', 'entries', 'refunds', 'payments', 'broadcasts'],
   workflows: [
     'memberships',
@@ -23,10 +23,10 @@ const FEATURES_BY_LAYER = {
   reports: ['overview', 'records', 'system', 'webPages'],
 };
 
-const featureNames = Object.values(FEATURES_BY_LAYER).flat();
+const featureNames = Object.values(FEATURE_LAYERS).flat();
 for (const directoryName of readdirSync(`${import.meta.dirname}/src/features`)) {
   if (!featureNames.includes(directoryName)) {
-    throw new Error(`Feature is missing from FEATURES_BY_LAYER: directoryName=${directoryName}`);
+    throw new Error(`Feature is missing from FEATURE_LAYERS: directoryName=${directoryName}`);
   }
 }
 
@@ -53,7 +53,7 @@ function restrictFeatureImports(featureName, featureIndex) {
   const directory = `src/features/${featureName}`;
   const laterFeatures = {
     regex: `^[.][.]/(${featureNames.slice(featureIndex + 1).join('|')})/`,
-    message: `${featureName} imports only the features that precede it in FEATURES_BY_LAYER.`,
+    message: `${featureName} imports only the features that precede it in FEATURE_LAYERS.`,
   };
   return [
     restrictImports([`${directory}/**`], [APP_CODE, laterFeatures, SQL_TAG]),

@@ -11,7 +11,7 @@ type EntryActions = { isOwner: boolean; canPay: boolean; canWithdraw: boolean; c
 
 /** Which actions to offer for `entry`. The server still decides each one. `isReplaceable` is from `isEntryReplaceable`. */
 export function useEntryActions(entry: Entry, isReplaceable: boolean): EntryActions {
-  const isOwner = useCurrentUser().id === entry.createdBy;
+  const isOwner = useCurrentUser().id === entry.ownerUserId;
   const minutesLeft = usePaymentMinutesLeft(entry);
   const isBeforeDeadline = useServerTime((now) => isBefore(now, entry.event.regDeadline));
 

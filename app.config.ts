@@ -1,17 +1,37 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withEntitlementsPlist, withXcodeProject } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'org.rollbook.app';
 const CAMERA_USAGE =
   'Rollbook uses the camera to take a skater’s photo, photograph a document or scan a pass.';
 
 // A development build leaves Firebase out, so that it needs no Firebase project. See react-native.config.js.
-const hasFirebase = process.env.APP_VARIANT !== 'development';
+const isRelease = process.env.APP_VARIANT !== 'development';
+
+// Expo sets NODE_ENV, loads .env and reads this file when Gradle or Xcode bundles a release.
+const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL;
+if (process.env.NODE_ENV === 'production' && !apiBaseUrl?.startsWith('https://')) {
+  throw new Error(`Set an https URL in .env to bundle a release: EXPO_PUBLIC_API_URL=${apiBaseUrl}`);
+}
 
 const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
-  ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
 ];
+
+/** Crash reports are unreadable without the bundle's source map. Gradle writes one by default; Xcode does not. */
+const withIosSourceMap: ConfigPlugin = (expoConfig) =>
+  withXcodeProject(expoConfig, (modConfig) => {
+    modConfig.modResults.addBuildProperty('SOURCEMAP_FILE', '"$(PROJECT_DIR)/main.jsbundle.map"', 'Release');
+    return modConfig;
+  });
+
+/** A free Apple ID cannot sign this entitlement, which expo-notifications adds even when it is not listed. */
+const withoutPushEntitlement: ConfigPlugin = (expoConfig) =>
+  withEntitlementsPlist(expoConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Rollbook',
@@ -25,7 +45,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   android: {
     package: APPLICATION_ID,
-    googleServicesFile: hasFirebase ? './google-services.json' : undefined,
+    googleServicesFile: isRelease ? './google-services.json' : undefined,
     versionCode: 1,
     allowBackup: false,
     // Libraries declare these, but the app needs none. WRITE_EXTERNAL_STORAGE stays for the camera on Android 9.
@@ -43,7 +63,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',
-    googleServicesFile: hasFirebase ? './GoogleService-Info.plist' : undefined,
+    googleServicesFile: isRelease ? './GoogleService-Info.plist' : undefined,
   },
   locales: {
     kn: {
@@ -54,6 +74,11 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    // An app that is built with the iOS 27 SDK crashes at launch without scene support.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true, ...(isRelease && { useFrameworks: 'static' }) } },
+    ],
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
@@ -78,8 +103,8 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'kn'] }],
     '@react-native-community/datetimepicker',
-    ...(hasFirebase ? FIREBASE_PLUGINS : []),
+    ...(isRelease ? FIREBASE_PLUGINS : []),
   ],
 };
 
-export default config;
+export default isRelease ? withIosSourceMap(config) : withoutPushEntitlement(config);

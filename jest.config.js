@@ -35,6 +35,11 @@ module.exports = {
     defineProject('unit', 'android', ['src/**/*.test.ts', 'src/**/*.test.tsx'], {
       testPathIgnorePatterns: ['\\.timeZone\\.test\\.'],
     }),
+    {
+      displayName: 'build',
+      testMatch: ['<rootDir>/test/build/**/*.test.ts'],
+      roots: ['<rootDir>/test/build'],
+    },
     ...TIME_ZONES.map((timeZone) =>
       defineProject(`TZ=${timeZone}`, 'android', ['src/**/*.timeZone.test.*'], {
         testEnvironmentOptions: { timeZone },

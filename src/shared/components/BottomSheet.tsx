@@ -2,9 +2,8 @@ import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { presentSheet, useSheetStore } from '../state/sheetStore';
@@ -13,6 +12,7 @@ import { borderRadii, colorTokens, MAX_FIXED_FONT_SCALE, MAX_FONT_SCALE, spacing
 import { MaxFontScaleContext } from './FixedRegion';
 import { IconButton } from './IconButton';
 import { OfflineNotice } from './OfflineNotice';
+import { SheetWindow } from './SheetWindow';
 import { ToastHost } from './ToastHost';
 import { Typography } from './Typography';
 
@@ -29,7 +29,6 @@ type Props = {
 export function BottomSheet({ title, onClose, isTall, children }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const animationType = useReducedMotion() ? 'none' : 'fade';
   const sheetId = useId();
   const isScreenFocused = useIsFocused();
   const isVisible = useSheetStore((state) => state.sheetIds.includes(sheetId));
@@ -45,15 +44,7 @@ export function BottomSheet({ title, onClose, isTall, children }: Props): ReactE
   };
 
   return (
-    <Modal
-      aria-label={title}
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={animationType}
-      onRequestClose={onClose}
-    >
+    <SheetWindow title={title} isVisible={isVisible} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.overlay}>
         <Pressable
           testID="sheet-backdrop"
@@ -83,7 +74,7 @@ export function BottomSheet({ title, onClose, isTall, children }: Props): ReactE
         </View>
       </KeyboardAvoidingView>
       <ToastHost sheetId={sheetId} />
-    </Modal>
+    </SheetWindow>
   );
 }
 

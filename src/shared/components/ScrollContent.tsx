@@ -1,9 +1,11 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, use, useRef } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacingScale } from '../theme';
+import { IsInSheetContext } from './SheetWindow';
 
 // Keeps a focused input and its error clear of the action bar above the keyboard.
 const FOCUSED_INPUT_OFFSET = 132;
@@ -19,10 +21,15 @@ type Props = {
 /** The scrolling body of a screen, with the standard margins and gaps. */
 export function ScrollContent({ onRefresh, isPinnedToEnd, style, children }: Props): ReactElement {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  // A sheet rises above the keyboard. The library would scroll by that distance again, from the input's old position.
+  const isInSheet = use(IsInSheetContext);
+  const sheetProps = useFocusedInputScroll(scrollViewRef);
 
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
+      enabled={!isInSheet}
+      {...(isInSheet && sheetProps)}
       onContentSizeChange={() => isPinnedToEnd && scrollViewRef.current?.scrollToEnd()}
       bottomOffset={FOCUSED_INPUT_OFFSET}
       keyboardShouldPersistTaps="handled"

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
-// iOS drops the presentation or dismissal of a modal while another modal is animating, which can block all touches.
-const TRANSITION_DURATION_MS = Platform.OS === 'ios' ? 400 : 0;
+// iOS drops the presentation of a modal until it has dismissed the previous one, which takes a few frames.
+const TRANSITION_DURATION_MS = Platform.OS === 'ios' ? 150 : 0;
 
 /** `sheetIds` holds the visible sheets, the topmost last. */
 export const useSheetStore = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
@@ -20,7 +20,7 @@ function scheduleTransition(updateSheetIds: (sheetIds: string[]) => string[]): v
   else setTimeout(runTransition, startTime - now);
 }
 
-/** Shows the sheet once no other is animating. Returns a function that hides it in the same way. */
+/** Shows the sheet once no other is opening or closing. Returns a function that hides it in the same way. */
 export function presentSheet(sheetId: string): () => void {
   scheduleTransition((sheetIds) => [...sheetIds, sheetId]);
   return () => scheduleTransition((sheetIds) => sheetIds.filter((otherId) => otherId !== sheetId));

@@ -14,6 +14,7 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { recordTap } from './handledTaps';
 import type { PushGateway, PushHandler, PushPayload } from './pushGateway';
 import { i18n } from '../i18n/i18n';
 
@@ -61,7 +62,7 @@ export function createExpoPushGateway(): PushGateway {
       const handleResponse = ({ notification }: NotificationResponse): void => {
         // The native module keeps the last response until it is cleared, and the next subscriber would repeat it.
         clearLastNotificationResponse();
-        forwardPayload(notification, handler);
+        if (recordTap(notification)) forwardPayload(notification, handler);
       };
       const subscription = addNotificationResponseReceivedListener(handleResponse);
       const launchResponse = getLastNotificationResponse();

@@ -13,6 +13,6 @@ export type PushGateway = {
   unregisterToken: () => Promise<void>;
   /** For pushes that arrive in the foreground. The system does not show those. */
   onReceive: (handler: PushHandler) => () => void;
-  /** For taps on the system's notifications, including the tap that started the app. */
+  /** For taps on the system's notifications, including the tap that started the app. Each is reported once. */
   onTap: (handler: PushHandler) => () => void;
 };

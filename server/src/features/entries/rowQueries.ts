@@ -48,12 +48,34 @@ export const ENTRY_COLUMNS = sql`
   skaters.owner_user_id AS "ownerUserId", clubs.name AS "clubName",
   ${ENTRY_CATEGORIES_EXPRESSION} AS categories, ${PAYMENTS_EXPRESSION} AS payments`;
 
+/** Names each field, because a rest pattern over this many slows My Entries measurably. */
 export function convertEntryRow(row: EntryRow): Entry {
-  const { title, venue, startDate, endDate, regDeadline, eventStatus, cancelReason, ...entry } = row;
+  const { title, venue, startDate, endDate, regDeadline, eventStatus, cancelReason } = row;
   const payments = row.payments.map(convertPaymentRow);
   const refundStatuses = payments.map((payment) => payment.refund?.status);
   return {
-    ...entry,
+    id: row.id,
+    eventId: row.eventId,
+    skaterId: row.skaterId,
+    skaterName: row.skaterName,
+    registrationNo: row.registrationNo,
+    ownerUserId: row.ownerUserId,
+    clubId: row.clubId,
+    clubName: row.clubName,
+    categoryCodes: row.categoryCodes,
+    categories: row.categories,
+    status: row.status,
+    statusCause: row.statusCause,
+    rejectReason: row.rejectReason,
+    feePaise: row.feePaise,
+    paymentDeadline: row.paymentDeadline,
+    paymentId: row.paymentId,
+    chestNumber: row.chestNumber,
+    checkedInAt: row.checkedInAt,
+    createdBy: row.createdBy,
+    decidedBy: row.decidedBy,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
     event: { title, venue, startDate, endDate, regDeadline, status: eventStatus, cancelReason },
     payments,
     refundStatus: refundStatuses.includes('due') ? 'due' : (refundStatuses.find(Boolean) ?? null),

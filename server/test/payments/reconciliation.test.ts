@@ -1,11 +1,12 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { startServer } from '../../src/app/startServer.js';
 import { reconcileOpenOrders } from '../../src/features/payments/settlement.js';
 import { createClient } from '../support/api.js';
-import { clock, dependencies, runJobs } from '../support/context.js';
+import { clock, dependencies, pool, runJobs } from '../support/context.js';
 import {
   buildEntryBody,
+  createLargeEventFixture,
   createOpenOrderFixture,
   createUnpaidEntryFixture,
   payEntry,
@@ -59,6 +60,19 @@ it('calls the provider once when several instances reconcile at once', async () 
   await Promise.all(Array.from({ length: 4 }, () => reconcileOpenOrders(dependencies)));
 
   expect(dependencies.paymentProvider.submittedOrders).toHaveLength(2);
+});
+
+it('calls the provider for each of 1,000 due orders in one run', async () => {
+  await createLargeEventFixture(1000);
+  await pool.query(
+    `INSERT INTO payments (entry_id, attempt_number, order_id, amount_paise, status, reconcile_at, created_at)
+     SELECT id, 1, 'order_' || id, 75000, 'created', created_at, created_at FROM entries`,
+  );
+  vi.spyOn(dependencies.paymentProvider, 'submitOrder').mockResolvedValue({ status: 'created' });
+
+  await reconcileOpenOrders(dependencies);
+
+  expect(dependencies.paymentProvider.submitOrder).toHaveBeenCalledTimes(1000);
 });
 
 it('calls the provider less often after the payment deadline', async () => {

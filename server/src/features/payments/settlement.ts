@@ -1,12 +1,16 @@
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { OrderResult, PaymentProvider } from '../../integrations/paymentProvider.js';
+import { RECONCILIATION_BATCH_SIZE } from '../../integrations/providerCalls.js';
 import { expireOverdueEntries } from '../entries/expiry.js';
 import { lockEntry } from '../entries/lockQueries.js';
 import { transitionEntries } from '../entries/transitions.js';
 import { flagPaymentForRefund } from '../refunds/transitions.js';
 import { claimOpenOrders, getPaymentByOrderId, updateCheckoutUrl, updatePaymentResult } from './queries.js';
 import type { Payment } from './schemas.js';
+
+// Bounds the time for which a shutdown waits; the next run continues.
+const MAX_BATCHES_PER_RUN = 10;
 
 /** Sends the open order to the provider and records the answer. Without an answer the order stays open. */
 export async function submitOrder(
@@ -24,8 +28,11 @@ export async function submitOrder(
 export async function reconcileOpenOrders(dependencies: Dependencies): Promise<void> {
   const { pool, clock, paymentProvider } = dependencies;
   if (!paymentProvider) return;
-  const payments = await claimOpenOrders(pool, clock.getCurrentTime());
-  await Promise.all(payments.map((payment) => submitOrder(dependencies, paymentProvider, payment)));
+  for (let batchIndex = 0; batchIndex < MAX_BATCHES_PER_RUN; batchIndex += 1) {
+    const payments = await claimOpenOrders(pool, clock.getCurrentTime());
+    await Promise.all(payments.map((payment) => submitOrder(dependencies, paymentProvider, payment)));
+    if (payments.length < RECONCILIATION_BATCH_SIZE) return;
+  }
 }
 
 /** Results can arrive more than once and in any order: from the request, the callback and the job. */

@@ -17,5 +17,9 @@ export function createDevelopmentMiddleware(dependencies: FakeDependencies): Req
     res.json(pushes.map((push) => push.payload));
   });
 
-  return [cors({ exposedHeaders: ['Date'], maxAge: 600 }), router, createFakePaymentRouter(dependencies)];
+  return [
+    cors({ exposedHeaders: ['Date', 'Decoded-Content-Length'], maxAge: 600 }),
+    router,
+    createFakePaymentRouter(dependencies),
+  ];
 }

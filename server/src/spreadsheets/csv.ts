@@ -26,6 +26,10 @@ export function formatContact(contact: string | null): string | null {
   return contact?.replace(/^\+91(\d{5})(\d{5})$/, '$1 $2') ?? null;
 }
 
+/** The app detects an interrupted download by `Decoded-Content-Length`: compression removes `Content-Length`. */
 export function sendCsv(res: Response, fileName: string, csv: string): void {
-  res.attachment(fileName).send(csv);
+  res
+    .attachment(fileName)
+    .set('Decoded-Content-Length', String(Buffer.byteLength(csv)))
+    .send(csv);
 }

@@ -4,6 +4,7 @@ import { useConnectionStore } from '@/shared/state/connectionStore';
 import { setServerTime } from '@/shared/state/serverTime';
 
 import { ApiError } from './ApiError';
+import { assertCompleteBody } from './assertCompleteBody';
 import type { ErrorBody, paths } from './types';
 import { getServices } from '../device/services';
 import { i18n } from '../i18n/i18n';
@@ -36,12 +37,18 @@ export async function callApi<Data>(
   const { token } = useSessionStore.getState();
   const timeoutSignal = AbortSignal.timeout(timeoutMs);
   const signal = callerSignal ? AbortSignal.any([timeoutSignal, callerSignal]) : timeoutSignal;
-  const result = await sendRequest(createApiClient(signal)).catch(() => undefined);
+  const { suspensionCount } = useConnectionStore.getState();
+  const result = await sendRequest(createApiClient(signal))
+    .then(assertCompleteBody)
+    .catch(() => undefined);
 
   if (token !== useSessionStore.getState().token) throw createClientError('session_changed');
   if (!result && signal.aborted) throw createClientError('timeout');
   if (!result || BAD_GATEWAY_STATUSES.includes(result.response.status)) {
-    useConnectionStore.setState({ isServerReachable: false });
+    // iOS breaks the open requests of an app that it suspends, which says nothing about the server.
+    if (suspensionCount === useConnectionStore.getState().suspensionCount) {
+      useConnectionStore.setState({ isServerReachable: false });
+    }
     throw createClientError('offline');
   }
 

@@ -31,6 +31,8 @@ export function monitorConnection(): () => void {
     focusManager.setFocused(state === 'active');
     // iOS reports no change of network to an app in the background.
     if (state === 'active') void NetInfo.refresh();
+    if (state === 'background')
+      useConnectionStore.setState(({ suspensionCount }) => ({ suspensionCount: suspensionCount + 1 }));
   });
 
   // Any response marks the server as reachable again.

@@ -23,8 +23,8 @@ export type OrderResult = z.infer<typeof orderResultSchema>;
 
 /** A rejected promise means that the outcome is unknown, not that the payment or refund failed. */
 export type PaymentProvider = {
-  /** Creates the order; repeating the call returns its current status. */
-  submitOrder: (order: Order) => Promise<OrderResult>;
+  /** Creates the order; repeating the call returns its current status. `returnUrl` opens the app. */
+  submitOrder: (order: Order & { returnUrl: string }) => Promise<OrderResult>;
   /** Idempotent per `orderId`. `failed` is final: the provider has not returned the money and never will. */
   refundOrder: (order: Order) => Promise<z.infer<typeof refundResultSchema>>;
   /** Returns the parsed body of a callback; throws when its signature is invalid. */
@@ -33,8 +33,8 @@ export type PaymentProvider = {
 
 export function createPaymentProvider(gateway: Gateway): PaymentProvider {
   return {
-    submitOrder: async ({ orderId, amountPaise }) => {
-      const response = await gateway.postJson('/orders', { orderId, amountPaise });
+    submitOrder: async ({ orderId, amountPaise, returnUrl }) => {
+      const response = await gateway.postJson('/orders', { orderId, amountPaise, returnUrl });
       return orderResultSchema.parse(await response.json());
     },
     refundOrder: async ({ orderId, amountPaise }) => {

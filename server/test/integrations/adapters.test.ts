@@ -12,6 +12,7 @@ import { startGateway, startSmtpServer } from '../support/localServers.js';
 
 const SHORT_TIMEOUT_MS = 200;
 const ORDER = { orderId: 'order_1', amountPaise: 75_000 };
+const NEW_ORDER = { ...ORDER, returnUrl: 'rollbook://entries/1/payment' };
 const TOKENS = [{ token: 'token-1', platform: 'android' }];
 const PAYLOAD = {
   id: 'id-1',
@@ -42,8 +43,8 @@ const GATEWAY_CALLS = [
   },
   {
     name: 'order',
-    sendRequest: (gateway) => createPaymentProvider(gateway).submitOrder(ORDER),
-    expectedRequest: { path: '/orders', body: ORDER },
+    sendRequest: (gateway) => createPaymentProvider(gateway).submitOrder(NEW_ORDER),
+    expectedRequest: { path: '/orders', body: NEW_ORDER },
     result: { status: 'created', checkoutUrl: 'https://example.org/checkout' },
   },
   {
@@ -106,7 +107,7 @@ it('accepts an order result whose absent values are empty strings', async () => 
     res.json({ status: 'failed', providerTxnId: '', checkoutUrl: '' }),
   );
 
-  expect((await createPaymentProvider(gateway).submitOrder(ORDER)).status).toBe('failed');
+  expect((await createPaymentProvider(gateway).submitOrder(NEW_ORDER)).status).toBe('failed');
 });
 
 describe('the SMTP adapter', () => {

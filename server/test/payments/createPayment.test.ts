@@ -26,6 +26,16 @@ function postPayment(user, entry, body = {}) {
     .send({ entryId: entry.id, ...body });
 }
 
+it('gives the gateway a link to the entry’s payment screen', async () => {
+  const { owner, entry } = await createUnpaidEntryFixture();
+
+  await postPayment(owner, entry);
+
+  expect(dependencies.paymentProvider.submittedOrders).toMatchObject([
+    { returnUrl: `rollbook://entries/${entry.id}/payment` },
+  ]);
+});
+
 it('sends a paid entry to its club', async () => {
   const { owner, entry } = await createUnpaidEntryFixture();
 

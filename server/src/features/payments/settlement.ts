@@ -18,9 +18,9 @@ export async function submitOrder(
   paymentProvider: PaymentProvider,
   payment: Payment,
 ): Promise<void> {
-  const { orderId, amountPaise } = payment;
+  const { orderId, amountPaise, entryId } = payment;
   const result = await paymentProvider
-    .submitOrder({ orderId, amountPaise })
+    .submitOrder({ orderId, amountPaise, returnUrl: `rollbook://entries/${entryId}/payment` })
     .catch((error: unknown) => dependencies.logger.warn({ err: error, orderId }, 'Order result is unknown'));
   if (result) await recordOrderResult(dependencies, payment, result);
 }

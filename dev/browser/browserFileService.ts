@@ -16,11 +16,11 @@ async function convertToJpeg(file: File, maxEdgePixels: number): Promise<Blob> {
   return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.7 });
 }
 
-async function readPickedFile(name: string, blob: Blob, maxByteCount: number): Promise<PickResult> {
+async function readPickedFile(blob: Blob, maxByteCount: number): Promise<PickResult> {
   if (blob.size > maxByteCount) return { status: 'too_large' };
   return {
     status: 'picked',
-    file: { name, uri: URL.createObjectURL(blob), bytes: new Uint8Array(await blob.arrayBuffer()) },
+    file: { uri: URL.createObjectURL(blob), bytes: new Uint8Array(await blob.arrayBuffer()) },
   };
 }
 
@@ -28,12 +28,13 @@ export const browserFileService: FileService = {
   pickCompressedImage: async ({ maxEdgePixels, maxByteCount }) => {
     const file = await chooseFile('image/*');
     return file
-      ? readPickedFile(file.name, await convertToJpeg(file, maxEdgePixels), maxByteCount)
+      ? readPickedFile(await convertToJpeg(file, maxEdgePixels), maxByteCount)
       : { status: 'cancelled' };
   },
+  recoverPickedImage: () => Promise.resolve({ status: 'cancelled' }),
   pickPdf: async ({ maxByteCount }) => {
     const file = await chooseFile('application/pdf');
-    return file ? readPickedFile(file.name, file, maxByteCount) : { status: 'cancelled' };
+    return file ? readPickedFile(file, maxByteCount) : { status: 'cancelled' };
   },
   // The new tab can be printed to PDF from the browser.
   sharePdf: async ({ html }) => {

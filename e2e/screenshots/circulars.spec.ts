@@ -10,6 +10,7 @@ async function choosePdf(page, t, content: string) {
   await (
     await fileChooserPromise
   ).setFiles({ name: 'Trial timings.pdf', mimeType: 'application/pdf', buffer: Buffer.from(content) });
+  await page.getByLabel(t('attachments.title.label')).fill('Trial timings');
 }
 
 test('circular list and reader', async ({ page, logins, openApp, capture, captureStates, t }) => {
@@ -49,21 +50,25 @@ test('circular composer', async ({ page, logins, openApp, capture, t }) => {
 
   await clickButton(page, t('attachments.add'));
   await choosePdf(page, t, 'plain text');
+  await capture('attachment-title');
+  await clickButton(page, t('attachments.attach'));
   await page.getByRole('dialog').getByRole('alert').waitFor();
   await capture('attachment-refused');
   let releaseUpload;
   const releasePromise = new Promise((resolve) => (releaseUpload = resolve));
   await page.route('**/files?*', (route) => releasePromise.then(() => route.continue()));
   await choosePdf(page, t, '%PDF-1.4'.padEnd(300_000));
-  await page.getByText('Trial timings.pdf').waitFor();
+  await clickButton(page, t('attachments.attach'));
+  await page.getByText('Trial timings').waitFor();
   await capture('attachment-uploading', { isLoading: true });
   releaseUpload();
-  await page.getByRole('button', { name: t('attachments.remove', { name: 'Trial timings.pdf' }) }).waitFor();
+  await page.getByRole('button', { name: t('attachments.remove', { name: 'Trial timings' }) }).waitFor();
 
   await clickButton(page, t('attachments.add'));
   await capture('attachment-sources');
   await clickButton(page, t('attachments.source.link'));
   await page.getByLabel(t('attachments.link.address')).fill('https://example.org/rules');
+  await page.getByLabel(t('attachments.title.label')).fill('Technical rules');
   await capture('attachment-link');
   await clickButton(page, t('attachments.link.submit'));
   await capture('circular-composer', { height: 1200 });

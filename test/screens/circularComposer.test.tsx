@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, press } from '../support/interactions';
 import { buildPickResult, ONE_PIXEL_PNG, PDF_BYTES } from '../support/pickedFiles';
@@ -27,6 +27,13 @@ describe('composing', () => {
   async function photographPage() {
     await press('Add an attachment');
     await press('Photograph a page');
+  }
+
+  async function attachPdf(title) {
+    await press('Add an attachment');
+    await press('Choose a PDF');
+    await enterText('Attachment title', title);
+    await press('Attach');
   }
 
   it('publishes to the district of an official after showing the recipient count', async () => {
@@ -85,26 +92,26 @@ describe('composing', () => {
   it('publishes with an uploaded PDF and a link, and without a removed file', async () => {
     const author = await server.call('createStateAdmin');
     const { services } = await renderComposer(author);
-    for (const name of ['Draft.pdf', 'Checklist.pdf']) {
-      services.fileService.pickPdf.mockResolvedValue(buildPickResult(name, PDF_BYTES));
-      await press('Add an attachment');
-      await press('Choose a PDF');
-      await screen.findByRole('button', { name: `Remove ${name}` });
+    services.fileService.pickPdf.mockResolvedValue(buildPickResult(PDF_BYTES));
+    for (const title of ['Draft', 'Kit checklist']) {
+      await attachPdf(title);
+      await screen.findByRole('button', { name: `Remove ${title}` });
     }
-    await press('Remove Draft.pdf');
+    await press('Remove Draft');
     await press('Add an attachment');
     await press('Add a web link');
     await enterText('Web address', 'example.org/rules');
+    await enterText('Attachment title', 'Technical rules');
     await press('Add link');
-    await screen.findByRole('button', { name: 'Remove example.org' });
+    await screen.findByRole('button', { name: 'Remove Technical rules' });
 
     await publishCircular('Publish to 1 person');
 
     expect(await listCirculars(author)).toMatchObject([
       {
         attachments: [
-          { name: 'Checklist.pdf', byteCount: PDF_BYTES.length },
-          { url: 'https://example.org/rules' },
+          { name: 'Kit checklist', byteCount: PDF_BYTES.length },
+          { name: 'Technical rules', url: 'https://example.org/rules' },
         ],
       },
     ]);
@@ -112,40 +119,39 @@ describe('composing', () => {
 
   it('gives a photographed page a name that no other attachment has', async () => {
     const { services } = await renderComposer(await server.call('createStateAdmin'));
-    services.fileService.pickCompressedImage.mockResolvedValue(buildPickResult('page.png', ONE_PIXEL_PNG));
+    services.fileService.pickCompressedImage.mockResolvedValue(buildPickResult(ONE_PIXEL_PNG));
     for (const name of ['Page 1', 'Page 2']) {
       await photographPage();
+      await press('Attach');
       await screen.findByRole('button', { name: `Remove ${name}` });
     }
     await press('Remove Page 1');
 
     await photographPage();
 
-    expect(await screen.findByRole('button', { name: 'Remove Page 1' })).toBeOnTheScreen();
+    expect(await screen.findByDisplayValue('Page 1')).toBeOnTheScreen();
   });
 
   it('uploads the same file again on Retry after a server error', async () => {
     const { services } = await renderComposer(await server.call('createStateAdmin'));
-    services.fileService.pickPdf.mockResolvedValue(buildPickResult('Checklist.pdf', PDF_BYTES));
+    services.fileService.pickPdf.mockResolvedValue(buildPickResult(PDF_BYTES));
     const sendRequest = services.fetch.getMockImplementation();
     services.fetch.mockImplementation(async (request, init) =>
       request.method === 'POST' ? new Response('{}', { status: 500 }) : sendRequest(request, init),
     );
-    await press('Add an attachment');
-    await press('Choose a PDF');
+    await attachPdf('Kit checklist');
     await screen.findByText('Something went wrong. Please try again.');
     services.fetch.mockImplementation(sendRequest);
 
     await press('Retry');
 
-    expect(await screen.findByRole('button', { name: 'Remove Checklist.pdf' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Remove Kit checklist' })).toBeOnTheScreen();
     expect(services.fileService.pickPdf).toHaveBeenCalledTimes(1);
   });
 
   it.each([
     [{ status: 'permission_denied' }, /^Allow Rollbook to use the camera/],
     [{ status: 'too_large' }, 'This file is too large. The limit is 10 MB.'],
-    [buildPickResult('page.jpg', new Uint8Array(8)), 'Use a PDF, JPEG or PNG file'],
   ])('explains why a photographed page was not attached (%#)', async (pickResult, expectedMessage) => {
     const { services } = await renderComposer(await server.call('createStateAdmin'));
     services.fileService.pickCompressedImage.mockResolvedValue(pickResult);
@@ -153,6 +159,25 @@ describe('composing', () => {
     await photographPage();
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('offers the sources again after the server refuses a file', async () => {
+    const { services } = await renderComposer(await server.call('createStateAdmin'));
+    services.fileService.pickPdf.mockResolvedValue(buildPickResult(new Uint8Array(8)));
+
+    await attachPdf('Kit checklist');
+
+    expect(await screen.findByText('Use a PDF, JPEG or PNG file')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Choose a PDF' })).toBeOnTheScreen();
+  });
+
+  it('asks for the title of a PDF before uploading it', async () => {
+    const { services } = await renderComposer(await server.call('createStateAdmin'));
+    services.fileService.pickPdf.mockResolvedValue(buildPickResult(PDF_BYTES));
+
+    await attachPdf(' ');
+
+    expect(await screen.findByText('This is required')).toBeOnTheScreen();
   });
 });
 
@@ -163,6 +188,23 @@ describe('correcting and retracting', () => {
     await renderApp({ user: author, path: `/circulars/${circular.id}` });
     return author;
   }
+
+  it('renames an attachment that was stored without a title', async () => {
+    const author = await server.call('createStateAdmin');
+    const { source } = await server.call('createAttachment', author, 'msf:42');
+    const circular = await server.call('createCircular', { author, attachments: [source] });
+    await renderApp({ user: author, path: `/manage-circulars/${circular.id}` });
+    await press(/^msf:42/);
+    await enterText('Attachment title', 'Prospectus');
+    await press('Done');
+    await screen.findByRole('button', { name: 'Remove Prospectus' });
+
+    await press('Save correction');
+
+    await waitFor(async () =>
+      expect(await listCirculars(author)).toMatchObject([{ attachments: [{ source, name: 'Prospectus' }] }]),
+    );
+  });
 
   it('shows a correction in the reader', async () => {
     await renderOwnCircular();

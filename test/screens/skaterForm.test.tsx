@@ -105,7 +105,7 @@ describe('adding a skater', () => {
 
   it('uploads a photo that is limited to 500 KB', async () => {
     const { owner, phone } = await fillSiblingForm();
-    await pickPhoto(phone, buildPickResult('photo.png', ONE_PIXEL_PNG));
+    await pickPhoto(phone, buildPickResult(ONE_PIXEL_PNG));
 
     await saveSkater();
 
@@ -135,7 +135,7 @@ describe('adding a skater', () => {
 
   it('saves the skater and shows a warning when the upload fails', async () => {
     const { phone } = await fillSiblingForm();
-    await pickPhoto(phone, buildPickResult('photo.png', new Uint8Array(9)));
+    await pickPhoto(phone, buildPickResult(new Uint8Array(9)));
 
     await saveSkater();
 

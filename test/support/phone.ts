@@ -36,6 +36,7 @@ export function createPhone() {
     crashReporter: { recordError: jest.fn((error) => console.error(error)) },
     fileService: {
       pickCompressedImage: jest.fn(),
+      recoverPickedImage: jest.fn(async () => ({ status: 'cancelled' })),
       pickPdf: jest.fn(),
       sharePdf: jest.fn(async () => {}),
       shareCsv: jest.fn(async () => {}),

@@ -8,6 +8,6 @@ export const ONE_PIXEL_PNG = Uint8Array.from(
 );
 
 /** What the file service returns when the user picks a file. */
-export function buildPickResult(name, bytes) {
-  return { status: 'picked', file: { name, uri: `file:///${name}`, bytes } };
+export function buildPickResult(bytes) {
+  return { status: 'picked', file: { uri: 'file:///picked', bytes } };
 }

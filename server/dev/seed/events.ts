@@ -144,7 +144,7 @@ export async function seedEvents(
         { startsAt: `${startDate}T08:00:00+05:30`, title: 'First round' },
         { startsAt: `${endDate}T16:00:00+05:30`, title: 'Finals and medals' },
       ],
-      documents: ['https://example.org/technical-rules.pdf'],
+      documents: [{ source: 'https://example.org/technical-rules.pdf', title: 'Technical rules' }],
     });
 
     await createEvent(context, stateAdmin, newEvent);

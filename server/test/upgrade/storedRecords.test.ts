@@ -95,7 +95,7 @@ it('keeps an event’s categories, schedule and documents', async () => {
   expect(await getBody(parentClient, `/events/${RINK_MEET_ID}`)).toMatchObject({
     categories: [{ code: '12-female-1' }, { code: '12-female-2' }],
     schedule: [{ title: 'Reporting and age check' }, {}, { title: 'Finals and medals' }],
-    documents: [{ url: 'https://example.org/technical-rules.pdf' }],
+    documents: [{ name: 'example.org', url: 'https://example.org/technical-rules.pdf' }],
   });
 });
 

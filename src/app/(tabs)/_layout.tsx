@@ -1,12 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
+import { useDraftRecovery } from '@/core/drafts/useDraftRecovery';
 import { TabBar } from '@/core/navigation/TabBar';
 import { isStaff, useSessionStore } from '@/core/session/sessionStore';
 import { useAddSkaterPrompt } from '@/features/onboarding';
 
 export default function MainTabs(): ReactElement {
   useAddSkaterPrompt();
+  useDraftRecovery();
   const hasManageTab = useSessionStore((state) => isStaff(state.user));
 
   return (

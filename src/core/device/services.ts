@@ -17,19 +17,18 @@ export type CacheStore = {
 
 export type CrashReporter = { recordError: (error: Error) => void };
 
-export type PickedFile = { name: string; uri: string; bytes: Uint8Array<ArrayBuffer> };
+/** Has no name, because Android reports a picked document's ID, such as `msf:42`, as its name. */
+export type PickedFile = { uri: string; bytes: Uint8Array<ArrayBuffer> };
 export type PickResult =
   { status: 'picked'; file: PickedFile } | { status: 'cancelled' | 'permission_denied' | 'too_large' };
-export type ImageOptions = {
-  source: 'camera' | 'library';
-  maxEdgePixels: number;
-  maxByteCount: number;
-  isSquare?: boolean;
-};
+export type ImageLimits = { maxEdgePixels: number; maxByteCount: number; isSquare?: boolean };
+export type ImageOptions = ImageLimits & { source: 'camera' | 'library' };
 
 export type FileService = {
-  /** Returns a JPEG that is resized and compressed to within the limits of `options`. */
+  /** Returns a JPEG or PNG that is resized and compressed to within the limits of `options`. */
   pickCompressedImage: (options: ImageOptions) => Promise<PickResult>;
+  /** Returns, once, the picture of a `pickCompressedImage` call during which Android ended the app. */
+  recoverPickedImage: (limits: ImageLimits) => Promise<PickResult>;
   pickPdf: (options: { maxByteCount: number }) => Promise<PickResult>;
   /**
    * Prints `html` to an A4 PDF and opens the share sheet. `fileName` includes the extension. iOS ignores the

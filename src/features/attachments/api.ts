@@ -1,11 +1,12 @@
 import { uploadBytes } from '@/core/api/apiClient';
 import type { Attachment } from '@/core/api/types';
-import type { PickedFile } from '@/core/device/services';
+import { buildFileName } from '@/shared/formatting/text';
 
-const MAX_NAME_LENGTH = 200;
+export type NewFile = { title: string; type: 'pdf' | 'image'; bytes: Uint8Array };
 
-export function uploadFile({ name, bytes }: PickedFile): Promise<Attachment> {
-  const query = { name: [...name].slice(0, MAX_NAME_LENGTH).join('') };
+/** A reader's browser saves the file under its title. The server stores every picture as a JPEG. */
+export function uploadFile({ title, type, bytes }: NewFile): Promise<Attachment> {
+  const query = { name: buildFileName(title, type === 'pdf' ? 'pdf' : 'jpg') };
   return uploadBytes(bytes, (apiClient, rawBody) =>
     apiClient.POST('/files', { ...rawBody, params: { query } }),
   );

@@ -8,9 +8,17 @@ it.each([
   expect(parseLink(text)).toMatchObject({ source: expectedUrl, url: expectedUrl, name: 'example.org' });
 });
 
-it.each(['', 'rules', 'https://', 'http://example.org', 'see example.org', 'clerk@example.org'])(
-  'refuses "%s"',
-  (text) => {
-    expect(parseLink(text)).toBeUndefined();
-  },
-);
+it.each([
+  '',
+  'rules',
+  'https://',
+  'http://example.org',
+  'see example.org',
+  'clerk@example.org',
+  'Rules.pdf',
+  'https://Rules.PDF',
+  'Timings.xlsx',
+  '12.30',
+])('refuses "%s"', (text) => {
+  expect(parseLink(text)).toBeUndefined();
+});

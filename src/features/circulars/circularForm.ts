@@ -1,3 +1,4 @@
+import { buildAttachmentInputs } from '@/core/api/buildAttachmentInputs';
 import type { Attachment, CircularChanges, CircularType, NewCircular } from '@/core/api/types';
 
 export type AudienceType = 'state' | 'district' | 'event';
@@ -38,5 +39,5 @@ export function buildCircularContent({
   body,
   attachments,
 }: CircularValues): Required<CircularChanges> {
-  return { title, body, attachments: attachments.map(({ source }) => source) };
+  return { title, body, attachments: buildAttachmentInputs(attachments) };
 }

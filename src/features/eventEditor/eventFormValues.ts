@@ -1,6 +1,7 @@
 import { utc } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 
+import { buildAttachmentInputs } from '@/core/api/buildAttachmentInputs';
 import type { Attachment, EntryCategory, Event, Level, NewEvent } from '@/core/api/types';
 import { parseInteger } from '@/core/forms/integerFields';
 import {
@@ -109,7 +110,7 @@ export function buildEventBody({ deadlineTime, feeRupees, ...values }: EventForm
       startsAt: buildInstant(getEventDay(values.startDate, item.dayOffset), item.time),
       title: item.title,
     })),
-    documents: values.documents.map((document) => document.source),
+    documents: buildAttachmentInputs(values.documents),
   };
 }
 
@@ -120,5 +121,5 @@ export function listChangedFields(values: EventFormValues, baseValues: EventForm
 
 function serializeField(values: EventFormValues, name: EventFieldName): string {
   // A document's signed URL differs between responses.
-  return JSON.stringify(name === 'documents' ? values.documents.map(({ source }) => source) : values[name]);
+  return JSON.stringify(name === 'documents' ? buildAttachmentInputs(values.documents) : values[name]);
 }

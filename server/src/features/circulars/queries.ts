@@ -7,11 +7,15 @@ import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.j
 import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import type { Audience } from '../broadcasts/queries.js';
+import type { AttachmentTitles } from '../files/attachmentTitles.js';
 import type { Circular, CircularListQuery, NewCircular } from './schemas.js';
 
-type CircularRow = Omit<Circular, 'attachments'> & { attachments: string[] };
+type CircularRow = Omit<Circular, 'attachments'> & {
+  attachments: string[];
+  attachmentTitles: AttachmentTitles;
+};
 
-type CircularContent = Pick<CircularRow, 'id' | 'title' | 'body' | 'attachments'>;
+type CircularContent = Pick<CircularRow, 'id' | 'title' | 'body' | 'attachments' | 'attachmentTitles'>;
 type LockedCircular = CircularContent & Pick<CircularRow, 'districtId' | 'retractedAt'>;
 
 const CIRCULAR_TABLES = sql`
@@ -24,7 +28,8 @@ function buildCircularColumns(user: SessionUser): Sql {
     circulars.id, circulars.circular_type AS "circularType", circulars.title, circulars.body, circulars.level,
     circulars.district_id AS "districtId", districts.name AS "districtName",
     districts.kannada_name AS "districtKannadaName", circulars.event_id AS "eventId", events.title AS "eventTitle",
-    circulars.attachments, circulars.author_id AS "authorId", circulars.published_at AS "publishedAt",
+    circulars.attachments, circulars.attachment_titles AS "attachmentTitles",
+    circulars.author_id AS "authorId", circulars.published_at AS "publishedAt",
     circulars.corrected_at AS "correctedAt", circulars.retracted_at AS "retractedAt",
     ${buildCircularManageability(user)} AS "isManageable"`;
 }
@@ -70,7 +75,8 @@ export function lockCircular(client: PoolClient, circularId: string): Promise<Lo
   return queryRow<LockedCircular>(
     client,
     sql`
-      SELECT id, title, body, attachments, district_id AS "districtId", retracted_at AS "retractedAt"
+      SELECT id, title, body, attachments, attachment_titles AS "attachmentTitles",
+        district_id AS "districtId", retracted_at AS "retractedAt"
       FROM circulars WHERE id = ${circularId} FOR NO KEY UPDATE`,
   );
 }
@@ -85,25 +91,27 @@ export async function insertCircular(
     database,
     sql`
       INSERT INTO circulars (
-        id, circular_type, title, body, level, district_id, event_id, attachments, author_id, published_at
+        id, circular_type, title, body, level, district_id, event_id, attachments, attachment_titles, author_id,
+        published_at
       )
       VALUES (
         ${circular.id}, ${circular.circularType}, ${circular.title}, ${circular.body},
         ${circular.districtId ? 'district' : 'state'}, ${circular.districtId}, ${circular.eventId},
-        ${circular.attachments}, ${authorId}, ${publishedAt}
+        ${circular.attachments}, ${circular.attachmentTitles}, ${authorId}, ${publishedAt}
       )`,
   );
 }
 
 export async function updateCircularContent(
   database: Queryable,
-  { id, title, body, attachments }: CircularContent,
+  { id, title, body, attachments, attachmentTitles }: CircularContent,
   correctedAt: Date,
 ): Promise<void> {
   await executeStatement(
     database,
     sql`
-      UPDATE circulars SET title = ${title}, body = ${body}, attachments = ${attachments}, corrected_at = ${correctedAt}
+      UPDATE circulars SET title = ${title}, body = ${body}, attachments = ${attachments},
+        attachment_titles = ${attachmentTitles}, corrected_at = ${correctedAt}
       WHERE id = ${id}`,
   );
 }

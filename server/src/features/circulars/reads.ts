@@ -5,6 +5,7 @@ import { removeDuplicates } from '../../http/fields.js';
 import { mapPage, type Page } from '../../http/pagination.js';
 import { RequestError } from '../../http/RequestError.js';
 import { describeAttachments } from '../files/attachments.js';
+import { applyTitles } from '../files/attachmentTitles.js';
 import { getCircular, listCirculars } from './queries.js';
 import type { Circular, CircularListQuery } from './schemas.js';
 
@@ -18,10 +19,13 @@ export async function readCirculars(
   const sources = removeDuplicates(page.items.flatMap((circular) => circular.attachments));
   const attachments = await describeAttachments(dependencies, dependencies.pool, sources);
 
-  return mapPage(page, (circular) => ({
+  return mapPage(page, ({ attachmentTitles, ...circular }) => ({
     ...circular,
-    attachments: circular.attachments.flatMap((source) =>
-      attachments.filter((attachment) => attachment.source === source),
+    attachments: applyTitles(
+      circular.attachments.flatMap((source) =>
+        attachments.filter((attachment) => attachment.source === source),
+      ),
+      attachmentTitles,
     ),
   }));
 }
@@ -31,12 +35,15 @@ export async function readCircular(
   user: SessionUser,
   circularId: string,
 ): Promise<Circular> {
-  const { isVisible, ...circular } = await getCircular(dependencies.pool, user, circularId);
+  const { isVisible, attachmentTitles, ...circular } = await getCircular(dependencies.pool, user, circularId);
   if (circular.retractedAt && !circular.isManageable) throw new RequestError('not_found');
   assertAllowed(isVisible);
 
   return {
     ...circular,
-    attachments: await describeAttachments(dependencies, dependencies.pool, circular.attachments),
+    attachments: applyTitles(
+      await describeAttachments(dependencies, dependencies.pool, circular.attachments),
+      attachmentTitles,
+    ),
   };
 }

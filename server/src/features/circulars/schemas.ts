@@ -9,7 +9,7 @@ import {
 } from '../../http/fields.js';
 import { instantPageQuerySchema } from '../../http/pagination.js';
 import { levelSchema } from '../events/schemas.js';
-import { attachmentSchema, attachmentSourcesSchema } from '../files/schemas.js';
+import { attachmentInputsSchema, attachmentSchema } from '../files/schemas.js';
 
 const MAX_BODY_LENGTH = 20_000;
 
@@ -47,7 +47,7 @@ export const audienceSelectionSchema = z.object({
 const circularContentSchema = z.object({
   title: createTextSchema(2, 120),
   body: createMultilineTextSchema(1, MAX_BODY_LENGTH),
-  attachments: attachmentSourcesSchema,
+  attachments: attachmentInputsSchema,
 });
 
 export const newCircularSchema = circularContentSchema
@@ -55,7 +55,7 @@ export const newCircularSchema = circularContentSchema
     ...audienceSelectionSchema.shape,
     id: clientGeneratedIdSchema,
     circularType: circularTypeSchema.default('circular'),
-    attachments: attachmentSourcesSchema.default([]),
+    attachments: attachmentInputsSchema.default([]),
   })
   .meta({ id: 'NewCircular' });
 

@@ -9,6 +9,7 @@ import { RequestError } from '../../http/RequestError.js';
 import { insertAuditRecords } from '../audit/queries.js';
 import { cancelBroadcast, insertBroadcast } from '../broadcasts/queries.js';
 import { assertAttachable } from '../files/attachments.js';
+import { splitAttachmentInputs } from '../files/attachmentTitles.js';
 import { resolveAudience } from './audience.js';
 import { insertCircular, lockCircular, markCircularRetracted, updateCircularContent } from './queries.js';
 import { readCircular } from './reads.js';
@@ -20,15 +21,21 @@ export async function publishCircular(
   newCircular: NewCircular,
 ): Promise<Circular> {
   assertOrganizer(user);
-  const { id, circularType, title, attachments } = newCircular;
+  const { id, circularType, title } = newCircular;
+  const { sources, titles } = splitAttachmentInputs(newCircular.attachments);
 
   await runInTransaction(dependencies.pool, async (client) => {
     await assertNotCreated(client, 'circulars', id);
     const audience = await resolveAudience(client, user, newCircular);
-    await assertAttachable(client, user, { sources: attachments, storedSources: [], field: 'attachments' });
+    await assertAttachable(client, user, { sources, storedSources: [], field: 'attachments' });
 
     const createdAt = dependencies.clock.getCurrentTime();
-    await insertCircular(client, { ...newCircular, ...audience }, user.id, createdAt);
+    await insertCircular(
+      client,
+      { ...newCircular, ...audience, attachments: sources, attachmentTitles: titles },
+      user.id,
+      createdAt,
+    );
     await insertAuditRecords(client, {
       actorId: user.id,
       action: 'circular_published',
@@ -56,10 +63,14 @@ export async function correctCircular(
     const storedCircular = await lockCircular(client, circularId);
     assertDistrictScope(user, storedCircular.districtId);
     if (storedCircular.retractedAt) throw new RequestError('circular_retracted');
-    const circular = { ...storedCircular, ...changes };
+    const { sources, titles } = splitAttachmentInputs(
+      changes.attachments ?? storedCircular.attachments,
+      storedCircular.attachmentTitles,
+    );
+    const circular = { ...storedCircular, ...changes, attachments: sources, attachmentTitles: titles };
     if (isDeepStrictEqual(circular, storedCircular)) return;
     await assertAttachable(client, user, {
-      sources: circular.attachments,
+      sources,
       storedSources: storedCircular.attachments,
       field: 'attachments',
     });

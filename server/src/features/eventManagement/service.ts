@@ -18,6 +18,7 @@ import {
 } from '../events/queries.js';
 import { readEvent } from '../events/reads.js';
 import type { Event, EventChanges, NewEvent } from '../events/schemas.js';
+import { type AttachmentTitles, splitAttachmentInputs } from '../files/attachmentTitles.js';
 import {
   assertEntriesStayValid,
   assertFeeCollectable,
@@ -132,10 +133,13 @@ export function deleteDraftEvent(
   });
 }
 
-function buildEventContent(input: Omit<NewEvent, 'feeInr'> & { feePaise: number }): EventContent {
+function buildEventContent(
+  input: Omit<NewEvent, 'feeInr'> & { feePaise: number; documentTitles?: AttachmentTitles },
+): EventContent {
   const { level, districtId = null, categories = [], schedule = [], documents = [] } = input;
   if (level === 'district' && !districtId)
     throw new RequestError('district_unavailable', { field: 'districtId' });
+  const { sources, titles } = splitAttachmentInputs(documents, input.documentTitles);
 
   return {
     ...input,
@@ -144,6 +148,7 @@ function buildEventContent(input: Omit<NewEvent, 'feeInr'> & { feePaise: number 
     maxCategoriesPerEntry: input.maxCategoriesPerEntry ?? null,
     categories: categories.map((category) => ({ ...category, name: category.name ?? null })),
     schedule: schedule.toSorted((left, right) => left.startsAt.localeCompare(right.startsAt)),
-    documents,
+    documents: sources,
+    documentTitles: titles,
   };
 }

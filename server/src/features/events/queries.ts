@@ -12,6 +12,7 @@ import {
   queryRows,
 } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
+import type { AttachmentTitles } from '../files/attachmentTitles.js';
 import { buildCategoriesExpression, replaceCategories } from './categoryQueries.js';
 import type { EntryCategory, Event, EventListQuery, EventStatus, EventSummary } from './schemas.js';
 
@@ -19,6 +20,7 @@ export type EventRow = Omit<Event, 'feeInr' | 'categories' | 'documents'> & {
   feePaise: number;
   categories: EntryCategory[];
   documents: string[];
+  documentTitles: AttachmentTitles;
 };
 
 /** The fields of an event that an organizer edits. */
@@ -85,7 +87,7 @@ export function getEvent(database: Queryable, eventId: string): Promise<EventRow
     prepareStatement(sql`
       SELECT ${EVENT_SUMMARY_COLUMNS}, events.description, events.schedule, events.documents, events.version,
         events.max_categories_per_entry AS "maxCategoriesPerEntry", events.cancel_reason AS "cancelReason",
-        events.fee_paise AS "feePaise", events.created_by AS "createdBy",
+        events.fee_paise AS "feePaise", events.created_by AS "createdBy", events.document_titles AS "documentTitles",
         ${buildCategoriesExpression(sql`event_id = events.id AND NOT is_removed`)} AS categories
       FROM events LEFT JOIN districts ON districts.id = events.district_id
       WHERE events.id = ${eventId}`),
@@ -103,12 +105,12 @@ export async function insertEvent(
     sql`
       INSERT INTO events (
         id, title, description, level, district_id, venue, start_date, end_date, reg_deadline, fee_paise,
-        max_categories_per_entry, schedule, documents, status, created_by, created_at
+        max_categories_per_entry, schedule, documents, document_titles, status, created_by, created_at
       )
       VALUES (
         ${event.id}, ${event.title}, ${event.description}, ${event.level}, ${event.districtId}, ${event.venue},
         ${event.startDate}, ${event.endDate}, ${event.regDeadline}, ${event.feePaise}, ${event.maxCategoriesPerEntry},
-        ${JSON.stringify(event.schedule)}, ${event.documents}, 'draft', ${createdBy}, ${createdAt}
+        ${JSON.stringify(event.schedule)}, ${event.documents}, ${event.documentTitles}, 'draft', ${createdBy}, ${createdAt}
       )`,
   );
   await replaceCategories(client, event.id, event.categories);
@@ -122,7 +124,7 @@ export async function updateEvent(client: PoolClient, event: EventContent): Prom
         district_id = ${event.districtId}, venue = ${event.venue}, start_date = ${event.startDate},
         end_date = ${event.endDate}, reg_deadline = ${event.regDeadline}, fee_paise = ${event.feePaise},
         max_categories_per_entry = ${event.maxCategoriesPerEntry}, schedule = ${JSON.stringify(event.schedule)},
-        documents = ${event.documents}, version = version + 1
+        documents = ${event.documents}, document_titles = ${event.documentTitles}, version = version + 1
       WHERE id = ${event.id}`,
   );
   await replaceCategories(client, event.id, event.categories);

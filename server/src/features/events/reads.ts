@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
 import { getAssociationDate } from '../../time/calendar.js';
 import { describeAttachments } from '../files/attachments.js';
+import { applyTitles } from '../files/attachmentTitles.js';
 import { addDobRange } from './categoryRules.js';
 import { type EventRow, getEvent, listEvents } from './queries.js';
 import type { Event, EventListQuery, EventSummary } from './schemas.js';
@@ -32,11 +33,14 @@ export async function readEvent(
   user: SessionUser,
   eventId: string,
 ): Promise<Event> {
-  const { feePaise, ...event } = await readVisibleEvent(dependencies.pool, user, eventId);
+  const { feePaise, documentTitles, ...event } = await readVisibleEvent(dependencies.pool, user, eventId);
   return {
     ...event,
     feeInr: feePaise,
     categories: event.categories.map((category) => addDobRange(category, event)),
-    documents: await describeAttachments(dependencies, dependencies.pool, event.documents),
+    documents: applyTitles(
+      await describeAttachments(dependencies, dependencies.pool, event.documents),
+      documentTitles,
+    ),
   };
 }

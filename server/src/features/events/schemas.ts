@@ -9,7 +9,7 @@ import {
   instantSchema,
 } from '../../http/fields.js';
 import { datePageQuerySchema } from '../../http/pagination.js';
-import { attachmentSchema, attachmentSourcesSchema } from '../files/schemas.js';
+import { attachmentInputsSchema, attachmentSchema } from '../files/schemas.js';
 import { disciplineSchema } from '../skaters/schemas.js';
 
 const MAX_CATEGORY_COUNT = 300;
@@ -98,7 +98,7 @@ const eventFieldsSchema = z.object({
     )
     .optional(),
   schedule: z.array(scheduleRowSchema).max(MAX_SCHEDULE_ROW_COUNT).optional(),
-  documents: attachmentSourcesSchema.optional(),
+  documents: attachmentInputsSchema.optional(),
 });
 
 export const newEventSchema = eventFieldsSchema

@@ -41,7 +41,12 @@ export async function createEvent({ status = 'published', ...options }: EventOpt
   const event = buildEventBody(options);
   const creator = await createUser();
   await runInTransaction(pool, async (client) => {
-    await insertEvent(client, { ...event, feePaise: event.feeInr }, creator.id, clock.getCurrentTime());
+    await insertEvent(
+      client,
+      { ...event, feePaise: event.feeInr, documentTitles: {} },
+      creator.id,
+      clock.getCurrentTime(),
+    );
     await updateEventStatus(client, event.id, status);
   });
   return event;

@@ -10,6 +10,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { joinDetails } from '@/shared/formatting/text';
 
 import { formatFileSize } from '../formatFileSize';
+import { parseLink } from '../parseLink';
 
 const APPEARANCES = {
   pdf: { icon: FileText, color: 'accent' },
@@ -21,13 +22,19 @@ type Props = Omit<ComponentProps<typeof ListRow>, 'title'> & { attachment: Attac
 
 export function AttachmentRow({ attachment, ...rowProps }: Props): ReactElement {
   const { t } = useTranslation();
-  const { name, type, byteCount } = attachment;
+  const { name, type, byteCount, url } = attachment;
+  // A title can say anything, so a link also shows where it leads.
+  const hostname = type === 'link' && parseLink(url)?.name;
 
   return (
     <ListRow
       leading={<IconTile {...APPEARANCES[type]} size={40} />}
       title={name}
-      subtitle={joinDetails([t(`attachments.type.${type}`), byteCount !== null && formatFileSize(byteCount)])}
+      subtitle={joinDetails([
+        t(`attachments.type.${type}`),
+        byteCount !== null && formatFileSize(byteCount),
+        hostname !== name && hostname,
+      ])}
       {...rowProps}
     />
   );

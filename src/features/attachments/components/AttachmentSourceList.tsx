@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ApiError } from '@/core/api/ApiError';
-import type { Attachment } from '@/core/api/types';
 import { RetryAlert } from '@/core/components/QueryContent';
 import { getServices } from '@/core/device/services';
 import { InlineAlert } from '@/shared/components/InlineAlert';
@@ -17,7 +16,8 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { colorTokens } from '@/shared/theme';
 
 import { formatFileSize } from '../formatFileSize';
-import { useAttachmentUpload } from '../hooks/useAttachmentUpload';
+import { TitleForm } from './TitleForm';
+import { type UploadOptions, useAttachmentUpload } from '../hooks/useAttachmentUpload';
 
 const FILE_SOURCES = [
   { source: 'pdf', icon: FileText },
@@ -25,15 +25,23 @@ const FILE_SOURCES = [
   { source: 'library', icon: Image },
 ] as const;
 
-type Props = { imageName: string; onAdd: (attachment: Attachment) => void; onSelectLink: () => void };
+type Props = UploadOptions & { imageTitle: string; onSelectLink: () => void };
 
-export function AttachmentSourceList({ imageName, onAdd, onSelectLink }: Props): ReactElement {
+export function AttachmentSourceList({ imageTitle, onSelectLink, ...uploadOptions }: Props): ReactElement {
   const { t } = useTranslation();
-  const { pickAndUpload, pickFailure, uploadingFile, uploadError, retryUpload } = useAttachmentUpload(
-    imageName,
-    onAdd,
-  );
+  const { pickFile, pickFailure, untitledFile, startUpload, uploadingFile, uploadError, retryUpload } =
+    useAttachmentUpload(uploadOptions);
   const isFileRefused = uploadError instanceof ApiError && uploadError.status === 400;
+
+  if (untitledFile) {
+    return (
+      <TitleForm
+        initialTitle={untitledFile.type === 'image' ? imageTitle : ''}
+        submitLabel={t('attachments.attach')}
+        onSubmit={(title) => startUpload({ ...untitledFile, title })}
+      />
+    );
+  }
 
   if (uploadingFile) {
     const uploadLabel = t('attachments.uploading', { size: formatFileSize(uploadingFile.bytes.length) });
@@ -42,7 +50,7 @@ export function AttachmentSourceList({ imageName, onAdd, onSelectLink }: Props):
         <ListGroup>
           <ListRow
             leading={<ActivityIndicator aria-label={uploadLabel} color={colorTokens.accent} />}
-            title={uploadingFile.name}
+            title={uploadingFile.title}
             subtitle={uploadLabel}
           />
         </ListGroup>
@@ -75,7 +83,7 @@ export function AttachmentSourceList({ imageName, onAdd, onSelectLink }: Props):
             icon={icon}
             title={t(`attachments.source.${source}`)}
             requiresConnection
-            onPress={() => void pickAndUpload(source)}
+            onPress={() => void pickFile(source)}
           />
         ))}
         <ListRow icon={Link} title={t('attachments.source.link')} onPress={onSelectLink} />

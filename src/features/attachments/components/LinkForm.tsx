@@ -7,6 +7,7 @@ import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 
 import { parseLink } from '../parseLink';
+import { TitleField } from './TitleField';
 
 type Props = { onAdd: (attachment: Attachment) => void };
 
@@ -14,10 +15,10 @@ export function LinkForm({ onAdd }: Props): ReactElement {
   const { t } = useTranslation();
   const form = useAppForm({
     ...FORM_OPTIONS,
-    defaultValues: { url: '' },
+    defaultValues: { url: '', title: '' },
     onSubmit: ({ value }) => {
       const link = parseLink(value.url);
-      if (link) onAdd(link);
+      if (link) onAdd({ ...link, name: value.title.trim() });
     },
   });
 
@@ -39,11 +40,10 @@ export function LinkForm({ onAdd }: Props): ReactElement {
               inputMode="url"
               autoCapitalize="none"
               autoCorrect={false}
-              enterKeyHint="done"
-              onSubmitEditing={() => void form.handleSubmit()}
             />
           )}
         </form.AppField>
+        <TitleField form={form} fields={{ title: 'title' }} />
       </ScrollContent>
       <form.AppForm>
         <form.SubmitBar

@@ -4,65 +4,78 @@ import { useState } from 'react';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import type { Attachment } from '@/core/api/types';
 import { getServices, type PickedFile, type PickResult } from '@/core/device/services';
+import type { PickerLauncher } from '@/core/drafts/usePickerDraft';
 
-import { uploadFile } from '../api';
-
-const MAX_BYTE_COUNT = 10 * 1024 * 1024;
-// The size at which the server stores a page.
-const MAX_PAGE_EDGE_PIXELS = 2600;
+import { type NewFile, uploadFile } from '../api';
+import { MAX_BYTE_COUNT, PAGE_LIMITS } from '../fileLimits';
 
 type FileSource = 'pdf' | 'camera' | 'library';
 type PickFailure = 'permission_denied' | 'too_large' | 'unreadable';
 
+export type UploadOptions = {
+  /** A picture that was picked before Android ended the app. */
+  recoveredImage: PickedFile | undefined;
+  launchPicker: PickerLauncher;
+  /** Not called after unmount, so closing the sheet abandons the upload. */
+  onAdd: (attachment: Attachment) => void;
+};
+
 type AttachmentUpload = {
-  pickAndUpload: (source: FileSource) => Promise<void>;
+  pickFile: (source: FileSource) => Promise<void>;
   pickFailure: PickFailure | undefined;
-  uploadingFile: PickedFile | undefined;
+  /** The picked file, until `startUpload` gets it with a title. */
+  untitledFile: Omit<NewFile, 'title'> | undefined;
+  startUpload: (file: NewFile) => void;
+  uploadingFile: NewFile | undefined;
   uploadError: Error | null;
   retryUpload: () => Promise<void>;
 };
 
-function pickFile(source: FileSource): Promise<PickResult> {
+function openSystemPicker(source: FileSource): Promise<PickResult> {
   const { fileService } = getServices();
   if (source === 'pdf') return fileService.pickPdf({ maxByteCount: MAX_BYTE_COUNT });
-  return fileService.pickCompressedImage({
-    source,
-    maxEdgePixels: MAX_PAGE_EDGE_PIXELS,
-    maxByteCount: MAX_BYTE_COUNT,
-  });
+  return fileService.pickCompressedImage({ source, ...PAGE_LIMITS });
 }
 
-/** `onUploaded` is not called after unmount, so closing the sheet abandons the upload. */
-export function useAttachmentUpload(
-  imageName: string,
-  onUploaded: (attachment: Attachment) => void,
-): AttachmentUpload {
+export function useAttachmentUpload({
+  recoveredImage,
+  launchPicker,
+  onAdd,
+}: UploadOptions): AttachmentUpload {
   const [pickFailure, setPickFailure] = useState<PickFailure>();
-  const {
-    mutate,
-    reset,
-    variables: file,
-    isPending,
-    error,
-  } = useMutation({ mutationFn: uploadFile, meta: INLINE_ERROR });
+  const [untitledFile, setUntitledFile] = useState<AttachmentUpload['untitledFile']>(
+    recoveredImage && { type: 'image', bytes: recoveredImage.bytes },
+  );
+  const { mutate, reset, variables, isPending, error } = useMutation({
+    mutationFn: uploadFile,
+    meta: INLINE_ERROR,
+  });
 
-  const pickAndUpload = async (source: FileSource): Promise<void> => {
+  const pickFile = async (source: FileSource): Promise<void> => {
     reset();
     setPickFailure(undefined);
-    const result = await pickFile(source).catch(() => ({ status: 'unreadable' as const }));
+    const result = await launchPicker(() => openSystemPicker(source)).catch(() => ({
+      status: 'unreadable' as const,
+    }));
     if (result.status === 'picked') {
-      const name = source === 'pdf' ? result.file.name : imageName;
-      mutate({ ...result.file, name }, { onSuccess: onUploaded });
+      setUntitledFile({ type: source === 'pdf' ? 'pdf' : 'image', bytes: result.file.bytes });
     } else if (result.status !== 'cancelled') {
       setPickFailure(result.status);
     }
   };
 
+  const startUpload = (file: NewFile): void => {
+    setUntitledFile(undefined);
+    mutate(file, { onSuccess: (attachment) => onAdd({ ...attachment, name: file.title }) });
+  };
+
   return {
-    pickAndUpload,
+    pickFile,
     pickFailure,
-    uploadingFile: isPending ? file : undefined,
+    untitledFile,
+    startUpload,
+    uploadingFile: isPending ? variables : undefined,
     uploadError: error,
-    retryUpload: async () => file && mutate(file, { onSuccess: onUploaded }),
+    retryUpload: async () => variables && startUpload(variables),
   };
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getServices, type ImageOptions } from '@/core/device/services';
+import { usePickerDraft } from '@/core/drafts/usePickerDraft';
 import { useFieldContext } from '@/core/forms/formContexts';
 import { FormField } from '@/core/forms/FormField';
 import { Avatar } from '@/shared/components/Avatar';
@@ -12,14 +13,17 @@ import { Button } from '@/shared/components/Button';
 import { ButtonRow } from '@/shared/components/ButtonRow';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { showToast } from '@/shared/state/toastStore';
 import { spacingScale } from '@/shared/theme';
 
 import type { SkaterFormValues } from '../skaterFormValues';
 
 const IMAGE_LIMITS = { maxEdgePixels: 800, maxByteCount: 500 * 1024, isSquare: true };
 
+type Props = { isNewSkater: boolean };
+
 /** Use it inside `form.AppField`. A failure is a warning, not a field error, so it never blocks saving. */
-export function PhotoField(): ReactElement {
+export function PhotoField({ isNewSkater }: Props): ReactElement {
   const { t } = useTranslation();
   const { fileService, crashReporter, openSystemSettings } = getServices();
   const field = useFieldContext<SkaterFormValues['photo']>();
@@ -29,12 +33,21 @@ export function PhotoField(): ReactElement {
   const photo = field.state.value;
   const failureMessage = failure && t(`skaters.photo.${failure}`);
   useAnnouncement(failureMessage);
+  const launchPicker = usePickerDraft({
+    imageLimits: IMAGE_LIMITS,
+    excludedFields: ['idNumber', 'photo'] satisfies (keyof SkaterFormValues)[],
+    isNewRecord: isNewSkater,
+    onRestore: (image) => {
+      if (image) field.handleChange(image);
+      showToast(t('skaters.photo.formRestored'));
+    },
+  });
 
   const pickPhoto = async (source: ImageOptions['source']): Promise<void> => {
     setFailure(undefined);
     setPendingSource(source);
     try {
-      const result = await fileService.pickCompressedImage({ source, ...IMAGE_LIMITS });
+      const result = await launchPicker(() => fileService.pickCompressedImage({ source, ...IMAGE_LIMITS }));
       if (result.status === 'picked') field.handleChange(result.file);
       else if (result.status !== 'cancelled') setFailure(result.status);
     } catch (error) {

@@ -56,7 +56,7 @@ export function SkaterForm({ initialValues, storedSkater, onSubmit }: Props): Re
           <SkatingFields form={form} storedSkater={storedSkater} />
         </TitledSection>
         <TitledSection hasFields title={t('skaters.form.identitySection')}>
-          <form.AppField name="photo">{() => <PhotoField />}</form.AppField>
+          <form.AppField name="photo">{() => <PhotoField isNewSkater={!storedSkater} />}</form.AppField>
           <form.AppField name="idNumber" validators={{ onDynamic: validateIdNumber }}>
             {(field) => (
               <field.FormTextInput

@@ -11,6 +11,10 @@ export const attachments = {
     library: 'Choose a picture',
     link: 'Add a web link',
   },
+  title: { label: 'Attachment title', hint: 'Readers see this in the list of attachments.' },
+  attach: 'Attach',
+  rename: 'Rename attachment',
+  formRestored: 'Your form is restored. Choose the file again.',
   pageName: 'Page {{pageNumber}}',
   uploading: 'Uploading {{size}}…',
   pickFailure: {
@@ -18,5 +22,9 @@ export const attachments = {
     too_large: 'This file is too large. The limit is 10 MB.',
     unreadable: 'That file could not be opened. Try another one.',
   },
-  link: { address: 'Web address', invalid: 'Enter an address that starts with https://', submit: 'Add link' },
+  link: {
+    address: 'Web address',
+    invalid: 'Enter a web address that starts with https://, not a file name',
+    submit: 'Add link',
+  },
 } as const;

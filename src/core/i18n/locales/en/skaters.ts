@@ -39,6 +39,7 @@ export const skaters = {
       'Rollbook is not allowed to use the camera. Allow it in settings, choose from the gallery, or save without a photo.',
     too_large: 'That photo is too large. Choose another, or save the skater without one.',
     failed: 'That photo could not be opened. Choose another, or save the skater without one.',
+    formRestored: 'Your form is restored. Check the photo and the ID number.',
     notSaved: 'The details are saved, but the photo is not. You can try again from Edit.',
   },
   clubPicker: {

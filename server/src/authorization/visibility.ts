@@ -46,14 +46,16 @@ export function buildCircularManageability(user: SessionUser): Sql {
   return sql`coalesce(${buildOfficialCondition(user, sql`circulars.district_id`)}, false)`;
 }
 
-/** An entry of any status counts, so that a circular stays readable after its event is cancelled. */
+/** An event's circular is readable by its recipients and by later entrants, whatever becomes of their entries. */
 export function buildCircularVisibility(user: SessionUser): Sql {
   return sql`(
     ${buildCircularManageability(user)}
     OR CASE
       WHEN circulars.event_id IS NOT NULL
-        THEN circulars.event_id IN (
-          SELECT event_id FROM entries JOIN skaters ON skaters.id = entries.skater_id WHERE owner_user_id = ${user.id}
+        THEN EXISTS (
+          SELECT FROM entries JOIN skaters ON skaters.id = entries.skater_id
+          WHERE owner_user_id = ${user.id} AND entries.event_id = circulars.event_id
+            AND entries.id <> ALL(circulars.excluded_entry_ids)
         )
       WHEN circulars.district_id IS NOT NULL
         THEN circulars.district_id IN (

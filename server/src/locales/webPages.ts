@@ -5,7 +5,7 @@ const en = {
   privacyTitle: 'Privacy notice',
   deletionTitle: 'Delete your Rollbook account',
   deletionConsequences:
-    'This removes your name and contact details, and your skaters’ names, dates of birth, photos and ID numbers. Entries whose deadline has not passed are withdrawn, and their fees go back to the payment method you used. Entries, payments and refunds stay without names. It cannot be undone.',
+    'This removes your name and contact details, and your skaters’ names, dates of birth, photos and ID numbers. Entries whose deadline has not passed are withdrawn, and their fees go back to the payment method you used, unless the skater has checked in. Entries, payments and refunds stay without names. It cannot be undone.',
   deletionAlternatives: 'You can also do this in the app, under Profile. For help, contact {supportContact}.',
   contactLabel: 'The mobile number or e-mail address you sign in with',
   sendCode: 'Send code',
@@ -23,7 +23,7 @@ export const WEB_PAGE_TEXT: Localized<typeof en> = {
     privacyTitle: 'ಗೌಪ್ಯತಾ ಸೂಚನೆ',
     deletionTitle: 'ನಿಮ್ಮ Rollbook ಖಾತೆ ಅಳಿಸಿ',
     deletionConsequences:
-      'ಇದು ನಿಮ್ಮ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕ ವಿವರಗಳನ್ನು, ನಿಮ್ಮ ಸ್ಕೇಟರ್‌ಗಳ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಫೋಟೋ ಮತ್ತು ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆಗಳನ್ನು ಅಳಿಸುತ್ತದೆ. ಕೊನೆಯ ದಿನ ಮುಗಿಯದ ನೋಂದಣಿಗಳನ್ನು ಹಿಂಪಡೆದು, ಶುಲ್ಕವನ್ನು ನೀವು ಪಾವತಿಸಿದ ವಿಧಾನಕ್ಕೇ ಮರುಪಾವತಿಸಲಾಗುತ್ತದೆ. ನೋಂದಣಿ, ಪಾವತಿ ಮತ್ತು ಮರುಪಾವತಿಗಳು ಹೆಸರಿಲ್ಲದೆ ಉಳಿಯುತ್ತವೆ. ಅಳಿಸಿದ ಖಾತೆಯನ್ನು ಮರಳಿ ಪಡೆಯಲು ಆಗುವುದಿಲ್ಲ.',
+      'ಇದು ನಿಮ್ಮ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕ ವಿವರಗಳನ್ನು, ನಿಮ್ಮ ಸ್ಕೇಟರ್‌ಗಳ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಫೋಟೋ ಮತ್ತು ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆಗಳನ್ನು ಅಳಿಸುತ್ತದೆ. ಕೊನೆಯ ದಿನ ಮುಗಿಯದ ಮತ್ತು ಹಾಜರಾತಿ ಆಗದ ನೋಂದಣಿಗಳನ್ನು ಹಿಂಪಡೆದು, ಶುಲ್ಕವನ್ನು ನೀವು ಪಾವತಿಸಿದ ವಿಧಾನಕ್ಕೇ ಮರುಪಾವತಿಸಲಾಗುತ್ತದೆ. ನೋಂದಣಿ, ಪಾವತಿ ಮತ್ತು ಮರುಪಾವತಿಗಳು ಹೆಸರಿಲ್ಲದೆ ಉಳಿಯುತ್ತವೆ. ಅಳಿಸಿದ ಖಾತೆಯನ್ನು ಮರಳಿ ಪಡೆಯಲು ಆಗುವುದಿಲ್ಲ.',
     deletionAlternatives: 'ಇದನ್ನು ಆ್ಯಪ್‌ನ ಪ್ರೊಫೈಲ್‌ನಲ್ಲಿಯೂ ಮಾಡಬಹುದು. ಸಹಾಯಕ್ಕೆ ಸಂಪರ್ಕಿಸಿ: {supportContact}',
     contactLabel: 'ನೀವು ಸೈನ್ ಇನ್ ಮಾಡುವ ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಅಥವಾ ಇ-ಮೇಲ್ ವಿಳಾಸ',
     sendCode: 'ಕೋಡ್ ಕಳುಹಿಸಿ',

@@ -3,12 +3,14 @@ import { expect, it } from 'vitest';
 import { createClient } from '../support/api.js';
 import { clock } from '../support/context.js';
 import {
+  createCheckedInFixture,
   createConfirmedEntryFixture,
   createStateAdmin,
   createSubmittedEntryFixture,
   createUser,
 } from '../support/factories/index.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
+import { getStoredStatuses } from '../support/storedPayments.js';
 
 function postWithdrawal(user, entry) {
   return createClient(user).post(`/entries/${entry.id}/withdraw`);
@@ -57,6 +59,35 @@ it('accepts a withdrawal from an event that was closed before its regDeadline', 
 
   expect((await postWithdrawal(owner, entry)).body.status).toBe('withdrawn');
 });
+
+it('refuses to withdraw a checked-in entry', async () => {
+  const { owner, entry } = await createCheckedInFixture();
+
+  const response = await postWithdrawal(owner, entry).expect(409);
+
+  expect(response.body.code).toBe('entry_checked_in');
+});
+
+it('accepts a withdrawal after the check-in is undone', async () => {
+  const { owner, official, event, entry } = await createCheckedInFixture();
+  await createClient(official).delete(`/events/${event.id}/check-ins/${entry.id}`);
+
+  expect((await postWithdrawal(owner, entry)).body.status).toBe('withdrawn');
+});
+
+it.each([
+  ['skater', ({ skater }) => `/skaters/${skater.id}`],
+  ['account', () => '/me'],
+])(
+  'leaves a checked-in entry confirmed, without a refund, when its %s is deleted',
+  async (_record, buildPath) => {
+    const fixture = await createCheckedInFixture();
+
+    await createClient(fixture.owner).delete(buildPath(fixture)).expect(204);
+
+    expect(await getStoredStatuses(fixture.entry)).toMatchObject({ entry: 'confirmed', refunds: [] });
+  },
+);
 
 it('refuses to withdraw a rejected entry', async () => {
   const { owner, clubAdmin, entry } = await createSubmittedEntryFixture();

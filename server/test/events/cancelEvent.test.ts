@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
-import { pool } from '../support/context.js';
+import { pool, runJobs } from '../support/context.js';
 import {
   buildEntryBody,
   createEntryFixture,
@@ -14,6 +14,7 @@ import {
   createSubmittedEntryFixture,
   payEntry,
   settleOpenOrders,
+  submitEntry,
 } from '../support/factories/index.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
 
@@ -75,6 +76,7 @@ describe('entry counts', () => {
 
     expect(await getEntryCounts(await createEvent())).toEqual({
       countsByStatus: ZERO_COUNTS,
+      checkedInCount: 0,
       refundablePaise: 0,
     });
   });
@@ -91,6 +93,7 @@ describe('entry counts', () => {
         withdrawn: 1,
         cancelled: 0,
       },
+      checkedInCount: 0,
       refundablePaise: 2 * FEE_PAISE,
     });
   });
@@ -101,7 +104,95 @@ it('cancels every entry, rejected and withdrawn ones too', async () => {
 
   await cancelEvent(event);
 
-  expect((await getEntryCounts(event)).countsByStatus).toEqual({ ...ZERO_COUNTS, cancelled: 5 });
+  const { rows } = await pool.query('SELECT status, count(*) FROM entries GROUP BY status');
+  expect(rows).toEqual([{ status: 'cancelled', count: 5 }]);
+});
+
+describe('with entries that had ended earlier', () => {
+  async function createReenteredFixture() {
+    const fixture = await createSubmittedEntryFixture({ skater: { fullName: 'Ananya Rao' } });
+    await createClient(fixture.owner).post(`/entries/${fixture.entry.id}/withdraw`);
+    return { ...fixture, entry: await submitEntry(fixture.owner, fixture.event, fixture.skater) };
+  }
+
+  async function listCancellationNotifications(owner) {
+    const { body } = await createClient(owner).get('/notifications');
+    return body.items.filter(({ title }) => title === 'Event cancelled');
+  }
+
+  it('counts and lists only the entries that were active', async () => {
+    const { event } = await createMixedEntriesFixture();
+    const client = createClient(await createStateAdmin());
+
+    await cancelEvent(event);
+
+    const expectedCounts = { ...ZERO_COUNTS, cancelled: 3 };
+    expect((await getEntryCounts(event)).countsByStatus).toEqual(expectedCounts);
+    expect((await client.get(`/events/${event.id}/entry-summary`)).body.countsByStatus).toEqual(
+      expectedCounts,
+    );
+    expect((await client.get(`/events/${event.id}/entries`)).body.items).toHaveLength(3);
+  });
+
+  it('exports a re-entered skater once', async () => {
+    const { event } = await createReenteredFixture();
+    await cancelEvent(event);
+
+    const { text } = await createClient(await createStateAdmin()).get(`/events/${event.id}/entries.csv`);
+
+    expect(text.match(/Ananya Rao/g)).toHaveLength(1);
+  });
+
+  it('notifies a re-entered skater once, of the active entry', async () => {
+    const { event, owner, entry } = await createReenteredFixture();
+
+    await cancelEvent(event);
+
+    expect(await listCancellationNotifications(owner)).toMatchObject([
+      { type: 'entry_cancelled', targetId: entry.id },
+    ]);
+  });
+
+  it('notifies a skater without an active entry once, of the event', async () => {
+    const { event, owner, entry } = await createReenteredFixture();
+    await createClient(owner).post(`/entries/${entry.id}/withdraw`);
+
+    await cancelEvent(event);
+
+    expect(await listCancellationNotifications(owner)).toMatchObject([
+      {
+        body: `${event.title}, which Ananya Rao had entered earlier, was cancelled. Reason: The rink is flooded`,
+        targetId: event.id,
+      },
+    ]);
+  });
+
+  it('keeps the reasons of their refunds', async () => {
+    const { event } = await createMixedEntriesFixture();
+
+    await cancelEvent(event);
+
+    const { body } = await createClient(await createStateAdmin()).get('/refunds');
+    expect(body.items.map(({ reason }) => reason).sort()).toEqual([
+      'cancelled',
+      'cancelled',
+      'rejected',
+      'withdrawn',
+    ]);
+  });
+});
+
+it('discards a queued notification of an earlier change', async () => {
+  const { event, owner } = await createSubmittedEntryFixture();
+  await createClient(await createStateAdmin())
+    .patch(`/events/${event.id}`)
+    .send({ venue: 'City Rink' })
+    .expect(200);
+
+  await cancelEvent(event);
+  await runJobs();
+
+  expect(await listNotificationTypes(owner)).toEqual(['entry_cancelled', 'entry_pending_club']);
 });
 
 it('leaves the entries of another event unchanged', async () => {

@@ -38,12 +38,13 @@ const VIOLATION_QUERIES = {
     ) AS transitions
     WHERE previous_status IS NOT NULL AND (previous_status, status) NOT IN (${ALLOWED_TRANSITION_PAIRS})`,
 
-  // Account deletion removes the owner's notifications.
+  // Account deletion removes the owner's notifications. Cancelling an inactive entry notifies of its event at most.
   'the owner has one notification per status change and per finished refund': `
     SELECT * FROM (
       SELECT entries.id,
         ARRAY(
-          SELECT 'entry_' || coalesce(status_cause, status) FROM entry_history WHERE entry_id = entries.id
+          SELECT 'entry_' || coalesce(status_cause, status) FROM entry_history
+          WHERE entry_id = entries.id AND (status <> 'cancelled' OR status_before_cancellation IN ${ACTIVE_STATUSES})
           UNION ALL
           SELECT 'refund_completed' FROM payments WHERE entry_id = entries.id AND status = 'refunded'
           ORDER BY 1

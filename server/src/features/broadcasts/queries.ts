@@ -3,7 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import { executeStatement, type Queryable, queryOptionalRow, queryRow } from '../../database/query.js';
 import { NOTIFICATION_CATALOG } from '../../locales/notifications/index.js';
-import { ACTIVE_ENTRY_CONDITION } from '../entries/rowQueries.js';
+import { ENTRANT_CONDITION } from '../entries/rowQueries.js';
 import { insertNotificationRows, type NotificationContent } from '../notifications/outboxQueries.js';
 
 /** An event's entrants, or else a district's users, or every user when both IDs are `null`. */
@@ -18,7 +18,7 @@ function buildAudienceQuery({ districtId, eventId }: Audience): Sql {
       SELECT DISTINCT users.id AS user_id
       FROM entries JOIN skaters ON skaters.id = entries.skater_id
       JOIN users ON users.id = skaters.owner_user_id AND users.deleted_at IS NULL
-      WHERE entries.event_id = ${eventId} AND ${ACTIVE_ENTRY_CONDITION}`;
+      WHERE entries.event_id = ${eventId} AND ${ENTRANT_CONDITION}`;
   }
   if (districtId) {
     return sql`

@@ -2,11 +2,11 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
-import { getAssociationDate } from '../../time/calendar.js';
 import { insertAuditRecords } from '../audit/queries.js';
 import { lockEntry } from '../entries/lockQueries.js';
 import { listAllCategories } from '../events/categoryQueries.js';
 import { addDobRange, calculateCompetitionAge } from '../events/categoryRules.js';
+import { hasEventEnded } from '../events/deadline.js';
 import { readManagedEvent } from '../events/managedEvents.js';
 import type { EventRow } from '../events/queries.js';
 import { addThumbnailUrl } from '../files/signedUrls.js';
@@ -101,6 +101,6 @@ function assertAwaitingCheckIn({ status, checkedInAt }: Pick<CheckInEntry, 'stat
 }
 
 /** Check-in is open before startDate too, because the age check can take place on an earlier day. */
-function assertCheckInOpen({ status, endDate }: EventRow, now: Date): void {
-  if (status === 'cancelled' || endDate < getAssociationDate(now)) throw new RequestError('check_in_closed');
+function assertCheckInOpen(event: EventRow, now: Date): void {
+  if (event.status === 'cancelled' || hasEventEnded(event, now)) throw new RequestError('check_in_closed');
 }

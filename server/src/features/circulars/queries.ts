@@ -7,6 +7,7 @@ import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.j
 import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import type { Audience } from '../broadcasts/queries.js';
+import { ENTRANT_CONDITION } from '../entries/rowQueries.js';
 import type { AttachmentTitles } from '../files/attachmentTitles.js';
 import type { Circular, CircularListQuery, NewCircular } from './schemas.js';
 
@@ -92,12 +93,13 @@ export async function insertCircular(
     sql`
       INSERT INTO circulars (
         id, circular_type, title, body, level, district_id, event_id, attachments, attachment_titles, author_id,
-        published_at
+        published_at, excluded_entry_ids
       )
       VALUES (
         ${circular.id}, ${circular.circularType}, ${circular.title}, ${circular.body},
         ${circular.districtId ? 'district' : 'state'}, ${circular.districtId}, ${circular.eventId},
-        ${circular.attachments}, ${circular.attachmentTitles}, ${authorId}, ${publishedAt}
+        ${circular.attachments}, ${circular.attachmentTitles}, ${authorId}, ${publishedAt},
+        ARRAY(SELECT id FROM entries WHERE event_id = ${circular.eventId} AND NOT ${ENTRANT_CONDITION})
       )`,
   );
 }

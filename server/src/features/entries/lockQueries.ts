@@ -9,7 +9,7 @@ import type { Entry } from './schemas.js';
 /** An entry whose row is locked, with the fields that its rules and notifications need. */
 export type LockedEntry = Pick<
   Entry,
-  'id' | 'eventId' | 'skaterId' | 'clubId' | 'status' | 'feePaise' | 'paymentDeadline'
+  'id' | 'eventId' | 'skaterId' | 'clubId' | 'status' | 'feePaise' | 'paymentDeadline' | 'checkedInAt'
 > & {
   ownerUserId: string;
   eventTitle: string;
@@ -56,8 +56,8 @@ function lockEntryRows(client: PoolClient, condition: Sql): Promise<LockedEntry[
     prepareStatement(sql`
       SELECT entries.id, entries.event_id AS "eventId", entries.skater_id AS "skaterId", entries.club_id AS "clubId",
         entries.status, entries.fee_paise AS "feePaise", entries.payment_deadline AS "paymentDeadline",
-        skaters.owner_user_id AS "ownerUserId", events.title AS "eventTitle", events.reg_deadline AS "regDeadline",
-        events.end_date AS "endDate"
+        entries.checked_in_at AS "checkedInAt", skaters.owner_user_id AS "ownerUserId", events.title AS "eventTitle",
+        events.reg_deadline AS "regDeadline", events.end_date AS "endDate"
       FROM entries JOIN events ON events.id = entries.event_id JOIN skaters ON skaters.id = entries.skater_id
       WHERE ${condition} ORDER BY entries.id FOR NO KEY UPDATE OF entries`),
   );

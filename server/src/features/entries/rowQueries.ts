@@ -17,6 +17,14 @@ export type EntryRow = Omit<Entry, 'event' | 'payments' | 'refundStatus'> &
 // Literals, not parameters, so that PostgreSQL can use the partial index entries_active_key.
 export const ACTIVE_ENTRY_CONDITION = sql`entries.status IN ('pending_payment', 'pending_club', 'confirmed')`;
 
+/** True for a cancelled entry that was rejected or withdrawn before its event was cancelled. */
+export const ENDED_BEFORE_CANCELLATION_CONDITION = sql`
+  coalesce(entries.status_before_cancellation IN ('rejected', 'withdrawn'), false)`;
+
+/** True for an entry that is active, or was when its event was cancelled. */
+export const ENTRANT_CONDITION = sql`
+  coalesce(entries.status_before_cancellation, entries.status) NOT IN ('rejected', 'withdrawn')`;
+
 export const ENTRY_TABLES = sql`
   entries
   JOIN events ON events.id = entries.event_id

@@ -27,6 +27,7 @@ export async function updateEntryStatuses(
     client,
     sql`
       UPDATE entries SET status = ${status}, status_cause = ${cause}, updated_at = ${changedAt},
+        status_before_cancellation = CASE WHEN ${status === 'cancelled'} THEN status END,
         reject_reason = coalesce(${status === 'rejected' ? reason : null}, reject_reason),
         decided_by = coalesce(${isDecision ? actorId : null}, decided_by),
         payment_id = coalesce(${paymentId}, payment_id)

@@ -39,7 +39,8 @@ export async function transitionEntries(
     const eventIds = entries.map((entry) => entry.eventId);
     await assignNextChestNumbers(client, eventIds);
   }
-  await recordStatusChange(client, entries, change);
+  if (change.status === 'cancelled') await recordCancellation(client, entries, change);
+  else await recordStatusChange(client, entries, change);
 
   // An unread request to pay would read as a second fee once the entry is paid or has ended.
   const unpaidEntries = entries.filter((entry) => entry.status === 'pending_payment');
@@ -56,6 +57,30 @@ export async function recordStatusChange(
   const notifications = entries.flatMap((entry) => buildNotifications(entry, change));
   await insertHistoryRows(client, entryIds, change);
   await insertNotifications(client, notifications, change.changedAt);
+}
+
+/** Notifies once per skater: of the active entry's cancellation or, without such an entry, of the event's. */
+async function recordCancellation(
+  client: PoolClient,
+  entries: LockedEntry[],
+  change: StatusChange,
+): Promise<void> {
+  const notificationsBySkaterId = new Map<string, NotificationDraft>();
+  for (const { id, eventId, skaterId, ownerUserId, eventTitle, status } of entries) {
+    const content = {
+      recipient: { userId: ownerUserId },
+      skaterId,
+      parameters: { eventTitle, reason: change.reason ?? '' },
+    };
+    if (isActiveStatus(status)) {
+      notificationsBySkaterId.set(skaterId, { ...content, type: 'entry_cancelled', targetId: id });
+    } else if (!notificationsBySkaterId.has(skaterId)) {
+      notificationsBySkaterId.set(skaterId, { ...content, type: 'event_cancelled', targetId: eventId });
+    }
+  }
+  const entryIds = entries.map((entry) => entry.id);
+  await insertHistoryRows(client, entryIds, change);
+  await insertNotifications(client, [...notificationsBySkaterId.values()], change.changedAt);
 }
 
 function buildNotifications(

@@ -6,7 +6,7 @@ import { buildSkaterVisibility } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
 import { type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, mapPage, type Page } from '../../http/pagination.js';
-import { ACTIVE_ENTRY_CONDITION } from '../entries/rowQueries.js';
+import { ACTIVE_ENTRY_CONDITION, ENDED_BEFORE_CANCELLATION_CONDITION } from '../entries/rowQueries.js';
 import type { Skater } from '../skaters/schemas.js';
 import type { EntryFilters, EntryListStatus, EventEntriesQuery, ListedEntry, Starter } from './schemas.js';
 
@@ -16,6 +16,9 @@ export type ExportedEntry = Starter &
     districtName: string;
     districtKannadaName: string | null;
   };
+
+/** A cancelled event's list, counts and exports hold the entries that were active until the cancellation. */
+export const LISTED_ENTRY_CONDITION = sql`NOT ${ENDED_BEFORE_CANCELLATION_CONDITION}`;
 
 const ENTRY_SUMMARY_COLUMNS = sql`
   skaters.full_name AS "skaterName", clubs.name AS "clubName", entries.category_codes AS "categoryCodes",
@@ -40,6 +43,7 @@ function buildStatusCondition(status: EntryListStatus | undefined): Sql {
 
 function buildEntryFilters({ categoryCode, clubId, status }: EntryFilters): Sql {
   return sql`
+    AND ${LISTED_ENTRY_CONDITION}
     ${buildOptionalFilter(categoryCode, sql`${categoryCode} = ANY(entries.category_codes)`)}
     ${buildOptionalFilter(clubId, sql`entries.club_id = ${clubId}`)}
     ${buildOptionalFilter(status, buildStatusCondition(status))}`;

@@ -25,7 +25,6 @@ import {
   countEntries,
   countEntriesByCategory,
   countEntriesByClub,
-  countEntriesByStatus,
   listEnteredEvents,
   sumPayments,
   sumRefundablePayments,
@@ -135,10 +134,10 @@ export async function readEventEntryCounts(
   user: SessionUser,
   eventId: string,
 ): Promise<EventEntryCounts> {
-  await readManagedEvent(pool, user, eventId);
-  const [countsByStatus, refundablePaise] = await Promise.all([
-    countEntriesByStatus(pool, eventId),
+  const scope = getEntryListScope(user, await readManagedEvent(pool, user, eventId));
+  const [{ checkedInCount, ...countsByStatus }, refundablePaise] = await Promise.all([
+    countEntries(pool, scope),
     sumRefundablePayments(pool, eventId),
   ]);
-  return { countsByStatus, refundablePaise };
+  return { countsByStatus, checkedInCount, refundablePaise };
 }

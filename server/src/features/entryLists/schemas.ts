@@ -38,6 +38,7 @@ export const listedEntrySchema = entrySchema
 export const eventEntryCountsSchema = z
   .object({
     countsByStatus: z.record(entryStatusSchema, z.int()).meta({ required: entryStatusSchema.options }),
+    checkedInCount: z.int(),
     refundablePaise: z
       .int()
       .describe('The sum of the payments that cancelling the event would flag for refund'),

@@ -4,7 +4,8 @@ import type { EntryListScope } from '../../authorization/entryListScope.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
 import { type Queryable, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
-import type { EnteredEvent, EntrySummary, EventEntryCounts } from './schemas.js';
+import { LISTED_ENTRY_CONDITION } from './queries.js';
+import type { EnteredEvent, EntrySummary } from './schemas.js';
 
 const STATUS_COUNT_COLUMNS = sql`
   count(*) FILTER (WHERE status = 'pending_payment') AS pending_payment,
@@ -12,7 +13,7 @@ const STATUS_COUNT_COLUMNS = sql`
   count(*) FILTER (WHERE status = 'confirmed') AS confirmed,
   count(*) FILTER (WHERE status = 'rejected') AS rejected,
   count(*) FILTER (WHERE status = 'withdrawn') AS withdrawn,
-  count(*) FILTER (WHERE status = 'cancelled') AS cancelled`;
+  count(*) FILTER (WHERE status = 'cancelled' AND ${LISTED_ENTRY_CONDITION}) AS cancelled`;
 
 const ENTRY_COUNT_COLUMNS = sql`
   count(*) FILTER (WHERE entries.status = 'confirmed') AS "confirmedCount",
@@ -74,7 +75,8 @@ export function countEntriesByClub(
     database,
     sql`
       SELECT clubs.id, clubs.name, ${ENTRY_COUNT_COLUMNS} FROM entries JOIN clubs ON clubs.id = entries.club_id
-      WHERE ${scope.condition} GROUP BY clubs.id ORDER BY lower(clubs.name), clubs.id`,
+      WHERE ${scope.condition} AND ${LISTED_ENTRY_CONDITION}
+      GROUP BY clubs.id ORDER BY lower(clubs.name), clubs.id`,
   );
 }
 
@@ -95,13 +97,6 @@ export async function listEnteredEvents(
       GROUP BY events.id ORDER BY events.start_date DESC, events.id DESC LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit, (event) => event.startDate);
-}
-
-export function countEntriesByStatus(
-  database: Queryable,
-  eventId: string,
-): Promise<EventEntryCounts['countsByStatus']> {
-  return queryRow(database, sql`SELECT ${STATUS_COUNT_COLUMNS} FROM entries WHERE event_id = ${eventId}`);
 }
 
 /** Returns the paise of the event's successful payments that have no refund row yet. */

@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies.js';
-import { reasonBodySchema } from '../../http/fields.js';
 import { type ApiRouter, registerRoute } from '../../http/registerRoute.js';
 import { eventChangesSchema, eventParamsSchema, eventSchema, newEventSchema } from '../events/schemas.js';
+import { cancellationSchema } from './schemas.js';
 import { createEvent, deleteDraftEvent, editEvent } from './service.js';
 import { cancelEvent, closeEvent, publishEvent } from './statusChanges.js';
 
@@ -80,9 +80,9 @@ export function registerEventManagementRoutes(router: ApiRouter, dependencies: D
       path: '/events/{eventId}/cancel',
       summary: 'Cancel an event and all its entries',
       params: eventParamsSchema,
-      body: reasonBodySchema,
+      body: cancellationSchema,
       response: eventSchema,
     },
-    ({ user, params, body }) => cancelEvent(dependencies, user, params.eventId, body.reason),
+    ({ user, params, body }) => cancelEvent(dependencies, user, params.eventId, body),
   );
 }

@@ -8,6 +8,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { insertAuditRecords } from '../audit/queries.js';
 import { insertBroadcast } from '../broadcasts/queries.js';
+import { hasEventEnded } from '../events/deadline.js';
 import { lockManagedEvent } from '../events/managedEvents.js';
 import {
   deleteEvent,
@@ -87,14 +88,18 @@ export function editEvent(
     const isPublic = storedEvent.status !== 'draft';
     assertDistrictScope(user, event.districtId);
     await assertValidContent(client, user, event, storedEvent);
+    const createdAt = dependencies.clock.getCurrentTime();
     if (isPublic) {
+      // With a later endDate, an official could cancel the event, or let its entrants withdraw with a refund.
+      if (!user.isStateAdmin && hasEventEnded(storedEvent, createdAt) && !hasEventEnded(event, createdAt)) {
+        throw new RequestError('event_ended', { field: 'endDate' });
+      }
       assertHasCategory(event);
       // An event that was published before payments were turned off must stay editable.
       if (event.feePaise !== storedEvent.feePaise) assertFeeCollectable(dependencies, event);
       await assertEntriesStayValid(client, event, storedEvent);
     }
 
-    const createdAt = dependencies.clock.getCurrentTime();
     await updateEvent(client, event);
     await insertAuditRecords(client, {
       actorId: user.id,

@@ -2,13 +2,14 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { insertAuditRecords } from '../audit/queries.js';
-import { insertBroadcast } from '../broadcasts/queries.js';
+import { cancelBroadcast, insertBroadcast } from '../broadcasts/queries.js';
 import { lockEntriesOfEvent } from '../entries/lockQueries.js';
 import { transitionEntries } from '../entries/transitions.js';
-import { isBeforeDeadline } from '../events/deadline.js';
+import { hasEventEnded, isBeforeDeadline } from '../events/deadline.js';
 import { updateEventStatus } from '../events/queries.js';
 import type { Event } from '../events/schemas.js';
 import { assertFeeCollectable, assertHasCategory } from './contentRules.js';
+import type { Cancellation } from './schemas.js';
 import { changeManagedEvent } from './service.js';
 
 /** Publishes a draft and notifies the event's scope, or reopens a closed event. */
@@ -60,15 +61,20 @@ export function cancelEvent(
   dependencies: Dependencies,
   user: SessionUser,
   eventId: string,
-  reason: string,
+  { reason, isEndedEventConfirmed }: Cancellation,
 ): Promise<Event> {
   return changeManagedEvent(dependencies, user, eventId, async (client, event) => {
     if (event.status === 'cancelled') return;
     // A cancelled event is public, so cancelling a draft would disclose it.
     if (event.status === 'draft') throw new RequestError('event_not_published');
-
     const changedAt = dependencies.clock.getCurrentTime();
+    if (hasEventEnded(event, changedAt)) {
+      if (!user.isStateAdmin) throw new RequestError('event_ended');
+      if (!isEndedEventConfirmed) throw new RequestError('event_ended_unconfirmed');
+    }
+
     await updateEventStatus(client, eventId, 'cancelled', reason);
+    await cancelBroadcast(client, eventId);
     await transitionEntries(client, await lockEntriesOfEvent(client, eventId), {
       status: 'cancelled',
       actorId: user.id,

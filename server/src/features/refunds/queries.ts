@@ -12,6 +12,7 @@ import {
 } from '../../database/query.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { PROVIDER_LEASE_SECONDS, RECONCILIATION_BATCH_SIZE } from '../../integrations/providerCalls.js';
+import { ENDED_BEFORE_CANCELLATION_CONDITION } from '../entries/rowQueries.js';
 import type { Refund, RefundQueue } from './schemas.js';
 
 /** The proof that the money was returned. */
@@ -25,6 +26,7 @@ const REFUND_COLUMNS = sql`
   CASE
     WHEN entries.payment_id IS NULL THEN 'late_payment'
     WHEN entries.payment_id <> payments.id THEN 'duplicate_payment'
+    WHEN ${ENDED_BEFORE_CANCELLATION_CONDITION} THEN entries.status_before_cancellation
     ELSE entries.status
   END AS reason,
   events.title AS "eventTitle", skaters.full_name AS "skaterName", users.name AS "ownerName",

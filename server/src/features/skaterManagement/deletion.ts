@@ -6,9 +6,8 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { lockEntries } from '../entries/lockQueries.js';
 import { listActiveEntriesOfSkaters } from '../entries/queries.js';
-import { isActiveStatus } from '../entries/statuses.js';
 import { transitionEntries } from '../entries/transitions.js';
-import { isBeforeDeadline } from '../events/deadline.js';
+import { findWithdrawalRefusal } from '../entries/withdrawalRules.js';
 import { clearMemberships } from '../memberships/queries.js';
 import { deletePhotoFiles, lockSkater, lockSkaters, markSkatersDeleted } from '../skaters/queries.js';
 
@@ -25,7 +24,7 @@ export function deleteSkater(
 }
 
 /**
- * Locks the skaters, withdraws their entries whose deadline has not passed, and ends their memberships.
+ * Locks the skaters, withdraws those of their entries that the owner could withdraw, and ends their memberships.
  * The rows stay for the entry history, without the photo and the ID number. `skaterIds` may hold deleted skaters.
  */
 export async function softDeleteSkaters(
@@ -36,7 +35,7 @@ export async function softDeleteSkaters(
   await lockSkaters(client, skaterIds);
   const entryIds = (await listActiveEntriesOfSkaters(client, skaterIds)).map((entry) => entry.id);
   const withdrawableEntries = (await lockEntries(client, entryIds)).filter(
-    (entry) => isActiveStatus(entry.status) && isBeforeDeadline(entry, deletedAt),
+    (entry) => !findWithdrawalRefusal(entry, deletedAt),
   );
 
   await transitionEntries(client, withdrawableEntries, {

@@ -35,5 +35,10 @@ export const entryErrors = {
     en: 'The deadline has passed, so this entry cannot be withdrawn',
     kn: 'ಕೊನೆಯ ದಿನ ಮುಗಿದಿರುವುದರಿಂದ ಈ ನೋಂದಣಿಯನ್ನು ಹಿಂಪಡೆಯಲು ಆಗುವುದಿಲ್ಲ',
   },
+  entry_checked_in: {
+    status: 409,
+    en: 'The skater has checked in, so this entry cannot be withdrawn',
+    kn: 'ಸ್ಕೇಟರ್ ಹಾಜರಾತಿ ದಾಖಲಾಗಿರುವುದರಿಂದ ಈ ನೋಂದಣಿಯನ್ನು ಹಿಂಪಡೆಯಲು ಆಗುವುದಿಲ್ಲ',
+  },
   entry_not_active: { status: 409, en: 'This entry is no longer active', kn: 'ಈ ನೋಂದಣಿ ಈಗ ಸಕ್ರಿಯವಾಗಿಲ್ಲ' },
 } satisfies Record<string, ErrorDefinition>;

@@ -39,6 +39,16 @@ export const eventErrors = {
     kn: 'ಕರಡನ್ನು ಮಾತ್ರ ಅಳಿಸಬಹುದು. ಬದಲಿಗೆ ಈ ಸ್ಪರ್ಧೆಯನ್ನು ರದ್ದುಮಾಡಿ.',
   },
   event_cancelled: { status: 409, en: 'This event was cancelled', kn: 'ಈ ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ' },
+  event_ended: {
+    status: 409,
+    en: 'This event has ended. Only a state administrator can cancel or postpone it.',
+    kn: 'ಈ ಸ್ಪರ್ಧೆ ಮುಗಿದಿದೆ. ರಾಜ್ಯ ನಿರ್ವಾಹಕರು ಮಾತ್ರ ಇದನ್ನು ರದ್ದುಮಾಡಬಹುದು ಅಥವಾ ಮುಂದೂಡಬಹುದು.',
+  },
+  event_ended_unconfirmed: {
+    status: 409,
+    en: 'This event has ended. Check its date and check-ins, then confirm again.',
+    kn: 'ಈ ಸ್ಪರ್ಧೆ ಮುಗಿದಿದೆ. ಅದರ ದಿನಾಂಕ ಮತ್ತು ಹಾಜರಾತಿ ನೋಡಿ, ಮತ್ತೆ ದೃಢೀಕರಿಸಿ.',
+  },
   event_version_stale: {
     status: 409,
     en: 'Someone else changed this event while you were editing',

@@ -16,4 +16,16 @@ export const eventNotifications = {
     },
     kn: { title: 'ಸ್ಪರ್ಧೆಯ ವಿವರ ಬದಲಾಗಿದೆ', body: '{eventTitle} ಸ್ಪರ್ಧೆಯ ದಿನಾಂಕ, ಸ್ಥಳ, ವೇಳಾಪಟ್ಟಿ ಮತ್ತು ಕೊನೆಯ ದಿನವನ್ನು ನೋಡಿ.' },
   },
+  event_cancelled: {
+    topic: 'events',
+    targetType: 'event',
+    en: {
+      title: 'Event cancelled',
+      body: '{eventTitle}, which {skaterName} had entered earlier, was cancelled. Reason: {reason}',
+    },
+    kn: {
+      title: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ',
+      body: '{skaterName} ಅವರು ಈ ಹಿಂದೆ ನೋಂದಾಯಿಸಿದ್ದ {eventTitle} ರದ್ದಾಗಿದೆ. ಕಾರಣ: {reason}',
+    },
+  },
 } satisfies Record<string, NotificationDefinition>;

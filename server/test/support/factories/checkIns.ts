@@ -1,7 +1,9 @@
 import { decideEntry } from '../../../src/features/approvals/entryDecisions.js';
+import { checkInEntry } from '../../../src/features/checkIns/service.js';
 import { dependencies, pool } from '../context.js';
 import { createDistrict } from './association.js';
 import { createConfirmedEntryFixture, type EntryFixtureOptions, submitEntry } from './entries.js';
+import { createPaidEntryFixture } from './payments.js';
 import { createDistrictOfficial, getSessionUser } from './users.js';
 
 export async function submitConfirmedEntry(
@@ -27,4 +29,18 @@ export async function createCheckInFixture(options: EntryFixtureOptions = {}) {
     official: await createDistrictOfficial(eventDistrict),
     checkInPath: `/events/${fixture.event.id}/check-ins/${fixture.entry.id}`,
   };
+}
+
+/** A paid entry that its event's official has checked in, before regDeadline. */
+export async function createCheckedInFixture(options: EntryFixtureOptions = {}) {
+  const eventDistrict = await createDistrict();
+  const official = await createDistrictOfficial(eventDistrict);
+  const fixture = await createPaidEntryFixture({
+    ...options,
+    event: { districtId: eventDistrict.id, ...options.event },
+  });
+  const { event, entry, clubAdmin } = fixture;
+  await decideEntry(dependencies, await getSessionUser(clubAdmin), entry.id, { decision: 'approve' });
+  await checkInEntry(dependencies, await getSessionUser(official), { eventId: event.id, entryId: entry.id });
+  return { ...fixture, official };
 }

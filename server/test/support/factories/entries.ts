@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { decideEntry } from '../../../src/features/approvals/entryDecisions.js';
 import { createEntry } from '../../../src/features/entries/service.js';
+import { cancelEvent } from '../../../src/features/eventManagement/statusChanges.js';
 import { dependencies } from '../context.js';
 import { createEvent, type EventOptions } from './events.js';
 import { createMembershipFixture, type SkaterOptions } from './skaters.js';
-import { getSessionUser } from './users.js';
+import { createStateAdmin, getSessionUser } from './users.js';
 
 export type EntryFixtureOptions = { event?: EventOptions; skater?: SkaterOptions };
 
@@ -40,4 +41,16 @@ export async function createConfirmedEntryFixture(options?: EntryFixtureOptions)
     ...fixture,
     entry: await decideEntry(dependencies, clubAdmin, fixture.entry.id, { decision: 'approve' }),
   };
+}
+
+/** The club rejected the entry, and then its event was cancelled. */
+export async function createCancelledRejectionFixture(options?: EntryFixtureOptions) {
+  const fixture = await createSubmittedEntryFixture(options);
+  const stateAdmin = await getSessionUser(await createStateAdmin());
+  await decideEntry(dependencies, stateAdmin, fixture.entry.id, {
+    decision: 'reject',
+    reason: 'Not training this season',
+  });
+  await cancelEvent(dependencies, stateAdmin, fixture.event.id, { reason: 'The rink is flooded' });
+  return fixture;
 }

@@ -118,6 +118,18 @@ test('pass with a long name', async ({ server, openApp, capture }) => {
   await capture('entries-past');
 });
 
+test('checked-in entry', async ({ server, openApp, capture }) => {
+  const { owner, entry } = await server.call('createCheckedInFixture');
+  await openApp(`/entries/${entry.id}`, owner);
+  await capture('entry-checked-in', { height: 1400 });
+});
+
+test('rejected entry of a cancelled event', async ({ server, openApp, capture }) => {
+  const { owner, entry } = await server.call('createCancelledRejectionFixture');
+  await openApp(`/entries/${entry.id}`, owner);
+  await capture('entry-cancelled-after-rejection', { height: 1100 });
+});
+
 test('no skaters', async ({ server, openApp, capture }) => {
   await openApp('/entries', await server.call('createUser'));
   await capture('entries-empty');

@@ -47,6 +47,18 @@ test('published event', async ({ page, server, logins, openApp, capture, capture
   await capture('manage-event-cancelled');
 });
 
+test('ended event', async ({ page, server, openApp, capture, t }) => {
+  const { event, official } = await server.call('createCheckedInFixture', { event: { title: LONG_TITLE } });
+  await server.call('setCurrentTime', '2027-03-01T04:00:00Z');
+  await openApp(`/manage-events/${event.id}`, official);
+  await capture('manage-event-ended', { height: 1300 });
+
+  await openApp(`/manage-events/${event.id}`, await server.call('createStateAdmin'));
+  await clickButton(page, t('eventEditor.cancel.action'));
+  await page.getByText(t('eventEditor.cancel.checkedIn', { checkedInCount: 1 })).waitFor();
+  await capture('manage-event-ended-cancel');
+});
+
 test('draft event', async ({ page, server, openApp, capture, t }) => {
   const event = await server.call('createEvent', { title: LONG_TITLE, status: 'draft' });
   await openApp(`/manage-events/${event.id}`, await server.call('createStateAdmin'));

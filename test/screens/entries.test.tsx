@@ -122,6 +122,24 @@ describe('My entries', () => {
 });
 
 describe('Entry', () => {
+  it('offers no withdrawal after check-in, and says why', async () => {
+    const { owner, entry } = await server.call('createCheckedInFixture');
+
+    await renderApp({ user: owner, path: `/entries/${entry.id}` });
+
+    expect(await screen.findByText('Not possible after check-in')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Withdraw/ })).toBeNull();
+  });
+
+  it('shows both reasons when the event of a rejected entry is cancelled', async () => {
+    const { owner, entry } = await server.call('createCancelledRejectionFixture');
+
+    await renderApp({ user: owner, path: `/entries/${entry.id}` });
+
+    expect(await screen.findByText('Not training this season')).toBeOnTheScreen();
+    expect(screen.getByText('The rink is flooded')).toBeOnTheScreen();
+  });
+
   it('shows a common reason that the club chose in Kannada in the reader’s language', async () => {
     const { owner, clubAdmin, entry } = await server.call('createSubmittedEntryFixture');
     const decision = { decision: 'reject', reason: kn.approvals.entries.commonReasons.wrongCategory };

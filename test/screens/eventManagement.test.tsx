@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { en } from '@/core/i18n/locales/en';
+
 import { press } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
 import { renderAsStateAdmin } from '../support/renderAsStateAdmin';
 import { server } from '../support/server';
 
@@ -51,6 +54,40 @@ describe('status', () => {
 
     expect(await screen.findByText('This event was cancelled')).toBeOnTheScreen();
     expect(screen.getByText('Bad weather')).toBeOnTheScreen();
+  });
+
+  it('cancels an ended event after naming it, its last day and its check-ins', async () => {
+    const { event } = await server.call('createCheckedInFixture', { event: { title: 'Winter Cup' } });
+    await server.call('setCurrentTime', '2027-03-01T04:00:00Z');
+    await renderAsStateAdmin(`/manage-events/${event.id}`);
+
+    await press('Cancel event');
+    await screen.findByText('Skaters checked in: 1');
+    expect(screen.getByText('Ended on 14 Feb 2027')).toBeOnTheScreen();
+    expect(screen.getAllByText('Winter Cup', { includeHiddenElements: true })).toHaveLength(2);
+    await press('Bad weather', 'radio');
+    await press('Cancel event');
+
+    expect(await screen.findByText('This event was cancelled')).toBeOnTheScreen();
+  });
+
+  it('tells an official who can cancel an ended event', async () => {
+    const { event, official } = await server.call('createCheckedInFixture');
+    await server.call('setCurrentTime', '2027-03-01T04:00:00Z');
+
+    await renderApp({ user: official, path: `/manage-events/${event.id}` });
+
+    expect(await screen.findByText(/Only a state administrator can cancel it/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Cancel event' })).toBeNull();
+  });
+
+  it('opens a message to the entrants of a cancelled event', async () => {
+    const event = await server.call('createEvent', { title: 'Winter Cup', status: 'cancelled' });
+    await renderAsStateAdmin(`/manage-events/${event.id}`);
+
+    await press(en.eventEditor.manage.messageEntrants);
+
+    expect(await screen.findByRole('button', { name: /Winter Cup/ })).toBeOnTheScreen();
   });
 
   it('deletes a draft and returns to the list', async () => {

@@ -60,9 +60,9 @@ export function publishEvent(eventId: string): Promise<Event> {
   );
 }
 
-export function cancelEvent(eventId: string, reason: string): Promise<Event> {
+export function cancelEvent(eventId: string, body: RequestBody<'cancelEvent'>): Promise<Event> {
   return callApi((apiClient) =>
-    apiClient.POST('/events/{eventId}/cancel', { params: { path: { eventId } }, body: { reason } }),
+    apiClient.POST('/events/{eventId}/cancel', { params: { path: { eventId } }, body }),
   );
 }
 

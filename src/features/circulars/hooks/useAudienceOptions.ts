@@ -9,7 +9,7 @@ import { useAudienceEventsQuery } from '../api';
 
 type AudienceOptions = { districtOptions: Option<string>[]; eventOptions: Option<string>[] };
 
-/** The districts and events that the user can address. A cancelled event has no entrants. */
+/** The districts and events that the user can address. */
 export function useAudienceOptions(): AudienceOptions {
   const user = useCurrentUser();
   const districtOptions = useDistrictOptions();
@@ -17,13 +17,10 @@ export function useAudienceOptions(): AudienceOptions {
 
   return {
     districtOptions: districtOptions.filter(({ value }) => hasDistrictScope(user, value)),
-    eventOptions: eventLists
-      .flat()
-      .filter((event) => event.status !== 'cancelled')
-      .map((event) => ({
-        value: event.id,
-        label: event.title,
-        subtitle: joinDetails([formatDateRange(event), event.venue]),
-      })),
+    eventOptions: eventLists.flat().map((event) => ({
+      value: event.id,
+      label: event.title,
+      subtitle: joinDetails([formatDateRange(event), event.venue]),
+    })),
   };
 }

@@ -32,7 +32,16 @@ function EndReasonNotice({ entry }: { entry: Entry }): ReactElement | null {
     return <InlineAlert title={t('entries.detail.rejected')} message={translateReason(rejectReason)} />;
   if (status === 'cancelled' && event.cancelReason)
     return (
-      <InlineAlert title={t('entries.detail.cancelled')} message={translateReason(event.cancelReason)} />
+      <>
+        <InlineAlert title={t('entries.detail.cancelled')} message={translateReason(event.cancelReason)} />
+        {rejectReason ? (
+          <InlineAlert
+            tone="warning"
+            title={t('entries.detail.rejectedEarlier')}
+            message={translateReason(rejectReason)}
+          />
+        ) : null}
+      </>
     );
   return null;
 }

@@ -18,7 +18,7 @@ export function useEntryActions(entry: Entry, isReplaceable: boolean): EntryActi
   return {
     isOwner,
     canPay: isOwner && minutesLeft > 0,
-    canWithdraw: isOwner && isBeforeDeadline && isActiveEntry(entry),
+    canWithdraw: isOwner && isBeforeDeadline && isActiveEntry(entry) && !entry.checkedInAt,
     canEnterAgain: isReplaceable && isBeforeDeadline && entry.event.status === 'published',
   };
 }

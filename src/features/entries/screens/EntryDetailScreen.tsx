@@ -73,7 +73,7 @@ function EntryDetailContent({ entry, onRefresh }: ContentProps): ReactElement {
   const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
   const withdrawalHint = canWithdraw
     ? t('entries.withdrawal.openUntil', { deadline: formatDeadline(entry.event.regDeadline) })
-    : t('entries.withdrawal.closed');
+    : t(`entries.withdrawal.${entry.checkedInAt ? 'checkedIn' : 'closed'}`);
   const primaryButton =
     (canPay && <PayButton entry={entry} />) ||
     (canEnterAgain && <EnterAgainButton entry={entry} />) ||

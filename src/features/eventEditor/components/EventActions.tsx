@@ -10,13 +10,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Event } from '@/core/api/types';
+import { hasAnyRole } from '@/core/session/sessionStore';
+import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { useRegistrationStatus } from '@/features/events';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
+import { Typography } from '@/shared/components/Typography';
 
 import type { ConfirmedAction } from './EventConfirmationSheet';
+import { useHasEnded } from '../hooks/useHasEnded';
 import { useNextStep } from '../hooks/useNextStep';
 
 export type SheetAction = ConfirmedAction | 'cancel';
@@ -37,7 +41,6 @@ export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
   const { isOpen } = useRegistrationStatus(event);
   const { action: primaryAction } = useNextStep(event);
   const { status } = event;
-  const destructiveAction = status === 'draft' ? 'delete' : 'cancel';
 
   return (
     <>
@@ -65,7 +68,7 @@ export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
             onPress={() => openCopyForm(event)}
           />
         )}
-        {(status === 'published' || status === 'closed') && (
+        {status !== 'draft' && (
           <ListRow
             requiresConnection
             icon={Megaphone}
@@ -82,16 +85,32 @@ export function EventActionList({ event, onOpenSheet }: Props): ReactElement {
           />
         )}
       </ListGroup>
-      {status !== 'cancelled' && (
-        <Button
-          variant="danger"
-          requiresConnection
-          icon={destructiveAction === 'delete' ? Trash : Ban}
-          label={t(`eventEditor.${destructiveAction}.action`)}
-          onPress={() => onOpenSheet(destructiveAction)}
-        />
-      )}
+      {status !== 'cancelled' && <DestructiveAction event={event} onOpenSheet={onOpenSheet} />}
     </>
+  );
+}
+
+function DestructiveAction({ event, onOpenSheet }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isStateAdmin = hasAnyRole(useCurrentUser(), ['state_admin']);
+  const hasEnded = useHasEnded(event);
+  const action = event.status === 'draft' ? 'delete' : 'cancel';
+
+  if (action === 'cancel' && hasEnded && !isStateAdmin) {
+    return (
+      <Typography variant="small" color="secondaryText" align="center">
+        {t('eventEditor.cancel.stateAdminOnly')}
+      </Typography>
+    );
+  }
+  return (
+    <Button
+      variant="danger"
+      requiresConnection
+      icon={action === 'delete' ? Trash : Ban}
+      label={t(`eventEditor.${action}.action`)}
+      onPress={() => onOpenSheet(action)}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import type { Event } from '@/core/api/types';
-import { getAssociationDate } from '@/shared/formatting/dates';
 import { useServerTime } from '@/shared/state/serverTime';
+
+import { useHasEnded } from './useHasEnded';
 
 type NextStep = {
   action: 'publish' | 'reopen' | 'edit' | 'copy';
@@ -8,7 +9,9 @@ type NextStep = {
 };
 
 /** Returns the event's primary action. It is `edit` while the server would refuse to publish or reopen. */
-export function useNextStep({ status, regDeadline, endDate, categories }: Event): NextStep {
+export function useNextStep(event: Event): NextStep {
+  const { status, regDeadline, categories } = event;
+  const hasEnded = useHasEnded(event);
   const hasDeadlinePassed = useServerTime((now) => now >= new Date(regDeadline));
 
   if (status === 'draft') {
@@ -16,7 +19,7 @@ export function useNextStep({ status, regDeadline, endDate, categories }: Event)
     if (hasDeadlinePassed) return { action: 'edit', hintName: 'publishNeedsDeadline' };
     return { action: 'publish', hintName: 'draft' };
   }
-  if (status === 'cancelled' || endDate < getAssociationDate()) return { action: 'copy' };
+  if (status === 'cancelled' || hasEnded) return { action: 'copy' };
   if (status === 'published') return { action: 'edit' };
   return hasDeadlinePassed ? { action: 'edit', hintName: 'reopenNeedsDeadline' } : { action: 'reopen' };
 }

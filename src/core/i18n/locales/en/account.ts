@@ -83,7 +83,7 @@ export const account = {
     entries: {
       title: 'Open entries are withdrawn',
       message:
-        'If an entry’s deadline has not passed, it is withdrawn and its fee goes back to the way you paid. After the deadline, deleting gives no refund.',
+        'If an entry’s deadline has not passed, it is withdrawn and its fee goes back to the way you paid. After the deadline or check-in, deleting gives no refund.',
     },
     access: {
       title: 'Memberships and roles end',

@@ -28,6 +28,7 @@ export const entries = {
     rowTitle: 'Withdraw entry',
     openUntil: 'Until {{deadline}}',
     closed: 'The deadline for withdrawing has passed',
+    checkedIn: 'Not possible after check-in',
     title: 'Withdraw {{name}}?',
     message:
       '{{name}} will no longer be entered in {{eventTitle}}. You can enter again while entries are open, and the club will need to approve the new entry.',
@@ -92,6 +93,7 @@ export const entries = {
     payBy: 'Pay by {{time}} IST, or the entry is withdrawn.',
     waiting: '{{clubName}} needs to approve this entry. You will get a notification.',
     rejected: 'The club’s reason',
+    rejectedEarlier: 'This entry was rejected earlier',
     cancelled: 'The event was cancelled',
     payment_expired: 'The fee was not paid within 30 minutes, so the entry was withdrawn.',
     approval_expired: 'The club did not decide on this entry in time.',

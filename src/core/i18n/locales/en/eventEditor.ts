@@ -73,6 +73,10 @@ export const eventEditor = {
     refund: '{{amount}} in fees will be due for refund.',
     reasons: { weather: 'Bad weather', venue: 'Venue not available' },
     done: 'Event cancelled',
+    endedTitle: 'Cancel an event that has ended?',
+    endedOn: 'Ended on {{date}}',
+    checkedIn: 'Skaters checked in: {{checkedInCount}}',
+    stateAdminOnly: 'This event has ended. Only a state administrator can cancel it.',
   },
   fields: {
     title: 'Event name',

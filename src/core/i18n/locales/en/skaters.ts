@@ -101,7 +101,7 @@ export const skaters = {
     action: 'Delete skater',
     title: 'Delete {{name}}?',
     message:
-      'Entries whose deadline has not passed will be withdrawn, and their fees refunded. The club membership ends, and the photo and ID number are erased. Other entries stay in the association’s records. This cannot be undone.',
+      'Entries whose deadline has not passed will be withdrawn, and their fees refunded, unless the skater has checked in. The club membership ends, and the photo and ID number are erased. Other entries stay in the association’s records. This cannot be undone.',
     done: '{{name}} was deleted',
   },
 } as const;

@@ -31,6 +31,7 @@ export const entries: Translations<typeof englishEntries> = {
     rowTitle: 'ನೋಂದಣಿ ಹಿಂಪಡೆಯಿರಿ',
     openUntil: '{{deadline}} ವರೆಗೆ',
     closed: 'ಹಿಂಪಡೆಯಲು ಕೊನೆಯ ದಿನ ಮುಗಿದಿದೆ',
+    checkedIn: 'ಹಾಜರಾತಿಯ ನಂತರ ಹಿಂಪಡೆಯಲು ಆಗುವುದಿಲ್ಲ',
     title: '{{name}} ಅವರ ನೋಂದಣಿ ಹಿಂಪಡೆಯಬೇಕೇ?',
     message:
       '{{eventTitle}} ಸ್ಪರ್ಧೆಯಲ್ಲಿ {{name}} ಅವರ ನೋಂದಣಿ ಇರುವುದಿಲ್ಲ. ನೋಂದಣಿ ತೆರೆದಿರುವವರೆಗೆ ಮತ್ತೆ ನೋಂದಾಯಿಸಬಹುದು; ಹೊಸ ನೋಂದಣಿಯನ್ನು ಕ್ಲಬ್ ಅನುಮೋದಿಸಬೇಕು.',
@@ -95,6 +96,7 @@ export const entries: Translations<typeof englishEntries> = {
     payBy: '{{time}} IST ಒಳಗೆ ಪಾವತಿಸಿ, ಇಲ್ಲದಿದ್ದರೆ ನೋಂದಣಿಯನ್ನು ಹಿಂಪಡೆಯಲಾಗುತ್ತದೆ.',
     waiting: 'ಈ ನೋಂದಣಿಯನ್ನು {{clubName}} ಅನುಮೋದಿಸಬೇಕು. ನಿಮಗೆ ಅಧಿಸೂಚನೆ ಬರುತ್ತದೆ.',
     rejected: 'ಕ್ಲಬ್ ನೀಡಿದ ಕಾರಣ',
+    rejectedEarlier: 'ಈ ನೋಂದಣಿ ಮೊದಲೇ ತಿರಸ್ಕೃತವಾಗಿತ್ತು',
     cancelled: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ',
     payment_expired: '30 ನಿಮಿಷದೊಳಗೆ ಶುಲ್ಕ ಪಾವತಿಯಾಗದ ಕಾರಣ ನೋಂದಣಿಯನ್ನು ಹಿಂಪಡೆಯಲಾಗಿದೆ.',
     approval_expired: 'ಕ್ಲಬ್ ಈ ನೋಂದಣಿಯ ಬಗ್ಗೆ ಸಕಾಲದಲ್ಲಿ ನಿರ್ಧರಿಸಲಿಲ್ಲ.',

@@ -76,6 +76,10 @@ export const eventEditor: Translations<typeof englishEventEditor> = {
     refund: '{{amount}} ಶುಲ್ಕ ಮರುಪಾವತಿಗೆ ಬಾಕಿಯಾಗುತ್ತದೆ.',
     reasons: { weather: 'ಪ್ರತಿಕೂಲ ಹವಾಮಾನ', venue: 'ಸ್ಥಳ ಲಭ್ಯವಿಲ್ಲ' },
     done: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ',
+    endedTitle: 'ಮುಗಿದ ಸ್ಪರ್ಧೆಯನ್ನು ರದ್ದುಮಾಡಬೇಕೇ?',
+    endedOn: '{{date}} ರಂದು ಮುಗಿದಿದೆ',
+    checkedIn: 'ಹಾಜರಾದ ಸ್ಕೇಟರ್‌ಗಳು: {{checkedInCount}}',
+    stateAdminOnly: 'ಈ ಸ್ಪರ್ಧೆ ಮುಗಿದಿದೆ. ರಾಜ್ಯ ನಿರ್ವಾಹಕರು ಮಾತ್ರ ಇದನ್ನು ರದ್ದುಮಾಡಬಹುದು.',
   },
   fields: {
     title: 'ಸ್ಪರ್ಧೆಯ ಹೆಸರು',

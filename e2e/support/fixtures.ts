@@ -8,6 +8,13 @@ import { startServerProcess } from '../../test/support/serverProcess';
 
 export { expect };
 
+/** Playwright clicks faster than a person can, and the app would read two clicks on one point as a double tap. */
+function spaceClickTimestamps() {
+  let clickCount = 0;
+  const setTimestamp = (event) => Object.defineProperty(event, 'timeStamp', { value: ++clickCount * 1000 });
+  addEventListener('click', setTimestamp, { capture: true });
+}
+
 export const test = baseTest.extend({
   workerServers: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern
@@ -41,6 +48,7 @@ export const test = baseTest.extend({
     const { url } = workerServers.previewServer;
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error));
+    await page.addInitScript(spaceClickTimestamps);
 
     await use(async (path, user) => {
       const storedItems = { apiBaseUrl: server.url };

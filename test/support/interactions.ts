@@ -3,12 +3,26 @@ import { Platform } from 'react-native';
 
 /** Presses the control once it is present and enabled. A sheet's control comes after the screen's, so the last match is used. */
 export async function press(name: string | RegExp, role = 'button') {
-  const control = await waitFor(() => {
+  fireEvent.press(await findControl(name, role));
+}
+
+/** The event of a touch that ends at `timestamp`, in ms, and `pageY` points from the top of the screen. */
+export function buildTapEvent(timestamp: number, pageY = 700, control = {}) {
+  return { nativeEvent: { timestamp, pageX: 200, pageY }, currentTarget: control };
+}
+
+/** Like `press`, with the time and position of a touch. */
+export async function tap(name: string | RegExp, { role = 'button', timestamp, pageY = undefined }) {
+  const control = await findControl(name, role);
+  fireEvent.press(control, buildTapEvent(timestamp, pageY, control));
+}
+
+function findControl(name: string | RegExp, role: string) {
+  return waitFor(() => {
     const lastControl = screen.getAllByRole(role, { name }).at(-1);
     expect(lastControl).toBeEnabled();
     return lastControl;
   });
-  fireEvent.press(control);
 }
 
 export async function enterText(label: string | RegExp, text: string) {

@@ -6,6 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ignoreRepeatedTaps } from '../repeatedTaps';
 import { presentSheet, useSheetStore } from '../state/sheetStore';
 import { hideToast } from '../state/toastStore';
 import { borderRadii, colorTokens, MAX_FIXED_FONT_SCALE, MAX_FONT_SCALE, spacingScale } from '../theme';
@@ -50,7 +51,7 @@ export function BottomSheet({ title, onClose, isTall, children }: Props): ReactE
           testID="sheet-backdrop"
           aria-hidden
           tabIndex={-1}
-          onPress={handleBackdropPress}
+          onPress={ignoreRepeatedTaps(handleBackdropPress)}
           style={[styles.backdrop, !isTall && styles.expanded, { minHeight: insets.top + spacingScale.xxl }]}
         />
         <View

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { ignoreRepeatedTaps } from '../repeatedTaps';
 import { useIsOffline } from '../state/connectionStore';
 
 export type TouchableProps = Omit<PressableProps, 'style'> & {
@@ -9,11 +10,12 @@ export type TouchableProps = Omit<PressableProps, 'style'> & {
   requiresConnection?: boolean;
 };
 
-/** The base of every control: a role, pressed and disabled states, and the offline state. */
+/** The base of every control: a role, pressed and disabled states, the offline state, and one action per double tap. */
 export function Touchable({
   style,
   requiresConnection,
   disabled,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const isOffline = useIsOffline();
@@ -24,6 +26,7 @@ export function Touchable({
       role="button"
       {...pressableProps}
       disabled={isDisabled}
+      onPress={onPress && ignoreRepeatedTaps(onPress)}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
     />
   );

@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { openExternalUrl } from '@/core/device/openExternalUrl';
 import { Typography } from '@/shared/components/Typography';
+import { ignoreRepeatedTaps } from '@/shared/repeatedTaps';
 import { colorTokens, fontFamilies, spacingScale } from '@/shared/theme';
 
 const PARAGRAPH_SEPARATOR = /\n\s*\n/;
@@ -30,7 +31,12 @@ function renderTextWithLinks(text: string): ReactNode[] {
     index % 2 === 0 ? (
       part
     ) : (
-      <Text key={index} role="link" style={styles.link} onPress={() => void openExternalUrl(part)}>
+      <Text
+        key={index}
+        role="link"
+        style={styles.link}
+        onPress={ignoreRepeatedTaps(() => void openExternalUrl(part))}
+      >
         {part}
       </Text>
     ),

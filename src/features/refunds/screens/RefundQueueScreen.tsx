@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useConfigQuery } from '@/core/api/referenceQueries';
 import type { Refund } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
+import { findCurrentRow, RecordSheet } from '@/core/components/RecordSheet';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { Screen } from '@/shared/components/Screen';
 import { SearchField } from '@/shared/components/SearchField';
+import { formatRupees } from '@/shared/formatting/numbers';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 import { navigateBack } from '@/shared/navigation';
 
@@ -30,6 +32,7 @@ export function RefundQueueScreen(): ReactElement {
   const { data: total } = useRefundTotalQuery();
   const { data: config } = useConfigQuery();
   const sendableCount = query.data?.filter(canSendToProvider).length ?? 0;
+  const closeRefundSheet = (): void => setSelectedRefund(undefined);
 
   const renderRefund = useCallback(
     (refund: Refund) => <RefundRow refund={refund} onPress={() => setSelectedRefund(refund)} />,
@@ -73,10 +76,16 @@ export function RefundQueueScreen(): ReactElement {
       )}
       {isBulkSheetOpen && <BulkRefundSheet search={search} onClose={() => setIsBulkSheetOpen(false)} />}
       {selectedRefund && (
-        <RefundSheet
-          refund={query.data?.find(({ id }) => id === selectedRefund.id) ?? selectedRefund}
-          onClose={() => setSelectedRefund(undefined)}
-        />
+        <RecordSheet
+          record={findCurrentRow(query.data, selectedRefund)}
+          notice={{
+            title: t('refunds.sheetTitle', { amount: formatRupees(selectedRefund.amountPaise) }),
+            message: t('refunds.noLongerDue'),
+          }}
+          onClose={closeRefundSheet}
+        >
+          {(refund) => <RefundSheet refund={refund} onClose={closeRefundSheet} />}
+        </RecordSheet>
       )}
     </Screen>
   );

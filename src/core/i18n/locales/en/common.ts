@@ -23,6 +23,7 @@ export const common = {
   unavailable: 'Not available',
   openSettings: 'Open settings',
   removedSkater: 'Deleted skater',
+  recordChanged: 'This has just changed, so that step no longer applies.',
   noMatches: {
     title: 'No matches',
     message: 'Nothing matches “{{search}}”. Check the spelling or try fewer words.',

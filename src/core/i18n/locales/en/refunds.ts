@@ -40,6 +40,7 @@ export const refunds = {
     done: 'Refunds sent',
   },
   sheetTitle: 'Refund {{amount}}',
+  noLongerDue: 'This refund is no longer due. Do not send the money again.',
   accountDeleted: 'Account deleted',
   paymentReference: 'Payment {{reference}}',
   methods: {

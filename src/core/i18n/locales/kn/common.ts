@@ -26,6 +26,7 @@ export const common: Translations<typeof englishCommon> = {
   unavailable: 'ಲಭ್ಯವಿಲ್ಲ',
   openSettings: 'ಸೆಟ್ಟಿಂಗ್ಸ್ ತೆರೆಯಿರಿ',
   removedSkater: 'ಅಳಿಸಿದ ಪ್ರೊಫೈಲ್',
+  recordChanged: 'ಇದು ಈಗಷ್ಟೇ ಬದಲಾಗಿದೆ. ಹಾಗಾಗಿ ಆ ಕ್ರಮ ಇನ್ನು ಅನ್ವಯಿಸುವುದಿಲ್ಲ.',
   noMatches: { title: 'ಏನೂ ಸಿಗಲಿಲ್ಲ', message: '“{{search}}” ಗೆ ಏನೂ ಸಿಗಲಿಲ್ಲ. ಕಾಗುಣಿತ ನೋಡಿ ಅಥವಾ ಕಡಿಮೆ ಪದ ಬಳಸಿ.' },
   notSaved: { title: 'ಈ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಿಲ್ಲ', message: 'ಇಂಟರ್ನೆಟ್ ಬಂದ ಕೂಡಲೇ ಇದು ತಾನಾಗಿ ಲೋಡ್ ಆಗುತ್ತದೆ.' },
   offline: {

@@ -41,6 +41,7 @@ export const refunds: Translations<typeof englishRefunds> = {
     done: 'ಮರುಪಾವತಿಗಳನ್ನು ಕಳುಹಿಸಲಾಗಿದೆ',
   },
   sheetTitle: '{{amount}} ಮರುಪಾವತಿ',
+  noLongerDue: 'ಈ ಮರುಪಾವತಿ ಈಗ ಬಾಕಿ ಇಲ್ಲ. ಹಣವನ್ನು ಮತ್ತೆ ಕಳುಹಿಸಬೇಡಿ.',
   accountDeleted: 'ಖಾತೆ ಅಳಿಸಲಾಗಿದೆ',
   paymentReference: 'ಪಾವತಿ {{reference}}',
   methods: {

@@ -18,6 +18,7 @@ const FEATURE_LAYERS = {
     'rosters',
     'entryLists',
     'checkIns',
+    'statements',
     'accountDeletion',
   ],
   reports: ['overview', 'records', 'system', 'webPages'],

@@ -11,6 +11,7 @@ import { fileErrors } from './files.js';
 import { paymentErrors } from './payments.js';
 import { requestErrors } from './requests.js';
 import { skaterErrors } from './skaters.js';
+import { spreadsheetErrors } from './spreadsheets.js';
 
 /** Every error that the API returns: its HTTP status and its message in each language. */
 export const ERROR_CATALOG = {
@@ -27,6 +28,7 @@ export const ERROR_CATALOG = {
   ...paymentErrors,
   ...requestErrors,
   ...skaterErrors,
+  ...spreadsheetErrors,
 };
 
 export type ErrorCode = keyof typeof ERROR_CATALOG;

@@ -1,0 +1,88 @@
+import { isUtf8 } from 'node:buffer';
+
+import { CsvError, parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+
+import { MAX_ROW_COUNT } from './sheets.js';
+
+/** @import { SheetRow } from '../reader.js' */
+
+const DELIMITERS = [',', '\t', ';', '|'];
+const SAMPLE_LENGTH = 32_768;
+
+/** @type {Record<string, string>} */
+const ENCODINGS_BY_BYTE_ORDER_MARK = { fffe: 'utf-16le', feff: 'utf-16be' };
+
+/**
+ * @param {Buffer} content
+ * @returns {string}
+ */
+export function decodeText(content) {
+  const markedEncoding = ENCODINGS_BY_BYTE_ORDER_MARK[content.toString('hex', 0, 2)];
+  return iconv.decode(content, markedEncoding ?? (isUtf8(content) ? 'utf-8' : 'windows-1252'));
+}
+
+/**
+ * @param {string} fileText
+ * @returns {SheetRow[]}
+ */
+export function parseDelimitedText(fileText) {
+  const text = fileText.replace(/^sep=.\r?\n/i, '');
+  const delimiter = detectDelimiter(text.slice(0, SAMPLE_LENGTH));
+  // The parser takes a quote as one only at the very start of a cell, so not in ="1,200.00" or after padding.
+  const quotePrefixPattern = new RegExp(`(?<=^|[${delimiter}])(?: *=| +)(?=")`, 'gm');
+  return parseRecords(text.replace(quotePrefixPattern, ''), delimiter);
+}
+
+/**
+ * Chooses the delimiter that gives the most rows of one width, favoring wide rows: title rows and amounts hold
+ * commas too.
+ *
+ * @param {string} sample
+ * @returns {string}
+ */
+function detectDelimiter(sample) {
+  const lines = sample.replace(/"[^"\r\n]*"/g, '').split(/[\r\n]+/);
+  const scores = DELIMITERS.map((delimiter) => {
+    const counts = lines.map((line) => line.split(delimiter).length - 1);
+    const widthScores = [...new Set(counts)].map((count) => {
+      const repeatCount = counts.filter((otherCount) => otherCount === count).length - 1;
+      return repeatCount * count ** 2 + count;
+    });
+    return Math.max(...widthScores);
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+/**
+ * @param {string} text
+ * @param {string} delimiter
+ * @returns {SheetRow[]}
+ */
+function parseRecords(text, delimiter) {
+  /** @type {SheetRow[]} */
+  const rows = [];
+  let rowNumber = 0;
+  try {
+    parse(text, {
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      on_record: (/** @type {string[]} */ record) => {
+        rowNumber += 1;
+        // Twice the limit is enough for collectSheets to refuse the file.
+        if (record.some(Boolean) && rows.length < 2 * MAX_ROW_COUNT) {
+          rows.push({ rowNumber, cells: record.map((cell) => cell.replace(/^="(.*)"$/, '$1')) });
+        }
+        return null;
+      },
+    });
+    return rows;
+  } catch (error) {
+    if (!(error instanceof CsvError) || error.code !== 'CSV_QUOTE_NOT_CLOSED') throw error;
+    // A bank's footer can open a quote that nothing closes.
+    const quoteIndex = text.lastIndexOf('"');
+    return parseRecords(text.slice(0, quoteIndex) + text.slice(quoteIndex + 1), delimiter);
+  }
+}

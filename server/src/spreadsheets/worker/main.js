@@ -1,0 +1,49 @@
+/**
+ * Entry point of the thread that parses one file. This directory is JavaScript, type-checked through JSDoc,
+ * because Node 20 does not apply a TypeScript loader to worker threads.
+ */
+import { Buffer } from 'node:buffer';
+import { parentPort, workerData } from 'node:worker_threads';
+
+import { fileTypeFromBuffer } from 'file-type';
+
+import { decodeText, parseDelimitedText } from './delimitedText.js';
+import { collectSheets, RefusedFileError } from './sheets.js';
+import { parseWorkbook, repackArchive } from './workbook.js';
+
+/** @import { Sheet, WorkerResult } from '../reader.js' */
+
+// Every control character except whitespace.
+const BINARY_CHARACTER_PATTERN = /(?!\s)[^ -\uffff]/;
+
+/**
+ * @param {Buffer} content
+ * @returns {Promise<Sheet[]>}
+ */
+async function parseFile(content) {
+  const text = decodeText(content);
+  if (text.trimStart().startsWith('%PDF-')) throw new RefusedFileError('spreadsheet_is_pdf');
+
+  // Text is recognized first, because a title such as "BMS College" starts with the signature of a bitmap.
+  if (!BINARY_CHARACTER_PATTERN.test(text.slice(0, 4096))) {
+    // Some banks name an HTML table or an XML workbook ".xls".
+    const isMarkup = /^\s*<[!?a-z]/i.test(text);
+    return collectSheets(isMarkup ? parseWorkbook(text) : [parseDelimitedText(text)]);
+  }
+
+  if (content.toString('latin1', 0, 2) === 'PK') {
+    return collectSheets(parseWorkbook(await repackArchive(content)));
+  }
+  const fileType = await fileTypeFromBuffer(content);
+  if (fileType?.ext === 'cfb') return collectSheets(parseWorkbook(content));
+  const isImage = fileType?.mime.startsWith('image/');
+  throw new RefusedFileError(isImage ? 'spreadsheet_is_image' : 'spreadsheet_unreadable');
+}
+
+/** @type {WorkerResult} */
+const result = await parseFile(Buffer.from(workerData)).then(
+  (sheets) => ({ sheets }),
+  // The parsers throw plain errors for a damaged file.
+  (error) => ({ errorCode: error instanceof RefusedFileError ? error.code : 'spreadsheet_unreadable' }),
+);
+parentPort?.postMessage(result);

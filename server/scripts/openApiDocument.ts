@@ -6,6 +6,7 @@ import {
 } from '@asteasolutions/zod-to-openapi';
 import type { z } from 'zod';
 
+import { changeEventSchema } from '../src/features/notifications/schemas.js';
 import { errorBodySchema } from '../src/http/errorHandler.js';
 import type { Operation } from '../src/http/registerRoute.js';
 import { OPERATIONS } from './operations.js';
@@ -54,10 +55,10 @@ export function buildOpenApiDocument(): object {
   registry.registerComponent('securitySchemes', 'sessionToken', { type: 'http', scheme: 'bearer' });
   for (const operation of OPERATIONS) registry.registerPath(buildRouteConfig(operation));
 
-  return new OpenApiGeneratorV31(registry.definitions, { sortComponents: 'alphabetically' }).generateDocument(
-    {
-      openapi: '3.1.0',
-      info: { title: 'Rollbook API', version: '1.0.0' },
-    },
-  );
+  // No operation refers to the data of a server-sent event.
+  const definitions = [...registry.definitions, changeEventSchema];
+  return new OpenApiGeneratorV31(definitions, { sortComponents: 'alphabetically' }).generateDocument({
+    openapi: '3.1.0',
+    info: { title: 'Rollbook API', version: '1.0.0' },
+  });
 }

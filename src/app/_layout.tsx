@@ -6,6 +6,7 @@ import { STACK_SCREEN_OPTIONS } from '@/core/navigation/ScreenStack';
 import { hasAnyRole, isStaff, useSessionStore } from '@/core/session/sessionStore';
 import { useAccountSync } from '@/core/session/useAccountSync';
 import { useCheckInListPurge } from '@/features/checkIn';
+import { OfflineEntrySync } from '@/features/entries';
 import { NotificationHost } from '@/features/notifications';
 
 export { CrashScreen as ErrorBoundary } from '@/core/navigation/CrashScreen';
@@ -13,10 +14,13 @@ export { CrashScreen as ErrorBoundary } from '@/core/navigation/CrashScreen';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function AppLayout(): ReactElement {
+  const userId = useSessionStore(({ user }) => (user?.name ? user.id : undefined));
+
   return (
     <AppProviders>
       <RootStack />
       <NotificationHost />
+      {userId && <OfflineEntrySync key={userId} />}
     </AppProviders>
   );
 }

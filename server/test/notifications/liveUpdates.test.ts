@@ -41,12 +41,13 @@ async function waitForRelay(port) {
   await stream.waitForEvent('notification');
 }
 
-async function expectChangeEvent(user, applyChange) {
+async function expectChangeEvent(user, expectedChange, applyChange) {
   const { streams } = await connectUsers(user);
 
   await applyChange();
 
-  expect(await streams[0].waitForEvent('change')).toEqual({});
+  const { changes } = await streams[0].waitForEvent('change');
+  expect(changes).toContainEqual({ recordId: null, ...expectedChange });
   expect(streams[0].listEvents('notification')).toEqual([]);
 }
 
@@ -102,13 +103,13 @@ it('sends only a change event for a muted topic', async () => {
     .patch('/me')
     .send({ mutedTopics: ['approvals'] });
 
-  await expectChangeEvent(user, () => createNotification(user));
+  await expectChangeEvent(user, { subject: 'inbox' }, () => createNotification(user));
 });
 
 it('signals a second club admin after a decision', async () => {
   const { club, clubAdmin, entry } = await createSubmittedEntryFixture();
 
-  await expectChangeEvent(await createClubAdmin(club), () =>
+  await expectChangeEvent(await createClubAdmin(club), { subject: 'entries' }, () =>
     createClient(clubAdmin).post(`/entries/${entry.id}/decision`).send({ decision: 'approve' }),
   );
 });
@@ -116,20 +117,22 @@ it('signals a second club admin after a decision', async () => {
 it('signals the club admin after a withdrawal', async () => {
   const { owner, clubAdmin, entry } = await createSubmittedEntryFixture();
 
-  await expectChangeEvent(clubAdmin, () => createClient(owner).post(`/entries/${entry.id}/withdraw`));
+  await expectChangeEvent(clubAdmin, { subject: 'entries' }, () =>
+    createClient(owner).post(`/entries/${entry.id}/withdraw`),
+  );
 });
 
 it('signals the event’s official after a new entry', async () => {
   const { official, owner, club, event } = await createCheckInFixture();
   const skater = await createSkater(owner, { clubId: club.id });
 
-  await expectChangeEvent(official, () => submitEntry(owner, event, skater));
+  await expectChangeEvent(official, { subject: 'entries' }, () => submitEntry(owner, event, skater));
 });
 
 it('signals a second official of the event after a check-in', async () => {
   const { official, eventDistrict, checkInPath } = await createCheckInFixture();
 
-  await expectChangeEvent(await createDistrictOfficial(eventDistrict), () =>
+  await expectChangeEvent(await createDistrictOfficial(eventDistrict), { subject: 'entries' }, () =>
     createClient(official).post(checkInPath).expect(200),
   );
 });
@@ -137,7 +140,9 @@ it('signals a second official of the event after a check-in', async () => {
 it('signals the owner after a check-in', async () => {
   const { official, owner, checkInPath } = await createCheckInFixture();
 
-  await expectChangeEvent(owner, () => createClient(official).post(checkInPath).expect(200));
+  await expectChangeEvent(owner, { subject: 'entries' }, () =>
+    createClient(official).post(checkInPath).expect(200),
+  );
 });
 
 it('signals a second club admin after a membership decision', async () => {
@@ -145,7 +150,7 @@ it('signals a second club admin after a membership decision', async () => {
   const clubAdmin = await createClubAdmin(club);
   const skater = await createSkater(await createUser(), { clubId: club.id, membershipStatus: 'pending' });
 
-  await expectChangeEvent(await createClubAdmin(club), () =>
+  await expectChangeEvent(await createClubAdmin(club), { subject: 'skaters' }, () =>
     createClient(clubAdmin)
       .post(`/membership-requests/${skater.membershipRequestId}/decision`)
       .send({ decision: 'approve' }),
@@ -156,7 +161,7 @@ it('signals a district’s official after a state admin decides one of its clubs
   const club = await createClub({ status: 'pending' });
   const stateAdmin = await createStateAdmin();
 
-  await expectChangeEvent(await createDistrictOfficial({ id: club.districtId }), () =>
+  await expectChangeEvent(await createDistrictOfficial({ id: club.districtId }), { subject: 'clubs' }, () =>
     createClient(stateAdmin).post(`/clubs/${club.id}/decision`).send({ decision: 'approve' }),
   );
 });
@@ -165,7 +170,7 @@ it('signals a second state admin after a refund is processed', async () => {
   const { refund } = await createRefundFixture();
   const stateAdmin = await createStateAdmin();
 
-  await expectChangeEvent(await createStateAdmin(), () =>
+  await expectChangeEvent(await createStateAdmin(), { subject: 'all' }, () =>
     createClient(stateAdmin).post(`/refunds/${refund.id}/process`).send({}).expect(200),
   );
 });
@@ -174,16 +179,48 @@ it('signals every user when an event closes', async () => {
   const event = await createEvent();
   const stateAdmin = await createStateAdmin();
 
-  await expectChangeEvent(await createUser(), () =>
+  await expectChangeEvent(await createUser(), { subject: 'events', recordId: event.id }, () =>
     createClient(stateAdmin).post(`/events/${event.id}/close`),
   );
+});
+
+it('signals every user without a record when an event is published', async () => {
+  const district = await createDistrict();
+  const event = await createEvent({ status: 'draft', districtId: district.id });
+  const stateAdmin = await createStateAdmin();
+
+  await expectChangeEvent(await createUser(), { subject: 'events' }, () =>
+    createClient(stateAdmin).post(`/events/${event.id}/publish`).expect(200),
+  );
+});
+
+it('spreads the refetches after a circular by the number of streams', async () => {
+  const author = await createStateAdmin();
+  const { streams } = await connectUsers(await createUser(), await createUser());
+
+  await createCircular({ author });
+
+  const { changes, maxDelayMs } = await streams[0].waitForEvent('change');
+  expect(changes.map((change) => change.subject)).toEqual(['inbox', 'circulars']);
+  expect(maxDelayMs).toBe(listOpenStreams().length * 15);
+});
+
+it('does not delay the refetch after a change to the user’s own entry', async () => {
+  const { owner, clubAdmin, entry } = await createSubmittedEntryFixture();
+  const { streams } = await connectUsers(owner);
+
+  await createClient(clubAdmin).post(`/entries/${entry.id}/decision`).send({ decision: 'approve' });
+
+  const { changes, maxDelayMs } = await streams[0].waitForEvent('change');
+  expect(changes.map((change) => change.subject)).toEqual(['inbox', 'entries']);
+  expect(maxDelayMs).toBe(0);
 });
 
 it('signals the user’s other sessions when notifications are read', async () => {
   const user = await createUser();
   await createNotification(user);
 
-  await expectChangeEvent(await createUser({ contact: user.contact }), () =>
+  await expectChangeEvent(await createUser({ contact: user.contact }), { subject: 'inbox' }, () =>
     createClient(user).post('/notifications/read'),
   );
 });

@@ -3,17 +3,25 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { showToast } from '@/shared/state/toastStore';
 
 import { ApiError, hasErrorCode } from './ApiError';
+import { updateRecordCopies } from './recordCopies';
+import type { ChangeSubject } from './types';
 import { getServices } from '../device/services';
 import { i18n } from '../i18n/i18n';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { isCachedOffline?: boolean };
+    queryMeta: {
+      /** The live changes that can alter the response, besides `all`. Without a list, every change can. */
+      subjects?: Exclude<ChangeSubject, 'all'>[];
+      /** Its records are copies of those with the same `id` in the other queries that set this. */
+      sharesRecords?: boolean;
+      isCachedOffline?: boolean;
+    };
     mutationMeta: { hasInlineError?: boolean };
   }
 }
 
-/** The `meta` of a query whose data is kept on the phone. It must hold no ID number and no staff data. */
+/** Part of the `meta` of a query whose data is kept on the phone. It must hold no ID number and no staff data. */
 export const OFFLINE_CACHE = { isCachedOffline: true };
 
 /** The `meta` of a mutation whose screen shows the error itself, instead of a toast. */
@@ -45,6 +53,7 @@ export const queryClient: QueryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
   queryCache: new QueryCache({
+    onSuccess: (_data, query) => updateRecordCopies(queryClient.getQueryCache(), query),
     onError: (error) => {
       reportUnexpectedError(error);
       // A 403 can mean that a role was revoked; the route guards follow the account's roles.

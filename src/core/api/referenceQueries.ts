@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Option } from '@/shared/components/OptionSheet';
 import { formatDistrictName, sortDistricts } from '@/shared/formatting/text';
@@ -7,22 +7,23 @@ import { callApi } from './apiClient';
 import { MAX_PAGE_SIZE } from './pagedData';
 import { OFFLINE_CACHE } from './queryClient';
 import type { PublicConfig } from './types';
+import { useScreenQuery } from './useScreenQuery';
 
 export function useConfigQuery(): UseQueryResult<PublicConfig> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['config'],
     queryFn: () => callApi((apiClient) => apiClient.GET('/config')),
-    meta: OFFLINE_CACHE,
+    meta: { ...OFFLINE_CACHE, subjects: [] },
   });
 }
 
 /** The active districts, for a picker or a filter. One page holds them: no Indian state has more than 100. */
 export function useDistrictOptions(): Option<string>[] {
-  const { data } = useQuery({
+  const { data } = useScreenQuery({
     queryKey: ['districtOptions'],
     queryFn: () =>
       callApi((apiClient) => apiClient.GET('/districts', { params: { query: { limit: MAX_PAGE_SIZE } } })),
-    meta: OFFLINE_CACHE,
+    meta: { ...OFFLINE_CACHE, subjects: [] },
   });
   return sortDistricts(data?.items ?? []).map(({ id, name, kannadaName }) => ({
     value: id,

@@ -5,6 +5,7 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { callApi } from './apiClient';
@@ -28,13 +29,14 @@ function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
 
 /**
  * A keyset-paginated list. `data` holds the items of every loaded page. A refetch requests the loaded pages one
- * after another, so each page after the first has the maximum size.
+ * after another, so each page after the first has the maximum size. Like `useScreenQuery`, it pauses while covered.
  */
 export function usePagedQuery<Item>({ requestPage, ...options }: Options<Item>): PagedQuery<Item> {
   useLaterPageCleanup(hashKey(options.queryKey));
 
   return useInfiniteQuery({
     ...options,
+    subscribed: useIsFocused(),
     initialPageParam: null as string | null,
     queryFn: ({ pageParam: cursor, signal }) =>
       callApi((apiClient) => requestPage(apiClient, cursor ? { cursor, limit: MAX_PAGE_SIZE } : {}), {

@@ -12,6 +12,7 @@ export function useAccountSync(): void {
     queryKey: [...ACCOUNT_QUERY_KEY, userId],
     queryFn: () => callApi((apiClient) => apiClient.GET('/me')),
     enabled: userId !== undefined,
+    meta: { subjects: ['clubs'] },
   });
 
   useEffect(() => {

@@ -1,16 +1,17 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import { OFFLINE_CACHE } from '@/core/api/queryClient';
 import type { PrivacyNotice, RequestBody, User } from '@/core/api/types';
+import { useScreenQuery } from '@/core/api/useScreenQuery';
 import { getAppLanguage } from '@/core/i18n/language';
 import { updateCurrentUser } from '@/core/session/sessionStore';
 
 export function usePrivacyNoticeQuery(): UseQueryResult<PrivacyNotice> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['privacyNotice', getAppLanguage()],
     queryFn: () => callApi((apiClient) => apiClient.GET('/privacy-notice')),
-    meta: OFFLINE_CACHE,
+    meta: { ...OFFLINE_CACHE, subjects: [] },
   });
 }
 

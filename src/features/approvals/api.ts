@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import { listAllItems } from '@/core/api/pageRequests';
@@ -12,6 +12,7 @@ import type {
   PendingMembership,
 } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+import { useScreenQuery } from '@/core/api/useScreenQuery';
 
 export type ClubListFilters = { clubId: string; search: string | undefined };
 
@@ -19,11 +20,12 @@ export function useQueueCountQuery(
   clubId: string,
   { enabled }: { enabled: boolean },
 ): UseQueryResult<ClubQueue> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['queueCounts', clubId],
     queryFn: () =>
       callApi((apiClient) => apiClient.GET('/clubs/{clubId}/queue', { params: { path: { clubId } } })),
     enabled,
+    meta: { subjects: ['entries', 'skaters', 'clubs'] },
   });
 }
 
@@ -32,6 +34,7 @@ export function useMembershipQueueQuery(filters: ClubListFilters): PagedQuery<Pe
     queryKey: ['membershipQueue', filters],
     requestPage: (apiClient, page) =>
       apiClient.GET('/membership-requests', { params: { query: { ...filters, ...page } } }),
+    meta: { subjects: ['skaters', 'clubs'] },
   });
 }
 
@@ -40,6 +43,7 @@ export function useEntryQueueQuery(filters: ClubListFilters): PagedQuery<Pending
     queryKey: ['entryQueue', filters],
     requestPage: (apiClient, page) =>
       apiClient.GET('/entry-requests', { params: { query: { ...filters, ...page } } }),
+    meta: { subjects: ['entries', 'skaters', 'clubs', 'events'] },
   });
 }
 
@@ -48,6 +52,7 @@ export function useRosterQuery({ clubId, search }: ClubListFilters): PagedQuery<
     queryKey: ['roster', clubId, search],
     requestPage: (apiClient, page) =>
       apiClient.GET('/clubs/{clubId}/members', { params: { path: { clubId }, query: { search, ...page } } }),
+    meta: { subjects: ['skaters'] },
   });
 }
 
@@ -59,6 +64,7 @@ export function useOpenEventsQuery(clubId: string, eventId?: string): PagedQuery
       apiClient.GET('/clubs/{clubId}/open-events', {
         params: { path: { clubId }, query: { eventId, ...page } },
       }),
+    meta: { subjects: ['entries', 'skaters', 'events'] },
   });
 }
 
@@ -69,6 +75,7 @@ export function useUnenteredMembersQuery(path: { clubId: string; eventId: string
       apiClient.GET('/clubs/{clubId}/open-events/{eventId}/unentered', {
         params: { path, query: page },
       }),
+    meta: { subjects: ['entries', 'skaters'] },
   });
 }
 

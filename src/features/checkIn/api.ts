@@ -22,6 +22,7 @@ export function useCheckInEntryQuery(pass: Pass): UseQueryResult<CheckInEntry> {
     },
     // A second scan must not show the result of the first.
     gcTime: 0,
+    meta: { subjects: ['entries', 'skaters'] },
   });
 }
 

@@ -5,6 +5,7 @@ import { findListedItem } from '@/core/api/findListedItem';
 import { OFFLINE_CACHE } from '@/core/api/queryClient';
 import type { Circular, EventSummary, operations, RequestBody } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+import { useScreenQuery } from '@/core/api/useScreenQuery';
 
 import type { AudienceSelection } from './circularForm';
 
@@ -22,7 +23,11 @@ export function useCircularListQuery(filters: CircularFilters): PagedQuery<Circu
     queryKey: [...LIST_QUERY_KEY, filters],
     requestPage: (apiClient, page) =>
       apiClient.GET('/circulars', { params: { query: { ...filters, ...page } } }),
-    meta: filters.search || filters.scope === 'managed' ? undefined : OFFLINE_CACHE,
+    meta: {
+      ...(!filters.search && filters.scope !== 'managed' && OFFLINE_CACHE),
+      subjects: ['circulars', 'skaters'],
+      sharesRecords: true,
+    },
   });
 }
 
@@ -34,23 +39,24 @@ export function fetchCircular(circularId: string): Promise<Circular> {
 
 /** Starts from the circular's row in a cached list, so that it opens at once, also offline. */
 export function useCircularQuery(circularId: string): UseQueryResult<Circular> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['circular', circularId],
     queryFn: () => fetchCircular(circularId),
     initialData: () => findListedItem<Circular>(LIST_QUERY_KEY, circularId)?.item,
     initialDataUpdatedAt: () => findListedItem(LIST_QUERY_KEY, circularId)?.updatedAt,
-    meta: OFFLINE_CACHE,
+    meta: { ...OFFLINE_CACHE, subjects: [], sharesRecords: true },
   });
 }
 
 export function useAudienceEventsQuery(): UseQueryResult<EventSummary[][]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['audienceEvents'],
     queryFn: () =>
       Promise.all([
         fetchManagedEvents('upcoming', UPCOMING_EVENT_COUNT),
         fetchManagedEvents('past', PAST_EVENT_COUNT),
       ]),
+    meta: { subjects: ['events'] },
   });
 }
 

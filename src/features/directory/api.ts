@@ -1,9 +1,10 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import { MAX_PAGE_SIZE } from '@/core/api/pagedData';
 import type { ClubDetail, District, operations, RequestBody } from '@/core/api/types';
 import { usePagedQuery } from '@/core/api/usePagedQuery';
+import { useScreenQuery } from '@/core/api/useScreenQuery';
 import type { PagedListQuery } from '@/core/components/PagedList';
 import { sortDistricts } from '@/shared/formatting/text';
 
@@ -17,15 +18,17 @@ export function useDistrictListQuery(
     queryKey: ['districts', filters],
     requestPage: (apiClient, page) =>
       apiClient.GET('/districts', { params: { query: { ...filters, limit: MAX_PAGE_SIZE, ...page } } }),
+    meta: { subjects: ['clubs'] },
   });
   return { ...query, data: query.data && sortDistricts(query.data) };
 }
 
 export function useDistrictQuery(districtId: string): UseQueryResult<District> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['district', districtId],
     queryFn: () =>
       callApi((apiClient) => apiClient.GET('/districts/{districtId}', { params: { path: { districtId } } })),
+    meta: { subjects: ['clubs'] },
   });
 }
 

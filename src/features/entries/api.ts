@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import { findListedItem } from '@/core/api/findListedItem';
@@ -6,6 +6,7 @@ import { MAX_PAGE_SIZE } from '@/core/api/pagedData';
 import { OFFLINE_CACHE } from '@/core/api/queryClient';
 import type { Entry, EntryDetail, RequestBody } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+import { useScreenQuery } from '@/core/api/useScreenQuery';
 
 export function useOwnEntriesQuery(period: 'upcoming' | 'past'): PagedQuery<Entry> {
   // Upcoming entries are grouped and sorted on the phone, so their first page has the maximum size too.
@@ -15,7 +16,7 @@ export function useOwnEntriesQuery(period: 'upcoming' | 'past'): PagedQuery<Entr
     queryKey: ['entries', period],
     requestPage: (apiClient, page) =>
       apiClient.GET('/entries', { params: { query: { period, limit, ...page } } }),
-    meta: OFFLINE_CACHE,
+    meta: { ...OFFLINE_CACHE, subjects: ['entries', 'skaters'], sharesRecords: true },
   });
 }
 
@@ -24,31 +25,34 @@ export function useSkaterEntriesQuery(skaterId: string, isOwnSkater: boolean): P
   return usePagedQuery({
     queryKey: ['entries', { skaterId }],
     requestPage: (apiClient, page) => apiClient.GET('/entries', { params: { query: { skaterId, ...page } } }),
-    meta: isOwnSkater ? OFFLINE_CACHE : undefined,
+    meta: { ...(isOwnSkater && OFFLINE_CACHE), subjects: ['entries', 'skaters'], sharesRecords: true },
   });
 }
 
 /** Starts from the entry's row in a loaded list, which is what opens offline. */
 export function useEntryQuery(entryId: string): UseQueryResult<EntryDetail> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['entry', entryId],
     queryFn: () =>
       callApi((apiClient) => apiClient.GET('/entries/{entryId}', { params: { path: { entryId } } })),
     initialData: () => findListedEntry(entryId),
     initialDataUpdatedAt: () => findListedItem(['entries'], entryId)?.updatedAt,
+    select: completeHistory,
     staleTime: 0,
+    meta: { subjects: ['entries', 'skaters'], sharesRecords: true },
   });
 }
 
-/** A list row has no history, so the result's history holds the current status alone. */
 function findListedEntry(entryId: string): EntryDetail | undefined {
   const entry = findListedItem<Entry>(['entries'], entryId)?.item;
-  return (
-    entry && {
-      ...entry,
-      history: [{ status: entry.status, statusCause: entry.statusCause, createdAt: entry.updatedAt }],
-    }
-  );
+  return entry && { ...entry, history: [] };
+}
+
+/** A list row has no history, so a status that came from a list is missing in it. */
+function completeHistory(entry: EntryDetail): EntryDetail {
+  const { status, statusCause, updatedAt, history } = entry;
+  if (history.at(-1)?.status === status) return entry;
+  return { ...entry, history: [...history, { status, statusCause, createdAt: updatedAt }] };
 }
 
 export function createEntry(body: RequestBody<'createEntry'>): Promise<Entry> {

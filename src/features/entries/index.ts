@@ -1,6 +1,7 @@
 export { formatCategoryLines } from './categoryLines';
 export { NextSkaterButton } from './components/EntryButtons';
 export { HomeEntriesSection } from './components/HomeEntriesSection';
+export { OfflineEntrySync } from './components/OfflineEntrySync';
 export { PaymentDueCards } from './components/PaymentDueCards';
 export { SkaterEntryHistory } from './components/SkaterEntryHistory';
 export { getSkaterName } from './entryState';

@@ -1,9 +1,10 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import { EXPORT_TIMEOUT_MS, shareCsv } from '@/core/api/shareCsv';
 import type { ChestNumberRange, Club, EnteredEvent, EntrySummary, ListedEntry } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+import { useScreenQuery } from '@/core/api/useScreenQuery';
 import { getServices } from '@/core/device/services';
 import { i18n } from '@/core/i18n/i18n';
 import { buildFileName } from '@/shared/formatting/text';
@@ -23,16 +24,18 @@ export function useEventEntriesQuery(
       apiClient.GET('/events/{eventId}/entries', {
         params: { path: { eventId }, query: { ...selection, ...page } },
       }),
+    meta: { subjects: ['entries', 'skaters'] },
   });
 }
 
 export function useEntrySummaryQuery(eventId: string): UseQueryResult<EntrySummary> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['entrySummary', eventId],
     queryFn: () =>
       callApi((apiClient) =>
         apiClient.GET('/events/{eventId}/entry-summary', { params: { path: { eventId } } }),
       ),
+    meta: { subjects: ['entries'] },
   });
 }
 
@@ -41,6 +44,7 @@ export function useEnteredEventsQuery(clubId: string): PagedQuery<EnteredEvent> 
     queryKey: ['enteredEvents', clubId],
     requestPage: (apiClient, page) =>
       apiClient.GET('/clubs/{clubId}/entered-events', { params: { path: { clubId }, query: page } }),
+    meta: { subjects: ['entries', 'events'] },
   });
 }
 

@@ -1,9 +1,10 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import { ApiError } from '@/core/api/ApiError';
 import type { Event, EventEntryCounts, EventSummary, RequestBody } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+import { useScreenQuery } from '@/core/api/useScreenQuery';
 
 const TAB_FILTERS = {
   upcoming: { scope: 'managed', period: 'upcoming' },
@@ -21,11 +22,12 @@ export function useManagedEventListQuery(
     queryKey: ['managedEvents', tab, search],
     requestPage: (apiClient, page) =>
       apiClient.GET('/events', { params: { query: { ...TAB_FILTERS[tab], search, ...page } } }),
+    meta: { subjects: ['events'], sharesRecords: true },
   });
 }
 
 export function useEntryCountsQuery(eventId: string): UseQueryResult<EventEntryCounts> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['eventEntryCounts', eventId],
     queryFn: () =>
       callApi((apiClient) =>
@@ -33,6 +35,7 @@ export function useEntryCountsQuery(eventId: string): UseQueryResult<EventEntryC
       ),
     // The cancellation sheet refetches when it opens, to state the current consequences.
     staleTime: 0,
+    meta: { subjects: ['entries'] },
   });
 }
 

@@ -1,10 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import { findListedItem } from '@/core/api/findListedItem';
 import { OFFLINE_CACHE } from '@/core/api/queryClient';
 import type { Eligibility, Event, EventSummary, operations } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+import { useScreenQuery } from '@/core/api/useScreenQuery';
 
 export type EventFilters = Pick<
   NonNullable<operations['listEvents']['parameters']['query']>,
@@ -16,7 +17,7 @@ export function useEventListQuery(filters: EventFilters): PagedQuery<EventSummar
     queryKey: ['events', filters],
     requestPage: (apiClient, page) =>
       apiClient.GET('/events', { params: { query: { ...filters, ...page } } }),
-    meta: filters.search ? undefined : OFFLINE_CACHE,
+    meta: { ...(!filters.search && OFFLINE_CACHE), subjects: ['events'], sharesRecords: true },
   });
 }
 
@@ -29,22 +30,22 @@ export function fetchEvent(eventId: string): Promise<Event> {
 }
 
 export function useEventQuery(eventId: string): UseQueryResult<Event> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['event', eventId],
     queryFn: () => fetchEvent(eventId),
-    meta: OFFLINE_CACHE,
+    meta: { ...OFFLINE_CACHE, subjects: [], sharesRecords: true },
   });
 }
 
 /** For each of the user's skaters, the categories open to them or the reason there is none.  */
 export function useEligibilityQuery(eventId: string): UseQueryResult<Eligibility[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['eligibility', eventId],
     queryFn: () =>
       callApi((apiClient) =>
         apiClient.GET('/events/{eventId}/eligibility', { params: { path: { eventId } } }),
       ),
     select: (page) => page.items,
-    meta: OFFLINE_CACHE,
+    meta: { ...OFFLINE_CACHE, subjects: ['entries', 'skaters', 'clubs'], sharesRecords: true },
   });
 }

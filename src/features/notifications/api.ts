@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { callApi, createApiClient } from '@/core/api/apiClient';
 import { OFFLINE_CACHE, queryClient } from '@/core/api/queryClient';
 import type { Notification, RequestBody, User } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+import { useScreenQuery } from '@/core/api/useScreenQuery';
 
 const INBOX_QUERY_KEY = ['inbox'];
 
@@ -11,15 +10,15 @@ export function useInboxQuery(): PagedQuery<Notification> {
   return usePagedQuery({
     queryKey: [...INBOX_QUERY_KEY, 'list'],
     requestPage: (apiClient, page) => apiClient.GET('/notifications', { params: { query: page } }),
-    meta: OFFLINE_CACHE,
+    meta: { ...OFFLINE_CACHE, subjects: ['inbox', 'circulars'] },
   });
 }
 
 export function useUnreadCount(): number {
-  const { data } = useQuery({
+  const { data } = useScreenQuery({
     queryKey: [...INBOX_QUERY_KEY, 'unreadCount'],
     queryFn: () => callApi((apiClient) => apiClient.GET('/notifications/unread-count')),
-    meta: OFFLINE_CACHE,
+    meta: { ...OFFLINE_CACHE, subjects: ['inbox'] },
   });
   return data?.unreadCount ?? 0;
 }

@@ -1,16 +1,17 @@
 import { createParser, type EventSourceMessage } from 'eventsource-parser';
 
-import type { Notification } from '@/core/api/types';
+import type { ChangeEvent, Notification } from '@/core/api/types';
 
 import { openEventStream } from './api';
 import { calculateBackoffMs, waitForDelay } from './backoff';
+import { FULL_REFRESH } from './queryRefresher';
 
 // The server sends a heartbeat every 20 s; a connection that misses two is treated as half-open.
 const IDLE_TIMEOUT_MS = 45_000;
 
 type StreamHandlers = {
   /** The server's data changed, or may have while no connection was open. */
-  onChange: () => void;
+  onChange: (event: ChangeEvent) => void;
   onNotification: (notification: Notification) => void;
   onDisconnect: () => void;
 };
@@ -21,7 +22,8 @@ export async function maintainEventStream(handlers: StreamHandlers, signal: Abor
   const handleEvent = ({ event, data }: EventSourceMessage): void => {
     // A connection counts as stable at its first heartbeat, so a server that accepts and then closes connections still gets a backoff.
     if (event === 'heartbeat') failureCount = 0;
-    if (event === 'ready' || event === 'change') handlers.onChange();
+    if (event === 'ready') handlers.onChange(FULL_REFRESH);
+    if (event === 'change') handlers.onChange(JSON.parse(data) as ChangeEvent);
     if (event === 'notification') handlers.onNotification(JSON.parse(data) as Notification);
   };
 

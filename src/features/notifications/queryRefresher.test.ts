@@ -2,7 +2,7 @@ import { QueryObserver } from '@tanstack/react-query';
 
 import { queryClient } from '@/core/api/queryClient';
 
-import { createQueryRefresher } from './queryRefresher';
+import { createQueryRefresher, FULL_REFRESH } from './queryRefresher';
 
 const RESPONSE_DELAY_MS = 2000;
 
@@ -28,7 +28,7 @@ it('refetches twice for a burst of changes, and ends with the last one', async (
 
   for (let version = 1; version <= 10; version += 1) {
     serverState.version = version;
-    refreshQueries();
+    void refreshQueries(FULL_REFRESH);
     await jest.advanceTimersByTimeAsync(100);
   }
   await jest.advanceTimersByTimeAsync(3 * RESPONSE_DELAY_MS);
@@ -42,7 +42,7 @@ it('refetches a query whose first request started before the change', async () =
   observeSlowQuery(serverState);
 
   serverState.version = 1;
-  createQueryRefresher(new AbortController().signal)();
+  void createQueryRefresher(new AbortController().signal)(FULL_REFRESH);
   await jest.advanceTimersByTimeAsync(3 * RESPONSE_DELAY_MS);
 
   expect(queryClient.getQueryData(['version'])).toBe(1);

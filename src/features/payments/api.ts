@@ -1,14 +1,15 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import { queryClient } from '@/core/api/queryClient';
 import type { Checkout, Payment, RequestBody } from '@/core/api/types';
+import { useScreenQuery } from '@/core/api/useScreenQuery';
 
 const POLL_INTERVAL_MS = 3000;
 
 /** Polls while a result can still arrive. Never fresh, so that a return from the browser refetches at once. */
 export function useCheckoutQuery(entryId: string): UseQueryResult<Checkout> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['checkout', entryId],
     queryFn: () =>
       callApi((apiClient) => apiClient.GET('/entries/{entryId}/checkout', { params: { path: { entryId } } })),

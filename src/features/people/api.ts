@@ -1,8 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import type { operations, StaffRole, User } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+import { useScreenQuery } from '@/core/api/useScreenQuery';
 
 type UserFilters = Pick<
   NonNullable<operations['listUsers']['parameters']['query']>,
@@ -17,7 +18,7 @@ export function useUserListQuery(filters: UserFilters): PagedQuery<User> {
 }
 
 export function useUserQuery(userId: string): UseQueryResult<User> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['user', userId],
     queryFn: () => callApi((apiClient) => apiClient.GET('/users/{userId}', { params: { path: { userId } } })),
   });

@@ -5,6 +5,7 @@ import { listAllItems } from '@/core/api/pageRequests';
 import { shareCsv } from '@/core/api/shareCsv';
 import type { Refund, RefundQueue } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
+import { useScreenQuery } from '@/core/api/useScreenQuery';
 import { i18n } from '@/core/i18n/i18n';
 import { getAssociationDate } from '@/shared/formatting/dates';
 
@@ -18,7 +19,7 @@ export function useRefundListQuery(search: string | undefined): PagedQuery<Refun
 }
 
 export function useRefundTotalQuery(): UseQueryResult<Pick<RefundQueue, 'refundCount' | 'totalPaise'>> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['refundTotal'],
     queryFn: () => callApi((apiClient) => apiClient.GET('/refunds', { params: { query: { limit: 1 } } })),
   });

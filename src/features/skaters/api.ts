@@ -1,24 +1,26 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi, uploadBytes } from '@/core/api/apiClient';
 import { OFFLINE_CACHE } from '@/core/api/queryClient';
 import type { MembershipRequest, RequestBody, Skater, SkaterDetail } from '@/core/api/types';
+import { useScreenQuery } from '@/core/api/useScreenQuery';
 
 export function useOwnSkatersQuery(): UseQueryResult<Skater[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['ownSkaters'],
     queryFn: () => callApi((apiClient) => apiClient.GET('/skaters')),
     select: (page) => page.items,
-    meta: OFFLINE_CACHE,
+    meta: { ...OFFLINE_CACHE, subjects: ['skaters', 'clubs'], sharesRecords: true },
   });
 }
 
 /** The result holds the ID number, so it is never kept on the phone. */
 export function useSkaterQuery(skaterId: string): UseQueryResult<SkaterDetail> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['skater', skaterId],
     queryFn: () =>
       callApi((apiClient) => apiClient.GET('/skaters/{skaterId}', { params: { path: { skaterId } } })),
+    meta: { subjects: ['skaters', 'clubs', 'entries'], sharesRecords: true },
   });
 }
 

@@ -78,7 +78,7 @@ export function registerNotificationRoutes(router: ApiRouter, dependencies: Depe
       method: 'get',
       path: '/notifications/stream',
       summary:
-        'Receive server-sent events until the session ends: ready, heartbeat, change (refetch), and notification (a Notification)',
+        'Receive server-sent events until the session ends: ready, heartbeat, change (a ChangeEvent), and notification (a Notification)',
       response: 'text/event-stream',
     },
     ({ req, res }) => openStream(req, res),

@@ -21,6 +21,24 @@ export const notificationSchema = z
 
 export const unreadCountSchema = z.object({ unreadCount: z.int() }).meta({ id: 'UnreadCount' });
 
+const changeSubjectSchema = z
+  .enum(['all', 'inbox', 'entries', 'skaters', 'clubs', 'events', 'circulars'])
+  .meta({ id: 'ChangeSubject' });
+
+const changeSchema = z
+  .object({
+    subject: changeSubjectSchema,
+    recordId: idSchema.nullable().describe('The edited record, or null for any records of the subject'),
+  })
+  .meta({ id: 'Change' });
+
+export const changeEventSchema = z
+  .object({
+    changes: z.array(changeSchema),
+    maxDelayMs: z.int().describe('Refetch after a random delay of up to this, which spreads the load'),
+  })
+  .meta({ id: 'ChangeEvent' });
+
 export const notificationListQuerySchema = instantPageQuerySchema.omit({ search: true });
 export const notificationParamsSchema = z.object({ notificationId: idSchema });
 
@@ -36,5 +54,7 @@ export const pushTokenSchema = z
   .meta({ id: 'PushToken' });
 
 export type Notification = z.infer<typeof notificationSchema>;
+export type Change = z.infer<typeof changeSchema>;
+export type ChangeEvent = z.infer<typeof changeEventSchema>;
 export type UnreadCount = z.infer<typeof unreadCountSchema>;
 export type NotificationListQuery = z.infer<typeof notificationListQuerySchema>;

@@ -1,4 +1,5 @@
 import type { Queryable } from '../../database/query.js';
+import { sendChangeEvents } from './changeEvents.js';
 import { listNotificationsByKey, type NotificationKey } from './queries.js';
 import { isMuted, renderNotification } from './rendering.js';
 import { listActiveSessionIds, type Signal } from './signalQueries.js';
@@ -25,12 +26,7 @@ export async function dispatchSignals(database: Queryable, signals: Signal[], no
     }
   }
 
-  // A broadcast signals every user, but changes something only for those who got a row.
-  const changes = [...rows, ...signals.filter((signal) => !signal.notificationId)];
-  const changedUserIds = new Set(changes.map((change) => change.userId));
-  for (const stream of streams) {
-    if (changedUserIds.has(null) || changedUserIds.has(stream.userId)) stream.sendEvent('change');
-  }
+  sendChangeEvents(streams, signals, rows);
 }
 
 /** Returns the streams that stay open. */

@@ -3,11 +3,19 @@ import sql, { raw } from 'sql-template-tag';
 
 import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
 import { getSessionExpiryThreshold } from '../auth/sessionQueries.js';
+import type { Change } from './schemas.js';
 
 const SIGNAL_CHANNEL = 'change_signals';
 
-/** `userId` is `null` for every user, and `notificationId` for a change without an inbox row. */
-export type Signal = { userId: string | null; notificationId: string | null };
+/** `userId` is `null` for every user. With a `notificationId`, the notification's target determines the subject. */
+export type Signal = Change & { userId: string | null; notificationId: string | null };
+
+export const FULL_REFETCH_SIGNAL: Signal = {
+  userId: null,
+  notificationId: null,
+  subject: 'all',
+  recordId: null,
+};
 
 export async function listenForSignals(
   client: PoolClient,
@@ -25,12 +33,16 @@ export async function publishSignals(database: Queryable): Promise<void> {
     database,
     sql`
       WITH deleted_signals AS (DELETE FROM change_signals RETURNING *),
-      staff_scopes AS (SELECT array_agg(DISTINCT scope_id) AS ids FROM deleted_signals WHERE audience = 'staff'),
+      staff_scopes AS (
+        SELECT subject, record_id, array_agg(DISTINCT scope_id) AS ids FROM deleted_signals
+        WHERE audience = 'staff' GROUP BY subject, record_id
+      ),
       signals AS (
-        SELECT scope_id AS "userId", notification_id AS "notificationId" FROM deleted_signals WHERE audience <> 'staff'
+        SELECT scope_id AS "userId", notification_id AS "notificationId", subject, record_id AS "recordId"
+        FROM deleted_signals WHERE audience <> 'staff'
         UNION
-        SELECT user_id, NULL FROM staff_scopes, role_grants
-        WHERE ids IS NOT NULL AND (role = 'state_admin' OR club_id = ANY(ids) OR district_id = ANY(ids))
+        SELECT user_id, NULL, subject, record_id FROM staff_scopes, role_grants
+        WHERE role = 'state_admin' OR club_id = ANY(ids) OR district_id = ANY(ids)
       )
       SELECT pg_notify(${SIGNAL_CHANNEL}, to_json(signals)::text) FROM signals`,
   );

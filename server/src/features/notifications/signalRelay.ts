@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { Dependencies } from '../../dependencies.js';
 import { dispatchSignals } from './signalDispatch.js';
-import { listenForSignals, publishSignals, type Signal } from './signalQueries.js';
+import { FULL_REFETCH_SIGNAL, listenForSignals, publishSignals, type Signal } from './signalQueries.js';
 
 // A change waits at most one interval to be published, and one more on the instance that holds the stream.
 const RELAY_INTERVAL_MS = 150;
@@ -34,7 +34,7 @@ async function relayOnOneConnection({ pool, clock }: Dependencies, stopSignal: A
   const client = await pool.connect();
   try {
     // Signals that were published while no connection listened are lost, so every stream refetches.
-    const receivedSignals: Signal[] = [{ userId: null, notificationId: null }];
+    const receivedSignals: Signal[] = [FULL_REFETCH_SIGNAL];
     await listenForSignals(client, (signal) => receivedSignals.push(signal));
     while (!stopSignal.aborted) {
       await publishSignals(client);

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfigQuery } from '@/core/api/referenceQueries';
 import { EntryStatusChip } from '@/core/components/EntryStatusChip';
 import { QuerySectionContent } from '@/core/components/QueryContent';
 import { useOwnSkatersQuery } from '@/features/skaters';
@@ -23,8 +22,6 @@ export function HomeEntriesSection(): ReactElement | null {
   const { t } = useTranslation();
   const entriesQuery = useOwnEntriesQuery('upcoming');
   const { data: skaters } = useOwnSkatersQuery();
-  // Loaded with the entries, so that a receipt that is opened offline contains the association's name.
-  useConfigQuery();
   if (skaters?.length === 0) return null;
 
   return (

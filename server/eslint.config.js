@@ -8,7 +8,7 @@ import typescriptEslint from 'typescript-eslint';
 const FEATURE_LAYERS = {
   foundation: ['users', 'auth', 'audit', 'files', 'notifications'],
   registry: ['districts', 'clubs', 'roles', 'skaters'],
-  competition: ['events', 'entries', 'refunds', 'payments', 'broadcasts'],
+  competition: ['events', 'entries', 'refunds', 'payments', 'transfers', 'broadcasts'],
   workflows: [
     'memberships',
     'skaterManagement',

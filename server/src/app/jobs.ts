@@ -6,6 +6,7 @@ import { fileJobs } from '../features/files/jobs.js';
 import { notificationJobs } from '../features/notifications/jobs.js';
 import { paymentJobs } from '../features/payments/jobs.js';
 import { refundJobs } from '../features/refunds/jobs.js';
+import { transferJobs } from '../features/transfers/jobs.js';
 import type { Job } from '../job.js';
 
 export const JOBS: Job[] = [
@@ -13,6 +14,7 @@ export const JOBS: Job[] = [
   ...refundJobs,
   ...entryJobs,
   ...approvalJobs,
+  ...transferJobs,
   ...broadcastJobs,
   ...notificationJobs,
   ...authJobs,

@@ -26,6 +26,7 @@ import { registerRosterRoutes } from '../features/rosters/routes.js';
 import { registerSkaterManagementRoutes } from '../features/skaterManagement/routes.js';
 import { registerSkaterRoutes } from '../features/skaters/routes.js';
 import { registerSystemRoutes } from '../features/system/routes.js';
+import { registerTransferRoutes } from '../features/transfers/routes.js';
 import { registerUserRoutes } from '../features/users/routes.js';
 import { registerWebPageRoutes } from '../features/webPages/routes.js';
 import type { ApiRouter } from '../http/registerRoute.js';
@@ -59,6 +60,7 @@ export function registerRoutes(expressRouter: Router, dependencies: Dependencies
   registerSkaterManagementRoutes(router, dependencies);
   registerSkaterRoutes(router, dependencies);
   registerSystemRoutes(router, dependencies);
+  registerTransferRoutes(router, dependencies);
   registerUserRoutes(router, dependencies);
   registerWebPageRoutes(router, dependencies);
   return router;

@@ -1,6 +1,10 @@
 import express, { type Request, type RequestHandler } from 'express';
 
-export const parseJsonBody: RequestHandler = express.json({ limit: '256kb' });
+export function createJsonBodyParser(limit: string): RequestHandler {
+  return express.json({ limit });
+}
+
+export const parseJsonBody = createJsonBodyParser('256kb');
 
 /** Reads a body of any content type, up to `limit` (such as `500kb`). */
 export function createRawBodyParser(limit: string): RequestHandler {

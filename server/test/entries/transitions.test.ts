@@ -18,10 +18,10 @@ async function forceTransition(entryId: string, previousStatus: EntryStatus, sta
 
 it.each<[EntryStatus, EntryStatus[]]>([
   ['pending_payment', ['pending_club', 'withdrawn', 'cancelled']],
-  ['pending_club', ['confirmed', 'rejected', 'withdrawn', 'cancelled']],
-  ['confirmed', ['withdrawn', 'cancelled']],
+  ['pending_club', ['pending_payment', 'confirmed', 'rejected', 'withdrawn', 'cancelled']],
+  ['confirmed', ['pending_payment', 'withdrawn', 'cancelled']],
   ['rejected', ['cancelled']],
-  ['withdrawn', ['cancelled']],
+  ['withdrawn', ['pending_payment', 'pending_club', 'cancelled']],
   ['cancelled', []],
 ])('moves an entry from %s to %j only', async (previousStatus, expectedStatuses) => {
   const { entry } = await createSubmittedEntryFixture();

@@ -12,6 +12,7 @@ import { CLUB_ROWS } from './clubRows.js';
 import { ENTRY_LIST_ROWS } from './entryListRows.js';
 import { FAMILY_ROWS } from './familyRows.js';
 import { ORGANIZER_ROWS } from './organizerRows.js';
+import { PAYMENT_ROWS } from './paymentRows.js';
 import type { PermissionRequest } from './rows.js';
 
 export const PERMISSION_ROWS = {
@@ -22,6 +23,7 @@ export const PERMISSION_ROWS = {
   ...ENTRY_LIST_ROWS,
   ...FAMILY_ROWS,
   ...ORGANIZER_ROWS,
+  ...PAYMENT_ROWS,
 };
 
 const { paths, components } = JSON.parse(

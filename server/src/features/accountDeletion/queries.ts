@@ -48,6 +48,14 @@ export async function anonymizeEntries(client: PoolClient, entryIds: string[]): 
   await executeStatement(client, sql`UPDATE entries SET reject_reason = NULL WHERE id = ANY(${entryIds})`);
 }
 
+/** The reference stays, like that of any payment. The reason is free text, which can name the payer. */
+export async function anonymizeTransfers(client: PoolClient, userId: string): Promise<void> {
+  await executeStatement(
+    client,
+    sql`UPDATE transfers SET reject_reason = NULL WHERE payer_user_id = ${userId} AND reject_reason IS NOT NULL`,
+  );
+}
+
 export async function anonymizeSkaters(client: PoolClient, skaterIds: string[]): Promise<void> {
   await executeStatement(
     client,

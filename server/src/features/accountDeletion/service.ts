@@ -11,6 +11,7 @@ import {
   anonymizeClubApplications,
   anonymizeEntries,
   anonymizeSkaters,
+  anonymizeTransfers,
   anonymizeUser,
   clearPublishedContacts,
   listOwnedEntryIds,
@@ -34,6 +35,7 @@ export function deleteAccount({ pool, clock }: Dependencies, user: Pick<SessionU
     const deletedAt = clock.getCurrentTime();
     await softDeleteSkaters(client, skaterIds, { actorId: user.id, deletedAt });
     await anonymizeEntries(client, entryIds);
+    await anonymizeTransfers(client, user.id);
     await anonymizeSkaters(client, skaterIds);
     await deleteUserSessions(client, user.id);
     await anonymizeUser(client, user.id, deletedAt);

@@ -32,7 +32,8 @@ const CONTEXT_NAME = sql`
   coalesce(
     (SELECT title FROM events WHERE id = entries.event_id),
     (SELECT name FROM clubs WHERE id = (details ->> 'clubId')::uuid),
-    (SELECT name FROM districts WHERE id = (details ->> 'districtId')::uuid)
+    (SELECT name FROM districts WHERE id = (details ->> 'districtId')::uuid),
+    details ->> 'upiId'
   )`;
 
 /** Lists the newest records first. `search` matches the actor's name. */
@@ -65,7 +66,7 @@ type AuditRecordDraft = {
   action: AuditAction;
   /** One row is written per ID. */
   targetIds: string[];
-  /** IDs and enum values only: a personal field stored here would survive account deletion. */
+  /** IDs, amounts, enum values and an event's UPI ID only: a personal field stored here would survive account deletion. */
   details?: Record<string, string | number | null>;
   createdAt: Date;
 };

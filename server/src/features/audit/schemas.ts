@@ -21,7 +21,7 @@ export const auditRecordSchema = z
     contextName: z
       .string()
       .nullable()
-      .describe('The club or district of a role; the event of an entry or refund'),
+      .describe('The club or district of a role; the event of an entry or refund; an event’s new UPI ID'),
     createdAt: instantSchema,
   })
   .meta({ id: 'AuditRecord' });

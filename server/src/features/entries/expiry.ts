@@ -16,13 +16,19 @@ export function isPaymentOverdue(
   return status === 'pending_payment' && paymentDeadline !== null && new Date(paymentDeadline) <= now;
 }
 
-/** Withdraws those of the locked `entries` whose payment window has ended, and returns them. */
+/**
+ * Withdraws those of the locked `entries` whose payment window has ended, and returns them. An entry with a
+ * reported transfer has no deadline, and waits until its event ends.
+ */
 export async function expireOverdueEntries(
   client: PoolClient,
   entries: LockedEntry[],
   now: Date,
 ): Promise<LockedEntry[]> {
-  const overdueEntries = entries.filter((entry) => isPaymentOverdue(entry, now));
+  const today = getAssociationDate(now);
+  const isUnverifiedAfterEvent = ({ status, paymentDeadline, endDate }: LockedEntry): boolean =>
+    status === 'pending_payment' && paymentDeadline === null && endDate < today;
+  const overdueEntries = entries.filter((entry) => isPaymentOverdue(entry, now) || isUnverifiedAfterEvent(entry));
   await transitionEntries(client, overdueEntries, {
     status: 'withdrawn',
     cause: 'payment_expired',
@@ -55,7 +61,7 @@ export async function rejectUndecidedEntries(
 
 export async function expireUnpaidEntries({ pool, clock }: Dependencies): Promise<void> {
   const now = clock.getCurrentTime();
-  const entryIds = await listUnpaidEntryIds(pool, now);
+  const entryIds = await listUnpaidEntryIds(pool, now, getAssociationDate(now));
   if (entryIds.length === 0) return;
 
   await runInTransaction(pool, async (client) =>

@@ -2,7 +2,7 @@ import type { PoolClient } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 
 import { lockEventsShared } from '../../database/locks.js';
-import { prepareStatement, queryRows } from '../../database/query.js';
+import { buildArrayParameter, prepareStatement, queryRows } from '../../database/query.js';
 import { RequestError } from '../../http/RequestError.js';
 import type { Entry } from './schemas.js';
 
@@ -42,12 +42,12 @@ export function lockEntriesOfEvent(client: PoolClient, eventId: string): Promise
 }
 
 /** The caller holds the event's shared lock. */
-export function lockEntriesOfSkater(
+export function lockEntriesOfSkaters(
   client: PoolClient,
-  skaterId: string,
+  skaterIds: string[],
   eventId: string,
 ): Promise<LockedEntry[]> {
-  return lockEntryRows(client, sql`entries.event_id = ${eventId} AND entries.skater_id = ${skaterId}`);
+  return lockEntryRows(client, sql`entries.event_id = ${eventId} AND entries.skater_id = ANY(${buildArrayParameter(skaterIds, 'uuid')})`);
 }
 
 function lockEntryRows(client: PoolClient, condition: Sql): Promise<LockedEntry[]> {

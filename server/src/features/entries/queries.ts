@@ -13,6 +13,8 @@ import {
   ENTRY_COLUMNS,
   ENTRY_TABLES,
   type EntryRow,
+  HAS_ACTIVE_ENTRY_CONDITION,
+  IS_MEMBER_CONDITION,
 } from './rowQueries.js';
 import type { Entry, EntryHistoryRow, EntryListQuery } from './schemas.js';
 
@@ -54,6 +56,28 @@ export async function getEntry(database: Queryable, entryId: string): Promise<En
     prepareStatement(sql`SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES} WHERE entries.id = ${entryId}`),
   );
   return convertEntryRow(row);
+}
+
+/** Unknown IDs are left out of the result. */
+export async function listEntriesById(database: Queryable, entryIds: string[]): Promise<Entry[]> {
+  const rows = await queryRows<EntryRow>(
+    database,
+    sql`SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES} WHERE entries.id = ANY(${entryIds})`,
+  );
+  return rows.map(convertEntryRow);
+}
+
+export function getReinstatementFacts(
+  database: Queryable,
+  entryId: string,
+): Promise<Pick<Skater, 'dob' | 'gender'> & { hasActiveEntry: boolean; isMember: boolean }> {
+  return queryRow(
+    database,
+    sql`
+      SELECT skaters.dob, skaters.gender, ${HAS_ACTIVE_ENTRY_CONDITION} AS "hasActiveEntry",
+        ${IS_MEMBER_CONDITION} AS "isMember"
+      FROM ${ENTRY_TABLES} WHERE entries.id = ${entryId}`,
+  );
 }
 
 export async function getEntryWithVisibility(

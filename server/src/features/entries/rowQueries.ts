@@ -3,7 +3,9 @@ import sql from 'sql-template-tag';
 
 import { buildJsonArray, convertJsonInstant } from '../../database/json.js';
 import { buildCategoriesExpression } from '../events/categoryQueries.js';
+import { PAYEE_EXPRESSION } from '../events/queries.js';
 import type { EventStatus } from '../events/schemas.js';
+import { calculateReportDeadline, getPaymentState } from './paymentState.js';
 import type { Entry, EntryPayment } from './schemas.js';
 
 type PaymentRow = Omit<EntryPayment, 'refund'> & {
@@ -11,8 +13,8 @@ type PaymentRow = Omit<EntryPayment, 'refund'> & {
   refundedAt: string | null;
 };
 
-export type EntryRow = Omit<Entry, 'event' | 'payments' | 'refundStatus'> &
-  Omit<Entry['event'], 'status'> & { eventStatus: EventStatus; payments: PaymentRow[] };
+export type EntryRow = Omit<Entry, 'event' | 'payments' | 'refundStatus' | 'paymentState' | 'reportDeadline'> &
+  Omit<Entry['event'], 'status'> & { eventStatus: EventStatus; payments: PaymentRow[]; hasOpenOrder: boolean; isReinstatable: boolean };
 
 // Literals, not parameters, so that PostgreSQL can use the partial index entries_active_key.
 export const ACTIVE_ENTRY_CONDITION = sql`entries.status IN ('pending_payment', 'pending_club', 'confirmed')`;
@@ -31,16 +33,56 @@ export const ENTRY_TABLES = sql`
   JOIN skaters ON skaters.id = entries.skater_id
   JOIN clubs ON clubs.id = entries.club_id`;
 
+export const HAS_ACTIVE_ENTRY_CONDITION = sql`
+  EXISTS (
+    SELECT FROM entries AS active_entries
+    WHERE active_entries.event_id = entries.event_id AND active_entries.skater_id = entries.skater_id
+      AND active_entries.status IN ('pending_payment', 'pending_club', 'confirmed')
+  )`;
+
+export const IS_MEMBER_CONDITION = sql`
+  (skaters.club_id IS NOT DISTINCT FROM entries.club_id AND skaters.membership_status IS NOT DISTINCT FROM 'approved')`;
+
+/** Selects the entries to offer for reinstatement until their event ends. `assertPayable` decides the write. */
+export const REINSTATABLE_ENTRY_CONDITION = sql`
+  (
+    entries.status_cause IS NOT DISTINCT FROM 'payment_expired' AND events.status <> 'cancelled'
+    AND ${IS_MEMBER_CONDITION} AND NOT ${HAS_ACTIVE_ENTRY_CONDITION}
+  )`;
+
 export const ENTRY_CATEGORIES_EXPRESSION = buildCategoriesExpression(
   sql`event_id = entries.event_id AND code = ANY(entries.category_codes)`,
 );
 
 // The fee condition saves an index lookup for each free entry.
 const PAYMENTS_EXPRESSION = buildJsonArray(sql`
-  SELECT payments.id, coalesce(provider_txn_id, order_id) AS reference, amount_paise AS "amountPaise",
+  SELECT payments.id, payments.method, receipt_number AS "receiptNumber",
+    CASE WHEN payments.method <> 'cash' THEN coalesce(provider_txn_id, order_id) END AS reference,
+    payments.amount_paise AS "amountPaise",
     paid_at AS "paidAt", refunds.created_at AS "refundCreatedAt", refunds.refunded_at AS "refundedAt"
   FROM payments LEFT JOIN refunds ON refunds.payment_id = payments.id
   WHERE entries.fee_paise > 0 AND entry_id = entries.id AND paid_at IS NOT NULL ORDER BY attempt_number`);
+
+const TRANSFER_EXPRESSION = sql`
+  (
+    SELECT json_build_object(
+      'id', transfers.id, 'status', transfers.status, 'reference', transfers.reference,
+      'amountPaise', transfers.amount_paise, 'rejectReason', transfers.reject_reason
+    )
+    FROM payments JOIN transfers ON transfers.id = payments.transfer_id
+    WHERE entries.fee_paise > 0 AND entry_id = entries.id ORDER BY attempt_number DESC LIMIT 1
+  )`;
+
+// While the entry is active, an order with a payment page waits for the payer, not for the gateway.
+const OPEN_ORDER_CONDITION = sql`
+  (
+    entries.fee_paise > 0 AND entries.payment_id IS NULL
+    AND EXISTS (
+      SELECT FROM payments
+      WHERE entry_id = entries.id AND method = 'gateway' AND status = 'created'
+        AND (checkout_url IS NULL OR entries.status <> 'pending_payment')
+    )
+  )`;
 
 /** Needs `ENTRY_TABLES`. */
 export const ENTRY_COLUMNS = sql`
@@ -54,11 +96,14 @@ export const ENTRY_COLUMNS = sql`
   events.reg_deadline AS "regDeadline", events.status AS "eventStatus", events.cancel_reason AS "cancelReason",
   skaters.full_name AS "skaterName", skaters.registration_no AS "registrationNo",
   skaters.owner_user_id AS "ownerUserId", clubs.name AS "clubName",
-  ${ENTRY_CATEGORIES_EXPRESSION} AS categories, ${PAYMENTS_EXPRESSION} AS payments`;
+  ${ENTRY_CATEGORIES_EXPRESSION} AS categories, ${PAYMENTS_EXPRESSION} AS payments,
+  ${PAYEE_EXPRESSION} AS payee, ${TRANSFER_EXPRESSION} AS transfer, ${OPEN_ORDER_CONDITION} AS "hasOpenOrder",
+  ${REINSTATABLE_ENTRY_CONDITION} AS "isReinstatable"`;
 
 /** Names each field, because a rest pattern over this many slows My Entries measurably. */
 export function convertEntryRow(row: EntryRow): Entry {
-  const { title, venue, startDate, endDate, regDeadline, eventStatus, cancelReason } = row;
+  const { title, venue, startDate, endDate, regDeadline, eventStatus, cancelReason, payee } = row;
+  const expiredAt = row.isReinstatable && payee ? row.paymentDeadline : null;
   const payments = row.payments.map(convertPaymentRow);
   const refundStatuses = payments.map((payment) => payment.refund?.status);
   return {
@@ -78,14 +123,17 @@ export function convertEntryRow(row: EntryRow): Entry {
     feePaise: row.feePaise,
     paymentDeadline: row.paymentDeadline,
     paymentId: row.paymentId,
+    transfer: row.transfer,
     chestNumber: row.chestNumber,
     checkedInAt: row.checkedInAt,
     createdBy: row.createdBy,
     decidedBy: row.decidedBy,
     createdAt: row.createdAt,
     updatedAt: row.updatedAt,
-    event: { title, venue, startDate, endDate, regDeadline, status: eventStatus, cancelReason },
+    event: { title, venue, startDate, endDate, regDeadline, status: eventStatus, cancelReason, payee },
     payments,
+    paymentState: getPaymentState(row),
+    reportDeadline: expiredAt && calculateReportDeadline(expiredAt).toISOString(),
     refundStatus: refundStatuses.includes('due') ? 'due' : (refundStatuses.find(Boolean) ?? null),
   };
 }

@@ -13,10 +13,30 @@ import { entryStatusSchema, statusCauseSchema } from './statuses.js';
 
 const refundStatusSchema = z.enum(['due', 'refunded']);
 
+export const paymentMethodSchema = z.enum(['gateway', 'upi', 'cash']).meta({ id: 'PaymentMethod' });
+
+const paymentStateSchema = z
+  .enum(['none', 'due', 'checking', 'verifying', 'not_received', 'paid', 'expired'])
+  .meta({
+    id: 'PaymentState',
+    description:
+      'none: free, or ended unpaid. due and not_received: the owner must pay or report. checking: the gateway has yet to answer. verifying: a reported transfer awaits an organizer. expired: the time to pay ran out.',
+  });
+
+export const entryTransferSchema = z.object({
+  id: idSchema,
+  status: z.enum(['reported', 'received', 'not_received']).meta({ id: 'TransferStatus' }),
+  reference: z.string(),
+  amountPaise: z.int().describe('The sum of the fees of all entries of the transfer'),
+  rejectReason: z.string().nullable().describe('Why the transfer was not received, or was reversed'),
+});
+
 const entryPaymentSchema = z
   .object({
     id: idSchema,
-    reference: z.string().describe('The provider’s transaction ID, or the order ID when it sent none'),
+    method: paymentMethodSchema,
+    receiptNumber: z.int(),
+    reference: z.string().nullable().describe('The UPI reference, or the gateway’s transaction ID or order ID; null for cash'),
     amountPaise: z.int(),
     paidAt: instantSchema,
     refund: z
@@ -38,6 +58,7 @@ export const entrySchema = z
       regDeadline: true,
       status: true,
       cancelReason: true,
+      payee: true,
     }),
     skaterId: idSchema,
     skaterName: z.string().nullable().describe('null after the owner deleted their account'),
@@ -51,7 +72,12 @@ export const entrySchema = z
     statusCause: statusCauseSchema.nullable(),
     rejectReason: z.string().nullable(),
     feePaise: z.int(),
-    paymentDeadline: instantSchema.nullable(),
+    paymentState: paymentStateSchema,
+    paymentDeadline: instantSchema.nullable().describe('null for a free entry, and once a transfer is reported'),
+    reportDeadline: instantSchema
+      .nullable()
+      .describe('Until when reporting a transfer reinstates the expired entry; null if it cannot'),
+    transfer: entryTransferSchema.nullable().describe('The entry’s latest transfer'),
     paymentId: idSchema.nullable(),
     payments: z.array(entryPaymentSchema).describe('The successful payments, oldest first'),
     refundStatus: refundStatusSchema.nullable().describe('due while any refund of the entry is unfinished'),
@@ -123,6 +149,7 @@ export const entryListQuerySchema = instantPageQuerySchema.extend({
 });
 
 export type Entry = z.infer<typeof entrySchema>;
+export type PaymentState = z.infer<typeof paymentStateSchema>;
 export type EntryPayment = z.infer<typeof entryPaymentSchema>;
 export type EntryDetail = z.infer<typeof entryDetailSchema>;
 export type EntryHistoryRow = z.infer<typeof entryHistoryRowSchema>;

@@ -11,7 +11,7 @@ import type { EntryCategory } from '../events/schemas.js';
 import { lockSkater } from '../skaters/queries.js';
 import { evaluateEligibility } from './eligibility.js';
 import { expireOverdueEntries } from './expiry.js';
-import { lockEntriesOfSkater, lockEntry } from './lockQueries.js';
+import { lockEntriesOfSkaters, lockEntry } from './lockQueries.js';
 import { getEntry, insertEntry } from './queries.js';
 import type { Entry, NewEntry } from './schemas.js';
 import { isActiveStatus } from './statuses.js';
@@ -32,7 +32,7 @@ export function createEntry(
     assertSkaterOwner(user, skater.ownerUserId);
     await lockEventsShared(client, [eventId]);
     const event = await getEvent(client, eventId);
-    const storedEntries = await lockEntriesOfSkater(client, skaterId, eventId);
+    const storedEntries = await lockEntriesOfSkaters(client, [skaterId], eventId);
     if (storedEntries.some((entry) => entry.id === id)) throw new RequestError('already_created');
 
     const now = clock.getCurrentTime();

@@ -12,10 +12,11 @@ export type StatusCause = z.infer<typeof statusCauseSchema>;
 
 export const ALLOWED_TRANSITIONS: Record<EntryStatus, EntryStatus[]> = {
   pending_payment: ['pending_club', 'withdrawn', 'cancelled'],
-  pending_club: ['confirmed', 'rejected', 'withdrawn', 'cancelled'],
-  confirmed: ['withdrawn', 'cancelled'],
+  pending_club: ['pending_payment', 'confirmed', 'rejected', 'withdrawn', 'cancelled'],
+  confirmed: ['pending_payment', 'withdrawn', 'cancelled'],
   rejected: ['cancelled'],
-  withdrawn: ['cancelled'],
+  // Only an entry that expired unpaid becomes active again; see reinstatement.ts.
+  withdrawn: ['pending_payment', 'pending_club', 'cancelled'],
   cancelled: [],
 };
 

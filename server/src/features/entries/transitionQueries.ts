@@ -2,6 +2,7 @@ import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 
 import { executeStatement, prepareStatement, type Queryable, queryRows } from '../../database/query.js';
+import type { NotificationType } from '../../locales/notifications/index.js';
 import type { EntryStatus, StatusCause } from './statuses.js';
 
 export type StatusChange = {
@@ -12,8 +13,10 @@ export type StatusChange = {
   cause?: StatusCause;
   /** Why the club rejected the entry, or why the event was cancelled. */
   reason?: string;
-  /** The payment that funds the entry, for the change from `pending_payment` to `pending_club`. */
-  paymentId?: string;
+  /** The payment that funds each entry, in the order of the entries, for a change to `pending_club`. */
+  paymentIds?: string[];
+  /** Replaces the owner's usual notification of `status`. */
+  notificationType?: NotificationType;
 };
 
 export async function updateEntryStatuses(
@@ -21,7 +24,7 @@ export async function updateEntryStatuses(
   entryIds: string[],
   change: StatusChange,
 ): Promise<void> {
-  const { status, actorId, changedAt, cause, reason, paymentId } = change;
+  const { status, actorId, changedAt, cause, reason, paymentIds = [] } = change;
   const isDecision = status === 'confirmed' || status === 'rejected';
   await executeStatement(
     client,
@@ -30,8 +33,9 @@ export async function updateEntryStatuses(
         status_before_cancellation = CASE WHEN ${status === 'cancelled'} THEN status END,
         reject_reason = coalesce(${status === 'rejected' ? reason : null}, reject_reason),
         decided_by = coalesce(${isDecision ? actorId : null}, decided_by),
-        payment_id = coalesce(${paymentId}, payment_id)
-      WHERE id = ANY(${entryIds})`,
+        payment_id = coalesce(changes.payment_id, entries.payment_id)
+      FROM unnest(${entryIds}::uuid[], ${paymentIds}::uuid[]) AS changes (entry_id, payment_id)
+      WHERE entries.id = changes.entry_id`,
   );
 }
 
@@ -63,10 +67,14 @@ export async function insertEntryRefunds(
   );
 }
 
-export async function listUnpaidEntryIds(database: Queryable, now: Date): Promise<string[]> {
+export async function listUnpaidEntryIds(database: Queryable, now: Date, today: string): Promise<string[]> {
   const rows = await queryRows<{ id: string }>(
     database,
-    sql`SELECT id FROM entries WHERE status = 'pending_payment' AND payment_deadline <= ${now}`,
+    sql`
+      SELECT id FROM entries WHERE status = 'pending_payment' AND payment_deadline <= ${now}
+      UNION ALL
+      SELECT entries.id FROM entries JOIN events ON events.id = entries.event_id
+      WHERE entries.status = 'pending_payment' AND payment_deadline IS NULL AND events.end_date < ${today}`,
   );
   return rows.map((row) => row.id);
 }

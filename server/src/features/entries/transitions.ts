@@ -85,14 +85,14 @@ async function recordCancellation(
 
 function buildNotifications(
   entry: EntryReference,
-  { status, cause, reason = '' }: StatusChange,
+  { status, cause, reason = '', notificationType }: StatusChange,
 ): NotificationDraft[] {
   const content = { skaterId: entry.skaterId, parameters: { eventTitle: entry.eventTitle, reason } };
   const notifications: NotificationDraft[] = [
     {
       ...content,
       recipient: { userId: entry.ownerUserId },
-      type: `entry_${cause ?? status}`,
+      type: notificationType ?? `entry_${cause ?? status}`,
       targetId: entry.id,
     },
   ];

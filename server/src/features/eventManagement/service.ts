@@ -27,6 +27,7 @@ import {
   assertValidContent,
   hasChangedField,
 } from './contentRules.js';
+import { reportPayeeChange } from './payees.js';
 
 const ENTRANT_NOTIFICATION_FIELDS = ['startDate', 'endDate', 'venue', 'schedule', 'regDeadline'] as const;
 
@@ -96,7 +97,7 @@ export function editEvent(
       }
       assertHasCategory(event);
       // An event that was published before payments were turned off must stay editable.
-      if (event.feePaise !== storedEvent.feePaise) assertFeeCollectable(dependencies, event);
+      if (hasChangedField(event, storedEvent, ['feePaise', 'payee'])) assertFeeCollectable(dependencies, event);
       await assertEntriesStayValid(client, event, storedEvent);
     }
 
@@ -107,6 +108,9 @@ export function editEvent(
       targetIds: [eventId],
       createdAt,
     });
+    if (isPublic && hasChangedField(event, storedEvent, ['payee'])) {
+      await reportPayeeChange(client, user, { event, storedEvent }, createdAt);
+    }
     if (isPublic && hasChangedField(event, storedEvent, ENTRANT_NOTIFICATION_FIELDS)) {
       await insertBroadcast(
         client,
@@ -150,6 +154,7 @@ function buildEventContent(
     ...input,
     description: input.description || null,
     districtId: level === 'district' ? districtId : null,
+    payee: input.payee ?? null,
     maxCategoriesPerEntry: input.maxCategoriesPerEntry ?? null,
     categories: categories.map((category) => ({ ...category, name: category.name ?? null })),
     schedule: schedule.toSorted((left, right) => left.startsAt.localeCompare(right.startsAt)),

@@ -8,13 +8,14 @@ import {
   executeStatement,
   prepareStatement,
   type Queryable,
+  queryOptionalRow,
   queryRow,
   queryRows,
 } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import type { AttachmentTitles } from '../files/attachmentTitles.js';
 import { buildCategoriesExpression, replaceCategories } from './categoryQueries.js';
-import type { EntryCategory, Event, EventListQuery, EventStatus, EventSummary } from './schemas.js';
+import type { EntryCategory, Event, EventListQuery, EventStatus, EventSummary, Payee } from './schemas.js';
 
 export type EventRow = Omit<Event, 'feeInr' | 'categories' | 'documents'> & {
   feePaise: number;
@@ -41,6 +42,11 @@ const EVENT_SUMMARY_COLUMNS = sql`
   districts.kannada_name AS "districtKannadaName", events.venue, events.start_date AS "startDate",
   events.end_date AS "endDate", events.reg_deadline AS "regDeadline", events.disciplines,
   events.age_groups AS "ageGroups", events.status`;
+
+export const PAYEE_EXPRESSION = sql`
+  CASE WHEN events.payee_upi_id IS NOT NULL
+    THEN json_build_object('name', events.payee_name, 'upiId', events.payee_upi_id)
+  END`;
 
 function buildScopeCondition(user: SessionUser, { scope }: EventListQuery): Sql {
   if (scope === 'drafts') return sql`events.status = 'draft' AND ${buildEventManageability(user)}`;
@@ -87,10 +93,21 @@ export function getEvent(database: Queryable, eventId: string): Promise<EventRow
     prepareStatement(sql`
       SELECT ${EVENT_SUMMARY_COLUMNS}, events.description, events.schedule, events.documents, events.version,
         events.max_categories_per_entry AS "maxCategoriesPerEntry", events.cancel_reason AS "cancelReason",
-        events.fee_paise AS "feePaise", events.created_by AS "createdBy", events.document_titles AS "documentTitles",
+        events.fee_paise AS "feePaise", events.created_by AS "createdBy", ${PAYEE_EXPRESSION} AS payee, events.document_titles AS "documentTitles",
         ${buildCategoriesExpression(sql`event_id = events.id AND NOT is_removed`)} AS categories
       FROM events LEFT JOIN districts ON districts.id = events.district_id
       WHERE events.id = ${eventId}`),
+  );
+}
+
+/** Finds the payee of the newest published event of the district, or of the state when `districtId` is `null`. */
+export function findLastPayee(database: Queryable, districtId: string | null): Promise<Payee | undefined> {
+  return queryOptionalRow<Payee>(
+    database,
+    sql`
+      SELECT payee_name AS name, payee_upi_id AS "upiId" FROM events
+      WHERE district_id IS NOT DISTINCT FROM ${districtId} AND payee_upi_id IS NOT NULL AND status <> 'draft'
+      ORDER BY created_at DESC, id LIMIT 1`,
   );
 }
 
@@ -105,12 +122,14 @@ export async function insertEvent(
     sql`
       INSERT INTO events (
         id, title, description, level, district_id, venue, start_date, end_date, reg_deadline, fee_paise,
-        max_categories_per_entry, schedule, documents, document_titles, status, created_by, created_at
+        max_categories_per_entry, schedule, documents, document_titles, payee_name, payee_upi_id, status,
+        created_by, created_at
       )
       VALUES (
         ${event.id}, ${event.title}, ${event.description}, ${event.level}, ${event.districtId}, ${event.venue},
         ${event.startDate}, ${event.endDate}, ${event.regDeadline}, ${event.feePaise}, ${event.maxCategoriesPerEntry},
-        ${JSON.stringify(event.schedule)}, ${event.documents}, ${event.documentTitles}, 'draft', ${createdBy}, ${createdAt}
+        ${JSON.stringify(event.schedule)}, ${event.documents}, ${event.documentTitles}, ${event.payee?.name},
+        ${event.payee?.upiId}, 'draft', ${createdBy}, ${createdAt}
       )`,
   );
   await replaceCategories(client, event.id, event.categories);
@@ -124,7 +143,8 @@ export async function updateEvent(client: PoolClient, event: EventContent): Prom
         district_id = ${event.districtId}, venue = ${event.venue}, start_date = ${event.startDate},
         end_date = ${event.endDate}, reg_deadline = ${event.regDeadline}, fee_paise = ${event.feePaise},
         max_categories_per_entry = ${event.maxCategoriesPerEntry}, schedule = ${JSON.stringify(event.schedule)},
-        documents = ${event.documents}, document_titles = ${event.documentTitles}, version = version + 1
+        documents = ${event.documents}, document_titles = ${event.documentTitles},
+        payee_name = ${event.payee?.name}, payee_upi_id = ${event.payee?.upiId}, version = version + 1
       WHERE id = ${event.id}`,
   );
   await replaceCategories(client, event.id, event.categories);

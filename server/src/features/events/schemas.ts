@@ -9,6 +9,7 @@ import {
   instantSchema,
 } from '../../http/fields.js';
 import { datePageQuerySchema } from '../../http/pagination.js';
+import { upiIdSchema } from '../../http/upiFields.js';
 import { attachmentInputsSchema, attachmentSchema } from '../files/schemas.js';
 import { disciplineSchema } from '../skaters/schemas.js';
 
@@ -46,6 +47,10 @@ const scheduleRowSchema = z
   .object({ startsAt: instantSchema, title: createTextSchema(2, 120) })
   .meta({ id: 'ScheduleRow' });
 
+export const payeeSchema = z
+  .object({ name: createTextSchema(2, 80), upiId: upiIdSchema })
+  .meta({ id: 'Payee', description: 'The account that receives an event’s fees by UPI' });
+
 export const eventSummarySchema = z
   .object({
     id: idSchema,
@@ -68,6 +73,7 @@ export const eventSummarySchema = z
 export const eventSchema = eventSummarySchema
   .extend({
     description: z.string().nullable(),
+    payee: payeeSchema.nullable().describe('null when the fee is paid through the gateway'),
     maxCategoriesPerEntry: z.int().nullable(),
     categories: z.array(categorySchema),
     schedule: z.array(scheduleRowSchema),
@@ -88,6 +94,7 @@ const eventFieldsSchema = z.object({
   endDate: calendarDateSchema,
   regDeadline: instantSchema,
   feeInr: z.int().min(0).max(MAX_FEE_PAISE).optional().describe('In paise'),
+  payee: payeeSchema.nullish(),
   maxCategoriesPerEntry: z.int().min(1).max(MAX_CATEGORY_COUNT).nullish(),
   categories: z
     .array(categoryInputSchema)
@@ -110,6 +117,9 @@ export const eventChangesSchema = eventFieldsSchema
   .meta({ id: 'EventChanges' });
 
 export const eventParamsSchema = z.object({ eventId: idSchema });
+
+export const lastPayeeQuerySchema = z.object({ districtId: idSchema.optional().describe('Without it, state events') });
+export const lastPayeeSchema = z.object({ payee: payeeSchema.nullable() });
 
 export const eventListQuerySchema = datePageQuerySchema.extend({
   period: z
@@ -137,6 +147,7 @@ export type EntryCategory = z.infer<typeof entryCategorySchema>;
 export type Event = z.infer<typeof eventSchema>;
 export type EventStatus = z.infer<typeof eventStatusSchema>;
 export type EventSummary = z.infer<typeof eventSummarySchema>;
+export type Payee = z.infer<typeof payeeSchema>;
 export type NewEvent = z.infer<typeof newEventSchema>;
 export type EventChanges = z.infer<typeof eventChangesSchema>;
 export type EventListQuery = z.infer<typeof eventListQuerySchema>;

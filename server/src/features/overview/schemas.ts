@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { instantSchema } from '../../http/fields.js';
 import { clubQueueSchema } from '../approvals/schemas.js';
+import { transferQueueSchema } from '../transfers/schemas.js';
 
 export const waitingCountSchema = z
   .object({ waitingCount: z.int().describe('The number of rows in all of the user’s queues') })
@@ -15,6 +16,7 @@ const associationQueuesSchema = z.object({
 
 const queuesSchema = associationQueuesSchema.extend({
   clubQueues: z.array(clubQueueSchema),
+  transferQueues: z.array(transferQueueSchema),
   refundCount: z.int().describe('0 unless the user is a state admin'),
   refundTotalPaise: z.int(),
 });

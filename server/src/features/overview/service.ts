@@ -3,6 +3,7 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import { listClubQueues } from '../approvals/countQueries.js';
 import { countUnfinishedRefunds, getRefundQueueSummary } from '../refunds/queries.js';
+import { listTransferQueues } from '../transfers/queries.js';
 import { getAssociationQueues, getStatistics } from './queries.js';
 import type { Overview, WaitingCount } from './schemas.js';
 
@@ -11,26 +12,29 @@ const EMPTY_REFUND_QUEUE = { refundCount: 0, totalPaise: 0 };
 export async function readWaitingCount({ pool }: Dependencies, user: SessionUser): Promise<WaitingCount> {
   if (!isStaff(user)) return { waitingCount: 0 };
 
-  const [{ clubApplicationCount, clubWithoutAdminCount }, clubQueues, refundCount] = await Promise.all([
+  const [{ clubApplicationCount, clubWithoutAdminCount }, clubQueues, transferQueues, refundCount] = await Promise.all([
     getAssociationQueues(pool, user),
     listClubQueues(pool, user),
+    listTransferQueues(pool, user),
     user.isStateAdmin ? countUnfinishedRefunds(pool) : 0,
   ]);
   const requestCount = clubQueues.reduce((sum, queue) => sum + queue.membershipCount + queue.entryCount, 0);
-  return { waitingCount: requestCount + clubApplicationCount + clubWithoutAdminCount + refundCount };
+  const transferCount = transferQueues.reduce((sum, queue) => sum + queue.transferCount, 0);
+  return { waitingCount: requestCount + transferCount + clubApplicationCount + clubWithoutAdminCount + refundCount };
 }
 
 export async function readOverview({ pool, clock }: Dependencies, user: SessionUser): Promise<Overview> {
   assertAllowed(isStaff(user));
 
-  const [associationQueues, clubQueues, { refundCount, totalPaise }, statistics] = await Promise.all([
+  const [associationQueues, clubQueues, transferQueues, { refundCount, totalPaise }, statistics] = await Promise.all([
     getAssociationQueues(pool, user),
     listClubQueues(pool, user),
+    listTransferQueues(pool, user),
     user.isStateAdmin ? getRefundQueueSummary(pool) : EMPTY_REFUND_QUEUE,
     getStatistics(pool, user, clock.getCurrentTime()),
   ]);
   return {
-    queues: { ...associationQueues, clubQueues, refundCount, refundTotalPaise: totalPaise },
+    queues: { ...associationQueues, clubQueues, transferQueues, refundCount, refundTotalPaise: totalPaise },
     statistics,
   };
 }

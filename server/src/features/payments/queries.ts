@@ -20,20 +20,24 @@ const PAYMENT_COLUMNS = sql`
   payments.amount_paise AS "amountPaise", payments.status, payments.provider_txn_id AS "providerTxnId",
   payments.checkout_url AS "checkoutUrl", payments.created_at AS "createdAt"`;
 
+export function createOrderId(): string {
+  return `order_${randomBytes(12).toString('hex')}`;
+}
+
 export function getPaymentByOrderId(database: Queryable, orderId: string): Promise<Payment> {
   return queryRow<Payment>(
     database,
-    sql`SELECT ${PAYMENT_COLUMNS} FROM payments WHERE order_id = ${orderId}`,
+    sql`SELECT ${PAYMENT_COLUMNS} FROM payments WHERE order_id = ${orderId} AND method = 'gateway'`,
   );
 }
 
-/** Prefers the payment that funded the entry, then any other successful one, then the latest attempt. */
+/** Prefers the payment that funded the entry, then any other successful one, then the latest gateway order. */
 export function findCurrentPayment(database: Queryable, entryId: string): Promise<Payment | undefined> {
   return queryOptionalRow<Payment>(
     database,
     sql`
       SELECT ${PAYMENT_COLUMNS} FROM payments JOIN entries ON entries.id = payments.entry_id
-      WHERE entries.id = ${entryId}
+      WHERE entries.id = ${entryId} AND (payments.method = 'gateway' OR payments.paid_at IS NOT NULL)
       ORDER BY payments.id = entries.payment_id DESC, payments.paid_at NULLS LAST, payments.attempt_number DESC
       LIMIT 1`,
   );
@@ -45,13 +49,12 @@ export function insertPayment(
   { id, entryId, amountPaise }: Pick<Payment, 'id' | 'entryId' | 'amountPaise'>,
   createdAt: Date,
 ): Promise<Payment> {
-  const orderId = `order_${randomBytes(12).toString('hex')}`;
   return queryRow<Payment>(
     client,
     sql`
       INSERT INTO payments (id, entry_id, attempt_number, order_id, amount_paise, status, reconcile_at, created_at)
       VALUES (
-        ${id}, ${entryId}, (SELECT count(*) + 1 FROM payments WHERE entry_id = ${entryId}), ${orderId},
+        ${id}, ${entryId}, (SELECT count(*) + 1 FROM payments WHERE entry_id = ${entryId}), ${createOrderId()},
         ${amountPaise}, 'created', ${addSeconds(createdAt, PROVIDER_LEASE_SECONDS)}, ${createdAt}
       )
       RETURNING ${PAYMENT_COLUMNS}`,

@@ -33,6 +33,8 @@ export const checkoutSchema = z
 
 export const newPaymentSchema = z.object({ id: clientGeneratedIdSchema, entryId: idSchema });
 
+export const newCashPaymentSchema = z.object({ id: clientGeneratedIdSchema }).prefault({});
+
 export const paymentCallbackSchema = z.object({
   orderId: createTextSchema(1, 200),
   status: orderResultSchema.shape.status,
@@ -43,4 +45,5 @@ export const paymentCallbackSchema = z.object({
 export type Payment = z.infer<typeof paymentSchema>;
 export type Checkout = z.infer<typeof checkoutSchema>;
 export type NewPayment = z.infer<typeof newPaymentSchema>;
+export type NewCashPayment = z.infer<typeof newCashPaymentSchema>;
 export type PaymentCallback = z.infer<typeof paymentCallbackSchema>;

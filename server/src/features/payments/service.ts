@@ -42,9 +42,11 @@ export async function createPayment(
     await expireOverdueEntries(client, [lockedEntry], now);
     const entry = await getEntry(client, entryId);
     if (entry.status !== 'pending_payment') return { entry, payment: null };
+    if (entry.paymentState === 'verifying') throw new RequestError('transfer_already_reported');
 
     const currentPayment = await findCurrentPayment(client, entryId);
     if (currentPayment?.status === 'created') return { entry, payment: currentPayment };
+    if (entry.event.payee) throw new RequestError('transfer_required');
     return { entry, payment: await insertPayment(client, { id, entryId, amountPaise: entry.feePaise }, now) };
   });
   // Thrown after the commit, so that the refusal does not roll back the entry's expiry.

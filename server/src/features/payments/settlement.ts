@@ -65,7 +65,7 @@ function settlePayment(
       await transitionEntries(client, [entry], {
         status: 'pending_club',
         actorId: null,
-        paymentId: payment.id,
+        paymentIds: [payment.id],
         changedAt,
       });
     } else {

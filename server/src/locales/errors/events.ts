@@ -29,8 +29,8 @@ export const eventErrors = {
   },
   event_fee_unavailable: {
     status: 409,
-    en: 'Payments are not set up, so only free events can be published',
-    kn: 'ಪಾವತಿ ವ್ಯವಸ್ಥೆ ಇಲ್ಲದ ಕಾರಣ ಉಚಿತ ಸ್ಪರ್ಧೆಗಳನ್ನು ಮಾತ್ರ ಪ್ರಕಟಿಸಬಹುದು',
+    en: 'No payment gateway is set up. Collect the fee by UPI, or make the event free.',
+    kn: 'ಪಾವತಿ ಗೇಟ್‌ವೇ ಇಲ್ಲ. ಶುಲ್ಕವನ್ನು UPI ಮೂಲಕ ಪಡೆಯಿರಿ, ಅಥವಾ ಸ್ಪರ್ಧೆಯನ್ನು ಉಚಿತಗೊಳಿಸಿ.',
   },
   event_not_published: { status: 409, en: 'This event is not published', kn: 'ಈ ಸ್ಪರ್ಧೆ ಪ್ರಕಟವಾಗಿಲ್ಲ' },
   event_not_draft: {

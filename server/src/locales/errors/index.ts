@@ -12,6 +12,7 @@ import { paymentErrors } from './payments.js';
 import { requestErrors } from './requests.js';
 import { skaterErrors } from './skaters.js';
 import { spreadsheetErrors } from './spreadsheets.js';
+import { transferErrors } from './transfers.js';
 
 /** Every error that the API returns: its HTTP status and its message in each language. */
 export const ERROR_CATALOG = {
@@ -28,6 +29,7 @@ export const ERROR_CATALOG = {
   ...paymentErrors,
   ...requestErrors,
   ...skaterErrors,
+  ...transferErrors,
   ...spreadsheetErrors,
 };
 

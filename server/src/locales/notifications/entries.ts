@@ -54,9 +54,9 @@ export const entryNotifications = {
     targetType: 'entry',
     en: {
       title: 'Payment time ran out',
-      body: '{skaterName}’s entry for {eventTitle} was not paid within 30 minutes.',
+      body: '{skaterName}’s entry for {eventTitle} has expired, because no payment was confirmed in time.',
     },
-    kn: { title: 'ಪಾವತಿ ಸಮಯ ಮುಗಿದಿದೆ', body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ {skaterName} ಅವರ ಶುಲ್ಕ 30 ನಿಮಿಷದೊಳಗೆ ಪಾವತಿಯಾಗಲಿಲ್ಲ.' },
+    kn: { title: 'ಪಾವತಿ ಸಮಯ ಮುಗಿದಿದೆ', body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ {skaterName} ಅವರ ಪಾವತಿ ಸಕಾಲದಲ್ಲಿ ದೃಢಪಡಲಿಲ್ಲ.' },
   },
   entry_approval_expired: {
     topic: 'skaters',

@@ -5,6 +5,7 @@ import { entryNotifications } from './entries.js';
 import { eventNotifications } from './events.js';
 import { membershipNotifications } from './memberships.js';
 import { paymentNotifications } from './payments.js';
+import { transferNotifications } from './transfers.js';
 
 /** Every notification type. `{skaterName}` is filled from the row's skater, the rest from its parameters. */
 export const NOTIFICATION_CATALOG = {
@@ -15,6 +16,7 @@ export const NOTIFICATION_CATALOG = {
   ...eventNotifications,
   ...membershipNotifications,
   ...paymentNotifications,
+  ...transferNotifications,
 };
 
 export type NotificationType = keyof typeof NOTIFICATION_CATALOG;

@@ -29,6 +29,7 @@ export function buildEventBody(options: Partial<EventBody> = {}): EventBody {
     endDate: '2027-02-14',
     regDeadline: '2027-02-05T18:29:00.000Z',
     feeInr: 0,
+    payee: null,
     maxCategoriesPerEntry: null,
     categories: [buildCategory({ code: 'U10', minAge: 0, maxAge: 9 }), buildCategory()],
     schedule: [],

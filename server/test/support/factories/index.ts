@@ -9,4 +9,5 @@ export * from './events.js';
 export * from './notifications.js';
 export * from './payments.js';
 export * from './skaters.js';
+export * from './transfers.js';
 export * from './users.js';

@@ -1,0 +1,31 @@
+import { addHours } from 'date-fns';
+
+import type { Entry, PaymentState } from './schemas.js';
+
+/** How long a payer has to report a transfer after the entry expired, or after a transfer was not received. */
+const REPORT_WINDOW_HOURS = 24;
+
+type PaymentFacts = Pick<Entry, 'status' | 'statusCause' | 'feePaise' | 'transfer'> & {
+  /** The successful payments. */
+  payments: unknown[];
+  hasOpenOrder: boolean;
+};
+
+/** The one answer to "is there something to pay?", which every screen shows. */
+export function getPaymentState(facts: PaymentFacts): PaymentState {
+  const { status, statusCause, feePaise, payments, transfer, hasOpenOrder } = facts;
+  if (feePaise === 0) return 'none';
+  if (status === 'pending_club' || status === 'confirmed') return 'paid';
+  if (transfer?.status === 'reported') return 'verifying';
+  if (status === 'pending_payment') {
+    if (hasOpenOrder) return 'checking';
+    return transfer?.status === 'not_received' ? 'not_received' : 'due';
+  }
+  if (payments.length > 0) return 'paid';
+  if (statusCause !== 'payment_expired') return 'none';
+  return hasOpenOrder ? 'checking' : 'expired';
+}
+
+export function calculateReportDeadline(startTime: Date | string): Date {
+  return addHours(startTime, REPORT_WINDOW_HOURS);
+}

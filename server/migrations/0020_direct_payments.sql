@@ -72,10 +72,11 @@ ALTER TABLE entries
 
 CREATE FUNCTION insert_transfer_signals() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  INSERT INTO change_signals (audience, scope_id)
-  SELECT 'staff', events.district_id FROM changed_transfers JOIN events ON events.id = changed_transfers.event_id
+  INSERT INTO change_signals (audience, scope_id, subject)
+  SELECT 'staff', events.district_id, 'entries'
+  FROM changed_transfers JOIN events ON events.id = changed_transfers.event_id
   UNION
-  SELECT 'user', payer_user_id FROM changed_transfers;
+  SELECT 'user', payer_user_id, 'entries' FROM changed_transfers;
   RETURN NULL;
 END
 $$;

@@ -67,7 +67,8 @@ function convertUniqueViolation({ constraint }: pg.DatabaseError): RequestError 
   if (constraint === 'users_phone_key' || constraint === 'users_email_key') {
     return new RequestError('contact_taken', { field: 'contact' });
   }
-  if (constraint === 'transfers_reference_key') return new RequestError('reference_taken', { field: 'reference' });
+  if (constraint === 'transfers_reference_key')
+    return new RequestError('reference_taken', { field: 'reference' });
   // Concurrent create requests with one client-generated ID both pass assertNotCreated.
   return new RequestError(constraint?.endsWith('_pkey') ? 'already_created' : 'internal_error');
 }

@@ -24,5 +24,10 @@ export const upiReferenceSchema = z
 export const upiIdSchema = z
   .string()
   .max(MAX_INPUT_LENGTH, { error: 'upi_id_invalid', abort: true })
-  .overwrite((text) => text.replace(/\p{Cf}/gu, '').trim().toLowerCase())
+  .overwrite((text) =>
+    text
+      .replace(/\p{Cf}/gu, '')
+      .trim()
+      .toLowerCase(),
+  )
   .refine((upiId) => UPI_ID_PATTERN.test(upiId), 'upi_id_invalid');

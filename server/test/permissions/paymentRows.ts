@@ -19,7 +19,11 @@ import {
 } from './rows.js';
 
 async function createUpiEntry({ owner, district, skater }: PermissionFixture) {
-  return submitEntry(owner, await createEvent({ districtId: district.id, feeInr: 75_000, payee: PAYEE }), skater);
+  return submitEntry(
+    owner,
+    await createEvent({ districtId: district.id, feeInr: 75_000, payee: PAYEE }),
+    skater,
+  );
 }
 
 async function createTransfer(fixture: PermissionFixture) {
@@ -74,7 +78,10 @@ export const PAYMENT_ROWS: PermissionTable = {
   listUnpaidEntries: { allowedActors: DISTRICT_SCOPE },
   recordCashPayment: {
     allowedActors: DISTRICT_SCOPE,
-    buildRequest: async (fixture) => ({ params: { entryId: (await createUnpaidEntry(fixture)).id }, body: {} }),
+    buildRequest: async (fixture) => ({
+      params: { entryId: (await createUnpaidEntry(fixture)).id },
+      body: {},
+    }),
   },
   listReinstatableEntries: { allowedActors: DISTRICT_SCOPE },
   reinstateEntry: {

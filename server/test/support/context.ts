@@ -50,7 +50,9 @@ export async function resetContext() {
   const deletions = (await listTableNames()).map(
     (tableName) => `${tableName}_deletion AS (DELETE FROM ${tableName})`,
   );
-  await pool.query(`WITH ${deletions.join(', ')} SELECT setval('registration_numbers', 1, false), setval('receipt_numbers', 1, false)`);
+  await pool.query(
+    `WITH ${deletions.join(', ')} SELECT setval('registration_numbers', 1, false), setval('receipt_numbers', 1, false)`,
+  );
   clock.setCurrentTime(INITIAL_TIME);
   Object.assign(dependencies, createFakeProviders(logger));
 }

@@ -5,6 +5,8 @@ import { buildReceiptHtml } from './receiptHtml';
 const ASSOCIATION = { associationName: 'Skating Association', supportContact: '+918123456789' };
 const PAYMENT = {
   id: 'payment',
+  receiptNumber: 417,
+  method: 'gateway',
   reference: 'TXN42',
   amountPaise: 180_000,
   paidAt: '2027-02-01T19:00:00.000Z',
@@ -63,6 +65,21 @@ it('prints the payment’s amount, time in IST and reference', () => {
   expect(buildReceiptHtml(buildEntry(), ASSOCIATION)).toMatch(
     /Amount paid.*₹1,800.*2 Feb 2027, 12:30 am IST.*TXN42/s,
   );
+});
+
+it('prints the receipt number, method and reference of a UPI payment', () => {
+  const entry = buildEntry({ payments: [{ ...PAYMENT, method: 'upi', reference: '012345678901' }] });
+
+  expect(buildReceiptHtml(entry, ASSOCIATION)).toMatch(/Receipt no\..*417.*Paid by.*UPI.*012345678901/s);
+});
+
+it('prints no reference for cash', () => {
+  const entry = buildEntry({ payments: [{ ...PAYMENT, method: 'cash', reference: null }] });
+
+  const html = buildReceiptHtml(entry, ASSOCIATION);
+
+  expect(html).toContain('<td>Cash</td>');
+  expect(html).not.toContain('Reference');
 });
 
 it.each([

@@ -65,15 +65,18 @@ function buildEntrySection(entry: Entry): Markup {
   </section>`;
 }
 
-function buildPaymentSection({ amountPaise, paidAt, reference, refund }: EntryPayment): Markup {
+function buildPaymentSection(payment: EntryPayment): Markup {
+  const { receiptNumber, amountPaise, paidAt, method, reference, refund } = payment;
   const amount = formatRupees(amountPaise);
   const refundState = refund?.refundedAt
     ? i18n.t('receipts.refunded', { amount, date: formatFullInstant(refund.refundedAt) })
     : i18n.t('receipts.refundDue', { amount });
   const rows = [
+    buildRow(i18n.t('receipts.number'), String(receiptNumber)),
     buildRow(i18n.t('receipts.amountPaid'), amount),
     buildRow(i18n.t('receipts.paidOn'), formatFullInstant(paidAt)),
-    buildRow(i18n.t('receipts.reference'), reference),
+    buildRow(i18n.t('receipts.method'), i18n.t(`common.paymentMethods.${method}`)),
+    reference && buildRow(i18n.t('receipts.reference'), reference),
     refund && buildRow(i18n.t('receipts.refund'), refundState),
   ];
   return html`<section>

@@ -28,7 +28,9 @@ export async function expireOverdueEntries(
   const today = getAssociationDate(now);
   const isUnverifiedAfterEvent = ({ status, paymentDeadline, endDate }: LockedEntry): boolean =>
     status === 'pending_payment' && paymentDeadline === null && endDate < today;
-  const overdueEntries = entries.filter((entry) => isPaymentOverdue(entry, now) || isUnverifiedAfterEvent(entry));
+  const overdueEntries = entries.filter(
+    (entry) => isPaymentOverdue(entry, now) || isUnverifiedAfterEvent(entry),
+  );
   await transitionEntries(client, overdueEntries, {
     status: 'withdrawn',
     cause: 'payment_expired',

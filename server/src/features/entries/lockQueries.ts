@@ -47,7 +47,10 @@ export function lockEntriesOfSkaters(
   skaterIds: string[],
   eventId: string,
 ): Promise<LockedEntry[]> {
-  return lockEntryRows(client, sql`entries.event_id = ${eventId} AND entries.skater_id = ANY(${buildArrayParameter(skaterIds, 'uuid')})`);
+  return lockEntryRows(
+    client,
+    sql`entries.event_id = ${eventId} AND entries.skater_id = ANY(${buildArrayParameter(skaterIds, 'uuid')})`,
+  );
 }
 
 function lockEntryRows(client: PoolClient, condition: Sql): Promise<LockedEntry[]> {

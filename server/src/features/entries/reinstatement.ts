@@ -49,7 +49,8 @@ export async function assertPayable(
   now: Date,
 ): Promise<void> {
   if (entry.status === 'pending_payment') return;
-  if (entry.status === 'pending_club' || entry.status === 'confirmed') throw new RequestError('payment_not_due');
+  if (entry.status === 'pending_club' || entry.status === 'confirmed')
+    throw new RequestError('payment_not_due');
   if (event.status === 'cancelled') throw new RequestError('event_cancelled');
   if (!hasExpiredUnpaid(entry)) throw new RequestError('entry_not_active');
   if (event.endDate < getAssociationDate(now)) throw new RequestError('reinstatement_event_ended');

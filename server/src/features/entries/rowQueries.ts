@@ -13,8 +13,16 @@ type PaymentRow = Omit<EntryPayment, 'refund'> & {
   refundedAt: string | null;
 };
 
-export type EntryRow = Omit<Entry, 'event' | 'payments' | 'refundStatus' | 'paymentState' | 'reportDeadline'> &
-  Omit<Entry['event'], 'status'> & { eventStatus: EventStatus; payments: PaymentRow[]; hasOpenOrder: boolean; isReinstatable: boolean };
+export type EntryRow = Omit<
+  Entry,
+  'event' | 'payments' | 'refundStatus' | 'paymentState' | 'reportDeadline'
+> &
+  Omit<Entry['event'], 'status'> & {
+    eventStatus: EventStatus;
+    payments: PaymentRow[];
+    hasOpenOrder: boolean;
+    isReinstatable: boolean;
+  };
 
 // Literals, not parameters, so that PostgreSQL can use the partial index entries_active_key.
 export const ACTIVE_ENTRY_CONDITION = sql`entries.status IN ('pending_payment', 'pending_club', 'confirmed')`;

@@ -36,7 +36,10 @@ const entryPaymentSchema = z
     id: idSchema,
     method: paymentMethodSchema,
     receiptNumber: z.int(),
-    reference: z.string().nullable().describe('The UPI reference, or the gateway’s transaction ID or order ID; null for cash'),
+    reference: z
+      .string()
+      .nullable()
+      .describe('The UPI reference, or the gateway’s transaction ID or order ID; null for cash'),
     amountPaise: z.int(),
     paidAt: instantSchema,
     refund: z
@@ -73,7 +76,9 @@ export const entrySchema = z
     rejectReason: z.string().nullable(),
     feePaise: z.int(),
     paymentState: paymentStateSchema,
-    paymentDeadline: instantSchema.nullable().describe('null for a free entry, and once a transfer is reported'),
+    paymentDeadline: instantSchema
+      .nullable()
+      .describe('null for a free entry, and once a transfer is reported'),
     reportDeadline: instantSchema
       .nullable()
       .describe('Until when reporting a transfer reinstates the expired entry; null if it cannot'),

@@ -47,8 +47,12 @@ export function assertHasCategory({ categories }: EventContent): void {
   if (categories.length === 0) throw new RequestError('event_needs_category', { field: 'categories' });
 }
 
-export function assertFeeCollectable({ paymentProvider }: Dependencies, { feePaise, payee }: EventContent): void {
-  if (feePaise > 0 && !payee && !paymentProvider) throw new RequestError('event_fee_unavailable', { field: 'feeInr' });
+export function assertFeeCollectable(
+  { paymentProvider }: Dependencies,
+  { feePaise, payee }: EventContent,
+): void {
+  if (feePaise > 0 && !payee && !paymentProvider)
+    throw new RequestError('event_fee_unavailable', { field: 'feeInr' });
 }
 
 /** Refuses an edit after which an active entry could not have been made, and names the skaters. */

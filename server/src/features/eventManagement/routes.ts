@@ -1,6 +1,13 @@
 import type { Dependencies } from '../../dependencies.js';
 import { type ApiRouter, registerRoute } from '../../http/registerRoute.js';
-import { eventChangesSchema, eventParamsSchema, eventSchema, lastPayeeQuerySchema, lastPayeeSchema, newEventSchema } from '../events/schemas.js';
+import {
+  eventChangesSchema,
+  eventParamsSchema,
+  eventSchema,
+  lastPayeeQuerySchema,
+  lastPayeeSchema,
+  newEventSchema,
+} from '../events/schemas.js';
 import { cancellationSchema } from './schemas.js';
 import { readLastPayee } from './payees.js';
 import { createEvent, deleteDraftEvent, editEvent } from './service.js';

@@ -97,7 +97,8 @@ export function editEvent(
       }
       assertHasCategory(event);
       // An event that was published before payments were turned off must stay editable.
-      if (hasChangedField(event, storedEvent, ['feePaise', 'payee'])) assertFeeCollectable(dependencies, event);
+      if (hasChangedField(event, storedEvent, ['feePaise', 'payee']))
+        assertFeeCollectable(dependencies, event);
       await assertEntriesStayValid(client, event, storedEvent);
     }
 

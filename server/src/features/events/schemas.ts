@@ -118,7 +118,9 @@ export const eventChangesSchema = eventFieldsSchema
 
 export const eventParamsSchema = z.object({ eventId: idSchema });
 
-export const lastPayeeQuerySchema = z.object({ districtId: idSchema.optional().describe('Without it, state events') });
+export const lastPayeeQuerySchema = z.object({
+  districtId: idSchema.optional().describe('Without it, state events'),
+});
 export const lastPayeeSchema = z.object({ payee: payeeSchema.nullable() });
 
 export const eventListQuerySchema = datePageQuerySchema.extend({

@@ -12,27 +12,31 @@ const EMPTY_REFUND_QUEUE = { refundCount: 0, totalPaise: 0 };
 export async function readWaitingCount({ pool }: Dependencies, user: SessionUser): Promise<WaitingCount> {
   if (!isStaff(user)) return { waitingCount: 0 };
 
-  const [{ clubApplicationCount, clubWithoutAdminCount }, clubQueues, transferQueues, refundCount] = await Promise.all([
-    getAssociationQueues(pool, user),
-    listClubQueues(pool, user),
-    listTransferQueues(pool, user),
-    user.isStateAdmin ? countUnfinishedRefunds(pool) : 0,
-  ]);
+  const [{ clubApplicationCount, clubWithoutAdminCount }, clubQueues, transferQueues, refundCount] =
+    await Promise.all([
+      getAssociationQueues(pool, user),
+      listClubQueues(pool, user),
+      listTransferQueues(pool, user),
+      user.isStateAdmin ? countUnfinishedRefunds(pool) : 0,
+    ]);
   const requestCount = clubQueues.reduce((sum, queue) => sum + queue.membershipCount + queue.entryCount, 0);
   const transferCount = transferQueues.reduce((sum, queue) => sum + queue.transferCount, 0);
-  return { waitingCount: requestCount + transferCount + clubApplicationCount + clubWithoutAdminCount + refundCount };
+  return {
+    waitingCount: requestCount + transferCount + clubApplicationCount + clubWithoutAdminCount + refundCount,
+  };
 }
 
 export async function readOverview({ pool, clock }: Dependencies, user: SessionUser): Promise<Overview> {
   assertAllowed(isStaff(user));
 
-  const [associationQueues, clubQueues, transferQueues, { refundCount, totalPaise }, statistics] = await Promise.all([
-    getAssociationQueues(pool, user),
-    listClubQueues(pool, user),
-    listTransferQueues(pool, user),
-    user.isStateAdmin ? getRefundQueueSummary(pool) : EMPTY_REFUND_QUEUE,
-    getStatistics(pool, user, clock.getCurrentTime()),
-  ]);
+  const [associationQueues, clubQueues, transferQueues, { refundCount, totalPaise }, statistics] =
+    await Promise.all([
+      getAssociationQueues(pool, user),
+      listClubQueues(pool, user),
+      listTransferQueues(pool, user),
+      user.isStateAdmin ? getRefundQueueSummary(pool) : EMPTY_REFUND_QUEUE,
+      getStatistics(pool, user, clock.getCurrentTime()),
+    ]);
   return {
     queues: { ...associationQueues, clubQueues, transferQueues, refundCount, refundTotalPaise: totalPaise },
     statistics,

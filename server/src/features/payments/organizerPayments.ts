@@ -80,7 +80,11 @@ export function recordCashPayment(
 }
 
 /** Funds an expired entry with its late gateway payment. A repeat changes nothing. */
-export function reinstateEntry({ pool, clock }: Dependencies, user: SessionUser, entryId: string): Promise<Entry> {
+export function reinstateEntry(
+  { pool, clock }: Dependencies,
+  user: SessionUser,
+  entryId: string,
+): Promise<Entry> {
   return runInTransaction(pool, async (client) => {
     const now = clock.getCurrentTime();
     const { entry, event } = await lockManagedEntry(client, user, entryId, now);

@@ -93,7 +93,10 @@ export function getTransfer(database: Queryable, transferId: string): Promise<Tr
   return queryRow<Transfer>(database, sql`${TRANSFER_SELECTION} WHERE transfers.id = ${transferId}`);
 }
 
-export async function findReversalRefusal(database: Queryable, transferId: string): Promise<ErrorCode | undefined> {
+export async function findReversalRefusal(
+  database: Queryable,
+  transferId: string,
+): Promise<ErrorCode | undefined> {
   const { errorCode } = await queryRow<{ errorCode: ErrorCode | null }>(
     database,
     sql`SELECT ${REVERSAL_REFUSAL} AS "errorCode" FROM transfers WHERE id = ${transferId}`,

@@ -15,7 +15,12 @@ import { type EventRow, getEvent } from '../events/queries.js';
 import { updatePaymentRemindersAsRead } from '../notifications/queries.js';
 import { getTransfer, isReferenceRecorded } from './queries.js';
 import type { NewTransfer, Transfer } from './schemas.js';
-import { insertTransfer, lockTransfer, updatePaymentDeadlines, updateTransferReference } from './writeQueries.js';
+import {
+  insertTransfer,
+  lockTransfer,
+  updatePaymentDeadlines,
+  updateTransferReference,
+} from './writeQueries.js';
 
 /** Stops the clock of the entries, and reinstates those that expired within the report window. */
 export function reportTransfer(
@@ -28,7 +33,8 @@ export function reportTransfer(
     const eventId = storedEntries[0]?.eventId;
     if (!eventId || storedEntries.length < entryIds.length) throw new RequestError('not_found');
     for (const entry of storedEntries) assertSkaterOwner(user, entry.ownerUserId);
-    if (storedEntries.some((entry) => entry.eventId !== eventId)) throw new RequestError('transfer_spans_events');
+    if (storedEntries.some((entry) => entry.eventId !== eventId))
+      throw new RequestError('transfer_spans_events');
 
     const now = clock.getCurrentTime();
     const entries = await lockEntriesForPayment(client, eventId, storedEntries, now);
@@ -68,7 +74,12 @@ export function correctTransferReference(
   });
 }
 
-async function assertReportable(client: PoolClient, entries: Entry[], event: EventRow, now: Date): Promise<void> {
+async function assertReportable(
+  client: PoolClient,
+  entries: Entry[],
+  event: EventRow,
+  now: Date,
+): Promise<void> {
   if (!event.payee) throw new RequestError('transfer_not_accepted');
   for (const entry of entries) {
     await assertPayable(client, entry, event, now);

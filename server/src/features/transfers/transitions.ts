@@ -34,13 +34,18 @@ export async function markTransfersReceived(client: PoolClient, change: Transfer
   const fundingPayments = payments.filter(({ entry }) => entry.status === 'pending_payment');
   const surplusPayments = payments.filter(({ entry }) => entry.status !== 'pending_payment');
 
-  await updateTransferResults(client, listIds(transfers), { status: 'received', decidedBy: user.id, decidedAt });
+  await updateTransferResults(client, listIds(transfers), {
+    status: 'received',
+    decidedBy: user.id,
+    decidedAt,
+  });
   await transitionEntries(
     client,
     fundingPayments.map(({ entry }) => entry),
     { status: 'pending_club', actorId: user.id, paymentIds: listIds(fundingPayments), changedAt: decidedAt },
   );
-  for (const payment of surplusPayments) await flagPaymentForRefund(client, payment.entry, payment, decidedAt);
+  for (const payment of surplusPayments)
+    await flagPaymentForRefund(client, payment.entry, payment, decidedAt);
   await insertAuditRecords(client, {
     actorId: user.id,
     action: 'entry_transfer_received',
@@ -62,7 +67,9 @@ export async function markTransfersNotReceived(
     isFunding && isActiveStatus(entry.status);
   const fundedEntries = payments.filter(isFundingActiveEntry).map(({ entry }) => entry);
   const otherPayments = payments.filter((payment) => !isFundingActiveEntry(payment));
-  const waitingEntries = otherPayments.map(({ entry }) => entry).filter(({ status }) => status === 'pending_payment');
+  const waitingEntries = otherPayments
+    .map(({ entry }) => entry)
+    .filter(({ status }) => status === 'pending_payment');
 
   await deletePendingRefunds(client, listIds(payments));
   await updateTransferResults(client, listIds(transfers), {

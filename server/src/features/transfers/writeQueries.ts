@@ -139,5 +139,8 @@ export async function updatePaymentDeadlines(
 }
 
 export async function clearFundingPayments(client: PoolClient, paymentIds: string[]): Promise<void> {
-  await executeStatement(client, sql`UPDATE entries SET payment_id = NULL WHERE payment_id = ANY(${paymentIds})`);
+  await executeStatement(
+    client,
+    sql`UPDATE entries SET payment_id = NULL WHERE payment_id = ANY(${paymentIds})`,
+  );
 }

@@ -38,7 +38,11 @@ export async function createUpiEntryFixture(options: EntryFixtureOptions = {}) {
 
 /** Enters another skater of the fixture's owner and club in its event. */
 export async function submitSiblingEntry(
-  fixture: { owner: Session & { id: string }; club: { id: string; districtId: string }; event: { id: string } },
+  fixture: {
+    owner: Session & { id: string };
+    club: { id: string; districtId: string };
+    event: { id: string };
+  },
   options: SkaterOptions = {},
 ) {
   const { owner, club, event } = fixture;
@@ -46,7 +50,11 @@ export async function submitSiblingEntry(
   return submitEntry(owner, event, sibling);
 }
 
-export async function submitTransfer(payer: Session, entries: { id: string }[], reference = buildReference()) {
+export async function submitTransfer(
+  payer: Session,
+  entries: { id: string }[],
+  reference = buildReference(),
+) {
   const entryIds = entries.map((entry) => entry.id);
   return reportTransfer(dependencies, await getSessionUser(payer), { id: randomUUID(), entryIds, reference });
 }
@@ -55,11 +63,22 @@ export async function approveTransfer(organizer: Session, transfer: { id: string
   return decideTransfer(dependencies, await getSessionUser(organizer), transfer.id, { decision: 'approve' });
 }
 
-export async function rejectTransfer(organizer: Session, transfer: { id: string }, reason = 'Not in the statement') {
-  return decideTransfer(dependencies, await getSessionUser(organizer), transfer.id, { decision: 'reject', reason });
+export async function rejectTransfer(
+  organizer: Session,
+  transfer: { id: string },
+  reason = 'Not in the statement',
+) {
+  return decideTransfer(dependencies, await getSessionUser(organizer), transfer.id, {
+    decision: 'reject',
+    reason,
+  });
 }
 
-export async function undoTransfer(organizer: Session, transfer: { id: string }, reason = 'Marked by mistake') {
+export async function undoTransfer(
+  organizer: Session,
+  transfer: { id: string },
+  reason = 'Marked by mistake',
+) {
   return reverseTransfer(dependencies, await getSessionUser(organizer), transfer.id, reason);
 }
 

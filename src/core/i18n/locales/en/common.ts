@@ -84,6 +84,7 @@ export const common = {
     district_official: 'District official',
     state_admin: 'State administrator',
   },
+  paymentMethods: { gateway: 'Online payment', upi: 'UPI', cash: 'Cash' },
   entryStatus: {
     pending_payment: 'Payment due',
     pending_club: 'Waiting for club',

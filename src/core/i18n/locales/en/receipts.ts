@@ -10,6 +10,8 @@ export const receipts = {
   enteredOn: 'Entered on',
   fee: 'Entry fee',
   payment: 'Payment',
+  number: 'Receipt no.',
+  method: 'Paid by',
   amountPaid: 'Amount paid',
   paidOn: 'Paid on',
   reference: 'Reference',

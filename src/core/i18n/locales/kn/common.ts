@@ -76,6 +76,7 @@ export const common: Translations<typeof englishCommon> = {
     district_official: 'ಜಿಲ್ಲಾ ಅಧಿಕಾರಿ',
     state_admin: 'ರಾಜ್ಯ ನಿರ್ವಾಹಕರು',
   },
+  paymentMethods: { gateway: 'ಆನ್‌ಲೈನ್ ಪಾವತಿ', upi: 'UPI', cash: 'ನಗದು' },
   entryStatus: {
     pending_payment: 'ಪಾವತಿ ಬಾಕಿ',
     pending_club: 'ಅನುಮೋದನೆ ಬಾಕಿ',

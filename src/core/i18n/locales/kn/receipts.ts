@@ -13,6 +13,8 @@ export const receipts: Translations<typeof englishReceipts> = {
   enteredOn: 'ನೋಂದಾಯಿಸಿದ ದಿನ',
   fee: 'ನೋಂದಣಿ ಶುಲ್ಕ',
   payment: 'ಪಾವತಿ',
+  number: 'ರಸೀದಿ ಸಂಖ್ಯೆ',
+  method: 'ಪಾವತಿ ವಿಧಾನ',
   amountPaid: 'ಪಾವತಿಸಿದ ಮೊತ್ತ',
   paidOn: 'ಪಾವತಿಸಿದ ದಿನ',
   reference: 'ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ',

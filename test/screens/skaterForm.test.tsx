@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pickDate, press } from '../support/interactions';
+import { enterText, pickDate, press, pressAndLoseResponse } from '../support/interactions';
 import { buildPickResult, ONE_PIXEL_PNG } from '../support/pickedFiles';
 import { renderApp } from '../support/renderApp';
 import { server } from '../support/server';
@@ -142,21 +142,15 @@ describe('adding a skater', () => {
     expect(screen.getByText(/^The details are saved, but the photo is not/)).toBeOnTheScreen();
   });
 
-  it('opens the stored skater when the first response was lost', async () => {
-    const { phone } = await fillSiblingForm();
-    phone.services.fetch.mockImplementation(async (request, init) => {
-      const response = await fetch(request, init);
-      return request.method === 'POST' && response.status === 201
-        ? new Response(null, { status: 500 })
-        : response;
-    });
-    await press('Save skater');
-    await screen.findByText('Something went wrong. Please try again.');
+  it('stores a date of birth that was corrected after a lost response', async () => {
+    const { owner, phone } = await fillSiblingForm();
+    await pressAndLoseResponse(phone, 'Save skater');
+    await pickDate('Date of birth', '2016-03-04');
 
-    await press('Save skater');
+    await saveSkater();
 
-    expect(await screen.findByText('This was already saved')).toBeOnTheScreen();
-    expect(await screen.findByRole('heading', { name: 'Meera Rao' })).toBeOnTheScreen();
+    const { items } = await server.request(owner, 'GET', '/skaters');
+    expect(items.filter(({ fullName }) => fullName === 'Meera Rao')).toMatchObject([{ dob: '2016-03-04' }]);
   });
 
   it('prefills an adult skater’s name, and tells a minor to ask a parent', async () => {

@@ -41,3 +41,10 @@ export async function pickDate(label: string, value: string) {
   );
   if (Platform.OS === 'ios') await press('Done');
 }
+
+/** Presses the button of a write that the server applies, and waits for the error of its lost response. */
+export async function pressAndLoseResponse(phone, name: string | RegExp) {
+  phone.loseNextWriteResponse();
+  await press(name);
+  await screen.findAllByText('Something went wrong. Please try again.');
+}

@@ -3,6 +3,7 @@ import { act } from '@testing-library/react-native';
 
 import { NativeDatePicker } from '@/core/device/NativeDatePicker';
 
+import { createDeferred } from './createDeferred';
 import { server } from './server';
 import { createFakePushGateway } from '../../dev/fakePushGateway';
 
@@ -64,11 +65,42 @@ export function createPhone() {
     );
   }
 
+  /** Leaves each later read without a response, so that no refetch reveals a change. Returns a function that ends this. */
+  function holdReads() {
+    const { promise, resolve } = createDeferred();
+    services.fetch.mockImplementation(async (request, init) => {
+      if (request.method === 'GET') await promise;
+      return fetch(request, init);
+    });
+    return resolve;
+  }
+
   /** Runs `callback` while a POST to `path` is in transit, so that no earlier refetch can reveal its change. */
   function interceptPost(path, callback) {
     services.fetch.mockImplementation(async (request, init) => {
       if (request.method === 'POST' && request.url === server.url + path) await callback();
       return fetch(request, init);
+    });
+  }
+
+  /**
+   * Lets the next write reach the server, and replaces its response with a server error. Reads then get no response
+   * until another write is sent, so that no refetch reveals the result.
+   */
+  function loseNextWriteResponse() {
+    const retry = createDeferred();
+    let isLost = false;
+    services.fetch.mockImplementation(async (request, init) => {
+      const isWrite = request.method !== 'GET' && !request.url.endsWith('/push-token');
+      if (isLost && !isWrite) await retry.promise;
+      const response = await fetch(request, init);
+      if (!isWrite) return response;
+      if (isLost) {
+        retry.resolve();
+        return response;
+      }
+      isLost = true;
+      return new Response(null, { status: 500 });
     });
   }
 
@@ -80,6 +112,8 @@ export function createPhone() {
     setAirplaneMode,
     purgeCache,
     holdRequests,
+    holdReads,
     interceptPost,
+    loseNextWriteResponse,
   };
 }

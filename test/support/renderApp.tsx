@@ -22,7 +22,12 @@ export async function closeApp() {
 }
 
 /** Starts the whole app at `path`, signed in as `user` if one is given, and returns the phone. */
-export async function renderApp({ user = undefined, path = '/', phone = createPhone() } = {}) {
+export async function renderApp({
+  user = undefined,
+  path = '/',
+  phone = createPhone(),
+  context = routeContext,
+} = {}) {
   await closeApp();
   if (user) {
     phone.storage.token = user.token;
@@ -31,7 +36,7 @@ export async function renderApp({ user = undefined, path = '/', phone = createPh
   useConnectionStore.setState({ isDeviceConnected: phone.network.isConnected, isServerReachable: true });
   installServices(phone.services);
 
-  render(<ExpoRoot context={routeContext} location={path} />);
+  render(<ExpoRoot context={context} location={path} />);
   await waitFor(() =>
     expect(screen.queryAllByRole('button').length + screen.queryAllByRole('tab').length).toBeGreaterThan(0),
   );

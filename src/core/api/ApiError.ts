@@ -19,3 +19,21 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** Whether the server may have applied the request that failed with `error`. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return !(error instanceof ApiError) || error.status === 0 || error.status >= 500;
+}
+
+/** Resolves to `undefined` on the refusal `code`, which means that the request's result is already stored. */
+export async function ignoreRefusal<Result>(
+  request: Promise<Result>,
+  code: string,
+): Promise<Result | undefined> {
+  try {
+    return await request;
+  } catch (error) {
+    if (hasErrorCode(error, code)) return undefined;
+    throw error;
+  }
+}

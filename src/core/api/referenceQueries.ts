@@ -17,17 +17,21 @@ export function useConfigQuery(): UseQueryResult<PublicConfig> {
   });
 }
 
+/** Spread it into a `FormSelect`. */
+export type LoadedOptions = { options: Option<string>[]; optionsQuery: UseQueryResult };
+
 /** The active districts, for a picker or a filter. One page holds them: no Indian state has more than 100. */
-export function useDistrictOptions(): Option<string>[] {
-  const { data } = useScreenQuery({
+export function useDistrictOptions(): LoadedOptions {
+  const optionsQuery = useScreenQuery({
     queryKey: ['districtOptions'],
     queryFn: () =>
       callApi((apiClient) => apiClient.GET('/districts', { params: { query: { limit: MAX_PAGE_SIZE } } })),
     meta: { ...OFFLINE_CACHE, subjects: [] },
   });
-  return sortDistricts(data?.items ?? []).map(({ id, name, kannadaName }) => ({
+  const options = sortDistricts(optionsQuery.data?.items ?? []).map(({ id, name, kannadaName }) => ({
     value: id,
     label: formatDistrictName(name, kannadaName),
     keywords: `${name} ${kannadaName ?? ''}`,
   }));
+  return { options, optionsQuery };
 }

@@ -9,6 +9,7 @@ import { Typography } from '@/shared/components/Typography';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 
 import { useFieldContext } from './formContexts';
+import { useFirstErrorScroll } from './useFirstErrorScroll';
 
 export type FormFieldProps = { label: string; hint?: string; isOptional?: boolean };
 
@@ -25,10 +26,11 @@ export function FormField({
 }: Partial<FormFieldProps> & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const errorMessage = useFieldError();
+  const viewRef = useFirstErrorScroll();
   useAnnouncement(errorMessage && label ? `${label}. ${errorMessage}` : errorMessage);
 
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       {label ? (
         <Typography variant="small" weight="semibold">
           {isOptional ? t('common.optionalLabel', { label }) : label}

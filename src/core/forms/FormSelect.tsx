@@ -6,11 +6,19 @@ import { type Option, OptionSheet } from '@/shared/components/OptionSheet';
 import { useFieldContext } from './formContexts';
 import type { FormFieldProps } from './FormField';
 import { FormPickerButton } from './FormPickerButton';
+import type { QueryState } from '../components/QueryContent';
+import { renderListStatus } from '../components/renderListStatus';
 
-type Props = FormFieldProps & { options: Option<string>[]; icon?: LucideIcon; disabled?: boolean };
+type Props = FormFieldProps & {
+  options: Option<string>[];
+  /** The query that loads `options`, unless they are constant. */
+  optionsQuery?: QueryState<unknown>;
+  icon?: LucideIcon;
+  disabled?: boolean;
+};
 
 /** The field's value is an option's `value`, or `''`. */
-export function FormSelect({ options, ...buttonProps }: Props): ReactElement {
+export function FormSelect({ options, optionsQuery, ...buttonProps }: Props): ReactElement {
   const field = useFieldContext<string>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { value } = field.state;
@@ -26,6 +34,7 @@ export function FormSelect({ options, ...buttonProps }: Props): ReactElement {
         <OptionSheet
           title={buttonProps.label}
           options={options}
+          listStatus={optionsQuery && renderListStatus(optionsQuery)}
           value={value}
           onSelect={field.handleChange}
           onClose={() => setIsSheetOpen(false)}

@@ -1,4 +1,5 @@
 import { useStore } from '@tanstack/react-form';
+import { type Href, router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,8 @@ import { Button } from '@/shared/components/Button';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 
 import { useFormContext } from './formContexts';
+import { markFormSaved } from './savedForms';
+import type { FormError } from './useFormSubmission';
 
 type ButtonProps = Pick<
   ComponentProps<typeof Button>,
@@ -22,12 +25,28 @@ export function SubmitButton({ hasErrorSummary, ...buttonProps }: ButtonProps): 
   const form = useFormContext();
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
   const hasFieldError = useStore(form.store, (state) => !state.isFieldsValid);
-  const formError = useStore(form.store, (state) => state.errorMap.onServer as string | undefined);
-  const errorMessage = formError ?? (hasErrorSummary && hasFieldError ? t('common.form.invalid') : undefined);
+  const formError = useStore(form.store, (state) => state.errorMap.onServer as FormError | undefined);
+  const errorMessage =
+    formError?.message ?? (hasErrorSummary && hasFieldError ? t('common.form.invalid') : undefined);
+  const recordPath = formError?.recordPath;
+
+  const openRecord = (path: Href): void => {
+    markFormSaved(form);
+    router.replace(path);
+  };
 
   return (
     <>
-      {errorMessage ? <InlineAlert message={errorMessage} /> : null}
+      {errorMessage ? (
+        <InlineAlert
+          message={errorMessage}
+          action={
+            recordPath
+              ? { label: t('common.form.openSaved'), onPress: () => openRecord(recordPath) }
+              : undefined
+          }
+        />
+      ) : null}
       <Button
         requiresConnection
         {...buttonProps}

@@ -1,9 +1,14 @@
 import type { AnyFormApi } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
+import type { Href } from 'expo-router';
 
 import { markFormSaved } from './savedForms';
+import { AlreadyCreatedError } from '../api/AlreadyCreatedError';
 import { ApiError } from '../api/ApiError';
 import { getErrorMessage, INLINE_ERROR } from '../api/queryClient';
+
+/** The error that is shown above the submit button. */
+export type FormError = { message: string; recordPath?: Href };
 
 type Submission<Values> = { value: Values; formApi: AnyFormApi };
 
@@ -42,6 +47,11 @@ function showServerError(formApi: AnyFormApi, error: unknown): void {
     if (formApi.getFieldInfo(fieldName).instance) fields[fieldName] ??= message;
     else formMessages.push(message);
   }
-  const form = fieldErrors.length > 0 ? formMessages[0] : getErrorMessage(error);
-  formApi.setErrorMap({ onServer: { form, fields } });
+  const message = fieldErrors.length > 0 ? formMessages[0] : getErrorMessage(error);
+  formApi.setErrorMap({ onServer: { form: buildFormError(error, message), fields } });
+}
+
+function buildFormError(error: unknown, message: string | undefined): FormError | undefined {
+  if (error instanceof AlreadyCreatedError) return { message: error.message, recordPath: error.recordPath };
+  return message ? { message } : undefined;
 }

@@ -4,6 +4,8 @@ import type { Attachment, CircularChanges, CircularType, NewCircular } from '@/c
 export type AudienceType = 'state' | 'district' | 'event';
 export type AudienceSelection = Pick<NewCircular, 'level'> & { districtId?: string; eventId?: string };
 
+export type CircularContent = Required<Omit<CircularChanges, 'version'>>;
+
 export type CircularValues = {
   circularType: CircularType;
   audienceType: AudienceType;
@@ -34,10 +36,6 @@ export function buildAudienceSelection({
   return { level: 'state', eventId: audienceType === 'event' ? eventId : undefined };
 }
 
-export function buildCircularContent({
-  title,
-  body,
-  attachments,
-}: CircularValues): Required<CircularChanges> {
+export function buildCircularContent({ title, body, attachments }: CircularValues): CircularContent {
   return { title, body, attachments: buildAttachmentInputs(attachments) };
 }

@@ -1,4 +1,4 @@
-import type { Club, Discipline, Gender, operations, Skater, SkaterDetail, User } from '@/core/api/types';
+import type { Club, Discipline, Gender, RequestBody, Skater, SkaterDetail, User } from '@/core/api/types';
 import { calculateAge } from '@/shared/formatting/dates';
 
 import { hasActiveMembership } from './membership';
@@ -18,6 +18,8 @@ export type SkaterFormValues = {
   idNumber: string;
   hasGuardianConsent: boolean;
 };
+
+export type SkaterBody = RequestBody<'createSkater'>;
 
 type ClubSelection = Pick<SkaterFormValues, 'districtId' | 'clubId' | 'clubName'>;
 
@@ -73,9 +75,7 @@ export function buildStoredSkaterValues(skater: SkaterDetail): SkaterFormValues 
 }
 
 /** `values` must have passed the form's validation. */
-export function buildSkaterBody(
-  values: SkaterFormValues,
-): operations['createSkater']['requestBody']['content']['application/json'] {
+export function buildSkaterBody(values: SkaterFormValues): SkaterBody {
   const { fullName, dob, gender, disciplines, districtId, clubId, idNumber, hasGuardianConsent } = values;
   return {
     fullName,

@@ -12,6 +12,8 @@ import { type Option, OptionSheet } from './OptionSheet';
 type Props<Value extends string> = {
   label: string;
   options: Option<Value>[];
+  /** See `OptionSheet`. */
+  listStatus?: ReactNode;
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
 };
@@ -20,6 +22,7 @@ type Props<Value extends string> = {
 export function FilterChip<Value extends string>({
   label,
   options,
+  listStatus,
   value,
   onChange,
 }: Props<Value>): ReactElement {
@@ -52,6 +55,7 @@ export function FilterChip<Value extends string>({
         <OptionSheet
           title={label}
           options={options}
+          listStatus={listStatus}
           onSelect={onChange}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from './BottomSheet';
@@ -24,6 +24,8 @@ export type Option<Value extends string> = {
 type Props<Value extends string> = {
   title: string;
   options: Option<Value>[];
+  /** The loading, offline or error state of options that have not loaded. */
+  listStatus?: ReactNode;
   value?: Value | null;
   onSelect: (value: Value) => void;
   onClose: () => void;
@@ -33,6 +35,7 @@ type Props<Value extends string> = {
 export function OptionSheet<Value extends string>({
   title,
   options,
+  listStatus,
   value,
   onSelect,
   onClose,
@@ -65,7 +68,8 @@ export function OptionSheet<Value extends string>({
             />
           ))}
         </ListGroup>
-        {matchingOptions.length === 0 && (
+        {listStatus}
+        {!listStatus && matchingOptions.length === 0 && (
           <Typography color="secondaryText" align="center">
             {t('common.noMatches.title')}
           </Typography>

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRecordUpdate } from '@/core/api/useRecordUpdate';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { validateName } from '@/core/forms/validators';
@@ -15,14 +16,15 @@ import { updateAccount } from '../api';
 export function EditNameScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const [defaultValues] = useState({ name: user.name ?? '' });
   const onSubmit = useFormSubmission({
-    mutationFn: (values: { name: string }) => updateAccount(values),
+    mutationFn: useRecordUpdate(defaultValues, updateAccount),
     onSuccess: () => {
       showToast(t('common.saved'));
       navigateBack();
     },
   });
-  const form = useAppForm({ ...FORM_OPTIONS, defaultValues: { name: user.name ?? '' }, onSubmit });
+  const form = useAppForm({ ...FORM_OPTIONS, defaultValues, onSubmit });
 
   return (
     <Screen title={t('account.name.title')}>

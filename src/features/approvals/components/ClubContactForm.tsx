@@ -1,8 +1,9 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ClubDetail } from '@/core/api/types';
+import type { ClubDetail, RequestBody } from '@/core/api/types';
+import { useRecordUpdate } from '@/core/api/useRecordUpdate';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { createLengthValidator } from '@/core/forms/validators';
@@ -18,25 +19,31 @@ type Values = { address: string; contactPhone: string; contactEmail: string };
 
 const validateAddress = createLengthValidator(2, 200, { isOptional: true });
 
+function buildContactBody({ address, contactPhone, contactEmail }: Values): RequestBody<'updateClub'> {
+  return {
+    address: address.trim() || null,
+    contactPhone: contactPhone.trim() || null,
+    contactEmail: contactEmail.trim() || null,
+  };
+}
+
 export function ClubContactForm({ club }: { club: ClubDetail }): ReactElement {
   const { t } = useTranslation();
+  const [defaultValues] = useState<Values>({
+    address: club.address ?? '',
+    contactPhone: formatContact(club.contactPhone ?? ''),
+    contactEmail: club.contactEmail ?? '',
+  });
+  const saveChanges = useRecordUpdate(buildContactBody(defaultValues), (changes) =>
+    updateClub(club.id, changes),
+  );
   const onSubmit = useFormSubmission({
-    mutationFn: ({ address, contactPhone, contactEmail }: Values) =>
-      updateClub(club.id, {
-        address: address.trim() || null,
-        contactPhone: contactPhone.trim() || null,
-        contactEmail: contactEmail.trim() || null,
-      }),
+    mutationFn: (values: Values) => saveChanges(buildContactBody(values)),
     onSuccess: () => {
       showToast(t('common.saved'));
       navigateBack();
     },
   });
-  const defaultValues: Values = {
-    address: club.address ?? '',
-    contactPhone: formatContact(club.contactPhone ?? ''),
-    contactEmail: club.contactEmail ?? '',
-  };
   const form = useAppForm({ ...FORM_OPTIONS, defaultValues, onSubmit });
 
   return (

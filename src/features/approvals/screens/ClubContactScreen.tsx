@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '@/core/components/QueryContent';
+import { FormQueryContent } from '@/core/forms/FormQueryContent';
 import { useClubQuery } from '@/features/clubs';
 import { Screen } from '@/shared/components/Screen';
 
@@ -15,9 +15,7 @@ export function ClubContactScreen(): ReactElement {
 
   return (
     <Screen title={t('approvals.contact.title')} updatedAt={query.dataUpdatedAt}>
-      <QueryContent query={query} placeholder="form">
-        {(club) => <ClubContactForm club={club} />}
-      </QueryContent>
+      <FormQueryContent query={query}>{(club) => <ClubContactForm club={club} />}</FormQueryContent>
     </Screen>
   );
 }

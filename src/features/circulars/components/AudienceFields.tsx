@@ -42,14 +42,14 @@ export const AudienceFields = withForm({
         {audienceType === 'district' && hasDistrictChoice && (
           <form.AppField name="districtId" validators={{ onDynamic: validateRequired }}>
             {(field) => (
-              <field.FormSelect label={t('common.level.district')} icon={MapPin} options={districtOptions} />
+              <field.FormSelect label={t('common.level.district')} icon={MapPin} {...districtOptions} />
             )}
           </form.AppField>
         )}
         {audienceType === 'event' && (
           <form.AppField name="eventId" validators={{ onDynamic: validateRequired }}>
             {(field) => (
-              <field.FormSelect label={t('circulars.form.event')} icon={Trophy} options={eventOptions} />
+              <field.FormSelect label={t('circulars.form.event')} icon={Trophy} {...eventOptions} />
             )}
           </form.AppField>
         )}

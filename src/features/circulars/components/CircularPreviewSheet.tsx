@@ -24,10 +24,10 @@ export function CircularPreviewSheet({ values, onClose }: Props): ReactElement {
   const audienceLabels = {
     state: t('common.level.state'),
     district: t('circulars.districtAudience', {
-      districtName: districtOptions.find(({ value }) => value === values.districtId)?.label ?? '',
+      districtName: districtOptions.options.find(({ value }) => value === values.districtId)?.label ?? '',
     }),
     event: t('circulars.eventAudience', {
-      eventTitle: eventOptions.find(({ value }) => value === values.eventId)?.label ?? '',
+      eventTitle: eventOptions.options.find(({ value }) => value === values.eventId)?.label ?? '',
     }),
   };
 

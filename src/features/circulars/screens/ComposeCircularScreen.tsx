@@ -1,11 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import type { User } from '@/core/api/types';
-import { useRecordCreation } from '@/core/api/useRecordCreation';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { hasAnyRole } from '@/core/session/sessionStore';
@@ -15,17 +14,12 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
-import { publishCircular } from '../api';
 import { getCircularTypeOptions } from '../circularAppearance';
-import {
-  buildAudienceSelection,
-  buildCircularContent,
-  type CircularValues,
-  EMPTY_CIRCULAR_VALUES,
-} from '../circularForm';
+import { type CircularValues, EMPTY_CIRCULAR_VALUES } from '../circularForm';
 import { AudienceFields } from '../components/AudienceFields';
 import { CircularContentFields } from '../components/CircularContentFields';
 import { CircularPreviewSheet } from '../components/CircularPreviewSheet';
+import { useCircularPublication } from '../hooks/useCircularPublication';
 
 /** The first submission opens the preview; a submission from the preview publishes. */
 export function ComposeCircularScreen(): ReactElement {
@@ -33,28 +27,23 @@ export function ComposeCircularScreen(): ReactElement {
   const { eventId } = useLocalSearchParams<{ eventId?: string }>();
   const user = useCurrentUser();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const createRecord = useRecordCreation();
   const submitCircular = useFormSubmission({
-    mutationFn: (values: CircularValues) =>
-      createRecord((id) =>
-        publishCircular({
-          id,
-          circularType: values.circularType,
-          ...buildAudienceSelection(values),
-          ...buildCircularContent(values),
-        }),
-      ),
-    onSuccess: ({ id, wasAlreadySaved }) => {
+    mutationFn: useCircularPublication(),
+    onSuccess: () => {
       setIsPreviewOpen(false);
-      showToast(t(wasAlreadySaved ? 'common.alreadySaved' : 'circulars.composer.success'));
+      showToast(t('circulars.composer.success'));
       navigateBack();
-      if (wasAlreadySaved) router.push(`/circulars/${id}`);
     },
   });
   const form = useAppForm({
     ...FORM_OPTIONS,
     defaultValues: buildDefaultValues(user, eventId),
-    onSubmit: (submission) => (isPreviewOpen ? submitCircular(submission) : openPreview()),
+    onSubmit: async (submission) => {
+      if (!isPreviewOpen) return openPreview();
+      await submitCircular(submission);
+      // The preview would cover a field that the server refused.
+      if (!submission.formApi.state.isFieldsValid) setIsPreviewOpen(false);
+    },
   });
 
   const openPreview = (): void => {

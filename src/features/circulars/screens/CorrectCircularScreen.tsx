@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '@/core/components/QueryContent';
+import { FormQueryContent } from '@/core/forms/FormQueryContent';
 import { Screen } from '@/shared/components/Screen';
 
 import { useCircularQuery } from '../api';
@@ -15,9 +15,9 @@ export function CorrectCircularScreen(): ReactElement {
 
   return (
     <Screen title={t('circulars.correction.title')}>
-      <QueryContent query={query} placeholder="form">
+      <FormQueryContent query={query}>
         {(circular) => <CorrectionForm circular={circular} />}
-      </QueryContent>
+      </FormQueryContent>
     </Screen>
   );
 }

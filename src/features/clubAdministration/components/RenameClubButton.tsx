@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Club } from '@/core/api/types';
+import { useRecordUpdate } from '@/core/api/useRecordUpdate';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { validateName } from '@/core/forms/validators';
@@ -31,14 +32,15 @@ export function RenameClubButton({ club }: { club: Club }): ReactElement {
 
 function RenameClubSheet({ club, onClose }: { club: Club; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const [defaultValues] = useState({ name: club.name });
   const onSubmit = useFormSubmission({
-    mutationFn: ({ name }: { name: string }) => updateClub(club.id, { name }),
+    mutationFn: useRecordUpdate(defaultValues, (changes) => updateClub(club.id, changes)),
     onSuccess: () => {
       onClose();
       showToast(t('clubAdministration.rename.done'));
     },
   });
-  const form = useAppForm({ ...FORM_OPTIONS, defaultValues: { name: club.name }, onSubmit });
+  const form = useAppForm({ ...FORM_OPTIONS, defaultValues, onSubmit });
 
   return (
     <BottomSheet title={t('clubAdministration.rename.action')} onClose={onClose}>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDistrictOptions } from '@/core/api/referenceQueries';
+import type { RequestBody } from '@/core/api/types';
 import { useRecordCreation } from '@/core/api/useRecordCreation';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
@@ -28,20 +29,21 @@ export function RegisterClubScreen(): ReactElement {
   const defaultValues = buildApplicationValues(useLocalSearchParams<Partial<ApplicationValues>>());
   const user = useCurrentUser();
   const districtOptions = useDistrictOptions();
-  const createRecord = useRecordCreation();
+  const registerClub = useRecordCreation<RequestBody<'applyForClub'>>({
+    createRecord: applyForClub,
+    getRecordPath: (id) => `/clubs/${id}`,
+  });
 
   const onSubmit = useFormSubmission({
-    mutationFn: (values: ApplicationValues) => {
-      const body = {
+    mutationFn: (values: ApplicationValues) =>
+      registerClub({
         ...values,
         address: values.address.trim() || null,
         contactPhone: values.contactPhone.trim() || null,
         contactEmail: values.contactEmail.trim() || null,
-      };
-      return createRecord((id) => applyForClub({ ...body, id }));
-    },
-    onSuccess: ({ id, wasAlreadySaved }, { districtId }) => {
-      showToast(t(wasAlreadySaved ? 'common.alreadySaved' : 'directory.registration.sent'));
+      }),
+    onSuccess: (id, { districtId }) => {
+      showToast(t('directory.registration.sent'));
       navigateBack();
       // An applicant who can approve the club is taken to the decision screen.
       router.push(hasDistrictScope(user, districtId) ? `/manage-clubs/${id}` : `/clubs/${id}`);
@@ -67,7 +69,7 @@ export function RegisterClubScreen(): ReactElement {
             <field.FormSelect
               label={t('directory.registration.district')}
               icon={MapPin}
-              options={districtOptions}
+              {...districtOptions}
             />
           )}
         </form.AppField>

@@ -1,45 +1,33 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { District } from '@/core/api/types';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { createLengthValidator, validateName } from '@/core/forms/validators';
 import { PublicEmailInput, PublicPhoneInput } from '@/features/directory';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { formatContact } from '@/shared/formatting/text';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
-export type DistrictFields = Pick<District, 'name' | 'kannadaName' | 'contactPhone' | 'contactEmail'>;
+import { buildDistrictBody, type DistrictBody, type DistrictValues } from '../districtValues';
 
 type Props = {
-  district?: District;
+  /** Read once, so that a refetch does not replace what the user has typed. */
+  initialValues: DistrictValues;
   hasNameFields: boolean;
   /** Resolves to the message that acknowledges the save. */
-  saveDistrict: (fields: DistrictFields) => Promise<string>;
+  saveDistrict: (body: DistrictBody) => Promise<string>;
   /** Sections below the fields. */
   children?: ReactNode;
 };
 
 const validateKannadaName = createLengthValidator(2, 80, { isOptional: true });
 
-export function DistrictForm({ district, hasNameFields, saveDistrict, children }: Props): ReactElement {
+export function DistrictForm({ initialValues, hasNameFields, saveDistrict, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const defaultValues = {
-    name: district?.name ?? '',
-    kannadaName: district?.kannadaName ?? '',
-    contactPhone: formatContact(district?.contactPhone ?? ''),
-    contactEmail: district?.contactEmail ?? '',
-  };
+  const [defaultValues] = useState(initialValues);
   const onSubmit = useFormSubmission({
-    mutationFn: (values: typeof defaultValues) =>
-      saveDistrict({
-        name: values.name.trim(),
-        kannadaName: values.kannadaName.trim() || null,
-        contactPhone: values.contactPhone.trim() || null,
-        contactEmail: values.contactEmail.trim() || null,
-      }),
+    mutationFn: (values: DistrictValues) => saveDistrict(buildDistrictBody(values)),
     onSuccess: (message) => {
       showToast(message);
       navigateBack();
@@ -58,7 +46,7 @@ export function DistrictForm({ district, hasNameFields, saveDistrict, children }
                   label={t('districts.name')}
                   autoCapitalize="words"
                   autoCorrect={false}
-                  autoFocus={!district}
+                  autoFocus={!defaultValues.name}
                 />
               )}
             </form.AppField>

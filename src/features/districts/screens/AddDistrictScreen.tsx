@@ -4,21 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { useRecordCreation } from '@/core/api/useRecordCreation';
 import { Screen } from '@/shared/components/Screen';
 
-import { createDistrict } from '../api';
-import { type DistrictFields, DistrictForm } from '../components/DistrictForm';
+import { createDistrict, updateDistrict } from '../api';
+import { DistrictForm } from '../components/DistrictForm';
+import { buildDistrictValues, type DistrictBody } from '../districtValues';
 
 export function AddDistrictScreen(): ReactElement {
   const { t } = useTranslation();
-  const createRecord = useRecordCreation();
+  const storeDistrict = useRecordCreation<DistrictBody>({
+    createRecord: createDistrict,
+    updateRecord: updateDistrict,
+  });
 
-  const addDistrict = async (fields: DistrictFields): Promise<string> => {
-    const { wasAlreadySaved } = await createRecord((id) => createDistrict({ ...fields, id }));
-    return wasAlreadySaved ? t('common.alreadySaved') : t('districts.added', { name: fields.name });
+  const addDistrict = async (body: DistrictBody): Promise<string> => {
+    await storeDistrict(body);
+    return t('districts.added', { name: body.name });
   };
 
   return (
     <Screen title={t('districts.add')}>
-      <DistrictForm hasNameFields saveDistrict={addDistrict} />
+      <DistrictForm initialValues={buildDistrictValues()} hasNameFields saveDistrict={addDistrict} />
     </Screen>
   );
 }

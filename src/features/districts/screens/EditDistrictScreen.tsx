@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '@/core/components/QueryContent';
+import type { District } from '@/core/api/types';
+import { useRecordUpdate } from '@/core/api/useRecordUpdate';
+import { FormQueryContent } from '@/core/forms/FormQueryContent';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { useDistrictQuery } from '@/features/directory';
@@ -12,20 +14,14 @@ import { formatDistrictName } from '@/shared/formatting/text';
 
 import { updateDistrict } from '../api';
 import { DistrictActivation } from '../components/DistrictActivation';
-import { type DistrictFields, DistrictForm } from '../components/DistrictForm';
+import { DistrictForm } from '../components/DistrictForm';
+import { buildDistrictBody, buildDistrictValues, type DistrictBody } from '../districtValues';
 
 /** A district official edits the contact details; a state admin edits everything. */
 export function EditDistrictScreen(): ReactElement {
   const { t } = useTranslation();
   const { districtId } = useLocalSearchParams<{ districtId: string }>();
-  const isStateAdmin = hasAnyRole(useCurrentUser(), ['state_admin']);
   const query = useDistrictQuery(districtId);
-
-  const saveDistrict = async (fields: DistrictFields): Promise<string> => {
-    const { contactPhone, contactEmail } = fields;
-    await updateDistrict(districtId, isStateAdmin ? fields : { contactPhone, contactEmail });
-    return t('common.saved');
-  };
 
   return (
     <Screen
@@ -33,16 +29,32 @@ export function EditDistrictScreen(): ReactElement {
         query.data ? formatDistrictName(query.data.name, query.data.kannadaName) : t('common.level.district')
       }
     >
-      <QueryContent query={query} placeholder="form">
-        {(district) => (
-          <DistrictForm district={district} hasNameFields={isStateAdmin} saveDistrict={saveDistrict}>
-            {isStateAdmin && district.active && (
-              <RoleHolderSection staffRole={{ role: 'district_official', districtId }} />
-            )}
-            {isStateAdmin && <DistrictActivation district={district} />}
-          </DistrictForm>
-        )}
-      </QueryContent>
+      <FormQueryContent query={query}>
+        {(district) => <EditDistrictForm district={district} />}
+      </FormQueryContent>
     </Screen>
+  );
+}
+
+function EditDistrictForm({ district }: { district: District }): ReactElement {
+  const { t } = useTranslation();
+  const isStateAdmin = hasAnyRole(useCurrentUser(), ['state_admin']);
+  const initialValues = buildDistrictValues(district);
+  const saveChanges = useRecordUpdate(buildDistrictBody(initialValues), (changes) =>
+    updateDistrict(district.id, changes),
+  );
+
+  const saveDistrict = async (body: DistrictBody): Promise<string> => {
+    await saveChanges(body);
+    return t('common.saved');
+  };
+
+  return (
+    <DistrictForm initialValues={initialValues} hasNameFields={isStateAdmin} saveDistrict={saveDistrict}>
+      {isStateAdmin && district.active && (
+        <RoleHolderSection staffRole={{ role: 'district_official', districtId: district.id }} />
+      )}
+      {isStateAdmin && <DistrictActivation district={district} />}
+    </DistrictForm>
   );
 }

@@ -6,6 +6,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '@/core/api/ApiError';
 import type { Eligibility, Event } from '@/core/api/types';
 import { useRecordCreation } from '@/core/api/useRecordCreation';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
@@ -22,7 +23,13 @@ import { CategoryField, filterOfferedCodes } from './CategoryField';
 import { StepRow } from './StepRow';
 import { createEntry } from '../api';
 
-type Props = { event: Event; skater: Eligibility; header: ReactNode };
+type Props = {
+  event: Event;
+  skater: Eligibility;
+  header: ReactNode;
+  /** Called when an earlier attempt was stored with other categories than the form's. */
+  onChangeRefused: () => void;
+};
 type Values = { categoryCodes: string[] };
 
 /** A skater's only category is already chosen. */
@@ -31,26 +38,28 @@ function buildDefaultValues({ categories }: Eligibility): Values {
 }
 
 /** Key it by skater: the chosen categories and the ID that a retry reuses belong to one skater. */
-export function EntryForm({ event, skater, header }: Props): ReactElement {
+export function EntryForm({ event, skater, header, onChangeRefused }: Props): ReactElement {
   const { t } = useTranslation();
-  const createRecord = useRecordCreation();
   const isOffline = useIsOffline();
   const feePaise = event.feeInr;
   const hasFee = feePaise > 0;
+  const enterSkater = useRecordCreation<Values>({
+    createRecord: (body) =>
+      createEntry({ ...body, eventId: event.id, skaterId: skater.skaterId, expectedFeePaise: feePaise }),
+    getRecordPath: (id) => `/entries/${id}`,
+  });
 
   const onSubmit = useFormSubmission({
-    mutationFn: ({ categoryCodes }: Values) => {
-      const body = {
-        eventId: event.id,
-        skaterId: skater.skaterId,
-        categoryCodes: filterOfferedCodes(categoryCodes, skater.categories),
-        expectedFeePaise: feePaise,
-      };
-      return createRecord((id) => createEntry({ id, ...body }));
-    },
-    onSuccess: ({ id, wasAlreadySaved }) => {
-      if (hasFee && !wasAlreadySaved) return router.replace(buildPaymentPath(id));
-      showToast(t(wasAlreadySaved ? 'common.alreadySaved' : 'entries.form.done'));
+    mutationFn: ({ categoryCodes }: Values) =>
+      enterSkater({ categoryCodes: filterOfferedCodes(categoryCodes, skater.categories) }).catch(
+        (error: unknown) => {
+          if (hasErrorCode(error, 'already_created')) onChangeRefused();
+          throw error;
+        },
+      ),
+    onSuccess: (id) => {
+      if (hasFee) return router.replace(buildPaymentPath(id));
+      showToast(t('entries.form.done'));
       router.replace(`/entries/${id}`);
     },
   });

@@ -43,7 +43,10 @@ function EnterSkaterContent({ event, skaters, initialSkaterId }: ContentProps): 
   const [selectedSkaterId, setSelectedSkaterId] = useState(
     initialSkaterId ?? skaters.find(({ refusal }) => !refusal)?.skaterId,
   );
-  const skater = skaters.find(({ skaterId }) => skaterId === selectedSkaterId) ?? skaters[0];
+  // Keeps a form that explains an unsaved change, which the refetched “already entered” would replace.
+  const [retainedSkater, setRetainedSkater] = useState<Eligibility>();
+  const skater =
+    retainedSkater ?? skaters.find(({ skaterId }) => skaterId === selectedSkaterId) ?? skaters[0];
   if (!skater) {
     return (
       <ScrollContent>
@@ -59,11 +62,22 @@ function EnterSkaterContent({ event, skaters, initialSkaterId }: ContentProps): 
         event={event}
         skaters={skaters}
         selectedSkaterId={skater.skaterId}
-        onSelect={setSelectedSkaterId}
+        onSelect={(skaterId) => {
+          setRetainedSkater(undefined);
+          setSelectedSkaterId(skaterId);
+        }}
       />
     </>
   );
 
   if (skater.refusal) return <EntryRefusal skater={skater} refusal={skater.refusal} header={header} />;
-  return <EntryForm key={skater.skaterId} event={event} skater={skater} header={header} />;
+  return (
+    <EntryForm
+      key={skater.skaterId}
+      event={event}
+      skater={skater}
+      header={header}
+      onChangeRefused={() => setRetainedSkater(skater)}
+    />
+  );
 }

@@ -20,7 +20,7 @@ export const DetailFields = withForm({
     const hasDistrictChoice =
       isStateAdmin || user.roleGrants.filter((grant) => grant.role === 'district_official').length > 1;
     const level = useStore(form.store, (state) => state.values.level);
-    const districtOptions = useDistrictOptions().filter(({ value }) => hasDistrictScope(user, value));
+    const { options, optionsQuery } = useDistrictOptions();
 
     return (
       <>
@@ -37,7 +37,11 @@ export const DetailFields = withForm({
         {level === 'district' && hasDistrictChoice && (
           <form.AppField name="districtId" validators={{ onDynamic: validateRequired }}>
             {(field) => (
-              <field.FormSelect label={t('eventEditor.fields.districtId')} options={districtOptions} />
+              <field.FormSelect
+                label={t('eventEditor.fields.districtId')}
+                options={options.filter(({ value }) => hasDistrictScope(user, value))}
+                optionsQuery={optionsQuery}
+              />
             )}
           </form.AppField>
         )}

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '@/core/components/QueryContent';
+import { FormQueryContent } from '@/core/forms/FormQueryContent';
 import { useEventQuery } from '@/features/events';
 import { Screen } from '@/shared/components/Screen';
 
@@ -15,9 +15,7 @@ export function EditEventScreen(): ReactElement {
 
   return (
     <Screen title={t('eventEditor.manage.edit')}>
-      <QueryContent query={query} placeholder="form">
-        {(event) => <EditEventForm latestEvent={event} />}
-      </QueryContent>
+      <FormQueryContent query={query}>{(event) => <EditEventForm latestEvent={event} />}</FormQueryContent>
     </Screen>
   );
 }

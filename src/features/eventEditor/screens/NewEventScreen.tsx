@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Event } from '@/core/api/types';
-import { QueryContent } from '@/core/components/QueryContent';
+import { FormQueryContent } from '@/core/forms/FormQueryContent';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { useEventQuery } from '@/features/events';
@@ -32,9 +32,7 @@ function CopyEventScreen({ sourceEventId }: { sourceEventId: string }): ReactEle
 
   return (
     <Screen title={t('eventEditor.manage.copy')}>
-      <QueryContent query={query} placeholder="form">
-        {(event) => <CopyEventForm sourceEvent={event} />}
-      </QueryContent>
+      <FormQueryContent query={query}>{(event) => <CopyEventForm sourceEvent={event} />}</FormQueryContent>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDistrictOptions } from '@/core/api/referenceQueries';
+import { renderListStatus } from '@/core/components/renderListStatus';
 import { getDisciplineOptions, getLevelOptions } from '@/core/formatting/options';
 import { ChoiceChip } from '@/shared/components/ChoiceChip';
 import { FilterBar, FilterChip } from '@/shared/components/FilterChip';
@@ -37,7 +38,8 @@ export function EventFilterBar({ filters, onChange }: Props): ReactElement {
       />
       <FilterChip
         label={t('events.filters.district')}
-        options={districtOptions}
+        options={districtOptions.options}
+        listStatus={renderListStatus(districtOptions.optionsQuery)}
         value={filters.districtId}
         onChange={(districtId) => onChange({ ...filters, districtId })}
       />

@@ -7,13 +7,14 @@ import { createPayment, refetchCheckout } from '../api';
 
 /** Starts a payment, and opens the provider's page when it has one. */
 export function usePaymentMutation(entryId: string): UseMutationResult<unknown, Error, void> {
-  const createRecord = useRecordCreation();
+  const startPayment = useRecordCreation<{ entryId: string }>({
+    createRecord: async (body) => {
+      const { checkoutUrl } = await createPayment(body);
+      if (checkoutUrl) await openExternalUrl(checkoutUrl);
+    },
+  });
   return useMutation({
-    mutationFn: () =>
-      createRecord(async (id) => {
-        const { checkoutUrl } = await createPayment({ id, entryId });
-        if (checkoutUrl) await openExternalUrl(checkoutUrl);
-      }),
+    mutationFn: () => startPayment({ entryId }),
     // The mutation stays pending until the result is on screen, so that the button cannot be pressed again.
     onSuccess: () => refetchCheckout(entryId),
   });

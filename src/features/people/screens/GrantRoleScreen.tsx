@@ -82,11 +82,7 @@ export function GrantRoleScreen(): ReactElement {
               {selectedRole === 'district_official' && (
                 <form.AppField name="districtId" validators={{ onDynamic: validateRequired }}>
                   {(field) => (
-                    <field.FormSelect
-                      label={t('common.level.district')}
-                      icon={MapPin}
-                      options={districtOptions}
-                    />
+                    <field.FormSelect label={t('common.level.district')} icon={MapPin} {...districtOptions} />
                   )}
                 </form.AppField>
               )}

@@ -19,7 +19,7 @@ export const SkatingFields = withForm({
   props: {} as { storedSkater?: Skater },
   render: function SkatingFields({ form, storedSkater }): ReactElement {
     const { t } = useTranslation();
-    const districtOptions = addStoredDistrict(useDistrictOptions(), storedSkater);
+    const { options, optionsQuery } = useDistrictOptions();
     const districtId = useStore(form.store, (state) => state.values.districtId);
     const clubName = useStore(form.store, (state) => state.values.clubName);
 
@@ -40,7 +40,12 @@ export const SkatingFields = withForm({
         </form.AppField>
         <form.AppField name="districtId" validators={{ onDynamic: validateRequired }}>
           {(field) => (
-            <field.FormSelect label={t('skaters.form.district')} icon={MapPin} options={districtOptions} />
+            <field.FormSelect
+              label={t('skaters.form.district')}
+              icon={MapPin}
+              options={addStoredDistrict(options, storedSkater)}
+              optionsQuery={optionsQuery}
+            />
           )}
         </form.AppField>
         <form.AppField name="clubId">

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,10 +11,9 @@ import { findLoadedClub } from '@/features/clubs';
 import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
 import { navigateBack } from '@/shared/navigation';
-import { showToast } from '@/shared/state/toastStore';
 import { spacingScale } from '@/shared/theme';
 
-import { createSkater, useOwnSkatersQuery } from '../api';
+import { createSkater, updateSkater, useOwnSkatersQuery } from '../api';
 import { SkaterAddedMessage } from '../components/SkaterAddedMessage';
 import { SkaterForm } from '../components/SkaterForm';
 import { savePhoto } from '../savePhoto';
@@ -22,6 +21,7 @@ import {
   buildClubValues,
   buildNewSkaterValues,
   buildSkaterBody,
+  type SkaterBody,
   type SkaterFormValues,
 } from '../skaterFormValues';
 
@@ -31,23 +31,16 @@ export function AddSkaterScreen(): ReactElement {
   const club = clubId ? findLoadedClub(clubId) : undefined;
   const user = useCurrentUser();
   const ownSkatersQuery = useOwnSkatersQuery();
-  const createRecord = useRecordCreation();
+  const addSkater = useRecordCreation<SkaterBody>({ createRecord: createSkater, updateRecord: updateSkater });
   const [addedSkater, setAddedSkater] = useState<{ values: SkaterFormValues; isPhotoSaved: boolean }>();
   const [siblingValues, setSiblingValues] = useState<SkaterFormValues>();
 
   const onSubmit = useFormSubmission({
-    mutationFn: async (values: SkaterFormValues) => {
-      const creation = await createRecord((id) => createSkater({ ...buildSkaterBody(values), id }));
-      return { ...creation, isPhotoSaved: await savePhoto(creation.id, values.photo) };
-    },
-    onSuccess: ({ id, wasAlreadySaved, isPhotoSaved }, values) => {
-      if (wasAlreadySaved) {
-        showToast(t('common.alreadySaved'));
-        router.replace(`/skaters/${id}`);
-      } else {
-        setAddedSkater({ values, isPhotoSaved });
-        setSiblingValues(buildClubValues(values));
-      }
+    mutationFn: async (values: SkaterFormValues) =>
+      savePhoto(await addSkater(buildSkaterBody(values)), values.photo),
+    onSuccess: (isPhotoSaved, values) => {
+      setAddedSkater({ values, isPhotoSaved });
+      setSiblingValues(buildClubValues(values));
     },
   });
 

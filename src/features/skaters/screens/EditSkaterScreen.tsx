@@ -3,7 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SkaterDetail } from '@/core/api/types';
-import { QueryContent } from '@/core/components/QueryContent';
+import { useRecordUpdate } from '@/core/api/useRecordUpdate';
+import { FormQueryContent } from '@/core/forms/FormQueryContent';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { Screen } from '@/shared/components/Screen';
 import { navigateBack } from '@/shared/navigation';
@@ -21,9 +22,7 @@ export function EditSkaterScreen(): ReactElement {
 
   return (
     <Screen title={t('skaters.form.editTitle')}>
-      <QueryContent query={query} placeholder="form">
-        {(skater) => <EditSkaterForm skater={skater} />}
-      </QueryContent>
+      <FormQueryContent query={query}>{(skater) => <EditSkaterForm skater={skater} />}</FormQueryContent>
     </Screen>
   );
 }
@@ -31,12 +30,13 @@ export function EditSkaterScreen(): ReactElement {
 function EditSkaterForm({ skater }: { skater: SkaterDetail }): ReactElement {
   const { t } = useTranslation();
   const [initialValues] = useState(() => buildStoredSkaterValues(skater));
+  const saveChanges = useRecordUpdate(buildSkaterBody(initialValues), (changes) =>
+    updateSkater(skater.id, changes),
+  );
 
   const onSubmit = useFormSubmission({
     mutationFn: async (values: SkaterFormValues) => {
-      // An unchanged clubId is left out: it would ask to rejoin a club that removed the skater during the edit.
-      const clubId = values.clubId === initialValues.clubId ? undefined : values.clubId;
-      await updateSkater(skater.id, { ...buildSkaterBody(values), clubId });
+      await saveChanges(buildSkaterBody(values));
       return savePhoto(skater.id, values.photo, initialValues.photo);
     },
     onSuccess: (isPhotoSaved) => {

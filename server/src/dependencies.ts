@@ -1,6 +1,6 @@
-import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
+import type { DatabasePool } from './database/pool.js';
 import type { CodeSender } from './integrations/codeSender.js';
 import type { PaymentProvider } from './integrations/paymentProvider.js';
 import type { PushSender } from './integrations/pushSender.js';
@@ -16,7 +16,7 @@ export type Settings = {
 };
 
 export type Dependencies = {
-  pool: Pool;
+  pool: DatabasePool;
   logger: Logger;
   clock: Clock;
   settings: Settings;

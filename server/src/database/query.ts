@@ -1,10 +1,11 @@
-import type { Pool, PoolClient, QueryConfig, QueryResultRow } from 'pg';
+import pg, { type ClientBase, type Pool, type QueryConfig, type QueryResult, type QueryResultRow } from 'pg';
 import sql, { raw, Sql } from 'sql-template-tag';
 
 import { RequestError } from '../http/RequestError.js';
+import { retryOnLockTimeout } from './lockRetry.js';
 
 /** The pool for a single statement, or a client inside a transaction. */
-export type Queryable = Pool | PoolClient;
+export type Queryable = Pool | ClientBase;
 
 type Statement = Sql | QueryConfig;
 
@@ -27,15 +28,22 @@ export function buildArrayParameter(values: string[] | Buffer[], elementType: 'u
   return sql`(SELECT ${values}::${arrayType})::${arrayType}`;
 }
 
-function buildQueryConfig(statement: Statement): QueryConfig {
-  return statement instanceof Sql ? { text: statement.text, values: statement.values } : statement;
+function sendStatement<Row extends QueryResultRow>(
+  database: Queryable,
+  statement: Statement,
+): Promise<QueryResult<Row>> {
+  const config = statement instanceof Sql ? { text: statement.text, values: statement.values } : statement;
+  // On a client, a lock timeout aborts the transaction, which runInTransaction repeats whole.
+  return database instanceof pg.Pool
+    ? retryOnLockTimeout(() => database.query<Row>(config))
+    : database.query<Row>(config);
 }
 
 export async function queryRows<Row extends QueryResultRow>(
   database: Queryable,
   statement: Statement,
 ): Promise<Row[]> {
-  const { rows } = await database.query<Row>(buildQueryConfig(statement));
+  const { rows } = await sendStatement<Row>(database, statement);
   return rows;
 }
 
@@ -64,6 +72,6 @@ export async function queryExists(database: Queryable, statement: Sql): Promise<
 
 /** Returns the number of affected rows. */
 export async function executeStatement(database: Queryable, statement: Statement): Promise<number> {
-  const { rowCount } = await database.query(buildQueryConfig(statement));
+  const { rowCount } = await sendStatement(database, statement);
   return rowCount ?? 0;
 }

@@ -1,21 +1,31 @@
 import type { Pool, PoolClient } from 'pg';
 
-/** `runStatements` awaits each statement before it sends the next, which keeps the lock order readable. */
-export async function runInTransaction<Result>(
+import { isDatabaseUnavailable } from './connectionErrors.js';
+import { retryOnLockTimeout } from './lockRetry.js';
+
+/**
+ * `runStatements` awaits each statement before it sends the next, which keeps the lock order readable. It runs
+ * again after a lock timeout, so it must have no effect outside the transaction.
+ */
+export function runInTransaction<Result>(
   pool: Pool,
   runStatements: (client: PoolClient) => Promise<Result>,
 ): Promise<Result> {
-  const client = await pool.connect();
-  let isConnectionBroken = false;
-  try {
-    await client.query('BEGIN');
-    const result = await runStatements(client);
-    await client.query('COMMIT');
-    return result;
-  } catch (error) {
-    await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
-    throw error;
-  } finally {
-    client.release(isConnectionBroken);
-  }
+  return retryOnLockTimeout(async () => {
+    const client = await pool.connect();
+    let shouldDiscardConnection = false;
+    try {
+      await client.query('BEGIN');
+      const result = await runStatements(client);
+      await client.query('COMMIT');
+      return result;
+    } catch (error) {
+      // A connection to a demoted primary stays read-only, while a new one can reach its successor.
+      shouldDiscardConnection = isDatabaseUnavailable(error);
+      await client.query('ROLLBACK').catch(() => (shouldDiscardConnection = true));
+      throw error;
+    } finally {
+      client.release(shouldDiscardConnection);
+    }
+  });
 }

@@ -3,7 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 
-import { isDatabaseUnavailable } from '../database/connectionErrors.js';
+import { isDatabaseUnavailable, isLockTimeout } from '../database/connectionErrors.js';
 import { ERROR_CATALOG, isErrorCode } from '../locales/errors/index.js';
 import type { Language } from '../locales/language.js';
 import { RequestError } from './RequestError.js';
@@ -22,8 +22,15 @@ type ErrorBody = z.infer<typeof errorBodySchema>;
 const UNIQUE_VIOLATION = '23505';
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, req, res, next) => {
-    if (res.headersSent) return next(error);
+  return (error: unknown, req, res, _next) => {
+    if (res.headersSent) {
+      // A client that disconnects during a download is no fault of the server.
+      if ((error as NodeJS.ErrnoException).code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+        logger.error({ requestId: req.requestId, err: error }, 'Response was interrupted');
+      }
+      res.destroy();
+      return;
+    }
     const language = getRequestLanguage(req);
 
     if (error instanceof z.ZodError) {
@@ -50,7 +57,7 @@ function convertToRequestError(error: unknown): RequestError {
   if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION)
     return convertUniqueViolation(error);
 
-  if (isDatabaseUnavailable(error)) return new RequestError('service_unavailable');
+  if (isDatabaseUnavailable(error) || isLockTimeout(error)) return new RequestError('service_unavailable');
 
   // Express and its body parsers throw http-errors objects.
   const { status, limit } = error as { status?: number; limit?: number };

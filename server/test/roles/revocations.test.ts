@@ -6,6 +6,7 @@ import { getUser } from '../../src/features/users/queries.js';
 import { insertRoleGrant, listRoleHolderIds } from '../../src/features/users/roleQueries.js';
 import { createClient } from '../support/api.js';
 import { pool } from '../support/context.js';
+import { countBlockedSessions } from '../support/databases.js';
 import {
   createClub,
   createClubAdmin,
@@ -20,13 +21,6 @@ import { listNotificationTypes } from '../support/storedNotifications.js';
 async function revokeFirstRole(actor, user) {
   const { roleGrants } = await getUser(pool, user.id);
   return createClient(actor).delete(`/users/${user.id}/roles/${roleGrants[0].id}`);
-}
-
-async function countBlockedSessions() {
-  const { rowCount } = await pool.query(
-    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  return rowCount;
 }
 
 it('applies a revocation to the next request of an existing session', async () => {

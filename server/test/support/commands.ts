@@ -3,12 +3,16 @@ import { fileURLToPath } from 'node:url';
 
 import { databaseUrl } from './context.js';
 
-const COMMAND_PATH = fileURLToPath(new URL('../../src/cli/grantStateAdmin.ts', import.meta.url));
-
-/** Runs the production command in its own process, on the test database. */
-export function runGrantStateAdmin(commandArguments: string[], environment = {}) {
-  return spawnSync(process.execPath, ['--import', 'tsx', COMMAND_PATH, ...commandArguments], {
+/** Runs a script of src/cli in its own process, on the test database. */
+export function runCommand(scriptName: string, commandArguments: string[] = [], environment = {}) {
+  const scriptPath = fileURLToPath(new URL(`../../src/cli/${scriptName}.ts`, import.meta.url));
+  return spawnSync(process.execPath, ['--import', 'tsx', scriptPath, ...commandArguments], {
     env: { DATABASE_URL: databaseUrl, ...environment },
     encoding: 'utf8',
+    timeout: 45_000,
   });
+}
+
+export function runGrantStateAdmin(commandArguments: string[], environment = {}) {
+  return runCommand('grantStateAdmin', commandArguments, environment);
 }

@@ -27,7 +27,8 @@ await createDatabaseIfMissing(databaseUrl);
 await applyMigrations(databaseUrl);
 
 const logger = pino({ level: process.env.LOG_LEVEL ?? 'silent' }, process.stderr);
-export const pool = createPool(databaseUrl, logger);
+// Tests send statements directly and hold locks on purpose. test/database/faults.test.ts uses the default timeout.
+export const pool = createPool(databaseUrl, logger, { lockTimeoutMs: 60_000 });
 export const clock = createTestClock();
 export const dependencies: FakeDependencies = {
   pool,

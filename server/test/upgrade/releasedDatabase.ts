@@ -1,13 +1,12 @@
 /** Importing this module starts each test from the first release's data, with every later migration applied. */
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
-import { runner } from 'node-pg-migrate';
 import { beforeEach } from 'vitest';
 
 import { applyMigrations } from '../../src/database/migrations.js';
 import { createClient } from '../support/api.js';
 import { clock, databaseUrl, pool } from '../support/context.js';
+import { applyFirstMigrations } from '../support/databases.js';
 
 const RELEASED_MIGRATION_COUNT = 12;
 const RELEASED_DATA = readFileSync(new URL('firstRelease.sql', import.meta.url), 'utf8');
@@ -40,15 +39,7 @@ export async function listItems(client, url: string) {
 
 beforeEach(async () => {
   await pool.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
-  await runner({
-    databaseUrl,
-    dir: path.join(import.meta.dirname, '../../migrations'),
-    direction: 'up',
-    count: RELEASED_MIGRATION_COUNT,
-    migrationsTable: 'migrations',
-    singleTransaction: true,
-    log: () => undefined,
-  });
+  await applyFirstMigrations(databaseUrl, RELEASED_MIGRATION_COUNT);
   await pool.query(RELEASED_DATA);
   await applyMigrations(databaseUrl);
   clock.setCurrentTime('2027-02-02T04:02:00Z');

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
+import { isDatabaseUnavailable } from '../../database/connectionErrors.js';
 import type { Queryable } from '../../database/query.js';
 import { insertSession, listSessions, updateLastUse } from './sessionQueries.js';
 
@@ -24,7 +25,12 @@ export async function resumeSessions(
   const tokenHashes = tokens.map(hashToken);
   const sessions = await listSessions(database, tokenHashes, now);
   const sessionIds = sessions.filter(({ isUseRecorded }) => !isUseRecorded).map(({ user }) => user.sessionId);
-  if (sessionIds.length > 0) await updateLastUse(database, sessionIds, now);
+  if (sessionIds.length > 0) {
+    // A read-only or full database still serves reads. The next request records the use.
+    await updateLastUse(database, sessionIds, now).catch((error: unknown) => {
+      if (!isDatabaseUnavailable(error)) throw error;
+    });
+  }
   return tokenHashes.map(
     (tokenHash) => sessions.find((session) => session.tokenHash.equals(tokenHash))?.user,
   );

@@ -24,6 +24,8 @@ export async function listenForSignals(
   client.on('notification', ({ payload }) => {
     if (payload) onSignal(JSON.parse(payload) as Signal);
   });
+  // Instances wait for each other in publishSignals. Below the silence timeout, so that a lock does not trigger it.
+  await executeStatement(client, sql`SET lock_timeout = '5s'`);
   await executeStatement(client, sql`LISTEN ${raw(SIGNAL_CHANNEL)}`);
 }
 

@@ -20,8 +20,13 @@ export function startSignalRelay(dependencies: Dependencies): () => Promise<void
 
 async function relayWithReconnection(dependencies: Dependencies, stopSignal: AbortSignal): Promise<void> {
   while (!stopSignal.aborted) {
+    // The relay's frequent, short statements are the heartbeat of the whole pool. The timer also covers the wait
+    // for a connection, because silent statements can occupy them all.
+    const silenceTimer = dependencies.pool.startSilenceTimer();
     try {
-      await relayOnOneConnection(dependencies, stopSignal);
+      await relayOnOneConnection(dependencies, stopSignal, silenceTimer).finally(() =>
+        clearTimeout(silenceTimer),
+      );
     } catch (error) {
       dependencies.logger.warn({ err: error }, 'Signal relay failed; reconnecting');
       await setTimeout(RECONNECT_DELAY_MS);
@@ -30,7 +35,11 @@ async function relayWithReconnection(dependencies: Dependencies, stopSignal: Abo
 }
 
 /** Every statement runs on the LISTEN connection, which detects its loss and never waits for a busy pool. */
-async function relayOnOneConnection({ pool, clock }: Dependencies, stopSignal: AbortSignal): Promise<void> {
+async function relayOnOneConnection(
+  { pool, clock }: Dependencies,
+  stopSignal: AbortSignal,
+  silenceTimer: NodeJS.Timeout,
+): Promise<void> {
   const client = await pool.connect();
   try {
     // Signals that were published while no connection listened are lost, so every stream refetches.
@@ -39,6 +48,7 @@ async function relayOnOneConnection({ pool, clock }: Dependencies, stopSignal: A
     while (!stopSignal.aborted) {
       await publishSignals(client);
       await dispatchSignals(client, receivedSignals.splice(0), clock.getCurrentTime());
+      silenceTimer.refresh();
       await setTimeout(RELAY_INTERVAL_MS);
     }
   } finally {

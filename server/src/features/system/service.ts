@@ -3,8 +3,9 @@ import { RequestError } from '../../http/RequestError.js';
 import { pingDatabase } from './queries.js';
 import type { Health, PublicConfig } from './schemas.js';
 
-export async function readHealth({ pool }: Dependencies): Promise<Health> {
-  await pingDatabase(pool).catch(() => {
+export async function readHealth({ pool, logger }: Dependencies): Promise<Health> {
+  await pingDatabase(pool).catch((error: unknown) => {
+    logger.warn({ err: error }, 'Health check failed');
     throw new RequestError('service_unavailable');
   });
   return { status: 'ok' };

@@ -15,7 +15,8 @@ export const serverConfigurationSchema = databaseConfigurationSchema
     MAIL_FROM: z.string(),
     ASSOCIATION_NAME: z.string(),
     SUPPORT_CONTACT: z.string(),
-    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    // No default is safe: with too few proxies all users share one rate limit, with too many a client evades it.
+    TRUSTED_PROXY_COUNT: z.string().regex(/^\d+$/, 'must be a whole number').transform(Number),
     SMS_GATEWAY_URL: httpUrlSchema.optional(),
     PUSH_GATEWAY_URL: httpUrlSchema.optional(),
     PAYMENT_GATEWAY_URL: httpUrlSchema.optional(),

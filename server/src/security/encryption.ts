@@ -24,3 +24,12 @@ export function decryptText(key: Buffer, encryptedText: Buffer): string {
     );
   }
 }
+
+export function isDecryptable(key: Buffer, encryptedText: Buffer): boolean {
+  try {
+    decryptText(key, encryptedText);
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,6 +1,6 @@
 import { createHmac, hkdfSync } from 'node:crypto';
 
-export type SecretKeys = { verification: Buffer; fileUrl: Buffer; idNumber: Buffer };
+export type SecretKeys = { verification: Buffer; fileUrl: Buffer; idNumber: Buffer; fingerprint: Buffer };
 
 const KEY_LENGTH_BYTES = 32;
 
@@ -13,6 +13,7 @@ export function deriveSecretKeys(secretKey: string): SecretKeys {
     verification: deriveKey('verification'),
     fileUrl: deriveKey('file-url'),
     idNumber: deriveKey('id-number'),
+    fingerprint: deriveKey('fingerprint'),
   };
 }
 

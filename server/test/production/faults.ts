@@ -1,13 +1,11 @@
 /** Helpers that put a production server under load and inject faults. */
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
 
 import { addDays } from 'date-fns';
 import supertest from 'supertest';
-import { onTestFinished, vi } from 'vitest';
+import { vi } from 'vitest';
 
 import { getAssociationDate } from '../../src/time/calendar.js';
-import { clock, databaseUrl } from '../support/context.js';
+import { clock } from '../support/context.js';
 import {
   buildCategory,
   buildEntryBody,
@@ -67,32 +65,4 @@ export async function createEntriesUnderFault(urls: string[], injectFault: () =>
 
   await Promise.all(Array.from({ length: SKATER_COUNT }, runClient));
   return { acknowledgedIds, statuses };
-}
-
-/** Forwards connections to the test database until `setAvailable(false)` drops and refuses them. */
-export async function startDatabaseProxy() {
-  const url = new URL(databaseUrl);
-  const target = { host: url.hostname, port: Number(url.port || 5432) };
-  const sockets = new Set();
-  let isAvailable = true;
-
-  const netServer = createServer((socket) => {
-    if (!isAvailable) return socket.destroy();
-    const databaseSocket = connect(target);
-    socket.pipe(databaseSocket).pipe(socket);
-    for (const openSocket of [socket, databaseSocket]) sockets.add(openSocket.on('error', () => {}));
-  }).listen(0, '127.0.0.1');
-  await once(netServer, 'listening');
-
-  function setAvailable(newValue: boolean) {
-    isAvailable = newValue;
-    if (!isAvailable) for (const socket of sockets) socket.destroy();
-  }
-  onTestFinished(() => {
-    setAvailable(false);
-    netServer.close();
-  });
-
-  url.host = `127.0.0.1:${netServer.address().port}`;
-  return { databaseUrl: url.href, setAvailable };
 }

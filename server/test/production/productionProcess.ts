@@ -52,6 +52,7 @@ export const PRODUCTION_ENVIRONMENT = {
   MAIL_FROM: 'no-reply@example.org',
   ASSOCIATION_NAME: 'Test Association',
   SUPPORT_CONTACT: 'support@example.org',
+  TRUSTED_PROXY_COUNT: '0',
   GATEWAY_SECRET: FAKE_GATEWAY_SECRET,
 };
 

@@ -1,20 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
 import supertest from 'supertest';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
-import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from '../../dev/database.js';
+import { replaceDatabaseName } from '../../dev/database.js';
 import '../support/api.js';
-import { databaseUrl, pool } from '../support/context.js';
-import { createSubmittedEntryFixture } from '../support/factories/index.js';
+import { clock, databaseUrl, pool } from '../support/context.js';
+import { startDatabaseProxy } from '../support/databaseProxy.js';
+import { countBlockedSessions, createEmptyDatabase, holdLocks } from '../support/databases.js';
+import { createSkater, createSubmittedEntryFixture, createUser } from '../support/factories/index.js';
 import { startGateway, startSmtpServer } from '../support/localServers.js';
-import {
-  buildOpenEventOptions,
-  createEntriesUnderFault,
-  startDatabaseProxy,
-  WAIT_OPTIONS,
-} from './faults.js';
+import { buildOpenEventOptions, createEntriesUnderFault, WAIT_OPTIONS } from './faults.js';
 import { PRODUCTION_ENVIRONMENT, runScript, startProductionServer } from './productionProcess.js';
+
+const WRONG_KEY = 'cd'.repeat(32);
 
 async function listEntryIds() {
   const { rows } = await pool.query('SELECT id FROM entries ORDER BY id');
@@ -33,6 +30,7 @@ describe('configuration', () => {
       'MAIL_FROM',
       'ASSOCIATION_NAME',
       'SUPPORT_CONTACT',
+      'TRUSTED_PROXY_COUNT',
     ]);
   });
 
@@ -60,16 +58,34 @@ describe('configuration', () => {
   });
 
   it('refuses to start before the migrations are applied', async () => {
-    const emptyDatabaseUrl = replaceDatabaseName(databaseUrl, `rollbook_test_${randomUUID().slice(0, 8)}`);
-    await createDatabaseIfMissing(emptyDatabaseUrl);
-    onTestFinished(() => dropDatabase(emptyDatabaseUrl));
-
     const result = await runScript('dist/main.js', {
       ...PRODUCTION_ENVIRONMENT,
-      DATABASE_URL: emptyDatabaseUrl,
+      DATABASE_URL: await createEmptyDatabase(),
     });
 
     expect(result).toMatchObject({ code: 1, stderr: expect.stringContaining('Run "npm run migrate" first') });
+  });
+
+  it('refuses to start with another SECRET_KEY than the database’s', async () => {
+    await startProductionServer();
+
+    const result = await runScript('dist/main.js', { ...PRODUCTION_ENVIRONMENT, SECRET_KEY: WRONG_KEY });
+
+    expect(result).toMatchObject({ code: 1, stdout: '', stderr: expect.stringContaining('SECRET_KEY') });
+  });
+
+  it('exits with another SECRET_KEY when an unreachable database comes up', async () => {
+    await startProductionServer();
+    const proxy = await startDatabaseProxy();
+    proxy.setAvailable(false);
+    const { isRunning } = await startProductionServer({
+      DATABASE_URL: proxy.databaseUrl,
+      SECRET_KEY: WRONG_KEY,
+    });
+
+    proxy.setAvailable(true);
+
+    await expect.poll(isRunning, WAIT_OPTIONS).toBe(false);
   });
 
   it('turns off the features whose gateway URL is unset', async () => {
@@ -138,6 +154,20 @@ describe('operation', () => {
       status: 200,
       exitCode: 0,
     });
+  });
+
+  it('exits on SIGTERM while requests wait for a locked row', async () => {
+    const { url, sendSignal } = await startProductionServer();
+    clock.setCurrentTime(new Date());
+    const owner = await createUser();
+    const skater = await createSkater(owner);
+    await holdLocks('SELECT FROM skaters FOR UPDATE');
+    const request = supertest(url).delete(`/skaters/${skater.id}`).auth(owner.token, { type: 'bearer' });
+    const statusPromise = request.then(({ status }) => status);
+    await vi.waitUntil(countBlockedSessions, WAIT_OPTIONS);
+
+    expect(await sendSignal('SIGTERM')).toBe(0);
+    expect(await statusPromise).toBe(503);
   });
 
   it.each([

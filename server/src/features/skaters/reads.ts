@@ -3,7 +3,7 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
 import { RequestError } from '../../http/RequestError.js';
-import { decryptText } from '../../security/encryption.js';
+import { decryptText, isDecryptable } from '../../security/encryption.js';
 import { insertAuditRecords } from '../audit/queries.js';
 import { addThumbnailUrl, buildFileUrl } from '../files/signedUrls.js';
 import { getSkaterDetail, listSkatersByOwner } from './queries.js';
@@ -27,8 +27,10 @@ export async function readSkater(
   );
   assertAllowed(isVisible);
 
+  // Version 1.0.0 could store an ID number under a wrong SECRET_KEY. It reads as empty, so its owner can replace it.
+  const key = dependencies.settings.secretKeys.idNumber;
   const idNumber =
-    encryptedIdNumber && decryptText(dependencies.settings.secretKeys.idNumber, encryptedIdNumber);
+    encryptedIdNumber && isDecryptable(key, encryptedIdNumber) ? decryptText(key, encryptedIdNumber) : null;
   return {
     ...addThumbnailUrl(dependencies, skater),
     photoUrl: skater.photoFileId && buildFileUrl(dependencies, skater.photoFileId, 'original'),

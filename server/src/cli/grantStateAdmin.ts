@@ -6,7 +6,7 @@ import { grantStateAdminByContact } from '../features/roles/service.js';
 import { contactSchema, isEmail } from '../http/contactFields.js';
 import { createLogger } from '../logger.js';
 import { systemClock } from '../time/clock.js';
-import { exitWithError } from './exitWithError.js';
+import { exitWithError, exitWithWriteError } from './exitWithError.js';
 
 const { DATABASE_URL, SMS_GATEWAY_URL } = readConfigurationOrExit(
   databaseConfigurationSchema.extend({ SMS_GATEWAY_URL: z.string().optional() }),
@@ -25,10 +25,6 @@ if (!isEmail(contact) && !SMS_GATEWAY_URL) {
 }
 
 const pool = createPool(DATABASE_URL, createLogger());
-await grantStateAdminByContact({ pool, clock: systemClock }, contact).catch((error: NodeJS.ErrnoException) =>
-  exitWithError(
-    `Cannot write to the database (${error.message || error.code}). Check DATABASE_URL, and run "npm run migrate" first.`,
-  ),
-);
+await grantStateAdminByContact({ pool, clock: systemClock }, contact).catch(exitWithWriteError);
 await pool.end();
 console.log(`${contact} is a state administrator.`);

@@ -1,10 +1,25 @@
 import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 
-import { executeStatement, type Queryable, queryExists, queryRows } from '../../database/query.js';
+import {
+  executeStatement,
+  type Queryable,
+  queryExists,
+  queryOptionalRow,
+  queryRows,
+} from '../../database/query.js';
 
 export function hasChestNumberSequence(database: Queryable, eventId: string): Promise<boolean> {
   return queryExists(database, sql`SELECT FROM chest_number_sequences WHERE event_id = ${eventId}`);
+}
+
+/** Only an event that was restored from a backup has a minimum. */
+export async function findMinChestNumber(database: Queryable, eventId: string): Promise<number | undefined> {
+  const row = await queryOptionalRow<{ minNumber: number }>(
+    database,
+    sql`SELECT min_number AS "minNumber" FROM chest_number_minimums WHERE event_id = ${eventId}`,
+  );
+  return row?.minNumber;
 }
 
 export async function insertChestNumberSequence(

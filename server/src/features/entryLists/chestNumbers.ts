@@ -5,6 +5,7 @@ import { RequestError } from '../../http/RequestError.js';
 import { insertAuditRecords } from '../audit/queries.js';
 import {
   assignNextChestNumbers,
+  findMinChestNumber,
   hasChestNumberSequence,
   insertChestNumberSequence,
 } from '../entries/chestNumberQueries.js';
@@ -22,6 +23,13 @@ export function assignChestNumbers(
     const event = await lockManagedEvent(client, user, eventId);
     if (event.status === 'cancelled') throw new RequestError('event_cancelled');
     if (await hasChestNumberSequence(client, eventId)) throw new RequestError('chest_numbers_assigned');
+    const minNumber = await findMinChestNumber(client, eventId);
+    if (minNumber && startNumber < minNumber) {
+      throw new RequestError('chest_numbers_possibly_issued', {
+        field: 'startNumber',
+        parameters: { minNumber },
+      });
+    }
 
     await insertChestNumberSequence(client, eventId, startNumber);
     const entryCount = await assignNextChestNumbers(client, [eventId]);

@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
+import { convertToJpeg } from '../../src/features/files/images.js';
+import { RequestError } from '../../src/http/RequestError.js';
 import { createClient, downloadFile } from '../support/api.js';
 import { buildPdf, createStateAdmin, createUser } from '../support/factories/index.js';
 import { createImage } from '../support/images.js';
@@ -31,6 +33,30 @@ it('describes an uploaded PDF', async () => {
 
 it('stores a PDF unchanged', async () => {
   expect(await uploadAndDownload(buildPdf())).toEqual(buildPdf());
+});
+
+it.each([
+  ['a line feed', '\n'],
+  ['a byte order mark', '\uFEFF'],
+])('accepts a PDF with %s before its header', async (_prefixName, prefix) => {
+  const response = await uploadFile(Buffer.concat([Buffer.from(prefix), buildPdf()]));
+
+  expect(response.body.type).toBe('pdf');
+});
+
+it('accepts a JPEG that decodes with a warning', async () => {
+  const image = await createImage().jpeg().toBuffer();
+  // Some Samsung phones write 0 for the scan header's last coefficient index, which must be 63.
+  image[image.indexOf('ffda', 0, 'hex') + 12] = 0;
+  await expect(sharp(image).toBuffer()).rejects.toThrow('Invalid SOS parameters');
+
+  expect((await uploadFile(image)).body.type).toBe('image');
+});
+
+it('refuses a truncated JPEG', async () => {
+  const image = await createImage(800, 800).jpeg().toBuffer();
+
+  expect((await uploadFile(image.subarray(0, image.length / 2))).body.code).toBe('image_unreadable');
 });
 
 it.each(['jpeg', 'png'] as const)('accepts a %s image', async (format) => {
@@ -88,6 +114,23 @@ it('refuses a small image file with huge pixel dimensions', async () => {
     code: 'image_too_large',
     message: 'This picture is too large. The limit is 25 megapixels.',
   });
+});
+
+it('has a lower pixel limit for a 16-bit PNG', async () => {
+  const image = createImage(3600, 3600).ensureAlpha().toColourspace('rgb16').png({ compressionLevel: 1 });
+
+  const response = await uploadFile(await image.toBuffer());
+
+  expect(response.body.message).toBe('This picture is too large. The limit is 12 megapixels.');
+});
+
+it('refuses the conversions that exceed its queue', async () => {
+  const image = await createImage(1000, 1000).png().toBuffer();
+
+  const results = await Promise.allSettled(Array.from({ length: 100 }, () => convertToJpeg(image, 10)));
+
+  expect(results[0].status).toBe('fulfilled');
+  expect(results).toContainEqual({ status: 'rejected', reason: new RequestError('service_unavailable') });
 });
 
 it('accepts a file of 10 MB', async () => {

@@ -2,12 +2,11 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Queryable } from '../../database/query.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
-import { convertToJpeg, detectContentType, isImageContentType } from './images.js';
+import { convertToJpeg, detectContentType, isImageContentType, PDF_CONTENT_TYPE } from './images.js';
 import { type FileMetadata, insertFile, listAttachmentFiles } from './queries.js';
 import type { Attachment } from './schemas.js';
 import { buildFileUrl, type UrlSigner } from './signedUrls.js';
 
-const PDF_CONTENT_TYPE = 'application/pdf';
 // Keeps the print of a photographed A4 page legible.
 const MAX_PAGE_EDGE_PIXELS = 2600;
 

@@ -1,14 +1,31 @@
 import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
+import pLimit from 'p-limit';
+import sharp, { type Metadata, type SharpOptions } from 'sharp';
 
 import { RequestError } from '../../http/RequestError.js';
 
-const MAX_MEGAPIXELS = 25;
+export const PDF_CONTENT_TYPE = 'application/pdf';
+// PDF readers look for the header in this many leading bytes.
+const PDF_HEADER_RANGE_BYTES = 1024;
 // sharp also decodes SVG and other formats, so the type is checked before it sees the content.
 const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png'];
 
+const MAX_MEGAPIXELS = 25;
+// An interlaced, progressive or rotated image is decoded whole, however small its file.
+const MAX_DECODED_MEGABYTES = 100;
+const MAX_QUEUED_CONVERSION_COUNT = 32;
+// Some Samsung phones write JPEGs that decode correctly with a warning. The size limit is checked here, to name it.
+const DECODER_OPTIONS: SharpOptions = { failOn: 'error', limitInputPixels: false };
+
+// One at a time bounds the memory, and leaves libuv's other threads to DNS lookups and response compression.
+const limitConversions = pLimit(1);
+// libvips would keep decoded images, and none is converted twice.
+sharp.cache(false);
+
 export async function detectContentType(content: Buffer): Promise<string | undefined> {
-  return (await fileTypeFromBuffer(content))?.mime;
+  const fileType = await fileTypeFromBuffer(content);
+  if (fileType) return fileType.mime;
+  return content.subarray(0, PDF_HEADER_RANGE_BYTES).includes('%PDF-') ? PDF_CONTENT_TYPE : undefined;
 }
 
 export function isImageContentType(contentType: string | undefined): boolean {
@@ -17,21 +34,38 @@ export function isImageContentType(contentType: string | undefined): boolean {
 
 /** Returns an upright JPEG without metadata, whose longer edge is at most `maxEdgePixels`. */
 export async function convertToJpeg(content: Buffer, maxEdgePixels: number): Promise<Buffer> {
-  if (!isImageContentType(await detectContentType(content))) throw new RequestError('image_unreadable');
+  if (!isImageContentType(await detectContentType(content))) refuseImage();
 
-  const refuseImage = (): never => {
-    throw new RequestError('image_unreadable');
-  };
-  const { width, height } = await sharp(content, { limitInputPixels: false }).metadata().catch(refuseImage);
-  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
-    throw new RequestError('image_too_large', { parameters: { limit: MAX_MEGAPIXELS } });
+  const image = sharp(content, DECODER_OPTIONS);
+  assertWithinSizeLimit(await image.metadata().catch(refuseImage));
+  if (limitConversions.pendingCount >= MAX_QUEUED_CONVERSION_COUNT) {
+    throw new RequestError('service_unavailable');
   }
 
-  return sharp(content)
-    .autoOrient()
-    .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer()
-    .catch(refuseImage);
+  return limitConversions(() =>
+    image
+      .autoOrient()
+      .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg()
+      .toBuffer()
+      .catch(refuseImage),
+  );
+}
+
+function refuseImage(): never {
+  throw new RequestError('image_unreadable');
+}
+
+function assertWithinSizeLimit(metadata: Metadata): void {
+  const limit = Math.min(MAX_MEGAPIXELS, Math.floor(MAX_DECODED_MEGABYTES / getBytesPerPixel(metadata)));
+  if (metadata.width * metadata.height > limit * 1_000_000) {
+    throw new RequestError('image_too_large', { parameters: { limit } });
+  }
+}
+
+function getBytesPerPixel({ format, isProgressive, chromaSubsampling, channels, depth }: Metadata): number {
+  // libjpeg keeps a 16-bit coefficient per sample of a progressive image; 4:2:0 halves the samples.
+  if (format === 'jpeg' && isProgressive) return chromaSubsampling === '4:2:0' ? channels : channels * 2;
+  return depth === 'ushort' ? channels * 2 : channels;
 }

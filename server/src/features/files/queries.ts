@@ -11,6 +11,8 @@ export type FileMetadata = {
   byteCount: number;
 };
 
+export type StoredFile = { name: string; contentType: string; byteCount: number; content: Buffer | null };
+
 type NewFile = {
   uploaderId: string;
   purpose: 'attachment' | 'photo';
@@ -20,6 +22,8 @@ type NewFile = {
   thumbnail?: Buffer;
   createdAt: Date;
 };
+
+const CONTENT_COLUMNS = { original: sql`content`, thumbnail: sql`thumbnail` };
 
 const METADATA_COLUMNS = sql`
   id, uploader_id AS "uploaderId", name, content_type AS "contentType", octet_length(content) AS "byteCount"`;
@@ -44,16 +48,34 @@ export function listAttachmentFiles(database: Queryable, fileIds: string[]): Pro
   );
 }
 
-export function getFileContent(
+/** Includes the content only when it has at most `maxByteCount` bytes. */
+export function getStoredFile(
   database: Queryable,
   fileId: string,
   variant: FileVariant,
-): Promise<{ name: string; contentType: string; content: Buffer }> {
-  const contentColumn = variant === 'thumbnail' ? sql`thumbnail` : sql`content`;
-  return queryRow(
+  maxByteCount: number,
+): Promise<StoredFile> {
+  const column = CONTENT_COLUMNS[variant];
+  return queryRow<StoredFile>(
     database,
-    sql`SELECT name, content_type AS "contentType", ${contentColumn} AS content FROM files WHERE id = ${fileId}`,
+    sql`
+      SELECT name, content_type AS "contentType", octet_length(${column}) AS "byteCount",
+        CASE WHEN octet_length(${column}) <= ${maxByteCount} THEN ${column} END AS content
+      FROM files WHERE id = ${fileId}`,
   );
+}
+
+export async function getFileChunk(
+  database: Queryable,
+  fileId: string,
+  variant: FileVariant,
+  { offset, byteCount }: { offset: number; byteCount: number },
+): Promise<Buffer> {
+  const { chunk } = await queryRow<{ chunk: Buffer }>(
+    database,
+    sql`SELECT substr(${CONTENT_COLUMNS[variant]}, ${offset + 1}, ${byteCount}) AS chunk FROM files WHERE id = ${fileId}`,
+  );
+  return chunk;
 }
 
 export async function deleteUnreferencedFiles(database: Queryable, latestCreatedAt: Date): Promise<void> {

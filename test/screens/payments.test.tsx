@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { press } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -17,6 +18,11 @@ async function startPayment(result) {
   await renderPayment(fixture);
   await press('Pay ₹750');
   return fixture;
+}
+
+function openReturnLink(entry) {
+  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+  return act(() => handleUrl({ url: `rollbook://entries/${entry.id}/payment` }));
 }
 
 describe('Payment', () => {
@@ -37,6 +43,27 @@ describe('Payment', () => {
 
     expect(await screen.findByText('Payment received')).toBeOnTheScreen();
     expect(openURL.mock.calls).toEqual([[CHECKOUT_RESULT.checkoutUrl]]);
+  });
+
+  it('opens from the gateway’s link back to the app', async () => {
+    const { owner, entry } = await server.call('createUnpaidEntryFixture');
+    await server.call('payEntry', owner, entry, { status: 'success' });
+    await renderApp({ user: owner });
+
+    await openReturnLink(entry);
+
+    expect(await screen.findByRole('heading', { name: 'Payment received' })).toBeOnTheScreen();
+  });
+
+  it('opens no second payment screen for the gateway’s link back to the app', async () => {
+    const { entry } = await startPayment(CHECKOUT_RESULT);
+    await screen.findByText('Finish in your browser');
+    await server.call('settleOpenOrders', 'success');
+
+    await openReturnLink(entry);
+
+    expect(await screen.findByText('Payment received')).toBeOnTheScreen();
+    expect(screen.getAllByText('Payment received', { includeHiddenElements: true })).toHaveLength(1);
   });
 
   it('opens the page of the open order again after a restart', async () => {

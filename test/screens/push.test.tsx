@@ -31,7 +31,7 @@ it('shows no second banner when the push follows the stream', async () => {
   const [payload] = await waitForPushes(phone.services.pushGateway.token);
 
   const [receivePush] = onReceive.mock.lastCall;
-  act(() => receivePush(payload));
+  await act(() => receivePush(payload));
 
   expect(screen.queryByTestId('notification-banner')).toBeNull();
 });

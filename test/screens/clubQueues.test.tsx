@@ -134,7 +134,7 @@ describe('entry queue', () => {
     await press('See why');
 
     expect(await screen.findByText('Ananya Rao')).toBeOnTheScreen();
-    expect(screen.getByText('Withdrawn, cancelled or decided by someone else')).toBeOnTheScreen();
+    expect(screen.getByText('Withdrawn, cancelled or decided earlier')).toBeOnTheScreen();
     expect(screen.queryByText('Dhruv Shetty')).toBeNull();
   });
 

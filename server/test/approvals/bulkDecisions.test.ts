@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
 import {
+  createClubAdmin,
   createClubFixture,
   createEvent,
   createMemberEntries,
@@ -72,6 +73,16 @@ describe.each([
     );
 
     expect(response.body.results).toEqual(expectedResults);
+  });
+
+  it.each([APPROVAL, REJECTION])('reports another admin’s earlier $decision as theirs', async (decision) => {
+    const { club, clubAdmin } = await createClubFixture();
+    const { id } = await createRequest(club);
+    await sendDecision(await createClubAdmin(club), [id], decision);
+
+    const response = await sendDecision(clubAdmin, [id], REJECTION);
+
+    expect(response.body.results).toEqual([{ id, outcome: 'already_decided', isDecidedByOtherUser: true }]);
   });
 
   it('notifies the owner once of a repeated decision', async () => {

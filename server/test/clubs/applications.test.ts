@@ -144,6 +144,15 @@ it('accepts a repeated decision without a second notification', async () => {
   expect(await listNotificationTypes(applicant)).toHaveLength(1);
 });
 
+it('refuses a decision that another official has already made', async () => {
+  const { official, club } = await createClubApplicationFixture();
+  await createClient(await createStateAdmin()).post(`/clubs/${club.id}/decision`).send(APPROVAL);
+
+  const response = await createClient(official).post(`/clubs/${club.id}/decision`).send(APPROVAL);
+
+  expect(response.body.code).toBe('already_decided');
+});
+
 it('accepts only one of two opposite concurrent decisions', async () => {
   const { official, club } = await createClubApplicationFixture();
 

@@ -87,7 +87,7 @@ export function listPendingMemberships({ clubId, search }: ClubListFilters): Pro
 
 export function listPendingEntries(
   { clubId, search }: ClubListFilters,
-  eventId: string,
+  eventId?: string,
 ): Promise<PendingEntry[]> {
   return listAllItems((apiClient, page) =>
     apiClient.GET('/entry-requests', { params: { query: { clubId, eventId, search, ...page } } }),
@@ -104,7 +104,7 @@ const DECISION_PATHS = {
 
 export type QueueName = keyof typeof DECISION_PATHS;
 
-/** Decides any number of requests. After a failure it can be repeated: a decided ID is reported as `unchanged`. */
+/** Decides any number of requests. After a failure it can be repeated: an ID that it decided is reported as `unchanged`. */
 export async function sendDecisions(
   queueName: QueueName,
   ids: string[],

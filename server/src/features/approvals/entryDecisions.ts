@@ -30,6 +30,7 @@ export function decideEntries(
     const { results, decidableRequests } = classifyDecision(user, entryIds, entries, {
       pendingStatus: 'pending_club',
       decidedStatus: status,
+ decisionStatuses: ['confirmed', 'rejected'],
     });
 
     await transitionEntries(client, decidableRequests, { status, actorId: user.id, reason, changedAt });

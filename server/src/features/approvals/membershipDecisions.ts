@@ -30,6 +30,7 @@ export function decideMembershipRequests(
     const { results, decidableRequests } = classifyDecision(user, requestIds, requests, {
       pendingStatus: 'pending',
       decidedStatus: status,
+ decisionStatuses: ['approved', 'rejected'],
     });
 
     const createdAt = clock.getCurrentTime();

@@ -64,7 +64,7 @@ export const bulkDecisionSchema = z
 
 export const bulkDecisionResultSchema = z.object({
   results: z.array(
-    z.object({ id: idSchema, outcome: z.enum(DECISION_OUTCOMES) }).meta({ id: 'DecisionResult' }),
+    z.object({ id: idSchema, outcome: z.enum(DECISION_OUTCOMES), isDecidedByOtherUser: z.literal(true).optional().describe('Set with already_decided when another user approved or rejected the request') }).meta({ id: 'DecisionResult' }),
   ),
 });
 

@@ -81,3 +81,14 @@ export async function insertAuditRecords(database: Queryable, draft: AuditRecord
       SELECT ${actorId}, ${action}, unnest(${targetIds}::uuid[]), ${details}, ${createdAt}`,
   );
 }
+
+export async function hasAuditRecord(
+  database: Queryable,
+  { actorId, action, targetId }: { actorId: string; action: AuditAction; targetId: string },
+): Promise<boolean> {
+  const rows = await queryRows(
+    database,
+    sql`SELECT FROM audit_records WHERE actor_id = ${actorId} AND action = ${action} AND target_id = ${targetId} LIMIT 1`,
+  );
+  return rows.length > 0;
+}

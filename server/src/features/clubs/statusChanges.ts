@@ -4,7 +4,7 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Decision } from '../../http/fields.js';
 import { RequestError } from '../../http/RequestError.js';
-import { insertAuditRecords } from '../audit/queries.js';
+import { hasAuditRecord, insertAuditRecords } from '../audit/queries.js';
 import { insertNotifications } from '../notifications/outboxQueries.js';
 import { getClub, lockClub, updateClubStatus } from './queries.js';
 import type { ClubDetail, ClubStatus } from './schemas.js';
@@ -65,7 +65,11 @@ function changeClubStatus(
   return runInTransaction(pool, async (client) => {
     const club = await lockClub(client, clubId);
     assertDistrictScope(user, club.districtId);
-    if (club.status === to) return club;
+    if (club.status === to) {
+      // Only the user's own decision on an application can be repeated.
+      const auditRecord = { actorId: user.id, action, targetId: clubId };
+      if (from !== 'pending' || (await hasAuditRecord(client, auditRecord))) return club;
+    }
     if (club.status !== from) {
       throw new RequestError(from === 'pending' ? 'already_decided' : 'club_not_approved');
     }

@@ -12,6 +12,7 @@ export type LockedEntry = Pick<
   'id' | 'eventId' | 'skaterId' | 'clubId' | 'status' | 'feePaise' | 'paymentDeadline' | 'checkedInAt'
 > & {
   ownerUserId: string;
+  decidedBy: string | null;
   eventTitle: string;
   regDeadline: string;
   endDate: string;
@@ -60,7 +61,7 @@ function lockEntryRows(client: PoolClient, condition: Sql): Promise<LockedEntry[
       SELECT entries.id, entries.event_id AS "eventId", entries.skater_id AS "skaterId", entries.club_id AS "clubId",
         entries.status, entries.fee_paise AS "feePaise", entries.payment_deadline AS "paymentDeadline",
         entries.checked_in_at AS "checkedInAt", skaters.owner_user_id AS "ownerUserId", events.title AS "eventTitle",
-        events.reg_deadline AS "regDeadline", events.end_date AS "endDate"
+        events.reg_deadline AS "regDeadline", events.end_date AS "endDate", entries.decided_by AS "decidedBy"
       FROM entries JOIN events ON events.id = entries.event_id JOIN skaters ON skaters.id = entries.skater_id
       WHERE ${condition} ORDER BY entries.id FOR NO KEY UPDATE OF entries`),
   );

@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
 import type { MembershipRequest, NewMembershipRequest } from './schemas.js';
 
-type LockedMembershipRequest = MembershipRequest & { ownerUserId: string; clubName: string };
+type LockedMembershipRequest = MembershipRequest & { ownerUserId: string; clubName: string; decidedBy: string | null };
 
 const REQUEST_COLUMNS = sql`
   requests.id, requests.skater_id AS "skaterId", requests.club_id AS "clubId", requests.status,
@@ -31,7 +31,8 @@ export async function lockMembershipRequests(
   return queryRows(
     client,
     sql`
-      SELECT ${REQUEST_COLUMNS}, skaters.owner_user_id AS "ownerUserId", clubs.name AS "clubName"
+      SELECT ${REQUEST_COLUMNS}, skaters.owner_user_id AS "ownerUserId", clubs.name AS "clubName",
+        requests.decided_by AS "decidedBy"
       FROM membership_requests AS requests
       JOIN skaters ON skaters.id = requests.skater_id
       JOIN clubs ON clubs.id = requests.club_id

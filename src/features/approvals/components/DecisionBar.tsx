@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { RecordSheet } from '@/core/components/RecordSheet';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 
@@ -10,23 +11,23 @@ import { DecisionButtons } from './DecisionButtons';
 import { DecisionFailureAlert } from './DecisionFailureAlert';
 import { formatRejectionTitle, RejectionForm } from './RejectionForm';
 import type { DecisionQueue } from '../hooks/useDecisionQueue';
-import type { QueuedRequest } from '../selectionStore';
 
 type Props = { queue: DecisionQueue; hasRows: boolean; hasSearch: boolean };
 
 /** Approves or rejects the selected requests of a queue. */
 export function DecisionBar({ queue, hasRows, hasSearch }: Props): ReactElement {
   const { t } = useTranslation();
-  const requestsById = useStore(queue.selectionStore, (state) => state.requestsById);
+  const rowsById = useStore(queue.selectionStore, (state) => state.rowsById);
+  const selectedRequests = [...rowsById.values()];
   const approval = useMutation({
-    mutationFn: () => queue.decideRequests([...requestsById.values()], { decision: 'approve' }),
+    mutationFn: () => queue.decideRequests(selectedRequests, { decision: 'approve' }),
   });
-  const [requestsToReject, setRequestsToReject] = useState<QueuedRequest[]>();
-  const closeSheet = (): void => setRequestsToReject(undefined);
-  const count = requestsById.size;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
+  const count = rowsById.size;
 
   const formatHint = (): string | undefined => {
-    const [firstRequest] = requestsById.values();
+    const [firstRequest] = selectedRequests;
     if (!firstRequest) return t('approvals.selectionHint');
     // A search can hide selected rows.
     if (hasSearch)
@@ -46,14 +47,12 @@ export function DecisionBar({ queue, hasRows, hasSearch }: Props): ReactElement 
             disabled={count === 0}
             isApproving={approval.isPending}
             onApprove={() => approval.mutate()}
-            onReject={() => setRequestsToReject([...requestsById.values()])}
+            onReject={() => setIsSheetOpen(true)}
           />
         </ActionBar>
       )}
-      {requestsToReject && (
-        <BottomSheet title={formatRejectionTitle(queue, requestsToReject)} onClose={closeSheet}>
-          <RejectionForm queue={queue} requests={requestsToReject} onClose={closeSheet} />
-        </BottomSheet>
+      {isSheetOpen && (<RecordSheet record={count > 0 ? selectedRequests : undefined} notice={{ title: t('approvals.reject'), message: t('approvals.noLongerWaiting') }} onClose={closeSheet}>
+{(requests) => (<BottomSheet title={formatRejectionTitle(queue, requests)} onClose={closeSheet}><RejectionForm queue={queue} requests={requests} onClose={closeSheet} /></BottomSheet>)}</RecordSheet>
       )}
     </>
   );

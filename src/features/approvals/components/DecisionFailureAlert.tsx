@@ -17,8 +17,9 @@ type Props = FailureReport & { onDismiss: () => void };
 export function DecisionFailureAlert({ failures, successMessage, onDismiss }: Props): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const summary = t('approvals.failures.summary', { count: failures.length });
   const outcomes = [...new Set(failures.map(({ outcome }) => outcome))];
+  const isDecidedByOtherUsers = outcomes.every((outcome) => outcome === 'decided_by_other_user');
+  const summary = t(`approvals.failures.${isDecidedByOtherUsers ? 'decidedByOtherUsers' : 'summary'}`, { count: failures.length });
 
   return (
     <View style={styles.container}>

@@ -3,6 +3,8 @@ import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { findCurrentRow, RecordSheet } from '@/core/components/RecordSheet';
+import { useSelectionPruning } from '@/core/selection/useSelectionPruning';
 import type { PendingEntry } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { i18n } from '@/core/i18n/i18n';
@@ -22,19 +24,22 @@ import { RequestRow } from './RequestRow';
 import { RequestSheet } from './RequestSheet';
 import { type ClubListFilters, listPendingEntries, useEntryQueueQuery, useOpenEventsQuery } from '../api';
 import { useDecisionQueue } from '../hooks/useDecisionQueue';
-import type { QueuedRequest } from '../selectionStore';
+import type { QueuedRequest, RequestSelection } from '../queuedRequest';
+
+type Props = ClubListFilters & { selectionStore: RequestSelection };
 
 function convertToRequest({ id, skaterName, eventId }: PendingEntry): QueuedRequest {
   return { id, skaterName: skaterName ?? i18n.t('common.removedSkater'), sectionId: eventId };
 }
 
-export function EntryQueue({ clubId, search }: ClubListFilters): ReactElement {
+export function EntryQueue({ clubId, search, selectionStore }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useEntryQueueQuery({ clubId, search });
   const { data: openEvents } = useOpenEventsQuery(clubId);
-  const queue = useDecisionQueue('entries');
-  const { selectionStore } = queue;
+  const queue = useDecisionQueue('entries', selectionStore);
+ useSelectionPruning(selectionStore, query, () => listPendingEntries({ clubId, search: undefined }));
   const [openEntry, setOpenEntry] = useState<PendingEntry>();
+ const closeSheet = (): void => setOpenEntry(undefined);
 
   const listRequests = async (eventId: string): Promise<QueuedRequest[]> => {
     const entries = await listPendingEntries({ clubId, search }, eventId);
@@ -110,15 +115,9 @@ export function EntryQueue({ clubId, search }: ClubListFilters): ReactElement {
       />
       <DecisionBar queue={queue} hasSearch={Boolean(search)} hasRows={Boolean(query.data?.length)} />
       {openEntry && (
-        <RequestSheet
-          queue={queue}
-          request={convertToRequest(openEntry)}
-          skaterId={openEntry.isProfileVisible ? openEntry.skaterId : null}
-          hasDuplicate={openEntry.hasDuplicate}
-          onClose={() => setOpenEntry(undefined)}
-        >
-          <EntryDetails entry={openEntry} />
-        </RequestSheet>
+        <RecordSheet record={findCurrentRow(query.data, openEntry)} notice={{ title: convertToRequest(openEntry).skaterName, message: t('approvals.noLongerWaiting') }} onClose={closeSheet}>
+{(entry) => (<RequestSheet queue={queue} request={convertToRequest(entry)} skaterId={entry.isProfileVisible ? entry.skaterId : null} hasDuplicate={entry.hasDuplicate} onClose={closeSheet}>
+<EntryDetails entry={entry} /></RequestSheet>)}</RecordSheet>
       )}
     </>
   );

@@ -2,6 +2,8 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findCurrentRow, RecordSheet } from '@/core/components/RecordSheet';
+import { useSelectionPruning } from '@/core/selection/useSelectionPruning';
 import type { PendingMembership } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { Button } from '@/shared/components/Button';
@@ -16,20 +18,21 @@ import { RequestRow } from './RequestRow';
 import { RequestSheet } from './RequestSheet';
 import { type ClubListFilters, listPendingMemberships, useMembershipQueueQuery } from '../api';
 import { useDecisionQueue } from '../hooks/useDecisionQueue';
-import type { QueuedRequest } from '../selectionStore';
+import type { QueuedRequest, RequestSelection } from '../queuedRequest';
 
-type Props = ClubListFilters & { requestCount: number | undefined; onOpenRoster: () => void };
+type Props = ClubListFilters & { selectionStore: RequestSelection; requestCount: number | undefined; onOpenRoster: () => void };
 
 function convertToRequest({ id, fullName, clubId }: PendingMembership): QueuedRequest {
   return { id, skaterName: fullName, sectionId: clubId };
 }
 
-export function MembershipQueue({ clubId, search, requestCount, onOpenRoster }: Props): ReactElement {
+export function MembershipQueue({ clubId, search, selectionStore, requestCount, onOpenRoster }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useMembershipQueueQuery({ clubId, search });
-  const queue = useDecisionQueue('memberships');
-  const { selectionStore } = queue;
+  const queue = useDecisionQueue('memberships', selectionStore);
+ useSelectionPruning(selectionStore, query, () => listPendingMemberships({ clubId, search: undefined }));
   const [openRequest, setOpenRequest] = useState<PendingMembership>();
+ const closeSheet = (): void => setOpenRequest(undefined);
 
   const listRequests = async (): Promise<QueuedRequest[]> => {
     const requests = await listPendingMemberships({ clubId, search });
@@ -89,15 +92,9 @@ export function MembershipQueue({ clubId, search, requestCount, onOpenRoster }: 
       />
       <DecisionBar queue={queue} hasSearch={Boolean(search)} hasRows={Boolean(query.data?.length)} />
       {openRequest && (
-        <RequestSheet
-          queue={queue}
-          request={convertToRequest(openRequest)}
-          skaterId={openRequest.skaterId}
-          hasDuplicate={openRequest.hasDuplicate}
-          onClose={() => setOpenRequest(undefined)}
-        >
-          <MembershipDetails request={openRequest} />
-        </RequestSheet>
+        <RecordSheet record={findCurrentRow(query.data, openRequest)} notice={{ title: openRequest.fullName, message: t('approvals.noLongerWaiting') }} onClose={closeSheet}>
+{(request) => (<RequestSheet queue={queue} request={convertToRequest(request)} skaterId={request.skaterId} hasDuplicate={request.hasDuplicate} onClose={closeSheet}>
+<MembershipDetails request={request} /></RequestSheet>)}</RecordSheet>
       )}
     </>
   );

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { SectionHeading } from '@/shared/components/SectionHeading';
 
-import type { QueuedRequest, SelectionStore } from '../selectionStore';
+import type { QueuedRequest, RequestSelection } from '../queuedRequest';
 
 type Props = {
   title: string;
@@ -13,7 +13,7 @@ type Props = {
   /** The section's rows on all pages, when known. */
   rowCount: number | undefined;
   hasSearch: boolean;
-  selectionStore: SelectionStore;
+  selectionStore: RequestSelection;
   /** Loads all of the section's rows, including those that the list has not loaded. */
   listRequests: () => Promise<QueuedRequest[]>;
 };
@@ -21,13 +21,13 @@ type Props = {
 export function QueueHeading(props: Props): ReactElement {
   const { title, sectionId, rowCount, hasSearch, selectionStore, listRequests } = props;
   const { t } = useTranslation();
-  const { selectRequests, deselectRequests } = selectionStore.getState();
+  const { selectRows, deselectRows } = selectionStore.getState();
   const isInSection = (request: QueuedRequest): boolean => request.sectionId === sectionId;
   const selectedCount = useStore(
     selectionStore,
-    (state) => [...state.requestsById.values()].filter(isInSection).length,
+    (state) => [...state.rowsById.values()].filter(isInSection).length,
   );
-  const selection = useMutation({ mutationFn: listRequests, onSuccess: selectRequests });
+  const selection = useMutation({ mutationFn: listRequests, onSuccess: selectRows });
 
   if (selection.isPending)
     return <SectionHeading title={title} action={{ label: t('approvals.selecting') }} />;
@@ -41,7 +41,7 @@ export function QueueHeading(props: Props): ReactElement {
       title={title}
       action={
         isFullySelected
-          ? { label: t('approvals.deselectAll'), onPress: () => deselectRequests(isInSection) }
+          ? { label: t('approvals.deselectAll'), onPress: () => deselectRows(isInSection) }
           : { label: selectLabel, onPress: () => selection.mutate() }
       }
     />

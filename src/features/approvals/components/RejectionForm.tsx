@@ -6,7 +6,7 @@ import { i18n } from '@/core/i18n/i18n';
 import { Typography } from '@/shared/components/Typography';
 
 import type { DecisionQueue } from '../hooks/useDecisionQueue';
-import type { QueuedRequest } from '../selectionStore';
+import type { QueuedRequest } from '../queuedRequest';
 
 type Props = { queue: DecisionQueue; requests: QueuedRequest[]; onClose: () => void };
 

@@ -12,14 +12,14 @@ import { SelectionMark } from '@/shared/components/SelectionMark';
 import { spacingScale } from '@/shared/theme';
 
 import { DuplicateLabel } from './DuplicateLabel';
-import type { QueuedRequest, SelectionStore } from '../selectionStore';
+import type { QueuedRequest, RequestSelection } from '../queuedRequest';
 
 // Below this window width, at the default text size, the avatar would leave too little room for a name.
 const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 type Props = {
   request: QueuedRequest;
-  selectionStore: SelectionStore;
+  selectionStore: RequestSelection;
   subtitle: string;
   thumbnailUrl: string | null;
   hasDuplicate: boolean;
@@ -32,12 +32,12 @@ export function RequestRow(props: Props): ReactElement {
   const { request, selectionStore, subtitle, thumbnailUrl, hasDuplicate, trailing, onOpenDetails } = props;
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const isSelected = useStore(selectionStore, (state) => state.requestsById.has(request.id));
+  const isSelected = useStore(selectionStore, (state) => state.rowsById.has(request.id));
 
   const toggleSelection = (): void => {
-    const { selectRequests, deselectRequests } = selectionStore.getState();
-    if (isSelected) deselectRequests(({ id }) => id === request.id);
-    else selectRequests([request]);
+    const { selectRows, deselectRows } = selectionStore.getState();
+    if (isSelected) deselectRows(({ id }) => id === request.id);
+    else selectRows([request]);
     void selectionAsync();
   };
 

@@ -16,7 +16,7 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { DecisionButtons } from './DecisionButtons';
 import { formatRejectionTitle, RejectionForm } from './RejectionForm';
 import type { DecisionQueue } from '../hooks/useDecisionQueue';
-import type { QueuedRequest } from '../selectionStore';
+import type { QueuedRequest } from '../queuedRequest';
 
 type Props = {
   queue: DecisionQueue;

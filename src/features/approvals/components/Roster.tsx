@@ -4,6 +4,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findCurrentRow, RecordSheet } from '@/core/components/RecordSheet';
 import type { Club, Member } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { RosterExportRow } from '@/features/entryList';
@@ -23,6 +24,7 @@ export function Roster({ clubId, search, club, canRemove }: Props): ReactElement
   const query = useRosterQuery({ clubId, search });
   const [isEditing, setIsEditing] = useState(false);
   const [memberToRemove, setMemberToRemove] = useState<Member>();
+  const closeSheet = (): void => setMemberToRemove(undefined);
   const editAction = {
     label: t(isEditing ? 'common.done' : 'common.edit'),
     onPress: () => setIsEditing(!isEditing),
@@ -72,7 +74,8 @@ export function Roster({ clubId, search, club, canRemove }: Props): ReactElement
         }
       />
       {memberToRemove && (
-        <RemovalSheet member={memberToRemove} onClose={() => setMemberToRemove(undefined)} />
+        <RecordSheet record={findCurrentRow(query.data, memberToRemove)} notice={{ title: memberToRemove.fullName, message: t('approvals.removal.notMember') }} onClose={closeSheet}>
+{(member) => <RemovalSheet member={member} onClose={closeSheet} />}</RecordSheet>
       )}
     </>
   );

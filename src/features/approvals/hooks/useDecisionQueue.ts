@@ -6,11 +6,11 @@ import type { Decision, DecisionResult } from '@/core/api/types';
 import { showToast } from '@/shared/state/toastStore';
 
 import { type QueueName, sendDecisions } from '../api';
-import { createSelectionStore, type QueuedRequest, type SelectionStore } from '../selectionStore';
+import type { QueuedRequest, RequestSelection } from '../queuedRequest';
 
 type DecisionFailure = {
   skaterName: string;
-  outcome: Exclude<DecisionResult['outcome'], 'decided' | 'unchanged'>;
+  outcome: Exclude<DecisionResult['outcome'], 'decided' | 'unchanged'> | 'decided_by_other_user';
 };
 
 /** `successMessage` is absent when every request failed. */
@@ -18,7 +18,7 @@ export type FailureReport = { failures: DecisionFailure[]; successMessage: strin
 
 export type DecisionQueue = {
   name: QueueName;
-  selectionStore: SelectionStore;
+  selectionStore: RequestSelection;
   /** Decides `requests`, deselects them and acknowledges the result. A thrown error keeps the selection. */
   decideRequests: (requests: QueuedRequest[], decision: Decision) => Promise<void>;
   /** Set when the last decision could not change some requests. */
@@ -31,23 +31,22 @@ const FEEDBACK_TYPES = {
   reject: NotificationFeedbackType.Warning,
 };
 
-export function useDecisionQueue(name: QueueName): DecisionQueue {
+export function useDecisionQueue(name: QueueName, selectionStore: RequestSelection): DecisionQueue {
   const { t } = useTranslation();
-  const [selectionStore] = useState(createSelectionStore);
   const [failureReport, setFailureReport] = useState<FailureReport | null>(null);
 
   const decideRequests = async (requests: QueuedRequest[], decision: Decision): Promise<void> => {
     const namesById = new Map(requests.map(({ id, skaterName }) => [id, skaterName]));
     const results = await sendDecisions(name, [...namesById.keys()], decision);
-    const failures = results.flatMap(({ id, outcome }) =>
+    const failures = results.flatMap(({ id, outcome, isDecidedByOtherUser }): DecisionFailure | [] =>
       outcome === 'decided' || outcome === 'unchanged'
         ? []
-        : { outcome, skaterName: namesById.get(id) ?? '' },
+        : { outcome: isDecidedByOtherUser ? 'decided_by_other_user' : outcome, skaterName: namesById.get(id) ?? '' },
     );
     const count = results.length - failures.length;
     const successMessage = t(`approvals.${name}.decided.${decision.decision}`, { count });
 
-    selectionStore.getState().deselectRequests(({ id }) => namesById.has(id));
+    selectionStore.getState().deselectRows(({ id }) => namesById.has(id));
     if (failures.length > 0) {
       setFailureReport({ failures, successMessage: count > 0 ? successMessage : undefined });
       void notificationAsync(NotificationFeedbackType.Error);

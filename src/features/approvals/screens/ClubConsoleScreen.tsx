@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createSelectionStore } from '@/core/selection/selectionStore';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { useClubQuery } from '@/features/clubs';
@@ -17,14 +18,22 @@ import { useQueueCountQuery } from '../api';
 import { EntryQueue } from '../components/EntryQueue';
 import { MembershipQueue } from '../components/MembershipQueue';
 import { Roster } from '../components/Roster';
+import type { QueuedRequest } from '../queuedRequest';
 
 const TABS = ['memberships', 'entries', 'roster'] as const;
 
 type Tab = (typeof TABS)[number];
 
 export function ClubConsoleScreen(): ReactElement {
+  const { clubId } = useLocalSearchParams<{ clubId: string }>();
+  // The key discards the selections when a notification opens another club on this screen.
+  return <ClubConsole key={clubId} clubId={clubId} />;
+}
+
+function ClubConsole({ clubId }: { clubId: string }): ReactElement {
   const { t } = useTranslation();
-  const { clubId, tab: tabParameter } = useLocalSearchParams<{ clubId: string; tab?: string }>();
+  // `mode` is a route parameter so that a notification, whose link has none, closes the search.
+  const { tab: tabParameter, mode } = useLocalSearchParams<{ tab?: string; mode?: 'search' }>();
   const user = useCurrentUser();
   // A district official reads the roster and decides nothing.
   const canDecide =
@@ -32,13 +41,16 @@ export function ClubConsoleScreen(): ReactElement {
   const tab = canDecide ? (TABS.find((value) => value === tabParameter) ?? 'memberships') : 'roster';
   const { data: club, dataUpdatedAt } = useClubQuery(clubId);
   const { data: counts } = useQueueCountQuery(clubId, { enabled: canDecide });
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const [search, setSearchText] = useSearchText();
+  const [membershipSelection] = useState(createSelectionStore<QueuedRequest>);
+  const [entrySelection] = useState(createSelectionStore<QueuedRequest>);
+  const [searchText, setSearchText] = useSearchText();
+  const isSearchOpen = mode === 'search';
+  const search = isSearchOpen ? searchText : undefined;
 
   const openTab = (newTab: Tab): void => router.setParams({ tab: newTab });
   const toggleSearch = (): void => {
     setSearchText('');
-    setIsSearchOpen(!isSearchOpen);
+    router.setParams({ mode: isSearchOpen ? undefined : 'search' });
   };
 
   return (
@@ -71,17 +83,14 @@ export function ClubConsoleScreen(): ReactElement {
           onChangeText={setSearchText}
         />
       )}
-      {/* The key discards the selection when a notification opens another club on this screen. */}
       {tab === 'memberships' && (
         <MembershipQueue
-          key={clubId}
-          clubId={clubId}
-          search={search}
+clubId={clubId} search={search} selectionStore={membershipSelection}
           requestCount={counts?.membershipCount}
           onOpenRoster={() => openTab('roster')}
         />
       )}
-      {tab === 'entries' && <EntryQueue key={clubId} clubId={clubId} search={search} />}
+      {tab === 'entries' && <EntryQueue clubId={clubId} search={search} selectionStore={entrySelection} />}
       {tab === 'roster' && <Roster clubId={clubId} search={search} club={club} canRemove={canDecide} />}
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordSheet } from '@/core/components/RecordSheet';
 import { ContactGroup } from '@/core/components/ContactGroup';
 import { QueryContent } from '@/core/components/QueryContent';
 import { hasAnyRole } from '@/core/session/sessionStore';
@@ -18,12 +19,16 @@ import { type ClubSheetName, ClubStatusSheet } from '../components/ClubStatusShe
 import { ClubSummary } from '../components/ClubSummary';
 import { RenameClubButton } from '../components/RenameClubButton';
 
+/** The status of a club that each sheet applies to. */
+const REQUIRED_STATUSES = { reject: 'pending', suspend: 'approved', reinstate: 'suspended' } as const;
+
 export function ManagedClubScreen(): ReactElement {
   const { t } = useTranslation();
   const { clubId } = useLocalSearchParams<{ clubId: string }>();
   const isStateAdmin = hasAnyRole(useCurrentUser(), ['state_admin']);
   const query = useClubQuery(clubId);
   const [sheetName, setSheetName] = useState<ClubSheetName>();
+ const closeSheet = (): void => setSheetName(undefined);
 
   return (
     <Screen
@@ -53,7 +58,7 @@ export function ManagedClubScreen(): ReactElement {
             </ScrollContent>
             <ClubActionBar club={club} isStateAdmin={isStateAdmin} onOpenSheet={setSheetName} />
             {sheetName && (
-              <ClubStatusSheet name={sheetName} club={club} onClose={() => setSheetName(undefined)} />
+              <RecordSheet record={club.status === REQUIRED_STATUSES[sheetName] ? club : undefined} notice={{ title: club.name }} onClose={closeSheet}>{() => <ClubStatusSheet name={sheetName} club={club} onClose={closeSheet} />}</RecordSheet>
             )}
           </>
         )}

@@ -3,6 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordSheet } from '@/core/components/RecordSheet';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import type { District } from '@/core/api/types';
 import { Button } from '@/shared/components/Button';
@@ -16,14 +17,16 @@ import { updateDistrict } from '../api';
 /** Deactivates an active district or reactivates an inactive one, after a confirmation. */
 export function DistrictActivation({ district }: { district: District }): ReactElement {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const textKey = district.active ? 'districts.deactivate' : 'districts.reactivate';
+  const [sheetAction, setSheetAction] = useState<'deactivate' | 'reactivate'>();
+ const closeSheet = (): void => setSheetAction(undefined);
+ const availableAction = district.active ? 'deactivate' : 'reactivate';
+ const textKey = `districts.${sheetAction ?? availableAction}` as const;
   const name = formatDistrictName(district.name, district.kannadaName);
   const mutation = useMutation({
-    mutationFn: () => updateDistrict(district.id, { active: !district.active }),
+    mutationFn: () => updateDistrict(district.id, { active: sheetAction === 'reactivate' }),
     meta: INLINE_ERROR,
     onSuccess: () => {
-      setIsSheetOpen(false);
+closeSheet();
       showToast(t(`${textKey}.done`, { name }));
     },
   });
@@ -40,20 +43,19 @@ export function DistrictActivation({ district }: { district: District }): ReactE
       )}
       <Button
         variant={district.active ? 'danger' : 'secondary'}
-        label={t(`${textKey}.action`)}
+        label={t(`districts.${availableAction}.action`)}
         requiresConnection
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setSheetAction(availableAction)}
       />
-      {isSheetOpen && (
+      {sheetAction && (<RecordSheet record={sheetAction === availableAction ? district : undefined} notice={{ title: name }} onClose={closeSheet}>{() => (
         <ConfirmationSheet
           title={t(`${textKey}.title`, { name })}
           message={t(`${textKey}.message`)}
           confirmLabel={t(`${textKey}.confirm`)}
-          isDestructive={district.active}
+          isDestructive={sheetAction === 'deactivate'}
           mutation={mutation}
           onConfirm={() => mutation.mutate()}
-          onClose={() => setIsSheetOpen(false)}
-        />
+          onClose={closeSheet} />)}</RecordSheet>
       )}
     </>
   );

@@ -3,6 +3,7 @@ import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordSheet } from '@/core/components/RecordSheet';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import type { Entry } from '@/core/api/types';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
@@ -12,11 +13,23 @@ import { getShortName } from '@/shared/formatting/text';
 import { showToast } from '@/shared/state/toastStore';
 
 import { withdrawEntry } from '../api';
-import { getSkaterName } from '../entryState';
+import { getSkaterName, isActiveEntry } from '../entryState';
 
 type Props = { entry: Entry; onClose: () => void };
 
+/** `entry` is the query's current copy. */
 export function WithdrawalSheet({ entry, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const status = t(`common.entryStatus.${entry.statusCause ?? entry.status}`);
+
+  return (
+    <RecordSheet record={isActiveEntry(entry) ? entry : undefined} notice={{ title: getSkaterName(entry), message: t('entries.withdrawal.notActive', { status }) }} onClose={onClose}>
+      {(activeEntry) => <WithdrawalConfirmation entry={activeEntry} onClose={onClose} />}
+    </RecordSheet>
+  );
+}
+
+function WithdrawalConfirmation({ entry, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const name = getShortName(getSkaterName(entry));
   const mutation = useMutation({

@@ -1,7 +1,6 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Entry } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { useReceiptSharing } from '@/features/receipts';
 import { ListGroup } from '@/shared/components/ListGroup';
@@ -23,7 +22,8 @@ export function MyEntriesScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useMyEntriesQuery();
   const receiptSharing = useReceiptSharing();
-  const [entryToWithdraw, setEntryToWithdraw] = useState<Entry>();
+  const [withdrawalEntryId, setWithdrawalEntryId] = useState<string>();
+ const withdrawalRow = query.data?.find(({ id }) => id === withdrawalEntryId);
 
   const renderRow = useCallback(
     (row: MyEntriesRow): ReactElement => {
@@ -34,7 +34,7 @@ export function MyEntriesScreen(): ReactElement {
               entry={row.entry}
               isReplaceable={row.isReplaceable}
               receiptSharing={receiptSharing}
-              onWithdraw={() => setEntryToWithdraw(row.entry)}
+              onWithdraw={() => setWithdrawalEntryId(row.id)}
             />
           );
         case 'empty':
@@ -72,8 +72,8 @@ export function MyEntriesScreen(): ReactElement {
         renderItem={renderRow}
         emptyMessage={<NoSkatersMessage />}
       />
-      {entryToWithdraw && (
-        <WithdrawalSheet entry={entryToWithdraw} onClose={() => setEntryToWithdraw(undefined)} />
+      {withdrawalRow?.type === 'upcoming' && (
+        <WithdrawalSheet entry={withdrawalRow.entry} onClose={() => setWithdrawalEntryId(undefined)} />
       )}
     </Screen>
   );

@@ -3,6 +3,8 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Event } from '@/core/api/types';
+import { RecordSheet } from '@/core/components/RecordSheet';
 import { QueryContent, QuerySectionContent } from '@/core/components/QueryContent';
 import { translateReason } from '@/core/formatting/reasons';
 import { useEventQuery } from '@/features/events';
@@ -19,6 +21,9 @@ import { EntryCountsCard } from '../components/EntryCountsCard';
 import { EventActionBar, EventActionList, type SheetAction } from '../components/EventActions';
 import { EventConfirmationSheet } from '../components/EventConfirmationSheet';
 import { EventOverviewCard } from '../components/EventOverviewCard';
+
+/** The statuses of an event that each sheet applies to. */
+const REQUIRED_STATUSES: Record<SheetAction, Event['status'][]> = { publish: ['draft'], delete: ['draft'], close: ['published'], reopen: ['closed'], cancel: ['published', 'closed'] };
 
 export function ManagedEventScreen(): ReactElement {
   const { t } = useTranslation();
@@ -61,10 +66,8 @@ export function ManagedEventScreen(): ReactElement {
               <EventActionList event={event} onOpenSheet={setSheetAction} />
             </ScrollContent>
             <EventActionBar event={event} onOpenSheet={setSheetAction} />
-            {sheetAction === 'cancel' && <CancelEventSheet event={event} onClose={closeSheet} />}
-            {sheetAction && sheetAction !== 'cancel' && (
-              <EventConfirmationSheet event={event} action={sheetAction} onClose={closeSheet} />
-            )}
+            {sheetAction && (<RecordSheet record={REQUIRED_STATUSES[sheetAction].includes(event.status) ? event : undefined} notice={{ title: event.title }} onClose={closeSheet}>
+{() => sheetAction === 'cancel' ? <CancelEventSheet event={event} onClose={closeSheet} /> : <EventConfirmationSheet event={event} action={sheetAction} onClose={closeSheet} />}</RecordSheet>)}
           </>
         )}
       </QueryContent>

@@ -4,6 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findCurrentRow, RecordSheet } from '@/core/components/RecordSheet';
 import type { RoleGrant, User } from '@/core/api/types';
 import { ContactGroup } from '@/core/components/ContactGroup';
 import { QueryContent } from '@/core/components/QueryContent';
@@ -82,6 +83,7 @@ function RolesSection({ person }: { person: User }): ReactElement {
   const { t } = useTranslation();
   const [grantToRevoke, setGrantToRevoke] = useState<RoleGrant>();
   const grants = person.roleGrants.filter(isStaffGrant);
+ const closeSheet = (): void => setGrantToRevoke(undefined);
 
   return (
     <TitledSection title={t('people.roles')}>
@@ -117,7 +119,7 @@ function RolesSection({ person }: { person: User }): ReactElement {
         )}
       </ListGroup>
       {grantToRevoke && (
-        <RevokeRoleSheet person={person} grant={grantToRevoke} onClose={() => setGrantToRevoke(undefined)} />
+        <RecordSheet record={findCurrentRow<RoleGrant>(grants, grantToRevoke)} notice={{ title: t(`common.role.${grantToRevoke.role}`), message: t('people.revoke.done') }} onClose={closeSheet}>{(grant) => <RevokeRoleSheet person={person} grant={grant} onClose={closeSheet} />}</RecordSheet>
       )}
     </TitledSection>
   );

@@ -9,6 +9,7 @@ export const approvals = {
   selectionHint: 'Tick the skaters to approve or reject.',
   selected_one: 'Selected: {{name}}',
   selected_other: 'Selected: {{name}} and {{otherCount}} more',
+  noLongerWaiting: 'No longer waiting for a decision: already decided, withdrawn or cancelled.',
   memberships: {
     tab: 'Membership',
     heading: 'Asking to join',
@@ -71,9 +72,12 @@ export const approvals = {
   failures: {
     summary_one: '{{count}} request was not changed',
     summary_other: '{{count}} requests were not changed',
+    decidedByOtherUsers_one: '{{count}} was already decided by someone else',
+    decidedByOtherUsers_other: '{{count}} were already decided by someone else',
     open: 'See why',
     outcome: {
-      already_decided: 'Withdrawn, cancelled or decided by someone else',
+      decided_by_other_user: 'Decided by someone else',
+ already_decided: 'Withdrawn, cancelled or decided earlier',
       forbidden: 'You can no longer decide for this club',
       not_found: 'No longer available',
     },
@@ -103,6 +107,7 @@ export const approvals = {
       duplicate: 'Registered twice',
     },
     done: '{{name}} was removed from the club',
+    notMember: 'This skater is no longer in the club.',
   },
   reminders: {
     heading: 'Yet to enter',

@@ -34,6 +34,7 @@ export const entries = {
       '{{name}} will no longer be entered in {{eventTitle}}. You can enter again while entries are open, and the club will need to approve the new entry.',
     refund: 'The {{amount}} you paid will be refunded in full.',
     keep: 'Keep entry',
+    notActive: 'This entry is no longer active: {{status}}.',
     done: 'Entry withdrawn',
   },
   form: {

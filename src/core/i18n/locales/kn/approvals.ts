@@ -12,6 +12,7 @@ export const approvals: Translations<typeof englishApprovals> = {
   selectionHint: 'ಮೊದಲು ಸ್ಕೇಟರ್‌ಗಳನ್ನು ಆರಿಸಿ.',
   selected_one: 'ಆಯ್ಕೆ: {{name}}',
   selected_other: 'ಆಯ್ಕೆ: {{name}} ಮತ್ತು ಇನ್ನೂ {{otherCount}} ಮಂದಿ',
+  noLongerWaiting: 'ಈಗ ನಿರ್ಧಾರಕ್ಕೆ ಕಾಯುತ್ತಿಲ್ಲ: ಈಗಾಗಲೇ ನಿರ್ಧರಿಸಲಾಗಿದೆ, ಹಿಂಪಡೆಯಲಾಗಿದೆ ಅಥವಾ ರದ್ದಾಗಿದೆ.',
   memberships: {
     tab: 'ಸದಸ್ಯತ್ವ',
     heading: 'ಸೇರಲು ಕೇಳಿದವರು',
@@ -74,9 +75,12 @@ export const approvals: Translations<typeof englishApprovals> = {
   failures: {
     summary_one: '{{count}} ವಿನಂತಿ ಬದಲಾಗಲಿಲ್ಲ',
     summary_other: '{{count}} ವಿನಂತಿಗಳು ಬದಲಾಗಲಿಲ್ಲ',
+    decidedByOtherUsers_one: '{{count}} ವಿನಂತಿಯನ್ನು ಬೇರೆಯವರು ಈಗಾಗಲೇ ನಿರ್ಧರಿಸಿದ್ದಾರೆ',
+    decidedByOtherUsers_other: '{{count}} ವಿನಂತಿಗಳನ್ನು ಬೇರೆಯವರು ಈಗಾಗಲೇ ನಿರ್ಧರಿಸಿದ್ದಾರೆ',
     open: 'ಕಾರಣ ನೋಡಿ',
     outcome: {
-      already_decided: 'ಹಿಂಪಡೆಯಲಾಗಿದೆ, ರದ್ದಾಗಿದೆ ಅಥವಾ ಬೇರೆಯವರು ನಿರ್ಧರಿಸಿದ್ದಾರೆ',
+      decided_by_other_user: 'ಬೇರೆಯವರು ನಿರ್ಧರಿಸಿದ್ದಾರೆ',
+ already_decided: 'ಹಿಂಪಡೆಯಲಾಗಿದೆ, ರದ್ದಾಗಿದೆ ಅಥವಾ ಮೊದಲೇ ನಿರ್ಧರಿಸಲಾಗಿದೆ',
       forbidden: 'ಈ ಕ್ಲಬ್‌ಗಾಗಿ ನಿರ್ಧರಿಸಲು ನಿಮಗೆ ಈಗ ಅನುಮತಿ ಇಲ್ಲ',
       not_found: 'ಈಗ ಲಭ್ಯವಿಲ್ಲ',
     },
@@ -106,6 +110,7 @@ export const approvals: Translations<typeof englishApprovals> = {
       duplicate: 'ಎರಡು ಬಾರಿ ದಾಖಲಾಗಿದ್ದಾರೆ',
     },
     done: '{{name}} ಅವರನ್ನು ಕ್ಲಬ್‌ನಿಂದ ತೆಗೆದುಹಾಕಲಾಗಿದೆ',
+    notMember: 'ಈ ಸ್ಕೇಟರ್ ಈಗ ಕ್ಲಬ್‌ನಲ್ಲಿ ಇಲ್ಲ.',
   },
   reminders: {
     heading: 'ನೋಂದಾಯಿಸದವರು',

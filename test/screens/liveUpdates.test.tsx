@@ -73,3 +73,17 @@ it('signs out when another device ends the session', async () => {
 
   expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
 });
+
+it('keeps a Kannada phone’s banners in Kannada after a sign-in on an English phone', async () => {
+  const user = await server.call('createUser', { language: 'kn' });
+  await renderConnectedApp({ user, phone: createPhoneWithoutPermission() });
+  await server.request({}, 'POST', '/auth/code', { contact: user.contact });
+  await server.request({}, 'POST', '/auth/verify', {
+    contact: user.contact,
+    code: await server.call('getLastCode'),
+  });
+
+  await notifyOfEvent(user);
+
+  expect(await screen.findByTestId('notification-banner')).toHaveTextContent(/\p{Script=Kannada}/u);
+});

@@ -47,7 +47,7 @@ export async function seedUser(
   await updateUser(pool, userId, { name });
   for (const role of roles) await insertRoleGrant(pool, userId, role);
 
-  const [user] = await resumeSessions(pool, [await createSession(pool, userId, now)], now);
+  const [user] = await resumeSessions(pool, [await createSession(pool, userId, 'en', now)], now);
   if (!user) throw new Error(`Seed session was not found: userId=${userId}`);
   await deleteSession(pool, user.sessionId);
   return user;

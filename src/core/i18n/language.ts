@@ -16,7 +16,7 @@ export function getAppLanguage(): Language {
   return i18n.language === 'kn' ? 'kn' : 'en';
 }
 
-/** Changes this phone's language. The account's `language`, which pushes use, is changed through the API. */
+/** Changes this phone's language. The session's language, which pushes use, is changed through the API. */
 export async function changeAppLanguage(language: Language): Promise<void> {
   await i18n.changeLanguage(language);
   await saveLanguage();

@@ -93,9 +93,8 @@ export async function signIn(
       language,
       createdAt: now,
     });
-    // Pushes follow the language that the user chose on the sign-in screen.
     await updateUser(client, userId, { language });
-    return { token: await createSession(client, userId, now), user: await getUser(client, userId) };
+    return { token: await createSession(client, userId, language, now), user: await getUser(client, userId) };
   });
 }
 

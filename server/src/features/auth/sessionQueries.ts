@@ -9,6 +9,7 @@ import {
   type Queryable,
   queryRows,
 } from '../../database/query.js';
+import type { Language } from '../../locales/language.js';
 
 const MAX_IDLE_HOURS = 90 * 24;
 
@@ -24,13 +25,14 @@ export function getSessionExpiryThreshold(now: Date): Date {
 
 export async function insertSession(
   database: Queryable,
-  userId: string,
-  tokenHash: Buffer,
+  { userId, tokenHash, language }: { userId: string; tokenHash: Buffer; language: Language },
   now: Date,
 ): Promise<void> {
   await executeStatement(
     database,
-    sql`INSERT INTO sessions (user_id, token_hash, last_used_at) VALUES (${userId}, ${tokenHash}, ${now})`,
+    sql`
+      INSERT INTO sessions (user_id, token_hash, language, last_used_at)
+      VALUES (${userId}, ${tokenHash}, ${language}, ${now})`,
   );
 }
 

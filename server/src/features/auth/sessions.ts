@@ -3,6 +3,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { isDatabaseUnavailable } from '../../database/connectionErrors.js';
 import type { Queryable } from '../../database/query.js';
+import type { Language } from '../../locales/language.js';
 import { insertSession, listSessions, updateLastUse } from './sessionQueries.js';
 
 function hashToken(token: string): Buffer {
@@ -10,9 +11,14 @@ function hashToken(token: string): Buffer {
 }
 
 /** Returns the new session's token, which is stored only as a hash. */
-export async function createSession(database: Queryable, userId: string, now: Date): Promise<string> {
+export async function createSession(
+  database: Queryable,
+  userId: string,
+  language: Language,
+  now: Date,
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await insertSession(database, userId, hashToken(token), now);
+  await insertSession(database, { userId, tokenHash: hashToken(token), language }, now);
   return token;
 }
 

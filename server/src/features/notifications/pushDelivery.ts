@@ -22,8 +22,8 @@ const DIRECT_BATCH_SIZE = 100;
 const MAX_BATCHES_PER_RUN = 10;
 const MAX_ATTEMPT_COUNT = 10;
 
-/** The recipients of one notification who share a language, and thus a payload. */
-type PushGroup = { payload: PushPayload; tokens: PushToken[]; outboxRows: OutboxRow[] };
+/** The phones that receive one notification and share a language, and thus a payload. */
+type PushGroup = { payload: PushPayload; tokens: PushToken[]; outboxRows: Set<OutboxRow> };
 
 export function deliverDirectPushes(dependencies: Dependencies): Promise<void> {
   return deliverPushes(dependencies, { isBroadcast: false, batchSize: DIRECT_BATCH_SIZE });
@@ -53,12 +53,18 @@ async function deliverBatch(dependencies: Dependencies, outboxRows: OutboxRow[])
   }
 
   const groups = await buildPushGroups(dependencies, outboxRows);
-  const rowsToSend = new Set(groups.flatMap((group) => group.outboxRows));
+  const rowsToSend = new Set(groups.flatMap((group) => [...group.outboxRows]));
   await deleteOutboxRows(
     pool,
     outboxRows.filter((row) => !rowsToSend.has(row)),
   );
   const results = await Promise.all(groups.map((group) => deliverGroup(dependencies, pushSender, group)));
+  // The row of a user with phones in both languages is in two groups, and stays if either fails.
+  const failedRows = new Set(groups.flatMap((group, index) => (results[index] ? [] : [...group.outboxRows])));
+  await deleteOutboxRows(
+    pool,
+    [...rowsToSend].filter((row) => !failedRows.has(row)),
+  );
   return results.every(Boolean);
 }
 
@@ -75,12 +81,14 @@ async function buildPushGroups({ pool, clock }: Dependencies, outboxRows: Outbox
     const notification = notificationsByKey.get(`${outboxRow.id}:${outboxRow.userId}`);
     if (!notification || isMuted(notification)) continue;
 
-    const { read, createdAt, ...payload } = renderNotification(notification);
-    const groupKey = `${notification.id}:${notification.userLanguage}`;
-    const group = groups.get(groupKey) ?? { payload, tokens: [], outboxRows: [] };
-    group.tokens.push(...(tokensByUserId.get(outboxRow.userId) ?? []));
-    group.outboxRows.push(outboxRow);
-    groups.set(groupKey, group);
+    for (const { language, ...pushToken } of tokensByUserId.get(outboxRow.userId) ?? []) {
+      const { read, createdAt, ...payload } = renderNotification(notification, language);
+      const groupKey = `${notification.id}:${language}`;
+      const group: PushGroup = groups.get(groupKey) ?? { payload, tokens: [], outboxRows: new Set() };
+      group.tokens.push(pushToken);
+      group.outboxRows.add(outboxRow);
+      groups.set(groupKey, group);
+    }
   }
   return [...groups.values()];
 }
@@ -98,7 +106,7 @@ async function deliverGroup(
       if (invalidTokens.length > 0) await clearPushTokens(pool, invalidTokens);
     }
   } catch (error) {
-    const exhaustedRows = outboxRows.filter((row) => row.attemptCount >= MAX_ATTEMPT_COUNT);
+    const exhaustedRows = [...outboxRows].filter((row) => row.attemptCount >= MAX_ATTEMPT_COUNT);
     logger.warn(
       { err: error, tokenCount: tokens.length, discardedCount: exhaustedRows.length },
       'Push failed',
@@ -106,6 +114,5 @@ async function deliverGroup(
     await deleteOutboxRows(pool, exhaustedRows);
     return false;
   }
-  await deleteOutboxRows(pool, outboxRows);
   return true;
 }

@@ -2,12 +2,14 @@ import sql from 'sql-template-tag';
 
 import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
 import type { PushToken } from '../../integrations/pushSender.js';
+import type { Language } from '../../locales/language.js';
 import { getSessionExpiryThreshold } from '../auth/sessionQueries.js';
 import { buildKeyQuery, type NotificationKey } from './queries.js';
 
 // Longer than the gateway timeout, so that no second instance sends a row that is still being sent.
 const INITIAL_LEASE_SECONDS = 30;
 
+export type SessionPushToken = PushToken & { language: Language };
 export type OutboxPartition = { isBroadcast: boolean; batchSize: number };
 export type OutboxRow = NotificationKey & { attemptCount: number };
 
@@ -47,11 +49,12 @@ export async function getPushTokensByUserId(
   database: Queryable,
   userIds: string[],
   now: Date,
-): Promise<Map<string, PushToken[]>> {
-  const rows = await queryRows<{ userId: string; tokens: PushToken[] }>(
+): Promise<Map<string, SessionPushToken[]>> {
+  const rows = await queryRows<{ userId: string; tokens: SessionPushToken[] }>(
     database,
     sql`
-      SELECT user_id AS "userId", json_agg(json_build_object('token', push_token, 'platform', push_platform)) AS tokens
+      SELECT user_id AS "userId",
+        json_agg(json_build_object('token', push_token, 'platform', push_platform, 'language', language)) AS tokens
       FROM sessions
       WHERE user_id = ANY(${userIds}) AND push_token IS NOT NULL AND last_used_at > ${getSessionExpiryThreshold(now)}
       GROUP BY user_id`,

@@ -1,8 +1,9 @@
 import type { Queryable } from '../../database/query.js';
+import type { Language } from '../../locales/language.js';
 import { sendChangeEvents } from './changeEvents.js';
 import { listNotificationsByKey, type NotificationKey } from './queries.js';
 import { isMuted, renderNotification } from './rendering.js';
-import { listActiveSessionIds, type Signal } from './signalQueries.js';
+import { getActiveSessionLanguages, type Signal } from './signalQueries.js';
 import { listOpenStreams, type Stream } from './streams.js';
 
 /** Sends each addressed stream its new notifications, then one `change` event if anything changed for it. */
@@ -13,7 +14,9 @@ export async function dispatchSignals(database: Queryable, signals: Signal[], no
   );
   if (signaledStreams.length === 0) return;
 
-  const streams = await closeStreamsOfEndedSessions(database, signaledStreams, now);
+  const sessionIds = signaledStreams.map((stream) => stream.sessionId);
+  const languagesBySessionId = await getActiveSessionLanguages(database, sessionIds, now);
+  const streams = closeStreamsOfEndedSessions(signaledStreams, languagesBySessionId);
   const streamsByUserId = new Map<string, Stream[]>();
   for (const stream of streams) {
     streamsByUserId.set(stream.userId, [...(streamsByUserId.get(stream.userId) ?? []), stream]);
@@ -22,7 +25,7 @@ export async function dispatchSignals(database: Queryable, signals: Signal[], no
   const rows = await listNotificationsByKey(database, buildKeys(signals, new Set(streamsByUserId.keys())));
   for (const row of rows.filter((candidate) => !isMuted(candidate))) {
     for (const stream of streamsByUserId.get(row.userId) ?? []) {
-      stream.sendEvent('notification', renderNotification(row));
+      stream.sendEvent('notification', renderNotification(row, languagesBySessionId.get(stream.sessionId)));
     }
   }
 
@@ -30,17 +33,11 @@ export async function dispatchSignals(database: Queryable, signals: Signal[], no
 }
 
 /** Returns the streams that stay open. */
-async function closeStreamsOfEndedSessions(
-  database: Queryable,
-  streams: Stream[],
-  now: Date,
-): Promise<Stream[]> {
-  const sessionIds = streams.map((stream) => stream.sessionId);
-  const activeSessionIds = new Set(await listActiveSessionIds(database, sessionIds, now));
+function closeStreamsOfEndedSessions(streams: Stream[], activeSessions: Map<string, Language>): Stream[] {
   for (const stream of streams) {
-    if (!activeSessionIds.has(stream.sessionId)) stream.close();
+    if (!activeSessions.has(stream.sessionId)) stream.close();
   }
-  return streams.filter((stream) => activeSessionIds.has(stream.sessionId));
+  return streams.filter((stream) => activeSessions.has(stream.sessionId));
 }
 
 function buildKeys(signals: Signal[], connectedUserIds: Set<string>): NotificationKey[] {

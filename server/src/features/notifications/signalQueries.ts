@@ -2,6 +2,7 @@ import type { PoolClient } from 'pg';
 import sql, { raw } from 'sql-template-tag';
 
 import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
+import type { Language } from '../../locales/language.js';
 import { getSessionExpiryThreshold } from '../auth/sessionQueries.js';
 import type { Change } from './schemas.js';
 
@@ -50,15 +51,17 @@ export async function publishSignals(database: Queryable): Promise<void> {
   );
 }
 
-/** Returns those of `sessionIds` that are neither deleted nor expired. */
-export async function listActiveSessionIds(
+/** Returns the language of each of `sessionIds` that is neither deleted nor expired. */
+export async function getActiveSessionLanguages(
   database: Queryable,
   sessionIds: string[],
   now: Date,
-): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
+): Promise<Map<string, Language>> {
+  const rows = await queryRows<{ id: string; language: Language }>(
     database,
-    sql`SELECT id FROM sessions WHERE id = ANY(${sessionIds}) AND last_used_at > ${getSessionExpiryThreshold(now)}`,
+    sql`
+      SELECT id, language FROM sessions
+      WHERE id = ANY(${sessionIds}) AND last_used_at > ${getSessionExpiryThreshold(now)}`,
   );
-  return rows.map((row) => row.id);
+  return new Map(rows.map((row) => [row.id, row.language]));
 }

@@ -104,3 +104,11 @@ export async function updateMissingContact(
   );
   return updatedCount > 0;
 }
+
+export async function updateSessionLanguage(
+  database: Queryable,
+  sessionId: string,
+  language: Language,
+): Promise<void> {
+  await executeStatement(database, sql`UPDATE sessions SET language = ${language} WHERE id = ${sessionId}`);
+}

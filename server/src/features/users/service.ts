@@ -3,7 +3,7 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
-import { getUser, lockActiveUser, updateUser } from './queries.js';
+import { getUser, lockActiveUser, updateSessionLanguage, updateUser } from './queries.js';
 import { replaceSelfServiceRoles } from './roleQueries.js';
 import type { AccountChanges, User, UserListQuery } from './schemas.js';
 import { listUsers } from './searchQueries.js';
@@ -20,6 +20,7 @@ export function updateAccount(
   return runInTransaction(pool, async (client) => {
     await lockActiveUser(client, user.id);
     await updateUser(client, user.id, changes);
+    if (changes.language) await updateSessionLanguage(client, user.sessionId, changes.language);
     if (changes.roles) await replaceSelfServiceRoles(client, user.id, changes.roles);
     return getUser(client, user.id);
   });

@@ -45,8 +45,8 @@ export async function createUsersWithPushTokens(
       INSERT INTO users (email, language, created_at)
       SELECT gen_random_uuid() || '@example.org', $2, $3 FROM generate_series(1, $1) RETURNING id
     )
-    INSERT INTO sessions (user_id, token_hash, push_token, push_platform, last_used_at)
-    SELECT id, uuid_send(id), 'device-' || id, 'android', $3 FROM new_users RETURNING push_token`,
+    INSERT INTO sessions (user_id, token_hash, push_token, push_platform, language, last_used_at)
+    SELECT id, uuid_send(id), 'device-' || id, 'android', $2, $3 FROM new_users RETURNING push_token`,
     [userCount, language, clock.getCurrentTime()],
   );
   return rows.map((row) => row.push_token);

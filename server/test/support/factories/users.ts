@@ -22,7 +22,7 @@ export async function createUser(
   const id = await findOrInsertUser(pool, { contact, language, createdAt: clock.getCurrentTime() });
   await updateUser(pool, id, { name, language });
   for (const role of roles) await insertRoleGrant(pool, id, role);
-  return { id, name, contact, token: await createSession(pool, id, clock.getCurrentTime()) };
+  return { id, name, contact, token: await createSession(pool, id, language, clock.getCurrentTime()) };
 }
 
 export function createStateAdmin() {

@@ -14,7 +14,7 @@ import { TitledSection } from '@/shared/components/SectionHeading';
 
 import { updateAccount } from '../api';
 
-/** The phone's language changes the screens; the account's changes the pushes. */
+/** The phone stores the language of its screens, and the server that of this session's pushes. */
 async function changeLanguage(language: Language): Promise<void> {
   await changeAppLanguage(language);
   await updateAccount({ language });

@@ -31,6 +31,14 @@ test('sign-in and Role Setup', async ({ page, server, openApp, capture, t }) => 
   await capture('role-setup');
 });
 
+test('an ended session', async ({ page, server, openApp, capture, t }) => {
+  const user = await server.call('createUser');
+  await openApp('/', user);
+  await server.request(user, 'DELETE', '/auth/sessions');
+  await page.getByText(t('auth.sessionExpired')).waitFor();
+  await capture('sign-in-session-ended');
+});
+
 test('unknown link', async ({ server, openApp, capture }) => {
   await openApp('/unknown', await server.call('createUser'));
   await capture('not-found');

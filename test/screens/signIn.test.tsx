@@ -65,6 +65,41 @@ it('starts a new code with a digit that is typed after a wrong one', async () =>
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('4');
 });
 
+it('takes the code that was already received, after Back', async () => {
+  await renderApp();
+  await requestCode('8123456789');
+  await press('Back');
+
+  await press('I already have a code');
+  await enterText('6-digit code', await server.call('getLastCode'));
+
+  expect(await screen.findByText('Which are you?')).toBeOnTheScreen();
+});
+
+it('clears a wrong code and its error after a resend', async () => {
+  await renderApp();
+  await requestCode('8123456789');
+  await server.call('advanceSeconds', 31);
+  await enterText('6-digit code', (await server.call('getLastCode')) === '000000' ? '111111' : '000000');
+  await screen.findByText(/^That code is wrong/);
+
+  await press('Send a new code');
+
+  await screen.findByText('A new code is on its way');
+  expect(screen.queryByText(/^That code is wrong/)).toBeNull();
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+it('says why it is shown after the session has expired', async () => {
+  const user = await server.call('createUser');
+  await renderApp({ user });
+  await server.call('advanceMinutes', 91 * 24 * 60);
+
+  await press('Events', 'tab');
+
+  expect(await screen.findByText(/^You were signed out on this phone/)).toBeOnTheScreen();
+});
+
 it('shows why no code can be sent while offline', async () => {
   const phone = await renderApp();
 

@@ -17,7 +17,7 @@ const routeContext = getMockContext('src/app');
 export async function closeApp() {
   await cleanupAsync();
   queryClient.clear();
-  useSessionStore.setState({ token: null, user: null });
+  useSessionStore.setState({ token: null, user: null, hasExpired: false });
   hideToast();
 }
 

@@ -58,7 +58,8 @@ export async function callApi<Data>(
   if (serverTime) setServerTime(new Date(serverTime));
   if (response.ok) return data as Data;
 
-  if (response.status === 401) useSessionStore.setState({ token: null, user: null });
+  if (response.status === 401 && token)
+    useSessionStore.setState({ token: null, user: null, hasExpired: true });
   throw new ApiError(
     response.status,
     error?.code ? error : { code: 'unknown', message: i18n.t('common.errors.unknown') },

@@ -2,10 +2,13 @@ import { create } from 'zustand';
 
 import type { Role, User } from '../api/types';
 
-/** `token` and `user` are both set or both `null`. Setting them to `null` signs the phone out. */
-type SessionState = { token: string | null; user: User | null };
+/**
+ * `token` and `user` are both set or both `null`. Setting them to `null` signs the phone out. `hasExpired` is set
+ * when the server, not the user, ended the last session.
+ */
+type SessionState = { token: string | null; user: User | null; hasExpired: boolean };
 
-export const useSessionStore = create<SessionState>(() => ({ token: null, user: null }));
+export const useSessionStore = create<SessionState>(() => ({ token: null, user: null, hasExpired: false }));
 
 export function hasAnyRole(user: User | null, roles: Role[]): boolean {
   return user !== null && user.roles.some((role) => roles.includes(role));

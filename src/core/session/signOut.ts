@@ -9,5 +9,5 @@ export function signOut(): void {
 
 /** Signs this phone out after the server has already ended the session. */
 export function endSession(): void {
-  useSessionStore.setState({ token: null, user: null });
+  useSessionStore.setState({ token: null, user: null, hasExpired: false });
 }

@@ -1,7 +1,9 @@
 import { callApi } from '@/core/api/apiClient';
 import type { User } from '@/core/api/types';
 
-export function requestCode(contact: string): Promise<{ contact: string; resendAfterSeconds: number }> {
+export type SentCode = { contact: string; resendAfterSeconds: number };
+
+export function requestCode(contact: string): Promise<SentCode> {
   return callApi((apiClient) => apiClient.POST('/auth/code', { body: { contact } }));
 }
 

@@ -1,2 +1,3 @@
-export { requestCode } from './api';
+export { requestCode, type SentCode } from './api';
 export { CodeForm } from './components/CodeForm';
+export { ReceivedCodeLink } from './components/ReceivedCodeLink';

@@ -1,3 +1,4 @@
+import { useStore } from '@tanstack/react-form';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
@@ -5,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
-import { requestCode } from '@/features/auth';
+import { ReceivedCodeLink, requestCode, type SentCode } from '@/features/auth';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
 
@@ -13,8 +14,6 @@ const INPUT_PROPS = {
   phone: { icon: Smartphone, inputMode: 'tel', autoComplete: 'tel' },
   email: { icon: Mail, inputMode: 'email', autoComplete: 'email' },
 } as const;
-
-export type SentCode = Awaited<ReturnType<typeof requestCode>>;
 
 type Props = {
   contactType: keyof typeof INPUT_PROPS;
@@ -29,6 +28,8 @@ export function ContactForm({ contactType, initialContact, onCodeSent }: Props):
     onSuccess: onCodeSent,
   });
   const form = useAppForm({ ...FORM_OPTIONS, defaultValues: { contact: initialContact }, onSubmit });
+  const contact = useStore(form.store, (state) => state.values.contact);
+  const hasSubmitted = useStore(form.store, (state) => state.submissionAttempts > 0);
 
   // POST /auth/code takes either type, so the type is validated before a code is sent.
   const validateContactType = ({ value }: { value: string }): string | undefined =>
@@ -53,6 +54,9 @@ export function ContactForm({ contactType, initialContact, onCodeSent }: Props):
             />
           )}
         </form.AppField>
+        {(hasSubmitted || initialContact !== '') && (
+          <ReceivedCodeLink contact={contact} onOpenCodeForm={onCodeSent} />
+        )}
       </ScrollContent>
       <form.AppForm>
         <form.SubmitBar label={t('auth.sendCode')} hint={t('auth.codeExplanation')} hasErrorSummary={false} />

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { updateCurrentUser } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
-import { CodeForm } from '@/features/auth';
+import { CodeForm, type SentCode } from '@/features/auth';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
 import { addContact } from '../api';
-import { ContactForm, type SentCode } from '../components/ContactForm';
+import { ContactForm } from '../components/ContactForm';
 
 export function AddContactScreen(): ReactElement {
   const { t } = useTranslation();

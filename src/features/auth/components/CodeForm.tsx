@@ -77,7 +77,11 @@ export function CodeForm<Result>({
             />
           )}
         </form.AppField>
-        <ResendControl contact={contact} resendAfterSeconds={resendAfterSeconds} />
+        <ResendControl
+          contact={contact}
+          resendAfterSeconds={resendAfterSeconds}
+          onResent={() => form.reset()}
+        />
       </ScrollContent>
       <form.AppForm>
         <form.SubmitBar label={submitLabel} hasErrorSummary={false} />

@@ -9,9 +9,9 @@ import { showToast } from '@/shared/state/toastStore';
 
 import { requestCode } from '../api';
 
-type Props = { contact: string; resendAfterSeconds: number };
+type Props = { contact: string; resendAfterSeconds: number; onResent: () => void };
 
-export function ResendControl({ contact, resendAfterSeconds }: Props): ReactElement {
+export function ResendControl({ contact, resendAfterSeconds, onResent }: Props): ReactElement {
   const { t } = useTranslation();
   const [sentAt, setSentAt] = useState(getServerTime);
   const secondCount = useServerTime((now) =>
@@ -21,6 +21,7 @@ export function ResendControl({ contact, resendAfterSeconds }: Props): ReactElem
     mutationFn: () => requestCode(contact),
     onSuccess: () => {
       setSentAt(getServerTime());
+      onResent();
       showToast(t('auth.verify.resent'));
     },
   });

@@ -1,3 +1,4 @@
+import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -8,6 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import { useConfigQuery } from '@/core/api/referenceQueries';
 import { FORM_OPTIONS, useAppForm } from '@/core/forms/useAppForm';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { useSessionStore } from '@/core/session/sessionStore';
+import { InlineAlert } from '@/shared/components/InlineAlert';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Touchable } from '@/shared/components/Touchable';
@@ -15,19 +18,27 @@ import { Typography } from '@/shared/components/Typography';
 import { useIsOffline } from '@/shared/state/connectionStore';
 import { MIN_TOUCH_SIZE, spacingScale } from '@/shared/theme';
 
-import { requestCode } from '../api';
+import { requestCode, type SentCode } from '../api';
 import { LanguageChips } from '../components/LanguageChips';
+import { ReceivedCodeLink } from '../components/ReceivedCodeLink';
 import { WelcomeHero } from '../components/WelcomeHero';
+
+function openCodeScreen(params: SentCode): void {
+  router.push({ pathname: '/verify', params });
+}
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const hasSessionExpired = useSessionStore((state) => state.hasExpired);
   const isEmailOnly = useConfigQuery().data?.isSmsEnabled === false;
   const onSubmit = useFormSubmission({
     mutationFn: ({ contact }: { contact: string }) => requestCode(contact),
-    onSuccess: (params) => router.push({ pathname: '/verify', params }),
+    onSuccess: openCodeScreen,
   });
   const form = useAppForm({ ...FORM_OPTIONS, defaultValues: { contact: '' }, onSubmit });
+  const contact = useStore(form.store, (state) => state.values.contact);
+  const hasSubmitted = useStore(form.store, (state) => state.submissionAttempts > 0);
   const requiredMessage = t(isEmailOnly ? 'auth.emailRequired' : 'auth.contactRequired');
 
   return (
@@ -35,6 +46,7 @@ export function SignInScreen(): ReactElement {
       <ScrollContent style={styles.content}>
         <WelcomeHero />
         <View style={styles.form}>
+          {hasSessionExpired && <InlineAlert tone="warning" message={t('auth.sessionExpired')} />}
           <form.AppField
             name="contact"
             validators={{ onDynamic: ({ value }) => (value.trim() ? undefined : requiredMessage) }}
@@ -55,6 +67,7 @@ export function SignInScreen(): ReactElement {
           <form.AppForm>
             <form.SubmitButton label={t('auth.sendCode')} />
           </form.AppForm>
+          {hasSubmitted && <ReceivedCodeLink contact={contact} onOpenCodeForm={openCodeScreen} />}
           <Typography variant="small" color="secondaryText" align="center">
             {t(isOffline ? 'auth.offlineHint' : 'auth.codeExplanation')}
           </Typography>

@@ -22,7 +22,7 @@ export function VerifyCodeScreen(): ReactElement {
         resendAfterSeconds={Number(resendAfterSeconds)}
         submitLabel={t('auth.verify.submit')}
         verifyCode={(code) => signIn(contact, code)}
-        onSuccess={({ token, user }) => useSessionStore.setState({ token, user })}
+        onSuccess={({ token, user }) => useSessionStore.setState({ token, user, hasExpired: false })}
       />
     </Screen>
   );

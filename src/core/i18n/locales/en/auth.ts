@@ -8,6 +8,8 @@ export const auth = {
   emailRequired: 'Enter your e-mail address',
   sendCode: 'Send code',
   codeExplanation: 'We will send you a 6-digit code.',
+  haveCode: 'I already have a code',
+  sessionExpired: 'You were signed out on this phone. Sign in again to continue.',
   offlineHint: 'You can sign in once you are back online.',
   privacyNotice: 'Privacy notice',
   verify: {

@@ -11,6 +11,8 @@ export const auth: Translations<typeof englishAuth> = {
   emailRequired: 'ನಿಮ್ಮ ಇ-ಮೇಲ್ ವಿಳಾಸ ನಮೂದಿಸಿ',
   sendCode: 'ಕೋಡ್ ಕಳುಹಿಸಿ',
   codeExplanation: 'ನಿಮಗೆ 6 ಅಂಕಿಯ ಕೋಡ್ ಕಳುಹಿಸುತ್ತೇವೆ.',
+  haveCode: 'ನನಗೆ ಈಗಾಗಲೇ ಕೋಡ್ ಬಂದಿದೆ',
+  sessionExpired: 'ಈ ಫೋನ್‌ನಲ್ಲಿ ಸೈನ್ ಔಟ್ ಆಗಿದೆ. ಮುಂದುವರಿಯಲು ಮತ್ತೆ ಸೈನ್ ಇನ್ ಮಾಡಿ.',
   offlineHint: 'ಇಂಟರ್ನೆಟ್ ಬಂದ ನಂತರ ಸೈನ್ ಇನ್ ಮಾಡಬಹುದು.',
   privacyNotice: 'ಗೌಪ್ಯತಾ ಸೂಚನೆ',
   verify: {

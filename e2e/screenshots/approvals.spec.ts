@@ -59,12 +59,30 @@ test('long name, duplicate and partial failure', async ({ page, server, openApp,
   await capture('club-membership-rejection');
   await clickButton(page, t('common.close'));
 
-  await server.request(skater.owner, 'DELETE', `/skaters/${skater.id}/membership`);
+  // The request is decided while the approval is in transit, so that no live update deselects it first.
+  const decisionPath = `/membership-requests/${skater.membershipRequestId}/decision`;
+  await page.route('**/membership-requests/decisions', async (route) => {
+    await server.request(await server.call('createClubAdmin', club), 'POST', decisionPath, {
+      decision: 'approve',
+    });
+    await route.continue();
+  });
   await clickButton(page, t('approvals.approveSelected', { count: 2 }));
   await page.getByText(t('approvals.memberships.empty.title')).waitFor();
   await capture('club-decision-failure');
   await clickButton(page, t('approvals.failures.open'));
   await capture('club-decision-failure-details');
+});
+
+test('a request that is cancelled while its sheet is open', async ({ page, server, openApp, capture, t }) => {
+  const { club, clubAdmin } = await server.call('createClubFixture');
+  const skater = await server.call('createPendingMember', club, { fullName: LONG_NAME });
+  await openApp(`/clubs/${club.id}/console?tab=memberships`, clubAdmin);
+  await clickButton(page, t('approvals.details.open', { name: LONG_NAME }));
+
+  await server.request(skater.owner, 'DELETE', `/skaters/${skater.id}/membership`);
+  await page.getByText(t('approvals.noLongerWaiting')).waitFor();
+  await capture('club-membership-cancelled');
 });
 
 test('roster', async ({ page, server, logins, openApp, capture, captureStates, t }) => {

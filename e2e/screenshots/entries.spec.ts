@@ -149,3 +149,24 @@ test('receipt', async ({ page, server, openApp, t }, testInfo) => {
   await receiptPage.getByText('<b>').waitFor();
   await receiptPage.pdf({ path: `screenshots/${testInfo.project.name}/receipt.pdf`, format: 'A4' });
 });
+
+test('siblings with long names', async ({ page, server, openApp, capture, t }) => {
+  const familyName = 'Venkatanarasimha Rajuvaripeta Subrahmanya Lakshminarayana Sharma';
+  const { owner, club, event, entry } = await server.call('createPaidEntryFixture', {
+    skater: { fullName: `${familyName} Aditya` },
+  });
+  for (const givenName of ['Anirudh', 'Om'])
+    await server.call('createSkater', owner, { fullName: `${familyName} ${givenName}`, clubId: club.id });
+  await server.call('createSkater', owner, { fullName: 'Mohammed Zaid' });
+
+  await openApp('/', owner);
+  await capture('home-siblings', { height: 1100 });
+  await openApp(`/events/${event.id}/enter`, owner);
+  await capture('enter-skater-siblings');
+  await openApp(`/entries/${entry.id}/payment`, owner);
+  await capture('payment-siblings');
+  await openApp(`/entries/${entry.id}`, owner);
+  await capture('entry-siblings');
+  await page.getByRole('button', { name: t('entries.withdrawal.rowTitle') }).click();
+  await capture('withdrawal-long-name');
+});

@@ -55,3 +55,15 @@ test('empty event list', async ({ server, openApp, capture }) => {
   await openApp('/events', await server.call('createUser'));
   await capture('events-empty');
 });
+
+test('the District filter', async ({ page, server, openApp, capture, t }) => {
+  const district = await server.call('createDistrict', { name: 'Udupi', kannadaName: 'ಉಡುಪಿ' });
+  await server.call('createEvent', { title: 'Udupi Open', districtId: district.id });
+  await openApp('/events', await server.call('createUser'));
+  await page
+    .getByRole('button', { name: t('common.filterBy', { filter: t('events.filters.district') }) })
+    .click();
+  await page.getByRole('radio', { name: /Udupi|ಉಡುಪಿ/ }).click();
+  await page.getByText(t('events.filters.stateEventsHidden')).waitFor();
+  await capture('events-district-filter');
+});

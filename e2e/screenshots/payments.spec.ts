@@ -47,7 +47,7 @@ test('payment with a sibling', async ({ page, server, openApp, capture, t }) => 
   await server.call('createSkater', owner, { fullName: 'Arjun Rao', clubId: club.id });
   await openApp(`/entries/${entry.id}/payment`, owner);
   await page.getByRole('button', { name: t('entries.pay', { amount: '₹750' }) }).click();
-  await page.getByRole('button', { name: t('entries.enterNext', { name: 'Arjun' }) }).waitFor();
+  await page.getByRole('button', { name: t('entries.enterNext', { name: 'Arjun Rao' }) }).waitFor();
   await capture('payment-next-skater');
 });
 

@@ -33,7 +33,7 @@ describe('Acceptance check 1: empty-state sign-in', () => {
     await press('Add another child');
     await enterChildDetails('Meera Rao', '2018-06-15');
     await press('Save skater');
-    await screen.findByText('Meera has been added');
+    await screen.findByText('Meera Rao has been added');
     await press('Done');
 
     await press('Entries', 'tab');

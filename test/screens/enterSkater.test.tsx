@@ -47,7 +47,7 @@ describe('Enter skater', () => {
     await renderApp({ user: owner, path: `/events/${event.id}/enter?skaterId=${skater.id}` });
     await press('Submit entry');
 
-    await press('Enter Meera too');
+    await press('Enter Meera Rao too');
 
     expect(await screen.findByRole('radio', { name: /Meera/ })).toBeChecked();
   });

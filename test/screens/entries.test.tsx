@@ -176,7 +176,7 @@ describe('Entry', () => {
 
     await renderApp({ user: owner, path: `/entries/${entry.id}` });
 
-    expect(await screen.findByRole('button', { name: 'Enter Meera too' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Enter Meera Rao too' })).toBeOnTheScreen();
   });
 
   it('offers staff none of the owner’s actions', async () => {
@@ -214,7 +214,7 @@ describe('embedded sections', () => {
     await renderApp({ user: owner });
     await screen.findByText('24 minutes left');
 
-    await press('Pay ₹750 to enter Arjun');
+    await press('Pay ₹750 to enter Arjun Rao');
 
     expect(await screen.findByRole('heading', { name: 'Payment' })).toBeOnTheScreen();
   });

@@ -37,6 +37,35 @@ describe('Events', () => {
     await waitFor(() => expect(listTitles()).toEqual(['Udupi Open']));
   });
 
+  it('says that the District filter hides state events, and offers them', async () => {
+    await renderEventList();
+    await press('Filter: District');
+    await press('Udupi', 'radio');
+
+    await press('Show state events');
+
+    await waitFor(() => expect(listTitles()).toEqual(['State Championship']));
+  });
+
+  it('omits the rest of the current month from past events', async () => {
+    const pastDates = { startDate: '2027-02-01', endDate: '2027-02-01' };
+    await server.call('createEvent', { title: 'Winter Cup', ...pastDates });
+    await server.call('createEvent', {
+      title: 'New Year Cup',
+      startDate: '2027-01-09',
+      endDate: '2027-01-09',
+    });
+    await renderEventList();
+    await press('Past events', 'checkbox');
+    await screen.findByText('New Year Cup');
+
+    await press('Filter: Month');
+    await press('February 2027', 'radio');
+
+    await waitFor(() => expect(screen.getAllByText(/ Cup$/)).toHaveLength(1));
+    expect(listTitles()).toEqual([]);
+  });
+
   it('offers to clear filters that match nothing', async () => {
     await renderEventList();
     await press('Filter: Discipline');
@@ -156,4 +185,16 @@ describe('Event Detail', () => {
     expect(screen.getByText('Ages 0–9')).toBeOnTheScreen();
     expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
   });
+});
+
+it('states the category limit of a skater who is eligible for more', async () => {
+  const categories = [];
+  for (const code of ['RINK', 'ROAD', 'RELAY']) categories.push(await server.call('buildCategory', { code }));
+  const { owner, event } = await server.call('createEntryFixture', {
+    event: { categories, maxCategoriesPerEntry: 2 },
+  });
+
+  await renderApp({ user: owner, path: `/events/${event.id}` });
+
+  expect(await screen.findByText('Can enter 2 of 3 categories')).toBeOnTheScreen();
 });

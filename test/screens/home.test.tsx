@@ -39,6 +39,15 @@ describe('first steps', () => {
     expect(await screen.findByRole('tab', { name: 'Clubs' })).toBeSelected();
   });
 
+  it('keeps the step of a skater whose sibling is a member', async () => {
+    const { owner } = await server.call('createEntryFixture');
+    await server.call('createSkater', owner, { fullName: 'Meera Rao' });
+
+    await renderApp({ user: owner });
+
+    expect(await screen.findByText(/^Find a club for/)).toHaveTextContent('Find a club for Meera Rao');
+  });
+
   it('shows the club of a pending membership request', async () => {
     const { owner, club } = await server.call('createMembershipFixture', { membershipStatus: 'pending' });
 

@@ -131,7 +131,7 @@ describe('Payment', () => {
     await press('Continue to pay ₹750');
     await press('Pay ₹750');
 
-    await press('Enter Meera too');
+    await press('Enter Meera Rao too');
 
     expect(await screen.findByRole('radio', { name: /Meera/ })).toBeChecked();
   });
@@ -144,5 +144,32 @@ describe('Payment', () => {
 
     expect(screen.getByRole('button', { name: 'Pay ₹750' })).toBeDisabled();
     expect(screen.getByText('You can pay once you are back online.')).toBeOnTheScreen();
+  });
+});
+
+describe('an expired payment', () => {
+  async function renderExpiredPayment() {
+    const fixture = await server.call('createUnpaidEntryFixture');
+    await server.call('advanceMinutes', 30);
+    await server.call('runJobs');
+    await renderPayment(fixture);
+    await screen.findByRole('button', { name: 'Enter again' });
+    return fixture;
+  }
+
+  it('offers no new entry once entries are closed', async () => {
+    const { event } = await renderExpiredPayment();
+
+    await server.request(await server.call('createStateAdmin'), 'POST', `/events/${event.id}/close`);
+
+    expect(await screen.findByRole('button', { name: 'View entry' })).toBeOnTheScreen();
+  });
+
+  it('offers no new entry once the skater has entered again', async () => {
+    const { owner, event, skater } = await renderExpiredPayment();
+
+    await server.call('submitEntry', owner, event, skater);
+
+    expect(await screen.findByRole('button', { name: 'View entry' })).toBeOnTheScreen();
   });
 });

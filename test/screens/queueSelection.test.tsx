@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { renderConsole } from '../support/clubConsole';
 import { enterText, press } from '../support/interactions';
@@ -91,7 +91,7 @@ it('opens the queue from a banner without the search, and keeps the selection', 
   await screen.findByRole('button', { name: 'Select all 1: State Open' });
   await server.call('createMemberEntry', club, event, { fullName: 'Kavya Gowda' });
 
-  await press(/Kavya Gowda/);
+  fireEvent.press(within(await screen.findByTestId('notification-banner')).getAllByRole('button')[0]);
 
   expect(await screen.findByRole('checkbox', { name: /^Kavya Gowda/ })).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByLabelText('Skater or event')).toBeNull());

@@ -42,7 +42,7 @@ describe('adding a skater', () => {
 
   async function saveSkater() {
     await press('Save skater');
-    await screen.findByText('Meera has been added');
+    await screen.findByText('Meera Rao has been added');
   }
 
   it('prefills the sibling’s district and club, and asks that club', async () => {

@@ -5,5 +5,6 @@ export { OfflineEntrySync } from './components/OfflineEntrySync';
 export { PaymentDueCards } from './components/PaymentDueCards';
 export { SkaterEntryHistory } from './components/SkaterEntryHistory';
 export { getSkaterName } from './entryState';
+export { useCanEnterAgain } from './hooks/useCanEnterAgain';
 export { useNextSkater } from './hooks/useNextSkater';
 export { usePaymentMinutesLeft } from './hooks/usePaymentMinutesLeft';

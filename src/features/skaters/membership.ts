@@ -1,6 +1,5 @@
 import type { Skater } from '@/core/api/types';
 import { i18n } from '@/core/i18n/i18n';
-import { getShortName } from '@/shared/formatting/text';
 
 export type SkaterWithMembership = Skater & {
   clubId: string;
@@ -19,5 +18,5 @@ export function describeMembershipEnd({
   clubName,
   membershipStatus,
 }: SkaterWithMembership): string {
-  return i18n.t(`skaters.membership.change.${membershipStatus}`, { name: getShortName(fullName), clubName });
+  return i18n.t(`skaters.membership.change.${membershipStatus}`, { name: fullName, clubName });
 }

@@ -40,12 +40,6 @@ export function abbreviateLongWords(name: string): string {
   return name.replace(/([A-Za-z]{17})[A-Za-z]{3,}/g, '$1…');
 }
 
-/** Returns the first word of `fullName` that is not an initial: `Test` for `A. B. Test`. */
-export function getShortName(fullName: string): string {
-  const firstWord = fullName.split(' ').find((word) => word.replaceAll('.', '').length > 2);
-  return abbreviateLongWords(firstWord ?? fullName);
-}
-
 /** Returns the first letters of the first and last word. A Kannada name gives one letter. */
 export function getInitials(fullName: string): string {
   const letters = fullName.split(' ').map((word) => [...word][0] ?? '');

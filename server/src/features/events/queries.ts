@@ -57,7 +57,8 @@ function buildScopeCondition(user: SessionUser, { scope }: EventListQuery): Sql 
 function buildDateRangeCondition({ month, period, scope }: EventListQuery, today: string): Sql {
   if (month) {
     const firstDay = `${month}-01`;
-    return sql`events.end_date >= ${firstDay} AND events.start_date < ${firstDay}::date + interval '1 month'`;
+    const overlapsMonth = sql`events.end_date >= ${firstDay} AND events.start_date < ${firstDay}::date + interval '1 month'`;
+    return period === 'past' ? sql`${overlapsMonth} AND events.end_date < ${today}` : overlapsMonth;
   }
   if (scope === 'drafts') return sql`true`;
   return period === 'past' ? sql`events.end_date < ${today}` : sql`events.end_date >= ${today}`;

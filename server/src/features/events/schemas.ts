@@ -141,7 +141,7 @@ export const eventListQuerySchema = datePageQuerySchema.extend({
     .string()
     .regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/, 'date_invalid')
     .optional()
-    .describe('YYYY-MM; replaces the date range of period'),
+    .describe('YYYY-MM: the events with a day in that month. With period=past, only those that have ended'),
 });
 
 export type Category = z.infer<typeof categorySchema>;

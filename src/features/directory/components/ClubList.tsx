@@ -12,7 +12,7 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { TitledSection } from '@/shared/components/SectionHeading';
 import { Typography } from '@/shared/components/Typography';
-import { formatDistrictName, getShortName } from '@/shared/formatting/text';
+import { formatDistrictName } from '@/shared/formatting/text';
 
 import { ClubRow } from './ClubRow';
 
@@ -28,7 +28,7 @@ export function ClubList({ search, skaterId }: Props): ReactElement {
   const emptyKey = districtId ? 'directory.noDistrictClubs' : 'directory.noClubs';
   const hasApplications = !search && !skater && applications.length > 0;
   const heading = skater
-    ? t('directory.chooseClubFor', { name: getShortName(skater.fullName) })
+    ? t('directory.chooseClubFor', { name: skater.fullName })
     : t('directory.approvedClubs');
 
   const renderClub = useCallback((club: Club) => <ClubRow club={club} skaterId={skaterId} />, [skaterId]);

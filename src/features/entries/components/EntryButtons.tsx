@@ -6,7 +6,6 @@ import type { Eligibility, Entry } from '@/core/api/types';
 import { buildEntryFormPath, buildPaymentPath } from '@/features/events';
 import { Button } from '@/shared/components/Button';
 import { formatRupees } from '@/shared/formatting/numbers';
-import { getShortName } from '@/shared/formatting/text';
 
 type Props = { entry: Entry; isCompact?: boolean };
 
@@ -44,7 +43,7 @@ export function NextSkaterButton({ eventId, skater: { skaterId, fullName } }: Ne
   return (
     <Button
       requiresConnection
-      label={t('entries.enterNext', { name: getShortName(fullName) })}
+      label={t('entries.enterNext', { name: fullName })}
       onPress={() => router.replace(buildEntryFormPath({ eventId, skaterId }))}
     />
   );

@@ -9,7 +9,6 @@ import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { getShortName } from '@/shared/formatting/text';
 import { openTab } from '@/shared/navigation';
 
 type Refusal = NonNullable<Eligibility['refusal']>;
@@ -27,7 +26,7 @@ export function EntryRefusal({ skater, refusal: { code, message }, header }: Pro
           tone={isEntered ? 'accent' : 'warning'}
           icon={isEntered ? CircleCheck : Info}
           title={message}
-          message={t(`entries.refusal.${code}.message`, { name: getShortName(skater.fullName) })}
+          message={t(`entries.refusal.${code}.message`, { name: skater.fullName })}
         />
       </ScrollContent>
       <ActionBar>

@@ -9,7 +9,7 @@ import { Avatar } from '@/shared/components/Avatar';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { TitledSection } from '@/shared/components/SectionHeading';
-import { getShortName } from '@/shared/formatting/text';
+import { abbreviateLongWords } from '@/shared/formatting/text';
 
 import { NoEntriesRow } from './NoEntriesRow';
 import { useOwnEntriesQuery } from '../api';
@@ -46,7 +46,7 @@ export function HomeEntriesSection(): ReactElement | null {
                         photoUrl={skaters?.find(({ id }) => id === entry.skaterId)?.thumbnailUrl}
                       />
                     }
-                    title={getShortName(getSkaterName(entry))}
+                    title={abbreviateLongWords(getSkaterName(entry))}
                     subtitle={entry.event.title}
                     trailing={<EntryStatusChip status={entry.status} statusCause={entry.statusCause} />}
                     onPress={() => router.push(`/entries/${entry.id}`)}

@@ -10,7 +10,6 @@ import { buildPaymentPath } from '@/features/events';
 import { Touchable } from '@/shared/components/Touchable';
 import { Typography } from '@/shared/components/Typography';
 import { formatRupees } from '@/shared/formatting/numbers';
-import { getShortName } from '@/shared/formatting/text';
 import { useFontScale } from '@/shared/hooks/useFontScale';
 import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
 
@@ -42,7 +41,7 @@ function PaymentDueCard({ entry }: { entry: Entry }): ReactElement | null {
         <Typography weight="bold" color="onAccent">
           {t('entries.payToEnter', {
             amount: formatRupees(entry.feePaise),
-            name: getShortName(getSkaterName(entry)),
+            name: getSkaterName(entry),
           })}
         </Typography>
         <Typography variant="small" color="onAccent">

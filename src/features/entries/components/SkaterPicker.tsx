@@ -10,7 +10,7 @@ import { IconText } from '@/shared/components/IconText';
 import { TitledSection } from '@/shared/components/SectionHeading';
 import { Touchable } from '@/shared/components/Touchable';
 import { Typography } from '@/shared/components/Typography';
-import { abbreviateLongWords, getShortName } from '@/shared/formatting/text';
+import { abbreviateLongWords } from '@/shared/formatting/text';
 import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
 
 // From this count on, a card has its avatar above its text, so that three fit across a narrow phone.
@@ -26,8 +26,6 @@ type Props = {
 /** A skater who cannot enter can still be selected, to show why. */
 export function SkaterPicker({ event, skaters, selectedSkaterId, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
-  const hasUniqueShortNames =
-    new Set(skaters.map(({ fullName }) => getShortName(fullName))).size === skaters.length;
   const isTiled = skaters.length >= MIN_TILED_SKATER_COUNT;
   const align = isTiled ? 'center' : undefined;
 
@@ -54,7 +52,7 @@ export function SkaterPicker({ event, skaters, selectedSkaterId, onSelect }: Pro
                 align={align}
                 color={skater.refusal ? 'secondaryText' : 'text'}
               >
-                {hasUniqueShortNames ? getShortName(skater.fullName) : abbreviateLongWords(skater.fullName)}
+                {abbreviateLongWords(skater.fullName)}
               </Typography>
               <Typography
                 variant={isTiled ? 'caption' : 'small'}

@@ -3,13 +3,12 @@ import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordSheet } from '@/core/components/RecordSheet';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import type { Entry } from '@/core/api/types';
+import { RecordSheet } from '@/core/components/RecordSheet';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { formatRupees } from '@/shared/formatting/numbers';
-import { getShortName } from '@/shared/formatting/text';
 import { showToast } from '@/shared/state/toastStore';
 
 import { withdrawEntry } from '../api';
@@ -23,7 +22,11 @@ export function WithdrawalSheet({ entry, onClose }: Props): ReactElement {
   const status = t(`common.entryStatus.${entry.statusCause ?? entry.status}`);
 
   return (
-    <RecordSheet record={isActiveEntry(entry) ? entry : undefined} notice={{ title: getSkaterName(entry), message: t('entries.withdrawal.notActive', { status }) }} onClose={onClose}>
+    <RecordSheet
+      record={isActiveEntry(entry) ? entry : undefined}
+      notice={{ title: getSkaterName(entry), message: t('entries.withdrawal.notActive', { status }) }}
+      onClose={onClose}
+    >
       {(activeEntry) => <WithdrawalConfirmation entry={activeEntry} onClose={onClose} />}
     </RecordSheet>
   );
@@ -31,7 +34,7 @@ export function WithdrawalSheet({ entry, onClose }: Props): ReactElement {
 
 function WithdrawalConfirmation({ entry, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const name = getShortName(getSkaterName(entry));
+  const name = getSkaterName(entry);
   const mutation = useMutation({
     mutationFn: () => withdrawEntry(entry.id),
     meta: INLINE_ERROR,

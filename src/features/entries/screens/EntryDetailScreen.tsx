@@ -66,9 +66,10 @@ type ContentProps = {
 function EntryDetailContent({ entry, onRefresh }: ContentProps): ReactElement {
   const { t } = useTranslation();
   const { data: ownSkaters = [] } = useOwnSkatersQuery();
-  const { data: upcomingEntries = [] } = useOwnEntriesQuery('upcoming');
+  const { data: upcomingEntries } = useOwnEntriesQuery('upcoming');
   const nextSkater = useNextSkater(entry);
-  const isReplaceable = isEntryReplaceable(entry, ownSkaters, upcomingEntries);
+  const isReplaceable =
+    upcomingEntries !== undefined && isEntryReplaceable(entry, ownSkaters, upcomingEntries);
   const { isOwner, canPay, canWithdraw, canEnterAgain } = useEntryActions(entry, isReplaceable);
   const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
   const withdrawalHint = canWithdraw

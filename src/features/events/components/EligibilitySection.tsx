@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Eligibility, EventSummary } from '@/core/api/types';
+import type { Eligibility, Event, EventSummary } from '@/core/api/types';
 import { EntryStatusChip } from '@/core/components/EntryStatusChip';
 import { QuerySectionContent, type QueryState } from '@/core/components/QueryContent';
 import { Avatar } from '@/shared/components/Avatar';
@@ -16,7 +17,7 @@ import { abbreviateLongWords } from '@/shared/formatting/text';
 import { buildEntryFormPath } from '../entryPaths';
 import { useRegistrationStatus } from '../hooks/useRegistrationStatus';
 
-type Props = { event: EventSummary; query: QueryState<Eligibility[]> };
+type Props = { event: EventSummary | Event; query: QueryState<Eligibility[]> };
 
 /** Once registration is closed, it lists the entered skaters only. */
 export function EligibilitySection({ event, query }: Props): ReactElement | null {
@@ -32,7 +33,7 @@ export function EligibilitySection({ event, query }: Props): ReactElement | null
         {(skaters) => (
           <ListGroup>
             {skaters.filter(isListed).map((skater) => (
-              <EligibilityRow key={skater.skaterId} eventId={event.id} skater={skater} />
+              <EligibilityRow key={skater.skaterId} event={event} skater={skater} />
             ))}
             {skaters.length === 0 && (
               <ListRow
@@ -50,7 +51,7 @@ export function EligibilitySection({ event, query }: Props): ReactElement | null
   );
 }
 
-function EligibilityRow({ eventId, skater }: { eventId: string; skater: Eligibility }): ReactElement {
+function EligibilityRow({ event, skater }: { event: Props['event']; skater: Eligibility }): ReactElement {
   const { t } = useTranslation();
   const { skaterId, fullName, thumbnailUrl, activeEntry, refusal, categories } = skater;
   const rowProps = {
@@ -70,8 +71,17 @@ function EligibilityRow({ eventId, skater }: { eventId: string; skater: Eligibil
   return (
     <ListRow
       {...rowProps}
-      subtitle={refusal?.message ?? t('events.detail.canEnter', { count: categories.length })}
-      onPress={() => router.push(buildEntryFormPath({ eventId, skaterId }))}
+      subtitle={refusal?.message ?? describeCategoryCount(t, event, categories.length)}
+      onPress={() => router.push(buildEntryFormPath({ eventId: event.id, skaterId }))}
     />
   );
+}
+
+function describeCategoryCount(t: TFunction, event: Props['event'], count: number): string {
+  // A list's row lacks the limit.
+  if (!('maxCategoriesPerEntry' in event)) return t('events.detail.isEligible');
+  const limit = event.maxCategoriesPerEntry ?? count;
+  return limit < count
+    ? t('events.detail.canEnterLimited', { limit, count })
+    : t('events.detail.canEnter', { count });
 }

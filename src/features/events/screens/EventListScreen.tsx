@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
 import Search from 'lucide-react-native/icons/search';
 import Trophy from 'lucide-react-native/icons/trophy';
 import X from 'lucide-react-native/icons/x';
@@ -10,6 +11,7 @@ import { PagedList } from '@/core/components/PagedList';
 import { Button } from '@/shared/components/Button';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { IconButton } from '@/shared/components/IconButton';
+import { InlineAlert } from '@/shared/components/InlineAlert';
 import { Screen } from '@/shared/components/Screen';
 import { SearchField } from '@/shared/components/SearchField';
 import { formatDatePattern } from '@/shared/formatting/dates';
@@ -54,6 +56,20 @@ export function EventListScreen(): ReactElement {
         query={query}
         layout="cards"
         search={search}
+        header={
+          filters.districtId !== undefined &&
+          filters.level !== 'district' && (
+            <InlineAlert
+              tone="accent"
+              icon={Info}
+              message={t('events.filters.stateEventsHidden')}
+              action={{
+                label: t('events.filters.showStateEvents'),
+                onPress: () => setFilters({ ...filters, districtId: undefined, level: 'state' }),
+              }}
+            />
+          )
+        }
         getSectionKey={(event) => formatDatePattern(event.startDate, 'MMMM yyyy')}
         renderItem={renderEvent}
         emptyMessage={

@@ -7,7 +7,6 @@ import { InboxButton } from '@/features/notifications';
 import { BrandMark } from '@/shared/components/BrandMark';
 import { Typography } from '@/shared/components/Typography';
 import { getAssociationTime } from '@/shared/formatting/dates';
-import { getShortName } from '@/shared/formatting/text';
 import { useServerTime } from '@/shared/state/serverTime';
 import { spacingScale } from '@/shared/theme';
 
@@ -30,7 +29,7 @@ export function GreetingBar(): ReactElement {
           {t(`home.greeting.${dayPeriod}`)}
         </Typography>
         <Typography role="heading" variant="heading" numberOfLines={1}>
-          {getShortName(name ?? '')}
+          {name}
         </Typography>
       </View>
       <InboxButton />

@@ -12,21 +12,23 @@ import { IconTile } from '@/shared/components/IconTile';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { TitledSection } from '@/shared/components/SectionHeading';
-import { getShortName } from '@/shared/formatting/text';
+import { abbreviateLongWords } from '@/shared/formatting/text';
 
-/** What remains to do before the first entry. Renders nothing once a skater is a member, or for staff without skaters. */
+/** What remains to do before each skater can enter. Renders nothing once all are members, or for staff without skaters. */
 export function FirstStepsSection(): ReactElement | null {
   const { t } = useTranslation();
   const isStaffUser = useSessionStore((state) => isStaff(state.user));
   const { data: skaters } = useOwnSkatersQuery();
 
-  if (!skaters || skaters.some(({ membershipStatus }) => membershipStatus === 'approved')) return null;
-  if (isStaffUser && skaters.length === 0) return null;
+  if (!skaters) return null;
+  const nonMembers = skaters.filter(({ membershipStatus }) => membershipStatus !== 'approved');
+  const needsSkater = skaters.length === 0 && !isStaffUser;
+  if (!needsSkater && nonMembers.length === 0) return null;
 
   return (
     <TitledSection title={t('onboarding.firstSteps.title')}>
       <ListGroup>
-        {skaters.length === 0 && (
+        {needsSkater && (
           <ListRow
             requiresConnection
             leading={<IconTile icon={UserRoundPlus} />}
@@ -35,7 +37,7 @@ export function FirstStepsSection(): ReactElement | null {
             onPress={() => router.push('/skaters/new')}
           />
         )}
-        {skaters.map((skater) => (
+        {nonMembers.map((skater) => (
           <MembershipStepRow key={skater.id} skater={skater} />
         ))}
       </ListGroup>
@@ -45,7 +47,7 @@ export function FirstStepsSection(): ReactElement | null {
 
 function MembershipStepRow({ skater }: { skater: Skater }): ReactElement {
   const { t } = useTranslation();
-  const name = getShortName(skater.fullName);
+  const name = abbreviateLongWords(skater.fullName);
 
   if (hasActiveMembership(skater)) {
     return (

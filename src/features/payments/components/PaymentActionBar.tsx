@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Checkout } from '@/core/api/types';
 import { openExternalUrl } from '@/core/device/openExternalUrl';
-import { NextSkaterButton, useNextSkater } from '@/features/entries';
+import { NextSkaterButton, useCanEnterAgain, useNextSkater } from '@/features/entries';
 import { buildEntryFormPath } from '@/features/events';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
@@ -29,6 +29,7 @@ export function PaymentActionBar({ step, checkout: { entry, payment }, minutesLe
   const isOffline = useIsOffline();
   const mutation = usePaymentMutation(entry.id);
   const nextSkater = useNextSkater(entry);
+  const canEnterAgain = useCanEnterAgain(entry);
   const isBeforeDeadline = useServerTime((now) => isBefore(now, entry.event.regDeadline));
   const amount = formatRupees(entry.feePaise);
   const timeLeft = minutesLeft > 0 ? t('entries.minutesLeft', { count: minutesLeft }) : undefined;
@@ -62,7 +63,7 @@ export function PaymentActionBar({ step, checkout: { entry, payment }, minutesLe
     );
   }
 
-  if (step === 'expired' && isBeforeDeadline) {
+  if (step === 'expired' && canEnterAgain) {
     return (
       <ActionBar>
         <Button

@@ -7,7 +7,6 @@ import { INLINE_ERROR } from '@/core/api/queryClient';
 import type { Skater } from '@/core/api/types';
 import { Button } from '@/shared/components/Button';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
-import { getShortName } from '@/shared/formatting/text';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
@@ -16,7 +15,7 @@ import { deleteSkater } from '../api';
 export function DeleteSkaterButton({ skater }: { skater: Skater }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const name = getShortName(skater.fullName);
+  const name = skater.fullName;
   const mutation = useMutation({
     mutationFn: () => deleteSkater(skater.id),
     onSuccess: () => {

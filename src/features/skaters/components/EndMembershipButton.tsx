@@ -8,7 +8,6 @@ import { INLINE_ERROR } from '@/core/api/queryClient';
 import { Button } from '@/shared/components/Button';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { IconButton } from '@/shared/components/IconButton';
-import { getShortName } from '@/shared/formatting/text';
 import { showToast } from '@/shared/state/toastStore';
 
 import { endMembership } from '../api';
@@ -65,7 +64,7 @@ function EndMembershipSheet({
     mutationFn: () => endMembership(skater.id),
     onSuccess: () => {
       onClose();
-      showToast(t(`${textKey}.done`, { name: getShortName(skater.fullName), clubName: skater.clubName }));
+      showToast(t(`${textKey}.done`, { name: skater.fullName, clubName: skater.clubName }));
     },
     meta: INLINE_ERROR,
   });

@@ -9,7 +9,6 @@ import { Button } from '@/shared/components/Button';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ScrollContent } from '@/shared/components/ScrollContent';
-import { getShortName } from '@/shared/formatting/text';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { navigateBack } from '@/shared/navigation';
 
@@ -27,7 +26,7 @@ export function SkaterAddedMessage({
   const { t } = useTranslation();
   const isParent = useCurrentUser().roles.includes('parent');
   const isAtLimit = (useOwnSkatersQuery().data?.length ?? 0) >= MAX_SKATER_COUNT;
-  const title = t('skaters.saved.title', { name: getShortName(fullName.trim()) });
+  const title = t('skaters.saved.title', { name: fullName.trim() });
   useAnnouncement(title);
 
   return (

@@ -10,6 +10,8 @@ export const events = {
     district: 'District',
     discipline: 'Discipline',
     past: 'Past events',
+    stateEventsHidden: 'The District filter leaves out state events.',
+    showStateEvents: 'Show state events',
   },
   empty: {
     title: 'No events yet',
@@ -53,6 +55,8 @@ export const events = {
     yourSkaters: 'Your skaters',
     canEnter_one: 'Can enter {{count}} category',
     canEnter_other: 'Can enter {{count}} categories',
+    canEnterLimited: 'Can enter {{limit}} of {{count}} categories',
+    isEligible: 'Can enter',
     addSkaterHint: 'Then join a club to enter',
     about: 'About',
     schedule: 'Schedule',

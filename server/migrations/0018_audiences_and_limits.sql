@@ -35,3 +35,7 @@ CREATE INDEX ON circulars (id) WHERE retracted_at IS NOT NULL;
 
 -- For purging old notifications.
 CREATE INDEX ON notifications (created_at) WHERE read;
+
+-- A retraction changes the unread counts, which hold no circular ID.
+CREATE TRIGGER signal_everyone_of_retraction AFTER UPDATE OF retracted_at ON circulars
+  FOR EACH ROW EXECUTE FUNCTION insert_change_signal('everyone', '', 'inbox');

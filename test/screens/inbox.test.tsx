@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { press } from '../support/interactions';
-import { notifyOfEvent } from '../support/notifications';
+import { notifyOfEvent, renderConnectedApp } from '../support/notifications';
 import { renderApp, waitForCache } from '../support/renderApp';
 import { server } from '../support/server';
 
@@ -93,4 +93,19 @@ it('opens offline without an earlier visit, and disables Mark all read', async (
 
   expect(await screen.findByText('Event details changed')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Mark all read' })).toBeDisabled();
+});
+
+it('follows the correction and the retraction of a circular', async () => {
+  const [user, author] = [await server.call('createUser'), await server.call('createStateAdmin')];
+  const { id } = await server.call('createCircular', { author, title: 'Helmte rules' });
+  await server.call('runJobs');
+  await renderConnectedApp({ user, path: '/notifications' });
+  await screen.findByText('Helmte rules');
+
+  await server.request(author, 'PATCH', `/circulars/${id}`, { title: 'Helmet rules' });
+  await screen.findByText('Helmet rules');
+  await server.request(author, 'POST', `/circulars/${id}/retract`);
+
+  await waitFor(() => expect(screen.queryByText('Helmet rules')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('1 unread')).toBeNull());
 });

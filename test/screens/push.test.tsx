@@ -48,6 +48,20 @@ it('shows the banner and the unread count from a push while the stream is down',
   expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
 });
 
+it('names the skater in the banner of a push, which does not', async () => {
+  const { owner, clubAdmin, entry } = await server.call('createSubmittedEntryFixture', {
+    skater: { fullName: 'Ananya Rao' },
+  });
+  const phone = createPhone();
+  refuseStreamRequests(phone);
+  await renderConnectedApp({ user: owner, phone });
+
+  await server.request(clubAdmin, 'POST', `/entries/${entry.id}/decision`, { decision: 'approve' });
+
+  expect(await screen.findByTestId('notification-banner')).toHaveTextContent(/Ananya Rao is confirmed/);
+  expect(JSON.stringify(await waitForPushes(phone.services.pushGateway.token))).not.toContain('Ananya');
+});
+
 it('opens a push that was tapped while signed out after sign-in', async () => {
   const user = await server.call('createUser');
   const pushToken = await server.call('createPushToken', user);

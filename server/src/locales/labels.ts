@@ -3,6 +3,20 @@ import type { Localized } from './language.js';
 /** Stands for the name of a skater whose owner deleted their account. */
 export const REMOVED_SKATER_LABEL: Localized<string> = { en: 'Deleted skater', kn: 'ಅಳಿಸಿದ ಪ್ರೊಫೈಲ್' };
 
+/** Replaces a push's text that would name a person, a reason or an amount. */
+export const NEUTRAL_PUSH_TEXT: Localized<{ title: string; body: string; eventBody: string }> = {
+  en: {
+    title: 'New notification',
+    body: 'Open Rollbook for the details.',
+    eventBody: '{eventTitle}. Open Rollbook for the details.',
+  },
+  kn: {
+    title: 'ಹೊಸ ಅಧಿಸೂಚನೆ',
+    body: 'ವಿವರಗಳಿಗೆ Rollbook ತೆರೆಯಿರಿ.',
+    eventBody: '{eventTitle}. ವಿವರಗಳಿಗೆ Rollbook ತೆರೆಯಿರಿ.',
+  },
+};
+
 export const CODE_EMAIL: Localized<{ subject: string; body: string }> = {
   en: {
     subject: '{code} is your Rollbook code',

@@ -7,8 +7,10 @@ import {
   createCircular,
   createDistrict,
   createDistrictOfficial,
+  createPushToken,
   createStateAdmin,
   createUser,
+  listSentPushes,
 } from '../support/factories/index.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
 import { INITIAL_TIME } from '../support/testClock.js';
@@ -126,4 +128,39 @@ it('refuses a district official who changes a state circular', async () => {
 
   expect((await officialClient.patch(path).send({ title: 'Corrected title' })).status).toBe(403);
   expect((await officialClient.post(`${path}/retract`)).status).toBe(403);
+});
+
+describe('inbox', () => {
+  it('shows the corrected title', async () => {
+    const { parent, authorClient, path } = await createCircularFixture();
+    await runJobs();
+
+    await authorClient.patch(path).send({ title: 'Corrected title' });
+
+    expect((await createClient(parent).get('/notifications')).body.items).toMatchObject([
+      { body: 'Corrected title' },
+    ]);
+  });
+
+  it('pushes the corrected title while the notification is still queued', async () => {
+    const { parent, authorClient, path } = await createCircularFixture();
+    const pushToken = await createPushToken(parent);
+
+    await authorClient.patch(path).send({ title: 'Corrected title' });
+    await runJobs();
+
+    expect(listSentPushes(pushToken)).toMatchObject([{ body: 'Corrected title' }]);
+  });
+
+  it('neither lists nor counts a retracted circular', async () => {
+    const { parent, authorClient, path } = await createCircularFixture();
+    await createCircular({ title: 'Other circular' });
+    await runJobs();
+
+    await authorClient.post(`${path}/retract`);
+
+    const client = createClient(parent);
+    expect((await client.get('/notifications')).body.items).toMatchObject([{ body: 'Other circular' }]);
+    expect((await client.get('/notifications/unread-count')).body).toEqual({ unreadCount: 1 });
+  });
 });

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { ERROR_CATALOG } from '../../src/locales/errors/index.js';
 import { EXPORT_LABELS } from '../../src/locales/exports.js';
-import { CODE_EMAIL, REMOVED_SKATER_LABEL } from '../../src/locales/labels.js';
+import { CODE_EMAIL, NEUTRAL_PUSH_TEXT, REMOVED_SKATER_LABEL } from '../../src/locales/labels.js';
 import { NOTIFICATION_CATALOG } from '../../src/locales/notifications/index.js';
 import { WEB_PAGE_TEXT } from '../../src/locales/webPages.js';
 
@@ -23,7 +23,7 @@ const TRANSLATIONS = [
   ERROR_CATALOG,
   NOTIFICATION_CATALOG,
   EXPORT_LABELS,
-  { CODE_EMAIL, REMOVED_SKATER_LABEL, WEB_PAGE_TEXT },
+  { CODE_EMAIL, NEUTRAL_PUSH_TEXT, REMOVED_SKATER_LABEL, WEB_PAGE_TEXT },
 ].flatMap((catalog) => Object.entries(catalog).flatMap(([key, text]) => listTranslations(key, text)));
 
 it('gives each Kannada text the placeholders of its English text', () => {

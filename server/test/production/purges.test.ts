@@ -7,6 +7,7 @@ import {
   createAttachment,
   createCircular,
   createEvent,
+  createNotification,
   createSkater,
   createStateAdmin,
   createUser,
@@ -51,6 +52,23 @@ it.each([
 
   expect(await countRows('files')).toBe(expectedCount);
 });
+
+it.each([
+  { isRead: true, dayCount: 364, expectedCount: 1 },
+  { isRead: true, dayCount: 366, expectedCount: 0 },
+  { isRead: false, dayCount: 366, expectedCount: 1 },
+])(
+  'after $dayCount days keeps $expectedCount notifications with isRead=$isRead',
+  async ({ isRead, dayCount, expectedCount }) => {
+    const user = await createUser();
+    await createNotification(user);
+    if (isRead) await createClient(user).post('/notifications/read');
+
+    await runJobsAfterDays(dayCount);
+
+    expect(await countRows('notifications')).toBe(expectedCount);
+  },
+);
 
 it('keeps the files of skaters, events and circulars', async () => {
   const author = await createStateAdmin();

@@ -37,10 +37,13 @@ export async function listItems(client, url: string) {
   return (await getBody(client, url)).items;
 }
 
-beforeEach(async () => {
+/** `laterChanges` is SQL that the release could have run on its data before the upgrade. */
+export async function upgradeReleasedDatabase(laterChanges = '') {
   await pool.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
   await applyFirstMigrations(databaseUrl, RELEASED_MIGRATION_COUNT);
-  await pool.query(RELEASED_DATA);
+  await pool.query(RELEASED_DATA + laterChanges);
   await applyMigrations(databaseUrl);
   clock.setCurrentTime('2027-02-02T04:02:00Z');
-});
+}
+
+beforeEach(() => upgradeReleasedDatabase());

@@ -10,7 +10,7 @@ export function useInboxQuery(): PagedQuery<Notification> {
   return usePagedQuery({
     queryKey: [...INBOX_QUERY_KEY, 'list'],
     requestPage: (apiClient, page) => apiClient.GET('/notifications', { params: { query: page } }),
-    meta: { ...OFFLINE_CACHE, subjects: ['inbox', 'circulars'] },
+    meta: { ...OFFLINE_CACHE, subjects: ['inbox', 'circulars', 'events'] },
   });
 }
 
@@ -21,6 +21,12 @@ export function useUnreadCount(): number {
     meta: { ...OFFLINE_CACHE, subjects: ['inbox'] },
   });
   return data?.unreadCount ?? 0;
+}
+
+/** Returns `undefined` unless the notification is on the first page of the user's inbox. */
+export async function fetchRecentNotification(notificationId: string): Promise<Notification | undefined> {
+  const { items } = await callApi((apiClient) => apiClient.GET('/notifications'));
+  return items.find(({ id }) => id === notificationId);
 }
 
 export async function markNotificationRead(notificationId: string): Promise<void> {

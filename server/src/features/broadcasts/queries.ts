@@ -46,7 +46,7 @@ export async function insertBroadcast(
   );
 }
 
-/** Stops the remaining pushes of the broadcasts about `targetId`. Inbox rows that exist already stay. */
+/** Stops the remaining pushes of the broadcasts about `targetId`. It deletes no inbox row. */
 export async function cancelBroadcast(client: PoolClient, targetId: string): Promise<void> {
   // This waits for an expansion in progress, so that the next statement sees its outbox rows.
   await executeStatement(client, sql`DELETE FROM broadcasts WHERE target_id = ${targetId}`);

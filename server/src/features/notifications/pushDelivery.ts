@@ -14,7 +14,7 @@ import {
   type OutboxRow,
 } from './pushQueries.js';
 import { listNotificationsByKey } from './queries.js';
-import { isMuted, renderNotification } from './rendering.js';
+import { isMuted, renderPush } from './rendering.js';
 
 // Each direct notification has its own payload, so this is also the number of concurrent gateway requests.
 const DIRECT_BATCH_SIZE = 100;
@@ -82,7 +82,7 @@ async function buildPushGroups({ pool, clock }: Dependencies, outboxRows: Outbox
     if (!notification || isMuted(notification)) continue;
 
     for (const { language, ...pushToken } of tokensByUserId.get(outboxRow.userId) ?? []) {
-      const { read, createdAt, ...payload } = renderNotification(notification, language);
+      const payload = renderPush(notification, language);
       const groupKey = `${notification.id}:${language}`;
       const group: PushGroup = groups.get(groupKey) ?? { payload, tokens: [], outboxRows: new Set() };
       group.tokens.push(pushToken);

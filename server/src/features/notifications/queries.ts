@@ -26,9 +26,27 @@ export type NotificationRow = NotificationKey &
     mutedTopics: string[];
   };
 
+/** The target's current title replaces the stored one, so that a correction reaches every inbox. */
+const PARAMETERS_EXPRESSION = sql`
+  parameters || coalesce(
+    CASE target_type
+      WHEN 'circular' THEN (SELECT jsonb_build_object('circularTitle', title) FROM circulars WHERE id = target_id)
+      WHEN 'event' THEN (SELECT jsonb_build_object('eventTitle', title, 'venue', venue) FROM events WHERE id = target_id)
+      WHEN 'entry' THEN (
+        SELECT jsonb_build_object('eventTitle', title) FROM entries JOIN events ON events.id = entries.event_id
+        WHERE entries.id = target_id
+      )
+    END,
+    '{}'
+  )`;
+
+const UNRETRACTED_CONDITION = sql`
+  NOT EXISTS (SELECT FROM circulars WHERE circulars.id = target_id AND retracted_at IS NOT NULL)`;
+
 const NOTIFICATION_SELECTION = sql`
   SELECT notifications.id, user_id AS "userId", type, target_type AS "targetType", target_id AS "targetId",
-    parameters, read, notifications.created_at AS "createdAt", skaters.full_name AS "skaterName",
+    ${PARAMETERS_EXPRESSION} AS parameters, read, notifications.created_at AS "createdAt",
+    skaters.full_name AS "skaterName",
     users.language AS "userLanguage", users.muted_topics AS "mutedTopics"
   FROM notifications
   JOIN users ON users.id = notifications.user_id
@@ -48,7 +66,7 @@ export async function listNotifications(
     database,
     prepareStatement(sql`
       ${NOTIFICATION_SELECTION}
-      WHERE user_id = ${userId}
+      WHERE user_id = ${userId} AND ${UNRETRACTED_CONDITION}
         ${buildOptionalFilter(cursor, sql`(notifications.created_at, notifications.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
       ORDER BY notifications.created_at DESC, notifications.id DESC LIMIT ${limit + 1}`),
   );
@@ -64,14 +82,16 @@ export function listNotificationsByKey(
     database,
     sql`
       ${NOTIFICATION_SELECTION}
-      WHERE (notifications.id, user_id) IN (${buildKeyQuery(keys)}) ORDER BY notifications.created_at`,
+      WHERE (notifications.id, user_id) IN (${buildKeyQuery(keys)}) AND ${UNRETRACTED_CONDITION}
+      ORDER BY notifications.created_at`,
   );
 }
 
 export async function countUnreadNotifications(database: Queryable, userId: string): Promise<number> {
   const { count } = await queryRow<{ count: number }>(
     database,
-    prepareStatement(sql`SELECT count(*) FROM notifications WHERE user_id = ${userId} AND NOT read`),
+    prepareStatement(sql`
+      SELECT count(*) FROM notifications WHERE user_id = ${userId} AND NOT read AND ${UNRETRACTED_CONDITION}`),
   );
   return count;
 }
@@ -120,6 +140,22 @@ export async function deleteOutOfScopeNotifications(database: Queryable, userId:
       WHERE user_id = ${userId} AND target_type IN ('club_memberships', 'club_entries') AND NOT EXISTS (
         SELECT FROM role_grants
         WHERE role_grants.user_id = ${userId} AND (role = 'state_admin' OR club_id = notifications.target_id)
+      )`,
+  );
+}
+
+/** Deletes up to `limit` read notifications that were created before `threshold`, and returns their number. */
+export function deleteReadNotifications(
+  database: Queryable,
+  threshold: Date,
+  limit: number,
+): Promise<number> {
+  return executeStatement(
+    database,
+    sql`
+      DELETE FROM notifications WHERE (id, user_id) IN (
+        SELECT id, user_id FROM notifications WHERE read AND created_at < ${threshold}
+        LIMIT ${limit} FOR UPDATE SKIP LOCKED
       )`,
   );
 }

@@ -28,6 +28,7 @@ export function createDevelopmentSettings(publicUrl: string): Settings {
     associationName: 'Sample State Skating Association',
     supportContact: 'support@example.org',
     trustedProxyCount: 0,
+    smsDailyLimit: 2000,
     secretKeys: deriveSecretKeys('0'.repeat(64)),
   };
 }

@@ -18,6 +18,7 @@ export const serverConfigurationSchema = databaseConfigurationSchema
     // No default is safe: with too few proxies all users share one rate limit, with too many a client evades it.
     TRUSTED_PROXY_COUNT: z.string().regex(/^\d+$/, 'must be a whole number').transform(Number),
     SMS_GATEWAY_URL: httpUrlSchema.optional(),
+    SMS_DAILY_LIMIT: z.coerce.number().int().min(1).max(1_000_000).default(2000),
     PUSH_GATEWAY_URL: httpUrlSchema.optional(),
     PAYMENT_GATEWAY_URL: httpUrlSchema.optional(),
     GATEWAY_SECRET: z

@@ -12,6 +12,8 @@ export type Settings = {
   associationName: string;
   supportContact: string;
   trustedProxyCount: number;
+  /** The most sign-in codes that are sent by SMS in any 24 hours. */
+  smsDailyLimit: number;
   secretKeys: SecretKeys;
 };
 

@@ -51,6 +51,7 @@ const server = await startServer(
       associationName: configuration.ASSOCIATION_NAME,
       supportContact: configuration.SUPPORT_CONTACT,
       trustedProxyCount: configuration.TRUSTED_PROXY_COUNT,
+      smsDailyLimit: configuration.SMS_DAILY_LIMIT,
       secretKeys,
     },
     codeSender: createCodeSender({

@@ -2,7 +2,7 @@
  * Every transaction takes its locks in this order, and several of one type in ID order:
  *
  *   1. named lock  2. user  3. club  4. skater  5. event  6. entry  7. transfer  8. payment
- *   9. refund  10. chest number sequence
+ *   9. refund  10. chest number sequence  11. rate limit
  *
  * A transfer is guarded by the locks of all its entries, which are taken in one call.
  * Row locks are FOR NO KEY UPDATE, which does not block the foreign key checks of other transactions.

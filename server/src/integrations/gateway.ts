@@ -12,6 +12,15 @@ export type Gateway = {
   verifyMessage: (body: Buffer, headers: Record<string, string>) => unknown;
 };
 
+export class GatewayStatusError extends Error {
+  constructor(
+    path: string,
+    readonly status: number,
+  ) {
+    super(`Gateway request failed: path=${path || '/'} status=${status}`);
+  }
+}
+
 export function createGateway(baseUrl: string, secret: string, timeoutMs = DEFAULT_TIMEOUT_MS): Gateway {
   const webhook = new Webhook(secret);
 
@@ -32,8 +41,7 @@ export function createGateway(baseUrl: string, secret: string, timeoutMs = DEFAU
         redirect: 'error',
         signal: AbortSignal.timeout(timeoutMs),
       });
-      if (!response.ok)
-        throw new Error(`Gateway request failed: path=${path || '/'} status=${response.status}`);
+      if (!response.ok) throw new GatewayStatusError(path, response.status);
       return response;
     },
     verifyMessage: (body, headers) => webhook.verify(body, headers),

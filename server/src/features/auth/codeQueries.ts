@@ -17,6 +17,13 @@ export async function insertCode(
   );
 }
 
+export async function deleteCode(database: Queryable, { contactHash, codeHash }: HashedCode): Promise<void> {
+  await executeStatement(
+    database,
+    sql`DELETE FROM verification_codes WHERE contact_hash = ${contactHash} AND code_hash = ${codeHash}`,
+  );
+}
+
 /** Deletes every code of the contact if one of them matches and is unexpired. Returns whether one did. */
 export async function deleteCodesOnMatch(
   database: Queryable,

@@ -5,6 +5,7 @@ import { isEmail } from '../../http/contactFields.js';
 import { RequestError } from '../../http/RequestError.js';
 import { getUser, lockActiveUser, updateMissingContact } from '../users/queries.js';
 import type { User } from '../users/schemas.js';
+import type { Requester } from './codeLimits.js';
 import type { CodeVerification } from './schemas.js';
 import { consumeCode } from './service.js';
 
@@ -12,7 +13,7 @@ import { consumeCode } from './service.js';
 export async function addContact(
   dependencies: Dependencies,
   user: SessionUser,
-  verification: CodeVerification,
+  verification: CodeVerification & Requester,
 ): Promise<User> {
   const { contact } = verification;
   const storedUser = await getUser(dependencies.pool, user.id);

@@ -3,48 +3,38 @@ import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
-import { lockName } from '../../database/locks.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies, Settings } from '../../dependencies.js';
 import { isEmail } from '../../http/contactFields.js';
 import { RequestError } from '../../http/RequestError.js';
+import { isDeliveryUncertain } from '../../integrations/codeSender.js';
 import type { Language } from '../../locales/language.js';
 import { computeHmac } from '../../security/secretKeys.js';
 import { findOrInsertUser, getUser, updateUser } from '../users/queries.js';
-import { deleteCodesOnMatch, type HashedCode, insertCode } from './codeQueries.js';
-import { deleteRateLimitHit } from './rateLimitQueries.js';
-import { assertWithinRateLimit, RATE_LIMITS, type RateLimit, recordRateLimitHit } from './rateLimits.js';
+import { buildSendLimits, buildWrongCodeLimits, type Requester } from './codeLimits.js';
+import { deleteCode, deleteCodesOnMatch, type HashedCode, insertCode } from './codeQueries.js';
+import { deleteRateLimitHits, insertRateLimitHits } from './rateLimitQueries.js';
+import { assertWithinRateLimits, consumeRateLimits, RATE_LIMITS } from './rateLimits.js';
 import type { CodeVerification, SentCode, SignInResult } from './schemas.js';
 import { deleteSession, deleteUserSessions } from './sessionQueries.js';
 import { createSession } from './sessions.js';
 
 const CODE_LIFETIME_MINUTES = 10;
 
-type CodeRequest = { contact: string; language: Language; clientAddress: string };
-
 export async function sendCode(
   { pool, clock, logger, settings, codeSender }: Dependencies,
-  { contact, language, clientAddress }: CodeRequest,
+  request: Requester & { language: Language },
 ): Promise<SentCode> {
+  const { contact, language } = request;
   if (!isEmail(contact) && !codeSender.isSmsEnabled)
     throw new RequestError('sms_unavailable', { field: 'contact' });
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const hashedCode = hashCode(settings, { contact, code });
-  const addressHash = computeHmac(settings.secretKeys.verification, clientAddress);
-  const hourlyLimits: RateLimit[] = [
-    { name: 'sendPerContact', subjectHash: hashedCode.contactHash },
-    { name: 'sendPerAddress', subjectHash: addressHash },
-  ];
-  const resendLimit: RateLimit = { name: 'resend', subjectHash: hashedCode.contactHash };
-
-  const resendHitId = await runInTransaction(pool, async (client) => {
-    await lockName(client, hashedCode.contactHash);
+  const hits = await runInTransaction(pool, async (client) => {
     const now = clock.getCurrentTime();
-    for (const limit of [...hourlyLimits, resendLimit]) await assertWithinRateLimit(client, limit, now);
-    for (const limit of hourlyLimits) await recordRateLimitHit(client, limit, now);
     await insertCode(client, hashedCode, addMinutes(now, CODE_LIFETIME_MINUTES));
-    return recordRateLimitHit(client, resendLimit, now);
+    return consumeRateLimits(client, buildSendLimits(settings, request), now);
   });
 
   try {
@@ -53,7 +43,16 @@ export async function sendCode(
     // An SMTP error's message can quote the recipient, so only its name and code are logged.
     const { name: errorName, code: errorCode } = error as NodeJS.ErrnoException;
     logger.error({ errorName, errorCode }, 'Code delivery failed');
-    await deleteRateLimitHit(pool, resendHitId);
+    if (isDeliveryUncertain(error)) {
+      await deleteRateLimitHits(
+        pool,
+        hits.filter((hit) => hit.name === 'resend'),
+      );
+    } else {
+      // A code that counts against no limit must not stay valid, since each one makes a guess likelier to match.
+      await deleteCode(pool, hashedCode);
+      await deleteRateLimitHits(pool, hits);
+    }
     throw new RequestError('code_not_sent');
   }
   return { contact, resendAfterSeconds: RATE_LIMITS.resend.windowSeconds };
@@ -62,18 +61,16 @@ export async function sendCode(
 /** Deletes the contact's codes, or throws `code_incorrect` after counting the wrong attempt. */
 export async function consumeCode(
   { pool, clock, settings }: Dependencies,
-  verification: CodeVerification,
+  verification: CodeVerification & Requester,
 ): Promise<void> {
-  const hashedCode = hashCode(settings, verification);
-  const wrongCodeLimit: RateLimit = { name: 'wrongCode', subjectHash: hashedCode.contactHash };
+  const limits = buildWrongCodeLimits(settings, verification);
 
   // The error is thrown after the commit, so that the wrong attempt stays counted.
   const isCodeCorrect = await runInTransaction(pool, async (client) => {
-    await lockName(client, hashedCode.contactHash);
     const now = clock.getCurrentTime();
-    await assertWithinRateLimit(client, wrongCodeLimit, now);
-    const hasMatched = await deleteCodesOnMatch(client, hashedCode, now);
-    if (!hasMatched) await recordRateLimitHit(client, wrongCodeLimit, now);
+    await assertWithinRateLimits(client, limits, now);
+    const hasMatched = await deleteCodesOnMatch(client, hashCode(settings, verification), now);
+    if (!hasMatched) await insertRateLimitHits(client, limits, now);
     return hasMatched;
   });
   if (!isCodeCorrect) throw new RequestError('code_incorrect', { field: 'code' });
@@ -81,7 +78,7 @@ export async function consumeCode(
 
 export async function signIn(
   dependencies: Dependencies,
-  verification: CodeVerification,
+  verification: CodeVerification & Requester,
   language: Language,
 ): Promise<SignInResult> {
   await consumeCode(dependencies, verification);

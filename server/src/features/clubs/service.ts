@@ -11,6 +11,7 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
 import { insertAuditRecords } from '../audit/queries.js';
+import { buildRateLimit, consumeRateLimits } from '../auth/rateLimits.js';
 import { assertDistrictActive } from '../districts/service.js';
 import { insertNotifications } from '../notifications/outboxQueries.js';
 import { lockActiveUser } from '../users/queries.js';
@@ -52,6 +53,7 @@ export function applyForClub(
     await assertNotCreated(client, 'clubs', newClub.id);
     await assertDistrictActive(client, newClub.districtId);
     const now = clock.getCurrentTime();
+    await consumeRateLimits(client, [buildRateLimit('clubApplicationPerUser', user.id)], now);
     await insertClub(client, newClub, user.id, now);
 
     const approverIds = await listApplicationApproverIds(client, newClub.districtId);

@@ -6,6 +6,7 @@ import { lockEventsShared } from '../../database/locks.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
+import { buildRateLimit, consumeRateLimits } from '../auth/rateLimits.js';
 import { type EventRow, getEvent } from '../events/queries.js';
 import type { EntryCategory } from '../events/schemas.js';
 import { lockSkater } from '../skaters/queries.js';
@@ -46,6 +47,14 @@ export function createEntry(
     });
     if (refusalCode || !skater.clubId) throw new RequestError(refusalCode ?? 'club_required');
     assertValidChoices(newEntry, event, categories);
+    // First entries need no limit: there is one per approved skater and event.
+    if (storedEntries.length > 0) {
+      const limits = [
+        buildRateLimit('reentryPerSkaterAndEvent', `${skaterId} ${eventId}`),
+        buildRateLimit('reentryPerUser', user.id),
+      ];
+      await consumeRateLimits(client, limits, now);
+    }
 
     const hasFee = event.feePaise > 0;
     const entry = await insertEntry(client, {

@@ -9,6 +9,7 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { insertAuditRecords } from '../audit/queries.js';
+import { buildRateLimit, consumeRateLimits } from '../auth/rateLimits.js';
 import { findApprovedClub } from '../clubs/queries.js';
 import { listCurrentEntries } from '../entries/currentEntries.js';
 import { insertNotifications } from '../notifications/outboxQueries.js';
@@ -17,7 +18,7 @@ import type { Skater } from '../skaters/schemas.js';
 import { clearMemberships, getMembershipRequest, insertMembershipRequest } from './queries.js';
 import type { MembershipRequest, NewMembershipRequest } from './schemas.js';
 
-type Member = Pick<Skater, 'id' | 'clubId'>;
+type Member = Pick<Skater, 'id' | 'clubId' | 'ownerUserId'>;
 
 export function requestMembership(
   { pool, clock }: Dependencies,
@@ -34,7 +35,7 @@ export function requestMembership(
 
     const now = clock.getCurrentTime();
     await endMembership(client, skater, now);
-    await openMembershipRequest(client, request, now);
+    await openMembershipRequest(client, skater, request, now);
     return getMembershipRequest(client, request.id);
   });
 }
@@ -93,7 +94,8 @@ export async function changeClub(
   now: Date,
 ): Promise<void> {
   await endMembership(client, skater, now);
-  if (clubId) await openMembershipRequest(client, { id: randomUUID(), skaterId: skater.id, clubId }, now);
+  if (clubId)
+    await openMembershipRequest(client, skater, { id: randomUUID(), skaterId: skater.id, clubId }, now);
 }
 
 /** A pending entry of a club that has removed the skater does not block the change. */
@@ -107,12 +109,14 @@ async function endMembership(client: PoolClient, skater: Member, now: Date): Pro
 
 async function openMembershipRequest(
   client: PoolClient,
+  { ownerUserId }: Member,
   request: NewMembershipRequest,
   now: Date,
 ): Promise<void> {
   const { skaterId, clubId } = request;
   const club = await findApprovedClub(client, clubId);
   if (!club) throw new RequestError('club_unavailable', { field: 'clubId' });
+  await consumeRateLimits(client, [buildRateLimit('membershipRequestPerUser', ownerUserId)], now);
 
   await insertMembershipRequest(client, request, now);
   await insertNotifications(

@@ -47,7 +47,13 @@ export async function createSkater(
     await insertSkater(client, newSkater, user.id, now);
     if (newSkater.idNumber)
       await storeIdNumber(client, dependencies.settings, newSkater.id, newSkater.idNumber);
-    if (newSkater.clubId) await changeClub(client, { id: newSkater.id, clubId: null }, newSkater.clubId, now);
+    if (newSkater.clubId)
+      await changeClub(
+        client,
+        { id: newSkater.id, clubId: null, ownerUserId: user.id },
+        newSkater.clubId,
+        now,
+      );
   });
   return readSkater(dependencies, user, newSkater.id);
 }

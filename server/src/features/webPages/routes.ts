@@ -1,6 +1,7 @@
 import express, { type Request, type Response } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
+import { getClientAddress } from '../../http/clientAddress.js';
 import { type ApiRouter, registerRoute } from '../../http/registerRoute.js';
 import { RequestError } from '../../http/RequestError.js';
 import { ERROR_CATALOG } from '../../locales/errors/index.js';
@@ -71,7 +72,10 @@ async function submitDeletionPage(
   const context = { language, settings: dependencies.settings };
   const form = deletionFormSchema.parse(req.body);
   try {
-    const state = await advanceDeletion(dependencies, form, { language, clientAddress: req.ip ?? '' });
+    const state = await advanceDeletion(dependencies, form, {
+      language,
+      clientAddress: getClientAddress(req),
+    });
     res.send(renderDeletionPage(context, state));
   } catch (error) {
     if (!(error instanceof RequestError)) throw error;

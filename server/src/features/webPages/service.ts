@@ -21,7 +21,8 @@ export async function advanceDeletion(
     return { step: 'code', contact };
   }
 
-  await consumeCode(dependencies, { contact, code: verificationCodeSchema.catch('').parse(form.code) });
+  const code = verificationCodeSchema.catch('').parse(form.code);
+  await consumeCode(dependencies, { contact, code, clientAddress: requester.clientAddress });
   const user = await findUserByContact(dependencies.pool, contact);
   if (user) await deleteAccount(dependencies, user);
   return { step: user ? 'deleted' : 'noAccount', contact };

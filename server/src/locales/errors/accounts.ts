@@ -21,6 +21,16 @@ export const accountErrors = {
     en: 'Too many attempts. Try again in {minuteCount} minutes.',
     kn: 'ಹಲವು ಬಾರಿ ಪ್ರಯತ್ನಿಸಿದ್ದೀರಿ. {minuteCount} ನಿಮಿಷದ ನಂತರ ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
   },
+  retry_in_hours: {
+    status: 429,
+    en: 'Too many attempts. Try again in {hourCount} hours.',
+    kn: 'ಹಲವು ಬಾರಿ ಪ್ರಯತ್ನಿಸಿದ್ದೀರಿ. {hourCount} ಗಂಟೆಯ ನಂತರ ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
+  },
+  sms_limit_reached: {
+    status: 429,
+    en: 'Too many codes were sent by SMS today. Try again later, or use your e-mail address.',
+    kn: 'ಇಂದು SMS ಮೂಲಕ ಕಳುಹಿಸಬಹುದಾದ ಕೋಡ್‌ಗಳ ಮಿತಿ ಮುಗಿದಿದೆ. ನಂತರ ಪ್ರಯತ್ನಿಸಿ, ಅಥವಾ ನಿಮ್ಮ ಇ-ಮೇಲ್ ವಿಳಾಸ ಬಳಸಿ.',
+  },
   code_not_sent: {
     status: 503,
     en: 'We could not send the code. Please try again.',

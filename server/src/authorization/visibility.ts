@@ -46,6 +46,13 @@ export function buildCircularManageability(user: SessionUser): Sql {
   return sql`coalesce(${buildOfficialCondition(user, sql`circulars.district_id`)}, false)`;
 }
 
+/** For an entry that had ended at publication: only its reinstatement or cancellation adds to its history. */
+const REINSTATED_AFTER_PUBLICATION_CONDITION = sql`
+  EXISTS (
+    SELECT FROM entry_history
+    WHERE entry_id = entries.id AND status <> 'cancelled' AND entry_history.created_at > circulars.published_at
+  )`;
+
 /** An event's circular is readable by its recipients and by later entrants, whatever becomes of their entries. */
 export function buildCircularVisibility(user: SessionUser): Sql {
   return sql`(
@@ -55,7 +62,7 @@ export function buildCircularVisibility(user: SessionUser): Sql {
         THEN EXISTS (
           SELECT FROM entries JOIN skaters ON skaters.id = entries.skater_id
           WHERE owner_user_id = ${user.id} AND entries.event_id = circulars.event_id
-            AND entries.id <> ALL(circulars.excluded_entry_ids)
+            AND (entries.id <> ALL(circulars.excluded_entry_ids) OR ${REINSTATED_AFTER_PUBLICATION_CONDITION})
         )
       WHEN circulars.district_id IS NOT NULL
         THEN circulars.district_id IN (

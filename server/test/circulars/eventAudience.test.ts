@@ -1,12 +1,15 @@
 import { expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
-import { runJobs } from '../support/context.js';
+import { clock, runJobs } from '../support/context.js';
 import {
   createCircular,
   createStateAdmin,
   createSubmittedEntryFixture,
+  createUpiEntryFixture,
+  expirePaymentWindows,
   submitEntry,
+  submitTransfer,
 } from '../support/factories/index.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
 
@@ -51,3 +54,15 @@ it.each([
     expect((await client.get('/circulars')).body.items).toHaveLength(isReadable ? 1 : 0);
   },
 );
+
+it('lets the owner of an expired entry read an announcement once a reported payment reinstates the entry', async () => {
+  const { owner, event, entry } = await createUpiEntryFixture();
+  await expirePaymentWindows();
+  const path = `/circulars/${(await createCircular({ eventId: event.id })).id}`;
+  await createClient(owner).get(path).expect(403);
+  clock.advanceMinutes(1);
+
+  await submitTransfer(owner, [entry]);
+
+  await createClient(owner).get(path).expect(200);
+});

@@ -6,7 +6,14 @@ import type { NotificationRow } from './queries.js';
 import type { Notification } from './schemas.js';
 
 /** The only parameters that a push may hold: a phone can show one on its lock screen, and after an offline sign-out. */
-const PUBLIC_PARAMETER_NAMES = ['eventTitle', 'venue', 'circularTitle', 'clubName', 'requestCount'];
+const PUBLIC_PARAMETER_NAMES = [
+  'eventTitle',
+  'venue',
+  'circularTitle',
+  'clubName',
+  'requestCount',
+  'transferCount',
+];
 
 export function renderNotification(
   row: NotificationRow,

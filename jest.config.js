@@ -32,7 +32,7 @@ module.exports = {
   projects: [
     defineProject('ios', 'ios', ['test/acceptance/**/*.test.tsx'], screenTestOptions),
     defineProject('android', 'android', ['test/{acceptance,screens}/**/*.test.tsx'], screenTestOptions),
-    defineProject('unit', 'android', ['src/**/*.test.ts', 'src/**/*.test.tsx'], {
+    defineProject('unit', 'android', ['src/**/*.test.ts', 'src/**/*.test.tsx', 'test/parity/*.test.ts'], {
       testPathIgnorePatterns: ['\\.timeZone\\.test\\.'],
     }),
     {

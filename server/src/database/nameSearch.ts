@@ -1,22 +1,38 @@
 import type { QueryResultRow } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 
-import type { PageQuery } from '../http/pagination.js';
+import type { Cursor, PageQuery } from '../http/pagination.js';
 import { buildOptionalFilter } from './filters.js';
 import { type Queryable, queryRows } from './query.js';
 
 type NameList = {
   /** A SELECT statement that ends in a WHERE clause. */
   selection: Sql;
-  nameColumn: Sql;
+  /** A `normalized_name` column. */
+  sortKey: Sql;
   idColumn: Sql;
   /** Selects every match of the search, at any position and in any column. */
   searchFilter: Sql;
 };
 
-/** Repeats the expression of the `*_name_order` indexes. Only the C collation makes a prefix an index range. */
-function buildSortKey(name: Sql): Sql {
-  return sql`lower(coalesce(${name}, '')) COLLATE "C"`;
+/**
+ * The SQL condition that two rows hold spellings of one name. Each has the columns `normalized_name` and `name_key`,
+ * the results of normalize_text() and build_name_key().
+ */
+export function buildSameNameCondition(left: Sql, right: Sql): Sql {
+  // The first comparison ignores word order, and the second spaces, as in "Sai Kumar" and "Saikumar".
+  return sql`(
+    ${left}.name_key = ${right}.name_key
+    OR replace(${left}.normalized_name, ' ', '') = replace(${right}.normalized_name, ' ', '')
+  )`;
+}
+
+/** The cursor of a list that is ordered by `sortKey, idColumn` holds the last row's name as it is shown. */
+export function buildNameCursorFilter(cursor: Cursor | undefined, sortKey: Sql, idColumn: Sql): Sql {
+  return buildOptionalFilter(
+    cursor,
+    sql`(${sortKey}, ${idColumn}) > (normalize_text(${cursor?.sortKey}), ${cursor?.id})`,
+  );
 }
 
 /**
@@ -25,13 +41,14 @@ function buildSortKey(name: Sql): Sql {
  */
 export async function queryRowsByName<Row extends QueryResultRow>(
   database: Queryable,
-  { selection, nameColumn, idColumn, searchFilter }: NameList,
+  { selection, sortKey, idColumn, searchFilter }: NameList,
   { search = '', cursor, limit }: PageQuery,
 ): Promise<Row[]> {
-  const sortKey = buildSortKey(nameColumn);
-  const cursorKey = buildSortKey(sql`${cursor?.sortKey}`);
-  const isPrefixMatch = sql`starts_with(${sortKey}, lower(${search}))`;
-  const isCursorPrefixMatch = sql`starts_with(${cursorKey}, lower(${search}))`;
+  const cursorKey = sql`normalize_text(${cursor?.sortKey})`;
+  // Every name starts with the empty text, to which a search for punctuation is normalized.
+  const prefix = search ? sql`coalesce(nullif(normalize_text(${search}), ''), ${search})` : sql`''`;
+  const isPrefixMatch = sql`starts_with(${sortKey}, ${prefix})`;
+  const isCursorPrefixMatch = sql`starts_with(${cursorKey}, ${prefix})`;
   const isAfterCursor = sql`(${sortKey}, ${idColumn}) > (${cursorKey}, ${cursor?.id})`;
   const ordering = sql`ORDER BY ${sortKey}, ${idColumn} LIMIT ${limit + 1}`;
 

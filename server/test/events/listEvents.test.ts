@@ -91,11 +91,12 @@ describe('filters', () => {
     expect(await listTitles({ search })).toEqual(['Dasara Race']);
   });
 
-  it('treats % in a search as text', async () => {
+  it('does not treat % in a search as a wildcard', async () => {
     await createEvent({ title: '100% Speed' });
     await createEvent();
 
-    expect(await listTitles({ search: '%' })).toEqual(['100% Speed']);
+    expect(await listTitles({ search: '100%' })).toEqual(['100% Speed']);
+    expect(await listTitles({ search: '%' })).toEqual([]);
   });
 
   it.each([

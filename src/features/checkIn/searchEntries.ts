@@ -1,15 +1,20 @@
 import type { CheckInListRow } from '@/core/api/types';
 import { convertKannadaDigits } from '@/shared/formatting/numbers';
+import { filterBySearch, normalizeText } from '@/shared/formatting/search';
 
-function normalizeText(text: string): string {
-  return convertKannadaDigits(text).normalize().toLowerCase().replaceAll('’', "'");
+// A list has up to several thousand rows, and is searched on every keystroke.
+const normalizedTextsByEntry = new WeakMap<CheckInListRow, string>();
+
+function getNormalizedText(entry: CheckInListRow): string {
+  const text =
+    normalizedTextsByEntry.get(entry) ?? normalizeText(`${entry.skaterName ?? ''} ${entry.clubName}`);
+  normalizedTextsByEntry.set(entry, text);
+  return text;
 }
 
 /** Digits match the start of a chest number, lowest first. Other text matches the skater's name and club. */
 export function searchEntries(entries: CheckInListRow[], search: string): CheckInListRow[] {
-  const text = normalizeText(search).trim();
-  if (!text) return entries;
-
+  const text = convertKannadaDigits(search).trim();
   if (/^\d+$/.test(text)) {
     const prefix = String(Number(text));
     return entries
@@ -17,9 +22,5 @@ export function searchEntries(entries: CheckInListRow[], search: string): CheckI
       .sort((left, right) => Number(left.chestNumber) - Number(right.chestNumber));
   }
 
-  const words = text.split(/\s+/);
-  return entries.filter(({ skaterName, clubName }) => {
-    const entryText = normalizeText(`${skaterName ?? ''} ${clubName}`);
-    return words.every((word) => entryText.includes(word));
-  });
+  return filterBySearch(entries, search, getNormalizedText);
 }

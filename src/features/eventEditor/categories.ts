@@ -4,6 +4,7 @@ import type { AgeGroup, Discipline, EntryCategory } from '@/core/api/types';
 import { formatAgeGroup, getCategoryName, MAX_SKATER_AGE } from '@/core/formatting/categories';
 import { i18n } from '@/core/i18n/i18n';
 import type { Option } from '@/shared/components/OptionSheet';
+import { filterBySearch, normalizeText } from '@/shared/formatting/search';
 import { joinDetails } from '@/shared/formatting/text';
 
 type CategoryGender = EntryCategory['gender'];
@@ -79,13 +80,8 @@ export function generateCategories(
     .filter((category) => !existingKeys.has(getCategoryKey(category)));
 }
 
-/** Matches each word of `search` in the name. A typed hyphen matches the en dash of an age group. */
 export function searchCategories(categories: EntryCategory[], search = ''): EntryCategory[] {
-  const normalizeText = (text: string): string => text.toLowerCase().replaceAll('–', '-');
-  const words = normalizeText(search).split(' ');
-  return categories.filter((category) =>
-    words.every((word) => normalizeText(getCategoryName(category)).includes(word)),
-  );
+  return filterBySearch(categories, search, (category) => normalizeText(getCategoryName(category)));
 }
 
 /** `12–14 Girls` or `18+ Men` */

@@ -9,6 +9,7 @@ import { ScrollContent } from './ScrollContent';
 import { SearchField } from './SearchField';
 import { SelectionMark } from './SelectionMark';
 import { Typography } from './Typography';
+import { filterBySearch, normalizeText } from '../formatting/search';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 15;
 
@@ -43,8 +44,8 @@ export function OptionSheet<Value extends string>({
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
-  const matchingOptions = options.filter(({ label, keywords = '' }) =>
-    `${label} ${keywords}`.toLowerCase().includes(search.trim().toLowerCase()),
+  const matchingOptions = filterBySearch(options, search, ({ label, keywords = '' }) =>
+    normalizeText(`${label} ${keywords}`),
   );
 
   return (

@@ -1,5 +1,7 @@
 import { getI18n } from 'react-i18next';
 
+import { normalizeText } from './search';
+
 export function containsKannada(text: string): boolean {
   return /[\u0C80-\u0CFF]/.test(text);
 }
@@ -31,7 +33,7 @@ export function sortDistricts<District extends { name: string; kannadaName: stri
   districts: District[],
 ): District[] {
   const getSortKey = ({ name, kannadaName }: District): string =>
-    formatDistrictName(name, kannadaName).toLowerCase();
+    normalizeText(formatDistrictName(name, kannadaName));
   return [...districts].sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
 }
 

@@ -31,7 +31,7 @@ export function listClubQueues(database: Queryable, user: SessionUser): Promise<
     database,
     sql`
       SELECT ${CLUB_QUEUE_COLUMNS} FROM clubs WHERE ${buildApproverCondition(sql`clubs.id`, user)}
-      ORDER BY clubs.name, clubs.id`,
+      ORDER BY clubs.normalized_name, clubs.id`,
   );
 }
 

@@ -2,7 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildSkaterVisibility } from '../../authorization/visibility.js';
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildOptionalFilter, buildNormalizedSearchFilter } from '../../database/filters.js';
 import { prepareStatement, type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import { ENTRY_CATEGORIES_EXPRESSION } from '../entries/rowQueries.js';
@@ -30,7 +30,7 @@ export type PendingEntryRow = WithPhotoFileId<Omit<PendingEntry, 'age'>> & {
 // A cursor holds one sort key. The date and the event ID have fixed lengths, so the byte order of this text is
 // the order by start date, event and skater.
 const ENTRY_SORT_KEY_EXPRESSION = sql`
-  concat(to_char(events.start_date, 'YYYYMMDD'), events.id, lower(skaters.full_name)) COLLATE "C"`;
+  concat(to_char(events.start_date, 'YYYYMMDD'), events.id, skaters.normalized_name) COLLATE "C"`;
 
 function buildQueueScope(clubIdColumn: Sql, user: SessionUser, clubId: string | undefined): Sql {
   return clubId ? sql`${clubIdColumn} = ${clubId}` : buildApproverCondition(clubIdColumn, user);
@@ -48,7 +48,7 @@ export async function listPendingMemberships(
         requests.created_at AS "createdAt", ${SKATER_SUMMARY_COLUMNS}
       FROM ${SKATER_SUMMARY_TABLES} JOIN membership_requests AS requests ON requests.skater_id = skaters.id
       WHERE ${buildQueueScope(sql`requests.club_id`, user, clubId)} AND ${PENDING_REQUEST_CONDITION}
-        ${buildSearchFilter(search, SKATER_SEARCH_EXPRESSION)}
+        ${buildNormalizedSearchFilter(search, SKATER_SEARCH_EXPRESSION)}
         ${buildOptionalFilter(cursor, sql`(requests.created_at, requests.id) > (${cursor?.sortKey}, ${cursor?.id})`)}
       ORDER BY requests.created_at, requests.id LIMIT ${limit + 1}`,
   );
@@ -60,32 +60,31 @@ export async function listPendingEntries(
   user: SessionUser,
   { clubId, eventId, search, cursor, limit }: EntryQueueQuery,
 ): Promise<Page<PendingEntryRow>> {
-  const rows = await queryRows<PendingEntryRow>(
-    database,
-    prepareStatement(sql`
-      WITH queue AS (
-        SELECT entries.id, entries.event_id, entries.skater_id, entries.club_id, entries.payment_id,
-          entries.category_codes, events.title, events.start_date, skaters.full_name,
-          ${ENTRY_SORT_KEY_EXPRESSION} AS sort_key, count(*) OVER (PARTITION BY events.id) AS event_entry_count
-        FROM entries JOIN events ON events.id = entries.event_id JOIN skaters ON skaters.id = entries.skater_id
-        WHERE ${buildQueueScope(sql`entries.club_id`, user, clubId)} AND ${PENDING_ENTRY_CONDITION}
-          ${buildOptionalFilter(eventId, sql`entries.event_id = ${eventId}`)}
-          ${buildSearchFilter(search, sql`concat_ws(' ', skaters.full_name, skaters.registration_no, events.title)`)}
-      ), page AS (
-        SELECT * FROM queue
-        WHERE true ${buildOptionalFilter(cursor, sql`(sort_key, id) > (${cursor?.sortKey}, ${cursor?.id})`)}
-        ORDER BY sort_key, id LIMIT ${limit + 1}
-      )
-      SELECT entries.id, entries.event_id AS "eventId", entries.skater_id AS "skaterId", entries.club_id AS "clubId",
-        entries.payment_id IS NOT NULL AS "isPaid", ${ENTRY_CATEGORIES_EXPRESSION} AS categories,
-        entries.title AS "eventTitle", entries.start_date AS "startDate", entries.full_name AS "skaterName",
-        entries.event_entry_count AS "eventEntryCount", entries.sort_key AS "sortKey",
-        skaters.id IS NOT NULL AS "isProfileVisible", skaters.dob, skaters.photo_file_id AS "photoFileId",
-        ${HAS_DUPLICATE_EXPRESSION} AS "hasDuplicate"
-      FROM page AS entries
-      LEFT JOIN skaters
-        ON skaters.id = entries.skater_id AND skaters.deleted_at IS NULL AND ${buildSkaterVisibility(user)}
-      ORDER BY entries.sort_key, entries.id`),
-  );
+  const statement = sql`
+    WITH queue AS (
+      SELECT entries.id, entries.event_id, entries.skater_id, entries.club_id, entries.payment_id,
+        entries.category_codes, events.title, events.start_date, skaters.full_name,
+        ${ENTRY_SORT_KEY_EXPRESSION} AS sort_key, count(*) OVER (PARTITION BY events.id) AS event_entry_count
+      FROM entries JOIN events ON events.id = entries.event_id JOIN skaters ON skaters.id = entries.skater_id
+      WHERE ${buildQueueScope(sql`entries.club_id`, user, clubId)} AND ${PENDING_ENTRY_CONDITION}
+        ${buildOptionalFilter(eventId, sql`entries.event_id = ${eventId}`)}
+        ${buildNormalizedSearchFilter(search, sql`concat_ws(' ', skaters.search_text, events.normalized_title)`)}
+    ), page AS (
+      SELECT * FROM queue
+      WHERE true ${buildOptionalFilter(cursor, sql`(sort_key, id) > (${cursor?.sortKey}, ${cursor?.id})`)}
+      ORDER BY sort_key, id LIMIT ${limit + 1}
+    )
+    SELECT entries.id, entries.event_id AS "eventId", entries.skater_id AS "skaterId", entries.club_id AS "clubId",
+      entries.payment_id IS NOT NULL AS "isPaid", ${ENTRY_CATEGORIES_EXPRESSION} AS categories,
+      entries.title AS "eventTitle", entries.start_date AS "startDate", entries.full_name AS "skaterName",
+      entries.event_entry_count AS "eventEntryCount", entries.sort_key AS "sortKey",
+      skaters.id IS NOT NULL AS "isProfileVisible", skaters.dob, skaters.photo_file_id AS "photoFileId",
+      ${HAS_DUPLICATE_EXPRESSION} AS "hasDuplicate"
+    FROM page AS entries
+    LEFT JOIN skaters
+      ON skaters.id = entries.skater_id AND skaters.deleted_at IS NULL AND ${buildSkaterVisibility(user)}
+    ORDER BY entries.sort_key, entries.id`;
+  // The text of a search's statement varies with its words.
+  const rows = await queryRows<PendingEntryRow>(database, search ? statement : prepareStatement(statement));
   return buildPage(rows, limit, (entry) => entry.sortKey);
 }

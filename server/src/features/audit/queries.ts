@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildOptionalFilter, buildNormalizedSearchFilter } from '../../database/filters.js';
 import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import type { AuditAction } from './actions.js';
@@ -48,7 +48,7 @@ export async function listAuditRecords(
         SELECT audit_records.*, ${USER_LABEL} AS actor_name
         FROM audit_records JOIN users ON users.id = audit_records.actor_id
         WHERE true ${buildOptionalFilter(subject, sql`subject = ${subject}`)}
-          ${buildSearchFilter(search, sql`users.name`)}
+          ${buildNormalizedSearchFilter(search, sql`users.search_text`)}
           ${buildOptionalFilter(cursor, sql`(audit_records.created_at, audit_records.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
         ORDER BY audit_records.created_at DESC, audit_records.id DESC LIMIT ${limit + 1}
       )

@@ -27,7 +27,7 @@ export function listCheckInRows(database: Queryable, eventId: string): Promise<C
     sql`
       SELECT ${ENTRY_IDENTITY_COLUMNS}, entries.checked_in_at IS NOT NULL AS "isCheckedIn" FROM ${ENTRY_TABLES}
       WHERE entries.event_id = ${eventId}
-      ORDER BY lower(skaters.full_name), entries.status <> 'confirmed', entries.id`,
+      ORDER BY skaters.normalized_name, entries.status <> 'confirmed', entries.id`,
   );
 }
 

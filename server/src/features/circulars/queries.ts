@@ -3,7 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildCircularManageability, buildCircularVisibility } from '../../authorization/visibility.js';
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildOptionalFilter, buildNormalizedSearchFilter } from '../../database/filters.js';
 import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import type { Audience } from '../broadcasts/queries.js';
@@ -52,7 +52,7 @@ export async function listCirculars(
         ${buildOptionalFilter(level, sql`circulars.level = ${level}`)}
         ${buildOptionalFilter(circularType, sql`circulars.circular_type = ${circularType}`)}
         ${buildOptionalFilter(eventId, sql`circulars.event_id = ${eventId}`)}
-        ${buildSearchFilter(search, sql`(circulars.title || ' ' || circulars.body)`)}
+        ${buildNormalizedSearchFilter(search, sql`circulars.search_text`)}
         ${buildOptionalFilter(cursor, sql`(circulars.published_at, circulars.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
       ORDER BY circulars.published_at DESC, circulars.id DESC LIMIT ${limit + 1}`,
   );

@@ -3,7 +3,8 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildClubVisibility } from '../../authorization/visibility.js';
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildNormalizedSearchFilter, buildOptionalFilter } from '../../database/filters.js';
+import { buildNameCursorFilter } from '../../database/nameSearch.js';
 import {
   executeStatement,
   type Queryable,
@@ -22,7 +23,7 @@ const CLUB_COLUMNS = sql`
   ARRAY(SELECT user_id FROM role_grants WHERE club_id = clubs.id) AS "adminUserIds",
   ARRAY(
     SELECT users.name FROM role_grants JOIN users ON users.id = role_grants.user_id
-    WHERE role_grants.club_id = clubs.id AND users.name IS NOT NULL ORDER BY users.name
+    WHERE role_grants.club_id = clubs.id AND users.name IS NOT NULL ORDER BY users.normalized_name
   ) AS "adminNames",
   (SELECT count(*) FROM skaters WHERE club_id = clubs.id AND membership_status = 'approved') AS "memberCount"`;
 
@@ -53,9 +54,9 @@ export async function listClubs(
       WHERE ${buildClubVisibility(user)} AND ${buildClubScopeCondition(user, scope)}
         AND ${status} IN (clubs.status, 'any')
         ${buildOptionalFilter(districtId, sql`clubs.district_id = ${districtId}`)}
-        ${buildSearchFilter(search, sql`concat_ws(' ', clubs.name, districts.name, districts.kannada_name)`)}
-        ${buildOptionalFilter(cursor, sql`(clubs.name, clubs.id) > (${cursor?.sortKey}, ${cursor?.id})`)}
-      ORDER BY clubs.name, clubs.id LIMIT ${limit + 1}`,
+        ${buildNormalizedSearchFilter(search, sql`concat_ws(' ', clubs.normalized_name, districts.search_text)`)}
+        ${buildNameCursorFilter(cursor, sql`clubs.normalized_name`, sql`clubs.id`)}
+      ORDER BY clubs.normalized_name, clubs.id LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit, (club) => club.name);
 }

@@ -1,7 +1,8 @@
 import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildNormalizedSearchFilter } from '../../database/filters.js';
+import { buildNameCursorFilter } from '../../database/nameSearch.js';
 import { executeStatement, type Queryable, queryExists, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import type { District, DistrictListQuery, NewDistrict } from './schemas.js';
@@ -11,7 +12,7 @@ const DISTRICT_SELECTION = sql`
     active,
     ARRAY(
       SELECT users.name FROM role_grants JOIN users ON users.id = role_grants.user_id
-      WHERE role_grants.district_id = districts.id AND users.name IS NOT NULL ORDER BY users.name
+      WHERE role_grants.district_id = districts.id AND users.name IS NOT NULL ORDER BY users.normalized_name
     ) AS "officialNames",
     (SELECT count(*) FROM clubs WHERE clubs.district_id = districts.id AND clubs.status = 'approved') AS "clubCount"
   FROM districts`;
@@ -25,9 +26,9 @@ export async function listDistricts(
     sql`
       ${DISTRICT_SELECTION}
       WHERE (active OR ${scope === 'all'})
-        ${buildSearchFilter(search, sql`concat_ws(' ', name, kannada_name)`)}
-        ${buildOptionalFilter(cursor, sql`(name, id) > (${cursor?.sortKey}, ${cursor?.id})`)}
-      ORDER BY name, id LIMIT ${limit + 1}`,
+        ${buildNormalizedSearchFilter(search, sql`search_text`)}
+        ${buildNameCursorFilter(cursor, sql`normalized_name`, sql`id`)}
+      ORDER BY normalized_name, id LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit, (district) => district.name);
 }

@@ -54,7 +54,7 @@ export async function assignNextChestNumbers(client: PoolClient, eventIds: strin
       WITH assignments AS (
         SELECT entries.id, entries.event_id, sequences.next_number - 1 + row_number() OVER (
           PARTITION BY entries.event_id
-          ORDER BY first_category.sort_index, lower(clubs.name), clubs.id, lower(skaters.full_name), entries.id
+          ORDER BY first_category.sort_index, clubs.normalized_name, clubs.id, skaters.normalized_name, entries.id
         ) AS chest_number
         FROM entries
         JOIN chest_number_sequences AS sequences ON sequences.event_id = entries.event_id

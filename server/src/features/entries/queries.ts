@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildEntryVisibility } from '../../authorization/visibility.js';
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildOptionalFilter, buildNormalizedSearchFilter } from '../../database/filters.js';
 import { prepareStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import type { Skater } from '../skaters/schemas.js';
@@ -43,7 +43,7 @@ export async function listEntries(
       SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES}
       WHERE ${scopeCondition}
         ${buildOptionalFilter(period, period === 'past' ? sql`events.end_date < ${today}` : sql`events.end_date >= ${today}`)}
-        ${buildSearchFilter(search, sql`concat_ws(' ', events.title, skaters.full_name)`)}
+        ${buildNormalizedSearchFilter(search, sql`concat_ws(' ', events.normalized_title, skaters.search_text)`)}
         ${buildOptionalFilter(cursor, sql`(entries.created_at, entries.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
       ORDER BY entries.created_at DESC, entries.id DESC LIMIT ${limit + 1}`),
   );
@@ -126,7 +126,7 @@ export function listActiveEntrants(database: Queryable, eventId: string): Promis
       SELECT skaters.full_name AS "fullName", skaters.dob, skaters.gender, entries.category_codes AS "categoryCodes"
       FROM entries JOIN skaters ON skaters.id = entries.skater_id
       WHERE entries.event_id = ${eventId} AND ${ACTIVE_ENTRY_CONDITION} AND skaters.dob IS NOT NULL
-      ORDER BY skaters.full_name`,
+      ORDER BY skaters.normalized_name`,
   );
 }
 

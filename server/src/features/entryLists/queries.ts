@@ -3,7 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { EntryListScope } from '../../authorization/entryListScope.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildSkaterVisibility } from '../../authorization/visibility.js';
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildOptionalFilter, buildNormalizedSearchFilter } from '../../database/filters.js';
 import { type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, mapPage, type Page } from '../../http/pagination.js';
 import { ACTIVE_ENTRY_CONDITION, ENDED_BEFORE_CANCELLATION_CONDITION } from '../entries/rowQueries.js';
@@ -32,8 +32,8 @@ const LISTED_ENTRY_TABLES = sql`
 const SORT_KEY_EXPRESSION = sql`
   CASE
     WHEN entries.chest_number IS NOT NULL THEN '1' || lpad(entries.chest_number::text, 10, '0')
-    WHEN ${ACTIVE_ENTRY_CONDITION} THEN concat('2', lower(skaters.full_name))
-    ELSE concat('3', lower(skaters.full_name))
+    WHEN ${ACTIVE_ENTRY_CONDITION} THEN concat('2', skaters.normalized_name)
+    ELSE concat('3', skaters.normalized_name)
   END`;
 
 function buildStatusCondition(status: EntryListStatus | undefined): Sql {
@@ -49,6 +49,15 @@ function buildEntryFilters({ categoryCode, clubId, status }: EntryFilters): Sql 
     ${buildOptionalFilter(status, buildStatusCondition(status))}`;
 }
 
+function buildEntrySearchFilter(search = ''): Sql {
+  // Digits alone are a chest number, and would be found in many registration numbers.
+  const skaterText = /\p{L}/u.test(search) ? sql`skaters.search_text` : sql`skaters.normalized_name`;
+  return buildNormalizedSearchFilter(
+    search,
+    sql`concat_ws(' ', entries.chest_number, ${skaterText}, clubs.normalized_name)`,
+  );
+}
+
 export async function listEventEntries(
   database: Queryable,
   scope: EntryListScope,
@@ -61,7 +70,7 @@ export async function listEventEntries(
         entries.status_cause AS "statusCause", ${SORT_KEY_EXPRESSION} AS "sortKey"
       FROM ${LISTED_ENTRY_TABLES}
       WHERE ${scope.condition} ${buildEntryFilters(filters)}
-        ${buildSearchFilter(search, sql`concat_ws(' ', entries.chest_number, skaters.full_name, clubs.name)`)}
+        ${buildEntrySearchFilter(search)}
         ${buildOptionalFilter(cursor, sql`(${SORT_KEY_EXPRESSION}, entries.id) > (${cursor?.sortKey}, ${cursor?.id})`)}
       ORDER BY "sortKey", entries.id LIMIT ${limit + 1}`,
   );
@@ -87,6 +96,6 @@ export function listExportedEntries(
       FROM ${LISTED_ENTRY_TABLES} JOIN districts ON districts.id = clubs.district_id
       WHERE ${scope.condition} AND ${filters.status ? sql`true` : ACTIVE_ENTRY_CONDITION}
         ${buildEntryFilters(filters)}
-      ORDER BY entries.chest_number, lower(clubs.name), lower(skaters.full_name), entries.id`,
+      ORDER BY entries.chest_number, clubs.normalized_name, skaters.normalized_name, entries.id`,
   );
 }

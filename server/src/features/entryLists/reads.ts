@@ -2,7 +2,6 @@ import { getEntryListScope } from '../../authorization/entryListScope.js';
 import { assertClubScope } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
-import { convertKannadaDigits } from '../../http/contactFields.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
 import { hasChestNumberSequence } from '../entries/chestNumberQueries.js';
 import { listAllCategories } from '../events/categoryQueries.js';
@@ -39,10 +38,7 @@ export async function readEventEntries(
   query: EventEntriesQuery,
 ): Promise<Page<ListedEntry>> {
   const scope = getEntryListScope(user, await readVisibleEvent(pool, user, eventId));
-  return listEventEntries(pool, scope, {
-    ...query,
-    search: query.search && convertKannadaDigits(query.search),
-  });
+  return listEventEntries(pool, scope, query);
 }
 
 export async function readEntrySummary(

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 
 import type { EntryListScope } from '../../authorization/entryListScope.js';
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildOptionalFilter, buildNormalizedSearchFilter } from '../../database/filters.js';
 import { type Queryable, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { LISTED_ENTRY_CONDITION } from './queries.js';
@@ -76,7 +76,7 @@ export function countEntriesByClub(
     sql`
       SELECT clubs.id, clubs.name, ${ENTRY_COUNT_COLUMNS} FROM entries JOIN clubs ON clubs.id = entries.club_id
       WHERE ${scope.condition} AND ${LISTED_ENTRY_CONDITION}
-      GROUP BY clubs.id ORDER BY lower(clubs.name), clubs.id`,
+      GROUP BY clubs.id ORDER BY clubs.normalized_name, clubs.id`,
   );
 }
 
@@ -92,7 +92,7 @@ export async function listEnteredEvents(
         ${ENTRY_COUNT_COLUMNS}
       FROM entries JOIN events ON events.id = entries.event_id
       WHERE entries.club_id = ${clubId}
-        ${buildSearchFilter(search, sql`events.title`)}
+        ${buildNormalizedSearchFilter(search, sql`events.normalized_title`)}
         ${buildOptionalFilter(cursor, sql`(events.start_date, events.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
       GROUP BY events.id ORDER BY events.start_date DESC, events.id DESC LIMIT ${limit + 1}`,
   );

@@ -3,7 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildEventManageability } from '../../authorization/visibility.js';
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildOptionalFilter, buildNormalizedSearchFilter } from '../../database/filters.js';
 import {
   executeStatement,
   prepareStatement,
@@ -81,7 +81,7 @@ export async function listEvents(
         ${buildOptionalFilter(level, sql`events.level = ${level}`)}
         ${buildOptionalFilter(districtId, sql`events.district_id = ${districtId}`)}
         ${buildOptionalFilter(discipline, sql`${discipline} = ANY(events.disciplines)`)}
-        ${buildSearchFilter(search, sql`concat_ws(' ', events.title, events.venue, districts.name, districts.kannada_name)`)}
+        ${buildNormalizedSearchFilter(search, sql`concat_ws(' ', events.normalized_title, events.normalized_venue, districts.search_text)`)}
         ${buildOptionalFilter(cursor, sql`(events.start_date, events.id) ${comparison} (${cursor?.sortKey}, ${cursor?.id})`)}
       ORDER BY events.start_date ${direction}, events.id ${direction} LIMIT ${limit + 1}`),
   );

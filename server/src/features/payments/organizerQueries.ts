@@ -89,14 +89,14 @@ async function listEntriesByName(
   condition: Sql,
   { search, cursor, limit }: PageQuery,
 ): Promise<Page<Entry>> {
-  const sortKey = sql`lower(coalesce(skaters.full_name, ''))`;
+  const sortKey = sql`skaters.normalized_name`;
   const rows = await queryRows<EntryRow>(
     database,
     sql`
       SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES}
       WHERE entries.event_id = ${eventId} AND (${condition})
         ${buildSearchFilter(search, sql`concat_ws(' ', skaters.full_name, skaters.registration_no, clubs.name)`)}
-        ${buildOptionalFilter(cursor, sql`(${sortKey}, entries.id) > (lower(${cursor?.sortKey}), ${cursor?.id})`)}
+        ${buildOptionalFilter(cursor, sql`(${sortKey}, entries.id) > (normalize_text(${cursor?.sortKey}), ${cursor?.id})`)}
       ORDER BY ${sortKey}, entries.id LIMIT ${limit + 1}`,
   );
   return buildPage(rows.map(convertEntryRow), limit, (entry) => entry.skaterName ?? '');

@@ -1,6 +1,10 @@
 import sql, { join, type Sql } from 'sql-template-tag';
 
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import {
+  buildOptionalFilter,
+  buildNormalizedSearchFilter,
+  buildSubstringCondition,
+} from '../../database/filters.js';
 import { queryRowsByName } from '../../database/nameSearch.js';
 import { type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
@@ -8,7 +12,6 @@ import { ENTRY_TABLES } from '../entries/rowQueries.js';
 import { SKATER_COLUMNS, SKATER_TABLES, type SkaterRow } from '../skaters/queries.js';
 import type { EntryRecord, PaymentRecord } from './schemas.js';
 
-const SKATER_SEARCH_TEXT = sql`(coalesce(skaters.full_name, '') || ' ' || coalesce(skaters.registration_no, ''))`;
 const PAYMENT_SEARCH_TEXT = sql`(payments.order_id || ' ' || coalesce(payments.provider_txn_id, ''))`;
 
 /**
@@ -28,11 +31,11 @@ function buildNewestIdsQuery(table: Sql, searchConditions: Sql[], { search, curs
 }
 
 function buildSkaterCondition(search: string | undefined): Sql {
-  return sql`skater_id IN (SELECT id FROM skaters WHERE true ${buildSearchFilter(search, SKATER_SEARCH_TEXT)})`;
+  return sql`skater_id IN (SELECT id FROM skaters WHERE true ${buildNormalizedSearchFilter(search, sql`skaters.search_text`)})`;
 }
 
-function buildPaymentCondition(search: string | undefined): Sql {
-  return sql`true ${buildSearchFilter(search, PAYMENT_SEARCH_TEXT)}`;
+function buildPaymentCondition(search = ''): Sql {
+  return buildSubstringCondition(search, PAYMENT_SEARCH_TEXT);
 }
 
 export async function listSkaterRecords(database: Queryable, query: PageQuery): Promise<Page<SkaterRow>> {
@@ -40,9 +43,9 @@ export async function listSkaterRecords(database: Queryable, query: PageQuery): 
     database,
     {
       selection: sql`SELECT ${SKATER_COLUMNS} FROM ${SKATER_TABLES} WHERE skaters.deleted_at IS NULL`,
-      nameColumn: sql`skaters.full_name`,
+      sortKey: sql`skaters.normalized_name`,
       idColumn: sql`skaters.id`,
-      searchFilter: buildSearchFilter(query.search, SKATER_SEARCH_TEXT),
+      searchFilter: buildNormalizedSearchFilter(query.search, sql`skaters.search_text`),
     },
     query,
   );

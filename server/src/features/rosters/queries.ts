@@ -1,7 +1,8 @@
 import type { PoolClient } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildNormalizedSearchFilter, buildOptionalFilter } from '../../database/filters.js';
+import { buildNameCursorFilter } from '../../database/nameSearch.js';
 import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, mapPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { getAssociationDate } from '../../time/calendar.js';
@@ -45,15 +46,18 @@ export async function listMembers(
     sql`
       ${buildMemberSelection(clubId)}
         ${buildOptionalFilter(skaterIds, sql`skaters.id = ANY(${skaterIds})`)}
-        ${buildSearchFilter(search, SKATER_SEARCH_EXPRESSION)}
-        ${buildOptionalFilter(cursor, sql`(skaters.full_name, skaters.id) > (${cursor?.sortKey}, ${cursor?.id})`)}
-      ORDER BY skaters.full_name, skaters.id LIMIT ${limit + 1}`,
+        ${buildNormalizedSearchFilter(search, SKATER_SEARCH_EXPRESSION)}
+        ${buildNameCursorFilter(cursor, sql`skaters.normalized_name`, sql`skaters.id`)}
+      ORDER BY skaters.normalized_name, skaters.id LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit, (member) => member.fullName);
 }
 
 export function listAllMembers(database: Queryable, clubId: string): Promise<MemberRow[]> {
-  return queryRows(database, sql`${buildMemberSelection(clubId)} ORDER BY skaters.full_name, skaters.id`);
+  return queryRows(
+    database,
+    sql`${buildMemberSelection(clubId)} ORDER BY skaters.normalized_name, skaters.id`,
+  );
 }
 
 /** Lists every member of the club. `enteredEventIds` holds those of `eventIds` with an active entry. */
@@ -106,7 +110,7 @@ export async function listOpenEvents(
       FROM events JOIN clubs ON clubs.id = ${clubId}
       WHERE events.status = 'published' AND events.reg_deadline > ${now}
         ${buildOptionalFilter(eventId, sql`events.id = ${eventId}`)}
-        ${buildSearchFilter(search, sql`events.title`)}
+        ${buildNormalizedSearchFilter(search, sql`events.normalized_title`)}
         ${buildOptionalFilter(cursor, sql`(${sortKey}, events.id) > (${cursor?.sortKey}, ${cursor?.id})`)}
       ORDER BY "sortKey", events.id LIMIT ${limit + 1}`,
   );

@@ -40,7 +40,7 @@ export function listSkatersByOwner(database: Queryable, ownerUserId: string): Pr
     sql`
       SELECT ${SKATER_COLUMNS} FROM ${SKATER_TABLES}
       WHERE skaters.owner_user_id = ${ownerUserId} AND skaters.deleted_at IS NULL
-      ORDER BY skaters.created_at, skaters.full_name`,
+      ORDER BY skaters.created_at, skaters.normalized_name`,
   );
 }
 

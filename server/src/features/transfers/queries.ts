@@ -24,7 +24,7 @@ const REVERSAL_REFUSAL = sql`
 
 const ENTRIES_EXPRESSION = buildJsonArray(sql`
   SELECT entries.id, skaters.full_name AS "skaterName", entries.status, payments.amount_paise AS "feePaise"
-  FROM ${TRANSFER_ENTRIES} ORDER BY skaters.full_name, entries.id`);
+  FROM ${TRANSFER_ENTRIES} ORDER BY skaters.normalized_name, entries.id`);
 
 const TRANSFER_SELECTION = sql`
   SELECT transfers.id, transfers.event_id AS "eventId", transfers.status, transfers.reference,

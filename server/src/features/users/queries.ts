@@ -22,7 +22,7 @@ export const USER_SELECTION = sql`
             'clubId', clubs.id, 'clubName', clubs.name, 'isClubSuspended', coalesce(clubs.status = 'suspended', false),
             'districtId', districts.id, 'districtName', districts.name, 'districtKannadaName', districts.kannada_name
           )
-          ORDER BY role, clubs.name, districts.name
+          ORDER BY role, clubs.normalized_name, districts.normalized_name
         ),
         '[]'
       ) AS "roleGrants"

@@ -1,10 +1,14 @@
 import { parseDigits } from 'libphonenumber-js/max';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import {
+  buildOptionalFilter,
+  buildNormalizedSearchFilter,
+  buildSubstringCondition,
+} from '../../database/filters.js';
 import { queryRowsByName } from '../../database/nameSearch.js';
 import type { Queryable } from '../../database/query.js';
-import { contactSchema } from '../../http/contactFields.js';
+import { contactSchema, isEmail } from '../../http/contactFields.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import { USER_SELECTION } from './queries.js';
 import type { User, UserListQuery } from './schemas.js';
@@ -18,9 +22,12 @@ function buildUserSearchFilter(search = ''): Sql {
   const text = contactSchema.safeParse(search).data ?? search;
   // Leading zeros are a dialing prefix, which the stored E.164 number lacks.
   const digits = /[\p{L}@]/u.test(text) ? '' : parseDigits(text).replace(/^0+/, '');
-  return digits
-    ? buildSearchFilter(digits, sql`users.phone`)
-    : buildSearchFilter(text, sql`(coalesce(users.name, '') || ' ' || coalesce(users.email, ''))`);
+  if (digits) return sql`AND ${buildSubstringCondition(digits, sql`users.phone`)}`;
+
+  const wordFilter = buildNormalizedSearchFilter(text, sql`users.search_text`);
+  return isEmail(text)
+    ? sql`${wordFilter} AND ${buildSubstringCondition(text, sql`users.email`)}`
+    : wordFilter;
 }
 
 export async function listUsers(database: Queryable, query: UserListQuery): Promise<Page<User>> {
@@ -34,7 +41,7 @@ export async function listUsers(database: Queryable, query: UserListQuery): Prom
     database,
     {
       selection,
-      nameColumn: sql`users.name`,
+      sortKey: sql`users.normalized_name`,
       idColumn: sql`users.id`,
       searchFilter: buildUserSearchFilter(search),
     },

@@ -1,0 +1,68 @@
+-- The form in which names are searched, sorted and compared: "K.S. Renée D’Costa" becomes "ks renee dcosta".
+-- src/shared/formatting/search.ts in the app repeats it. The C collation and the explicit ranges make the result
+-- the same in every database locale. A RETURN body is resolved now, so a restore needs no search_path.
+CREATE FUNCTION normalize_text(input text) RETURNS text IMMUTABLE PARALLEL SAFE
+RETURN regexp_replace(
+  btrim(regexp_replace(
+    -- NFC recomposes the Kannada vowel signs, so that none is a substring of another.
+    normalize(translate(
+      -- Removes Latin accents, apostrophes, hyphens and invisible characters.
+      lower(regexp_replace(
+        normalize(translate(coalesce(input, ''), '´', ''), NFKD) COLLATE "C",
+        '[-''`\u00ad\u02bc\u0300-\u036f\u200b-\u2019\u2060\ufe00-\ufe0f]', '', 'g'
+      )),
+      '೦೧೨೩೪೫೬೭೮೯ØøŁłĐđı', '0123456789oollddi'
+    ), NFC),
+    '[^a-z0-9\u00c0-\u0963\u0966-\u1fff\u3040-\ud7ff]+', ' ', 'g'
+  )),
+  -- Joins consecutive initials. In Kannada an initial is the Latin letter's name, such as ಕೆ or ಎಸ್.
+  '(?<=(?:^| )(?:[a-z]|[ಅ-ಹ][ಂಾ-ೌ]?|(?:[ಆಎ]|ಹೆ)[ಕ-ಹ]್)) (?=(?:[a-z]|[ಅ-ಹ][ಂಾ-ೌ]?|(?:[ಆಎ]|ಹೆ)[ಕ-ಹ]್)(?: |$))', '', 'g'
+);
+
+-- The normalized words in sorted order: equal for "Ananya K" and "K. Ananya".
+CREATE FUNCTION build_name_key(name text) RETURNS text IMMUTABLE PARALLEL SAFE
+RETURN (
+  SELECT coalesce(string_agg(word, ' ' ORDER BY word COLLATE "C"), '')
+  FROM string_to_table(normalize_text(replace(name, '-', ' ')), ' ') AS word
+);
+
+-- Stored, because a list of thousands of entries is searched and sorted by them. Only the C collation makes
+-- a prefix an index range.
+ALTER TABLE users
+  ADD COLUMN normalized_name text COLLATE "C" GENERATED ALWAYS AS (normalize_text(name)) STORED,
+  ADD COLUMN search_text text COLLATE "C"
+    GENERATED ALWAYS AS (normalize_text(name) || ' ' || normalize_text(email)) STORED;
+ALTER TABLE skaters
+  ADD COLUMN normalized_name text COLLATE "C" GENERATED ALWAYS AS (normalize_text(full_name)) STORED,
+  ADD COLUMN name_key text COLLATE "C" GENERATED ALWAYS AS (build_name_key(full_name)) STORED,
+  ADD COLUMN search_text text COLLATE "C"
+    GENERATED ALWAYS AS (normalize_text(full_name) || ' ' || normalize_text(registration_no)) STORED;
+ALTER TABLE districts
+  ADD COLUMN normalized_name text COLLATE "C" GENERATED ALWAYS AS (normalize_text(name)) STORED,
+  ADD COLUMN search_text text COLLATE "C"
+    GENERATED ALWAYS AS (normalize_text(name) || ' ' || normalize_text(kannada_name)) STORED;
+ALTER TABLE clubs
+  ADD COLUMN normalized_name text COLLATE "C" GENERATED ALWAYS AS (normalize_text(name)) STORED;
+ALTER TABLE events
+  ADD COLUMN normalized_title text COLLATE "C" GENERATED ALWAYS AS (normalize_text(title)) STORED,
+  ADD COLUMN normalized_venue text COLLATE "C" GENERATED ALWAYS AS (normalize_text(venue)) STORED;
+ALTER TABLE circulars
+  ADD COLUMN search_text text COLLATE "C" GENERATED ALWAYS AS (normalize_text(title || ' ' || body)) STORED;
+
+DROP INDEX users_search, users_name_search, users_name_order, skaters_search, skaters_name_order,
+  skaters_club_id_full_name_id_idx, skaters_dob_translate_idx, clubs_name_id_idx, events_title_search,
+  circulars_search;
+
+CREATE INDEX users_search ON users USING gin (search_text gin_trgm_ops);
+CREATE INDEX skaters_search ON skaters USING gin (search_text gin_trgm_ops);
+CREATE INDEX events_title_search ON events USING gin (normalized_title gin_trgm_ops);
+CREATE INDEX circulars_search ON circulars USING gin (search_text gin_trgm_ops);
+
+CREATE INDEX users_name_order ON users (normalized_name, id) WHERE deleted_at IS NULL;
+CREATE INDEX skaters_name_order ON skaters (normalized_name, id) WHERE deleted_at IS NULL;
+CREATE INDEX skaters_roster_order ON skaters (club_id, normalized_name, id);
+CREATE INDEX clubs_name_order ON clubs (normalized_name, id);
+
+-- The two comparisons of buildSameNameCondition.
+CREATE INDEX skaters_name_key ON skaters (dob, name_key);
+CREATE INDEX skaters_unspaced_name ON skaters (dob, replace(normalized_name, ' ', ''));

@@ -103,7 +103,8 @@ module.exports = defineConfig([
         {
           patterns: [
             { group: ['**/core/api/apiClient', '**/core/api/pageRequests', '**/core/api/shareCsv'] },
-            { group: ['**/core/api/usePagedQuery'], importNames: ['usePagedQuery'] },
+            { group: ['**/core/api/useScreenQuery'] },
+            { group: ['**/core/api/usePagedQuery'], importNames: ['usePagedQuery', 'usePageSelection'] },
             { group: ['@tanstack/react-query'], importNamePattern: '^use.*Quer(y|ies)$' },
           ].map((pattern) => ({
             ...pattern,

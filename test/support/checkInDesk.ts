@@ -4,6 +4,7 @@ import { useCameraPermissions } from 'expo-camera';
 
 import { encodePass } from '@/features/checkIn';
 
+import { createPhoneWithoutPermission } from './notifications';
 import { renderApp } from './renderApp';
 import { server } from './server';
 
@@ -20,7 +21,7 @@ export function setCameraPermission(status, { canAskAgain = false } = {}) {
 export async function renderDesk(fixture = undefined) {
   fixture ??= await server.call('createCheckInFixture');
   const path = `/events/${fixture.event.id}/check-in`;
-  const phone = await renderApp({ user: fixture.official, path });
+  const phone = await renderApp({ user: fixture.official, path, phone: createPhoneWithoutPermission() });
   await screen.findByText(/^\d+ of [\d,]+ checked in$/);
   return { ...fixture, phone, path };
 }

@@ -117,3 +117,15 @@ export function createPhone() {
     loseNextWriteResponse,
   };
 }
+
+const getSystemTime = Date.now;
+
+/** Sets the phone's clock, which keeps running, until `resetPhoneClock`. */
+export function setPhoneClock(time) {
+  const offsetMs = Date.parse(time) - getSystemTime();
+  Date.now = () => getSystemTime() + offsetMs;
+}
+
+export function resetPhoneClock() {
+  Date.now = getSystemTime;
+}

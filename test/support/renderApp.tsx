@@ -6,6 +6,7 @@ import { queryClient } from '@/core/api/queryClient';
 import { installServices } from '@/core/device/services';
 import { useSessionStore } from '@/core/session/sessionStore';
 import { useConnectionStore } from '@/shared/state/connectionStore';
+import { useServerClockStore } from '@/shared/state/serverTime';
 import { hideToast } from '@/shared/state/toastStore';
 
 import { createPhone } from './phone';
@@ -18,6 +19,7 @@ export async function closeApp() {
   await cleanupAsync();
   queryClient.clear();
   useSessionStore.setState({ token: null, user: null, hasExpired: false });
+  useServerClockStore.setState(useServerClockStore.getInitialState());
   hideToast();
 }
 

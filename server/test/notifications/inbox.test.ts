@@ -23,6 +23,16 @@ async function getUnreadCount(user) {
   return (await createClient(user).get('/notifications/unread-count').expect(200)).body.unreadCount;
 }
 
+it('counts the unread notifications beyond the page', async () => {
+  const user = await createUser();
+  await createNotification(user);
+  await createNotification(user);
+
+  const { body } = await createClient(user).get('/notifications?limit=1');
+
+  expect(body).toMatchObject({ items: [{ read: false }], unreadCount: 2 });
+});
+
 it('lists a status change with the child’s name and its target', async () => {
   const { owner, entry } = await createSubmittedEntryFixture(NAMED_FIXTURE);
 

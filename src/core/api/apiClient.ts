@@ -15,6 +15,10 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 // The statuses that a proxy returns when its upstream server is unavailable.
 const BAD_GATEWAY_STATUSES = [502, 504];
 
+// Requests are numbered in the order in which they start.
+let requestCount = 0;
+let latestAnsweredIndex = -1;
+
 export type ApiClient = Client<paths>;
 export type ApiResult<Data> = { data?: Data; error?: ErrorBody; response: Response };
 
@@ -38,21 +42,24 @@ export async function callApi<Data>(
   const timeoutSignal = AbortSignal.timeout(timeoutMs);
   const signal = callerSignal ? AbortSignal.any([timeoutSignal, callerSignal]) : timeoutSignal;
   const { suspensionCount } = useConnectionStore.getState();
+  const requestIndex = requestCount++;
   const result = await sendRequest(createApiClient(signal))
     .then(assertCompleteBody)
     .catch(() => undefined);
 
   if (token !== useSessionStore.getState().token) throw createClientError('session_changed');
-  if (!result && signal.aborted) throw createClientError('timeout');
+  if (!result && callerSignal?.aborted) throw createClientError('timeout');
   if (!result || BAD_GATEWAY_STATUSES.includes(result.response.status)) {
     // iOS breaks the open requests of an app that it suspends, which says nothing about the server.
-    if (suspensionCount === useConnectionStore.getState().suspensionCount) {
-      useConnectionStore.setState({ isServerReachable: false });
-    }
-    throw createClientError('offline');
+    const wasSuspended = suspensionCount !== useConnectionStore.getState().suspensionCount;
+    // Nor does a timeout, if a request that started later has been answered.
+    const isOutdatedTimeout = timeoutSignal.aborted && latestAnsweredIndex > requestIndex;
+    if (!wasSuspended && !isOutdatedTimeout) useConnectionStore.setState({ isServerReachable: false });
+    throw createClientError(timeoutSignal.aborted ? 'timeout' : 'offline');
   }
 
   const { data, error, response } = result;
+  latestAnsweredIndex = Math.max(latestAnsweredIndex, requestIndex);
   useConnectionStore.setState({ isServerReachable: true });
   const serverTime = response.headers.get('Date');
   if (serverTime) setServerTime(new Date(serverTime));

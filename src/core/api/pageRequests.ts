@@ -2,11 +2,10 @@ import { type ApiClient, type ApiResult, callApi } from './apiClient';
 import { MAX_PAGE_SIZE } from './pagedData';
 import type { Page } from './types';
 
-/** Spread `page` into the request's query parameters. */
-export type PageRequest<Item> = (
-  apiClient: ApiClient,
-  page: { cursor?: string; limit?: number },
-) => Promise<ApiResult<Page<Item>>>;
+/** Spread these into the request's query parameters. */
+export type PageParameters = { cursor?: string; limit?: number };
+
+type PageRequest<Item> = (apiClient: ApiClient, page: PageParameters) => Promise<ApiResult<Page<Item>>>;
 
 /** Loads every page of a list. */
 export async function listAllItems<Item>(requestPage: PageRequest<Item>): Promise<Item[]> {

@@ -32,9 +32,10 @@ export const ACCOUNT_QUERY_KEY = ['account'];
 const STALE_TIME_MS = 10_000;
 
 function shouldRetry(failureCount: number, error: Error): boolean {
-  // The retry of an offline query waits until the connection is back.
+  // The retry after a failed connection or a timeout waits until the connection is back.
   if (hasErrorCode(error, 'offline')) return failureCount < 5;
-  return error instanceof ApiError && error.status >= 500 && failureCount < 1;
+  const isTransient = hasErrorCode(error, 'timeout') || (error instanceof ApiError && error.status >= 500);
+  return isTransient && failureCount < 1;
 }
 
 function reportUnexpectedError(error: Error): void {

@@ -8,17 +8,17 @@ import {
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
-import { callApi } from './apiClient';
+import { type ApiClient, type ApiResult, callApi } from './apiClient';
 import { countPages, dropLaterPages, MAX_PAGE_SIZE } from './pagedData';
-import type { PageRequest } from './pageRequests';
+import type { PageParameters } from './pageRequests';
 import { queryClient } from './queryClient';
 import type { Page } from './types';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-type Options<Item> = {
+export type PagedQueryOptions<Response> = {
   queryKey: QueryKey;
-  requestPage: PageRequest<Item>;
+  requestPage: (apiClient: ApiClient, page: PageParameters) => Promise<ApiResult<Response>>;
   meta?: QueryMeta;
   enabled?: boolean;
 };
@@ -31,9 +31,16 @@ function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
  * A keyset-paginated list. `data` holds the items of every loaded page. A refetch requests the loaded pages one
  * after another, so each page after the first has the maximum size. Like `useScreenQuery`, it pauses while covered.
  */
-export function usePagedQuery<Item>({ requestPage, ...options }: Options<Item>): PagedQuery<Item> {
+export function usePagedQuery<Item>(options: PagedQueryOptions<Page<Item>>): PagedQuery<Item> {
   useLaterPageCleanup(hashKey(options.queryKey));
+  return usePageSelection(options, flattenPages<Item>);
+}
 
+/** Reads the pages of the same list through `select`, for a field that a page has besides its items. */
+export function usePageSelection<Response extends Page<unknown>, Data>(
+  { requestPage, ...options }: PagedQueryOptions<Response>,
+  select: (data: { pages: Response[] }) => Data,
+): UseInfiniteQueryResult<Data> {
   return useInfiniteQuery({
     ...options,
     subscribed: useIsFocused(),
@@ -43,7 +50,7 @@ export function usePagedQuery<Item>({ requestPage, ...options }: Options<Item>):
         signal,
       }),
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages<Item>,
+    select,
   });
 }
 

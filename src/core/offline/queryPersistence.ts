@@ -1,6 +1,8 @@
 import { dehydrate, type DehydratedState, hydrate } from '@tanstack/react-query';
-import Constants from 'expo-constants';
 
+import { type ServerClock, useServerClockStore } from '@/shared/state/serverTime';
+
+import { CACHE_FORMAT } from './cacheFormat';
 import { dropLaterPages } from '../api/pagedData';
 import { queryClient } from '../api/queryClient';
 import { getServices } from '../device/services';
@@ -9,30 +11,29 @@ import { useSessionStore } from '../session/sessionStore';
 const CACHE_KEY = 'queries';
 const SAVE_DELAY_MS = 500;
 const MAX_CACHE_LENGTH = 2_000_000;
+// `setState` is the action of `updateRecordCopies`.
+const SAVED_ACTION_TYPES = ['success', 'error', 'setState'];
 
 type CachedQuery = DehydratedState['queries'][number];
-type StoredCache = { owner: string; queries: CachedQuery[] };
+type StoredCache = { format: number; userId: string; serverClock: ServerClock; queries: CachedQuery[] };
 
-/** A cache is read only by the user and the app version that wrote it. */
-function getCacheOwner(): string | undefined {
-  const { user } = useSessionStore.getState();
-  return user ? `${user.id} ${Constants.expoConfig?.version}` : undefined;
-}
-
+/** A cache is read only by the user who wrote it, in any app version of the same format. */
 export async function restoreQueries(): Promise<void> {
   const json = await getServices().cacheStore.getItem(CACHE_KEY);
   if (!json) return;
-  const { owner, queries } = JSON.parse(json) as StoredCache;
-  if (owner === getCacheOwner()) hydrate(queryClient, { queries, mutations: [] });
+  const { format, userId, serverClock, queries } = JSON.parse(json) as StoredCache;
+  if (format !== CACHE_FORMAT || userId !== useSessionStore.getState().user?.id) return;
+  useServerClockStore.setState(serverClock);
+  hydrate(queryClient, { queries, mutations: [] });
 }
 
-/** Saves the `OFFLINE_CACHE` queries shortly after each fetch. Returns a function that stops doing so. */
+/** Saves the `OFFLINE_CACHE` queries shortly after each change. Returns a function that stops doing so. */
 export function persistQueryChanges(): () => void {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || !event.query.meta?.isCachedOffline || timeoutId) return;
-    if (event.action.type !== 'success' && event.action.type !== 'error') return;
+    if (!SAVED_ACTION_TYPES.includes(event.action.type)) return;
     timeoutId = setTimeout(() => {
       timeoutId = undefined;
       saveQueries().catch(getServices().crashReporter.recordError);
@@ -46,14 +47,19 @@ export function persistQueryChanges(): () => void {
 }
 
 async function saveQueries(): Promise<void> {
-  const owner = getCacheOwner();
-  if (!owner) return;
+  const { user } = useSessionStore.getState();
+  if (!user) return;
 
   const { queries } = dehydrate(queryClient, {
     shouldDehydrateQuery: ({ meta, state }) =>
       Boolean(meta?.isCachedOffline) && state.data !== undefined && !isRefusal(state.error),
   });
-  const storedCache: StoredCache = { owner, queries: selectRecentQueries(queries.map(simplifyQuery)) };
+  const storedCache: StoredCache = {
+    format: CACHE_FORMAT,
+    userId: user.id,
+    serverClock: useServerClockStore.getState(),
+    queries: selectRecentQueries(queries.map(simplifyQuery)),
+  };
   await getServices().cacheStore.setItem(CACHE_KEY, JSON.stringify(storedCache));
 }
 

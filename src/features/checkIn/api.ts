@@ -3,10 +3,16 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 import { callApi } from '@/core/api/apiClient';
 import { hasErrorCode } from '@/core/api/ApiError';
 import { INLINE_ERROR, queryClient } from '@/core/api/queryClient';
-import type { CheckInCounts, CheckInEntry } from '@/core/api/types';
+import type { CheckInEntry } from '@/core/api/types';
 
 import type { Pass } from './passCode';
-import { deleteCheckInList, storeCheckInEntry, storeCheckInList } from './savedLists';
+import {
+  deleteCheckInList,
+  findSavedList,
+  storeCheckInEntry,
+  storeCheckInList,
+  storeListChanges,
+} from './savedLists';
 
 const ENTRY_PATH = '/events/{eventId}/check-ins/{entryId}';
 const DOWNLOAD_INTERVAL_MS = 60_000;
@@ -45,39 +51,43 @@ export function useCheckInMutation(
   });
 }
 
-/** Downloads the list into the phone's storage, from which `useSavedListsQuery` reads it. */
-export function useListDownloadQuery(eventId: string): UseQueryResult<null> {
+/**
+ * Downloads the list into the phone's storage, from which `useSavedListsQuery` reads it. The data is the server's
+ * snapshot of the last download, so a desk downloads the whole list when it opens, and then only the changed rows.
+ */
+export function useListDownloadQuery(eventId: string): UseQueryResult<string> {
   return useQuery({
     queryKey: ['checkInListDownload', eventId],
-    queryFn: () => downloadCheckInList(eventId),
-    // 'static' ignores invalidation, and so live updates.
-    staleTime: 'static',
+    queryFn: ({ queryKey, signal }) =>
+      downloadCheckInList(
+        eventId,
+        findSavedList(eventId) && queryClient.getQueryData<string>(queryKey),
+        signal,
+      ),
+    // A renamed skater or club causes no signal to the event's officials.
     refetchInterval: DOWNLOAD_INTERVAL_MS,
     gcTime: 0,
+    meta: { subjects: ['entries'] },
   });
 }
 
-async function downloadCheckInList(eventId: string): Promise<null> {
+async function downloadCheckInList(
+  eventId: string,
+  changedSince: string | undefined,
+  signal: AbortSignal,
+): Promise<string> {
   try {
-    await storeCheckInList(
-      await callApi((apiClient) =>
-        apiClient.GET('/events/{eventId}/check-in-list', { params: { path: { eventId } } }),
-      ),
+    const { snapshot, ...list } = await callApi(
+      (apiClient) =>
+        apiClient.GET('/events/{eventId}/check-in-list', {
+          params: { path: { eventId }, query: { changedSince } },
+        }),
+      { signal },
     );
-    return null;
+    await (changedSince ? storeListChanges(list) : storeCheckInList(list));
+    return snapshot;
   } catch (error) {
     if (REFUSAL_CODES.some((code) => hasErrorCode(error, code))) await deleteCheckInList(eventId);
     throw error;
   }
-}
-
-export function useCheckInCountsQuery(eventId: string): UseQueryResult<CheckInCounts> {
-  return useQuery({
-    queryKey: ['checkInCounts', eventId],
-    queryFn: () =>
-      callApi((apiClient) =>
-        apiClient.GET('/events/{eventId}/check-in-counts', { params: { path: { eventId } } }),
-      ),
-    gcTime: 0,
-  });
 }

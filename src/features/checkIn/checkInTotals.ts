@@ -1,8 +1,8 @@
-import type { CheckInCounts, CheckInListRow } from '@/core/api/types';
+import type { CheckInListRow } from '@/core/api/types';
 import { i18n } from '@/core/i18n/i18n';
 import { formatCount } from '@/shared/formatting/numbers';
 
-export type CheckInTotals = Pick<CheckInCounts, 'confirmedCount' | 'checkedInCount'>;
+export type CheckInTotals = { confirmedCount: number; checkedInCount: number };
 
 export function countCheckIns(rows: CheckInListRow[]): CheckInTotals {
   const confirmedRows = rows.filter(({ status }) => status === 'confirmed');

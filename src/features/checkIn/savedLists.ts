@@ -10,8 +10,10 @@ import type { CheckInEntry, CheckInList, CheckInListRow, User } from '@/core/api
 import { getServices } from '@/core/device/services';
 import { hasDistrictScope } from '@/core/session/sessionStore';
 
+type ListContent = Omit<CheckInList, 'snapshot'>;
+
 /** `savedAt` is read from the phone's clock, like a query's `dataUpdatedAt`. */
-export type SavedList = CheckInList & { savedAt: number };
+export type SavedList = ListContent & { savedAt: number };
 
 const STORAGE_KEY = 'checkInLists';
 const QUERY_KEY = ['savedCheckInLists'];
@@ -22,42 +24,32 @@ export function useSavedListsQuery(): UseQueryResult<SavedList[]> {
   return useQuery({ queryKey: QUERY_KEY, queryFn: readLists, staleTime: 'static', networkMode: 'always' });
 }
 
-export function storeCheckInList(list: CheckInList): Promise<void> {
+export function findSavedList(eventId: string): SavedList | undefined {
+  return queryClient.getQueryData<SavedList[]>(QUERY_KEY)?.find(({ event }) => event.id === eventId);
+}
+
+export function storeCheckInList(list: ListContent): Promise<void> {
   return updateLists((lists) => [
     ...lists.filter(({ event }) => event.id !== list.event.id),
-    { ...list, savedAt: Date.now() },
+    { ...list, entries: mergeRows([], list.entries), savedAt: Date.now() },
   ]);
+}
+
+/** `changes` holds only the rows that changed since the last download. */
+export function storeListChanges(changes: ListContent): Promise<void> {
+  return updateList(changes.event.id, ({ entries }) => ({
+    ...changes,
+    entries: mergeRows(entries, changes.entries),
+    savedAt: Date.now(),
+  }));
 }
 
 /** Updates the entry's row between two downloads of its list. */
 export function storeCheckInEntry(eventId: string, entry: CheckInEntry): Promise<void> {
-  const savedRow = convertToListRow(entry);
-  return updateLists((lists) =>
-    lists.map((list) => {
-      if (list.event.id !== eventId) return list;
-      const isListed = list.entries.some(({ id }) => id === entry.id);
-      const entries = isListed
-        ? list.entries.map((row) => (row.id === entry.id ? savedRow : row))
-        : [...list.entries, savedRow];
-      return { ...list, entries };
-    }),
-  );
-}
-
-/** Marks the rows of `entryIds` as checked in, and returns the event's list if one is saved. */
-export async function storeCheckIns(eventId: string, entryIds: string[]): Promise<SavedList | undefined> {
-  const idSet = new Set(entryIds);
-  const isOutdated = (row: CheckInListRow): boolean => !row.isCheckedIn && idSet.has(row.id);
-  await updateLists((lists) =>
-    lists.map((list) => {
-      if (list.event.id !== eventId || !list.entries.some(isOutdated)) return list;
-      return {
-        ...list,
-        entries: list.entries.map((row) => (isOutdated(row) ? { ...row, isCheckedIn: true } : row)),
-      };
-    }),
-  );
-  return queryClient.getQueryData<SavedList[]>(QUERY_KEY)?.find(({ event }) => event.id === eventId);
+  return updateList(eventId, (list) => ({
+    ...list,
+    entries: mergeRows(list.entries, [convertToListRow(entry)]),
+  }));
 }
 
 export function deleteCheckInList(eventId: string): Promise<void> {
@@ -75,6 +67,22 @@ export function purgeCheckInLists(user: User | null, today: string): Promise<voi
 export function convertToListRow(entry: CheckInEntry): CheckInListRow {
   const { id, skaterName, clubName, chestNumber, categoryCodes, status, checkedInAt } = entry;
   return { id, skaterName, clubName, chestNumber, categoryCodes, status, isCheckedIn: checkedInAt !== null };
+}
+
+/** Orders the rows by name, and a skater's confirmed entry first. */
+function mergeRows(rows: CheckInListRow[], changedRows: CheckInListRow[]): CheckInListRow[] {
+  const rowsById = new Map([...rows, ...changedRows].map((row) => [row.id, row]));
+  // localeCompare is slow on Hermes, and this runs after each check-in at any desk.
+  const getSortKey = ({ skaterName, status }: CheckInListRow): string =>
+    `${skaterName?.toLowerCase() ?? '\uffff'}\t${status === 'confirmed' ? 0 : 1}`;
+  return [...rowsById.values()]
+    .map((row) => ({ row, sortKey: getSortKey(row) }))
+    .sort((left, right) => Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey))
+    .map(({ row }) => row);
+}
+
+function updateList(eventId: string, applyUpdate: (list: SavedList) => SavedList): Promise<void> {
+  return updateLists((lists) => lists.map((list) => (list.event.id === eventId ? applyUpdate(list) : list)));
 }
 
 async function readLists(): Promise<SavedList[]> {

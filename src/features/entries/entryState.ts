@@ -1,13 +1,15 @@
 import type { Entry, Skater } from '@/core/api/types';
 import { i18n } from '@/core/i18n/i18n';
 import { getAssociationDate } from '@/shared/formatting/dates';
+import { getLastResponseTime } from '@/shared/state/serverTime';
 
 export function isActiveEntry({ status }: Entry): boolean {
   return status === 'pending_payment' || status === 'pending_club' || status === 'confirmed';
 }
 
+/** Ignores the phone's clock, so that a wrong one cannot hide a pass offline. */
 export function hasEventEnded({ event }: Entry): boolean {
-  return event.endDate < getAssociationDate();
+  return event.endDate < getAssociationDate(getLastResponseTime());
 }
 
 export function hasPass(entry: Entry): boolean {

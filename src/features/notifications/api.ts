@@ -1,26 +1,27 @@
 import { callApi, createApiClient } from '@/core/api/apiClient';
 import { OFFLINE_CACHE, queryClient } from '@/core/api/queryClient';
-import type { Notification, RequestBody, User } from '@/core/api/types';
-import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
-import { useScreenQuery } from '@/core/api/useScreenQuery';
+import type { InboxPage, Notification, RequestBody, User } from '@/core/api/types';
+import {
+  type PagedQuery,
+  type PagedQueryOptions,
+  usePagedQuery,
+  usePageSelection,
+} from '@/core/api/usePagedQuery';
 
 const INBOX_QUERY_KEY = ['inbox'];
+const INBOX_OPTIONS: PagedQueryOptions<InboxPage> = {
+  queryKey: INBOX_QUERY_KEY,
+  requestPage: (apiClient, page) => apiClient.GET('/notifications', { params: { query: page } }),
+  meta: { ...OFFLINE_CACHE, subjects: ['inbox', 'circulars'] },
+};
 
 export function useInboxQuery(): PagedQuery<Notification> {
-  return usePagedQuery({
-    queryKey: [...INBOX_QUERY_KEY, 'list'],
-    requestPage: (apiClient, page) => apiClient.GET('/notifications', { params: { query: page } }),
-    meta: { ...OFFLINE_CACHE, subjects: ['inbox', 'circulars', 'events'] },
-  });
+  return usePagedQuery(INBOX_OPTIONS);
 }
 
+/** Loads the inbox, so the notifications that a badge counts can be read offline. */
 export function useUnreadCount(): number {
-  const { data } = useScreenQuery({
-    queryKey: [...INBOX_QUERY_KEY, 'unreadCount'],
-    queryFn: () => callApi((apiClient) => apiClient.GET('/notifications/unread-count')),
-    meta: { ...OFFLINE_CACHE, subjects: ['inbox'] },
-  });
-  return data?.unreadCount ?? 0;
+  return usePageSelection(INBOX_OPTIONS, ({ pages }) => pages[0]?.unreadCount).data ?? 0;
 }
 
 /** Returns `undefined` unless the notification is on the first page of the user's inbox. */

@@ -1,16 +1,26 @@
 import { useSyncExternalStore } from 'react';
+import { create } from 'zustand';
 
 const TICK_INTERVAL_MS = 1000;
 
-let clockOffsetMs = 0;
+/** The time of the latest response, and its distance from the phone's clock. It is saved with the offline cache. */
+export type ServerClock = { responseTimeMs: number; offsetMs: number };
+
+export const useServerClockStore = create<ServerClock>(() => ({ responseTimeMs: 0, offsetMs: 0 }));
 
 /** Aligns the app's time with the server's, so that a wrong phone clock cannot move a deadline. */
 export function setServerTime(serverTime: Date): void {
-  clockOffsetMs = serverTime.getTime() - Date.now();
+  const responseTimeMs = serverTime.getTime();
+  useServerClockStore.setState({ responseTimeMs, offsetMs: responseTimeMs - Date.now() });
 }
 
 export function getServerTime(): Date {
-  return new Date(Date.now() + clockOffsetMs);
+  return new Date(Date.now() + useServerClockStore.getState().offsetMs);
+}
+
+/** A time that has certainly passed, even if the phone's clock was changed since the latest response. */
+export function getLastResponseTime(): Date {
+  return new Date(useServerClockStore.getState().responseTimeMs);
 }
 
 function subscribeToTicks(listener: () => void): () => void {

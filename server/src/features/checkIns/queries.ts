@@ -1,7 +1,8 @@
 import type { PoolClient } from 'pg';
-import sql from 'sql-template-tag';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
 
 import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
+import { buildChangedCondition } from '../../database/snapshots.js';
 import { ENTRY_CATEGORIES_EXPRESSION, ENTRY_TABLES } from '../entries/rowQueries.js';
 import type { EntryCategory } from '../events/schemas.js';
 import type { WithPhotoFileId } from '../files/signedUrls.js';
@@ -21,14 +22,26 @@ const ENTRY_IDENTITY_COLUMNS = sql`
   entries.id, skaters.full_name AS "skaterName", clubs.name AS "clubName", entries.chest_number AS "chestNumber",
   entries.category_codes AS "categoryCodes", entries.status`;
 
-export function listCheckInRows(database: Queryable, eventId: string): Promise<CheckInListRow[]> {
+export function listCheckInRows(
+  database: Queryable,
+  eventId: string,
+  changedSince: string | undefined,
+): Promise<CheckInListRow[]> {
   return queryRows<CheckInListRow>(
     database,
     sql`
       SELECT ${ENTRY_IDENTITY_COLUMNS}, entries.checked_in_at IS NOT NULL AS "isCheckedIn" FROM ${ENTRY_TABLES}
-      WHERE entries.event_id = ${eventId}
+      WHERE entries.event_id = ${eventId} ${changedSince ? buildChangedRowFilter(changedSince) : empty}
       ORDER BY skaters.normalized_name, entries.status <> 'confirmed', entries.id`,
   );
+}
+
+/** A row has columns of three tables. */
+function buildChangedRowFilter(snapshot: string): Sql {
+  const conditions = [sql`entries`, sql`skaters`, sql`clubs`].map((table) =>
+    buildChangedCondition(table, snapshot),
+  );
+  return sql`AND (${join(conditions, ' OR ')})`;
 }
 
 export function countCheckIns(database: Queryable, eventId: string): Promise<CheckInCounts> {

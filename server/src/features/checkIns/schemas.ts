@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { snapshotSchema } from '../../database/snapshots.js';
 import { idSchema, instantSchema } from '../../http/fields.js';
 import { entrySchema } from '../entries/schemas.js';
 import { categorySchema, entryCategorySchema, eventSchema } from '../events/schemas.js';
@@ -24,7 +25,10 @@ export const checkInListSchema = z
   .object({
     event: eventSchema.pick({ id: true, title: true, districtId: true, endDate: true }),
     categories: z.array(entryCategorySchema.pick({ code: true, name: true })),
-    entries: z.array(checkInListRowSchema).describe('Every entry of the event, by skater name'),
+    entries: z
+      .array(checkInListRowSchema)
+      .describe('Every entry of the event, or every changed one, by skater name'),
+    snapshot: z.string().describe('The changedSince of the next request'),
   })
   .meta({ id: 'CheckInList' });
 
@@ -49,10 +53,17 @@ export const checkInEntrySchema = entryIdentitySchema
   })
   .meta({ id: 'CheckInEntry' });
 
+export const checkInListQuerySchema = z.object({
+  changedSince: snapshotSchema
+    .optional()
+    .describe('Lists only the entries that changed after the response with this snapshot'),
+});
+
 export const checkInParamsSchema = z.object({ eventId: idSchema, entryId: idSchema });
 
 export type CheckInListRow = z.infer<typeof checkInListRowSchema>;
 export type CheckInList = z.infer<typeof checkInListSchema>;
+export type CheckInListQuery = z.infer<typeof checkInListQuerySchema>;
 export type CheckInCounts = z.infer<typeof checkInCountsSchema>;
 export type CheckInEntry = z.infer<typeof checkInEntrySchema>;
 export type CheckInParams = z.infer<typeof checkInParamsSchema>;

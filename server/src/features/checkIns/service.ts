@@ -1,4 +1,5 @@
 import type { SessionUser } from '../../authorization/sessionUser.js';
+import { getSnapshot } from '../../database/snapshots.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
@@ -11,22 +12,25 @@ import { readManagedEvent } from '../events/managedEvents.js';
 import type { EventRow } from '../events/queries.js';
 import { addThumbnailUrl } from '../files/signedUrls.js';
 import { countCheckIns, getCheckInEntry, listCheckInRows, updateCheckIn } from './queries.js';
-import type { CheckInCounts, CheckInEntry, CheckInList, CheckInParams } from './schemas.js';
+import type { CheckInCounts, CheckInEntry, CheckInList, CheckInListQuery, CheckInParams } from './schemas.js';
 
 export async function readCheckInList(
   { pool, clock }: Dependencies,
   user: SessionUser,
   eventId: string,
+  { changedSince }: CheckInListQuery,
 ): Promise<CheckInList> {
   const event = await readManagedEvent(pool, user, eventId);
   assertCheckInOpen(event, clock.getCurrentTime());
   const { id, title, districtId, endDate } = event;
-  const entries = await listCheckInRows(pool, eventId);
+  const snapshot = await getSnapshot(pool);
+  const entries = await listCheckInRows(pool, eventId, changedSince);
   const categories = await listAllCategories(pool, eventId);
   return {
     event: { id, title, districtId, endDate },
     categories: categories.map(({ code, name }) => ({ code, name })),
     entries,
+    snapshot,
   };
 }
 

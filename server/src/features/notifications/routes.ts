@@ -1,14 +1,13 @@
 import type { Request } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
-import { createPageSchema } from '../../http/pagination.js';
 import { type ApiRouter, registerRoute } from '../../http/registerRoute.js';
 import { getRequestLanguage } from '../../http/requestLanguage.js';
 import type { Language } from '../../locales/language.js';
 import {
+  inboxPageSchema,
   notificationListQuerySchema,
   notificationParamsSchema,
-  notificationSchema,
   pushTokenSchema,
   unreadCountSchema,
 } from './schemas.js';
@@ -31,7 +30,7 @@ export function registerNotificationRoutes(router: ApiRouter, dependencies: Depe
       summary:
         'List the user’s inbox, newest first, in the language of Accept-Language or else of the account',
       query: notificationListQuerySchema,
-      response: createPageSchema(notificationSchema),
+      response: inboxPageSchema,
     },
     ({ req, user, query }) => readNotifications(dependencies, user, query, getExplicitLanguage(req)),
   );

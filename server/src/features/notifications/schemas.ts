@@ -21,6 +21,10 @@ export const notificationSchema = z
 
 export const unreadCountSchema = z.object({ unreadCount: z.int() }).meta({ id: 'UnreadCount' });
 
+export const inboxPageSchema = unreadCountSchema
+  .extend({ items: z.array(notificationSchema), nextCursor: z.string().nullable() })
+  .meta({ id: 'InboxPage' });
+
 const changeSubjectSchema = z
   .enum(['all', 'inbox', 'entries', 'skaters', 'clubs', 'events', 'circulars'])
   .meta({ id: 'ChangeSubject' });
@@ -56,5 +60,6 @@ export const pushTokenSchema = z
 export type Notification = z.infer<typeof notificationSchema>;
 export type Change = z.infer<typeof changeSchema>;
 export type ChangeEvent = z.infer<typeof changeEventSchema>;
+export type InboxPage = z.infer<typeof inboxPageSchema>;
 export type UnreadCount = z.infer<typeof unreadCountSchema>;
 export type NotificationListQuery = z.infer<typeof notificationListQuerySchema>;

@@ -2,7 +2,7 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import { lockName } from '../../database/locks.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
-import { mapPage, type Page } from '../../http/pagination.js';
+import { mapPage } from '../../http/pagination.js';
 import type { PushToken } from '../../integrations/pushSender.js';
 import type { Language } from '../../locales/language.js';
 import { clearPushTokens, updatePushToken } from './pushQueries.js';
@@ -13,7 +13,7 @@ import {
   updateNotificationAsRead,
 } from './queries.js';
 import { renderNotification } from './rendering.js';
-import type { Notification, NotificationListQuery, UnreadCount } from './schemas.js';
+import type { InboxPage, NotificationListQuery, UnreadCount } from './schemas.js';
 
 /** Without `language`, the text is in the account's language. */
 export async function readNotifications(
@@ -21,8 +21,12 @@ export async function readNotifications(
   user: SessionUser,
   query: NotificationListQuery,
   language?: Language,
-): Promise<Page<Notification>> {
-  return mapPage(await listNotifications(pool, user.id, query), (row) => renderNotification(row, language));
+): Promise<InboxPage> {
+  const [page, unreadCount] = await Promise.all([
+    listNotifications(pool, user.id, query),
+    countUnreadNotifications(pool, user.id),
+  ]);
+  return { ...mapPage(page, (row) => renderNotification(row, language)), unreadCount };
 }
 
 export async function readUnreadCount({ pool }: Dependencies, user: SessionUser): Promise<UnreadCount> {

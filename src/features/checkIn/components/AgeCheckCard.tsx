@@ -17,7 +17,7 @@ type Props = {
   row: CheckInListRow;
   /** Adds the photo and the dates of birth, which the saved list does not hold. */
   entry: CheckInEntry | undefined;
-  list: CheckInList;
+  list: Pick<CheckInList, 'categories'>;
 };
 
 export function AgeCheckCard({ row, entry, list }: Props): ReactElement {

@@ -9,15 +9,15 @@ import { CheckInProgress } from './CheckInProgress';
 import { EntrySearch } from './EntrySearch';
 import { ResultSheet } from './ResultSheet';
 import { ScanTab } from './ScanTab';
-import type { CheckInTotals } from '../checkInTotals';
+import { countCheckIns } from '../checkInTotals';
 import { decodePass, type Pass } from '../passCode';
 import type { SavedList } from '../savedLists';
 
 const TABS = ['scan', 'search'] as const;
 
-type Props = { list: SavedList; totals: CheckInTotals; onRefresh: () => Promise<unknown> };
+type Props = { list: SavedList; onRefresh: () => Promise<unknown> };
 
-export function CheckInDesk({ list, totals, onRefresh }: Props): ReactElement {
+export function CheckInDesk({ list, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('scan');
   const [selection, setSelection] = useState<{ pass: Pass | null }>();
@@ -41,7 +41,9 @@ export function CheckInDesk({ list, totals, onRefresh }: Props): ReactElement {
   return (
     <>
       {/* On a small phone, the keyboard would otherwise leave no room for the matches. */}
-      {!isKeyboardVisible && <CheckInProgress eventTitle={list.event.title} totals={totals} />}
+      {!isKeyboardVisible && (
+        <CheckInProgress eventTitle={list.event.title} totals={countCheckIns(list.entries)} />
+      )}
       <SegmentedTabs
         tabs={TABS.map((value) => ({ value, label: t(`checkIn.tabs.${value}`) }))}
         value={tab}

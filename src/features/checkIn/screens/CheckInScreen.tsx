@@ -12,14 +12,13 @@ import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { navigateBack } from '@/shared/navigation';
 
-import { countCheckIns } from '../checkInTotals';
 import { CheckInDesk } from '../components/CheckInDesk';
 import { useCheckInList } from '../hooks/useCheckInList';
 
 export function CheckInScreen(): ReactElement {
   const { t } = useTranslation();
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
-  const { listQuery, liveTotals } = useCheckInList(eventId);
+  const listQuery = useCheckInList(eventId);
 
   return (
     <Screen title={t('checkIn.title')} updatedAt={listQuery.data?.savedAt}>
@@ -35,13 +34,7 @@ export function CheckInScreen(): ReactElement {
         </ScrollContent>
       ) : (
         <QueryContent query={listQuery} placeholder="scanner">
-          {(list) => (
-            <CheckInDesk
-              list={list}
-              totals={liveTotals ?? countCheckIns(list.entries)}
-              onRefresh={listQuery.refetch}
-            />
-          )}
+          {(list) => <CheckInDesk list={list} onRefresh={listQuery.refetch} />}
         </QueryContent>
       )}
     </Screen>

@@ -72,7 +72,7 @@ export function EntryCard({ entry, isReplaceable, receiptSharing, onWithdraw }: 
           </Touchable>
         )}
       </View>
-      {(canPay || canWithdraw || canEnterAgain || hasReceipt(entry)) && (
+      {(canPay || canWithdraw || canEnterAgain || hasPass(entry) || hasReceipt(entry)) && (
         <ButtonRow>
           {canPay && <PayButton entry={entry} isCompact />}
           {hasPass(entry) && (

@@ -5,13 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/shared/components/IconButton';
 
-import { useInboxQuery, useUnreadCount } from '../api';
+import { useUnreadCount } from '../api';
 
 export function InboxButton(): ReactElement {
   const { t } = useTranslation();
   const unreadCount = useUnreadCount();
-  // Prefetches the inbox, so that the unread notifications can be read offline.
-  useInboxQuery();
 
   return (
     <IconButton

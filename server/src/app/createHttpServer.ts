@@ -4,7 +4,6 @@ import express, { type Express, type Request, type RequestHandler, type Response
 import helmet from 'helmet';
 
 import type { Dependencies } from '../dependencies.js';
-import { compressResponse } from '../http/compression.js';
 import { createErrorHandler } from '../http/errorHandler.js';
 import { RequestError } from '../http/RequestError.js';
 import { createRequestLogger } from '../http/requestLogger.js';
@@ -37,7 +36,7 @@ function createExpressApp(dependencies: Dependencies, middleware: RequestHandler
   app.set('etag', false);
 
   app.use([...middleware, createRequestLogger(logger)]);
-  app.use(helmet(), compressResponse);
+  app.use(helmet());
   app.use((_req, res, next) => {
     // The app measures deadlines against the Date header, because a phone's clock can be wrong.
     res.setHeader('Date', clock.getCurrentTime().toUTCString());

@@ -5,6 +5,7 @@ import type { SessionUser } from '../authorization/sessionUser.js';
 import type { Language } from '../locales/language.js';
 import { parseJsonBody } from './bodyParsers.js';
 import { getRequestLanguage } from './requestLanguage.js';
+import { sendJson } from './sendJson.js';
 
 /** The contract of one endpoint, as openapi.json publishes it. */
 export type Operation = {
@@ -66,6 +67,6 @@ export function registerRoute<Contract extends Operation>(
     const result = await handleRequest(input as RouteInput<Contract>);
 
     if (!response) res.status(204).end();
-    else if (typeof response === 'object') res.status(status).json(result);
+    else if (typeof response === 'object') sendJson(req, res.status(status), result);
   });
 }

@@ -11,6 +11,7 @@ it.each([
   const response = await createClient().get('/privacy-notice').set('Accept-Encoding', acceptedEncodings);
 
   expect(response.get('Content-Encoding')).toBe(expectedEncoding);
+  expect(response.body.sections).not.toHaveLength(0);
 });
 
 it('does not compress the event stream', async () => {

@@ -11,13 +11,15 @@ const PDF_HEADER_RANGE_BYTES = 1024;
 const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png'];
 
 const MAX_MEGAPIXELS = 25;
-// An interlaced, progressive or rotated image is decoded whole, however small its file.
-const MAX_DECODED_MEGABYTES = 100;
+// libvips buffers hundreds of whole rows.
+const MAX_EDGE_PIXELS = 16_384;
+// An interlaced PNG or a progressive JPEG is decoded whole, however small its file.
+const MAX_DECODED_MEGABYTES = 60;
 const MAX_QUEUED_CONVERSION_COUNT = 32;
 // Some Samsung phones write JPEGs that decode correctly with a warning. The size limit is checked here, to name it.
 const DECODER_OPTIONS: SharpOptions = { failOn: 'error', limitInputPixels: false };
 
-// One at a time bounds the memory, and leaves libuv's other threads to DNS lookups and response compression.
+// One at a time bounds the memory, and leaves libuv's other threads to DNS lookups.
 const limitConversions = pLimit(1);
 // libvips would keep decoded images, and none is converted twice.
 sharp.cache(false);
@@ -47,7 +49,8 @@ export async function convertToJpeg(content: Buffer, maxEdgePixels: number): Pro
       .autoOrient()
       .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
-      .jpeg()
+      // Optimized coding would buffer the whole image to save a few percent.
+      .jpeg({ optimiseCoding: false })
       .toBuffer()
       .catch(refuseImage),
   );
@@ -58,14 +61,19 @@ function refuseImage(): never {
 }
 
 function assertWithinSizeLimit(metadata: Metadata): void {
-  const limit = Math.min(MAX_MEGAPIXELS, Math.floor(MAX_DECODED_MEGABYTES / getBytesPerPixel(metadata)));
-  if (metadata.width * metadata.height > limit * 1_000_000) {
+  const { width, height } = metadata;
+  const limit = getMaxMegapixels(metadata);
+  if (width * height > limit * 1_000_000)
     throw new RequestError('image_too_large', { parameters: { limit } });
+  if (Math.max(width, height) > MAX_EDGE_PIXELS) {
+    throw new RequestError('image_too_long', { parameters: { limit: MAX_EDGE_PIXELS } });
   }
 }
 
-function getBytesPerPixel({ format, isProgressive, chromaSubsampling, channels, depth }: Metadata): number {
-  // libjpeg keeps a 16-bit coefficient per sample of a progressive image; 4:2:0 halves the samples.
-  if (format === 'jpeg' && isProgressive) return chromaSubsampling === '4:2:0' ? channels : channels * 2;
-  return depth === 'ushort' ? channels * 2 : channels;
+function getMaxMegapixels({ format, isProgressive, chromaSubsampling, channels, depth }: Metadata): number {
+  if (!isProgressive) return MAX_MEGAPIXELS;
+  const samplesPerPixel = chromaSubsampling === '4:2:0' ? channels / 2 : channels;
+  // libjpeg keeps each sample as a 16-bit coefficient.
+  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
+  return Math.min(MAX_MEGAPIXELS, Math.floor(MAX_DECODED_MEGABYTES / samplesPerPixel / bytesPerSample));
 }

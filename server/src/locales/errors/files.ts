@@ -17,6 +17,11 @@ export const fileErrors = {
     en: 'This picture is too large. The limit is {limit} megapixels.',
     kn: 'ಈ ಚಿತ್ರ ತುಂಬಾ ದೊಡ್ಡದಾಗಿದೆ. ಗರಿಷ್ಠ ಮಿತಿ {limit} ಮೆಗಾಪಿಕ್ಸೆಲ್.',
   },
+  image_too_long: {
+    status: 400,
+    en: 'This picture is too long. The limit is {limit} pixels on each side.',
+    kn: 'ಈ ಚಿತ್ರ ತುಂಬಾ ಉದ್ದವಾಗಿದೆ. ಪ್ರತಿ ಬದಿಯ ಗರಿಷ್ಠ ಮಿತಿ {limit} ಪಿಕ್ಸೆಲ್.',
+  },
   file_url_expired: {
     status: 403,
     en: 'This link has expired. Open the file again from the app.',

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { queryClient } from '@/core/api/queryClient';
+
 import { renderConsole } from '../support/clubConsole';
 import { press } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -45,7 +47,9 @@ describe('a membership request', () => {
   it('offers no decision after another admin’s', async () => {
     const { membershipRequestId } = await openRequestSheet();
 
-    await sendAsStateAdmin('POST', `/membership-requests/${membershipRequestId}/decision`, { decision: 'approve' });
+    await sendAsStateAdmin('POST', `/membership-requests/${membershipRequestId}/decision`, {
+      decision: 'approve',
+    });
 
     expect(await screen.findByText(/^No longer waiting for a decision/)).toBeOnTheScreen();
   });
@@ -96,6 +100,17 @@ it('does not offer to reject a club that another official has approved', async (
   await screen.findByLabelText('Reason');
 
   await sendAsStateAdmin('POST', `/clubs/${club.id}/decision`, { decision: 'approve' });
+
+  expect(await screen.findByText(CHANGE_NOTICE)).toBeOnTheScreen();
+});
+
+it('does not turn a deactivation into a reactivation', async () => {
+  const district = await server.call('createDistrict');
+  await renderAsStateAdmin(`/districts/${district.id}/edit`);
+  await press('Deactivate district');
+
+  await sendAsStateAdmin('PATCH', `/districts/${district.id}`, { active: false });
+  await queryClient.invalidateQueries();
 
   expect(await screen.findByText(CHANGE_NOTICE)).toBeOnTheScreen();
 });

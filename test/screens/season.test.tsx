@@ -114,7 +114,7 @@ async function submitSkaterForm() {
   await selectOption(/^Club/, /^Mysuru Wheelers/);
   await press('I am this child’s parent or guardian', 'checkbox');
   await press('Save skater');
-  await screen.findByText('Ananya has been added');
+  await screen.findByText('Ananya Rao has been added');
 }
 
 async function approveRequest(phone, queueName, expectedMessage) {

@@ -179,7 +179,7 @@ describe('editing a skater', () => {
     await renderApp({ user: owner, path: `/skaters/${skater.id}` });
     await press('Edit');
     await press(/^Club,/);
-    await screen.findByText(/^Ananya will leave/);
+    await screen.findByText(/^Ananya Rao will leave/);
 
     await press('Chamundi Academy', 'radio');
     await press('Save skater');

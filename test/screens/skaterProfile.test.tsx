@@ -56,7 +56,7 @@ it('deletes the skater after a confirmation', async () => {
   await press('Delete skater');
   await press('Delete skater');
 
-  await screen.findByText('Ananya was deleted');
+  await screen.findByText('Ananya Rao was deleted');
   expect((await server.request(owner, 'GET', '/skaters')).items).toEqual([]);
 });
 

@@ -67,10 +67,10 @@ export function SignInScreen(): ReactElement {
           <form.AppForm>
             <form.SubmitButton label={t('auth.sendCode')} />
           </form.AppForm>
-          {hasSubmitted && <ReceivedCodeLink contact={contact} onOpenCodeForm={openCodeScreen} />}
           <Typography variant="small" color="secondaryText" align="center">
             {t(isOffline ? 'auth.offlineHint' : 'auth.codeExplanation')}
           </Typography>
+          {hasSubmitted && <ReceivedCodeLink contact={contact} onOpenCodeForm={openCodeScreen} />}
         </View>
         <Touchable role="link" onPress={() => router.push('/privacy')} style={styles.privacyLink}>
           <Typography variant="small" color="secondaryText" style={styles.underlined}>

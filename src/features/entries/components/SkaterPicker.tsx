@@ -15,6 +15,8 @@ import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
 
 // From this count on, a card has its avatar above its text, so that three fit across a narrow phone.
 const MIN_TILED_SKATER_COUNT = 3;
+// A longer name would widen its tile to a row of its own.
+const MAX_TILED_NAME_LENGTH = 12;
 
 type Props = {
   event: Event;
@@ -26,7 +28,9 @@ type Props = {
 /** A skater who cannot enter can still be selected, to show why. */
 export function SkaterPicker({ event, skaters, selectedSkaterId, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
-  const isTiled = skaters.length >= MIN_TILED_SKATER_COUNT;
+  const isTiled =
+    skaters.length >= MIN_TILED_SKATER_COUNT &&
+    skaters.every(({ fullName }) => fullName.length <= MAX_TILED_NAME_LENGTH);
   const align = isTiled ? 'center' : undefined;
 
   return (

@@ -14,6 +14,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
           'About you: your name, your mobile number or e-mail address, your roles, language and notification choices, and a token that lets us send notifications to your phone.',
           'About each skater: name, date of birth, gender, disciplines, district, club and registration number. A photo and an ID number are optional. The ID number is stored encrypted.',
           'About events: entries, the club’s decisions and reasons, chest numbers, check-in times, payments, refunds and the notifications we sent you. Rollbook never sees your card, UPI or bank sign-in details.',
+          'About a fee that you pay by UPI: its 12-digit reference, the amount, that you paid it, and the organizer’s decision and reason. The event’s organizers see these with your name and contact details, and the staff who can read the entry see them with it. An organizer’s bank statement is compared with the references and is not kept.',
         ],
       },
       {
@@ -53,7 +54,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         heading: 'Deleting your details',
         paragraphs: [
           'We keep your details until you delete your account, which you can do in Profile. Deleting one skater erases their photo and ID number and hides the profile. Their name, date of birth and gender stay with their entry history.',
-          'Deleting your account removes your name and contact details, and your skaters’ names, dates of birth, genders, photos, ID numbers and registration numbers. Entries, payments and refunds stay without names. The association’s backups hold a copy until they are replaced.',
+          'Deleting your account removes your name and contact details, and your skaters’ names, dates of birth, genders, photos, ID numbers and registration numbers. Entries, payments and refunds stay with their references but without names. The association’s backups hold a copy until they are replaced.',
         ],
       },
       {
@@ -72,6 +73,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
           'ನಿಮ್ಮ ಬಗ್ಗೆ: ಹೆಸರು, ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಅಥವಾ ಇ-ಮೇಲ್ ವಿಳಾಸ, ಪಾತ್ರಗಳು, ಭಾಷೆ ಮತ್ತು ಅಧಿಸೂಚನೆಯ ಆಯ್ಕೆಗಳು, ಹಾಗೂ ನಿಮ್ಮ ಫೋನ್‌ಗೆ ಅಧಿಸೂಚನೆ ಕಳುಹಿಸಲು ಬೇಕಾದ ಟೋಕನ್.',
           'ಪ್ರತಿ ಸ್ಕೇಟರ್ ಬಗ್ಗೆ: ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಲಿಂಗ, ಪ್ರಕಾರಗಳು, ಜಿಲ್ಲೆ, ಕ್ಲಬ್ ಮತ್ತು ಸಂಸ್ಥೆ ನೀಡುವ RB ಸಂಖ್ಯೆ. ಫೋಟೋ ಮತ್ತು ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ ಕಡ್ಡಾಯವಲ್ಲ. ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆಯನ್ನು ಎನ್‌ಕ್ರಿಪ್ಟ್ ಮಾಡಿ ಇಡಲಾಗುತ್ತದೆ.',
           'ಸ್ಪರ್ಧೆಗಳ ಬಗ್ಗೆ: ನೋಂದಣಿಗಳು, ಕ್ಲಬ್‌ನ ನಿರ್ಧಾರಗಳು ಮತ್ತು ಕಾರಣಗಳು, ಚೆಸ್ಟ್ ಸಂಖ್ಯೆಗಳು, ಹಾಜರಾತಿಯ ಸಮಯ, ಪಾವತಿಗಳು, ಮರುಪಾವತಿಗಳು ಹಾಗೂ ನಿಮಗೆ ಕಳುಹಿಸಿದ ಅಧಿಸೂಚನೆಗಳು. ನಿಮ್ಮ ಕಾರ್ಡ್, UPI ಅಥವಾ ಬ್ಯಾಂಕ್ ಸೈನ್ ಇನ್ ವಿವರಗಳು Rollbook ಗೆ ಎಂದಿಗೂ ತಲುಪುವುದಿಲ್ಲ.',
+          'ನೀವು UPI ಮೂಲಕ ಪಾವತಿಸುವ ಶುಲ್ಕದ ಬಗ್ಗೆ: ಅದರ 12 ಅಂಕಿಯ ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ, ಮೊತ್ತ, ಪಾವತಿಸಿದವರು ನೀವೇ ಎಂಬುದು, ಹಾಗೂ ಆಯೋಜಕರ ನಿರ್ಧಾರ ಮತ್ತು ಕಾರಣ. ಸ್ಪರ್ಧೆಯ ಆಯೋಜಕರು ಇವನ್ನು ನಿಮ್ಮ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕ ವಿವರಗಳೊಂದಿಗೆ ನೋಡುತ್ತಾರೆ; ನೋಂದಣಿಯನ್ನು ನೋಡಬಲ್ಲ ಸಿಬ್ಬಂದಿಗೆ ಇವು ಅದರೊಂದಿಗೆ ಕಾಣುತ್ತವೆ. ಆಯೋಜಕರ ಬ್ಯಾಂಕ್ ಸ್ಟೇಟ್‌ಮೆಂಟ್ ಅನ್ನು ಉಲ್ಲೇಖ ಸಂಖ್ಯೆಗಳೊಂದಿಗೆ ಹೋಲಿಸಲಾಗುತ್ತದೆ, ಇಟ್ಟುಕೊಳ್ಳುವುದಿಲ್ಲ.',
         ],
       },
       {
@@ -111,7 +113,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         heading: 'ನಿಮ್ಮ ವಿವರಗಳನ್ನು ಅಳಿಸುವುದು',
         paragraphs: [
           'ನೀವು ಖಾತೆಯನ್ನು ಅಳಿಸುವವರೆಗೆ ನಿಮ್ಮ ವಿವರಗಳನ್ನು ಇಟ್ಟುಕೊಳ್ಳುತ್ತೇವೆ. ಖಾತೆಯನ್ನು ಪ್ರೊಫೈಲ್‌ನಲ್ಲಿ ಅಳಿಸಬಹುದು. ನೀವು ಒಂದು ಸ್ಕೇಟರ್ ಪ್ರೊಫೈಲ್ ಅಳಿಸಿದರೆ ಅದು ಮರೆಯಾಗುತ್ತದೆ, ಫೋಟೋ ಮತ್ತು ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ ಅಳಿಸಿಹೋಗುತ್ತವೆ. ಅವರ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ ಮತ್ತು ಲಿಂಗ ನೋಂದಣಿಗಳ ಇತಿಹಾಸದೊಂದಿಗೆ ಉಳಿಯುತ್ತವೆ.',
-          'ಖಾತೆಯನ್ನು ಅಳಿಸಿದರೆ ನಿಮ್ಮ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕ ವಿವರಗಳು ಹಾಗೂ ನಿಮ್ಮ ಸ್ಕೇಟರ್‌ಗಳ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಲಿಂಗ, ಫೋಟೋ, ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ ಮತ್ತು RB ಸಂಖ್ಯೆ ಅಳಿಸಿಹೋಗುತ್ತವೆ. ನೋಂದಣಿಗಳು, ಪಾವತಿಗಳು ಮತ್ತು ಮರುಪಾವತಿಗಳು ಹೆಸರಿಲ್ಲದೆ ಉಳಿಯುತ್ತವೆ. ಸಂಸ್ಥೆಯ ಬ್ಯಾಕಪ್‌ಗಳು ಬದಲಾಗುವವರೆಗೆ ಅವುಗಳಲ್ಲಿ ಒಂದು ಪ್ರತಿ ಇರುತ್ತದೆ.',
+          'ಖಾತೆಯನ್ನು ಅಳಿಸಿದರೆ ನಿಮ್ಮ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕ ವಿವರಗಳು ಹಾಗೂ ನಿಮ್ಮ ಸ್ಕೇಟರ್‌ಗಳ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಲಿಂಗ, ಫೋಟೋ, ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ ಮತ್ತು RB ಸಂಖ್ಯೆ ಅಳಿಸಿಹೋಗುತ್ತವೆ. ನೋಂದಣಿಗಳು, ಪಾವತಿಗಳು ಮತ್ತು ಮರುಪಾವತಿಗಳು ಉಲ್ಲೇಖ ಸಂಖ್ಯೆಗಳೊಂದಿಗೆ, ಆದರೆ ಹೆಸರಿಲ್ಲದೆ ಉಳಿಯುತ್ತವೆ. ಸಂಸ್ಥೆಯ ಬ್ಯಾಕಪ್‌ಗಳು ಬದಲಾಗುವವರೆಗೆ ಅವುಗಳಲ್ಲಿ ಒಂದು ಪ್ರತಿ ಇರುತ್ತದೆ.',
         ],
       },
       {

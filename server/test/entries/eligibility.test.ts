@@ -87,6 +87,7 @@ it('names the active entry of an entered skater', async () => {
   expect((await getEligibility(fixture)).activeEntry).toEqual({
     id: fixture.entry.id,
     status: 'pending_club',
+    paymentState: 'none',
   });
 });
 

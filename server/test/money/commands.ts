@@ -11,13 +11,15 @@ import {
   createSkater,
   createStateAdmin,
   createUser,
+  PAYEE,
   setNextPaymentResult,
   setNextRefundResult,
   submitEntry,
 } from '../support/factories/index.js';
 import { sendCallback } from '../support/paymentCallbacks.js';
+import { TRANSFER_COMMANDS } from './transferCommands.js';
 
-/** A target is one skater and one event: two owners with one skater each, and two events. */
+/** A target is one skater and one event. Each method has this many: two for each of two owners. */
 export const TARGET_COUNT = 4;
 
 const PAYMENT_RESULTS = {
@@ -27,17 +29,14 @@ const PAYMENT_RESULTS = {
   timeout: 'timeout',
 };
 
-export const paymentResultArbitrary = fc.constantFrom(...Object.keys(PAYMENT_RESULTS));
-
 function createCommandArbitrary(weight: number, name: string, variants: unknown[] = [null]) {
   return { weight, arbitrary: fc.record({ name: fc.constant(name), variant: fc.constantFrom(...variants) }) };
 }
 
 // The commands that end a target's activity are rare, so that most commands act on an active entry.
-export const commandArbitrary = fc.oneof(
+const SHARED_COMMANDS = [
   createCommandArbitrary(15, 'enter'),
-  createCommandArbitrary(20, 'pay', Object.keys(PAYMENT_RESULTS)),
-  createCommandArbitrary(24, 'sendCallbacks', ['success', 'success', 'failed']),
+  createCommandArbitrary(8, 'recordCash'),
   createCommandArbitrary(14, 'withdraw'),
   createCommandArbitrary(14, 'decide', ['approve', 'reject']),
   createCommandArbitrary(16, 'refund', ['success', 'failed', 'timeout', 'bank_transfer']),
@@ -45,19 +44,67 @@ export const commandArbitrary = fc.oneof(
   createCommandArbitrary(3, 'cancel'),
   createCommandArbitrary(1, 'deleteSkater'),
   createCommandArbitrary(1, 'deleteAccount'),
-);
+];
+
+/** `preparation` runs in order before a batch, so that its commands find a payment to act on. */
+export const METHOD_ARBITRARIES = {
+  gateway: {
+    preparation: fc.constantFrom(
+      [],
+      ...Object.keys(PAYMENT_RESULTS).map((variant) => [{ name: 'enter' }, { name: 'pay', variant }]),
+      [
+        { name: 'enter' },
+        { name: 'pay', variant: 'created' },
+        { name: 'expire' },
+        { name: 'sendCallbacks', variant: 'success' },
+      ],
+    ),
+    command: fc.oneof(
+      ...SHARED_COMMANDS,
+      createCommandArbitrary(20, 'pay', Object.keys(PAYMENT_RESULTS)),
+      createCommandArbitrary(24, 'sendCallbacks', ['success', 'success', 'failed']),
+      createCommandArbitrary(16, 'reinstate'),
+    ),
+  },
+  upi: {
+    preparation: fc.constantFrom(
+      [],
+      [{ name: 'enter' }, { name: 'expire' }],
+      [{ name: 'enter' }, { name: 'report', variant: 'alone' }],
+      [{ name: 'enter' }, { name: 'report', variant: 'siblings' }],
+      [
+        { name: 'enter' },
+        { name: 'report', variant: 'siblings' },
+        { name: 'decideTransfer', variant: 'approve' },
+      ],
+    ),
+    command: fc.oneof(
+      ...SHARED_COMMANDS,
+      createCommandArbitrary(20, 'report', ['alone', 'siblings', 'shared']),
+      createCommandArbitrary(10, 'correct', ['new', 'shared']),
+      createCommandArbitrary(20, 'decideTransfer', ['approve', 'approve', 'reject']),
+      createCommandArbitrary(10, 'decideEventTransfers', ['approve', 'reject']),
+      createCommandArbitrary(20, 'reverse'),
+    ),
+  },
+};
 
 export async function createTargets() {
   const club = await createClub();
   const staff = { clubAdmin: await createClubAdmin(club), stateAdmin: await createStateAdmin() };
   const events = [await createEvent({ feeInr: 75_000 }), await createEvent({ feeInr: 50_000 })];
-  const targets = [];
+  const upiEvent = await createEvent({ feeInr: 60_000, payee: PAYEE });
+  const targets = { gateway: [], upi: [] };
   for (const owner of [await createUser(), await createUser()]) {
-    const skater = await createSkater(owner, { districtId: club.districtId, clubId: club.id });
-    for (const event of events) {
-      const entry = await submitEntry(owner, event, skater);
-      targets.push({ ...staff, owner, skater, event, entryId: entry.id });
-    }
+    const membership = { districtId: club.districtId, clubId: club.id };
+    const [skater, sibling] = [await createSkater(owner, membership), await createSkater(owner, membership)];
+    const createTarget = async (event, enteredSkater) => {
+      const entry = await submitEntry(owner, event, enteredSkater);
+      return { ...staff, owner, skater: enteredSkater, event, entryId: entry.id };
+    };
+    for (const event of events) targets.gateway.push(await createTarget(event, skater));
+    const [first, second] = [await createTarget(upiEvent, skater), await createTarget(upiEvent, sibling)];
+    targets.upi.push(Object.assign(first, { sibling: second }), Object.assign(second, { sibling: first }));
   }
   return targets;
 }
@@ -65,17 +112,23 @@ export async function createTargets() {
 /** Returns the IDs and orders that the target's commands need, so that a batch sends its requests together. */
 export async function loadTargetRecords({ skater, event }) {
   const { rows } = await pool.query(
-    `SELECT payments.order_id AS "orderId", payments.amount_paise AS "amountPaise", refunds.id AS "refundId"
+    `SELECT payments.order_id AS "orderId", payments.amount_paise AS "amountPaise", refunds.id AS "refundId",
+       payments.method, payments.transfer_id AS "transferId"
      FROM entries JOIN payments ON payments.entry_id = entries.id
      LEFT JOIN refunds ON refunds.payment_id = payments.id
      WHERE entries.skater_id = $1 AND entries.event_id = $2`,
     [skater.id, event.id],
   );
-  return { orders: rows, refundIds: rows.flatMap((row) => row.refundId ?? []) };
+  return {
+    orders: rows.filter((row) => row.method === 'gateway'),
+    refundIds: rows.flatMap((row) => row.refundId ?? []),
+    transfers: rows.flatMap((row) => (row.transferId ? { id: row.transferId } : [])),
+  };
 }
 
 /** Each command returns the responses of its requests. */
 export const COMMANDS = {
+  ...TRANSFER_COMMANDS,
   enter: async ({ target }) => {
     const response = await createClient(target.owner)
       .post('/entries')

@@ -1,41 +1,34 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { resetContext } from '../support/context.js';
-import {
-  commandArbitrary,
-  COMMANDS,
-  createTargets,
-  loadTargetRecords,
-  paymentResultArbitrary,
-  TARGET_COUNT,
-} from './commands.js';
+import { pool, resetContext } from '../support/context.js';
+import { COMMANDS, createTargets, loadTargetRecords, METHOD_ARBITRARIES, TARGET_COUNT } from './commands.js';
 import { listInvariantViolations } from './invariants.js';
 
 /** The commands of a batch act on one target at the same time. */
-const batchArbitrary = fc.record({
-  targetIndex: fc.nat(TARGET_COUNT - 1),
-  // When set, the owner first enters and pays with this result, so that the commands find an active entry.
-  paymentResult: fc.option(paymentResultArbitrary),
-  commands: fc.array(commandArbitrary, { minLength: 2, maxLength: 5 }),
-});
+const batchArbitrary = fc.oneof(
+  ...Object.entries(METHOD_ARBITRARIES).map(([method, { preparation, command }]) =>
+    fc.record({
+      method: fc.constant(method),
+      targetIndex: fc.nat(TARGET_COUNT - 1),
+      preparation,
+      commands: fc.array(command, { minLength: 2, maxLength: 5 }),
+    }),
+  ),
+);
 const sequenceArbitrary = fc.array(batchArbitrary, { minLength: 3, maxLength: 8 });
+
+async function runCommands(target, commands) {
+  const records = await loadTargetRecords(target);
+  return Promise.all(commands.map(({ name, variant }) => COMMANDS[name]({ target, variant, ...records })));
+}
 
 async function runSequence(targets, batches) {
   const responses = [];
-  for (const { targetIndex, paymentResult, commands } of batches) {
-    const target = targets[targetIndex];
-    if (paymentResult) {
-      responses.push(
-        await COMMANDS.enter({ target }),
-        await COMMANDS.pay({ target, variant: paymentResult }),
-      );
-    }
-    const records = await loadTargetRecords(target);
-    const results = await Promise.all(
-      commands.map(({ name, variant }) => COMMANDS[name]({ target, variant, ...records })),
-    );
-    responses.push(...results);
+  for (const { method, targetIndex, preparation, commands } of batches) {
+    const target = targets[method][targetIndex];
+    for (const command of preparation) responses.push(...(await runCommands(target, [command])));
+    responses.push(...(await runCommands(target, commands)));
   }
   return responses.flat();
 }
@@ -44,6 +37,8 @@ it(
   'keeps the money and entry invariants under concurrent request sequences',
   { timeout: 300_000 },
   async () => {
+    const auditedActions = new Set();
+
     await fc.assert(
       fc
         .asyncProperty(fc.array(sequenceArbitrary, { minLength: 2, maxLength: 3 }), async (sequences) => {
@@ -54,10 +49,23 @@ it(
           const serverErrors = responses.flat().filter((response) => response.serverError);
           expect(serverErrors.map(({ request }) => `${request.method} ${request.url}`)).toEqual([]);
           expect(await listInvariantViolations()).toEqual([]);
+          const { rows } = await pool.query('SELECT DISTINCT action FROM audit_records');
+          for (const { action } of rows) auditedActions.add(action);
         })
         .beforeEach(resetContext),
       // The seed fixes the commands but not their interleaving, so a failure cannot be shrunk reliably.
-      { seed: 1, numRuns: 40, endOnFailure: true },
+      { seed: 1, numRuns: 50, endOnFailure: true },
+    );
+
+    // The invariants also hold when every request is refused.
+    expect([...auditedActions]).toEqual(
+      expect.arrayContaining([
+        'entry_transfer_received',
+        'entry_transfer_not_received',
+        'entry_transfer_reversed',
+        'entry_cash_recorded',
+        'entry_reinstated',
+      ]),
     );
   },
 );

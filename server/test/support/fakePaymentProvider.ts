@@ -21,6 +21,8 @@ export type FakePaymentProvider = PaymentProvider & {
   submittedOrders: Order[];
   /** One item per `refundOrder` call. */
   refundedOrders: Order[];
+  /** The orders whose refund was answered with `failed`. */
+  refusedOrders: Order[];
 };
 
 export function createFakePaymentProvider(): FakePaymentProvider {
@@ -28,6 +30,7 @@ export function createFakePaymentProvider(): FakePaymentProvider {
   const openOrdersById = new Map<string, Order>();
   const submittedOrders: Order[] = [];
   const refundedOrders: Order[] = [];
+  const refusedOrders: Order[] = [];
   let nextResult: FakeOrderResult | undefined;
   let nextRefundResult: FakeRefundResult = 'success';
 
@@ -42,6 +45,7 @@ export function createFakePaymentProvider(): FakePaymentProvider {
   return {
     submittedOrders,
     refundedOrders,
+    refusedOrders,
     setNextResult: (result) => {
       nextResult = result;
     },
@@ -63,6 +67,7 @@ export function createFakePaymentProvider(): FakePaymentProvider {
     refundOrder: (order) => {
       refundedOrders.push(order);
       const result = nextRefundResult;
+      if (result === 'failed') refusedOrders.push(order);
       nextRefundResult = 'success';
       if (result === 'timeout') return rejectWithTimeout(order);
       if (result === 'failed') return Promise.resolve({ status: 'failed' });

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
-import { dependencies, runJobs } from '../support/context.js';
+import { dependencies, pool, runJobs } from '../support/context.js';
 import { listSentPushes } from '../support/factories/index.js';
 import { sendCallback } from '../support/paymentCallbacks.js';
 import { APPROVAL } from '../support/requests.js';
@@ -47,6 +47,15 @@ it('continues the registration numbers', async () => {
   await clubAdminClient.post(`/membership-requests/${PENDING_REQUEST_ID}/decision`).send(APPROVAL);
 
   expect((await listItems(parentClient, '/skaters')).at(-1).registrationNo).toBe('RB-000030');
+});
+
+it('numbers the stored receipts in the order of payment, and continues them', async () => {
+  await sendCallback({ orderId: 'order_c05b5badacc0381e4fc3030d', amountPaise: 75_000 }, 'success');
+
+  const { rows } = await pool.query(
+    'SELECT method, receipt_number AS number FROM payments WHERE paid_at IS NOT NULL ORDER BY paid_at',
+  );
+  expect(rows).toEqual([1, 2, 3, 4, 5, 6].map((number) => ({ method: 'gateway', number })));
 });
 
 it('continues the chest numbers', async () => {

@@ -26,6 +26,12 @@ export function getPaymentState(facts: PaymentFacts): PaymentState {
   return hasOpenOrder ? 'checking' : 'expired';
 }
 
+/** True when the entry awaits its fee with no transfer reported, or expired less than the report window ago. */
+export function isReportable({ status, paymentState, reportDeadline }: Entry, now: Date): boolean {
+  if (status === 'pending_payment') return paymentState !== 'verifying';
+  return reportDeadline !== null && now < new Date(reportDeadline);
+}
+
 export function calculateReportDeadline(startTime: Date | string): Date {
   return addHours(startTime, REPORT_WINDOW_HOURS);
 }

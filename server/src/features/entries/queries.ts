@@ -67,6 +67,22 @@ export async function listEntriesById(database: Queryable, entryIds: string[]): 
   return rows.map(convertEntryRow);
 }
 
+/** Lists one entry per skater of the owner: the active one, or else the newest. */
+export async function listOwnEntriesOfEvent(
+  database: Queryable,
+  ownerUserId: string,
+  eventId: string,
+): Promise<Entry[]> {
+  const rows = await queryRows<EntryRow>(
+    database,
+    sql`
+      SELECT DISTINCT ON (skaters.full_name, skaters.id) ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES}
+      WHERE skaters.owner_user_id = ${ownerUserId} AND entries.event_id = ${eventId}
+      ORDER BY skaters.full_name, skaters.id, ${ACTIVE_ENTRY_CONDITION} DESC, entries.created_at DESC`,
+  );
+  return rows.map(convertEntryRow);
+}
+
 export function getReinstatementFacts(
   database: Queryable,
   entryId: string,

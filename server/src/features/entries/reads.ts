@@ -69,7 +69,9 @@ export async function readEligibility(
       age: calculateCompetitionAge(skater.dob, event),
       categories: categories.map((category) => addDobRange(category, event)),
       refusal: refusalCode && { code: refusalCode, message: ERROR_CATALOG[refusalCode][language] },
-      activeEntry: activeEntry ? { id: activeEntry.id, status: activeEntry.status } : null,
+      activeEntry: activeEntry
+        ? { id: activeEntry.id, status: activeEntry.status, paymentState: activeEntry.paymentState }
+        : null,
     };
   });
   return { items, nextCursor: null };

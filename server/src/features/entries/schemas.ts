@@ -125,7 +125,7 @@ export const eligibilitySchema = z
       .object({ code: refusalCodeSchema, message: z.string() })
       .nullable()
       .describe('Why the skater cannot enter'),
-    activeEntry: z.object({ id: idSchema, status: entryStatusSchema }).nullable(),
+    activeEntry: entrySchema.pick({ id: true, status: true, paymentState: true }).nullable(),
   })
   .meta({ id: 'Eligibility' });
 

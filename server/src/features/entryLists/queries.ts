@@ -67,7 +67,8 @@ export async function listEventEntries(
     database,
     sql`
       SELECT entries.id, entries.skater_id AS "skaterId", entries.club_id AS "clubId", ${ENTRY_SUMMARY_COLUMNS},
-        entries.status_cause AS "statusCause", ${SORT_KEY_EXPRESSION} AS "sortKey"
+        entries.status_cause AS "statusCause", ${SORT_KEY_EXPRESSION} AS "sortKey",
+        entries.status = 'pending_payment' AND entries.payment_deadline IS NULL AS "isTransferReported"
       FROM ${LISTED_ENTRY_TABLES}
       WHERE ${scope.condition} ${buildEntryFilters(filters)}
         ${buildEntrySearchFilter(search)}

@@ -32,7 +32,13 @@ export const listedEntrySchema = entrySchema
     status: true,
     statusCause: true,
   })
-  .extend({ chestNumber: z.int().nullable(), isCheckedIn: z.boolean() })
+  .extend({
+    chestNumber: z.int().nullable(),
+    isCheckedIn: z.boolean(),
+    isTransferReported: z
+      .boolean()
+      .describe('The entry is pending_payment, and its transfer awaits an organizer'),
+  })
   .meta({ id: 'ListedEntry' });
 
 export const eventEntryCountsSchema = z

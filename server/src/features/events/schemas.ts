@@ -47,9 +47,8 @@ const scheduleRowSchema = z
   .object({ startsAt: instantSchema, title: createTextSchema(2, 120) })
   .meta({ id: 'ScheduleRow' });
 
-export const payeeSchema = z
-  .object({ name: createTextSchema(2, 80), upiId: upiIdSchema })
-  .meta({ id: 'Payee', description: 'The account that receives an event’s fees by UPI' });
+/** The account that receives an event's fees by UPI. */
+const payeeSchema = z.object({ name: createTextSchema(2, 80), upiId: upiIdSchema });
 
 export const eventSummarySchema = z
   .object({

@@ -2,7 +2,7 @@
 import type { PoolClient } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildNormalizedSearchFilter, buildOptionalFilter } from '../../database/filters.js';
 import { executeStatement, type Queryable, queryOptionalRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
 import {
@@ -95,7 +95,7 @@ async function listEntriesByName(
     sql`
       SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES}
       WHERE entries.event_id = ${eventId} AND (${condition})
-        ${buildSearchFilter(search, sql`concat_ws(' ', skaters.full_name, skaters.registration_no, clubs.name)`)}
+        ${buildNormalizedSearchFilter(search, sql`(skaters.search_text || ' ' || clubs.normalized_name)`)}
         ${buildOptionalFilter(cursor, sql`(${sortKey}, entries.id) > (normalize_text(${cursor?.sortKey}), ${cursor?.id})`)}
       ORDER BY ${sortKey}, entries.id LIMIT ${limit + 1}`,
   );

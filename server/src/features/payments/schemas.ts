@@ -28,6 +28,11 @@ export const checkoutSchema = z
     payment: paymentSchema
       .nullable()
       .describe('The successful payment, or else the latest attempt; null before the first attempt'),
+    siblingEntries: z
+      .array(entrySchema)
+      .describe(
+        'The user’s entries of other skaters in the event that the same transfer can pay, one per skater',
+      ),
   })
   .meta({ id: 'Checkout' });
 

@@ -2,7 +2,7 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildEventManageability } from '../../authorization/visibility.js';
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildNormalizedSearchFilter, buildOptionalFilter } from '../../database/filters.js';
 import { buildJsonArray } from '../../database/json.js';
 import { type Queryable, queryExists, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
@@ -18,7 +18,10 @@ const TRANSFER_ENTRIES = sql`
 const REVERSAL_REFUSAL = sql`
   CASE
     WHEN transfers.status <> 'received' THEN 'transfer_not_received'
-    WHEN EXISTS (SELECT FROM ${TRANSFER_ENTRIES} AND payments.status = 'refunded') THEN 'transfer_refunded'
+    WHEN EXISTS (
+      SELECT FROM payments JOIN refunds ON refunds.payment_id = payments.id
+      WHERE payments.transfer_id = transfers.id AND refunds.status <> 'pending'
+    ) THEN 'transfer_refunded'
     WHEN EXISTS (SELECT FROM ${TRANSFER_ENTRIES} AND entries.checked_in_at IS NOT NULL) THEN 'transfer_checked_in'
   END`;
 
@@ -42,9 +45,11 @@ export const TRANSFER_QUEUE_SELECTION = sql`
 function buildTransferSearchFilter(search: string | undefined): Sql {
   if (!search) return empty;
   // A reference is searched as it is shown or pasted: in groups of four, or after a label such as "UTR:".
-  const digits = /^\D*(\d{4,})$/.exec(removeDigitGrouping(search))?.[1];
-  const names = sql`concat_ws(' ', users.name, (SELECT string_agg(skaters.full_name, ' ') FROM ${TRANSFER_ENTRIES}))`;
-  return digits ? sql`AND strpos(transfers.reference, ${digits}) > 0` : buildSearchFilter(search, names);
+  const digits = /^(?!rb)\D*(\d{4,})$/i.exec(removeDigitGrouping(search))?.[1];
+  const names = sql`concat_ws(' ', users.normalized_name, (SELECT string_agg(skaters.search_text, ' ') FROM ${TRANSFER_ENTRIES}))`;
+  return digits
+    ? sql`AND strpos(transfers.reference, ${digits}) > 0`
+    : buildNormalizedSearchFilter(search, names);
 }
 
 /** Reported transfers are a queue, oldest first. Any other list has the newest first. */

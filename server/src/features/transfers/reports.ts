@@ -7,6 +7,7 @@ import { assertNotCreated } from '../../database/idempotency.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
+import { isReportable } from '../entries/paymentState.js';
 import { listEntriesById } from '../entries/queries.js';
 import { assertPayable, hasExpiredUnpaid, lockEntriesForPayment } from '../entries/reinstatement.js';
 import type { Entry } from '../entries/schemas.js';
@@ -84,8 +85,7 @@ async function assertReportable(
   for (const entry of entries) {
     await assertPayable(client, entry, event, now);
     if (entry.paymentState === 'verifying') throw new RequestError('transfer_already_reported');
-    const isInReportWindow = entry.reportDeadline !== null && now < new Date(entry.reportDeadline);
-    if (hasExpiredUnpaid(entry) && !isInReportWindow) throw new RequestError('transfer_report_closed');
+    if (!isReportable(entry, now)) throw new RequestError('transfer_report_closed');
   }
   const skaterCount = new Set(entries.map((entry) => entry.skaterId)).size;
   if (skaterCount < entries.length) throw new RequestError('reinstatement_superseded');

@@ -124,15 +124,17 @@ describe('edit', () => {
   it("replaces the fee's hint with the server's refusal of the fee", async () => {
     await server.call('disablePayments');
     await openEditForm(await server.call('createEvent'));
-    await screen.findByText('Payments are not set up, so only free events can be published.');
     await enterText('Fee per skater', '750');
+    await press('Payment gateway', 'radio');
 
     await press('Save changes');
 
     expect(
-      await screen.findByText('Payments are not set up, so only free events can be published'),
+      await screen.findByText(
+        'No payment gateway is set up. Collect the fee by UPI, or make the event free.',
+      ),
     ).toBeOnTheScreen();
-    expect(screen.queryByText('Payments are not set up, so only free events can be published.')).toBeNull();
+    expect(screen.queryByText('In rupees. Leave it empty for a free event.')).toBeNull();
   });
 
   it('moves the last day with a postponed first day', async () => {

@@ -142,6 +142,6 @@ describe('status', () => {
     await screen.findByText('Publish this event?');
     await press('Publish');
 
-    expect(await screen.findByText(/^Payments are not set up/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^No payment gateway is set up/)).toBeOnTheScreen();
   });
 });

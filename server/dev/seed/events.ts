@@ -1,6 +1,6 @@
 import { createEvent } from '../../src/features/eventManagement/service.js';
 import { publishEvent } from '../../src/features/eventManagement/statusChanges.js';
-import { newEventSchema } from '../../src/features/events/schemas.js';
+import { newEventSchema, type Payee } from '../../src/features/events/schemas.js';
 import type { Discipline } from '../../src/features/skaters/schemas.js';
 import type { SeededAssociation } from './association.js';
 import type { SeedContext } from './context.js';
@@ -13,6 +13,7 @@ type EventSample = {
   dayCount: number;
   closesInDays: number;
   feeRupees: number;
+  payee?: Payee;
   discipline: Discipline;
   races: string[];
   isDraft?: true;
@@ -94,6 +95,18 @@ const EVENTS: EventSample[] = [
     races: ['Free skating'],
   },
   {
+    title: 'Mysuru Skating Festival',
+    district: 'Mysuru',
+    venue: 'Kuvempu Nagar Rink, Mysuru',
+    startsInDays: 33,
+    dayCount: 1,
+    closesInDays: 24,
+    feeRupees: 400,
+    payee: { name: 'Mysuru Skating Association', upiId: 'mysuruskating@examplebank' },
+    discipline: 'speed',
+    races: ['Rink 200 m', 'Rink 500 m'],
+  },
+  {
     title: 'State Freestyle Cup',
     venue: 'Goaves Rink, Belagavi',
     startsInDays: 47,
@@ -137,6 +150,7 @@ export async function seedEvents(
       endDate,
       regDeadline: `${context.getDateInDays(sample.closesInDays)}T23:59:00+05:30`,
       feeInr: sample.feeRupees * 100,
+      payee: sample.payee,
       maxCategoriesPerEntry: sample.races.length > 2 ? 2 : null,
       categories: buildCategories(sample),
       schedule: [

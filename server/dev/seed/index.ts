@@ -10,6 +10,7 @@ import { seedEventDay } from './eventDay.js';
 import { seedEvents } from './events.js';
 import { seedFamilies } from './families.js';
 import { seedPaidEntries } from './payments.js';
+import { seedTransfers } from './transfers.js';
 
 /** Writes a sample season, with dates relative to today, unless the database already has a user. */
 export async function seedEmptyDatabase(dependencies: FakeDependencies): Promise<void> {
@@ -23,6 +24,7 @@ export async function seedEmptyDatabase(dependencies: FakeDependencies): Promise
   await executeStatement(pool, sql`DELETE FROM broadcasts`);
   await seedFreeEntries(context, skatersByName, eventIdsByTitle);
   await seedPaidEntries(context, association, skatersByName, eventIdsByTitle);
+  await seedTransfers(context, association, skatersByName, eventIdsByTitle);
   await seedEventDay(context, association, skatersByName, eventIdsByTitle);
   await seedCirculars(context, association, eventIdsByTitle);
 

@@ -1,6 +1,8 @@
-import type { operations } from './generated/schema';
+import type { Event, operations } from './generated/schema';
 
 export type * from './generated/schema';
+
+export type Payee = NonNullable<Event['payee']>;
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 

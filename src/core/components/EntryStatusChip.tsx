@@ -11,7 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { StatusChip } from '@/shared/components/StatusChip';
 import type { ColorToken } from '@/shared/theme';
 
-import type { Entry, EntryStatus } from '../api/types';
+import type { EntryStatus } from '../api/types';
+import { type EntryStatusFields, getEntryStatusKey } from '../formatting/entryStatus';
 
 export const ENTRY_STATUS_APPEARANCES: Record<EntryStatus, { icon: LucideIcon; color: ColorToken }> = {
   pending_payment: { icon: Wallet, color: 'warning' },
@@ -22,14 +23,18 @@ export const ENTRY_STATUS_APPEARANCES: Record<EntryStatus, { icon: LucideIcon; c
   cancelled: { icon: Ban, color: 'secondaryText' },
 };
 
-type Props = { status: EntryStatus; statusCause?: Entry['statusCause'] };
+export function getEntryStatusAppearance(entry: EntryStatusFields): { icon: LucideIcon; color: ColorToken } {
+  const statusKey = getEntryStatusKey(entry);
+  if (statusKey === 'checking' || statusKey === 'verifying') return { icon: Hourglass, color: 'warning' };
+  return ENTRY_STATUS_APPEARANCES[statusKey === 'not_received' ? 'rejected' : entry.status];
+}
 
-export function EntryStatusChip({ status, statusCause }: Props): ReactElement {
+export function EntryStatusChip(entry: EntryStatusFields): ReactElement {
   const { t } = useTranslation();
   return (
     <StatusChip
-      label={t(`common.entryStatus.${statusCause ?? status}`)}
-      {...ENTRY_STATUS_APPEARANCES[status]}
+      label={t(`common.entryStatus.${getEntryStatusKey(entry)}`)}
+      {...getEntryStatusAppearance(entry)}
     />
   );
 }

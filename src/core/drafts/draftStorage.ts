@@ -3,12 +3,13 @@ import { getServices, type ImageLimits } from '../device/services';
 const DRAFT_KEY = 'formDraft';
 const MAX_DRAFT_AGE_MS = 60 * 60 * 1000;
 
-/** A form's input and its route, stored only while the camera or a picker is open above it. */
+/** A form's input and its route, stored only while its user can be in the camera, a picker or a UPI app. */
 export type FormDraft = {
   pathname: string;
   href: { pathname: string; params: Record<string, string> };
   values: Record<string, unknown>;
-  imageLimits: ImageLimits;
+  /** Set when a picture is being picked. */
+  imageLimits?: ImageLimits;
 };
 
 /** Sign-out erases the draft with the rest of the store. */
@@ -29,7 +30,7 @@ export async function takeDraft(): Promise<FormDraft | undefined> {
   return Date.now() - savedAt <= MAX_DRAFT_AGE_MS ? draft : undefined;
 }
 
-/** A failed write must not keep the user from picking a file. */
+/** A failed write must not keep the user from going on. */
 function writeDraft(json: string): Promise<void> {
   const { cacheStore, crashReporter } = getServices();
   return cacheStore.setItem(DRAFT_KEY, json).catch(crashReporter.recordError);

@@ -8,7 +8,7 @@ type RecoveredDraft = FormDraft & { image: PickedFile | undefined };
 
 let recoveredDraft: RecoveredDraft | undefined;
 
-/** Reopens the form behind whose camera or picker Android ended the app. Use it where only a session is rendered. */
+/** Reopens the form that was open when the phone ended the app. Use it where only a session is rendered. */
 export function useDraftRecovery(): void {
   useEffect(() => {
     recoverDraft().catch(getServices().crashReporter.recordError);
@@ -27,9 +27,11 @@ async function recoverDraft(): Promise<void> {
   const draft = await takeDraft();
   if (!draft) return;
   // The form is restored even when its picture is unreadable.
-  const result = await getServices()
-    .fileService.recoverPickedImage(draft.imageLimits)
-    .catch(() => undefined);
+  const result =
+    draft.imageLimits &&
+    (await getServices()
+      .fileService.recoverPickedImage(draft.imageLimits)
+      .catch(() => undefined));
   recoveredDraft = { ...draft, image: result?.status === 'picked' ? result.file : undefined };
   router.push(draft.href);
 }

@@ -7,6 +7,16 @@ export function isActiveEntry({ status }: Entry): boolean {
   return status === 'pending_payment' || status === 'pending_club' || status === 'confirmed';
 }
 
+export function isPaymentDue({ paymentState }: Entry): boolean {
+  return paymentState === 'due' || paymentState === 'not_received';
+}
+
+/** True when money may have been paid for the expired entry, so that a new entry could charge the fee twice. */
+export function hasUnsettledPayment({ paymentState, statusCause, refundStatus }: Entry): boolean {
+  if (statusCause !== 'payment_expired') return false;
+  return paymentState === 'checking' || paymentState === 'verifying' || refundStatus === 'due';
+}
+
 /** Ignores the phone's clock, so that a wrong one cannot hide a pass offline. */
 export function hasEventEnded({ event }: Entry): boolean {
   return event.endDate < getAssociationDate(getLastResponseTime());

@@ -1,10 +1,13 @@
 export { formatCategoryLines } from './categoryLines';
-export { NextSkaterButton } from './components/EntryButtons';
+export { EnterAgainButton, NextSkaterButton } from './components/EntryButtons';
 export { HomeEntriesSection } from './components/HomeEntriesSection';
 export { OfflineEntrySync } from './components/OfflineEntrySync';
 export { PaymentDueCards } from './components/PaymentDueCards';
+export { TransferRejectionNotice } from './components/PaymentNotices';
 export { SkaterEntryHistory } from './components/SkaterEntryHistory';
+export { formatSkaterNames, formatTimeLeft, sumFees } from './entryPayments';
 export { getSkaterName } from './entryState';
 export { useCanEnterAgain } from './hooks/useCanEnterAgain';
+export { useIsInReportWindow } from './hooks/useIsInReportWindow';
 export { useNextSkater } from './hooks/useNextSkater';
 export { usePaymentMinutesLeft } from './hooks/usePaymentMinutesLeft';

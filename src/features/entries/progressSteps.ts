@@ -1,4 +1,5 @@
 import type { EntryDetail, EntryHistoryRow, EntryPayment } from '@/core/api/types';
+import { getEntryStatusKey } from '@/core/formatting/entryStatus';
 import { i18n } from '@/core/i18n/i18n';
 import { formatDateTime, formatShortDate } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
@@ -65,7 +66,9 @@ function buildFutureSteps(entry: EntryDetail): ProgressStep[] {
   }
   if (status === 'pending_payment') {
     const label = i18n.t('entries.progress.payment', { amount: formatRupees(feePaise) });
-    steps.push({ type: 'payment', label, detail: waitingText });
+    const detail =
+      entry.paymentState === 'due' ? waitingText : i18n.t(`common.entryStatus.${getEntryStatusKey(entry)}`);
+    steps.push({ type: 'payment', label, detail });
     steps.push({ type: 'approval', label: i18n.t('entries.progress.approval') });
   }
   if (status === 'pending_club') {

@@ -2,15 +2,23 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import { ApiError } from '@/core/api/ApiError';
-import type { Event, EventEntryCounts, EventSummary, RequestBody } from '@/core/api/types';
+import type { Event, EventEntryCounts, EventSummary, Payee, RequestBody } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 import { useScreenQuery } from '@/core/api/useScreenQuery';
+
+import type { EventFieldName } from './eventFormValues';
 
 const TAB_FILTERS = {
   upcoming: { scope: 'managed', period: 'upcoming' },
   drafts: { scope: 'drafts' },
   past: { scope: 'managed', period: 'past' },
 } as const;
+
+const FORM_FIELD_NAMES: Partial<Record<string, EventFieldName>> = {
+  feeInr: 'feeRupees',
+  'payee.upiId': 'payeeUpiId',
+  'payee.name': 'payeeName',
+};
 
 export type ManagedEventTab = keyof typeof TAB_FILTERS;
 
@@ -39,14 +47,27 @@ export function useEntryCountsQuery(eventId: string): UseQueryResult<EventEntryC
   });
 }
 
+/** `districtId` is `null` for a state event, and empty until a district is chosen. */
+export function useLastPayeeQuery(districtId: string | null): UseQueryResult<{ payee: Payee | null }> {
+  return useScreenQuery({
+    queryKey: ['lastPayee', districtId],
+    queryFn: () =>
+      callApi((apiClient) =>
+        apiClient.GET('/last-payee', { params: { query: { districtId: districtId ?? undefined } } }),
+      ),
+    enabled: districtId !== '',
+    meta: { subjects: ['events'] },
+  });
+}
+
 export function createEvent(body: RequestBody<'createEvent'>): Promise<Event> {
-  return callApi((apiClient) => apiClient.POST('/events', { body })).catch(renameFeeError);
+  return callApi((apiClient) => apiClient.POST('/events', { body })).catch(renameFieldErrors);
 }
 
 export function updateEvent(eventId: string, body: RequestBody<'updateEvent'>): Promise<Event> {
   return callApi((apiClient) =>
     apiClient.PATCH('/events/{eventId}', { params: { path: { eventId } }, body }),
-  ).catch(renameFeeError);
+  ).catch(renameFieldErrors);
 }
 
 export function deleteDraftEvent(eventId: string): Promise<void> {
@@ -69,13 +90,16 @@ export function cancelEvent(eventId: string, body: RequestBody<'cancelEvent'>): 
   );
 }
 
-/** Rethrows `error` with the API's `feeInr` under the name of its form field, so that it appears beside that field. */
-function renameFeeError(error: unknown): never {
-  if (!(error instanceof ApiError) || !error.fieldErrors.feeInr) throw error;
-  const { feeInr: feeRupees, ...otherErrors } = error.fieldErrors;
+/** Rethrows `error` with each API field under the name of its form field, so that its message appears beside it. */
+function renameFieldErrors(error: unknown): never {
+  if (!(error instanceof ApiError) || Object.keys(error.fieldErrors).length === 0) throw error;
+  const fieldErrors = Object.entries(error.fieldErrors).map(([path, text]) => [
+    FORM_FIELD_NAMES[path] ?? path,
+    text,
+  ]);
   throw new ApiError(error.status, {
     code: error.code,
     message: error.message,
-    fieldErrors: { ...otherErrors, feeRupees },
+    fieldErrors: Object.fromEntries(fieldErrors),
   });
 }

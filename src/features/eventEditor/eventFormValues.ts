@@ -29,6 +29,9 @@ export type EventFormValues = {
   regDeadline: string;
   deadlineTime: string;
   feeRupees: string;
+  feeMethod: 'gateway' | 'upi';
+  payeeUpiId: string;
+  payeeName: string;
   categories: EntryCategory[];
   maxCategoriesPerEntry: string;
   schedule: ScheduleItem[];
@@ -48,6 +51,9 @@ export const EMPTY_EVENT_VALUES: EventFormValues = {
   regDeadline: '',
   deadlineTime: '23:59',
   feeRupees: '',
+  feeMethod: 'gateway',
+  payeeUpiId: '',
+  payeeName: '',
   categories: [],
   maxCategoriesPerEntry: '',
   schedule: [],
@@ -82,6 +88,9 @@ export function buildFormValues(event: Event): EventFormValues {
     regDeadline: getAssociationDate(event.regDeadline),
     deadlineTime: getAssociationTime(event.regDeadline),
     feeRupees: formatFeeInput(event.feeInr),
+    feeMethod: event.payee ? 'upi' : 'gateway',
+    payeeUpiId: event.payee?.upiId ?? '',
+    payeeName: event.payee?.name ?? '',
     categories: event.categories.map(({ earliestDob, latestDob, ...category }) => category),
     maxCategoriesPerEntry: event.maxCategoriesPerEntry?.toString() ?? '',
     schedule: event.schedule.map(({ startsAt, title }) => ({
@@ -99,12 +108,20 @@ export function buildCopyValues(event: Event): EventFormValues {
 }
 
 /** `values` has passed the form's validators. */
-export function buildEventBody({ deadlineTime, feeRupees, ...values }: EventFormValues): NewEvent {
+export function buildEventBody({
+  deadlineTime,
+  feeRupees,
+  feeMethod,
+  payeeUpiId,
+  payeeName,
+  ...values
+}: EventFormValues): NewEvent {
   return {
     ...values,
     districtId: values.level === 'district' ? values.districtId : null,
     regDeadline: buildInstant(values.regDeadline, deadlineTime),
     feeInr: parseFee(feeRupees),
+    payee: feeMethod === 'upi' ? { name: payeeName, upiId: payeeUpiId } : null,
     maxCategoriesPerEntry: parseInteger(values.maxCategoriesPerEntry) ?? null,
     schedule: values.schedule.map((item) => ({
       startsAt: buildInstant(getEventDay(values.startDate, item.dayOffset), item.time),

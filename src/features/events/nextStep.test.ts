@@ -6,8 +6,12 @@ function buildRefused(code) {
   return { skaterId: 'refused', refusal: { code }, activeEntry: null };
 }
 
-function buildEntered(status) {
-  return { skaterId: 'entered', refusal: { code: 'already_entered' }, activeEntry: { id: 'entry', status } };
+function buildEntered(status, paymentState = 'none') {
+  return {
+    skaterId: 'entered',
+    refusal: { code: 'already_entered' },
+    activeEntry: { id: 'entry', status, paymentState },
+  };
 }
 
 describe('while registration is open', () => {
@@ -22,7 +26,13 @@ describe('while registration is open', () => {
     ['a skater without a club', [buildRefused('club_required')], 'joinClub', '/directory?skaterId=refused'],
     ['a pending membership', [buildRefused('membership_pending')], 'joinClub', '/events/event/enter'],
     ['a skater without a category', [buildRefused('no_eligible_category')], 'enter', '/events/event/enter'],
-    ['an unpaid entry', [buildEntered('pending_payment')], 'pay', '/entries/entry/payment'],
+    ['an unpaid entry', [buildEntered('pending_payment', 'due')], 'pay', '/entries/entry/payment'],
+    [
+      'a payment that is being verified',
+      [buildEntered('pending_payment', 'verifying')],
+      'viewEntry',
+      '/entries/entry',
+    ],
     ['one entry', [buildEntered('confirmed')], 'viewEntry', '/entries/entry'],
     ['two entries', [buildEntered('confirmed'), buildEntered('pending_club')], 'viewEntries', '/entries'],
   ])('returns the step for %s', (_description, skaters, type, path) => {

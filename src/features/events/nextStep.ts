@@ -17,7 +17,7 @@ export function getNextStep(
   if (!skaters || (isRegistrationOpen && skaters.some(({ refusal }) => !refusal))) return enterStep;
 
   const entries = skaters.flatMap(({ activeEntry }) => activeEntry ?? []);
-  const unpaidEntry = entries.find(({ status }) => status === 'pending_payment');
+  const unpaidEntry = entries.find(({ paymentState }) => paymentState === 'due');
   if (unpaidEntry) return { type: 'pay', path: buildPaymentPath(unpaidEntry.id) };
   if (entries.length > 1) return { type: 'viewEntries', path: '/entries' };
   if (entries[0]) return { type: 'viewEntry', path: `/entries/${entries[0].id}` };

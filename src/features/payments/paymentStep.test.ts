@@ -1,7 +1,7 @@
 import { getPaymentStep } from './paymentStep';
 
 describe('past the payment deadline, while the entry still reads pending_payment', () => {
-  const entry = { status: 'pending_payment', statusCause: null };
+  const entry = { status: 'pending_payment', statusCause: null, paymentState: 'due', event: { payee: null } };
   const conditions = { isPaymentEnabled: true, isPastPaymentDeadline: true };
 
   it('returns checking for an open order', () => {

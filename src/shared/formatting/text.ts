@@ -24,6 +24,11 @@ export function formatContact(contact: string): string {
   return contact.replace(/^\+91([6-9]\d{4})(\d{5})$/, '+91 $1 $2');
 }
 
+/** `4123 4567 8901` */
+export function formatUpiReference(reference: string): string {
+  return reference.replace(/^(\d{4})(\d{4})(\d{4})$/, '$1 $2 $3');
+}
+
 export function formatDistrictName(name: string, kannadaName: string | null): string {
   return (getI18n().language === 'kn' && kannadaName) || name;
 }

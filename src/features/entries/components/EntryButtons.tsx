@@ -2,12 +2,18 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Eligibility, Entry } from '@/core/api/types';
+import type { Eligibility, Entry, PaymentState } from '@/core/api/types';
 import { buildEntryFormPath, buildPaymentPath } from '@/features/events';
 import { Button } from '@/shared/components/Button';
 import { formatRupees } from '@/shared/formatting/numbers';
 
 type Props = { entry: Entry; isCompact?: boolean };
+
+// A payer who may have paid already is not told to pay.
+const PAYMENT_LABEL_KEYS: Partial<Record<PaymentState, 'entries.checkPayment' | 'entries.alreadyPaid'>> = {
+  not_received: 'entries.checkPayment',
+  expired: 'entries.alreadyPaid',
+};
 
 export function PayButton({ entry, isCompact }: Props): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +21,9 @@ export function PayButton({ entry, isCompact }: Props): ReactElement {
     <Button
       requiresConnection
       isCompact={isCompact}
-      label={t('entries.pay', { amount: formatRupees(entry.feePaise) })}
+      label={t(PAYMENT_LABEL_KEYS[entry.paymentState] ?? 'entries.pay', {
+        amount: formatRupees(entry.feePaise),
+      })}
       onPress={() => router.push(buildPaymentPath(entry.id))}
     />
   );

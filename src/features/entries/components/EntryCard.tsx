@@ -24,7 +24,8 @@ import { colorTokens, MIN_TOUCH_SIZE, spacingScale } from '@/shared/theme';
 import { EnterAgainButton, PayButton } from './EntryButtons';
 import { EntryChips } from './EntryChips';
 import { formatCategoryLines } from '../categoryLines';
-import { hasPass } from '../entryState';
+import { formatTimeLeft } from '../entryPayments';
+import { hasPass, isPaymentDue } from '../entryState';
 import { useEntryActions } from '../hooks/useEntryActions';
 import { usePaymentMinutesLeft } from '../hooks/usePaymentMinutesLeft';
 
@@ -34,7 +35,7 @@ type Props = { entry: Entry; isReplaceable: boolean; receiptSharing: ReceiptShar
 export function EntryCard({ entry, isReplaceable, receiptSharing, onWithdraw }: Props): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useFontScale();
-  const { canPay, canWithdraw, canEnterAgain } = useEntryActions(entry, isReplaceable);
+  const { canPay, canReportLate, canWithdraw, canEnterAgain } = useEntryActions(entry, isReplaceable);
   const minutesLeft = usePaymentMinutesLeft(entry);
   // The pass and the receipt already fill the button row.
   const hasWithdrawalLink = canWithdraw && hasPass(entry) && !isLargeText;
@@ -55,11 +56,9 @@ export function EntryCard({ entry, isReplaceable, receiptSharing, onWithdraw }: 
       <View style={styles.row}>
         <View style={styles.expanded}>
           <EntryChips entry={entry}>
-            {entry.status === 'pending_payment' && (
+            {isPaymentDue(entry) && (
               <Typography variant="small" color="secondaryText">
-                {canPay
-                  ? t('entries.minutesLeft', { count: minutesLeft })
-                  : t('common.entryStatus.payment_expired')}
+                {canPay ? formatTimeLeft(minutesLeft) : t('common.entryStatus.payment_expired')}
               </Typography>
             )}
           </EntryChips>
@@ -72,9 +71,9 @@ export function EntryCard({ entry, isReplaceable, receiptSharing, onWithdraw }: 
           </Touchable>
         )}
       </View>
-      {(canPay || canWithdraw || canEnterAgain || hasPass(entry) || hasReceipt(entry)) && (
+      {(canPay || canReportLate || canWithdraw || canEnterAgain || hasPass(entry) || hasReceipt(entry)) && (
         <ButtonRow>
-          {canPay && <PayButton entry={entry} isCompact />}
+          {(canPay || canReportLate) && <PayButton entry={entry} isCompact />}
           {hasPass(entry) && (
             <Button
               variant="secondary"

@@ -9,11 +9,12 @@ import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 type Props = { entry: Entry; children?: ReactNode };
 
 /** The entry's status and, when it has a refund, that refund's status. */
-export function EntryChips({ entry: { status, statusCause, refundStatus }, children }: Props): ReactElement {
+export function EntryChips({ entry, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const { refundStatus } = entry;
   return (
     <ChipRow>
-      <EntryStatusChip status={status} statusCause={statusCause} />
+      <EntryStatusChip {...entry} />
       {refundStatus && (
         <StatusChip
           icon={IndianRupee}

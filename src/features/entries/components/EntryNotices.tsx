@@ -6,10 +6,10 @@ import type { Entry, EntryPayment } from '@/core/api/types';
 import { ENTRY_STATUS_APPEARANCES } from '@/core/components/EntryStatusChip';
 import { translateReason } from '@/core/formatting/reasons';
 import { InlineAlert } from '@/shared/components/InlineAlert';
-import { formatShortDate, formatTime, getAssociationDate } from '@/shared/formatting/dates';
+import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
 
-import { usePaymentMinutesLeft } from '../hooks/usePaymentMinutesLeft';
+import { PaymentNotice, TransferRejectionNotice } from './PaymentNotices';
 
 type Props = { entry: Entry; isOwner: boolean };
 
@@ -18,7 +18,9 @@ export function EntryNotices({ entry, isOwner }: Props): ReactElement {
   return (
     <>
       <EndReasonNotice entry={entry} />
-      {isOwner && <PendingNotice entry={entry} />}
+      {isOwner && <TransferRejectionNotice entry={entry} />}
+      {isOwner && <PaymentNotice entry={entry} />}
+      {isOwner && <ApprovalNotice entry={entry} />}
       {isOwner && entry.payments.map((payment) => <RefundNotice key={payment.id} payment={payment} />)}
     </>
   );
@@ -27,6 +29,8 @@ export function EntryNotices({ entry, isOwner }: Props): ReactElement {
 function EndReasonNotice({ entry }: { entry: Entry }): ReactElement | null {
   const { t } = useTranslation();
   const { status, statusCause, rejectReason, event } = entry;
+  if (statusCause === 'payment_expired' && entry.paymentState === 'paid')
+    return <InlineAlert tone="warning" message={t('entries.detail.paidLate')} />;
   if (statusCause) return <InlineAlert tone="warning" message={t(`entries.detail.${statusCause}`)} />;
   if (status === 'rejected' && rejectReason)
     return <InlineAlert title={t('entries.detail.rejected')} message={translateReason(rejectReason)} />;
@@ -46,25 +50,11 @@ function EndReasonNotice({ entry }: { entry: Entry }): ReactElement | null {
   return null;
 }
 
-function PendingNotice({ entry }: { entry: Entry }): ReactElement | null {
+function ApprovalNotice({ entry: { status, clubName } }: { entry: Entry }): ReactElement | null {
   const { t } = useTranslation();
-  const minutesLeft = usePaymentMinutesLeft(entry);
-  const { status, paymentDeadline, clubName } = entry;
+  if (status !== 'pending_club') return null;
   const { icon } = ENTRY_STATUS_APPEARANCES[status];
-
-  if (status === 'pending_club')
-    return <InlineAlert tone="accent" icon={icon} message={t('entries.detail.waiting', { clubName })} />;
-  if (status !== 'pending_payment' || !paymentDeadline) return null;
-  if (minutesLeft === 0)
-    return <InlineAlert tone="warning" message={t('common.entryStatus.payment_expired')} />;
-  return (
-    <InlineAlert
-      tone="warning"
-      icon={icon}
-      title={t('entries.minutesLeft', { count: minutesLeft })}
-      message={t('entries.detail.payBy', { time: formatTime(paymentDeadline) })}
-    />
-  );
+  return <InlineAlert tone="accent" icon={icon} message={t('entries.detail.waiting', { clubName })} />;
 }
 
 function RefundNotice({ payment: { amountPaise, refund } }: { payment: EntryPayment }): ReactElement | null {

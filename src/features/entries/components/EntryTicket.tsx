@@ -5,7 +5,8 @@ import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
 
 import type { Entry } from '@/core/api/types';
-import { ENTRY_STATUS_APPEARANCES } from '@/core/components/EntryStatusChip';
+import { getEntryStatusAppearance } from '@/core/components/EntryStatusChip';
+import { getEntryStatusKey } from '@/core/formatting/entryStatus';
 import { encodePass } from '@/features/checkIn';
 import { IconText } from '@/shared/components/IconText';
 import { RinkIllustration } from '@/shared/components/RinkIllustration';
@@ -102,10 +103,10 @@ export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
           </Typography>
           <View style={styles.status}>
             <IconText
-              icon={ENTRY_STATUS_APPEARANCES[entry.status].icon}
+              icon={getEntryStatusAppearance(entry).icon}
               color="onAccent"
               weight="semibold"
-              text={t(`common.entryStatus.${entry.statusCause ?? entry.status}`)}
+              text={t(`common.entryStatus.${getEntryStatusKey(entry)}`)}
             />
           </View>
         </View>

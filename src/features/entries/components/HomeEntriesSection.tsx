@@ -48,7 +48,7 @@ export function HomeEntriesSection(): ReactElement | null {
                     }
                     title={abbreviateLongWords(getSkaterName(entry))}
                     subtitle={entry.event.title}
-                    trailing={<EntryStatusChip status={entry.status} statusCause={entry.statusCause} />}
+                    trailing={<EntryStatusChip {...entry} />}
                     onPress={() => router.push(`/entries/${entry.id}`)}
                   />
                 ))}

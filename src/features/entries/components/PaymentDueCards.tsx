@@ -14,17 +14,24 @@ import { useFontScale } from '@/shared/hooks/useFontScale';
 import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
 
 import { useOwnEntriesQuery } from '../api';
-import { getSkaterName } from '../entryState';
+import { formatSkaterNames, formatTimeLeft, sumFees } from '../entryPayments';
+import { isPaymentDue } from '../entryState';
 import { usePaymentMinutesLeft } from '../hooks/usePaymentMinutesLeft';
 
+/** One card per payment: siblings share the card of an event that takes one transfer for them. */
 export function PaymentDueCards(): ReactElement[] {
   const { data: entries = [] } = useOwnEntriesQuery('upcoming');
-  return entries
-    .filter((entry) => entry.status === 'pending_payment')
-    .map((entry) => <PaymentDueCard key={entry.id} entry={entry} />);
+  const entriesByPayment = new Map<string, [Entry, ...Entry[]]>();
+  // The list is newest first, so each group starts with its earliest deadline.
+  for (const entry of entries.filter(isPaymentDue)) {
+    const key = entry.event.payee ? entry.eventId : entry.id;
+    entriesByPayment.set(key, [entry, ...(entriesByPayment.get(key) ?? [])]);
+  }
+  return [...entriesByPayment].map(([key, group]) => <PaymentDueCard key={key} entries={group} />);
 }
 
-function PaymentDueCard({ entry }: { entry: Entry }): ReactElement | null {
+function PaymentDueCard({ entries }: { entries: [Entry, ...Entry[]] }): ReactElement | null {
+  const [entry] = entries;
   const { t } = useTranslation();
   const { isLargeText } = useFontScale();
   const minutesLeft = usePaymentMinutesLeft(entry);
@@ -39,13 +46,13 @@ function PaymentDueCard({ entry }: { entry: Entry }): ReactElement | null {
       )}
       <View style={styles.text}>
         <Typography weight="bold" color="onAccent">
-          {t('entries.payToEnter', {
-            amount: formatRupees(entry.feePaise),
-            name: getSkaterName(entry),
+          {t(entry.paymentState === 'due' ? 'entries.payToEnter' : 'entries.checkPaymentOf', {
+            amount: formatRupees(sumFees(entries)),
+            name: formatSkaterNames(entries),
           })}
         </Typography>
         <Typography variant="small" color="onAccent">
-          {t('entries.minutesLeft', { count: minutesLeft })}
+          {formatTimeLeft(minutesLeft)}
         </Typography>
       </View>
       <ChevronRight size={20} color={colorTokens.onAccent} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Eligibility, Event } from '@/core/api/types';
+import { getEntryStatusKey } from '@/core/formatting/entryStatus';
 import { Avatar } from '@/shared/components/Avatar';
 import { IconText } from '@/shared/components/IconText';
 import { TitledSection } from '@/shared/components/SectionHeading';
@@ -76,7 +77,8 @@ export function SkaterPicker({ event, skaters, selectedSkaterId, onSelect }: Pro
 }
 
 function describeSkater(t: TFunction, { age, refusal, activeEntry }: Eligibility): string {
-  if (activeEntry?.status === 'pending_payment') return t('common.entryStatus.pending_payment');
+  if (activeEntry?.status === 'pending_payment')
+    return t(`common.entryStatus.${getEntryStatusKey(activeEntry)}`);
   return refusal ? t(`entries.refusal.${refusal.code}.label`) : t('common.age', { age });
 }
 

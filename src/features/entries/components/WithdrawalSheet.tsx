@@ -55,11 +55,13 @@ function WithdrawalConfirmation({ entry, onClose }: Props): ReactElement {
       onConfirm={() => mutation.mutate()}
       onClose={onClose}
     >
-      {entry.paymentId ? (
+      {entry.paymentId || entry.paymentState === 'verifying' ? (
         <InlineAlert
           tone="success"
           icon={IndianRupee}
-          message={t('entries.withdrawal.refund', { amount: formatRupees(entry.feePaise) })}
+          message={t(`entries.withdrawal.${entry.paymentId ? 'refund' : 'refundIfReceived'}`, {
+            amount: formatRupees(entry.feePaise),
+          })}
         />
       ) : null}
     </ConfirmationSheet>

@@ -70,13 +70,16 @@ function EntryDetailContent({ entry, onRefresh }: ContentProps): ReactElement {
   const nextSkater = useNextSkater(entry);
   const isReplaceable =
     upcomingEntries !== undefined && isEntryReplaceable(entry, ownSkaters, upcomingEntries);
-  const { isOwner, canPay, canWithdraw, canEnterAgain } = useEntryActions(entry, isReplaceable);
+  const { isOwner, canPay, canReportLate, canWithdraw, canEnterAgain } = useEntryActions(
+    entry,
+    isReplaceable,
+  );
   const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
   const withdrawalHint = canWithdraw
     ? t('entries.withdrawal.openUntil', { deadline: formatDeadline(entry.event.regDeadline) })
     : t(`entries.withdrawal.${entry.checkedInAt ? 'checkedIn' : 'closed'}`);
   const primaryButton =
-    (canPay && <PayButton entry={entry} />) ||
+    ((canPay || canReportLate) && <PayButton entry={entry} />) ||
     (canEnterAgain && <EnterAgainButton entry={entry} />) ||
     (isOwner && isActiveEntry(entry) && nextSkater && (
       <NextSkaterButton eventId={entry.eventId} skater={nextSkater} />
@@ -112,7 +115,12 @@ function EntryDetailContent({ entry, onRefresh }: ContentProps): ReactElement {
           )}
         </ListGroup>
       </ScrollContent>
-      {primaryButton && <ActionBar>{primaryButton}</ActionBar>}
+      {primaryButton && (
+        <ActionBar>
+          {primaryButton}
+          {canReportLate && canEnterAgain && <EnterAgainButton entry={entry} isCompact />}
+        </ActionBar>
+      )}
       {isWithdrawalOpen && <WithdrawalSheet entry={entry} onClose={() => setIsWithdrawalOpen(false)} />}
     </>
   );

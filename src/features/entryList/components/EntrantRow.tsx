@@ -12,7 +12,7 @@ import { Typography } from '@/shared/components/Typography';
 const NO_NUMBER_MARK = '–';
 
 type Props = {
-  entry: CheckInListRow & Partial<Pick<ListedEntry, 'statusCause'>>;
+  entry: CheckInListRow & Partial<Pick<ListedEntry, 'statusCause' | 'isTransferReported'>>;
   subtitle: string;
   hasChestNumbers: boolean;
   hasCheckInStarted: boolean;
@@ -58,7 +58,13 @@ function EntrantStatusChip({
 }: Pick<Props, 'entry' | 'hasCheckInStarted'>): ReactElement {
   const { t } = useTranslation();
   if (entry.status !== 'confirmed' || !(entry.isCheckedIn || hasCheckInStarted)) {
-    return <EntryStatusChip status={entry.status} statusCause={entry.statusCause} />;
+    return (
+      <EntryStatusChip
+        status={entry.status}
+        statusCause={entry.statusCause}
+        paymentState={entry.isTransferReported ? 'verifying' : undefined}
+      />
+    );
   }
   return entry.isCheckedIn ? (
     <StatusChip icon={Check} color="success" label={t('entryList.checkedIn')} />

@@ -7,6 +7,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Ticket from 'lucide-react-native/icons/ticket';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -62,6 +63,7 @@ export function EventOverviewCard({ event }: { event: Event }): ReactElement {
           t('eventEditor.categories.count', { count: event.categories.length }),
         ])}
       />
+      {event.payee && <IconText icon={Wallet} text={joinDetails([event.payee.upiId, event.payee.name])} />}
     </Card>
   );
 }

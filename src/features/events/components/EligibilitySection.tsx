@@ -63,7 +63,7 @@ function EligibilityRow({ event, skater }: { event: Props['event']; skater: Elig
     return (
       <ListRow
         {...rowProps}
-        trailing={<EntryStatusChip status={activeEntry.status} />}
+        trailing={<EntryStatusChip {...activeEntry} />}
         onPress={() => router.push(`/entries/${activeEntry.id}`)}
       />
     );

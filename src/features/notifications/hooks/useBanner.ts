@@ -6,7 +6,12 @@ import type { PushHandler, PushPayload } from '@/core/push/pushGateway';
 import { fetchRecentNotification } from '../api';
 
 // These report the user's own action, which the screen on which it happened has just acknowledged.
-const TYPES_WITHOUT_BANNER = ['entry_pending_payment', 'entry_pending_club', 'entry_withdrawn'];
+const TYPES_WITHOUT_BANNER = [
+  'entry_pending_payment',
+  'entry_payment_reported',
+  'entry_pending_club',
+  'entry_withdrawn',
+];
 
 type Banner = { payload: PushPayload | undefined; showBanner: PushHandler; hideBanner: () => void };
 

@@ -3,29 +3,36 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { formatTimeLeft } from '@/features/entries';
 import { Card } from '@/shared/components/Card';
 import { RinkIllustration } from '@/shared/components/RinkIllustration';
 import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 import { Typography } from '@/shared/components/Typography';
 import { formatRupees } from '@/shared/formatting/numbers';
 
-type Props = { amountPaise: number; minutesLeft: number };
+type Props = { label: string; amountPaise: number; minutesLeft: number; message?: string };
 
-export function AmountDueCard({ amountPaise, minutesLeft }: Props): ReactElement {
+export function AmountDueCard({ label, amountPaise, minutesLeft, message }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
       <RinkIllustration width={240} color="accent" style={styles.rink} />
       <Typography variant="small" weight="semibold" color="secondaryText">
-        {t('payments.entryFee')}
+        {label}
       </Typography>
       <Typography variant="display">{formatRupees(amountPaise)}</Typography>
       <ChipRow>
-        <StatusChip icon={Clock} color="warning" label={t('entries.minutesLeft', { count: minutesLeft })} />
+        <StatusChip
+          icon={Clock}
+          color="warning"
+          label={minutesLeft > 0 ? formatTimeLeft(minutesLeft) : t('common.entryStatus.payment_expired')}
+        />
       </ChipRow>
-      <Typography variant="small" color="secondaryText">
-        {t('payments.dueMessage')}
-      </Typography>
+      {message ? (
+        <Typography variant="small" color="secondaryText">
+          {message}
+        </Typography>
+      ) : null}
     </Card>
   );
 }

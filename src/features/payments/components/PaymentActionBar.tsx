@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Checkout } from '@/core/api/types';
 import { openExternalUrl } from '@/core/device/openExternalUrl';
-import { NextSkaterButton, useCanEnterAgain, useNextSkater } from '@/features/entries';
+import { formatTimeLeft, NextSkaterButton, useCanEnterAgain, useNextSkater } from '@/features/entries';
 import { buildEntryFormPath } from '@/features/events';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
@@ -32,7 +32,7 @@ export function PaymentActionBar({ step, checkout: { entry, payment }, minutesLe
   const canEnterAgain = useCanEnterAgain(entry);
   const isBeforeDeadline = useServerTime((now) => isBefore(now, entry.event.regDeadline));
   const amount = formatRupees(entry.feePaise);
-  const timeLeft = minutesLeft > 0 ? t('entries.minutesLeft', { count: minutesLeft }) : undefined;
+  const timeLeft = minutesLeft > 0 ? formatTimeLeft(minutesLeft) : undefined;
   const checkoutUrl = payment?.checkoutUrl;
 
   if (step === 'due' || step === 'failed') {
@@ -75,12 +75,13 @@ export function PaymentActionBar({ step, checkout: { entry, payment }, minutesLe
     );
   }
 
-  const isNextSkaterOffered = step === 'paid' && nextSkater !== undefined;
+  const isFinished = step === 'paid' || step === 'verifying';
+  const isNextSkaterOffered = isFinished && nextSkater !== undefined;
   return (
     <ActionBar hint={timeLeft}>
       <ButtonRow>
         <Button
-          variant={step === 'paid' && !isNextSkaterOffered ? 'primary' : 'secondary'}
+          variant={isFinished && !isNextSkaterOffered ? 'primary' : 'secondary'}
           label={t('entries.viewEntry')}
           onPress={() => router.dismissTo(`/entries/${entry.id}`)}
         />

@@ -18,11 +18,12 @@ import { type ColorToken, spacingScale } from '@/shared/theme';
 
 import type { PaymentStep } from '../paymentStep';
 
-type ResultStep = Exclude<PaymentStep, 'due'>;
+type ResultStep = Exclude<PaymentStep, 'due' | 'transfer'>;
 
 const APPEARANCES: Record<ResultStep, { icon: LucideIcon; color: ColorToken }> = {
   checkout: { icon: ExternalLink, color: 'accent' },
   checking: { icon: Hourglass, color: 'accent' },
+  verifying: { icon: Hourglass, color: 'accent' },
   failed: { icon: CircleX, color: 'danger' },
   unavailable: { icon: Wallet, color: 'warning' },
   paid: { icon: CircleCheck, color: 'success' },
@@ -56,10 +57,19 @@ export function PaymentResult({ step, checkout, supportContact = '' }: Props): R
 function getMessageKey(
   step: ResultStep,
   { entry, payment }: Checkout,
-): ResultStep | 'confirmed' | 'unsettled' | 'refundDue' | 'refunded' {
+):
+  | ResultStep
+  | 'confirmed'
+  | 'unsettled'
+  | 'checkingInactive'
+  | 'verifyingInactive'
+  | 'refundDue'
+  | 'refunded' {
   if (step === 'paid' && entry.status === 'confirmed') return 'confirmed';
+  if (step === 'verifying' && entry.status !== 'pending_payment') return 'verifyingInactive';
   if (step !== 'expired' && step !== 'inactive') return step;
   if (entry.refundStatus) return entry.refundStatus === 'due' ? 'refundDue' : 'refunded';
+  if (entry.paymentState === 'checking') return 'checkingInactive';
   return payment?.status === 'created' ? 'unsettled' : step;
 }
 

@@ -13,6 +13,7 @@ import { formatDateRange } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
 import { joinDetails } from '@/shared/formatting/text';
 
+import { ReportedTransferRow } from './ReportedTransferRow';
 import type { PaymentStep } from '../paymentStep';
 
 type Props = { step: PaymentStep; checkout: Checkout };
@@ -28,13 +29,15 @@ export function PaymentSummary({ step, checkout: { entry, payment } }: Props): R
         title={entry.event.title}
         subtitle={joinDetails([formatDateRange(entry.event), entry.event.venue])}
       />
-      {step === 'due' ? (
+      {step === 'verifying' && entry.transfer && <ReportedTransferRow transfer={entry.transfer} />}
+      {step === 'due' && (
         <ListRow
           icon={Flag}
           title={t('payments.categories', { count: entry.categories.length })}
           subtitle={formatCategoryLines(entry.categories)}
         />
-      ) : (
+      )}
+      {step !== 'due' && step !== 'verifying' && (
         <ListRow
           icon={ReceiptIndianRupee}
           title={joinDetails([t('payments.entryFee'), formatRupees(entry.feePaise)])}

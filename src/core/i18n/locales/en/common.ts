@@ -89,6 +89,9 @@ export const common = {
   paymentMethods: { gateway: 'Online payment', upi: 'UPI', cash: 'Cash' },
   entryStatus: {
     pending_payment: 'Payment due',
+    checking: 'Checking payment',
+    verifying: 'Verifying payment',
+    not_received: 'Payment not received',
     pending_club: 'Waiting for club',
     confirmed: 'Confirmed',
     rejected: 'Rejected',

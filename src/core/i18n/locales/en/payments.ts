@@ -9,7 +9,31 @@ export const payments = {
   offlineHint: 'You can pay once you are back online.',
   dueMessage:
     'Once you pay, the entry goes to your club for approval. If you do not pay in time, it is withdrawn.',
+  transfer: {
+    payStep: 'Pay in any UPI app',
+    copy: 'Copy',
+    copied: 'UPI ID copied',
+    openApp: 'UPI app',
+    showCode: 'Show QR',
+    shortcutHint: 'If your app refuses these, copy the UPI ID.',
+    codeLabel: 'QR code for paying by UPI',
+    codeHint: 'Scan it with the UPI app on another phone, then enter the reference here.',
+    siblingFee: '{{amount}} in the same payment',
+    nextSkaterHint: 'Then pay for them together',
+    referenceStep: 'Enter the 12-digit reference',
+    reference: '12-digit reference',
+    referenceHint: 'Your UPI app calls it the UTR, UPI transaction ID or UPI Ref No.',
+    submit: 'I have paid',
+    submitHint: 'The organizer checks it against the bank.',
+    offlineHint: 'You can send the reference once you are back online.',
+    expired:
+      'If you already paid, enter the reference and the entry comes back. If you have not, do not pay now: enter again first.',
+    correct: 'Correct the reference',
+    correctAction: 'Correct',
+    saveReference: 'Save reference',
+  },
   titles: {
+    verifying: 'Verifying payment',
     checkout: 'Finish in your browser',
     checking: 'Checking your payment',
     failed: 'Payment failed',
@@ -25,7 +49,13 @@ export const payments = {
     unavailable: 'Online payment is not available at the moment. For help, contact {{supportContact}}.',
     paid: 'The entry is now with {{clubName}}. We will tell you when they decide.',
     confirmed: '{{clubName}} has confirmed the entry.',
-    expired: 'The fee was not paid within 30 minutes, so the entry was withdrawn.',
+    expired: 'No payment was confirmed in time, so the entry was withdrawn.',
+    checkingInactive:
+      'A payment is still open at the payment service. If you paid, do not pay again: the organizer can reinstate the entry, or it is refunded in full. If you did not, enter again from the event’s page.',
+    verifying:
+      'The organizer checks your reference against the bank, which can take a few days. The entry is kept meanwhile. Do not pay again.',
+    verifyingInactive:
+      'This entry is no longer active. Once the organizer has verified your payment, its fee will be refunded.',
     inactive: 'This entry is no longer active.',
     unsettled:
       'This entry is no longer active. If your payment still goes through, it will be refunded in full.',

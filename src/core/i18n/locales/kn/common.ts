@@ -81,6 +81,9 @@ export const common: Translations<typeof englishCommon> = {
   paymentMethods: { gateway: 'ಆನ್‌ಲೈನ್ ಪಾವತಿ', upi: 'UPI', cash: 'ನಗದು' },
   entryStatus: {
     pending_payment: 'ಪಾವತಿ ಬಾಕಿ',
+    checking: 'ಪಾವತಿಯ ಫಲಿತಾಂಶ ಬಾಕಿ',
+    verifying: 'ಪಾವತಿ ಪರಿಶೀಲನೆಯಲ್ಲಿದೆ',
+    not_received: 'ಪಾವತಿ ಬಂದಿಲ್ಲ',
     pending_club: 'ಅನುಮೋದನೆ ಬಾಕಿ',
     confirmed: 'ದೃಢಪಟ್ಟಿದೆ',
     rejected: 'ತಿರಸ್ಕೃತ',

@@ -6,8 +6,6 @@ import { exitWithWriteError } from './exitWithError.js';
 
 const { DATABASE_URL } = readConfigurationOrExit(databaseConfigurationSchema);
 const pool = createPool(DATABASE_URL, createLogger());
-const { nextRegistrationNumber, eventCount } = await skipIssuedNumbers(pool).catch(exitWithWriteError);
+await skipIssuedNumbers(pool).catch(exitWithWriteError);
 await pool.end();
-console.log(
-  `Registration numbers continue at ${nextRegistrationNumber}. Events with skipped chest numbers: ${eventCount}.`,
-);
+console.log('Registration, receipt and chest numbers now continue past those issued after the dump.');

@@ -5,7 +5,7 @@ import type { Request, Response } from 'express';
 // A shorter body fits in one TCP segment.
 const MIN_COMPRESSED_LENGTH = 1400;
 
-// At these levels a page of 20 rows takes under 0.1 ms. The zlib streams of Express's compression middleware cost
+// At these levels a page of 20 rows takes about 0.1 ms. The zlib streams of Express's compression middleware cost
 // five times that, a third of a list's throughput.
 const COMPRESSORS: Record<string, (text: string) => Buffer> = {
   br: (text) => brotliCompressSync(text, { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } }),

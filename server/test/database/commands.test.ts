@@ -7,7 +7,13 @@ import { createClient } from '../support/api.js';
 import { runCommand } from '../support/commands.js';
 import { databaseUrl, pool } from '../support/context.js';
 import { applyFirstMigrations, createEmptyDatabase, holdLocks } from '../support/databases.js';
-import { createEntryListFixture, createListedEntry, createMember } from '../support/factories/index.js';
+import {
+  createEntryListFixture,
+  createListedEntry,
+  createMember,
+  createUnpaidEntryFixture,
+  payEntry,
+} from '../support/factories/index.js';
 
 describe('migrate', () => {
   it('gives up on a table that pg_dump holds, and succeeds afterwards', async () => {
@@ -54,6 +60,21 @@ describe('finish-restore', () => {
     await createMember(club);
 
     expect(await listValues('skaters', 'registration_no')).toEqual(['RB-000001', 'RB-100002']);
+  });
+
+  it('skips the receipt numbers issued after the dump', async () => {
+    const payNewEntry = async () => {
+      const { owner, entry } = await createUnpaidEntryFixture();
+      await payEntry(owner, entry);
+    };
+    const dump = dumpDatabase();
+    await payNewEntry();
+    const [lostNumber] = await listValues('payments', 'receipt_number');
+
+    await restoreDatabase(dump);
+    await payNewEntry();
+
+    expect(await listValues('payments', 'receipt_number')).toEqual([lostNumber + 100_000]);
   });
 
   it('skips the chest numbers of the entries confirmed after the dump', async () => {

@@ -1,15 +1,16 @@
 import type { PoolClient } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { executeStatement, queryRow } from '../../database/query.js';
+import { executeStatement } from '../../database/query.js';
 
-/** Returns the next registration number, without its prefix. */
-export async function advanceRegistrationNumbers(client: PoolClient, skipCount: number): Promise<number> {
-  const { nextNumber } = await queryRow<{ nextNumber: number }>(
+/** Covers every PostgreSQL sequence, among them the registration and receipt numbers. */
+export async function advanceSequences(client: PoolClient, skipCount: number): Promise<void> {
+  await executeStatement(
     client,
-    sql`SELECT setval('registration_numbers', last_value + ${skipCount}) + 1 AS "nextNumber" FROM registration_numbers`,
+    sql`
+      SELECT setval(quote_ident(sequencename), coalesce(last_value, 0) + ${skipCount})
+      FROM pg_sequences WHERE schemaname = current_schema`,
   );
-  return nextNumber;
 }
 
 /** Skips a number for each entry of `events.id` that has none and `skipCount` more, then rounds up to x001. */
@@ -18,9 +19,9 @@ function buildNextChestNumber(firstFreeNumber: Sql, skipCount: number): Sql {
   return sql`ceil((${firstFreeNumber} - 1 + ${unnumberedCount} + ${skipCount}) / 1000.0) * 1000 + 1`;
 }
 
-/** Covers the events that have chest numbers. Returns their count. */
-export function advanceChestNumberSequences(client: PoolClient, skipCount: number): Promise<number> {
-  return executeStatement(
+/** Covers the events that have chest numbers. */
+export async function advanceChestNumberSequences(client: PoolClient, skipCount: number): Promise<void> {
+  await executeStatement(
     client,
     sql`
       UPDATE chest_number_sequences SET next_number = ${buildNextChestNumber(sql`next_number`, skipCount)}
@@ -28,9 +29,9 @@ export function advanceChestNumberSequences(client: PoolClient, skipCount: numbe
   );
 }
 
-/** Covers the events that have no chest numbers and can still get them. Returns their count. */
-export function raiseChestNumberMinimums(client: PoolClient, skipCount: number): Promise<number> {
-  return executeStatement(
+/** Covers the events that have no chest numbers and can still get them. */
+export async function raiseChestNumberMinimums(client: PoolClient, skipCount: number): Promise<void> {
+  await executeStatement(
     client,
     sql`
       INSERT INTO chest_number_minimums (event_id, min_number)

@@ -41,7 +41,7 @@ test('edit and copy forms', async ({ page, server, logins, openApp, capture, cap
   await page.getByLabel(t('eventEditor.fields.venue')).fill('Chamundi Vihar Stadium, Mysuru');
   await server.request(user, 'PATCH', apiPath, { venue: 'City Rink, Mysuru', feeInr: 80_000 });
   await clickButton(page, t('eventEditor.form.saveChanges'));
-  await page.getByText(t('eventEditor.conflict.title')).waitFor();
+  await page.getByText(t('eventEditor.conflictTitle')).waitFor();
   await capture('event-form-conflict');
 });
 

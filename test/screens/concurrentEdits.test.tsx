@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, press, pressAndLoseResponse } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -83,5 +83,56 @@ describe('a district', () => {
     await saveForm();
 
     expect((await server.request(user, 'GET', path)).name).toBe('Mysore');
+  });
+});
+
+it('combines a circular’s correction with another official’s text and attachment', async () => {
+  const author = await server.call('createStateAdmin');
+  const { id } = await server.call('createCircular', { author });
+  const { source } = await server.call('createAttachment', author);
+  await renderApp({ user: author, path: `/manage-circulars/${id}` });
+  await enterText('Title', 'State trials');
+  await server.request(author, 'PATCH', `/circulars/${id}`, { body: 'On 7 March', attachments: [source] });
+
+  await press('Save correction');
+  await press('Combine');
+  await screen.findByDisplayValue('On 7 March');
+  await press('Save correction');
+
+  await screen.findByText('Correction saved');
+  expect(await server.request(author, 'GET', `/circulars/${id}`)).toMatchObject({
+    title: 'State trials',
+    body: 'On 7 March',
+    attachments: [{ source }],
+  });
+});
+
+describe('an account', () => {
+  it('keeps a notification topic that another phone muted', async () => {
+    const user = await server.call('createUser');
+    const phone = await renderApp({ user, path: '/settings/notifications' });
+    phone.holdReads();
+    await server.request(user, 'PATCH', '/me', { mutedTopics: ['circulars'] });
+
+    await press('Events', 'switch');
+
+    await screen.findByRole('switch', { name: 'Circulars', checked: false });
+    expect((await server.request(user, 'GET', '/me')).mutedTopics).toEqual(['circulars', 'events']);
+  });
+
+  it('keeps a role that another phone added', async () => {
+    const user = await server.call('createStateAdmin');
+    const phone = await renderApp({ user, path: '/profile' });
+    await press('Add the Skater role');
+    phone.holdReads();
+    await server.request(user, 'PATCH', '/me', { roles: ['parent'] });
+
+    await press('Add role');
+
+    await waitFor(async () =>
+      expect((await server.request(user, 'GET', '/me')).roles).toEqual(
+        expect.arrayContaining(['parent', 'skater']),
+      ),
+    );
   });
 });

@@ -59,6 +59,18 @@ it('lets an official edit the contact details but not the name', async () => {
   );
 });
 
+it('shows a landline with its STD code', async () => {
+  const user = await server.call('createStateAdmin');
+  const { id } = await server.request(user, 'POST', '/districts', {
+    name: 'Mysuru',
+    contactPhone: '0821 2423800',
+  });
+
+  await renderApp({ user, path: `/districts/${id}` });
+
+  expect(await screen.findByText('0821 242 3800')).toBeOnTheScreen();
+});
+
 it('marks a district that has no official', async () => {
   await server.call('createDistrict', { name: 'Udupi' });
 

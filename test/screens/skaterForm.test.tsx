@@ -91,6 +91,15 @@ describe('adding a skater', () => {
     expect(await getAddedSkater(owner)).toMatchObject({ dob: '1962-06-15', hasGuardianConsent: false });
   });
 
+  it('records no consent that was ticked before the date of birth became an adult’s', async () => {
+    const { owner } = await fillSiblingForm();
+    await pickDate('Date of birth', '1962-06-15');
+
+    await saveSkater();
+
+    expect((await getAddedSkater(owner)).hasGuardianConsent).toBe(false);
+  });
+
   it('shows the server’s age limit and accepts the corrected date', async () => {
     const { owner } = await fillSiblingForm();
     await pickDate('Date of birth', '2026-01-01');
@@ -161,6 +170,14 @@ describe('adding a skater', () => {
 
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Imran Pasha');
     expect(await screen.findByText(/Ask a parent to add you/)).toBeOnTheScreen();
+  });
+
+  it('prefills no name for a parent who also has the Skater role', async () => {
+    const user = await server.call('createUser', { roles: [{ role: 'parent' }, { role: 'skater' }] });
+
+    await renderApp({ user, path: '/skaters/new' });
+
+    expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('');
   });
 
   it('can be skipped during onboarding', async () => {

@@ -8,9 +8,9 @@ export function convertKannadaDigits(text: string): string {
   return text.replace(/[೦-೯]/g, (digit) => String(digit.charCodeAt(0) - KANNADA_ZERO_CODE_POINT));
 }
 
-// A contact copied from an address book or a chat carries invisible direction marks.
+// A contact copied from an address book or a chat carries invisible direction marks and variation selectors.
 function removeFormatCharacters(text: string): string {
-  return text.replace(/\p{Cf}/gu, '').trim();
+  return text.replace(/\p{Cf}|\p{Variation_Selector}/gu, '').trim();
 }
 
 function parseIndianPhoneNumber(text: string): PhoneNumber | undefined {
@@ -59,6 +59,15 @@ export const publicPhoneSchema = createNormalizingSchema(
   (text) => parseIndianPhoneNumber(text)?.number,
   'phone_invalid',
 );
+
+/** Adds the display form of a published number: `+91 98450 12345` for a mobile, `0821 242 3800` for a landline. */
+export function addFormattedPhone<Row extends { contactPhone: string | null }>(
+  row: Row,
+): Row & { formattedContactPhone: string | null } {
+  const phoneNumber = parseIndianPhoneNumber(row.contactPhone ?? '');
+  const format = phoneNumber?.getType()?.includes('MOBILE') ? 'INTERNATIONAL' : 'NATIONAL';
+  return { ...row, formattedContactPhone: phoneNumber?.format(format) ?? row.contactPhone };
+}
 
 export const emailSchema = createNormalizingSchema(normalizeEmail, 'email_invalid');
 

@@ -31,6 +31,7 @@ describe('POST /auth/code', () => {
     ['91-81234-56789', CONTACT],
     ['0091 81234 56789', CONTACT],
     ['(812) 345.6789', CONTACT],
+    ['81234\ufe0d56789', CONTACT],
     ['+91 081234\u00a056789', CONTACT],
     ['\u202a+91 81234 56789\u202c', CONTACT],
     ['೮೧೨೩೪೫೬೭೮೯', CONTACT],

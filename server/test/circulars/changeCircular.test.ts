@@ -21,6 +21,27 @@ async function createCircularFixture() {
   return { parent, circular, authorClient: createClient(author), path: `/circulars/${circular.id}` };
 }
 
+describe('version', () => {
+  it('refuses a correction based on a stale version, and keeps the earlier one', async () => {
+    const { authorClient, path } = await createCircularFixture();
+    await authorClient.patch(path).send({ body: 'First body', version: 1 });
+
+    const response = await authorClient.patch(path).send({ body: 'Second body', version: 1 });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'circular_version_stale' } });
+    expect((await authorClient.get(path)).body).toMatchObject({ body: 'First body', version: 2 });
+  });
+
+  it('accepts the repeat of a stored correction', async () => {
+    const { authorClient, path } = await createCircularFixture();
+    await authorClient.patch(path).send({ body: 'First body', version: 1 });
+
+    const response = await authorClient.patch(path).send({ body: 'First body', version: 1 });
+
+    expect(response).toMatchObject({ status: 200, body: { version: 2 } });
+  });
+});
+
 describe('correction', () => {
   it('changes only the given fields and records the time', async () => {
     const { parent, circular, authorClient, path } = await createCircularFixture();
@@ -30,6 +51,7 @@ describe('correction', () => {
     expect((await createClient(parent).get(path)).body).toEqual({
       ...circular,
       body: 'Corrected body',
+      version: 2,
       correctedAt: INITIAL_TIME,
       isManageable: false,
     });

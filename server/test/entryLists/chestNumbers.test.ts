@@ -64,6 +64,14 @@ it('continues the sequence for a later confirmation, without reusing a withdrawn
   ]);
 });
 
+it('returns the stored range to a repeat with the same start number', async () => {
+  const fixture = await createEntryListFixture();
+  await createListedEntry(fixture.club, fixture.event);
+  await assignNumbers(fixture, 100);
+
+  expect((await assignNumbers(fixture, 100)).body).toEqual({ firstNumber: 100, lastNumber: 100 });
+});
+
 it('accepts one of two concurrent assignments', async () => {
   const fixture = await createEntryListFixture();
   await createListedEntry(fixture.club, fixture.event);

@@ -45,6 +45,19 @@ it('keeps the time of the first consent', async () => {
   expect(new Date(rows[0].guardian_consent_at)).toEqual(consentTime);
 });
 
+it('drops the consent when the dob is corrected to an adult’s', async () => {
+  const { owner, skater } = await createMembershipFixture();
+
+  expect((await patchSkater(owner, skater, { dob: '1990-01-01' })).body.hasGuardianConsent).toBe(false);
+});
+
+it('keeps the consent of a skater who has come of age', async () => {
+  const { owner, skater } = await createMembershipFixture({ dob: '2009-02-03' });
+  clock.advanceMinutes(48 * 60);
+
+  expect((await patchSkater(owner, skater, { fullName: 'Ananya Rao' })).body.hasGuardianConsent).toBe(true);
+});
+
 it('needs consent when the new dob makes an adult a minor', async () => {
   const { owner, skater } = await createMembershipFixture({ dob: '1990-01-01', hasGuardianConsent: false });
 
@@ -92,6 +105,16 @@ describe('club', () => {
     const { owner, skater } = await createMembershipFixture();
 
     expect((await patchSkater(owner, skater, { clubId: null })).body.membershipStatus).toBe('none');
+  });
+
+  it('names the event and the current club when a pending entry blocks the change of club', async () => {
+    const { owner, skater, club, event } = await createSubmittedEntryFixture();
+
+    const response = await patchSkater(owner, skater, { clubId: (await createClub()).id });
+
+    expect(response.body.message).toContain(
+      `The entry for ${event.title} is still pending with ${club.name}.`,
+    );
   });
 
   it('saves no field when a pending entry blocks the change of club', async () => {

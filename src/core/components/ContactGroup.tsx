@@ -15,10 +15,12 @@ type Props = {
   names?: string[];
   roleLabel?: string;
   phone: string | null;
+  /** Defaults to the grouping of a mobile number. */
+  formattedPhone?: string | null;
   email: string | null;
 };
 
-export function ContactGroup({ names = [], roleLabel, phone, email }: Props): ReactElement {
+export function ContactGroup({ names = [], roleLabel, phone, formattedPhone, email }: Props): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -30,7 +32,7 @@ export function ContactGroup({ names = [], roleLabel, phone, email }: Props): Re
         <ListRow
           icon={Phone}
           iconColor="accent"
-          title={formatContact(phone)}
+          title={formattedPhone ?? formatContact(phone)}
           subtitle={t('directory.contact.call')}
           onPress={() => void openExternalUrl(`tel:${phone}`)}
         />

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
+import { ignoreRefusal } from '@/core/api/ApiError';
 import { listAllItems } from '@/core/api/pageRequests';
 import type {
   ClubQueue,
@@ -120,16 +121,25 @@ export async function sendDecisions(
 }
 
 export function removeMember(skaterId: string, reason: string): Promise<void> {
-  return callApi((apiClient) =>
-    apiClient.POST('/skaters/{skaterId}/membership/removal', {
-      params: { path: { skaterId } },
-      body: { reason },
-    }),
+  return ignoreRefusal(
+    callApi((apiClient) =>
+      apiClient.POST('/skaters/{skaterId}/membership/removal', {
+        params: { path: { skaterId } },
+        body: { reason },
+      }),
+    ),
+    'not_found',
   );
 }
 
-export function remindMembers(path: { clubId: string; eventId: string }): Promise<{ remindedCount: number }> {
-  return callApi((apiClient) =>
-    apiClient.POST('/clubs/{clubId}/open-events/{eventId}/remind', { params: { path } }),
+export function remindMembers(path: {
+  clubId: string;
+  eventId: string;
+}): Promise<{ remindedCount: number } | undefined> {
+  return ignoreRefusal(
+    callApi((apiClient) =>
+      apiClient.POST('/clubs/{clubId}/open-events/{eventId}/remind', { params: { path } }),
+    ),
+    'already_reminded',
   );
 }

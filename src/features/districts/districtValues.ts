@@ -1,5 +1,4 @@
 import type { District } from '@/core/api/types';
-import { formatContact } from '@/shared/formatting/text';
 
 export type DistrictBody = Pick<District, 'name' | 'kannadaName' | 'contactPhone' | 'contactEmail'>;
 export type DistrictValues = Record<keyof DistrictBody, string>;
@@ -8,7 +7,7 @@ export function buildDistrictValues(district?: District): DistrictValues {
   return {
     name: district?.name ?? '',
     kannadaName: district?.kannadaName ?? '',
-    contactPhone: formatContact(district?.contactPhone ?? ''),
+    contactPhone: district?.formattedContactPhone ?? '',
     contactEmail: district?.contactEmail ?? '',
   };
 }

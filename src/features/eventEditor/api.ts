@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
-import { ApiError } from '@/core/api/ApiError';
+import { ApiError, ignoreRefusal } from '@/core/api/ApiError';
 import type { Event, EventEntryCounts, EventSummary, Payee, RequestBody } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 import { useScreenQuery } from '@/core/api/useScreenQuery';
@@ -71,7 +71,10 @@ export function updateEvent(eventId: string, body: RequestBody<'updateEvent'>): 
 }
 
 export function deleteDraftEvent(eventId: string): Promise<void> {
-  return callApi((apiClient) => apiClient.DELETE('/events/{eventId}', { params: { path: { eventId } } }));
+  return ignoreRefusal(
+    callApi((apiClient) => apiClient.DELETE('/events/{eventId}', { params: { path: { eventId } } })),
+    'not_found',
+  );
 }
 
 export function closeEvent(eventId: string): Promise<Event> {

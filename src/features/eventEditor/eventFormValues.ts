@@ -1,6 +1,7 @@
 import { utc } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 
+import { listChangedFields } from '@/core/api/bodyChanges';
 import { buildAttachmentInputs } from '@/core/api/buildAttachmentInputs';
 import type { Attachment, EntryCategory, Event, Level, NewEvent } from '@/core/api/types';
 import { parseInteger } from '@/core/forms/integerFields';
@@ -131,12 +132,10 @@ export function buildEventBody({
   };
 }
 
-export function listChangedFields(values: EventFormValues, baseValues: EventFormValues): EventFieldName[] {
-  const fieldNames = Object.keys(EMPTY_EVENT_VALUES) as EventFieldName[];
-  return fieldNames.filter((name) => serializeField(values, name) !== serializeField(baseValues, name));
-}
-
-function serializeField(values: EventFormValues, name: EventFieldName): string {
+export function listChangedValues(values: EventFormValues, baseValues: EventFormValues): EventFieldName[] {
   // A document's signed URL differs between responses.
-  return JSON.stringify(name === 'documents' ? buildAttachmentInputs(values.documents) : values[name]);
+  return listChangedFields(
+    { ...values, documents: buildAttachmentInputs(values.documents) },
+    { ...baseValues, documents: buildAttachmentInputs(baseValues.documents) },
+  );
 }

@@ -3,6 +3,11 @@ import { formatFeeInput, parseFee, validateFee } from './feeField';
 it.each([
   ['750', 75_000],
   ['₹1,800', 180_000],
+  ['500/-', 50_000],
+  ['Rs. 500', 50_000],
+  ['rs 1,200 /-', 120_000],
+  ['INR 500', 50_000],
+  ['ರೂ. ೫೦೦', 50_000],
   ['99.50', 9950],
   ['99.5', 9950],
   ['19.99', 1999],
@@ -13,7 +18,7 @@ it.each([
   expect(parseFee(text)).toBe(expectedPaise);
 });
 
-it.each(['99,50', '1.999', '-5', '1e3', '₹', 'free'])('refuses the fee "%s"', (value) => {
+it.each(['99,50', '1.999', '-5', '1e3', '₹', 'Rs.', '500/2', 'free'])('refuses the fee "%s"', (value) => {
   expect(validateFee({ value })).toBe('Enter an amount such as 750 or 99.50');
 });
 

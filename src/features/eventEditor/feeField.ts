@@ -3,7 +3,8 @@ import { convertKannadaDigits, formatRupees } from '@/shared/formatting/numbers'
 
 const MAX_FEE_PAISE = 10_000_000;
 // A comma only groups digits, so "99,50" is refused instead of being read as ₹9,950.
-const RUPEES_PATTERN = /^₹?\s*(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d{1,2}))?$/;
+const RUPEES_PATTERN =
+  /^(?:₹|Rs\.?|INR|ರೂ\.?)?\s*(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d{1,2}))?\s*(?:\/[-=]?)?$/i;
 
 /** Returns the paise of an amount typed in rupees, 0 for blank text, or `undefined` for anything else. */
 export function parseFee(text: string): number | undefined {

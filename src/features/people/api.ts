@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
+import { ignoreRefusal } from '@/core/api/ApiError';
 import type { operations, StaffRole, User } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 import { useScreenQuery } from '@/core/api/useScreenQuery';
@@ -35,8 +36,11 @@ export function grantRole(grantee: Grantee, staffRole: StaffRole): Promise<User>
   );
 }
 
-export function revokeRole(userId: string, grantId: string): Promise<User> {
-  return callApi((apiClient) =>
-    apiClient.DELETE('/users/{userId}/roles/{grantId}', { params: { path: { userId, grantId } } }),
+export function revokeRole(userId: string, grantId: string): Promise<User | undefined> {
+  return ignoreRefusal(
+    callApi((apiClient) =>
+      apiClient.DELETE('/users/{userId}/roles/{grantId}', { params: { path: { userId, grantId } } }),
+    ),
+    'not_found',
   );
 }

@@ -1,7 +1,11 @@
 import { callApi } from '@/core/api/apiClient';
+import { ignoreRefusal } from '@/core/api/ApiError';
 
 export function deleteSkater(skaterId: string): Promise<void> {
-  return callApi((apiClient) => apiClient.DELETE('/skaters/{skaterId}', { params: { path: { skaterId } } }));
+  return ignoreRefusal(
+    callApi((apiClient) => apiClient.DELETE('/skaters/{skaterId}', { params: { path: { skaterId } } })),
+    'not_found',
+  );
 }
 
 export function revealIdNumber(skaterId: string): Promise<{ idNumber: string | null }> {

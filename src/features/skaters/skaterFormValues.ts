@@ -46,8 +46,15 @@ export function buildClubValues({ districtId, clubId, clubName }: ClubSelection)
 }
 
 /** Prefills `club`, or else a sibling's, and the name of an adult skater who has no profile yet. */
-export function buildNewSkaterValues(user: User, ownSkaters: Skater[], club?: Club): SkaterFormValues {
-  const isAddingSelf = user.roles.includes('skater') && ownSkaters.every((skater) => isMinor(skater.dob));
+export function buildNewSkaterValues(
+  user: User,
+  ownSkaters: Skater[],
+  { club, hasAddedSkaterRole }: { club?: Club; hasAddedSkaterRole: boolean },
+): SkaterFormValues {
+  // A parent who also skates may be adding a child.
+  const isSelfIntended =
+    hasAddedSkaterRole || (user.roles.includes('skater') && !user.roles.includes('parent'));
+  const isAddingSelf = isSelfIntended && ownSkaters.every((skater) => isMinor(skater.dob));
   const selection = club
     ? { districtId: club.districtId, clubId: club.id, clubName: club.name }
     : getSiblingClub(ownSkaters.at(-1));

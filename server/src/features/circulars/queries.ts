@@ -17,7 +17,7 @@ type CircularRow = Omit<Circular, 'attachments'> & {
 };
 
 type CircularContent = Pick<CircularRow, 'id' | 'title' | 'body' | 'attachments' | 'attachmentTitles'>;
-type LockedCircular = CircularContent & Pick<CircularRow, 'districtId' | 'retractedAt'>;
+type LockedCircular = CircularContent & Pick<CircularRow, 'districtId' | 'retractedAt' | 'version'>;
 
 const CIRCULAR_TABLES = sql`
   circulars
@@ -31,7 +31,7 @@ function buildCircularColumns(user: SessionUser): Sql {
     districts.kannada_name AS "districtKannadaName", circulars.event_id AS "eventId", events.title AS "eventTitle",
     circulars.attachments, circulars.attachment_titles AS "attachmentTitles",
     circulars.author_id AS "authorId", circulars.published_at AS "publishedAt",
-    circulars.corrected_at AS "correctedAt", circulars.retracted_at AS "retractedAt",
+    circulars.corrected_at AS "correctedAt", circulars.retracted_at AS "retractedAt", circulars.version,
     ${buildCircularManageability(user)} AS "isManageable"`;
 }
 
@@ -77,7 +77,7 @@ export function lockCircular(client: PoolClient, circularId: string): Promise<Lo
     client,
     sql`
       SELECT id, title, body, attachments, attachment_titles AS "attachmentTitles",
-        district_id AS "districtId", retracted_at AS "retractedAt"
+        district_id AS "districtId", retracted_at AS "retractedAt", version
       FROM circulars WHERE id = ${circularId} FOR NO KEY UPDATE`,
   );
 }
@@ -113,7 +113,7 @@ export async function updateCircularContent(
     database,
     sql`
       UPDATE circulars SET title = ${title}, body = ${body}, attachments = ${attachments},
-        attachment_titles = ${attachmentTitles}, corrected_at = ${correctedAt}
+        attachment_titles = ${attachmentTitles}, corrected_at = ${correctedAt}, version = version + 1
       WHERE id = ${id}`,
   );
 }

@@ -32,6 +32,7 @@ export const circularSchema = z
     publishedAt: instantSchema,
     correctedAt: instantSchema.nullable(),
     retractedAt: instantSchema.nullable(),
+    version: z.int(),
     isManageable: z.boolean().describe('The user has the scope to correct and retract it'),
   })
   .meta({ id: 'Circular' });
@@ -59,7 +60,10 @@ export const newCircularSchema = circularContentSchema
   })
   .meta({ id: 'NewCircular' });
 
-export const circularChangesSchema = circularContentSchema.partial().meta({ id: 'CircularChanges' });
+export const circularChangesSchema = circularContentSchema
+  .extend({ version: z.int().describe('The version that the correction is based on; a stale one gets 409') })
+  .partial()
+  .meta({ id: 'CircularChanges' });
 
 export const recipientCountSchema = z.object({ recipientCount: z.int() });
 

@@ -57,7 +57,7 @@ export async function correctCircular(
   dependencies: Dependencies,
   user: SessionUser,
   circularId: string,
-  changes: CircularChanges,
+  { version, ...changes }: CircularChanges,
 ): Promise<Circular> {
   await runInTransaction(dependencies.pool, async (client) => {
     const storedCircular = await lockCircular(client, circularId);
@@ -69,6 +69,8 @@ export async function correctCircular(
     );
     const circular = { ...storedCircular, ...changes, attachments: sources, attachmentTitles: titles };
     if (isDeepStrictEqual(circular, storedCircular)) return;
+    if (version !== undefined && version !== storedCircular.version)
+      throw new RequestError('circular_version_stale');
     await assertAttachable(client, user, {
       sources,
       storedSources: storedCircular.attachments,

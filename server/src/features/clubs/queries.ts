@@ -13,6 +13,7 @@ import {
   queryRow,
   queryRows,
 } from '../../database/query.js';
+import { addFormattedPhone } from '../../http/contactFields.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import type { Club, ClubDetail, ClubListQuery, ClubStatus, NewClub } from './schemas.js';
 
@@ -61,8 +62,8 @@ export async function listClubs(
   return buildPage(rows, limit, (club) => club.name);
 }
 
-export function getClub(database: Queryable, clubId: string): Promise<ClubDetail> {
-  return queryRow<ClubDetail>(
+export async function getClub(database: Queryable, clubId: string): Promise<ClubDetail> {
+  const club = await queryRow<Omit<ClubDetail, 'formattedContactPhone'>>(
     database,
     sql`
       SELECT ${CLUB_COLUMNS}, clubs.status_reason AS "statusReason",
@@ -73,6 +74,7 @@ export function getClub(database: Queryable, clubId: string): Promise<ClubDetail
       FROM clubs JOIN districts ON districts.id = clubs.district_id
       WHERE clubs.id = ${clubId}`,
   );
+  return addFormattedPhone(club);
 }
 
 export function isClubVisible(database: Queryable, user: SessionUser, clubId: string): Promise<boolean> {

@@ -32,6 +32,7 @@ export const clubSchema = z
 
 export const clubDetailSchema = clubSchema
   .extend({
+    formattedContactPhone: z.string().nullable().describe('contactPhone, grouped for display'),
     statusReason: z.string().nullable(),
     applicant: z.object({ id: idSchema, name: z.string().nullable(), contact: z.string() }).nullable(),
   })

@@ -4,8 +4,11 @@ import sql from 'sql-template-tag';
 import { buildNormalizedSearchFilter } from '../../database/filters.js';
 import { buildNameCursorFilter } from '../../database/nameSearch.js';
 import { executeStatement, type Queryable, queryExists, queryRow, queryRows } from '../../database/query.js';
+import { addFormattedPhone } from '../../http/contactFields.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import type { District, DistrictListQuery, NewDistrict } from './schemas.js';
+
+type DistrictRow = Omit<District, 'formattedContactPhone'>;
 
 const DISTRICT_SELECTION = sql`
   SELECT id, name, kannada_name AS "kannadaName", contact_phone AS "contactPhone", contact_email AS "contactEmail",
@@ -21,7 +24,7 @@ export async function listDistricts(
   database: Queryable,
   { scope, search, cursor, limit }: DistrictListQuery,
 ): Promise<Page<District>> {
-  const rows = await queryRows<District>(
+  const rows = await queryRows<DistrictRow>(
     database,
     sql`
       ${DISTRICT_SELECTION}
@@ -30,15 +33,22 @@ export async function listDistricts(
         ${buildNameCursorFilter(cursor, sql`normalized_name`, sql`id`)}
       ORDER BY normalized_name, id LIMIT ${limit + 1}`,
   );
-  return buildPage(rows, limit, (district) => district.name);
+  return buildPage(rows.map(addFormattedPhone), limit, (district) => district.name);
 }
 
-export function getDistrict(database: Queryable, districtId: string): Promise<District> {
-  return queryRow<District>(database, sql`${DISTRICT_SELECTION} WHERE id = ${districtId}`);
+export async function getDistrict(database: Queryable, districtId: string): Promise<District> {
+  return addFormattedPhone(
+    await queryRow<DistrictRow>(database, sql`${DISTRICT_SELECTION} WHERE id = ${districtId}`),
+  );
 }
 
-export function lockDistrict(client: PoolClient, districtId: string): Promise<District> {
-  return queryRow<District>(client, sql`${DISTRICT_SELECTION} WHERE id = ${districtId} FOR NO KEY UPDATE`);
+export async function lockDistrict(client: PoolClient, districtId: string): Promise<District> {
+  return addFormattedPhone(
+    await queryRow<DistrictRow>(
+      client,
+      sql`${DISTRICT_SELECTION} WHERE id = ${districtId} FOR NO KEY UPDATE`,
+    ),
+  );
 }
 
 export function isDistrictActive(database: Queryable, districtId: string): Promise<boolean> {

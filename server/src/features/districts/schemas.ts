@@ -10,6 +10,7 @@ export const districtSchema = z
     name: z.string(),
     kannadaName: z.string().nullable(),
     contactPhone: z.string().nullable(),
+    formattedContactPhone: z.string().nullable().describe('contactPhone, grouped for display'),
     contactEmail: z.string().nullable(),
     active: z.boolean(),
     officialNames: z.array(z.string()),

@@ -67,7 +67,7 @@ export function editDistrict(
       targetIds: [districtId],
       createdAt: clock.getCurrentTime(),
     });
-    return district;
+    return getDistrict(client, districtId);
   });
 }
 

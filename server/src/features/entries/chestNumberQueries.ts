@@ -6,6 +6,7 @@ import {
   type Queryable,
   queryExists,
   queryOptionalRow,
+  queryRow,
   queryRows,
 } from '../../database/query.js';
 
@@ -20,6 +21,19 @@ export async function findMinChestNumber(database: Queryable, eventId: string): 
     sql`SELECT min_number AS "minNumber" FROM chest_number_minimums WHERE event_id = ${eventId}`,
   );
   return row?.minNumber;
+}
+
+/** The event must have a sequence. */
+export function getChestNumberRange(
+  database: Queryable,
+  eventId: string,
+): Promise<{ firstNumber: number; lastNumber: number }> {
+  return queryRow(
+    database,
+    sql`
+      SELECT min(chest_number) AS "firstNumber", max(chest_number) AS "lastNumber"
+      FROM entries WHERE event_id = ${eventId}`,
+  );
 }
 
 export async function insertChestNumberSequence(

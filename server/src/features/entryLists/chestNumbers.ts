@@ -6,13 +6,17 @@ import { insertAuditRecords } from '../audit/queries.js';
 import {
   assignNextChestNumbers,
   findMinChestNumber,
+  getChestNumberRange,
   hasChestNumberSequence,
   insertChestNumberSequence,
 } from '../entries/chestNumberQueries.js';
 import { lockManagedEvent } from '../events/managedEvents.js';
 import type { ChestNumberRange } from './schemas.js';
 
-/** Starts the event's sequence, once. `transitionEntries` continues it for each later confirmation. */
+/**
+ * Starts the event's sequence, once; a repeat with the same `startNumber` changes nothing. `transitionEntries`
+ * continues the sequence for each later confirmation.
+ */
 export function assignChestNumbers(
   { pool, clock }: Dependencies,
   user: SessionUser,
@@ -22,7 +26,11 @@ export function assignChestNumbers(
   return runInTransaction(pool, async (client) => {
     const event = await lockManagedEvent(client, user, eventId);
     if (event.status === 'cancelled') throw new RequestError('event_cancelled');
-    if (await hasChestNumberSequence(client, eventId)) throw new RequestError('chest_numbers_assigned');
+    if (await hasChestNumberSequence(client, eventId)) {
+      const storedRange = await getChestNumberRange(client, eventId);
+      if (storedRange.firstNumber !== startNumber) throw new RequestError('chest_numbers_assigned');
+      return storedRange;
+    }
     const minNumber = await findMinChestNumber(client, eventId);
     if (minNumber && startNumber < minNumber) {
       throw new RequestError('chest_numbers_possibly_issued', {

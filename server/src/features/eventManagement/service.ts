@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { PoolClient } from 'pg';
 
 import { assertDistrictScope, assertOrganizer } from '../../authorization/scopes.js';
@@ -73,19 +75,22 @@ export function editEvent(
   dependencies: Dependencies,
   user: SessionUser,
   eventId: string,
-  { feeInr: feePaise, ...changes }: EventChanges,
+  { feeInr: feePaise, version, ...changes }: EventChanges,
 ): Promise<Event> {
   return changeManagedEvent(dependencies, user, eventId, async (client, storedEvent) => {
     if (storedEvent.status === 'cancelled') throw new RequestError('event_cancelled');
-    if (changes.version !== undefined && changes.version !== storedEvent.version) {
-      throw new RequestError('event_version_stale');
-    }
 
     const event = buildEventContent({
       ...storedEvent,
       ...changes,
       feePaise: feePaise ?? storedEvent.feePaise,
     });
+    if (version !== undefined && version !== storedEvent.version) {
+      // The repeat of an edit that was stored has a stale version too.
+      if (isDeepStrictEqual(event, storedEvent)) return;
+      throw new RequestError('event_version_stale');
+    }
+
     const isPublic = storedEvent.status !== 'draft';
     assertDistrictScope(user, event.districtId);
     await assertValidContent(client, user, event, storedEvent);

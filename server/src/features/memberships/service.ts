@@ -100,9 +100,15 @@ export async function changeClub(
 
 /** A pending entry of a club that has removed the skater does not block the change. */
 async function endMembership(client: PoolClient, skater: Member, now: Date): Promise<void> {
-  const entries = await listCurrentEntries(client, skater.id, now);
-  if (entries.some((entry) => entry.clubId === skater.clubId && entry.status !== 'confirmed')) {
-    throw new RequestError('membership_has_pending_entries', { field: 'clubId' });
+  const pendingEntries = (await listCurrentEntries(client, skater.id, now)).filter(
+    (entry) => entry.clubId === skater.clubId && entry.status !== 'confirmed',
+  );
+  if (pendingEntries[0]) {
+    const eventTitles = pendingEntries.map((entry) => entry.event.title).join(', ');
+    throw new RequestError('membership_has_pending_entries', {
+      field: 'clubId',
+      parameters: { clubName: pendingEntries[0].clubName, eventTitles },
+    });
   }
   await clearMemberships(client, [skater.id], null);
 }

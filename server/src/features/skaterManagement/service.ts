@@ -13,7 +13,7 @@ import { listCurrentEntries } from '../entries/currentEntries.js';
 import { listActiveEntriesOfSkaters } from '../entries/queries.js';
 import { matchesCategory } from '../events/categoryRules.js';
 import { changeClub } from '../memberships/service.js';
-import { assertAgeInRange, assertGuardianConsent } from '../skaters/ageRules.js';
+import { assertAgeInRange, assertGuardianConsent, isMinor } from '../skaters/ageRules.js';
 import {
   insertSkater,
   listSkatersByOwner,
@@ -44,7 +44,12 @@ export async function createSkater(
       throw new RequestError('skater_limit_reached', { parameters: { limit: MAX_SKATERS_PER_OWNER } });
     }
 
-    await insertSkater(client, newSkater, user.id, now);
+    await insertSkater(
+      client,
+      { ...newSkater, hasGuardianConsent: isMinor(newSkater.dob, now) },
+      user.id,
+      now,
+    );
     if (newSkater.idNumber)
       await storeIdNumber(client, dependencies.settings, newSkater.id, newSkater.idNumber);
     if (newSkater.clubId)
@@ -78,7 +83,10 @@ export async function editSkater(
       await assertEntriesStayEligible(client, skater, now);
     }
 
-    await updateSkater(client, skater, now);
+    // A skater who has come of age keeps the consent; one whose dob is corrected to an adult's never needed it.
+    const hasGuardianConsent =
+      isMinor(skater.dob, now) || (storedSkater.hasGuardianConsent && skater.dob === storedSkater.dob);
+    await updateSkater(client, { ...skater, hasGuardianConsent }, now);
     if (changes.idNumber !== undefined)
       await storeIdNumber(client, dependencies.settings, skaterId, changes.idNumber);
     if (skater.clubId !== storedSkater.clubId) await changeClub(client, storedSkater, skater.clubId, now);

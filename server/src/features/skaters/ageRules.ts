@@ -16,11 +16,15 @@ export function assertAgeInRange(dob: string, now: Date): void {
   }
 }
 
+export function isMinor(dob: string, now: Date): boolean {
+  return calculateAge(dob, getAssociationDate(now)) < ADULT_AGE;
+}
+
 export function assertGuardianConsent(
   { dob, hasGuardianConsent }: Pick<NewSkater, 'dob' | 'hasGuardianConsent'>,
   now: Date,
 ): void {
-  if (calculateAge(dob, getAssociationDate(now)) < ADULT_AGE && !hasGuardianConsent) {
+  if (isMinor(dob, now) && !hasGuardianConsent) {
     throw new RequestError('guardian_consent_required', { field: 'hasGuardianConsent' });
   }
 }

@@ -109,7 +109,7 @@ export async function updateSkater(database: Queryable, skater: SkaterProfile, n
     sql`
       UPDATE skaters SET full_name = ${skater.fullName}, dob = ${skater.dob}, gender = ${skater.gender},
         disciplines = ${skater.disciplines}, district_id = ${skater.districtId},
-        guardian_consent_at = coalesce(guardian_consent_at, ${skater.hasGuardianConsent ? now : null})
+        guardian_consent_at = CASE WHEN ${skater.hasGuardianConsent} THEN coalesce(guardian_consent_at, ${now}) END
       WHERE id = ${skater.id}`,
   );
 }

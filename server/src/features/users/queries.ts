@@ -91,6 +91,19 @@ export async function updateUser(
   );
 }
 
+export async function updateMutedTopic(
+  database: Queryable,
+  userId: string,
+  { topic, isMuted }: NonNullable<AccountChanges['topicChange']>,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      UPDATE users SET muted_topics = array_remove(muted_topics, ${topic}) || ${isMuted ? [topic] : []}::text[]
+      WHERE id = ${userId}`,
+  );
+}
+
 /** Returns false when the user already has a contact of that type. */
 export async function updateMissingContact(
   database: Queryable,

@@ -48,8 +48,12 @@ export const accountChangesSchema = z
       .max(10)
       .overwrite(removeDuplicates)
       .describe('Replaces the self-service roles'),
+    addedRole: selfServiceRoleSchema.describe('Adds one self-service role, and keeps the other'),
     language: languageSchema,
     mutedTopics: z.array(notificationTopicSchema).max(10).overwrite(removeDuplicates),
+    topicChange: z
+      .object({ topic: notificationTopicSchema, isMuted: z.boolean() })
+      .describe('Mutes or unmutes one topic, and keeps the others'),
   })
   .partial();
 

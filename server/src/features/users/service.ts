@@ -3,8 +3,8 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
-import { getUser, lockActiveUser, updateSessionLanguage, updateUser } from './queries.js';
-import { replaceSelfServiceRoles } from './roleQueries.js';
+import { getUser, lockActiveUser, updateMutedTopic, updateSessionLanguage, updateUser } from './queries.js';
+import { insertRoleGrant, replaceSelfServiceRoles } from './roleQueries.js';
 import type { AccountChanges, User, UserListQuery } from './schemas.js';
 import { listUsers } from './searchQueries.js';
 
@@ -21,7 +21,9 @@ export function updateAccount(
     await lockActiveUser(client, user.id);
     await updateUser(client, user.id, changes);
     if (changes.language) await updateSessionLanguage(client, user.sessionId, changes.language);
+    if (changes.topicChange) await updateMutedTopic(client, user.id, changes.topicChange);
     if (changes.roles) await replaceSelfServiceRoles(client, user.id, changes.roles);
+    if (changes.addedRole) await insertRoleGrant(client, user.id, { role: changes.addedRole });
     return getUser(client, user.id);
   });
 }

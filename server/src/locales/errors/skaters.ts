@@ -28,8 +28,8 @@ export const skaterErrors = {
   },
   membership_has_pending_entries: {
     status: 409,
-    en: 'An entry is still pending with this club. Withdraw it or wait for the decision first.',
-    kn: 'ಈ ಕ್ಲಬ್‌ನಲ್ಲಿ ಒಂದು ನೋಂದಣಿ ಇನ್ನೂ ಬಾಕಿ ಇದೆ. ಮೊದಲು ಅದನ್ನು ಹಿಂಪಡೆಯಿರಿ ಅಥವಾ ನಿರ್ಧಾರಕ್ಕಾಗಿ ಕಾಯಿರಿ.',
+    en: 'The entry for {eventTitles} is still pending with {clubName}. Withdraw it or wait for the decision before leaving that club.',
+    kn: '{eventTitles} ಸ್ಪರ್ಧೆಯ ನೋಂದಣಿ {clubName} ಕ್ಲಬ್‌ನಲ್ಲಿ ಇನ್ನೂ ಬಾಕಿ ಇದೆ. ಆ ಕ್ಲಬ್ ಬಿಡುವ ಮೊದಲು ಅದನ್ನು ಹಿಂಪಡೆಯಿರಿ ಅಥವಾ ನಿರ್ಧಾರಕ್ಕಾಗಿ ಕಾಯಿರಿ.',
   },
   skater_edit_breaks_entries: {
     status: 409,

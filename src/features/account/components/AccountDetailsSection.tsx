@@ -31,7 +31,7 @@ export function AccountDetailsSection({ user }: { user: User }): ReactElement {
         {(user.phone !== null || isSmsEnabled) && <ContactRow contactType="phone" contact={user.phone} />}
         <ContactRow contactType="email" contact={user.email} />
         {SELF_SERVICE_ROLES.filter((role) => !user.roles.includes(role)).map((role) => (
-          <AddRoleRow key={role} role={role} currentRoles={user.roles} />
+          <AddRoleRow key={role} role={role} />
         ))}
       </ListGroup>
     </TitledSection>

@@ -5,25 +5,22 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { INLINE_ERROR } from '@/core/api/queryClient';
-import type { Role } from '@/core/api/types';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { ListRow } from '@/shared/components/ListRow';
 import { showToast } from '@/shared/state/toastStore';
 
 import { updateAccount } from '../api';
-import { isSelfServiceRole, type SelfServiceRole } from '../selfServiceRoles';
+import type { SelfServiceRole } from '../selfServiceRoles';
 
-type Props = { role: SelfServiceRole; currentRoles: Role[] };
-
-export function AddRoleRow({ role, currentRoles }: Props): ReactElement {
+export function AddRoleRow({ role }: { role: SelfServiceRole }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const addRoleMutation = useMutation({
-    mutationFn: () => updateAccount({ roles: [...currentRoles.filter(isSelfServiceRole), role] }),
+    mutationFn: () => updateAccount({ addedRole: role }),
     meta: INLINE_ERROR,
     onSuccess: () => {
       showToast(t(`account.addRole.${role}.success`));
-      router.push('/skaters/new');
+      router.push(role === 'skater' ? '/skaters/new?source=skaterRole' : '/skaters/new');
     },
   });
 

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
 import Download from 'lucide-react-native/icons/download';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -7,9 +6,7 @@ import TicketX from 'lucide-react-native/icons/ticket-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { INLINE_ERROR } from '@/core/api/queryClient';
 import { useConfigQuery } from '@/core/api/referenceQueries';
-import { endSession } from '@/core/session/signOut';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
@@ -21,10 +18,9 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { TitledSection } from '@/shared/components/SectionHeading';
 import { Typography } from '@/shared/components/Typography';
 import { openTab } from '@/shared/navigation';
-import { showToast } from '@/shared/state/toastStore';
 
-import { deleteAccount } from '../api';
 import { SupportRow } from '../components/SupportRow';
+import { useAccountDeletion } from '../useAccountDeletion';
 
 const CONSEQUENCES = [
   { name: 'details', icon: Eraser, color: 'danger' },
@@ -37,14 +33,7 @@ export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: config } = useConfigQuery();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const deleteMutation = useMutation({
-    mutationFn: deleteAccount,
-    meta: INLINE_ERROR,
-    onSuccess: () => {
-      endSession();
-      showToast(t('account.deletion.success'));
-    },
-  });
+  const deleteMutation = useAccountDeletion();
 
   return (
     <Screen title={t('account.deletion.title')}>

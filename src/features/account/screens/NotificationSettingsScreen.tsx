@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
@@ -19,26 +19,28 @@ import { updateAccount } from '../api';
 import { SwitchMark } from '../components/SwitchMark';
 
 const TOPICS: NotificationTopic[] = ['skaters', 'events', 'circulars', 'approvals'];
+const MUTATION_KEY = ['topicChange'];
+
+type TopicChange = { topic: NotificationTopic; isMuted: boolean };
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const isPushDisabled = useConfigQuery().data?.isPushEnabled === false;
-  const mutedTopicsMutation = useMutation({
-    mutationFn: (mutedTopics: NotificationTopic[]) => updateAccount({ mutedTopics }),
+  const { mutate: changeTopic } = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: (topicChange: TopicChange) => updateAccount({ topicChange }),
     // One scope sends the requests in order, so that the value of the last tap is stored.
-    scope: { id: 'mutedTopics' },
+    scope: { id: 'topicChange' },
   });
-  // A refetch of the account can return a stale value, so the last request's value is shown unless that request failed.
-  const { variables: requestedTopics, isError } = mutedTopicsMutation;
-  const mutedTopics = requestedTopics && !isError ? requestedTopics : user.mutedTopics;
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: MUTATION_KEY, status: 'pending' },
+    select: ({ state }) => state.variables as TopicChange,
+  });
 
-  const toggleTopic = (topic: NotificationTopic): void =>
-    mutedTopicsMutation.mutate(
-      mutedTopics.includes(topic)
-        ? mutedTopics.filter((mutedTopic) => mutedTopic !== topic)
-        : [...mutedTopics, topic],
-    );
+  const isTopicMuted = (topic: NotificationTopic): boolean =>
+    pendingChanges.filter((change) => change.topic === topic).at(-1)?.isMuted ??
+    user.mutedTopics.includes(topic);
 
   return (
     <Screen title={t('account.notifications.title')}>
@@ -52,12 +54,12 @@ export function NotificationSettingsScreen(): ReactElement {
             <ListRow
               key={topic}
               role="switch"
-              aria-checked={!mutedTopics.includes(topic)}
+              aria-checked={!isTopicMuted(topic)}
               title={t(`account.notifications.topic.${topic}.title`)}
               subtitle={t(`account.notifications.topic.${topic}.subtitle`)}
-              accessory={<SwitchMark isOn={!mutedTopics.includes(topic)} />}
+              accessory={<SwitchMark isOn={!isTopicMuted(topic)} />}
               requiresConnection
-              onPress={() => toggleTopic(topic)}
+              onPress={() => changeTopic({ topic, isMuted: !isTopicMuted(topic) })}
             />
           ))}
         </ListGroup>

@@ -11,7 +11,6 @@ import { updateClub } from '@/features/clubs';
 import { PublicEmailInput, PublicPhoneInput } from '@/features/directory';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
-import { formatContact } from '@/shared/formatting/text';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
@@ -31,7 +30,7 @@ export function ClubContactForm({ club }: { club: ClubDetail }): ReactElement {
   const { t } = useTranslation();
   const [defaultValues] = useState<Values>({
     address: club.address ?? '',
-    contactPhone: formatContact(club.contactPhone ?? ''),
+    contactPhone: club.formattedContactPhone ?? '',
     contactEmail: club.contactEmail ?? '',
   });
   const saveChanges = useRecordUpdate(buildContactBody(defaultValues), (changes) =>

@@ -9,10 +9,15 @@ import { remindMembers } from '../api';
 export function useReminderMutation(path: {
   clubId: string;
   eventId: string;
-}): UseMutationResult<{ remindedCount: number }, Error, void> {
+}): UseMutationResult<unknown, Error, void> {
   const { t } = useTranslation();
   return useMutation({
     mutationFn: () => remindMembers(path),
-    onSuccess: ({ remindedCount }) => showToast(t('approvals.reminders.sent', { count: remindedCount })),
+    onSuccess: (result) =>
+      showToast(
+        result
+          ? t('approvals.reminders.sent', { count: result.remindedCount })
+          : t('approvals.reminders.sentTodayHint'),
+      ),
   });
 }

@@ -14,7 +14,6 @@ import { Button } from '@/shared/components/Button';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { formatContact } from '@/shared/formatting/text';
 
 type Props = {
   club: ClubDetail;
@@ -62,7 +61,7 @@ export function ClubManagementSections({ club, isStateAdmin, onSuspend }: Props)
           icon={Phone}
           title={t('manage.contactDetails')}
           subtitle={
-            [formatContact(club.contactPhone ?? ''), club.contactEmail].filter(Boolean).join('\n') ||
+            [club.formattedContactPhone, club.contactEmail].filter(Boolean).join('\n') ||
             t('manage.club.contactHint')
           }
           onPress={() => router.push(`/clubs/${club.id}/contact`)}

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordSheet } from '@/core/components/RecordSheet';
 import { ContactGroup } from '@/core/components/ContactGroup';
 import { QueryContent } from '@/core/components/QueryContent';
+import { RecordSheet } from '@/core/components/RecordSheet';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { useClubQuery } from '@/features/clubs';
@@ -45,7 +45,11 @@ export function ManagedClubScreen(): ReactElement {
                 <>
                   <ApplicantSection club={club} />
                   <TitledSection title={t('manage.contactDetails')}>
-                    <ContactGroup phone={club.contactPhone} email={club.contactEmail} />
+                    <ContactGroup
+                      phone={club.contactPhone}
+                      formattedPhone={club.formattedContactPhone}
+                      email={club.contactEmail}
+                    />
                   </TitledSection>
                 </>
               ) : (

@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Club, ClubDetail } from '@/core/api/types';
+import type { ClubDetail } from '@/core/api/types';
 import { ContactGroup } from '@/core/components/ContactGroup';
 import { QueryContent } from '@/core/components/QueryContent';
 import { translateReason } from '@/core/formatting/reasons';
@@ -79,7 +79,7 @@ function ClubSummary({ club }: { club: ClubDetail }): ReactElement {
   );
 }
 
-function ClubContactSection({ club }: { club: Club }): ReactElement {
+function ClubContactSection({ club }: { club: ClubDetail }): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -88,6 +88,7 @@ function ClubContactSection({ club }: { club: Club }): ReactElement {
         names={club.adminNames}
         roleLabel={t('common.role.club_admin')}
         phone={club.contactPhone}
+        formattedPhone={club.formattedContactPhone}
         email={club.contactEmail}
       />
       <ListGroup>

@@ -74,6 +74,7 @@ function DistrictSummary({ district }: { district: District }): ReactElement {
           names={district.officialNames}
           roleLabel={t('common.role.district_official')}
           phone={district.contactPhone}
+          formattedPhone={district.formattedContactPhone}
           email={district.contactEmail}
         />
       </TitledSection>

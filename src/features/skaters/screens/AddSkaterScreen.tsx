@@ -27,7 +27,10 @@ import {
 
 export function AddSkaterScreen(): ReactElement {
   const { t } = useTranslation();
-  const { source, clubId } = useLocalSearchParams<{ source?: 'onboarding'; clubId?: string }>();
+  const { source, clubId } = useLocalSearchParams<{
+    source?: 'onboarding' | 'skaterRole';
+    clubId?: string;
+  }>();
   const club = clubId ? findLoadedClub(clubId) : undefined;
   const user = useCurrentUser();
   const ownSkatersQuery = useOwnSkatersQuery();
@@ -66,7 +69,10 @@ export function AddSkaterScreen(): ReactElement {
         <QueryContent query={ownSkatersQuery} placeholder="form">
           {(ownSkaters) => (
             <SkaterForm
-              initialValues={siblingValues ?? buildNewSkaterValues(user, ownSkaters, club)}
+              initialValues={
+                siblingValues ??
+                buildNewSkaterValues(user, ownSkaters, { club, hasAddedSkaterRole: source === 'skaterRole' })
+              }
               onSubmit={onSubmit}
             />
           )}

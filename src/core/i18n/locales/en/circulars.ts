@@ -59,6 +59,7 @@ export const circulars = {
     submit: 'Save correction',
     hint: 'Marked as corrected. Nobody is notified again.',
     success: 'Correction saved',
+    conflictTitle: 'This circular has changed',
   },
   retraction: {
     action: 'Retract',

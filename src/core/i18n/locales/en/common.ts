@@ -58,6 +58,14 @@ export const common = {
     alreadyCreated: 'An earlier attempt was already saved, without later changes to the marked details.',
     changedLater: 'Changed after the earlier attempt',
     openSaved: 'Open what was saved',
+    conflict: {
+      message:
+        'It was saved again while you were editing. Combine that version with yours, check the form and save.',
+      takesRemote: 'Their change will be added to your form',
+      keepsLocal: 'You both changed this. Yours will replace theirs.',
+      action: 'Combine',
+      done: 'Combined. Check the form and save.',
+    },
     reason: 'Reason',
     reasonRequired: 'Give a reason of 5 to 300 characters',
   },

@@ -123,15 +123,7 @@ export const eventEditor = {
     draftSaved: 'Draft saved',
     saveChanges: 'Save changes',
   },
-  conflict: {
-    title: 'This event has changed',
-    message:
-      'It was saved again while you were editing. Combine that version with yours, check the form and save.',
-    takesRemote: 'Their change will be added to your form',
-    keepsLocal: 'You both changed this. Yours will replace theirs.',
-    action: 'Combine',
-    done: 'Combined. Check the form and save.',
-  },
+  conflictTitle: 'This event has changed',
   schedule: {
     add: 'Add to schedule',
     itemTitle: 'Schedule item',

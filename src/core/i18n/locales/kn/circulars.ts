@@ -50,6 +50,7 @@ export const circulars: Translations<typeof englishCirculars> = {
     submit: 'ತಿದ್ದುಪಡಿ ಉಳಿಸಿ',
     hint: 'ತಿದ್ದಿರುವುದು ಓದುಗರಿಗೆ ಕಾಣುತ್ತದೆ. ಮತ್ತೆ ಅಧಿಸೂಚನೆ ಹೋಗುವುದಿಲ್ಲ.',
     success: 'ತಿದ್ದುಪಡಿ ಉಳಿಸಲಾಗಿದೆ',
+    conflictTitle: 'ಈ ಸುತ್ತೋಲೆ ಬದಲಾಗಿದೆ',
   },
   retraction: {
     action: 'ಹಿಂಪಡೆಯಿರಿ',

@@ -110,9 +110,7 @@ it('scrolls to the first invalid field, also when it was mounted last', async ()
   await enterText('Full name', 'Meera Rao');
   await pickDate('Date of birth', '2015-01-02');
   await press('Female', 'radio');
-  // Jest has no layout, so the test supplies the scroll view's content and each field's position.
-  for (const { props } of screen.UNSAFE_getAllByType(ScrollView))
-    if (props.innerViewRef) props.innerViewRef.current = {};
+  // Jest has no layout, so the test supplies each field's position.
   const { measureLayout } = View.prototype;
   measureLayout.mockImplementation((_content, onSuccess) => onSuccess(0, 416));
 

@@ -52,23 +52,25 @@ export function OptionSheet<Value extends string>({
     <BottomSheet title={title} onClose={onClose} isTall={isSearchable}>
       {isSearchable && <SearchField placeholder={t('common.search')} onChangeText={setSearch} />}
       <ScrollContent>
-        <ListGroup>
-          {matchingOptions.map((option) => (
-            <ListRow
-              key={option.value}
-              role="radio"
-              aria-checked={option.value === value}
-              title={option.label}
-              subtitle={option.subtitle}
-              icon={option.icon}
-              accessory={<SelectionMark shape="radio" isSelected={option.value === value} />}
-              onPress={() => {
-                onClose();
-                onSelect(option.value);
-              }}
-            />
-          ))}
-        </ListGroup>
+        {matchingOptions.length > 0 && (
+          <ListGroup>
+            {matchingOptions.map((option) => (
+              <ListRow
+                key={option.value}
+                role="radio"
+                aria-checked={option.value === value}
+                title={option.label}
+                subtitle={option.subtitle}
+                icon={option.icon}
+                accessory={<SelectionMark shape="radio" isSelected={option.value === value} />}
+                onPress={() => {
+                  onClose();
+                  onSelect(option.value);
+                }}
+              />
+            ))}
+          </ListGroup>
+        )}
         {listStatus}
         {!listStatus && matchingOptions.length === 0 && (
           <Typography color="secondaryText" align="center">

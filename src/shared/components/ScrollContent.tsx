@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, type RefObject, use, useRef } from 'react';
-import { type StyleProp, StyleSheet, type View, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, use, useRef } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
@@ -22,16 +22,14 @@ type Props = {
 /** The scrolling body of a screen, with the standard margins and gaps. */
 export function ScrollContent({ onRefresh, isPinnedToEnd, style, children }: Props): ReactElement {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
-  const scrollToView = useScrollToView(scrollViewRef, contentRef);
+  const scrollToView = useScrollToView(scrollViewRef);
   // A sheet rises above the keyboard. The library would scroll by that distance again, from the input's old position.
   const isInSheet = use(IsInSheetContext);
-  const sheetProps = useFocusedInputScroll(scrollViewRef, contentRef);
+  const sheetProps = useFocusedInputScroll(scrollViewRef);
 
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      innerViewRef={contentRef as RefObject<View>}
       enabled={!isInSheet}
       {...(isInSheet && sheetProps)}
       onContentSizeChange={() => isPinnedToEnd && scrollViewRef.current?.scrollToEnd()}

@@ -7,10 +7,8 @@ import { spacingScale } from '../theme';
 const INPUT_MARGIN = spacingScale.xxl;
 
 /** Returns props that keep a scroll view's focused input visible while the keyboard shrinks the scroll view. */
-export function useFocusedInputScroll(
-  scrollViewRef: RefObject<ScrollView | null>,
-  contentRef: RefObject<View | null>,
-): ScrollViewProps {
+export function useFocusedInputScroll(scrollViewRef: RefObject<ScrollView | null>): ScrollViewProps {
+  const contentRef = useRef<View>(null);
   const inputRef = useRef<HostInstance>(undefined);
   const offsetRef = useRef(0);
 
@@ -24,6 +22,7 @@ export function useFocusedInputScroll(
   };
 
   return {
+    innerViewRef: contentRef as RefObject<View>,
     onFocus: ({ target }) => (inputRef.current = target as HostInstance),
     onBlur: () => (inputRef.current = undefined),
     onScroll: ({ nativeEvent }) => (offsetRef.current = nativeEvent.contentOffset.y),

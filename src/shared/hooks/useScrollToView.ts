@@ -3,22 +3,23 @@ import type { ScrollView, View } from 'react-native';
 
 import { spacingScale } from '../theme';
 
+// React Native's type declarations omit this method.
+type ScrollViewInstance = ScrollView & { getInnerViewRef: () => View };
+
 type ScrollToView = (view: View) => void;
 
 /** Scrolls the nearest `ScrollContent` to a view inside it. */
 export const ScrollToViewContext = createContext<ScrollToView | undefined>(undefined);
 
-export function useScrollToView(
-  scrollViewRef: RefObject<ScrollView | null>,
-  contentRef: RefObject<View | null>,
-): ScrollToView {
+export function useScrollToView(scrollViewRef: RefObject<ScrollView | null>): ScrollToView {
   return useCallback(
     (view) => {
-      if (!contentRef.current) return;
-      view.measureLayout(contentRef.current, (_left, top) =>
-        scrollViewRef.current?.scrollTo({ y: Math.max(top - spacingScale.lg, 0) }),
+      const scrollView = scrollViewRef.current as ScrollViewInstance | null;
+      if (!scrollView) return;
+      view.measureLayout(scrollView.getInnerViewRef(), (_left, top) =>
+        scrollView.scrollTo({ y: Math.max(top - spacingScale.lg, 0) }),
       );
     },
-    [scrollViewRef, contentRef],
+    [scrollViewRef],
   );
 }

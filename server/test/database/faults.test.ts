@@ -3,6 +3,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startServer } from '../../src/app/startServer.js';
 import { createPool } from '../../src/database/pool.js';
+import { runInTransaction } from '../../src/database/transaction.js';
 import { createLogger } from '../../src/logger.js';
 import { openEventStream, WAIT_OPTIONS } from '../notifications/eventStream.js';
 import '../support/api.js';
@@ -109,10 +110,14 @@ describe('a database that refuses writes', () => {
   const databaseName = new URL(databaseUrl).pathname.slice(1);
   const makeWritable = () => pool.query(`ALTER DATABASE ${databaseName} RESET default_transaction_read_only`);
 
-  async function startReadOnlyFixture() {
+  async function makeReadOnly() {
     // The setting applies to new connections, so the factories keep one that was opened before it.
     await pool.query(`ALTER DATABASE ${databaseName} SET default_transaction_read_only = on`);
     onTestFinished(makeWritable);
+  }
+
+  async function startReadOnlyFixture() {
+    await makeReadOnly();
     return startFixture();
   }
 
@@ -146,13 +151,16 @@ describe('a database that refuses writes', () => {
     });
   });
 
-  it('replaces its read-only connections once the database is writable', async () => {
-    const { renameSkater } = await startReadOnlyFixture();
-    await renameSkater();
+  it('discards a read-only connection, so that the next transaction can write', async () => {
+    await makeReadOnly();
+    const singlePool = createPool(databaseUrl, dependencies.logger);
+    onTestFinished(() => singlePool.end());
+    const deleteFiles = () => runInTransaction(singlePool, (client) => client.query('DELETE FROM files'));
+    await expect(deleteFiles()).rejects.toThrow('read-only transaction');
 
     await makeWritable();
 
-    await expect.poll(renameSkater, WAIT_OPTIONS).toBe(200);
+    expect(await deleteFiles()).toMatchObject({ command: 'DELETE' });
   });
 });
 

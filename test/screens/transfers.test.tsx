@@ -99,7 +99,7 @@ describe('paying by UPI', () => {
   it('corrects a reported reference', async () => {
     const fixture = await server.call('createTransferFixture');
     await renderPayment(fixture);
-    await press('Correct the reference');
+    await press('Edit the reference');
 
     await report(REFERENCE, 'Save reference');
 
@@ -109,7 +109,7 @@ describe('paying by UPI', () => {
   it('closes the correction when the organizer decides', async () => {
     const fixture = await server.call('createTransferFixture');
     await renderPayment(fixture);
-    await press('Correct the reference');
+    await press('Edit the reference');
 
     await server.call('approveTransfer', fixture.organizer, fixture.transfer);
 

@@ -29,7 +29,7 @@ export function EntryNotices({ entry, isOwner }: Props): ReactElement {
 function EndReasonNotice({ entry }: { entry: Entry }): ReactElement | null {
   const { t } = useTranslation();
   const { status, statusCause, rejectReason, event } = entry;
-  if (statusCause === 'payment_expired' && entry.paymentState === 'paid')
+  if (statusCause === 'payment_expired' && entry.refundStatus === 'due')
     return <InlineAlert tone="warning" message={t('entries.detail.paidLate')} />;
   if (statusCause) return <InlineAlert tone="warning" message={t(`entries.detail.${statusCause}`)} />;
   if (status === 'rejected' && rejectReason)

@@ -8,6 +8,7 @@ import type { Entry } from '@/core/api/types';
 import { translateReason } from '@/core/formatting/reasons';
 import { buildPaymentPath } from '@/features/events';
 import { InlineAlert } from '@/shared/components/InlineAlert';
+import { Typography } from '@/shared/components/Typography';
 import { formatDeadline, formatTime } from '@/shared/formatting/dates';
 import { formatUpiReference } from '@/shared/formatting/text';
 
@@ -57,10 +58,11 @@ export function TransferRejectionNotice({ entry: { transfer, paymentState } }: P
   return (
     <InlineAlert
       title={t('entries.detail.transferRejected', { reference: formatUpiReference(transfer.reference) })}
-      message={[
-        translateReason(transfer.rejectReason ?? ''),
-        ...(paymentState === 'not_received' ? [t('entries.detail.reportAgain')] : []),
-      ].join('\n')}
-    />
+      message={t('entries.detail.transferReason', { reason: translateReason(transfer.rejectReason ?? '') })}
+    >
+      {paymentState === 'not_received' && (
+        <Typography variant="small">{t('entries.detail.reportAgain')}</Typography>
+      )}
+    </InlineAlert>
   );
 }

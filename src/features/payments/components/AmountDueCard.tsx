@@ -10,14 +10,14 @@ import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 import { Typography } from '@/shared/components/Typography';
 import { formatRupees } from '@/shared/formatting/numbers';
 
-type Props = { label: string; amountPaise: number; minutesLeft: number; message?: string };
+type Props = { label: string; amountPaise: number; minutesLeft: number; message: string };
 
 export function AmountDueCard({ label, amountPaise, minutesLeft, message }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
       <RinkIllustration width={240} color="accent" style={styles.rink} />
-      <Typography variant="small" weight="semibold" color="secondaryText">
+      <Typography variant="small" weight="semibold" color="secondaryText" style={styles.label}>
         {label}
       </Typography>
       <Typography variant="display">{formatRupees(amountPaise)}</Typography>
@@ -28,15 +28,16 @@ export function AmountDueCard({ label, amountPaise, minutesLeft, message }: Prop
           label={minutesLeft > 0 ? formatTimeLeft(minutesLeft) : t('common.entryStatus.payment_expired')}
         />
       </ChipRow>
-      {message ? (
-        <Typography variant="small" color="secondaryText">
-          {message}
-        </Typography>
-      ) : null}
+
+      <Typography variant="small" color="secondaryText">
+        {message}
+      </Typography>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  rink: { position: 'absolute', top: -72, right: -96 },
+  rink: { position: 'absolute', top: -72, right: -128 },
+  // Names wrap before they reach the rink.
+  label: { paddingRight: 96 },
 });

@@ -70,6 +70,7 @@ export function TransferForm({ checkout: { entry, siblingEntries }, payee }: Pro
           label={formatSkaterNames(entries)}
           amountPaise={amountPaise}
           minutesLeft={minutesLeft}
+          message={entry.event.title}
         />
         <TransferNotice entry={entry} isExpired={isExpired} />
         <form.AppField name="excludedEntryIds">

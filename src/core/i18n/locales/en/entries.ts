@@ -106,6 +106,7 @@ export const entries = {
     cancelled: 'The event was cancelled',
     reportBy: 'Enter a reference by {{deadline}}, or the entry is withdrawn.',
     transferRejected: 'Reference {{reference}} was not received',
+    transferReason: 'The organizer’s reason: {{reason}}',
     reportAgain:
       'If the money left your account, do not pay again: check the reference and enter it once more.',
     payment_expired: 'No payment was confirmed in time, so the entry was withdrawn.',

@@ -28,8 +28,8 @@ export const payments = {
     offlineHint: 'You can send the reference once you are back online.',
     expired:
       'If you already paid, enter the reference and the entry comes back. If you have not, do not pay now: enter again first.',
-    correct: 'Correct the reference',
-    correctAction: 'Correct',
+    correct: 'Edit the reference',
+    correctAction: 'Edit',
     saveReference: 'Save reference',
   },
   titles: {

@@ -21,7 +21,7 @@ const FEATURE_LAYERS = {
     'statements',
     'accountDeletion',
   ],
-  reports: ['overview', 'records', 'system', 'webPages'],
+  reports: ['overview', 'ledger', 'records', 'system', 'webPages'],
 };
 
 const featureNames = Object.values(FEATURE_LAYERS).flat();

@@ -10,7 +10,7 @@ import type { FakeDependencies } from './fakeDependencies.js';
 const PAGE_PATH = '/dev/payments';
 
 const nextResultSchema = z.enum(['success', 'failed', 'pending', 'checkout', 'timeout']);
-const nextRefundResultSchema = z.enum(['success', 'failed', 'timeout']);
+const nextRefundResultSchema = z.enum(['success', 'failed', 'timeout', 'error']);
 const finalResultSchema = z.enum(['success', 'failed']);
 
 /** A page on which a developer chooses the fake provider's results. It is also the fake's checkout page. */

@@ -5,7 +5,8 @@ import { subMinutes } from 'date-fns';
 import { decideEntry } from '../../src/features/approvals/entryDecisions.js';
 import { withdrawEntry } from '../../src/features/entries/service.js';
 import { createPayment } from '../../src/features/payments/service.js';
-import { processRefund, readRefundQueue } from '../../src/features/refunds/service.js';
+import { readRefundQueue } from '../../src/features/refunds/reads.js';
+import { processRefund } from '../../src/features/refunds/service.js';
 import type { SeededAssociation } from './association.js';
 import { getRequiredValue, type SeedContext } from './context.js';
 import { confirmEntry, seedEntry } from './entries.js';
@@ -51,7 +52,7 @@ export async function seedPaidEntries(
   for (const skater of WITHDRAWN_SKATER_NAMES.map(getSkater)) {
     await withdrawEntry(context, skater.owner, await seedPaidEntry(context, skater, eventId));
   }
-  const { items: oldestRefunds } = await readRefundQueue(context, stateAdmin, { limit: 1 });
+  const { items: oldestRefunds } = await readRefundQueue(context, stateAdmin, { status: 'due', limit: 1 });
   for (const refund of oldestRefunds) await processRefund(context, stateAdmin, refund.id, {});
 
   context.setDaysAgo(2);

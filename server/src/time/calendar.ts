@@ -10,6 +10,11 @@ export function getAssociationDate(instant: Date): string {
   return formatISO(shiftedInstant, { representation: 'date', in: utc });
 }
 
+/** Returns the instant at which `date`, in `YYYY-MM-DD`, starts in the association's time zone. */
+export function getAssociationMidnight(date: string): Date {
+  return addMinutes(new Date(`${date}T00:00:00Z`), -ASSOCIATION_UTC_OFFSET_MINUTES);
+}
+
 /** Returns the completed years from `dob` to `date`, both `YYYY-MM-DD`. */
 export function calculateAge(dob: string, date: string): number {
   const isBeforeBirthday = date.slice(5) < dob.slice(5);

@@ -75,9 +75,9 @@ const VIOLATION_QUERIES = {
     ) AS notification_types
     WHERE expected_types <> actual_types`,
 
-  'a refund is processed by one request, and by one more after the provider refused it': `
-    SELECT refunds.id FROM refunds JOIN audit_records ON target_id = refunds.id AND action = 'refund_processed'
-    GROUP BY refunds.id HAVING count(*) > 1 + (refused_at IS NOT NULL)::integer`,
+  'a refund has one refund_processed record once it is finished, and none before': `
+    SELECT id FROM refunds WHERE (status = 'refunded')::integer <>
+      (SELECT count(*) FROM audit_records WHERE target_id = refunds.id AND action = 'refund_processed')`,
 };
 
 export async function listInvariantViolations() {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { reconcileProcessingRefunds } from '../../src/features/refunds/service.js';
+import { reconcileProcessingRefunds } from '../../src/features/refunds/providerRefunds.js';
 import { createClient } from '../support/api.js';
 import { clock, dependencies, pool, runJobs } from '../support/context.js';
 import {

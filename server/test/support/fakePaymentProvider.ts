@@ -1,4 +1,4 @@
-import { createGateway } from '../../src/integrations/gateway.js';
+import { createGateway, GatewayStatusError } from '../../src/integrations/gateway.js';
 import type { Order, OrderResult, PaymentProvider } from '../../src/integrations/paymentProvider.js';
 
 /** Signs the callbacks that the fake accepts. */
@@ -7,7 +7,8 @@ export const FAKE_GATEWAY_SECRET = Buffer.alloc(32).toString('base64');
 /** With `timeout`, every call for the order is rejected until `settleOrder` gives it a result. */
 export type FakeOrderResult = OrderResult | 'timeout';
 
-export type FakeRefundResult = 'success' | 'failed' | 'timeout';
+/** `error` is the HTTP status 400. */
+export type FakeRefundResult = 'success' | 'failed' | 'timeout' | 'error';
 
 export type FakePaymentProvider = PaymentProvider & {
   /** Sets the result of the next new order; later orders succeed again. */
@@ -70,6 +71,7 @@ export function createFakePaymentProvider(): FakePaymentProvider {
       if (result === 'failed') refusedOrders.push(order);
       nextRefundResult = 'success';
       if (result === 'timeout') return rejectWithTimeout(order);
+      if (result === 'error') return Promise.reject(new GatewayStatusError('/refunds', 400));
       if (result === 'failed') return Promise.resolve({ status: 'failed' });
       return Promise.resolve({ providerRefundId: order.orderId.replace('order_', 'refund_') });
     },

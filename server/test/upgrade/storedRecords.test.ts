@@ -166,6 +166,12 @@ it('keeps the refund queue', async () => {
   });
 });
 
+it('gives a finished refund its reason and method', async () => {
+  expect(await listItems(stateAdminClient, '/refunds?status=refunded')).toMatchObject([
+    { reason: 'withdrawn', method: 'provider', providerRefundId: 'refund_9d018194a3cfaf0da9884d1e' },
+  ]);
+});
+
 it('keeps the member count', async () => {
   expect((await getBody(stateAdminClient, '/overview')).statistics).toMatchObject({ memberCount: 5 });
 });

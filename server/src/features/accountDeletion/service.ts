@@ -3,6 +3,7 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { deleteUserSessions } from '../auth/sessionQueries.js';
 import { lockEntries } from '../entries/lockQueries.js';
+import { clearPayerUpiIds } from '../refunds/writeQueries.js';
 import { assertNotLastStateAdmin, lockStateAdmins } from '../roles/service.js';
 import { softDeleteSkaters } from '../skaterManagement/deletion.js';
 import { lockSkaters } from '../skaters/queries.js';
@@ -36,6 +37,7 @@ export function deleteAccount({ pool, clock }: Dependencies, user: Pick<SessionU
     await softDeleteSkaters(client, skaterIds, { actorId: user.id, deletedAt });
     await anonymizeEntries(client, entryIds);
     await anonymizeTransfers(client, user.id);
+    await clearPayerUpiIds(client, user.id);
     await anonymizeSkaters(client, skaterIds);
     await deleteUserSessions(client, user.id);
     await anonymizeUser(client, user.id, deletedAt);

@@ -38,6 +38,8 @@ export const auditActionSchema = z
     'membership_rejected',
     'membership_removed',
     'refund_processed',
+    'refund_refused',
+    'refund_stopped',
     'role_granted',
     'role_revoked',
     'skater_id_number_viewed',

@@ -54,6 +54,7 @@ export async function listAuditRecords(
       )
       SELECT records.id, action, subject, actor_name AS "actorName", target_id AS "targetId",
         ${TARGET_NAME} AS "targetName", details ->> 'role' AS role, ${CONTEXT_NAME} AS "contextName",
+        (details ->> 'amountPaise')::integer AS "amountPaise", details ->> 'method' AS "refundMethod",
         records.created_at AS "createdAt"
       FROM records LEFT JOIN entries ON entries.id = ${TARGET_ENTRY_ID}
       ORDER BY records.created_at DESC, records.id DESC`,

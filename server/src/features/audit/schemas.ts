@@ -22,6 +22,8 @@ export const auditRecordSchema = z
       .string()
       .nullable()
       .describe('The club or district of a role; the event of an entry or refund; an event’s new UPI ID'),
+    amountPaise: z.int().nullable().describe('Of a refund or a cash payment'),
+    refundMethod: z.enum(['provider', 'bank_transfer', 'cash']).nullable(),
     createdAt: instantSchema,
   })
   .meta({ id: 'AuditRecord' });

@@ -8,18 +8,13 @@ import type { EventStatus } from '../events/schemas.js';
 import { calculateReportDeadline, getPaymentState } from './paymentState.js';
 import type { Entry, EntryPayment } from './schemas.js';
 
-type PaymentRow = Omit<EntryPayment, 'refund'> & {
-  refundCreatedAt: string | null;
-  refundedAt: string | null;
-};
-
 export type EntryRow = Omit<
   Entry,
   'event' | 'payments' | 'refundStatus' | 'paymentState' | 'reportDeadline'
 > &
   Omit<Entry['event'], 'status'> & {
     eventStatus: EventStatus;
-    payments: PaymentRow[];
+    payments: EntryPayment[];
     hasOpenOrder: boolean;
     isReinstatable: boolean;
   };
@@ -62,12 +57,25 @@ export const ENTRY_CATEGORIES_EXPRESSION = buildCategoriesExpression(
   sql`event_id = entries.event_id AND code = ANY(entries.category_codes)`,
 );
 
+export const PAYMENT_REFERENCE_EXPRESSION = sql`
+  CASE WHEN payments.method <> 'cash' THEN coalesce(payments.provider_txn_id, payments.order_id) END`;
+
+export const REFUND_REFERENCE_EXPRESSION = sql`coalesce(refunds.bank_reference, refunds.provider_refund_id)`;
+
+const REFUND_EXPRESSION = sql`
+  CASE WHEN refunds.id IS NOT NULL THEN json_build_object(
+    'id', refunds.id, 'status', CASE refunds.status WHEN 'refunded' THEN 'refunded' ELSE 'due' END,
+    'reason', refunds.reason, 'method', refunds.method, 'reference', ${REFUND_REFERENCE_EXPRESSION},
+    'acceptsUpiId', refunds.status = 'pending' AND (payments.method <> 'gateway' OR refunds.refused_at IS NOT NULL),
+    'createdAt', refunds.created_at, 'refundedAt', refunds.refunded_at
+  ) END`;
+
 // The fee condition saves an index lookup for each free entry.
 const PAYMENTS_EXPRESSION = buildJsonArray(sql`
   SELECT payments.id, payments.method, receipt_number AS "receiptNumber",
-    CASE WHEN payments.method <> 'cash' THEN coalesce(provider_txn_id, order_id) END AS reference,
+    ${PAYMENT_REFERENCE_EXPRESSION} AS reference,
     payments.amount_paise AS "amountPaise",
-    paid_at AS "paidAt", refunds.created_at AS "refundCreatedAt", refunds.refunded_at AS "refundedAt"
+    paid_at AS "paidAt", ${REFUND_EXPRESSION} AS refund
   FROM payments LEFT JOIN refunds ON refunds.payment_id = payments.id
   WHERE entries.fee_paise > 0 AND entry_id = entries.id AND paid_at IS NOT NULL ORDER BY attempt_number`);
 
@@ -112,7 +120,7 @@ export const ENTRY_COLUMNS = sql`
 export function convertEntryRow(row: EntryRow): Entry {
   const { title, venue, startDate, endDate, regDeadline, eventStatus, cancelReason, payee } = row;
   const expiredAt = row.isReinstatable && payee ? row.paymentDeadline : null;
-  const payments = row.payments.map(convertPaymentRow);
+  const payments = row.payments.map(convertPaymentInstants);
   const refundStatuses = payments.map((payment) => payment.refund?.status);
   return {
     id: row.id,
@@ -146,13 +154,14 @@ export function convertEntryRow(row: EntryRow): Entry {
   };
 }
 
-function convertPaymentRow({ paidAt, refundCreatedAt, refundedAt, ...payment }: PaymentRow): EntryPayment {
-  const refund: EntryPayment['refund'] = refundCreatedAt
-    ? {
-        status: refundedAt ? 'refunded' : 'due',
-        createdAt: convertJsonInstant(refundCreatedAt),
-        refundedAt: refundedAt && convertJsonInstant(refundedAt),
-      }
-    : null;
-  return { ...payment, paidAt: convertJsonInstant(paidAt), refund };
+function convertPaymentInstants({ paidAt, refund, ...payment }: EntryPayment): EntryPayment {
+  return {
+    ...payment,
+    paidAt: convertJsonInstant(paidAt),
+    refund: refund && {
+      ...refund,
+      createdAt: convertJsonInstant(refund.createdAt),
+      refundedAt: refund.refundedAt && convertJsonInstant(refund.refundedAt),
+    },
+  };
 }

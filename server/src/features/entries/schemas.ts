@@ -15,6 +15,16 @@ const refundStatusSchema = z.enum(['due', 'refunded']);
 
 export const paymentMethodSchema = z.enum(['gateway', 'upi', 'cash']).meta({ id: 'PaymentMethod' });
 
+export const refundMethodSchema = z.enum(['provider', 'bank_transfer', 'cash']).meta({ id: 'RefundMethod' });
+
+export const refundReasonSchema = z
+  .enum(['rejected', 'withdrawn', 'cancelled', 'expired', 'late_payment', 'duplicate_payment'])
+  .meta({
+    id: 'RefundReason',
+    description:
+      'How the entry ended, or why the payment funded none. expired: before its transfer was verified.',
+  });
+
 const paymentStateSchema = z
   .enum(['none', 'due', 'checking', 'verifying', 'not_received', 'paid', 'expired'])
   .meta({
@@ -43,7 +53,16 @@ const entryPaymentSchema = z
     amountPaise: z.int(),
     paidAt: instantSchema,
     refund: z
-      .object({ status: refundStatusSchema, createdAt: instantSchema, refundedAt: instantSchema.nullable() })
+      .object({
+        id: idSchema,
+        status: refundStatusSchema,
+        reason: refundReasonSchema,
+        method: refundMethodSchema.nullable().describe('null until refunded'),
+        reference: z.string().nullable().describe('Of the bank transfer or the provider’s refund'),
+        acceptsUpiId: z.boolean().describe('The refund is due, and a person will send it'),
+        createdAt: instantSchema,
+        refundedAt: instantSchema.nullable(),
+      })
       .nullable()
       .describe('A refund always returns the full amountPaise'),
   })

@@ -1,5 +1,5 @@
 import type { PoolClient } from 'pg';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import { executeStatement, prepareStatement, type Queryable, queryRows } from '../../database/query.js';
 import type { NotificationType } from '../../locales/notifications/index.js';
@@ -53,17 +53,31 @@ export async function insertHistoryRows(
 }
 
 /** Flags each successful payment of the entries for refund, unless it is flagged already. */
-export async function insertEntryRefunds(
-  client: PoolClient,
-  entryIds: string[],
-  createdAt: Date,
-): Promise<void> {
+export function insertEntryRefunds(client: PoolClient, entryIds: string[], createdAt: Date): Promise<void> {
+  return insertRefunds(client, sql`payments.entry_id = ANY(${entryIds})`, createdAt);
+}
+
+export function insertPaymentRefund(client: PoolClient, paymentId: string, createdAt: Date): Promise<void> {
+  return insertRefunds(client, sql`payments.id = ${paymentId}`, createdAt);
+}
+
+/** Derives each reason from the entry's current status. A transfer was paid in time, whenever it is verified. */
+async function insertRefunds(client: PoolClient, paymentCondition: Sql, createdAt: Date): Promise<void> {
   await executeStatement(
     client,
     sql`
-      INSERT INTO refunds (payment_id, created_at)
-      SELECT id, ${createdAt} FROM payments WHERE entry_id = ANY(${entryIds}) AND status = 'success'
-      ON CONFLICT (payment_id) DO NOTHING`,
+      INSERT INTO refunds (payment_id, reason, created_at)
+      SELECT payments.id,
+        CASE
+          WHEN entries.payment_id <> payments.id THEN 'duplicate_payment'
+          WHEN entries.payment_id IS NULL AND payments.method = 'gateway' THEN 'late_payment'
+          WHEN entries.status_cause = 'payment_expired' THEN 'expired'
+          ELSE entries.status
+        END,
+        ${createdAt}
+      FROM payments JOIN entries ON entries.id = payments.entry_id
+      WHERE ${paymentCondition} AND payments.status = 'success'
+        AND NOT EXISTS (SELECT FROM refunds WHERE payment_id = payments.id)`,
   );
 }
 

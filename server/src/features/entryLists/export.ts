@@ -2,7 +2,7 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import { REMOVED_SKATER_LABEL } from '../../locales/labels.js';
 import type { Language } from '../../locales/language.js';
-import { buildCsv, type CsvColumns, getLabel } from '../../spreadsheets/csv.js';
+import { buildCsv, type CsvColumns, formatIdentifier, getLabel } from '../../spreadsheets/csv.js';
 import type { EntryCategory } from '../events/schemas.js';
 import { MAX_SKATER_AGE } from '../skaters/ageRules.js';
 import type { ExportedEntry } from './queries.js';
@@ -23,8 +23,8 @@ const CSV_COLUMNS: CsvColumns<{ entry: ExportedEntry; category: EntryCategory }>
   club: ({ entry }) => entry.clubName,
   district: ({ entry }, language) => (language === 'kn' && entry.districtKannadaName) || entry.districtName,
   // Distinguishes categories with the same name, and stays the same when a category is renamed.
-  categoryCode: ({ category }) => category.code,
-  category: ({ category }) => category.name ?? category.code,
+  categoryCode: ({ category }) => formatIdentifier(category.code),
+  category: ({ category }) => formatIdentifier(category.name ?? category.code),
   discipline: ({ category }, language) => getLabel(category.discipline, language),
   status: ({ entry }, language) => getLabel(entry.status, language),
   checkedIn: ({ entry }, language) => getLabel(entry.isCheckedIn ? 'yes' : 'no', language),

@@ -1,20 +1,14 @@
 import { pipeline } from 'node:stream/promises';
 
-import type { RequestHandler, Response } from 'express';
+import type { Response } from 'express';
 
-import { assertOrganizer } from '../../authorization/scopes.js';
+import { requireOrganizer } from '../../authorization/middleware.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createRawBodyParser, getRawBody } from '../../http/bodyParsers.js';
 import { type ApiRouter, registerRoute } from '../../http/registerRoute.js';
 import { uploadAttachment } from './attachments.js';
 import { createFileReader, type FileDownload } from './downloads.js';
 import { attachmentSchema, downloadQuerySchema, fileParamsSchema, uploadQuerySchema } from './schemas.js';
-
-// Runs before the body parser, so that only staff can make the server buffer 10 MB.
-const requireOrganizer: RequestHandler = (req, _res, next) => {
-  assertOrganizer(req.user);
-  next();
-};
 
 export function registerFileRoutes(router: ApiRouter, dependencies: Dependencies): void {
   const readFile = createFileReader(dependencies);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { instantSchema } from '../../http/fields.js';
 import { clubQueueSchema } from '../approvals/schemas.js';
+import { eventRefundQueueSchema } from '../refunds/schemas.js';
 import { transferQueueSchema } from '../transfers/schemas.js';
 
 export const waitingCountSchema = z
@@ -19,6 +20,7 @@ const queuesSchema = associationQueuesSchema.extend({
   transferQueues: z.array(transferQueueSchema),
   refundCount: z.int().describe('0 unless the user is a state admin'),
   refundTotalPaise: z.int(),
+  eventRefundQueues: z.array(eventRefundQueueSchema).describe('Empty for a state admin'),
 });
 
 const statisticsSchema = z.object({

@@ -1,8 +1,9 @@
 import { assertAllowed, isStaff } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
+import type { Queryable } from '../../database/query.js';
 import type { Dependencies } from '../../dependencies.js';
 import { listClubQueues } from '../approvals/countQueries.js';
-import { countUnfinishedRefunds, getRefundQueueSummary } from '../refunds/queries.js';
+import { countUnfinishedRefunds, getRefundQueueSummary, listEventRefundQueues } from '../refunds/queries.js';
 import { listTransferQueues } from '../transfers/queries.js';
 import { getAssociationQueues, getStatistics } from './queries.js';
 import type { Overview, WaitingCount } from './schemas.js';
@@ -17,7 +18,7 @@ export async function readWaitingCount({ pool }: Dependencies, user: SessionUser
       getAssociationQueues(pool, user),
       listClubQueues(pool, user),
       listTransferQueues(pool, user),
-      user.isStateAdmin ? countUnfinishedRefunds(pool) : 0,
+      countWaitingRefunds(pool, user),
     ]);
   const requestCount = clubQueues.reduce((sum, queue) => sum + queue.membershipCount + queue.entryCount, 0);
   const transferCount = transferQueues.reduce((sum, queue) => sum + queue.transferCount, 0);
@@ -26,19 +27,39 @@ export async function readWaitingCount({ pool }: Dependencies, user: SessionUser
   };
 }
 
+async function countWaitingRefunds(database: Queryable, user: SessionUser): Promise<number> {
+  if (user.isStateAdmin) return countUnfinishedRefunds(database);
+  const queues = await listEventRefundQueues(database, user);
+  return queues.reduce((sum, queue) => sum + queue.refundCount, 0);
+}
+
 export async function readOverview({ pool, clock }: Dependencies, user: SessionUser): Promise<Overview> {
   assertAllowed(isStaff(user));
 
-  const [associationQueues, clubQueues, transferQueues, { refundCount, totalPaise }, statistics] =
-    await Promise.all([
-      getAssociationQueues(pool, user),
-      listClubQueues(pool, user),
-      listTransferQueues(pool, user),
-      user.isStateAdmin ? getRefundQueueSummary(pool) : EMPTY_REFUND_QUEUE,
-      getStatistics(pool, user, clock.getCurrentTime()),
-    ]);
+  const [
+    associationQueues,
+    clubQueues,
+    transferQueues,
+    { refundCount, totalPaise },
+    eventRefundQueues,
+    statistics,
+  ] = await Promise.all([
+    getAssociationQueues(pool, user),
+    listClubQueues(pool, user),
+    listTransferQueues(pool, user),
+    user.isStateAdmin ? getRefundQueueSummary(pool) : EMPTY_REFUND_QUEUE,
+    listEventRefundQueues(pool, user),
+    getStatistics(pool, user, clock.getCurrentTime()),
+  ]);
   return {
-    queues: { ...associationQueues, clubQueues, transferQueues, refundCount, refundTotalPaise: totalPaise },
+    queues: {
+      ...associationQueues,
+      clubQueues,
+      transferQueues,
+      refundCount,
+      refundTotalPaise: totalPaise,
+      eventRefundQueues,
+    },
     statistics,
   };
 }

@@ -8,7 +8,8 @@ import {
 import { queryRowsByName } from '../../database/nameSearch.js';
 import { type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
-import { ENTRY_TABLES } from '../entries/rowQueries.js';
+import { upiReferenceSchema } from '../../http/upiFields.js';
+import { ENTRY_TABLES, PAYMENT_REFERENCE_EXPRESSION } from '../entries/rowQueries.js';
 import { SKATER_COLUMNS, SKATER_TABLES, type SkaterRow } from '../skaters/queries.js';
 import type { EntryRecord, PaymentRecord } from './schemas.js';
 
@@ -35,7 +36,8 @@ function buildSkaterCondition(search: string | undefined): Sql {
 }
 
 function buildPaymentCondition(search = ''): Sql {
-  return buildSubstringCondition(search, PAYMENT_SEARCH_TEXT);
+  // A UPI reference is searched as it is shown or pasted: in groups of four, or after a label such as "UTR:".
+  return buildSubstringCondition(upiReferenceSchema.safeParse(search).data ?? search, PAYMENT_SEARCH_TEXT);
 }
 
 export async function listSkaterRecords(database: Queryable, query: PageQuery): Promise<Page<SkaterRow>> {
@@ -84,6 +86,7 @@ export async function listPaymentRecords(
     database,
     sql`
       SELECT payments.id, payments.entry_id AS "entryId", payments.order_id AS "orderId",
+        payments.method, ${PAYMENT_REFERENCE_EXPRESSION} AS reference, payments.receipt_number AS "receiptNumber",
         payments.provider_txn_id AS "providerTxnId", payments.amount_paise AS "amountPaise", payments.status,
         EXISTS (SELECT FROM refunds WHERE payment_id = payments.id AND status <> 'refunded') AS "isRefundDue",
         payments.created_at AS "createdAt", skaters.full_name AS "skaterName", events.title AS "eventTitle"

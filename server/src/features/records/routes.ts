@@ -26,7 +26,8 @@ export function registerRecordRoutes(router: ApiRouter, dependencies: Dependenci
       operationId: 'listEntryRecords',
       method: 'get',
       path: '/records/entries',
-      summary: 'List all entries, newest first; search matches the skater, an order ID or a transaction ID',
+      summary:
+        'List all entries, newest first; search matches the skater, an order or transaction ID, or a UPI reference',
       query: instantPageQuerySchema,
       response: createPageSchema(entryRecordSchema),
     },
@@ -39,7 +40,8 @@ export function registerRecordRoutes(router: ApiRouter, dependencies: Dependenci
       operationId: 'listPaymentRecords',
       method: 'get',
       path: '/records/payments',
-      summary: 'List all payments, newest first; search matches the skater, an order ID or a transaction ID',
+      summary:
+        'List all payments, newest first; search matches the skater, an order or transaction ID, or a UPI reference',
       query: instantPageQuerySchema,
       response: createPageSchema(paymentRecordSchema),
     },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, instantSchema } from '../../http/fields.js';
-import { entrySchema } from '../entries/schemas.js';
+import { entrySchema, paymentMethodSchema } from '../entries/schemas.js';
 import { paymentStatusSchema } from '../payments/schemas.js';
 
 export const entryRecordSchema = entrySchema
@@ -22,6 +22,9 @@ export const paymentRecordSchema = entryRecordSchema
   .extend({
     id: idSchema,
     entryId: idSchema,
+    method: paymentMethodSchema,
+    reference: z.string().nullable().describe('null for cash'),
+    receiptNumber: z.int().nullable(),
     orderId: z.string(),
     providerTxnId: z.string().nullable(),
     amountPaise: z.int(),

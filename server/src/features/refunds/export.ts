@@ -3,12 +3,17 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import { REMOVED_SKATER_LABEL } from '../../locales/labels.js';
 import type { Language } from '../../locales/language.js';
-import { buildCsv, type CsvColumns, formatContact, getLabel } from '../../spreadsheets/csv.js';
+import {
+  buildCsv,
+  type CsvColumns,
+  formatContact,
+  formatIdentifier,
+  getLabel,
+} from '../../spreadsheets/csv.js';
 import { getAssociationDate } from '../../time/calendar.js';
-import { listAllUnfinishedRefunds } from './queries.js';
-import type { Refund } from './schemas.js';
+import { listAllUnfinishedRefunds, type RefundRow } from './queries.js';
 
-const CSV_COLUMNS: CsvColumns<Refund> = {
+const CSV_COLUMNS: CsvColumns<RefundRow> = {
   dueSince: (refund) => getAssociationDate(new Date(refund.createdAt)),
   skater: (refund, language) => refund.skaterName ?? REMOVED_SKATER_LABEL[language],
   event: (refund) => refund.eventTitle,
@@ -17,7 +22,9 @@ const CSV_COLUMNS: CsvColumns<Refund> = {
   status: (refund, language) => getLabel(refund.isRefusedByProvider ? 'refused' : refund.status, language),
   owner: (refund) => refund.ownerName,
   contact: (refund) => formatContact(refund.ownerContact),
-  paymentReference: (refund) => refund.providerTxnId ?? refund.orderId,
+  paymentReference: (refund) => formatIdentifier(refund.paymentReference),
+  method: (refund, language) => getLabel(refund.paymentMethod, language),
+  payerUpiId: (refund) => refund.payerUpiId,
 };
 
 export async function exportRefundQueue(

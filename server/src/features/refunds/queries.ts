@@ -1,66 +1,96 @@
-import { addSeconds } from 'date-fns';
-import type { PoolClient } from 'pg';
-import sql from 'sql-template-tag';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
 
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { buildEventManageability } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
-import {
-  executeStatement,
-  prepareStatement,
-  type Queryable,
-  queryRow,
-  queryRows,
-} from '../../database/query.js';
-import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
-import { PROVIDER_LEASE_SECONDS, RECONCILIATION_BATCH_SIZE } from '../../integrations/providerCalls.js';
-import { ENDED_BEFORE_CANCELLATION_CONDITION } from '../entries/rowQueries.js';
-import type { Refund, RefundQueue } from './schemas.js';
+import { prepareStatement, type Queryable, queryExists, queryRow, queryRows } from '../../database/query.js';
+import { buildPage, type Page } from '../../http/pagination.js';
+import { PAYMENT_REFERENCE_EXPRESSION, REFUND_REFERENCE_EXPRESSION } from '../entries/rowQueries.js';
+import type { EventRefundQueue, Refund, RefundListQuery, RefundQueue } from './schemas.js';
 
-/** The proof that the money was returned. */
-export type RefundReference =
-  { providerRefundId: string; bankReference?: never } | { providerRefundId?: never; bankReference: string };
+export type RefundRow = Omit<Refund, 'allowedMethods' | 'canStop'> & {
+  districtId: string | null;
+  payerUserId: string;
+  requestedBy: string | null;
+  /** When the lease of the open provider call ends, or `null` without such a call. */
+  callLeaseEndsAt: string | null;
+};
 
-const REFUND_COLUMNS = sql`
-  refunds.id, entries.id AS "entryId", payments.id AS "paymentId", payments.order_id AS "orderId",
-  payments.provider_txn_id AS "providerTxnId", payments.amount_paise AS "amountPaise", refunds.status,
-  refunds.refused_at IS NOT NULL AS "isRefusedByProvider",
-  CASE
-    WHEN entries.payment_id IS NULL THEN 'late_payment'
-    WHEN entries.payment_id <> payments.id THEN 'duplicate_payment'
-    WHEN ${ENDED_BEFORE_CANCELLATION_CONDITION} THEN entries.status_before_cancellation
-    ELSE entries.status
-  END AS reason,
-  events.title AS "eventTitle", skaters.full_name AS "skaterName", users.name AS "ownerName",
-  coalesce(users.phone, users.email) AS "ownerContact", refunds.provider_refund_id AS "providerRefundId",
-  refunds.bank_reference AS "bankReference", refunds.created_at AS "createdAt", refunds.refunded_at AS "refundedAt"`;
+/** Without `eventId`, the refunds of every event. */
+export type RefundFilters = Pick<RefundListQuery, 'status'> & { eventId?: string };
 
-const REFUND_TABLES = sql`
-  refunds
-  JOIN payments ON payments.id = refunds.payment_id
+export const REFUND_COLUMNS = sql`
+  refunds.id, entries.id AS "entryId", events.id AS "eventId", events.district_id AS "districtId",
+  payments.id AS "paymentId", payments.method AS "paymentMethod", ${PAYMENT_REFERENCE_EXPRESSION} AS "paymentReference",
+  payments.order_id AS "orderId", payments.provider_txn_id AS "providerTxnId", payments.amount_paise AS "amountPaise",
+  refunds.status, refunds.refused_at IS NOT NULL AS "isRefusedByProvider", refunds.reason,
+  events.title AS "eventTitle", skaters.full_name AS "skaterName", payers.id AS "payerUserId",
+  payers.name AS "ownerName", coalesce(payers.phone, payers.email) AS "ownerContact",
+  refunds.payer_upi_id AS "payerUpiId", refunds.requested_by AS "requestedBy",
+  refunds.failed_call_count AS "failedCallCount", refunds.last_failure_at AS "lastFailureAt",
+  refunds.last_failure_http_status AS "lastFailureHttpStatus",
+  CASE WHEN refunds.is_call_open THEN refunds.reconcile_at END AS "callLeaseEndsAt",
+  refunds.method, refunds.provider_refund_id AS "providerRefundId", refunds.bank_reference AS "bankReference",
+  refunds.bank_reference IS NOT NULL AND EXISTS (
+    SELECT FROM refunds AS other_refunds
+    WHERE other_refunds.bank_reference IS NOT NULL AND other_refunds.id <> refunds.id
+      AND normalize_reference(other_refunds.bank_reference) = normalize_reference(refunds.bank_reference)
+  ) AS "isReferenceRepeated",
+  refunds.created_at AS "createdAt", refunds.refunded_at AS "refundedAt"`;
+
+/** Follows `payments` in a FROM clause. The payer of a gateway or cash payment is the skater's owner. */
+export const PAYMENT_JOINS = sql`
   JOIN entries ON entries.id = payments.entry_id
   JOIN events ON events.id = entries.event_id
   JOIN skaters ON skaters.id = entries.skater_id
-  JOIN users ON users.id = skaters.owner_user_id`;
+  LEFT JOIN transfers ON transfers.id = payments.transfer_id
+  JOIN users AS payers ON payers.id = coalesce(transfers.payer_user_id, skaters.owner_user_id)`;
+
+export const REFUND_TABLES = sql`refunds JOIN payments ON payments.id = refunds.payment_id ${PAYMENT_JOINS}`;
 
 const UNFINISHED_REFUND_CONDITION = sql`refunds.status <> 'refunded'`;
 
-export async function listUnfinishedRefunds(
+function buildRefundCondition({ status, eventId }: RefundFilters): Sql {
+  const eventCondition = sql`payments.entry_id IN (SELECT id FROM entries WHERE event_id = ${eventId})`;
+  return sql`
+    ${status === 'due' ? UNFINISHED_REFUND_CONDITION : sql`refunds.refunded_at IS NOT NULL`}
+    ${buildOptionalFilter(eventId, eventCondition)}`;
+}
+
+/** Matches `names` like any search, and `references` however their digits are grouped. */
+export function buildNameOrReferenceFilter(search: string | undefined, names: Sql, references: Sql[]): Sql {
+  if (!search) return empty;
+  const referenceConditions = references.map(
+    (reference) => sql`OR strpos(normalize_reference(${reference}), normalize_reference(${search})) > 0`,
+  );
+  return sql`AND (true ${buildSearchFilter(search, names)} ${join(referenceConditions, ' ')})`;
+}
+
+/** Unfinished refunds are a queue, oldest first. Finished ones are listed latest first. */
+export async function listRefunds(
   database: Queryable,
-  { search, cursor, limit }: PageQuery,
-): Promise<Page<Refund>> {
-  const rows = await queryRows<Refund>(
+  query: RefundFilters & RefundListQuery,
+): Promise<Page<RefundRow>> {
+  const { status, search, cursor, limit } = query;
+  const [sortKey, direction, comparison] =
+    status === 'due'
+      ? [sql`refunds.created_at`, sql`ASC`, sql`>`]
+      : [sql`refunds.refunded_at`, sql`DESC`, sql`<`];
+  const names = sql`concat_ws(' ', skaters.full_name, payers.name, events.title)`;
+  const rows = await queryRows<RefundRow>(
     database,
     sql`
       SELECT ${REFUND_COLUMNS} FROM ${REFUND_TABLES}
-      WHERE ${UNFINISHED_REFUND_CONDITION}
-        ${buildSearchFilter(search, sql`concat_ws(' ', skaters.full_name, users.name, events.title)`)}
-        ${buildOptionalFilter(cursor, sql`(refunds.created_at, refunds.id) > (${cursor?.sortKey}, ${cursor?.id})`)}
-      ORDER BY refunds.created_at, refunds.id LIMIT ${limit + 1}`,
+      WHERE ${buildRefundCondition(query)}
+        ${buildNameOrReferenceFilter(search, names, [REFUND_REFERENCE_EXPRESSION, sql`payments.provider_txn_id`])}
+        ${buildOptionalFilter(cursor, sql`(${sortKey}, refunds.id) ${comparison} (${cursor?.sortKey}, ${cursor?.id})`)}
+      ORDER BY ${sortKey} ${direction}, refunds.id ${direction} LIMIT ${limit + 1}`,
   );
-  return buildPage(rows, limit, (refund) => refund.createdAt);
+  return buildPage(rows, limit, (refund) => refund.refundedAt ?? refund.createdAt);
 }
 
-export function listAllUnfinishedRefunds(database: Queryable): Promise<Refund[]> {
-  return queryRows<Refund>(
+export function listAllUnfinishedRefunds(database: Queryable): Promise<RefundRow[]> {
+  return queryRows<RefundRow>(
     database,
     sql`
       SELECT ${REFUND_COLUMNS} FROM ${REFUND_TABLES} WHERE ${UNFINISHED_REFUND_CONDITION}
@@ -78,77 +108,55 @@ export async function countUnfinishedRefunds(database: Queryable): Promise<numbe
 
 export function getRefundQueueSummary(
   database: Queryable,
+  filters: RefundFilters = { status: 'due' },
 ): Promise<Pick<RefundQueue, 'refundCount' | 'totalPaise'>> {
   return queryRow(
     database,
     sql`
       SELECT count(*) AS "refundCount", coalesce(sum(payments.amount_paise), 0) AS "totalPaise"
-      FROM refunds JOIN payments ON payments.id = refunds.payment_id WHERE ${UNFINISHED_REFUND_CONDITION}`,
+      FROM refunds JOIN payments ON payments.id = refunds.payment_id WHERE ${buildRefundCondition(filters)}`,
   );
 }
 
-export function getRefund(database: Queryable, refundId: string): Promise<Refund> {
-  return queryRow<Refund>(
+/** Lists the queues of a district official, soonest event first. A state admin has one queue for all events. */
+export async function listEventRefundQueues(
+  database: Queryable,
+  user: SessionUser,
+): Promise<EventRefundQueue[]> {
+  if (user.isStateAdmin || user.officialDistrictIds.length === 0) return [];
+  return queryRows<EventRefundQueue>(
+    database,
+    sql`
+      SELECT events.id AS "eventId", events.title AS "eventTitle", count(*) AS "refundCount",
+        sum(payments.amount_paise) AS "totalPaise"
+      FROM ${REFUND_TABLES}
+      WHERE ${UNFINISHED_REFUND_CONDITION} AND payments.method <> 'gateway' AND ${buildEventManageability(user)}
+      GROUP BY events.id ORDER BY events.start_date, events.id`,
+  );
+}
+
+export function getRefund(database: Queryable, refundId: string): Promise<RefundRow> {
+  return queryRow<RefundRow>(
     database,
     prepareStatement(sql`SELECT ${REFUND_COLUMNS} FROM ${REFUND_TABLES} WHERE refunds.id = ${refundId}`),
   );
 }
 
-export async function insertRefund(client: PoolClient, paymentId: string, createdAt: Date): Promise<void> {
-  await executeStatement(
-    client,
-    sql`INSERT INTO refunds (payment_id, created_at) VALUES (${paymentId}, ${createdAt})`,
-  );
-}
-
-export async function markRefundProcessing(client: PoolClient, refundId: string, now: Date): Promise<void> {
-  await executeStatement(
-    client,
-    sql`
-      UPDATE refunds SET status = 'processing', reconcile_at = ${addSeconds(now, PROVIDER_LEASE_SECONDS)}
-      WHERE id = ${refundId}`,
-  );
-}
-
-export async function markRefundRefused(
-  client: PoolClient,
-  refundId: string,
-  refusedAt: Date,
-): Promise<void> {
-  await executeStatement(
-    client,
-    sql`UPDATE refunds SET status = 'pending', reconcile_at = NULL, refused_at = ${refusedAt} WHERE id = ${refundId}`,
-  );
-}
-
-export async function markRefunded(
-  client: PoolClient,
-  { id, paymentId }: Refund,
-  { providerRefundId, bankReference }: RefundReference,
-  refundedAt: Date,
-): Promise<void> {
-  await executeStatement(client, sql`UPDATE payments SET status = 'refunded' WHERE id = ${paymentId}`);
-  await executeStatement(
-    client,
-    sql`
-      UPDATE refunds SET status = 'refunded', provider_refund_id = ${providerRefundId},
-        bank_reference = ${bankReference}, reconcile_at = NULL, refunded_at = ${refundedAt}
-      WHERE id = ${id}`,
-  );
-}
-
-/** Leases the processing refunds whose previous lease has ended. */
-export function claimProcessingRefunds(database: Queryable, now: Date): Promise<Refund[]> {
-  return queryRows<Refund>(
+export function getReferenceUsage(
+  database: Queryable,
+  bankReference: string,
+): Promise<{ refundCount: number }> {
+  return queryRow(
     database,
     sql`
-      WITH due_refunds AS (
-        SELECT id FROM refunds WHERE reconcile_at <= ${now}
-        ORDER BY reconcile_at LIMIT ${RECONCILIATION_BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED
-      ), claimed_refunds AS (
-        UPDATE refunds SET reconcile_at = ${addSeconds(now, PROVIDER_LEASE_SECONDS)}
-        FROM due_refunds WHERE refunds.id = due_refunds.id RETURNING refunds.id
-      )
-      SELECT ${REFUND_COLUMNS} FROM ${REFUND_TABLES} JOIN claimed_refunds ON claimed_refunds.id = refunds.id`,
+      SELECT count(*) AS "refundCount" FROM refunds
+      WHERE bank_reference IS NOT NULL AND normalize_reference(bank_reference) = normalize_reference(${bankReference})`,
+  );
+}
+
+export function isTransferReference(database: Queryable, bankReference: string): Promise<boolean> {
+  return queryExists(
+    database,
+    sql`SELECT FROM transfers WHERE status <> 'not_received' AND reference = normalize_reference(${bankReference})`,
   );
 }

@@ -1,10 +1,19 @@
-/** Each function writes a refund's status and notifies the owner. The caller holds the lock of `entry`. */
+/** Each function writes a refund's status, with its notification and audit record, under its entry's lock. */
 import type { PoolClient } from 'pg';
 
-import type { LockedEntry } from '../entries/lockQueries.js';
+import type { AuditAction } from '../audit/actions.js';
+import { insertAuditRecords } from '../audit/queries.js';
+import { type LockedEntry, lockEntry } from '../entries/lockQueries.js';
+import { insertPaymentRefund } from '../entries/transitionQueries.js';
 import { insertNotifications, type NotificationDraft } from '../notifications/outboxQueries.js';
-import { insertRefund, markRefunded, type RefundReference } from './queries.js';
-import type { Refund } from './schemas.js';
+import { getRefund, type RefundRow } from './queries.js';
+import type { RefundMethod } from './schemas.js';
+import { lockRefundRow, markRefunded, markRefundRefused, type RefundResult } from './writeQueries.js';
+
+type LockedRefund = { entry: LockedEntry; refund: RefundRow };
+
+/** `actorId` is `null` for a refund whose request has its own audit record, as in the first release. */
+type RefundChange = LockedRefund & { actorId: string | null; changedAt: Date };
 
 const rupeeFormat = new Intl.NumberFormat('en-IN', {
   style: 'currency',
@@ -19,22 +28,57 @@ export async function flagPaymentForRefund(
   payment: { id: string; amountPaise: number },
   createdAt: Date,
 ): Promise<void> {
-  await insertRefund(client, payment.id, createdAt);
+  await insertPaymentRefund(client, payment.id, createdAt);
   await insertNotifications(client, [buildNotification('refund_due', entry, payment.amountPaise)], createdAt);
+}
+
+export async function lockRefund(client: PoolClient, refundId: string): Promise<LockedRefund> {
+  const { entryId } = await getRefund(client, refundId);
+  const entry = await lockEntry(client, entryId);
+  await lockRefundRow(client, refundId);
+  return { entry, refund: await getRefund(client, refundId) };
 }
 
 export async function completeRefund(
   client: PoolClient,
-  { entry, refund }: { entry: LockedEntry; refund: Refund },
-  reference: RefundReference,
-  refundedAt: Date,
+  change: RefundChange,
+  result: RefundResult,
 ): Promise<void> {
-  await markRefunded(client, refund, reference, refundedAt);
+  const { entry, refund, changedAt } = change;
+  await markRefunded(client, refund, result, changedAt);
   await insertNotifications(
     client,
     [buildNotification('refund_completed', entry, refund.amountPaise)],
-    refundedAt,
+    changedAt,
   );
+  await auditRefund(client, change, 'refund_processed', result.method);
+}
+
+/** For a refund that the provider has not made and will not make. */
+export async function returnRefundToQueue(
+  client: PoolClient,
+  change: RefundChange,
+  action: 'refund_refused' | 'refund_stopped',
+): Promise<void> {
+  await markRefundRefused(client, change.refund.id, change.changedAt);
+  await auditRefund(client, change, action, 'provider');
+}
+
+async function auditRefund(
+  client: PoolClient,
+  { refund, actorId, changedAt }: RefundChange,
+  action: AuditAction,
+  method: RefundMethod,
+): Promise<void> {
+  if (!actorId) return;
+  const details = { method, amountPaise: refund.amountPaise };
+  await insertAuditRecords(client, {
+    actorId,
+    action,
+    targetIds: [refund.id],
+    details,
+    createdAt: changedAt,
+  });
 }
 
 function buildNotification(

@@ -1,23 +1,18 @@
 import { RequestError } from '../../http/RequestError.js';
 import type { Credit } from './credits.js';
+import type { StatementMatch } from './schemas.js';
 
 export type ReportedTransfer = { id: string; reference: string; amountPaise: number };
-
-export type Match = {
-  outcome: 'matched' | 'amount_differs' | 'not_found';
-  /** The amount of the credit that holds the reference. */
-  bankAmountPaise: number | null;
-};
 
 /**
  * Returns one match per transfer. A credit pays for one transfer only, also when it holds several 12-digit
  * numbers: for none if one of them is in `receivedReferences`, and otherwise for the first that was reported.
  */
-export function matchTransfers<Transfer extends ReportedTransfer>(
-  transfers: Transfer[],
+export function matchTransfers(
+  transfers: ReportedTransfer[],
   credits: Credit[],
   receivedReferences: Set<string>,
-): (Transfer & Match)[] {
+): StatementMatch[] {
   const creditsByReference = new Map(
     transfers.map((transfer): [string, Credit[]] => [transfer.reference, []]),
   );
@@ -27,12 +22,16 @@ export function matchTransfers<Transfer extends ReportedTransfer>(
     if (reference) creditsByReference.get(reference)?.push(credit);
   }
   return transfers.map((transfer) => ({
-    ...transfer,
+    transferId: transfer.id,
+    reference: transfer.reference,
     ...matchTransfer(transfer, creditsByReference.get(transfer.reference) ?? []),
   }));
 }
 
-function matchTransfer({ reference, amountPaise }: ReportedTransfer, credits: Credit[]): Match {
+function matchTransfer(
+  { reference, amountPaise }: ReportedTransfer,
+  credits: Credit[],
+): Pick<StatementMatch, 'outcome' | 'bankAmountPaise'> {
   if (credits.some((credit) => credit.amountPaise === amountPaise)) {
     return { outcome: 'matched', bankAmountPaise: amountPaise };
   }

@@ -42,4 +42,39 @@ export const paymentErrors = {
     en: 'This account was deleted, so the money must go back to the original payment method',
     kn: 'ಈ ಖಾತೆಯನ್ನು ಅಳಿಸಲಾಗಿದೆ, ಆದ್ದರಿಂದ ಹಣ ಮೂಲ ಪಾವತಿ ವಿಧಾನಕ್ಕೇ ಹಿಂತಿರುಗಬೇಕು',
   },
+  refund_needs_record: {
+    status: 409,
+    en: 'This was paid by UPI or in cash. Return the money yourself, then record it here.',
+    kn: 'ಇದನ್ನು UPI ಅಥವಾ ನಗದಿನಲ್ಲಿ ಪಾವತಿಸಲಾಗಿದೆ. ನೀವೇ ಹಣ ಹಿಂತಿರುಗಿಸಿ, ನಂತರ ಇಲ್ಲಿ ದಾಖಲಿಸಿ.',
+  },
+  refund_cash_unavailable: {
+    status: 409,
+    en: 'An online payment cannot be refunded in cash',
+    kn: 'ಆನ್‌ಲೈನ್ ಪಾವತಿಯನ್ನು ನಗದಿನಲ್ಲಿ ಮರುಪಾವತಿಸಲು ಆಗುವುದಿಲ್ಲ',
+  },
+  refund_reference_of_payment: {
+    status: 409,
+    en: 'This is the reference of a family’s payment. Enter the reference of the money that you sent back.',
+    kn: 'ಇದು ಕುಟುಂಬದ ಪಾವತಿಯ ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ. ನೀವು ಹಿಂತಿರುಗಿಸಿದ ಹಣದ ಉಲ್ಲೇಖ ಸಂಖ್ಯೆಯನ್ನು ನಮೂದಿಸಿ.',
+  },
+  refund_upi_id_not_needed: {
+    status: 409,
+    en: 'This refund goes back to the original payment method',
+    kn: 'ಈ ಮರುಪಾವತಿ ಮೂಲ ಪಾವತಿ ವಿಧಾನಕ್ಕೆ ಮರಳುತ್ತದೆ',
+  },
+  refund_not_processing: {
+    status: 409,
+    en: 'This refund is not with the payment service',
+    kn: 'ಈ ಮರುಪಾವತಿ ಪಾವತಿ ಸೇವೆಯ ಬಳಿ ಇಲ್ಲ',
+  },
+  refund_awaiting_answer: {
+    status: 409,
+    en: 'Rollbook is asking the payment service about this refund. Try again in a minute.',
+    kn: 'Rollbook ಈ ಮರುಪಾವತಿಯ ಬಗ್ಗೆ ಪಾವತಿ ಸೇವೆಯನ್ನು ವಿಚಾರಿಸುತ್ತಿದೆ. ಒಂದು ನಿಮಿಷದ ನಂತರ ಪ್ರಯತ್ನಿಸಿ.',
+  },
+  date_range_reversed: {
+    status: 400,
+    en: 'The last day cannot be before the first',
+    kn: 'ಕೊನೆಯ ದಿನ ಮೊದಲ ದಿನಕ್ಕಿಂತ ಮುಂಚೆ ಇರುವಂತಿಲ್ಲ',
+  },
 } satisfies Record<string, ErrorDefinition>;

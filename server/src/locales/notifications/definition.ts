@@ -13,6 +13,7 @@ export const notificationTargetTypeSchema = z
     'entry',
     'skater',
     'event',
+    'event_payments',
     'circular',
     'club',
     'club_memberships',

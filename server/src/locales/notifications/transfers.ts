@@ -42,7 +42,7 @@ export const transferNotifications = {
   },
   transfer_queue_reminder: {
     topic: 'approvals',
-    targetType: 'event',
+    targetType: 'event_payments',
     en: { title: 'Payments to verify', body: 'Payments waiting for {eventTitle}: {transferCount}' },
     kn: { title: 'ಪರಿಶೀಲಿಸಬೇಕಾದ ಪಾವತಿಗಳು', body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ ಬಾಕಿ ಇರುವ ಪಾವತಿಗಳು: {transferCount}' },
   },

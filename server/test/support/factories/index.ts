@@ -8,6 +8,7 @@ export * from './entryLists.js';
 export * from './events.js';
 export * from './notifications.js';
 export * from './payments.js';
+export * from './refunds.js';
 export * from './skaters.js';
 export * from './transfers.js';
 export * from './users.js';

@@ -14,6 +14,7 @@ const FEATURE_LAYERS = {
     'districts',
     'eventEditor',
     'refunds',
+    'ledger',
     'records',
     'audit',
   ],

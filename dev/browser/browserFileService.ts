@@ -24,6 +24,11 @@ async function readPickedFile(blob: Blob, maxByteCount: number): Promise<PickRes
   };
 }
 
+async function pickFile(accept: string, maxByteCount: number): Promise<PickResult> {
+  const file = await chooseFile(accept);
+  return file ? readPickedFile(file, maxByteCount) : { status: 'cancelled' };
+}
+
 export const browserFileService: FileService = {
   pickCompressedImage: async ({ maxEdgePixels, maxByteCount }) => {
     const file = await chooseFile('image/*');
@@ -32,10 +37,8 @@ export const browserFileService: FileService = {
       : { status: 'cancelled' };
   },
   recoverPickedImage: () => Promise.resolve({ status: 'cancelled' }),
-  pickPdf: async ({ maxByteCount }) => {
-    const file = await chooseFile('application/pdf');
-    return file ? readPickedFile(file, maxByteCount) : { status: 'cancelled' };
-  },
+  pickPdf: ({ maxByteCount }) => pickFile('application/pdf', maxByteCount),
+  pickSpreadsheet: ({ maxByteCount }) => pickFile('', maxByteCount),
   // The new tab can be printed to PDF from the browser.
   sharePdf: async ({ html }) => {
     open(URL.createObjectURL(new Blob([html], { type: 'text/html;charset=utf-8' })));

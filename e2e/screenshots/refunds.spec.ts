@@ -12,8 +12,8 @@ test('refund queue', async ({ page, server, logins, openApp, capture, captureSta
   await refundRow.click();
   await capture('refund-sheet');
 
-  await page.getByRole('radio', { name: t('refunds.methods.bankTransfer.title') }).click();
-  await page.getByRole('button', { name: t('refunds.methods.bankTransfer.action') }).click();
+  await page.getByRole('radio', { name: t('refunds.methods.bank_transfer.title') }).click();
+  await page.getByRole('button', { name: t('refunds.methods.bank_transfer.action') }).click();
   await page.getByText(t('common.form.required')).waitFor();
   await capture('refund-sheet-bank-transfer');
 
@@ -53,4 +53,51 @@ test('refused refund', async ({ page, server, openApp, capture, t }) => {
 test('empty refund queue', async ({ server, openApp, capture }) => {
   await openApp('/refunds', await server.call('createStateAdmin'));
   await capture('refunds-empty');
+});
+
+test('stalled refund', async ({ page, server, openApp, capture }) => {
+  const { skater, stateAdmin } = await server.call('createStalledRefundFixture');
+  await openApp('/refunds', stateAdmin);
+  await capture('refunds-stalled');
+
+  await clickButton(page, skater.fullName);
+  await capture('refund-sheet-stalled');
+});
+
+test('refund of a UPI payment', async ({ page, server, openApp, capture, t }) => {
+  const earlierFixture = await server.call('createUpiRefundFixture');
+  await server.call('recordRefund', earlierFixture.organizer, earlierFixture.refund, {
+    bankReference: '612345678901',
+  });
+  const { owner, skater, entry } = await server.call('createUpiRefundFixture', {
+    skater: { fullName: 'Kiran Gowda' },
+  });
+
+  await openApp(`/entries/${entry.id}`, owner);
+  await clickButton(page, t('refunds.upiId.label'));
+  await page.getByRole('textbox').fill('suresh.gowda@examplebank');
+  await capture('refund-upi-id-sheet');
+  await clickButton(page, t('common.save'));
+  await page.getByRole('button', { name: 'suresh.gowda@examplebank' }).waitFor();
+  await capture('entry-refund-upi-id');
+
+  await openApp('/refunds', await server.call('createStateAdmin'));
+  await clickButton(page, skater.fullName);
+  await capture('refund-sheet-upi');
+
+  await page.getByRole('textbox', { name: t('refunds.bankReference') }).fill('612345678901');
+  await clickButton(page, t('refunds.methods.bank_transfer.action'));
+  await page.getByText(t('refunds.repeatedReference.message')).waitFor();
+  await capture('refund-sheet-repeated-reference');
+
+  await clickButton(page, t('refunds.repeatedReference.action'));
+  await page.getByText(t('refunds.empty.due')).waitFor();
+  await clickButton(page, t('refunds.statuses.refunded'));
+  await capture('refunds-finished');
+
+  await clickButton(page, skater.fullName);
+  await capture('refund-sheet-finished');
+
+  await openApp(`/entries/${entry.id}`, owner);
+  await capture('entry-refunded-by-bank');
 });

@@ -43,8 +43,8 @@ CREATE INDEX ON refunds (refunded_at, id) WHERE refunded_at IS NOT NULL;
 -- A refund concerns the organizers of its event and the skater's owner. A staff signal reaches state admins too.
 CREATE FUNCTION insert_refund_signals() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  INSERT INTO change_signals (audience, scope_id)
-  SELECT DISTINCT signals.audience, signals.scope_id
+  INSERT INTO change_signals (audience, scope_id, subject)
+  SELECT DISTINCT signals.audience, signals.scope_id, 'entries'
   FROM changed_refunds
   JOIN payments ON payments.id = changed_refunds.payment_id
   JOIN entries ON entries.id = payments.entry_id

@@ -13,19 +13,19 @@ describe('All records', () => {
     await press('Payments', 'tab');
     await screen.findByText('₹750 · Dhruv Shetty');
 
-    await enterText('Name, RB number or order ID', payment.orderId);
+    await enterText('Name, RB number or reference', payment.orderId);
 
     await waitFor(() => expect(screen.queryByText(/Dhruv Shetty/)).toBeNull());
     expect(await screen.findByText('₹750 · Ananya Rao')).toBeOnTheScreen();
   });
 
-  it('labels the transaction reference of a payment', async () => {
+  it('shows the method and reference of a payment', async () => {
     const { payment } = await server.call('createPaidEntryFixture');
     await renderAsStateAdmin('/records');
 
     await press('Payments', 'tab');
 
-    expect(await screen.findByText(new RegExp(`Reference ${payment.providerTxnId}$`))).toBeOnTheScreen();
+    expect(await screen.findByText(new RegExp(`Online payment · ${payment.providerTxnId}$`))).toBeOnTheScreen();
   });
 });
 

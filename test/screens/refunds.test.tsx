@@ -116,6 +116,54 @@ describe('one refund', () => {
     expect(screen.getByLabelText('Bank reference')).toBeOnTheScreen();
   });
 
+  it('shows the last attempt of a stalled refund, and goes on to a bank transfer once it is stopped', async () => {
+    await openRefundSheet(await server.call('createStalledRefundFixture'));
+    await screen.findByText(/^Attempt 3, .*error 400$/);
+
+    await press(/It shows no refund/, 'radio');
+    await press('Stop asking');
+
+    expect(await screen.findByLabelText('Bank reference')).toBeOnTheScreen();
+  });
+
+  it('finishes a stalled refund with the provider’s refund ID', async () => {
+    await openRefundSheet(await server.call('createStalledRefundFixture'));
+
+    await enterText('Refund ID', 'rfnd_1');
+    await press('Mark as refunded');
+
+    expect(await screen.findByText('₹750 refunded')).toBeOnTheScreen();
+  });
+
+  it('warns of a repeated reference before it records it', async () => {
+    const earlierFixture = await server.call('createUpiRefundFixture');
+    await server.call('recordRefund', earlierFixture.organizer, earlierFixture.refund, {
+      bankReference: '612345678901',
+    });
+    const fixture = await server.call('createUpiRefundFixture');
+    await openRefundSheet(fixture);
+    await enterText('Bank reference', '6123 4567 8901');
+
+    await press('Mark as refunded');
+    await screen.findByText('Reference used twice');
+    expect(await listStatuses([fixture.refund])).toEqual(['pending']);
+    await press('Record it anyway');
+
+    expect(await screen.findByText('₹750 refunded')).toBeOnTheScreen();
+  });
+
+  it('finds a finished refund by its reference', async () => {
+    const { organizer, refund } = await server.call('createUpiRefundFixture');
+    await server.call('recordRefund', organizer, refund, { bankReference: '612345678901' });
+    await renderAsStateAdmin('/refunds');
+
+    await press('Refunded');
+    await enterText('Name, event or reference', '6123 4567');
+
+    await waitFor(() => expect(screen.queryByText('Returned')).toBeNull());
+    expect(await screen.findByText(/Bank transfer · 6123 4567 8901/)).toBeOnTheScreen();
+  });
+
   it('offers only a bank transfer while payments are off', async () => {
     const fixture = await server.call('createRefundFixture');
     await server.call('disablePayments');
@@ -131,7 +179,7 @@ describe('all refunds', () => {
   it('returns those that match the search, and no other', async () => {
     const refunds = await createRefunds(['Dasara Open', 'Dasara Relay', 'Winter Cup']);
     await renderAsStateAdmin('/refunds');
-    await enterText('Skater, parent or event', 'Dasara');
+    await enterText('Name, event or reference', 'Dasara');
 
     await press('Refund all matches');
     await press('Refund ₹1,500');
@@ -197,6 +245,19 @@ describe('all refunds', () => {
 
     await screen.findByText(/That one needs a bank transfer/);
     expect(await listStatuses(refunds)).toEqual(['pending', 'pending']);
+  });
+
+  it('does not count a refused refund as sent', async () => {
+    await createRefunds(['Dasara Open', 'Dasara Relay']);
+    await server.call('setNextRefundResult', 'failed');
+    await renderAsStateAdmin('/refunds');
+    await press('Refund all');
+    await press('Refund ₹1,500');
+    await screen.findByText('0 of 2 sent · 1 refused');
+
+    await press('Refund ₹750');
+
+    expect(await screen.findByText('1 of 2 sent · 1 refused')).toBeOnTheScreen();
   });
 
   it('omits a refund that the provider has refused', async () => {

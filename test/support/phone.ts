@@ -39,6 +39,7 @@ export function createPhone() {
       pickCompressedImage: jest.fn(),
       recoverPickedImage: jest.fn(async () => ({ status: 'cancelled' })),
       pickPdf: jest.fn(),
+      pickSpreadsheet: jest.fn(),
       sharePdf: jest.fn(async () => {}),
       shareCsv: jest.fn(async () => {}),
       deleteTemporaryFiles: jest.fn(),

@@ -69,7 +69,7 @@ export const EXPORT_LABELS = {
   refund_due: { en: 'Refund due', kn: 'ಮರುಪಾವತಿ ಬಾಕಿ' },
 
   gateway: { en: 'Online payment', kn: 'ಆನ್‌ಲೈನ್ ಪಾವತಿ' },
-  upi: { en: 'UPI', kn: 'UPI' },
+  upi: { en: 'UPI', kn: 'ಯುಪಿಐ' },
   cash: { en: 'Cash', kn: 'ನಗದು' },
   provider: { en: 'Original payment method', kn: 'ಮೂಲ ಪಾವತಿ ವಿಧಾನ' },
   bank_transfer: { en: 'Bank transfer', kn: 'ಬ್ಯಾಂಕ್ ವರ್ಗಾವಣೆ' },

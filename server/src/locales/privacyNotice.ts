@@ -13,7 +13,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         paragraphs: [
           'About you: your name, your mobile number or e-mail address, your roles, language and notification choices, and a token that lets us send notifications to your phone.',
           'About each skater: name, date of birth, gender, disciplines, district, club and registration number. A photo and an ID number are optional. The ID number is stored encrypted.',
-          'About events: entries, the club’s decisions and reasons, chest numbers, check-in times, payments, refunds and the notifications we sent you. Rollbook never sees your card, UPI or bank sign-in details.',
+          'About events: entries, the club’s decisions and reasons, chest numbers, check-in times, payments, refunds and the notifications we sent you. If you give a UPI ID for a refund, the event’s organizers see it, and it is deleted once the refund is made. Rollbook never sees your card, UPI or bank sign-in details.',
           'About a fee that you pay by UPI: its 12-digit reference, the amount, that you paid it, and the organizer’s decision and reason. The event’s organizers see these with your name and contact details, and the staff who can read the entry see them with it. An organizer’s bank statement is compared with the references and is not kept.',
         ],
       },
@@ -72,7 +72,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         paragraphs: [
           'ನಿಮ್ಮ ಬಗ್ಗೆ: ಹೆಸರು, ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಅಥವಾ ಇ-ಮೇಲ್ ವಿಳಾಸ, ಪಾತ್ರಗಳು, ಭಾಷೆ ಮತ್ತು ಅಧಿಸೂಚನೆಯ ಆಯ್ಕೆಗಳು, ಹಾಗೂ ನಿಮ್ಮ ಫೋನ್‌ಗೆ ಅಧಿಸೂಚನೆ ಕಳುಹಿಸಲು ಬೇಕಾದ ಟೋಕನ್.',
           'ಪ್ರತಿ ಸ್ಕೇಟರ್ ಬಗ್ಗೆ: ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಲಿಂಗ, ಪ್ರಕಾರಗಳು, ಜಿಲ್ಲೆ, ಕ್ಲಬ್ ಮತ್ತು ಸಂಸ್ಥೆ ನೀಡುವ RB ಸಂಖ್ಯೆ. ಫೋಟೋ ಮತ್ತು ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ ಕಡ್ಡಾಯವಲ್ಲ. ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆಯನ್ನು ಎನ್‌ಕ್ರಿಪ್ಟ್ ಮಾಡಿ ಇಡಲಾಗುತ್ತದೆ.',
-          'ಸ್ಪರ್ಧೆಗಳ ಬಗ್ಗೆ: ನೋಂದಣಿಗಳು, ಕ್ಲಬ್‌ನ ನಿರ್ಧಾರಗಳು ಮತ್ತು ಕಾರಣಗಳು, ಚೆಸ್ಟ್ ಸಂಖ್ಯೆಗಳು, ಹಾಜರಾತಿಯ ಸಮಯ, ಪಾವತಿಗಳು, ಮರುಪಾವತಿಗಳು ಹಾಗೂ ನಿಮಗೆ ಕಳುಹಿಸಿದ ಅಧಿಸೂಚನೆಗಳು. ನಿಮ್ಮ ಕಾರ್ಡ್, UPI ಅಥವಾ ಬ್ಯಾಂಕ್ ಸೈನ್ ಇನ್ ವಿವರಗಳು Rollbook ಗೆ ಎಂದಿಗೂ ತಲುಪುವುದಿಲ್ಲ.',
+          'ಸ್ಪರ್ಧೆಗಳ ಬಗ್ಗೆ: ನೋಂದಣಿಗಳು, ಕ್ಲಬ್‌ನ ನಿರ್ಧಾರಗಳು ಮತ್ತು ಕಾರಣಗಳು, ಚೆಸ್ಟ್ ಸಂಖ್ಯೆಗಳು, ಹಾಜರಾತಿಯ ಸಮಯ, ಪಾವತಿಗಳು, ಮರುಪಾವತಿಗಳು ಹಾಗೂ ನಿಮಗೆ ಕಳುಹಿಸಿದ ಅಧಿಸೂಚನೆಗಳು. ಮರುಪಾವತಿಗೆ ನೀವು UPI ID ನೀಡಿದರೆ ಅದು ಸ್ಪರ್ಧೆಯ ಆಯೋಜಕರಿಗೆ ಕಾಣಿಸುತ್ತದೆ, ಮರುಪಾವತಿಯಾದ ನಂತರ ಅದನ್ನು ಅಳಿಸಲಾಗುತ್ತದೆ. ನಿಮ್ಮ ಕಾರ್ಡ್, UPI ಅಥವಾ ಬ್ಯಾಂಕ್ ಸೈನ್ ಇನ್ ವಿವರಗಳು Rollbook ಗೆ ಎಂದಿಗೂ ತಲುಪುವುದಿಲ್ಲ.',
           'ನೀವು UPI ಮೂಲಕ ಪಾವತಿಸುವ ಶುಲ್ಕದ ಬಗ್ಗೆ: ಅದರ 12 ಅಂಕಿಯ ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ, ಮೊತ್ತ, ಪಾವತಿಸಿದವರು ನೀವೇ ಎಂಬುದು, ಹಾಗೂ ಆಯೋಜಕರ ನಿರ್ಧಾರ ಮತ್ತು ಕಾರಣ. ಸ್ಪರ್ಧೆಯ ಆಯೋಜಕರು ಇವನ್ನು ನಿಮ್ಮ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕ ವಿವರಗಳೊಂದಿಗೆ ನೋಡುತ್ತಾರೆ; ನೋಂದಣಿಯನ್ನು ನೋಡಬಲ್ಲ ಸಿಬ್ಬಂದಿಗೆ ಇವು ಅದರೊಂದಿಗೆ ಕಾಣುತ್ತವೆ. ಆಯೋಜಕರ ಬ್ಯಾಂಕ್ ಸ್ಟೇಟ್‌ಮೆಂಟ್ ಅನ್ನು ಉಲ್ಲೇಖ ಸಂಖ್ಯೆಗಳೊಂದಿಗೆ ಹೋಲಿಸಲಾಗುತ್ತದೆ, ಇಟ್ಟುಕೊಳ್ಳುವುದಿಲ್ಲ.',
         ],
       },

@@ -170,7 +170,7 @@ it('signals a second state admin after a refund is processed', async () => {
   const { refund } = await createRefundFixture();
   const stateAdmin = await createStateAdmin();
 
-  await expectChangeEvent(await createStateAdmin(), { subject: 'all' }, () =>
+  await expectChangeEvent(await createStateAdmin(), { subject: 'entries' }, () =>
     createClient(stateAdmin).post(`/refunds/${refund.id}/process`).send({}).expect(200),
   );
 });

@@ -27,6 +27,13 @@ async function pickCompressedImage(options: ImageOptions): Promise<PickResult> {
   return assets?.[0] ? compressImage(assets[0], options) : { status: 'cancelled' };
 }
 
+async function pickFile(mimeTypes: string, maxByteCount: number): Promise<PickResult> {
+  const { result: file } = await File.pickFileAsync({ mimeTypes });
+  if (!file) return { status: 'cancelled' };
+  if (file.size > maxByteCount) return { status: 'too_large' };
+  return { status: 'picked', file: { uri: file.uri, bytes: await file.bytes() } };
+}
+
 export const phoneFileService: FileService = {
   pickCompressedImage,
   recoverPickedImage: async (limits) => {
@@ -34,12 +41,8 @@ export const phoneFileService: FileService = {
     const asset = result && 'assets' in result && result.assets?.[0];
     return asset ? compressImage(asset, limits) : { status: 'cancelled' };
   },
-  pickPdf: async ({ maxByteCount }) => {
-    const { result: file } = await File.pickFileAsync({ mimeTypes: 'application/pdf' });
-    if (!file) return { status: 'cancelled' };
-    if (file.size > maxByteCount) return { status: 'too_large' };
-    return { status: 'picked', file: { uri: file.uri, bytes: await file.bytes() } };
-  },
+  pickPdf: ({ maxByteCount }) => pickFile('application/pdf', maxByteCount),
+  pickSpreadsheet: ({ maxByteCount }) => pickFile('*/*', maxByteCount),
   sharePdf: async ({ html, fileName, marginPoints = 0 }) => {
     const margins = { top: marginPoints, right: marginPoints, bottom: marginPoints, left: marginPoints };
     // Without textZoom, Android scales the text by the phone's font size.

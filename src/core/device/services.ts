@@ -30,6 +30,8 @@ export type FileService = {
   /** Returns, once, the picture of a `pickCompressedImage` call during which Android ended the app. */
   recoverPickedImage: (limits: ImageLimits) => Promise<PickResult>;
   pickPdf: (options: { maxByteCount: number }) => Promise<PickResult>;
+  /** Offers every file type, because banks give their statements wrong extensions. */
+  pickSpreadsheet: (options: { maxByteCount: number }) => Promise<PickResult>;
   /**
    * Prints `html` to an A4 PDF and opens the share sheet. `fileName` includes the extension. iOS ignores the
    * margin of `@page`, so `marginPoints` repeats it.

@@ -7,6 +7,7 @@ const COMMON_REASON_GROUPS = [
   'clubAdministration.reject.commonReasons',
   'clubAdministration.suspend.commonReasons',
   'eventEditor.cancel.reasons',
+  'ledger.commonReasons',
 ] as const;
 
 /**

@@ -64,3 +64,18 @@ export function withdrawEntry(entryId: string): Promise<Entry> {
     apiClient.POST('/entries/{entryId}/withdraw', { params: { path: { entryId } } }),
   );
 }
+
+export function useRefundUpiIdQuery(refundId: string): UseQueryResult<{ upiId: string | null }> {
+  return useScreenQuery({
+    queryKey: ['refundUpiId', refundId],
+    queryFn: () =>
+      callApi((apiClient) => apiClient.GET('/refunds/{refundId}/upi-id', { params: { path: { refundId } } })),
+    meta: { subjects: ['entries'] },
+  });
+}
+
+export function setRefundUpiId(refundId: string, body: RequestBody<'setRefundUpiId'>): Promise<unknown> {
+  return callApi((apiClient) =>
+    apiClient.PUT('/refunds/{refundId}/upi-id', { params: { path: { refundId } }, body }),
+  );
+}

@@ -7,6 +7,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { NotificationTargetType, User } from '@/core/api/types';
 import { hasAnyRole, isStaff } from '@/core/session/sessionStore';
@@ -22,6 +23,11 @@ const NOTIFICATION_TARGETS: Record<NotificationTargetType, NotificationTarget> =
   entry: { icon: Ticket, buildPath: (entryId) => `/entries/${entryId}` },
   skater: { icon: Users, buildPath: (skaterId) => `/skaters/${skaterId}` },
   event: { icon: Trophy, buildPath: (eventId) => `/events/${eventId}` },
+  event_payments: {
+    icon: Wallet,
+    buildPath: (eventId) => `/events/${eventId}/payments`,
+    isAllowed: (user) => hasAnyRole(user, ['district_official', 'state_admin']),
+  },
   circular: { icon: ScrollText, buildPath: (circularId) => `/circulars/${circularId}` },
   club: { icon: Building2, buildPath: (clubId) => `/clubs/${clubId}` },
   club_memberships: {

@@ -1,5 +1,6 @@
 import type { Entry, EntryPayment, PublicConfig } from '@/core/api/types';
 import { getCategoryName } from '@/core/formatting/categories';
+import { formatRefundMethod } from '@/core/formatting/refunds';
 import { i18n } from '@/core/i18n/i18n';
 import {
   formatFullDate,
@@ -78,6 +79,12 @@ function buildPaymentSection(payment: EntryPayment): Markup {
     buildRow(i18n.t('receipts.method'), i18n.t(`common.paymentMethods.${method}`)),
     reference && buildRow(i18n.t('receipts.reference'), reference),
     refund && buildRow(i18n.t('receipts.refund'), refundState),
+    refund && buildRow(i18n.t('receipts.refundReason'), i18n.t(`refunds.explanations.${refund.reason}`)),
+    refund?.method &&
+      buildRow(
+        i18n.t('receipts.refundMethod'),
+        formatRefundMethod({ method: refund.method, reference: refund.reference }),
+      ),
   ];
   return html`<section>
     <h2>${i18n.t('receipts.payment')}</h2>

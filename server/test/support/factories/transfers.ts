@@ -116,3 +116,38 @@ export async function createLatePaymentFixture(options?: EntryFixtureOptions) {
 export function getStoredTransfer(transfer: { id: string }) {
   return getTransfer(pool, transfer.id);
 }
+
+/**
+ * Copies an unpaid entry and its skater `transferCount` times, each with a reported transfer, and returns the
+ * references. The rows are inserted in one statement, because the services would take minutes.
+ */
+export async function copyEntryAsTransfers(entry: { id: string }, transferCount: number) {
+  const { rows } = await pool.query(
+    `WITH copies AS MATERIALIZED (
+       SELECT entries.*, i, gen_random_uuid() AS copy_id FROM entries, generate_series(1, $2) AS i WHERE id = $1
+     ), inserted_skaters AS (
+       INSERT INTO skaters (
+         id, owner_user_id, full_name, dob, gender, disciplines, district_id, club_id, membership_status, created_at
+       )
+       SELECT copy_id, owner_user_id, full_name || ' ' || i, dob, gender, disciplines, district_id, skaters.club_id,
+         membership_status, skaters.created_at
+       FROM copies JOIN skaters ON skaters.id = copies.skater_id
+     ), inserted_entries AS (
+       INSERT INTO entries (
+         id, event_id, skater_id, club_id, category_codes, status, fee_paise, created_by, created_at, updated_at
+       )
+       SELECT copy_id, event_id, copy_id, club_id, category_codes, status, fee_paise, created_by, created_at, updated_at
+       FROM copies
+     ), inserted_transfers AS (
+       INSERT INTO transfers (id, event_id, payer_user_id, reference, amount_paise, status, created_at)
+       SELECT copy_id, event_id, created_by, (700000000000 + i)::text, fee_paise, 'reported', created_at FROM copies
+     )
+     INSERT INTO payments (
+       entry_id, attempt_number, order_id, amount_paise, method, transfer_id, provider_txn_id, status, created_at
+     )
+     SELECT copy_id, 1, 'order_' || copy_id, fee_paise, 'upi', copy_id, (700000000000 + i)::text, 'created', created_at
+     FROM copies RETURNING provider_txn_id AS reference`,
+    [entry.id, transferCount],
+  );
+  return rows.map((row) => row.reference);
+}

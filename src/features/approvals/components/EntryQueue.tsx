@@ -3,11 +3,12 @@ import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { findCurrentRow, RecordSheet } from '@/core/components/RecordSheet';
-import { useSelectionPruning } from '@/core/selection/useSelectionPruning';
 import type { PendingEntry } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
+import { findCurrentRow, RecordSheet } from '@/core/components/RecordSheet';
 import { i18n } from '@/core/i18n/i18n';
+import { SelectionHeading } from '@/core/selection/SelectionHeading';
+import { useSelectionPruning } from '@/core/selection/useSelectionPruning';
 import { ClubEntryListsRow, formatCategorySummary } from '@/features/entryList';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { ListGroup } from '@/shared/components/ListGroup';
@@ -18,7 +19,6 @@ import { spacingScale } from '@/shared/theme';
 import { ClubRemindersRow } from './ClubRemindersRow';
 import { DecisionBar } from './DecisionBar';
 import { EntryDetails } from './EntryDetails';
-import { QueueHeading } from './QueueHeading';
 import { ReminderRow } from './ReminderRow';
 import { RequestRow } from './RequestRow';
 import { RequestSheet } from './RequestSheet';
@@ -37,9 +37,9 @@ export function EntryQueue({ clubId, search, selectionStore }: Props): ReactElem
   const query = useEntryQueueQuery({ clubId, search });
   const { data: openEvents } = useOpenEventsQuery(clubId);
   const queue = useDecisionQueue('entries', selectionStore);
- useSelectionPruning(selectionStore, query, () => listPendingEntries({ clubId, search: undefined }));
+  useSelectionPruning(selectionStore, query, () => listPendingEntries({ clubId, search: undefined }));
   const [openEntry, setOpenEntry] = useState<PendingEntry>();
- const closeSheet = (): void => setOpenEntry(undefined);
+  const closeSheet = (): void => setOpenEntry(undefined);
 
   const listRequests = async (eventId: string): Promise<QueuedRequest[]> => {
     const entries = await listPendingEntries({ clubId, search }, eventId);
@@ -84,14 +84,14 @@ export function EntryQueue({ clubId, search, selectionStore }: Props): ReactElem
         search={search}
         getSectionKey={(entry) => entry.eventId}
         renderSectionHeading={({ eventId, eventTitle, eventEntryCount }) => (
-          <QueueHeading
+          <SelectionHeading
             key={eventId}
             title={eventTitle}
-            sectionId={eventId}
+            isInSection={(request) => request.sectionId === eventId}
             rowCount={eventEntryCount}
             hasSearch={Boolean(search)}
             selectionStore={selectionStore}
-            listRequests={() => listRequests(eventId)}
+            listRows={() => listRequests(eventId)}
           />
         )}
         renderItem={renderEntry}
@@ -115,9 +115,23 @@ export function EntryQueue({ clubId, search, selectionStore }: Props): ReactElem
       />
       <DecisionBar queue={queue} hasSearch={Boolean(search)} hasRows={Boolean(query.data?.length)} />
       {openEntry && (
-        <RecordSheet record={findCurrentRow(query.data, openEntry)} notice={{ title: convertToRequest(openEntry).skaterName, message: t('approvals.noLongerWaiting') }} onClose={closeSheet}>
-{(entry) => (<RequestSheet queue={queue} request={convertToRequest(entry)} skaterId={entry.isProfileVisible ? entry.skaterId : null} hasDuplicate={entry.hasDuplicate} onClose={closeSheet}>
-<EntryDetails entry={entry} /></RequestSheet>)}</RecordSheet>
+        <RecordSheet
+          record={findCurrentRow(query.data, openEntry)}
+          notice={{ title: convertToRequest(openEntry).skaterName, message: t('approvals.noLongerWaiting') }}
+          onClose={closeSheet}
+        >
+          {(entry) => (
+            <RequestSheet
+              queue={queue}
+              request={convertToRequest(entry)}
+              skaterId={entry.isProfileVisible ? entry.skaterId : null}
+              hasDuplicate={entry.hasDuplicate}
+              onClose={closeSheet}
+            >
+              <EntryDetails entry={entry} />
+            </RequestSheet>
+          )}
+        </RecordSheet>
       )}
     </>
   );

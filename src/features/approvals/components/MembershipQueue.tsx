@@ -2,10 +2,11 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findCurrentRow, RecordSheet } from '@/core/components/RecordSheet';
-import { useSelectionPruning } from '@/core/selection/useSelectionPruning';
 import type { PendingMembership } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
+import { findCurrentRow, RecordSheet } from '@/core/components/RecordSheet';
+import { SelectionHeading } from '@/core/selection/SelectionHeading';
+import { useSelectionPruning } from '@/core/selection/useSelectionPruning';
 import { Button } from '@/shared/components/Button';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
@@ -13,26 +14,35 @@ import { joinDetails } from '@/shared/formatting/text';
 
 import { DecisionBar } from './DecisionBar';
 import { MembershipDetails } from './MembershipDetails';
-import { QueueHeading } from './QueueHeading';
 import { RequestRow } from './RequestRow';
 import { RequestSheet } from './RequestSheet';
 import { type ClubListFilters, listPendingMemberships, useMembershipQueueQuery } from '../api';
 import { useDecisionQueue } from '../hooks/useDecisionQueue';
 import type { QueuedRequest, RequestSelection } from '../queuedRequest';
 
-type Props = ClubListFilters & { selectionStore: RequestSelection; requestCount: number | undefined; onOpenRoster: () => void };
+type Props = ClubListFilters & {
+  selectionStore: RequestSelection;
+  requestCount: number | undefined;
+  onOpenRoster: () => void;
+};
 
 function convertToRequest({ id, fullName, clubId }: PendingMembership): QueuedRequest {
   return { id, skaterName: fullName, sectionId: clubId };
 }
 
-export function MembershipQueue({ clubId, search, selectionStore, requestCount, onOpenRoster }: Props): ReactElement {
+export function MembershipQueue({
+  clubId,
+  search,
+  selectionStore,
+  requestCount,
+  onOpenRoster,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const query = useMembershipQueueQuery({ clubId, search });
   const queue = useDecisionQueue('memberships', selectionStore);
- useSelectionPruning(selectionStore, query, () => listPendingMemberships({ clubId, search: undefined }));
+  useSelectionPruning(selectionStore, query, () => listPendingMemberships({ clubId, search: undefined }));
   const [openRequest, setOpenRequest] = useState<PendingMembership>();
- const closeSheet = (): void => setOpenRequest(undefined);
+  const closeSheet = (): void => setOpenRequest(undefined);
 
   const listRequests = async (): Promise<QueuedRequest[]> => {
     const requests = await listPendingMemberships({ clubId, search });
@@ -66,13 +76,13 @@ export function MembershipQueue({ clubId, search, selectionStore, requestCount, 
         search={search}
         getSectionKey={(request) => request.clubId}
         renderSectionHeading={() => (
-          <QueueHeading
+          <SelectionHeading
             title={t('approvals.memberships.heading')}
-            sectionId={clubId}
+            isInSection={(request) => request.sectionId === clubId}
             rowCount={search ? undefined : requestCount}
             hasSearch={Boolean(search)}
             selectionStore={selectionStore}
-            listRequests={listRequests}
+            listRows={listRequests}
           />
         )}
         renderItem={renderRequest}
@@ -92,9 +102,23 @@ export function MembershipQueue({ clubId, search, selectionStore, requestCount, 
       />
       <DecisionBar queue={queue} hasSearch={Boolean(search)} hasRows={Boolean(query.data?.length)} />
       {openRequest && (
-        <RecordSheet record={findCurrentRow(query.data, openRequest)} notice={{ title: openRequest.fullName, message: t('approvals.noLongerWaiting') }} onClose={closeSheet}>
-{(request) => (<RequestSheet queue={queue} request={convertToRequest(request)} skaterId={request.skaterId} hasDuplicate={request.hasDuplicate} onClose={closeSheet}>
-<MembershipDetails request={request} /></RequestSheet>)}</RecordSheet>
+        <RecordSheet
+          record={findCurrentRow(query.data, openRequest)}
+          notice={{ title: openRequest.fullName, message: t('approvals.noLongerWaiting') }}
+          onClose={closeSheet}
+        >
+          {(request) => (
+            <RequestSheet
+              queue={queue}
+              request={convertToRequest(request)}
+              skaterId={request.skaterId}
+              hasDuplicate={request.hasDuplicate}
+              onClose={closeSheet}
+            >
+              <MembershipDetails request={request} />
+            </RequestSheet>
+          )}
+        </RecordSheet>
       )}
     </>
   );

@@ -1,15 +1,9 @@
-import { selectionAsync } from 'expo-haptics';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
+import { useWindowDimensions } from 'react-native';
 
+import { SelectableRow } from '@/core/selection/SelectableRow';
 import { Avatar } from '@/shared/components/Avatar';
-import { IconButton } from '@/shared/components/IconButton';
-import { ListRow } from '@/shared/components/ListRow';
-import { SelectionMark } from '@/shared/components/SelectionMark';
-import { spacingScale } from '@/shared/theme';
 
 import { DuplicateLabel } from './DuplicateLabel';
 import type { QueuedRequest, RequestSelection } from '../queuedRequest';
@@ -27,54 +21,27 @@ type Props = {
   onOpenDetails: () => void;
 };
 
-/** A press selects the row; the chevron opens its details. */
 export function RequestRow(props: Props): ReactElement {
   const { request, selectionStore, subtitle, thumbnailUrl, hasDuplicate, trailing, onOpenDetails } = props;
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const isSelected = useStore(selectionStore, (state) => state.rowsById.has(request.id));
-
-  const toggleSelection = (): void => {
-    const { selectRows, deselectRows } = selectionStore.getState();
-    if (isSelected) deselectRows(({ id }) => id === request.id);
-    else selectRows([request]);
-    void selectionAsync();
-  };
 
   return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isSelected}
-      onPress={toggleSelection}
+    <SelectableRow
+      row={request}
+      selectionStore={selectionStore}
       leading={
-        <>
-          <SelectionMark isSelected={isSelected} />
-          {width / fontScale >= MIN_AVATAR_WINDOW_WIDTH && (
-            <Avatar name={request.skaterName} photoUrl={thumbnailUrl} />
-          )}
-        </>
+        width / fontScale >= MIN_AVATAR_WINDOW_WIDTH && (
+          <Avatar name={request.skaterName} photoUrl={thumbnailUrl} />
+        )
       }
       title={request.skaterName}
       subtitle={subtitle}
       trailing={trailing}
-      action={
-        <View style={styles.detailsButton}>
-          <IconButton
-            icon={ChevronRight}
-            iconSize={18}
-            color="secondaryText"
-            label={t('approvals.details.open', { name: request.skaterName })}
-            onPress={onOpenDetails}
-          />
-        </View>
-      }
+      detailsLabel={t('approvals.details.open', { name: request.skaterName })}
+      onOpenDetails={onOpenDetails}
     >
       {hasDuplicate && <DuplicateLabel />}
-    </ListRow>
+    </SelectableRow>
   );
 }
-
-const styles = StyleSheet.create({
-  // The touch area extends over the row's padding, which leaves the width to the text.
-  detailsButton: { marginHorizontal: -spacingScale.lg },
-});

@@ -6,6 +6,7 @@ import type { AuditRecord } from '@/core/api/types';
 import { ListRow } from '@/shared/components/ListRow';
 import { Typography } from '@/shared/components/Typography';
 import { formatTime } from '@/shared/formatting/dates';
+import { formatRupees } from '@/shared/formatting/numbers';
 import { joinDetails } from '@/shared/formatting/text';
 
 import { AUDIT_SUBJECTS } from '../auditSubjects';
@@ -24,6 +25,8 @@ export function AuditRecordRow({ record }: { record: AuditRecord }): ReactElemen
         targetName ?? t('audit.removedTarget'),
         role && t(`common.role.${role}`),
         contextName,
+        record.amountPaise !== null && formatRupees(record.amountPaise),
+        record.refundMethod && t(`refunds.methods.${record.refundMethod}.title`),
       ])}
       onPress={path ? () => router.push(path) : undefined}
     >

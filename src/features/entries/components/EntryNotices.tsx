@@ -1,15 +1,13 @@
-import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Entry, EntryPayment } from '@/core/api/types';
+import type { Entry } from '@/core/api/types';
 import { ENTRY_STATUS_APPEARANCES } from '@/core/components/EntryStatusChip';
 import { translateReason } from '@/core/formatting/reasons';
 import { InlineAlert } from '@/shared/components/InlineAlert';
-import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
-import { formatRupees } from '@/shared/formatting/numbers';
 
 import { PaymentNotice, TransferRejectionNotice } from './PaymentNotices';
+import { RefundNotice } from './RefundNotice';
 
 type Props = { entry: Entry; isOwner: boolean };
 
@@ -55,22 +53,4 @@ function ApprovalNotice({ entry: { status, clubName } }: { entry: Entry }): Reac
   if (status !== 'pending_club') return null;
   const { icon } = ENTRY_STATUS_APPEARANCES[status];
   return <InlineAlert tone="accent" icon={icon} message={t('entries.detail.waiting', { clubName })} />;
-}
-
-function RefundNotice({ payment: { amountPaise, refund } }: { payment: EntryPayment }): ReactElement | null {
-  const { t } = useTranslation();
-  if (!refund) return null;
-
-  const amount = formatRupees(amountPaise);
-  const message = refund.refundedAt
-    ? t('entries.detail.refunded', { amount, date: formatShortDate(getAssociationDate(refund.refundedAt)) })
-    : t('entries.detail.refundDue', { amount });
-  return (
-    <InlineAlert
-      tone={refund.status === 'due' ? 'warning' : 'success'}
-      icon={IndianRupee}
-      title={t(`entries.refundStatus.${refund.status}`)}
-      message={message}
-    />
-  );
 }

@@ -1,11 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Event } from '@/core/api/types';
-import { RecordSheet } from '@/core/components/RecordSheet';
 import { QueryContent, QuerySectionContent } from '@/core/components/QueryContent';
+import { RecordSheet } from '@/core/components/RecordSheet';
 import { translateReason } from '@/core/formatting/reasons';
 import { useEventQuery } from '@/features/events';
 import { InlineAlert } from '@/shared/components/InlineAlert';
@@ -23,7 +24,13 @@ import { EventConfirmationSheet } from '../components/EventConfirmationSheet';
 import { EventOverviewCard } from '../components/EventOverviewCard';
 
 /** The statuses of an event that each sheet applies to. */
-const REQUIRED_STATUSES: Record<SheetAction, Event['status'][]> = { publish: ['draft'], delete: ['draft'], close: ['published'], reopen: ['closed'], cancel: ['published', 'closed'] };
+const REQUIRED_STATUSES: Record<SheetAction, Event['status'][]> = {
+  publish: ['draft'],
+  delete: ['draft'],
+  close: ['published'],
+  reopen: ['closed'],
+  cancel: ['published', 'closed'],
+};
 
 export function ManagedEventScreen(): ReactElement {
   const { t } = useTranslation();
@@ -60,14 +67,37 @@ export function ManagedEventScreen(): ReactElement {
                       subtitle={t('entryList.organizerSummary')}
                       onPress={() => router.push(`/events/${eventId}/entry-list`)}
                     />
+                    {event.feeInr > 0 && (
+                      <ListRow
+                        icon={Wallet}
+                        title={t('ledger.title')}
+                        subtitle={t('ledger.summary')}
+                        onPress={() =>
+                          router.push(`/events/${eventId}/payments${event.payee ? '' : '?tab=received'}`)
+                        }
+                      />
+                    )}
                   </ListGroup>
                 </TitledSection>
               )}
               <EventActionList event={event} onOpenSheet={setSheetAction} />
             </ScrollContent>
             <EventActionBar event={event} onOpenSheet={setSheetAction} />
-            {sheetAction && (<RecordSheet record={REQUIRED_STATUSES[sheetAction].includes(event.status) ? event : undefined} notice={{ title: event.title }} onClose={closeSheet}>
-{() => sheetAction === 'cancel' ? <CancelEventSheet event={event} onClose={closeSheet} /> : <EventConfirmationSheet event={event} action={sheetAction} onClose={closeSheet} />}</RecordSheet>)}
+            {sheetAction && (
+              <RecordSheet
+                record={REQUIRED_STATUSES[sheetAction].includes(event.status) ? event : undefined}
+                notice={{ title: event.title }}
+                onClose={closeSheet}
+              >
+                {() =>
+                  sheetAction === 'cancel' ? (
+                    <CancelEventSheet event={event} onClose={closeSheet} />
+                  ) : (
+                    <EventConfirmationSheet event={event} action={sheetAction} onClose={closeSheet} />
+                  )
+                }
+              </RecordSheet>
+            )}
           </>
         )}
       </QueryContent>

@@ -8,6 +8,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -58,6 +59,12 @@ export function AssociationSection({ grants, statistics, isStateAdmin }: Props):
           title={t('clubAdministration.title')}
           subtitle={subtitles?.clubs}
           onPress={() => router.push('/manage-clubs')}
+        />
+        <ListRow
+          icon={Wallet}
+          title={t('ledger.totals.title')}
+          subtitle={t('ledger.totals.hint')}
+          onPress={() => router.push('/payment-totals')}
         />
         {isStateAdmin && (
           <ListRow

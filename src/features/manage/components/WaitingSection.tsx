@@ -6,6 +6,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +17,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { TitledSection } from '@/shared/components/SectionHeading';
 import { countDaysBetween, getAssociationDate } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
+import { joinDetails } from '@/shared/formatting/text';
 
 type Queue = { icon: LucideIcon; title: string; subtitle: string; count: number; path: string };
 
@@ -43,6 +45,20 @@ export function WaitingSection({ queues }: { queues: Overview['queues'] }): Reac
         path: `/clubs/${clubId}/console?tab=entries`,
       },
     ]),
+    ...queues.transferQueues.map(({ eventId, eventTitle, transferCount, totalPaise }) => ({
+      icon: Wallet,
+      title: t('manage.waiting.transfers'),
+      subtitle: joinDetails([eventTitle, formatRupees(totalPaise)]),
+      count: transferCount,
+      path: `/events/${eventId}/payments`,
+    })),
+    ...queues.eventRefundQueues.map(({ eventId, eventTitle, refundCount, totalPaise }) => ({
+      icon: Undo2,
+      title: t('manage.waiting.refunds'),
+      subtitle: joinDetails([eventTitle, formatRupees(totalPaise)]),
+      count: refundCount,
+      path: `/events/${eventId}/payments?tab=refunds`,
+    })),
     {
       icon: Undo2,
       title: t('manage.waiting.refunds'),

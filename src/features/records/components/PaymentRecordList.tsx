@@ -14,7 +14,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { ChipRow, StatusChip } from '@/shared/components/StatusChip';
 import { formatWeekdayDate, getAssociationDate } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
-import { joinDetails } from '@/shared/formatting/text';
+import { formatUpiReference, joinDetails } from '@/shared/formatting/text';
 
 import { usePaymentRecordsQuery } from '../api';
 
@@ -52,7 +52,10 @@ export function PaymentRecordList({ search }: { search: string | undefined }): R
 function PaymentRecordRow({ payment }: { payment: PaymentRecord }): ReactElement {
   const { t } = useTranslation();
   const status = payment.isRefundDue ? 'refund_due' : payment.status;
-  const reference = t('payments.reference', { reference: payment.providerTxnId ?? payment.orderId });
+  const reference = joinDetails([
+    t(`common.paymentMethods.${payment.method}`),
+    payment.reference && formatUpiReference(payment.reference),
+  ]);
 
   return (
     <ListRow

@@ -13,6 +13,7 @@ import { ProportionBar } from '@/shared/components/ProportionBar';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
 import { formatCount, formatRupees } from '@/shared/formatting/numbers';
+import { joinDetails } from '@/shared/formatting/text';
 import { showToast } from '@/shared/state/toastStore';
 
 import { RefundTotalCard } from './RefundTotalCard';
@@ -40,16 +41,22 @@ export function BulkRefundSheet({ search, onClose }: Props): ReactElement {
 
 function BulkRefundContent({ refunds, onClose }: { refunds: Refund[]; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { mutation, processedCount } = useBulkRefund(refunds, () => {
+  const { mutation, processedCount, refusedCount } = useBulkRefund(refunds, () => {
     onClose();
-    showToast(t('refunds.bulk.done'));
+    showToast(refusedCount > 0 ? formatProgress(refunds.length) : t('refunds.bulk.done'));
   });
   const remainingRefunds = refunds.slice(processedCount);
   const remainingPaise = remainingRefunds.reduce((totalPaise, refund) => totalPaise + refund.amountPaise, 0);
-  const progress = t('refunds.bulk.progress', {
-    processedCount: formatCount(processedCount),
-    refundCount: formatCount(refunds.length),
-  });
+
+  function formatProgress(attemptedCount: number): string {
+    return joinDetails([
+      t('refunds.bulk.progress', {
+        sentCount: formatCount(attemptedCount - refusedCount),
+        refundCount: formatCount(refunds.length),
+      }),
+      refusedCount > 0 && t('refunds.bulk.refusedCount', { formattedCount: formatCount(refusedCount) }),
+    ]);
+  }
 
   return (
     <>
@@ -59,14 +66,18 @@ function BulkRefundContent({ refunds, onClose }: { refunds: Refund[]; onClose: (
           <InlineAlert message={t(`refunds.bulk.${mutation.data}`)} />
         )}
         {remainingRefunds.length > 0 && (
-          <RefundTotalCard refundCount={remainingRefunds.length} totalPaise={remainingPaise} />
+          <RefundTotalCard status="due" refundCount={remainingRefunds.length} totalPaise={remainingPaise} />
         )}
         <Typography color="secondaryText">{t('refunds.bulk.message')}</Typography>
       </ScrollContent>
-      <ActionBar hint={mutation.isIdle ? undefined : progress}>
+      <ActionBar hint={mutation.isIdle ? undefined : formatProgress(processedCount)}>
         {!mutation.isIdle && (
           <ProportionBar
-            segments={[{ count: processedCount, color: 'accent' }, { count: remainingRefunds.length }]}
+            segments={[
+              { count: processedCount - refusedCount, color: 'accent' },
+              { count: refusedCount, color: 'danger' },
+              { count: remainingRefunds.length },
+            ]}
           />
         )}
         <ButtonRow>

@@ -1,19 +1,24 @@
 import Contact from 'lucide-react-native/icons/contact';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import Trophy from 'lucide-react-native/icons/trophy';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Refund } from '@/core/api/types';
+import { formatRefundMethod } from '@/core/formatting/refunds';
 import { Card } from '@/shared/components/Card';
 import { IconText } from '@/shared/components/IconText';
 import { Typography } from '@/shared/components/Typography';
-import { formatContact, joinDetails } from '@/shared/formatting/text';
+import { formatDateTime } from '@/shared/formatting/dates';
+import { formatContact, formatUpiReference, joinDetails } from '@/shared/formatting/text';
 
 export function RefundDetails({ refund }: { refund: Refund }): ReactElement {
   const { t } = useTranslation();
-  const { ownerName, ownerContact } = refund;
+  const { ownerName, ownerContact, paymentMethod, paymentReference, payerUpiId, method, refundedAt } = refund;
+  const reference = refund.bankReference ?? refund.providerRefundId;
   return (
     <Card>
       <Typography weight="semibold">{refund.skaterName ?? t('common.removedSkater')}</Typography>
@@ -25,8 +30,28 @@ export function RefundDetails({ refund }: { refund: Refund }): ReactElement {
       {ownerContact && <IconText icon={Contact} text={formatContact(ownerContact)} />}
       <IconText
         icon={ReceiptIndianRupee}
-        text={t('refunds.paymentReference', { reference: refund.providerTxnId ?? refund.orderId })}
+        text={joinDetails([
+          t('refunds.paidBy', { method: t(`common.paymentMethods.${paymentMethod}`) }),
+          paymentReference && formatUpiReference(paymentReference),
+        ])}
       />
+      {method && refundedAt && (
+        <IconText
+          icon={Undo2}
+          color="success"
+          text={joinDetails([formatRefundMethod({ method, reference }), formatDateTime(refundedAt)])}
+        />
+      )}
+      {payerUpiId && (
+        <View>
+          <Typography variant="caption" color="secondaryText">
+            {t('refunds.upiId.label')}
+          </Typography>
+          <Typography weight="semibold" selectable>
+            {payerUpiId}
+          </Typography>
+        </View>
+      )}
     </Card>
   );
 }

@@ -7,19 +7,21 @@ import { RinkIllustration } from '@/shared/components/RinkIllustration';
 import { Typography } from '@/shared/components/Typography';
 import { formatCount, formatRupees } from '@/shared/formatting/numbers';
 
-type Props = { refundCount: number; totalPaise: number };
+import type { RefundListStatus } from '../api';
 
-export function RefundTotalCard({ refundCount, totalPaise }: Props): ReactElement {
+type Props = { status: RefundListStatus; refundCount: number; totalPaise: number };
+
+export function RefundTotalCard({ status, refundCount, totalPaise }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
       <RinkIllustration width={180} color="accent" style={styles.rink} />
       <Typography variant="small" weight="semibold" color="secondaryText">
-        {t('refunds.totalLabel')}
+        {t(`refunds.totalLabels.${status}`)}
       </Typography>
       <Typography variant="display">{formatRupees(totalPaise)}</Typography>
       <Typography variant="small" color="secondaryText">
-        {t('refunds.count', { count: refundCount, formattedCount: formatCount(refundCount) })}
+        {t(`refunds.counts.${status}`, { count: refundCount, formattedCount: formatCount(refundCount) })}
       </Typography>
     </Card>
   );

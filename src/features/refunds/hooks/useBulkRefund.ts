@@ -9,7 +9,12 @@ import { processRefund } from '../api';
 
 type Outcome = 'completed' | 'unconfirmed' | 'refused' | 'aborted';
 
-type BulkRefund = { mutation: UseMutationResult<Outcome, Error, void>; processedCount: number };
+type BulkRefund = {
+  mutation: UseMutationResult<Outcome, Error, void>;
+  /** Includes `refusedCount`. */
+  processedCount: number;
+  refusedCount: number;
+};
 
 /**
  * Sends `refunds` to the provider one at a time, until the caller unmounts. Another `mutate` resumes after a stop.
@@ -17,6 +22,7 @@ type BulkRefund = { mutation: UseMutationResult<Outcome, Error, void>; processed
  */
 export function useBulkRefund(refunds: Refund[], onCompleted: () => void): BulkRefund {
   const [processedCount, setProcessedCount] = useState(0);
+  const [refusedCount, setRefusedCount] = useState(0);
   const isMountedRef = useRef(false);
 
   useEffect(() => {
@@ -31,6 +37,7 @@ export function useBulkRefund(refunds: Refund[], onCompleted: () => void): BulkR
       if (!isMountedRef.current) return 'aborted';
       const outcome = await sendRefund(id);
       setProcessedCount((count) => count + 1);
+      if (outcome === 'refused') setRefusedCount((count) => count + 1);
       if (outcome !== 'completed') return outcome;
     }
     return 'completed';
@@ -43,7 +50,7 @@ export function useBulkRefund(refunds: Refund[], onCompleted: () => void): BulkR
     },
   });
 
-  return { mutation, processedCount };
+  return { mutation, processedCount, refusedCount };
 }
 
 async function sendRefund(refundId: string): Promise<Outcome> {

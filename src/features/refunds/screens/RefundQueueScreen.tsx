@@ -1,71 +1,48 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfigQuery } from '@/core/api/referenceQueries';
-import type { Refund } from '@/core/api/types';
-import { PagedList } from '@/core/components/PagedList';
-import { findCurrentRow, RecordSheet } from '@/core/components/RecordSheet';
+import { ExportButton } from '@/core/components/ExportButton';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
-import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
 import { Screen } from '@/shared/components/Screen';
 import { SearchField } from '@/shared/components/SearchField';
-import { formatRupees } from '@/shared/formatting/numbers';
 import { useSearchText } from '@/shared/hooks/useSearchText';
-import { navigateBack } from '@/shared/navigation';
 
-import { useRefundListQuery, useRefundTotalQuery } from '../api';
+import {
+  canSendToProvider,
+  type RefundListStatus,
+  shareRefundCsv,
+  useRefundListQuery,
+  useRefundTotalQuery,
+} from '../api';
 import { BulkRefundSheet } from '../components/BulkRefundSheet';
-import { RefundExportButton } from '../components/RefundExportButton';
-import { RefundRow } from '../components/RefundRow';
-import { RefundSheet } from '../components/RefundSheet';
-import { RefundTotalCard } from '../components/RefundTotalCard';
-import { canSendToProvider } from '../refundMethods';
+import { RefundList } from '../components/RefundList';
+import { RefundStatusChips } from '../components/RefundStatusChips';
 
 export function RefundQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const [search, setSearchText] = useSearchText();
-  const [selectedRefund, setSelectedRefund] = useState<Refund>();
+  const [status, setStatus] = useState<RefundListStatus>('due');
   const [isBulkSheetOpen, setIsBulkSheetOpen] = useState(false);
-  const query = useRefundListQuery(search);
-  const { data: total } = useRefundTotalQuery();
-  const { data: config } = useConfigQuery();
-  const sendableCount = query.data?.filter(canSendToProvider).length ?? 0;
-  const closeRefundSheet = (): void => setSelectedRefund(undefined);
-
-  const renderRefund = useCallback(
-    (refund: Refund) => <RefundRow refund={refund} onPress={() => setSelectedRefund(refund)} />,
-    [],
-  );
+  const dueQuery = useRefundListQuery({ status: 'due', search });
+  const { data: dueTotal } = useRefundTotalQuery({ status: 'due' });
+  const sendableCount = dueQuery.data?.filter(canSendToProvider).length ?? 0;
 
   return (
     <Screen
       title={t('refunds.title')}
-      updatedAt={query.dataUpdatedAt}
-      action={Boolean(total?.refundCount) && <RefundExportButton />}
+      updatedAt={dueQuery.dataUpdatedAt}
+      action={
+        status === 'due' &&
+        Boolean(dueTotal?.refundCount) && (
+          <ExportButton label={t('refunds.export')} shareFile={shareRefundCsv} />
+        )
+      }
     >
-      {(search || total?.refundCount !== 0) && (
-        <SearchField placeholder={t('refunds.searchPlaceholder')} onChangeText={setSearchText} />
-      )}
-      <PagedList
-        query={query}
-        layout="rows"
-        placeholder={search ? 'textRows' : 'total'}
-        search={search}
-        header={!search && total && total.refundCount > 0 && <RefundTotalCard {...total} />}
-        renderItem={renderRefund}
-        emptyMessage={
-          <EmptyListMessage
-            icon={Undo2}
-            title={t('refunds.empty.title')}
-            message={t('refunds.empty.message')}
-          >
-            <Button variant="secondary" label={t('common.goBack')} onPress={navigateBack} />
-          </EmptyListMessage>
-        }
-      />
-      {config?.isPaymentEnabled && sendableCount > 1 && (
+      <SearchField placeholder={t('refunds.searchPlaceholder')} onChangeText={setSearchText} />
+      <RefundStatusChips value={status} onChange={setStatus} />
+      <RefundList status={status} search={search} />
+      {status === 'due' && sendableCount > 1 && (
         <ActionBar>
           <Button
             label={t(search ? 'refunds.bulk.matches' : 'refunds.bulk.all')}
@@ -75,18 +52,6 @@ export function RefundQueueScreen(): ReactElement {
         </ActionBar>
       )}
       {isBulkSheetOpen && <BulkRefundSheet search={search} onClose={() => setIsBulkSheetOpen(false)} />}
-      {selectedRefund && (
-        <RecordSheet
-          record={findCurrentRow(query.data, selectedRefund)}
-          notice={{
-            title: t('refunds.sheetTitle', { amount: formatRupees(selectedRefund.amountPaise) }),
-            message: t('refunds.noLongerDue'),
-          }}
-          onClose={closeRefundSheet}
-        >
-          {(refund) => <RefundSheet refund={refund} onClose={closeRefundSheet} />}
-        </RecordSheet>
-      )}
     </Screen>
   );
 }

@@ -56,6 +56,8 @@ export const audit = {
     membership_rejected: 'Membership rejected',
     membership_removed: 'Member removed',
     refund_processed: 'Refund processed',
+    refund_refused: 'Refund refused by the payment service',
+    refund_stopped: 'Refund request stopped',
     role_granted: 'Role given',
     role_revoked: 'Role removed',
     skater_id_number_viewed: 'ID number viewed',

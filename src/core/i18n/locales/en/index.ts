@@ -14,6 +14,7 @@ import { entryList } from './entryList';
 import { eventEditor } from './eventEditor';
 import { events } from './events';
 import { home } from './home';
+import { ledger } from './ledger';
 import { manage } from './manage';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
@@ -41,6 +42,7 @@ export const en = {
   eventEditor,
   events,
   home,
+  ledger,
   manage,
   notifications,
   onboarding,

@@ -32,6 +32,7 @@ export const manage = {
     title: 'Waiting for you',
     memberships: 'Membership requests',
     entries: 'Entry requests',
+    transfers: 'Payments to verify',
     refunds: 'Refunds',
     refundTotal: '{{amount}} to return',
     newClubs: 'New clubs',

@@ -16,6 +16,8 @@ export const receipts = {
   paidOn: 'Paid on',
   reference: 'Reference',
   refund: 'Refund',
+  refundReason: 'Reason for the refund',
+  refundMethod: 'Refunded by',
   refundDue: 'Refund due: {{amount}}',
   refunded: 'Refunded {{amount}} on {{date}}',
   support: 'Questions? Contact {{supportContact}}',

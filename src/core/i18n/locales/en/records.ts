@@ -1,6 +1,6 @@
 export const records = {
   title: 'All records',
-  searchPlaceholder: 'Name, RB number or order ID',
+  searchPlaceholder: 'Name, RB number or reference',
   skaters: {
     title: 'Skaters',
     noClub: 'Not in a club',

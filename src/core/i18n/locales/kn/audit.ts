@@ -56,6 +56,8 @@ export const audit: Translations<typeof englishAudit> = {
     membership_rejected: 'ಸದಸ್ಯತ್ವ ತಿರಸ್ಕರಿಸಲಾಗಿದೆ',
     membership_removed: 'ಸದಸ್ಯರನ್ನು ತೆಗೆದುಹಾಕಲಾಗಿದೆ',
     refund_processed: 'ಮರುಪಾವತಿ ಮಾಡಲಾಗಿದೆ',
+    refund_refused: 'ಪಾವತಿ ಸೇವೆ ಮರುಪಾವತಿ ನಿರಾಕರಿಸಿದೆ',
+    refund_stopped: 'ಮರುಪಾವತಿ ವಿನಂತಿ ನಿಲ್ಲಿಸಲಾಗಿದೆ',
     role_granted: 'ಪಾತ್ರ ನೀಡಲಾಗಿದೆ',
     role_revoked: 'ಪಾತ್ರ ತೆಗೆದುಹಾಕಲಾಗಿದೆ',
     skater_id_number_viewed: 'ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ ನೋಡಲಾಗಿದೆ',

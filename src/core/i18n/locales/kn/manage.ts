@@ -38,6 +38,7 @@ export const manage: Translations<typeof englishManage> = {
     title: 'ನಿಮಗಾಗಿ ಕಾಯುತ್ತಿವೆ',
     memberships: 'ಸದಸ್ಯತ್ವ ವಿನಂತಿಗಳು',
     entries: 'ನೋಂದಣಿ ವಿನಂತಿಗಳು',
+    transfers: 'ಪರಿಶೀಲಿಸಬೇಕಾದ ಪಾವತಿಗಳು',
     refunds: 'ಮರುಪಾವತಿಗಳು',
     refundTotal: '{{amount}} ಮರಳಿಸಬೇಕಿದೆ',
     newClubs: 'ಹೊಸ ಕ್ಲಬ್‌ಗಳು',

@@ -19,6 +19,8 @@ export const receipts: Translations<typeof englishReceipts> = {
   paidOn: 'ಪಾವತಿಸಿದ ದಿನ',
   reference: 'ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ',
   refund: 'ಮರುಪಾವತಿ',
+  refundReason: 'ಮರುಪಾವತಿಯ ಕಾರಣ',
+  refundMethod: 'ಮರುಪಾವತಿ ವಿಧಾನ',
   refundDue: 'ಮರುಪಾವತಿ ಬಾಕಿ: {{amount}}',
   refunded: '{{date}} ರಂದು {{amount}} ಮರುಪಾವತಿಯಾಗಿದೆ',
   support: 'ಪ್ರಶ್ನೆಗಳಿದ್ದರೆ ಸಂಪರ್ಕಿಸಿ: {{supportContact}}',

@@ -3,7 +3,7 @@ import type { Translations } from '../translations';
 
 export const records: Translations<typeof englishRecords> = {
   title: 'ಎಲ್ಲಾ ದಾಖಲೆಗಳು',
-  searchPlaceholder: 'ಹೆಸರು, RB ಸಂಖ್ಯೆ, ಆರ್ಡರ್',
+  searchPlaceholder: 'ಹೆಸರು, RB ಸಂಖ್ಯೆ, ಉಲ್ಲೇಖ',
   skaters: {
     title: 'ಸ್ಕೇಟರ್',
     noClub: 'ಕ್ಲಬ್‌ನಲ್ಲಿಲ್ಲ',

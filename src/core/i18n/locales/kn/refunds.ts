@@ -3,29 +3,69 @@ import type { Translations } from '../translations';
 
 export const refunds: Translations<typeof englishRefunds> = {
   title: 'ಮರುಪಾವತಿಗಳು',
-  searchPlaceholder: 'ಸ್ಕೇಟರ್, ಪೋಷಕರು, ಸ್ಪರ್ಧೆ',
-  totalLabel: 'ಹಿಂತಿರುಗಿಸಬೇಕಾದ ಮೊತ್ತ',
-  count_one: '{{formattedCount}} ಮರುಪಾವತಿ',
-  count_other: '{{formattedCount}} ಮರುಪಾವತಿಗಳು, ಹಳೆಯದು ಮೊದಲು',
+  searchPlaceholder: 'ಹೆಸರು, ಸ್ಪರ್ಧೆ, ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ',
+  statuses: { due: 'ಬಾಕಿ', refunded: 'ಮರುಪಾವತಿಯಾಗಿದೆ' },
+  totalLabels: { due: 'ಹಿಂತಿರುಗಿಸಬೇಕಾದ ಮೊತ್ತ', refunded: 'ಹಿಂತಿರುಗಿಸಿದ ಮೊತ್ತ' },
+  counts: {
+    due_one: '{{formattedCount}} ಮರುಪಾವತಿ',
+    due_other: '{{formattedCount}} ಮರುಪಾವತಿಗಳು, ಹಳೆಯದು ಮೊದಲು',
+    refunded_one: '{{formattedCount}} ಮರುಪಾವತಿ',
+    refunded_other: '{{formattedCount}} ಮರುಪಾವತಿಗಳು, ಹೊಸದು ಮೊದಲು',
+  },
   empty: {
-    title: 'ಮರುಪಾವತಿ ಬಾಕಿ ಇಲ್ಲ',
+    due: 'ಮರುಪಾವತಿ ಬಾಕಿ ಇಲ್ಲ',
+    refunded: 'ಇನ್ನೂ ಮರುಪಾವತಿ ಆಗಿಲ್ಲ',
     message: 'ಪಾವತಿಸಿದ ನೋಂದಣಿಯನ್ನು ತಿರಸ್ಕರಿಸಿದರೆ, ಹಿಂಪಡೆದರೆ ಅಥವಾ ರದ್ದುಮಾಡಿದರೆ ಅದು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತದೆ.',
   },
   reasons: {
     rejected: 'ನೋಂದಣಿ ತಿರಸ್ಕೃತ',
     withdrawn: 'ಹಿಂಪಡೆಯಲಾಗಿದೆ',
     cancelled: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ',
+    expired: 'ನೋಂದಣಿಯ ಅವಧಿ ಮುಗಿದಿದೆ',
     late_payment: 'ತಡವಾದ ಪಾವತಿ',
     duplicate_payment: 'ಎರಡು ಬಾರಿ ಪಾವತಿ',
+  },
+  explanations: {
+    rejected: 'ನೋಂದಣಿಯನ್ನು ತಿರಸ್ಕರಿಸಲಾಗಿದೆ.',
+    withdrawn: 'ನೋಂದಣಿಯನ್ನು ಹಿಂಪಡೆಯಲಾಗಿದೆ.',
+    cancelled: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ.',
+    expired: 'ಈ ಪಾವತಿಯ ಪರಿಶೀಲನೆಗೆ ಮೊದಲೇ ನೋಂದಣಿಯ ಅವಧಿ ಮುಗಿಯಿತು.',
+    late_payment: 'ನೋಂದಣಿ ಮುಗಿದ ನಂತರ ಈ ಪಾವತಿ ಬಂತು.',
+    duplicate_payment: 'ಶುಲ್ಕ ಎರಡು ಬಾರಿ ಪಾವತಿಯಾಗಿದೆ, ಇದು ಹೆಚ್ಚುವರಿ ಪಾವತಿ.',
   },
   processing: {
     title: 'ಪ್ರಕ್ರಿಯೆಯಲ್ಲಿದೆ',
     message:
       'ಪಾವತಿ ಸೇವೆ ಈ ಮರುಪಾವತಿಯನ್ನು ಇನ್ನೂ ದೃಢಪಡಿಸಿಲ್ಲ. Rollbook ವಿಚಾರಿಸುತ್ತಲೇ ಇರುತ್ತದೆ, ಆದ್ದರಿಂದ ಬೇರೆ ರೀತಿಯಲ್ಲಿ ಹಣ ಹಿಂತಿರುಗಿಸಬೇಡಿ.',
+    lastError: 'ಪ್ರಯತ್ನ {{attemptNumber}}, {{time}}: ದೋಷ {{httpStatus}}',
+    lastTimeout: 'ಪ್ರಯತ್ನ {{attemptNumber}}, {{time}}: ಉತ್ತರವಿಲ್ಲ',
+  },
+  stalled: {
+    title: 'ಪರಿಶೀಲಿಸಬೇಕು',
+    message: 'ಪಾವತಿ ಸೇವೆ ಯಾವುದೇ ಫಲಿತಾಂಶ ನೀಡುತ್ತಿಲ್ಲ. ಹಣ ಎರಡು ಬಾರಿ ಹೋಗದಂತೆ, ಅದರ ಡ್ಯಾಶ್‌ಬೋರ್ಡ್‌ನಲ್ಲಿ ಈ ಆರ್ಡರ್ ನೋಡಿ: {{orderId}}',
+    refunded: { title: 'ಅಲ್ಲಿ ಮರುಪಾವತಿ ಇದೆ', description: 'ಅದರ ಮರುಪಾವತಿ ID ದಾಖಲಿಸಿ.', action: 'ಮರುಪಾವತಿ ದಾಖಲಿಸಿ' },
+    notRefunded: {
+      title: 'ಅಲ್ಲಿ ಮರುಪಾವತಿ ಇಲ್ಲ',
+      description: 'Rollbook ವಿಚಾರಿಸುವುದನ್ನು ನಿಲ್ಲಿಸುತ್ತದೆ, ನೀವು ಬ್ಯಾಂಕ್ ಮೂಲಕ ಮರುಪಾವತಿಸುತ್ತೀರಿ.',
+      action: 'ವಿಚಾರಣೆ ನಿಲ್ಲಿಸಿ',
+    },
+    refundId: 'ಮರುಪಾವತಿ ID',
+  },
+  repeatedReference: {
+    title: 'ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ ಪುನರಾವರ್ತನೆ',
+    message: 'ಇನ್ನೊಂದು ಮರುಪಾವತಿಗೂ ಇದೇ ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ ಇದೆ. ಒಂದೇ ವರ್ಗಾವಣೆಯಲ್ಲಿ ಎರಡನ್ನೂ ಕಳುಹಿಸಿದ್ದರೆ ಮಾತ್ರ ಇದು ಸರಿ.',
+    action: 'ಆದರೂ ದಾಖಲಿಸಿ',
+  },
+  stateAdminOnly: 'ಇದು ಆನ್‌ಲೈನ್ ಪಾವತಿ, ಆದ್ದರಿಂದ ರಾಜ್ಯ ನಿರ್ವಾಹಕರು ಮರುಪಾವತಿಸುತ್ತಾರೆ.',
+  upiId: {
+    label: 'ಮರುಪಾವತಿಗೆ UPI ID',
+    prompt: 'ಹಣ ಎಲ್ಲಿಗೆ ಕಳುಹಿಸಬೇಕೆಂದು ಆಯೋಜಕರಿಗೆ ತಿಳಿಸಿ',
+    field: 'UPI ID',
+    hint: 'ಆಯೋಜಕರಿಗೆ ಮಾತ್ರ ಕಾಣಿಸುತ್ತದೆ. ಮರುಪಾವತಿಯಾದ ನಂತರ ಅಳಿಸಲಾಗುತ್ತದೆ.',
   },
   refused: {
     title: 'ಬ್ಯಾಂಕ್ ವರ್ಗಾವಣೆ ಬೇಕು',
-    message: 'ಪಾವತಿ ಸೇವೆ ಈ ಮರುಪಾವತಿಯನ್ನು ನಿರಾಕರಿಸಿದೆ. ಬ್ಯಾಂಕ್ ಮೂಲಕ ಹಣ ವರ್ಗಾಯಿಸಿ, ನಂತರ ಇಲ್ಲಿ ದಾಖಲಿಸಿ.',
+    message: 'ಪಾವತಿ ಸೇವೆ ಈ ಮರುಪಾವತಿಯನ್ನು ಮಾಡಿಲ್ಲ. ಬ್ಯಾಂಕ್ ಮೂಲಕ ಹಣ ವರ್ಗಾಯಿಸಿ, ನಂತರ ಇಲ್ಲಿ ದಾಖಲಿಸಿ.',
   },
   export: 'ಮರುಪಾವತಿ ಪಟ್ಟಿ ರಫ್ತು ಮಾಡಿ',
   bulk: {
@@ -34,7 +74,8 @@ export const refunds: Translations<typeof englishRefunds> = {
     matchesTitle: '“{{search}}” ಗೆ ಹೊಂದುವ ಎಲ್ಲವನ್ನೂ ಮರುಪಾವತಿಸಿ',
     message:
       'ಪ್ರತಿ ಮೊತ್ತವೂ ಮೂಲ ಪಾವತಿ ವಿಧಾನಕ್ಕೆ ಮರಳುತ್ತದೆ ಮತ್ತು ಪಾವತಿಸಿದವರಿಗೆ ಅಧಿಸೂಚನೆ ಹೋಗುತ್ತದೆ. ಈ ನಿರ್ಧಾರವನ್ನು ಬದಲಿಸಲು ಆಗುವುದಿಲ್ಲ. ಇದನ್ನು ಮುಚ್ಚಿದರೆ ಇನ್ನೂ ಕಳುಹಿಸದವು ನಿಲ್ಲುತ್ತವೆ.',
-    progress: '{{refundCount}} ರಲ್ಲಿ {{processedCount}} ಕಳುಹಿಸಲಾಗಿದೆ',
+    progress: '{{refundCount}} ರಲ್ಲಿ {{sentCount}} ಕಳುಹಿಸಲಾಗಿದೆ',
+    refusedCount: '{{formattedCount}} ನಿರಾಕರಿಸಲಾಗಿದೆ',
     unconfirmed:
       'ಪಾವತಿ ಸೇವೆ ಕೊನೆಯ ಮರುಪಾವತಿಯನ್ನು ದೃಢಪಡಿಸಿಲ್ಲ, ಆದ್ದರಿಂದ ಕಳುಹಿಸುವುದು ನಿಂತಿದೆ. Rollbook ಅದರ ಬಗ್ಗೆ ವಿಚಾರಿಸುತ್ತಲೇ ಇರುತ್ತದೆ.',
     refused: 'ಪಾವತಿ ಸೇವೆ ಕೊನೆಯ ಮರುಪಾವತಿಯನ್ನು ನಿರಾಕರಿಸಿದೆ, ಆದ್ದರಿಂದ ಕಳುಹಿಸುವುದು ನಿಂತಿದೆ. ಅದಕ್ಕೆ ಬ್ಯಾಂಕ್ ವರ್ಗಾವಣೆ ಬೇಕು.',
@@ -43,16 +84,17 @@ export const refunds: Translations<typeof englishRefunds> = {
   sheetTitle: '{{amount}} ಮರುಪಾವತಿ',
   noLongerDue: 'ಈ ಮರುಪಾವತಿ ಈಗ ಬಾಕಿ ಇಲ್ಲ. ಹಣವನ್ನು ಮತ್ತೆ ಕಳುಹಿಸಬೇಡಿ.',
   accountDeleted: 'ಖಾತೆ ಅಳಿಸಲಾಗಿದೆ',
-  paymentReference: 'ಪಾವತಿ {{reference}}',
+  paidBy: 'ಪಾವತಿ: {{method}}',
   methods: {
     provider: {
       title: 'ಮೂಲ ಪಾವತಿ ವಿಧಾನ',
       description: 'ಪಾವತಿ ಸೇವೆ ಹಣ ಹಿಂತಿರುಗಿಸುತ್ತದೆ.',
       action: '{{amount}} ಮರುಪಾವತಿಸಿ',
     },
-    bankTransfer: {
+    cash: { title: 'ನಗದು', description: 'ನೀವು ಕೊಟ್ಟ ನಗದನ್ನು ದಾಖಲಿಸಿ.', action: 'ಮರುಪಾವತಿ ದಾಖಲಿಸಿ' },
+    bank_transfer: {
       title: 'ಬ್ಯಾಂಕ್ ವರ್ಗಾವಣೆ',
-      description: 'ಈಗಾಗಲೇ ಮಾಡಿದ ವರ್ಗಾವಣೆಯನ್ನು ದಾಖಲಿಸಿ.',
+      description: 'ಈಗಾಗಲೇ ಮಾಡಿದ UPI ಅಥವಾ ಬ್ಯಾಂಕ್ ವರ್ಗಾವಣೆಯನ್ನು ದಾಖಲಿಸಿ.',
       action: 'ಮರುಪಾವತಿ ದಾಖಲಿಸಿ',
     },
   },

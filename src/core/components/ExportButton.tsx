@@ -1,22 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/shared/components/IconButton';
 
-import { shareRefundCsv } from '../api';
+type Props = { label: string; shareFile: () => Promise<void> };
 
-export function RefundExportButton(): ReactElement {
-  const { t } = useTranslation();
-  const { mutate, isPending } = useMutation({
-    mutationFn: shareRefundCsv,
-  });
-
+/** The title bar's action that downloads a file and opens the share sheet. */
+export function ExportButton({ label, shareFile }: Props): ReactElement {
+  const { mutate, isPending } = useMutation({ mutationFn: shareFile });
   return (
     <IconButton
       icon={Share}
-      label={t('refunds.export')}
+      label={label}
       requiresConnection
       aria-busy={isPending}
       disabled={isPending}

@@ -5,29 +5,29 @@ import { useStore } from 'zustand';
 
 import { SectionHeading } from '@/shared/components/SectionHeading';
 
-import type { QueuedRequest, RequestSelection } from '../queuedRequest';
+import type { SelectionStore } from './selectionStore';
 
-type Props = {
+type Props<Row> = {
   title: string;
-  sectionId: string;
+  isInSection: (row: Row) => boolean;
   /** The section's rows on all pages, when known. */
   rowCount: number | undefined;
   hasSearch: boolean;
-  selectionStore: RequestSelection;
+  selectionStore: SelectionStore<Row>;
   /** Loads all of the section's rows, including those that the list has not loaded. */
-  listRequests: () => Promise<QueuedRequest[]>;
+  listRows: () => Promise<Row[]>;
 };
 
-export function QueueHeading(props: Props): ReactElement {
-  const { title, sectionId, rowCount, hasSearch, selectionStore, listRequests } = props;
+/** The heading of a section of `SelectableRow`s, which selects or deselects them all. */
+export function SelectionHeading<Row>(props: Props<Row>): ReactElement {
+  const { title, isInSection, rowCount, hasSearch, selectionStore, listRows } = props;
   const { t } = useTranslation();
   const { selectRows, deselectRows } = selectionStore.getState();
-  const isInSection = (request: QueuedRequest): boolean => request.sectionId === sectionId;
   const selectedCount = useStore(
     selectionStore,
     (state) => [...state.rowsById.values()].filter(isInSection).length,
   );
-  const selection = useMutation({ mutationFn: listRequests, onSuccess: selectRows });
+  const selection = useMutation({ mutationFn: listRows, onSuccess: selectRows });
 
   if (selection.isPending)
     return <SectionHeading title={title} action={{ label: t('approvals.selecting') }} />;

@@ -1,0 +1,1 @@
+export { EventPaymentsScreen as default } from '@/features/ledger/screens/EventPaymentsScreen';

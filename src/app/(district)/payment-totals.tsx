@@ -1,0 +1,1 @@
+export { PaymentTotalsScreen as default } from '@/features/ledger/screens/PaymentTotalsScreen';

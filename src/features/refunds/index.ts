@@ -1,0 +1,3 @@
+export { type RefundListStatus, useRefundTotalQuery } from './api';
+export { RefundList } from './components/RefundList';
+export { RefundStatusChips } from './components/RefundStatusChips';

@@ -25,7 +25,9 @@ describe('All records', () => {
 
     await press('Payments', 'tab');
 
-    expect(await screen.findByText(new RegExp(`Online payment · ${payment.providerTxnId}$`))).toBeOnTheScreen();
+    expect(
+      await screen.findByText(new RegExp(`Online payment · ${payment.providerTxnId}$`)),
+    ).toBeOnTheScreen();
   });
 });
 

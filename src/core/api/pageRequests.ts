@@ -5,7 +5,10 @@ import type { Page } from './types';
 /** Spread these into the request's query parameters. */
 export type PageParameters = { cursor?: string; limit?: number };
 
-type PageRequest<Item> = (apiClient: ApiClient, page: PageParameters) => Promise<ApiResult<Page<Item>>>;
+export type PageRequest<Item> = (
+  apiClient: ApiClient,
+  page: PageParameters,
+) => Promise<ApiResult<Page<Item>>>;
 
 /** Loads every page of a list. */
 export async function listAllItems<Item>(requestPage: PageRequest<Item>): Promise<Item[]> {

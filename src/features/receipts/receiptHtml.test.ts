@@ -83,9 +83,11 @@ it('prints no reference for cash', () => {
 });
 
 it.each([
-  [{ status: 'due', refundedAt: null }, 'Refund due: ₹1,800'],
+  [{ status: 'due', reason: 'withdrawn', refundedAt: null }, 'Refund due: ₹1,800'],
+  [{ status: 'due', reason: 'duplicate_payment' }, 'The fee was paid twice'],
+  [{ reason: 'withdrawn', method: 'bank_transfer', reference: 'UTR1234' }, 'Bank transfer · UTR1234'],
   [
-    { status: 'refunded', refundedAt: '2027-02-04T06:30:00.000Z' },
+    { status: 'refunded', reason: 'withdrawn', refundedAt: '2027-02-04T06:30:00.000Z' },
     'Refunded ₹1,800 on 4 Feb 2027, 12:00 pm IST',
   ],
 ])('prints the refund %j', (refund, expectedText) => {

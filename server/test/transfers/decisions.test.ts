@@ -204,6 +204,13 @@ describe('not received', () => {
     expect((await getEntry(fixture, fixture.entry)).statusCause).toBe('payment_expired');
   });
 
+  it('is refused when another organizer’s reason is already stored', async () => {
+    const fixture = await createTransferFixture();
+    await rejectTransfer(await createStateAdmin(), fixture.transfer, 'Wrong amount');
+
+    expect((await decide(fixture, REJECTION)).body.code).toBe('transfer_already_decided');
+  });
+
   it('does not undo another organizer’s "received"', async () => {
     const fixture = await createTransferFixture();
     await approveTransfer(await createStateAdmin(), fixture.transfer);

@@ -115,6 +115,13 @@ it('is refused before the transfer is received', async () => {
   expect((await reverse(await createTransferFixture())).body.code).toBe('transfer_not_received');
 });
 
+it('is refused after another organizer reversed it', async () => {
+  const fixture = await createReceivedTransferFixture();
+  await reverse({ ...fixture, organizer: await createStateAdmin() });
+
+  expect((await reverse(fixture)).body.code).toBe('transfer_already_decided');
+});
+
 it('needs a reason', async () => {
   expect((await reverse(await createReceivedTransferFixture(), {})).status).toBe(400);
 });

@@ -54,7 +54,7 @@ export function decideTransfers(
     const transfersById = new Map(transfers.map((transfer) => [transfer.id, transfer]));
     const results = checkedTransfers.map(({ id, expectedReference }) => ({
       id,
-      outcome: getOutcome(transfersById.get(id), status, expectedReference),
+      outcome: getOutcome(user, transfersById.get(id), status, expectedReference),
     }));
     const decidedIds = new Set(results.filter(({ outcome }) => outcome === 'decided').map(({ id }) => id));
     const change = { transfers: transfers.filter(({ id }) => decidedIds.has(id)), entries, user, decidedAt };
@@ -79,7 +79,7 @@ export async function decideTransfer(
   return getTransfer(dependencies.pool, transferId);
 }
 
-/** Takes back "received". A repeat changes nothing. */
+/** Takes back "received". The same organizer's repeat changes nothing. */
 export function reverseTransfer(
   { pool, clock }: Dependencies,
   user: SessionUser,
@@ -90,7 +90,10 @@ export function reverseTransfer(
     const storedTransfer = await getTransfer(client, transferId);
     await readManagedEvent(client, user, storedTransfer.eventId);
     const { transfer, entries } = await lockTransfer(client, storedTransfer);
-    if (transfer.status === 'not_received') return getTransfer(client, transferId);
+    if (transfer.status === 'not_received') {
+      if (transfer.decidedBy !== user.id) throw new RequestError('transfer_already_decided');
+      return getTransfer(client, transferId);
+    }
     const errorCode = await findReversalRefusal(client, transferId);
     if (errorCode) throw new RequestError(errorCode);
 
@@ -102,12 +105,13 @@ export function reverseTransfer(
 
 /** A transfer's amount never changes, so its reference identifies what the organizer checked. */
 function getOutcome(
+  user: SessionUser,
   transfer: LockedTransfer | undefined,
   decidedStatus: TransferStatus,
   expectedReference: string | undefined,
 ): TransferDecisionResult['outcome'] {
   if (!transfer) return 'not_found';
-  if (transfer.status === decidedStatus) return 'unchanged';
+  if (transfer.status === decidedStatus && transfer.decidedBy === user.id) return 'unchanged';
   if (transfer.status !== 'reported') return 'transfer_already_decided';
   return expectedReference && expectedReference !== transfer.reference ? 'transfer_changed' : 'decided';
 }

@@ -10,6 +10,7 @@ import type { Transfer } from './schemas.js';
 
 export type LockedTransfer = Pick<Transfer, 'id' | 'eventId' | 'status' | 'reference'> & {
   payerUserId: string;
+  decidedBy: string | null;
   payments: { id: string; amountPaise: number; entryId: string; isFunding: boolean }[];
 };
 
@@ -46,7 +47,7 @@ export async function lockTransfers(
     client,
     sql`
       SELECT transfers.id, transfers.event_id AS "eventId", transfers.status, transfers.reference,
-        transfers.payer_user_id AS "payerUserId",
+        transfers.payer_user_id AS "payerUserId", transfers.decided_by AS "decidedBy",
         json_agg(json_build_object(
           'id', payments.id, 'amountPaise', payments.amount_paise, 'entryId', payments.entry_id,
           'isFunding', entries.payment_id IS NOT DISTINCT FROM payments.id

@@ -66,3 +66,29 @@ CREATE INDEX clubs_name_order ON clubs (normalized_name, id);
 -- The two comparisons of buildSameNameCondition.
 CREATE INDEX skaters_name_key ON skaters (dob, name_key);
 CREATE INDEX skaters_unspaced_name ON skaters (dob, replace(normalized_name, ' ', ''));
+
+-- Free text, which can name a person: account deletion erases both. old_name is that of a renamed club, district,
+-- event or circular.
+ALTER TABLE audit_records ADD COLUMN reason text, ADD COLUMN old_name text;
+CREATE INDEX audit_records_target ON audit_records (target_id, created_at, id);
+CREATE INDEX audit_records_renames ON audit_records (created_at, id) WHERE old_name IS NOT NULL;
+CREATE INDEX audit_records_reasons ON audit_records (subject) WHERE reason IS NOT NULL;
+
+-- A club's staff read the membership decisions of their own club only.
+UPDATE audit_records SET details = details || jsonb_build_object('clubId', decisions.club_id)
+FROM (
+  SELECT DISTINCT ON (records.id) records.id, requests.club_id
+  FROM audit_records AS records JOIN membership_requests AS requests
+    ON requests.skater_id = records.target_id AND requests.decided_by = records.actor_id
+  WHERE records.action = 'membership_' || requests.status AND requests.created_at <= records.created_at
+  ORDER BY records.id, requests.created_at DESC
+) AS decisions
+WHERE audit_records.id = decisions.id;
+
+UPDATE clubs SET status = 'rejected'
+WHERE status = 'pending' AND applicant_user_id IN (SELECT id FROM users WHERE deleted_at IS NOT NULL);
+
+DELETE FROM notifications
+WHERE target_type IN ('club_memberships', 'club_entries')
+  AND target_id IN (SELECT id FROM clubs WHERE status = 'suspended')
+  AND user_id NOT IN (SELECT user_id FROM role_grants WHERE role = 'state_admin');

@@ -150,7 +150,7 @@ describe('Entry', () => {
     expect(await screen.findByText('Wrong category chosen')).toBeOnTheScreen();
   });
 
-  it('shows the club’s reason for a rejection', async () => {
+  it('shows the reason for a rejection', async () => {
     const { owner, clubAdmin, entry } = await server.call('createSubmittedEntryFixture');
     const decision = { decision: 'reject', reason: 'Not training this season' };
     await server.request(clubAdmin, 'POST', `/entries/${entry.id}/decision`, decision);

@@ -13,7 +13,7 @@ describe('All records', () => {
     await press('Payments', 'tab');
     await screen.findByText('₹750 · Dhruv Shetty');
 
-    await enterText('Name, RB number or reference', payment.orderId);
+    await enterText('Name, phone, RB number or reference', payment.orderId);
 
     await waitFor(() => expect(screen.queryByText(/Dhruv Shetty/)).toBeNull());
     expect(await screen.findByText('₹750 · Ananya Rao')).toBeOnTheScreen();

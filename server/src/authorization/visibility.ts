@@ -20,9 +20,13 @@ export function buildEventManageability(user: SessionUser): Sql {
 
 export function buildSkaterVisibility(user: SessionUser): Sql {
   if (user.isStateAdmin) return sql`true`;
+  return sql`(skaters.owner_user_id = ${user.id} OR ${buildSkaterStaffCondition(user)})`;
+}
+
+/** True when `user` reads the skater as a club admin or a district official. */
+export function buildSkaterStaffCondition(user: SessionUser): Sql {
   return sql`(
-    skaters.owner_user_id = ${user.id}
-    OR (skaters.membership_status IN ('pending', 'approved') AND ${buildClubStaffCondition(user, sql`skaters.club_id`)})
+    (skaters.membership_status IN ('pending', 'approved') AND ${buildClubStaffCondition(user, sql`skaters.club_id`)})
     OR EXISTS (
       SELECT FROM entries AS skater_entries
       JOIN events AS entered_events ON entered_events.id = skater_entries.event_id
@@ -77,13 +81,13 @@ export function buildCircularVisibility(user: SessionUser): Sql {
 }
 
 /** True when `user` administers the club in `clubIdColumn`, or is an official of its district. */
-function buildClubStaffCondition(user: SessionUser, clubIdColumn: Sql): Sql {
+export function buildClubStaffCondition(user: SessionUser, clubIdColumn: Sql): Sql {
   return sql`(
     ${buildInCondition(clubIdColumn, user.adminClubIds)}
     OR ${clubIdColumn} IN (SELECT id FROM clubs WHERE ${buildOfficialCondition(user, sql`district_id`)})
   )`;
 }
 
-function buildOfficialCondition(user: SessionUser, districtIdColumn: Sql): Sql {
+export function buildOfficialCondition(user: SessionUser, districtIdColumn: Sql): Sql {
   return buildInCondition(districtIdColumn, user.officialDistrictIds);
 }

@@ -1,5 +1,5 @@
 import type { QueryResultRow } from 'pg';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 
 import type { Cursor, PageQuery } from '../http/pagination.js';
 import { buildOptionalFilter } from './filters.js';
@@ -11,8 +11,8 @@ type NameList = {
   /** A `normalized_name` column. */
   sortKey: Sql;
   idColumn: Sql;
-  /** Selects every match of the search, at any position and in any column. */
-  searchFilter: Sql;
+  /** Together they select every match of the search. Each gets its own limited subquery, and so its own index. */
+  searchFilters: Sql[];
 };
 
 /**
@@ -41,7 +41,7 @@ export function buildNameCursorFilter(cursor: Cursor | undefined, sortKey: Sql, 
  */
 export async function queryRowsByName<Row extends QueryResultRow>(
   database: Queryable,
-  { selection, sortKey, idColumn, searchFilter }: NameList,
+  { selection, sortKey, idColumn, searchFilters }: NameList,
   { search = '', cursor, limit }: PageQuery,
 ): Promise<Row[]> {
   const cursorKey = sql`normalize_text(${cursor?.sortKey})`;
@@ -60,11 +60,16 @@ export async function queryRowsByName<Row extends QueryResultRow>(
   );
   if (!search || prefixMatches.length > limit) return prefixMatches;
 
+  const idQueries = searchFilters.map(
+    (searchFilter) => sql`
+      SELECT id FROM (
+        ${selection} ${searchFilter} AND NOT ${isPrefixMatch}
+        ${buildOptionalFilter(cursor, sql`(${isCursorPrefixMatch} OR ${isAfterCursor})`)} ${ordering}
+      ) AS matches`,
+  );
   const otherMatches = await queryRows<Row>(
     database,
-    sql`
-      ${selection} ${searchFilter} AND NOT ${isPrefixMatch}
-      ${buildOptionalFilter(cursor, sql`(${isCursorPrefixMatch} OR ${isAfterCursor})`)} ${ordering}`,
+    sql`${selection} AND ${idColumn} = ANY(ARRAY(${join(idQueries, ' UNION ')})) ${ordering}`,
   );
   return [...prefixMatches, ...otherMatches];
 }

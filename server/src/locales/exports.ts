@@ -9,6 +9,7 @@ export const EXPORT_LABELS = {
   checkedIn: { en: 'Checked in', kn: 'ಹಾಜರಾತಿ' },
   chestNumber: { en: 'Chest number', kn: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ' },
   club: { en: 'Club', kn: 'ಕ್ಲಬ್' },
+  clubDistrict: { en: 'Club’s district', kn: 'ಕ್ಲಬ್‌ನ ಜಿಲ್ಲೆ' },
   contact: { en: 'Contact', kn: 'ಸಂಪರ್ಕ' },
   date: { en: 'Date', kn: 'ದಿನಾಂಕ' },
   discipline: { en: 'Discipline', kn: 'ಪ್ರಕಾರ' },

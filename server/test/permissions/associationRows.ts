@@ -58,5 +58,13 @@ export const ASSOCIATION_ROWS: PermissionTable = {
   listSkaterRecords: { allowedActors: STATE_ADMIN },
   listEntryRecords: { allowedActors: STATE_ADMIN },
   listPaymentRecords: { allowedActors: STATE_ADMIN },
+  listRecordHistory: {
+    allowedActors: CLUB_OR_DISTRICT_SCOPE,
+    buildRequest: ({ skater }) => ({ params: { recordId: skater.id } }),
+  },
+  exportRegister: {
+    allowedActors: DISTRICT_SCOPE,
+    buildRequest: ({ district }) => ({ query: { districtId: district.id } }),
+  },
   listAuditRecords: { allowedActors: STATE_ADMIN },
 };

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
-import { clock } from '../support/context.js';
+import { clock, pool } from '../support/context.js';
 import {
   createPaidEntryFixture,
   createRefundFixture,
@@ -43,6 +43,35 @@ it.each(['orderId', 'providerTxnId'])('finds a payment and its entry by %s', asy
 
   expect(await searchRecordIds('entries', payment[field])).toEqual([entry.id]);
   expect(await searchRecordIds('payments', payment[field])).toEqual([payment.id]);
+});
+
+it.each([
+  'rao lakshmi',
+  '81234 56789',
+  '081234-56789',
+  '56789',
+  'Lakshmi@example.org',
+  'UTR: 4123 4567 8901',
+])('finds a skater, their entry and their payment by the parent or the reference %s', async (search) => {
+  const { owner, skater, entry, payment } = await createRecordsFixture();
+  await pool.query(
+    `UPDATE users SET name = 'Lakshmi Rao', phone = '+918123456789', email = 'lakshmi@example.org' WHERE id = $1`,
+    [owner.id],
+  );
+  await pool.query(`UPDATE payments SET provider_txn_id = '412345678901' WHERE id = $1`, [payment.id]);
+
+  expect(await searchRecordIds('skaters', search)).toEqual([skater.id]);
+  expect(await searchRecordIds('entries', search)).toEqual([entry.id]);
+  expect(await searchRecordIds('payments', search)).toEqual([payment.id]);
+});
+
+it('lists the skaters of one person and the payments of one entry', async () => {
+  const { owner, skater, entry, payment } = await createRecordsFixture();
+
+  expect((await listRecords('skaters', { ownerUserId: owner.id })).items).toMatchObject([
+    { id: skater.id, ownerName: owner.name },
+  ]);
+  expect((await listRecords('payments', { entryId: entry.id })).items).toMatchObject([{ id: payment.id }]);
 });
 
 it('finds an entry without a payment by a Kannada name', async () => {

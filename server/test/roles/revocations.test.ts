@@ -48,7 +48,7 @@ it('removes the notifications that name a club’s skaters from its former admin
 
 it.each([
   ['another club', async () => ({ role: 'club_admin', clubId: (await createClub()).id }), []],
-  ['the state', async () => ({ role: 'state_admin' }), ['entry_requested']],
+  ['the state', async () => ({ role: 'state_admin' }), ['entry_queue_reassigned', 'entry_requested']],
 ])(
   'keeps a former club’s notifications only in scope, for a user with a role in %s',
   async (_scope, createRole, expectedTypes) => {

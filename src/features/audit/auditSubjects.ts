@@ -11,10 +11,10 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import type { AuditSubject } from '@/core/api/types';
 
-/** `getPath` returns the screen of a record's target. */
+/** `getPath` returns the screen of a record's target, or of a refund's entry. */
 export const AUDIT_SUBJECTS: Record<
   AuditSubject,
-  { icon: LucideIcon; getPath?: (targetId: string) => string }
+  { icon: LucideIcon; getPath: (targetId: string) => string }
 > = {
   role: { icon: ShieldCheck, getPath: (userId) => `/people/${userId}` },
   district: { icon: MapIcon, getPath: (districtId) => `/districts/${districtId}/edit` },
@@ -23,6 +23,6 @@ export const AUDIT_SUBJECTS: Record<
   skater: { icon: IdCard, getPath: (skaterId) => `/skaters/${skaterId}` },
   event: { icon: Trophy, getPath: (eventId) => `/manage-events/${eventId}` },
   entry: { icon: Ticket, getPath: (entryId) => `/entries/${entryId}` },
-  refund: { icon: Undo2 },
+  refund: { icon: Undo2, getPath: (entryId) => `/entries/${entryId}` },
   circular: { icon: Megaphone, getPath: (circularId) => `/circulars/${circularId}` },
 };

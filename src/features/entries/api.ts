@@ -52,7 +52,7 @@ function findListedEntry(entryId: string): EntryDetail | undefined {
 function completeHistory(entry: EntryDetail): EntryDetail {
   const { status, statusCause, updatedAt, history } = entry;
   if (history.at(-1)?.status === status) return entry;
-  return { ...entry, history: [...history, { status, statusCause, createdAt: updatedAt }] };
+  return { ...entry, history: [...history, { status, statusCause, actorName: null, createdAt: updatedAt }] };
 }
 
 export function createEntry(body: RequestBody<'createEntry'>): Promise<Entry> {

@@ -3,6 +3,7 @@ import { getEntryStatusKey } from '@/core/formatting/entryStatus';
 import { i18n } from '@/core/i18n/i18n';
 import { formatDateTime, formatShortDate } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
+import { joinDetails } from '@/shared/formatting/text';
 
 import { hasEventEnded, isActiveEntry } from './entryState';
 
@@ -13,12 +14,17 @@ export type ProgressStep = {
   detail?: string;
 };
 
-type PastStep = Omit<ProgressStep, 'detail'> & { time: string };
+type PastStep = Omit<ProgressStep, 'detail'> & { time: string; actorName?: string | null };
 
 /** Returns the entry's completed steps in chronological order, then its remaining steps. */
 export function buildProgressSteps(entry: EntryDetail): ProgressStep[] {
   const pastSteps: PastStep[] = [
-    { type: 'completed', label: i18n.t('entries.progress.entered'), time: entry.createdAt },
+    {
+      type: 'completed',
+      label: i18n.t('entries.progress.entered'),
+      time: entry.createdAt,
+      actorName: entry.history[0]?.actorName,
+    },
     ...entry.payments.map(buildPaymentStep),
     ...entry.history.flatMap(buildStatusSteps),
     ...buildCheckInSteps(entry),
@@ -27,7 +33,10 @@ export function buildProgressSteps(entry: EntryDetail): ProgressStep[] {
   return [
     ...pastSteps
       .sort((left, right) => left.time.localeCompare(right.time))
-      .map(({ time, ...step }) => ({ ...step, detail: formatDateTime(time) })),
+      .map(({ time, actorName, ...step }) => ({
+        ...step,
+        detail: joinDetails([formatDateTime(time), actorName]),
+      })),
     ...buildFutureSteps(entry),
   ];
 }
@@ -37,12 +46,12 @@ function buildPaymentStep({ amountPaise, paidAt }: EntryPayment): PastStep {
   return { type: 'completed', label, time: paidAt };
 }
 
-function buildStatusSteps({ status, statusCause, createdAt: time }: EntryHistoryRow): PastStep[] {
+function buildStatusSteps({ status, statusCause, actorName, createdAt: time }: EntryHistoryRow): PastStep[] {
   // The steps of the entry's creation and payment already represent these two statuses.
   if (status === 'pending_payment' || status === 'pending_club') return [];
   if (status === 'confirmed')
-    return [{ type: 'completed', label: i18n.t('entries.progress.confirmed'), time }];
-  return [{ type: status, label: i18n.t(`common.entryStatus.${statusCause ?? status}`), time }];
+    return [{ type: 'completed', label: i18n.t('entries.progress.confirmed'), time, actorName }];
+  return [{ type: status, label: i18n.t(`common.entryStatus.${statusCause ?? status}`), time, actorName }];
 }
 
 function buildCheckInSteps({ checkedInAt: time }: EntryDetail): PastStep[] {

@@ -1,13 +1,6 @@
-import type { EntryRecord, PaymentRecord, Skater } from '@/core/api/types';
+import { shareCsv } from '@/core/api/shareCsv';
+import type { EntryRecord, PaymentRecord } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
-
-export function useSkaterRecordsQuery(search: string | undefined): PagedQuery<Skater> {
-  return usePagedQuery({
-    queryKey: ['skaterRecords', search],
-    requestPage: (apiClient, page) =>
-      apiClient.GET('/records/skaters', { params: { query: { search, ...page } } }),
-  });
-}
 
 export function useEntryRecordsQuery(search: string | undefined): PagedQuery<EntryRecord> {
   return usePagedQuery({
@@ -17,10 +10,20 @@ export function useEntryRecordsQuery(search: string | undefined): PagedQuery<Ent
   });
 }
 
-export function usePaymentRecordsQuery(search: string | undefined): PagedQuery<PaymentRecord> {
+export function usePaymentRecordsQuery(filters: {
+  search?: string;
+  entryId?: string;
+}): PagedQuery<PaymentRecord> {
   return usePagedQuery({
-    queryKey: ['paymentRecords', search],
+    queryKey: ['paymentRecords', filters],
     requestPage: (apiClient, page) =>
-      apiClient.GET('/records/payments', { params: { query: { search, ...page } } }),
+      apiClient.GET('/records/payments', { params: { query: { ...filters, ...page } } }),
   });
+}
+
+/** Without `districtId`, shares the whole state's. */
+export function shareRegister(title: string, districtId: string | undefined): Promise<void> {
+  return shareCsv(title, (apiClient, binaryResponse) =>
+    apiClient.GET('/register.csv', { params: { query: { districtId } }, ...binaryResponse }),
+  );
 }

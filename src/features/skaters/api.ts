@@ -2,7 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi, uploadBytes } from '@/core/api/apiClient';
 import { OFFLINE_CACHE } from '@/core/api/queryClient';
-import type { MembershipRequest, RequestBody, Skater, SkaterDetail } from '@/core/api/types';
+import type { MembershipRequest, RequestBody, Skater, SkaterDetail, SkaterRecord } from '@/core/api/types';
+import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 import { useScreenQuery } from '@/core/api/useScreenQuery';
 
 export function useOwnSkatersQuery(): UseQueryResult<Skater[]> {
@@ -15,6 +16,18 @@ export function useOwnSkatersQuery(): UseQueryResult<Skater[]> {
 }
 
 /** The result holds the ID number, so it is never kept on the phone. */
+/** For a state admin. */
+export function useSkaterRecordsQuery(filters: {
+  search?: string;
+  ownerUserId?: string;
+}): PagedQuery<SkaterRecord> {
+  return usePagedQuery({
+    queryKey: ['skaterRecords', filters],
+    requestPage: (apiClient, page) =>
+      apiClient.GET('/records/skaters', { params: { query: { ...filters, ...page } } }),
+  });
+}
+
 export function useSkaterQuery(skaterId: string): UseQueryResult<SkaterDetail> {
   return useScreenQuery({
     queryKey: ['skater', skaterId],

@@ -70,7 +70,8 @@ function getSiblingClub(sibling: Skater | undefined): ClubSelection {
 export function buildStoredSkaterValues(skater: SkaterDetail): SkaterFormValues {
   const { fullName, dob, gender, disciplines, hasGuardianConsent, idNumber, photoUrl } = skater;
   return {
-    ...buildClubValues(skater),
+    // A rejected request keeps its club, of which the skater is no member.
+    ...buildClubValues(hasActiveMembership(skater) ? skater : { ...skater, clubId: null, clubName: null }),
     fullName,
     dob,
     gender,

@@ -2,6 +2,7 @@ import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 
 import { executeStatement, queryRows } from '../../database/query.js';
+import { buildRefundIdsQuery } from '../audit/conditionQueries.js';
 import type { User } from '../users/schemas.js';
 
 /** Includes deleted skaters, whose rows still hold a name. */
@@ -33,12 +34,12 @@ export async function clearPublishedContacts(client: PoolClient, { phone, email 
   }
 }
 
-/** Until a club is approved, its address and contacts are the applicant's. */
-export async function anonymizeClubApplications(client: PoolClient, userId: string): Promise<void> {
+/** Until a club is approved, its address and contacts are the applicant's. Nobody is left to run a pending one. */
+export async function closeClubApplications(client: PoolClient, userId: string): Promise<void> {
   await executeStatement(
     client,
     sql`
-      UPDATE clubs SET address = NULL, contact_phone = NULL, contact_email = NULL, status_reason = NULL
+      UPDATE clubs SET status = 'rejected', address = NULL, contact_phone = NULL, contact_email = NULL, status_reason = NULL
       WHERE applicant_user_id = ${userId} AND status IN ('pending', 'rejected')`,
   );
 }
@@ -54,6 +55,46 @@ export async function anonymizeTransfers(client: PoolClient, userId: string): Pr
     client,
     sql`UPDATE transfers SET reject_reason = NULL WHERE payer_user_id = ${userId} AND reject_reason IS NOT NULL`,
   );
+}
+
+/** Call it before the names are removed. A reason for a club or an event is erased when it holds one of them. */
+export async function anonymizeAuditRecords(client: PoolClient, userId: string): Promise<void> {
+  const entryIds = sql`
+    SELECT entries.id FROM entries JOIN skaters ON skaters.id = entries.skater_id WHERE owner_user_id = ${userId}
+    UNION ALL
+    SELECT entry_id FROM payments JOIN transfers ON transfers.id = payments.transfer_id WHERE payer_user_id = ${userId}`;
+  await executeStatement(
+    client,
+    sql`
+      UPDATE audit_records SET reason = NULL, old_name = NULL
+      WHERE num_nonnulls(reason, old_name) > 0 AND target_id = ANY(ARRAY(
+        SELECT ${userId}::uuid
+        UNION ALL SELECT id FROM skaters WHERE owner_user_id = ${userId}
+        UNION ALL SELECT id FROM clubs WHERE applicant_user_id = ${userId} AND status = 'rejected'
+        UNION ALL ${entryIds}
+        UNION ALL ${buildRefundIdsQuery(entryIds)}
+      ))`,
+  );
+  await executeStatement(
+    client,
+    sql`
+      UPDATE audit_records SET reason = NULL
+      WHERE subject IN ('club', 'event') AND reason IS NOT NULL AND normalize_text(reason) LIKE ANY(ARRAY(
+        SELECT '%' || normalized_name || '%' FROM skaters WHERE owner_user_id = ${userId} AND normalized_name <> ''
+        UNION ALL
+        SELECT '%' || normalized_name || '%' FROM users WHERE id = ${userId} AND normalized_name <> ''
+      ))`,
+  );
+}
+
+export async function listAdministeredClubIds(client: PoolClient, userId: string): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    client,
+    sql`
+      SELECT clubs.id FROM role_grants JOIN clubs ON clubs.id = role_grants.club_id
+      WHERE user_id = ${userId} AND clubs.status = 'approved'`,
+  );
+  return rows.map((row) => row.id);
 }
 
 export async function anonymizeSkaters(client: PoolClient, skaterIds: string[]): Promise<void> {

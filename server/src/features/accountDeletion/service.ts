@@ -2,6 +2,7 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { deleteUserSessions } from '../auth/sessionQueries.js';
+import { reportReassignedRequests } from '../clubs/reassignment.js';
 import { lockEntries } from '../entries/lockQueries.js';
 import { clearPayerUpiIds } from '../refunds/writeQueries.js';
 import { assertNotLastStateAdmin, lockStateAdmins } from '../roles/service.js';
@@ -9,12 +10,14 @@ import { softDeleteSkaters } from '../skaterManagement/deletion.js';
 import { lockSkaters } from '../skaters/queries.js';
 import { getUser, lockActiveUser } from '../users/queries.js';
 import {
-  anonymizeClubApplications,
+  anonymizeAuditRecords,
   anonymizeEntries,
   anonymizeSkaters,
   anonymizeTransfers,
   anonymizeUser,
   clearPublishedContacts,
+  closeClubApplications,
+  listAdministeredClubIds,
   listOwnedEntryIds,
   listOwnedSkaterIds,
 } from './queries.js';
@@ -24,7 +27,7 @@ export function deleteAccount({ pool, clock }: Dependencies, user: Pick<SessionU
   return runInTransaction(pool, async (client) => {
     assertNotLastStateAdmin(await lockStateAdmins(client), user.id);
     await lockActiveUser(client, user.id);
-    await anonymizeClubApplications(client, user.id);
+    await closeClubApplications(client, user.id);
     await clearPublishedContacts(client, await getUser(client, user.id));
 
     const skaterIds = await listOwnedSkaterIds(client, user.id);
@@ -38,8 +41,11 @@ export function deleteAccount({ pool, clock }: Dependencies, user: Pick<SessionU
     await anonymizeEntries(client, entryIds);
     await anonymizeTransfers(client, user.id);
     await clearPayerUpiIds(client, user.id);
+    await anonymizeAuditRecords(client, user.id);
     await anonymizeSkaters(client, skaterIds);
     await deleteUserSessions(client, user.id);
+    const clubIds = await listAdministeredClubIds(client, user.id);
     await anonymizeUser(client, user.id, deletedAt);
+    await reportReassignedRequests(client, clubIds, deletedAt);
   });
 }

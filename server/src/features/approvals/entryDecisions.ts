@@ -30,7 +30,7 @@ export function decideEntries(
     const { results, decidableRequests } = classifyDecision(user, entryIds, entries, {
       pendingStatus: 'pending_club',
       decidedStatus: status,
- decisionStatuses: ['confirmed', 'rejected'],
+      decisionStatuses: ['confirmed', 'rejected'],
     });
 
     await transitionEntries(client, decidableRequests, { status, actorId: user.id, reason, changedAt });
@@ -38,6 +38,7 @@ export function decideEntries(
       actorId: user.id,
       action: `entry_${status}`,
       targetIds: decidableRequests.map((entry) => entry.id),
+      reason,
       createdAt: changedAt,
     });
     return results;

@@ -30,7 +30,7 @@ export function decideMembershipRequests(
     const { results, decidableRequests } = classifyDecision(user, requestIds, requests, {
       pendingStatus: 'pending',
       decidedStatus: status,
- decisionStatuses: ['approved', 'rejected'],
+      decisionStatuses: ['approved', 'rejected'],
     });
 
     const createdAt = clock.getCurrentTime();
@@ -39,12 +39,18 @@ export function decideMembershipRequests(
       decidableRequests.map((request) => request.id),
       { status, reason, decidedBy: user.id },
     );
-    await insertAuditRecords(client, {
-      actorId: user.id,
-      action: `membership_${status}`,
-      targetIds: decidableRequests.map((request) => request.skaterId),
-      createdAt,
-    });
+    for (const clubId of new Set(decidableRequests.map((request) => request.clubId))) {
+      await insertAuditRecords(client, {
+        actorId: user.id,
+        action: `membership_${status}`,
+        targetIds: decidableRequests
+          .filter((request) => request.clubId === clubId)
+          .map((request) => request.skaterId),
+        details: { clubId },
+        reason,
+        createdAt,
+      });
+    }
     await insertNotifications(
       client,
       decidableRequests.map(({ ownerUserId, skaterId, clubName }) => ({

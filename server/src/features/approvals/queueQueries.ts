@@ -7,11 +7,8 @@ import { prepareStatement, type Queryable, queryRows } from '../../database/quer
 import { buildPage, type Page } from '../../http/pagination.js';
 import { ENTRY_CATEGORIES_EXPRESSION } from '../entries/rowQueries.js';
 import type { WithPhotoFileId } from '../files/signedUrls.js';
-import {
-  buildApproverCondition,
-  PENDING_ENTRY_CONDITION,
-  PENDING_REQUEST_CONDITION,
-} from './countQueries.js';
+import { PENDING_ENTRY_CONDITION, PENDING_REQUEST_CONDITION } from '../clubs/queueQueries.js';
+import { buildApproverCondition } from './countQueries.js';
 import type { EntryQueueQuery, MembershipQueueQuery, PendingEntry, PendingMembership } from './schemas.js';
 import {
   HAS_DUPLICATE_EXPRESSION,

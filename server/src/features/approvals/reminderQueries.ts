@@ -2,7 +2,11 @@ import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 
 import { queryRows } from '../../database/query.js';
-import { CLUB_QUEUE_COLUMNS, PENDING_ENTRY_CONDITION, PENDING_REQUEST_CONDITION } from './countQueries.js';
+import {
+  CLUB_QUEUE_COLUMNS,
+  PENDING_ENTRY_CONDITION,
+  PENDING_REQUEST_CONDITION,
+} from '../clubs/queueQueries.js';
 import type { ClubQueue } from './schemas.js';
 
 /**

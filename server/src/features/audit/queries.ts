@@ -1,10 +1,10 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
-import { buildOptionalFilter, buildNormalizedSearchFilter } from '../../database/filters.js';
+import { buildNewestIdsQuery } from '../../database/newestIds.js';
 import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
-import { buildPage, type Page } from '../../http/pagination.js';
+import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
 import type { AuditAction } from './actions.js';
-import type { AuditListQuery, AuditRecord } from './schemas.js';
+import type { AuditRecord } from './schemas.js';
 
 // A user who has not completed Role Setup has no name yet.
 const USER_LABEL = sql`coalesce(users.name, users.phone, users.email)`;
@@ -36,26 +36,26 @@ const CONTEXT_NAME = sql`
     details ->> 'upiId'
   )`;
 
-/** Lists the newest records first. `search` matches the actor's name. */
+/** Lists the newest records that meet any of `conditions`. */
 export async function listAuditRecords(
   database: Queryable,
-  { subject, search, cursor, limit }: AuditListQuery,
+  conditions: Sql[],
+  query: PageQuery,
 ): Promise<Page<AuditRecord>> {
+  const { limit } = query;
   const rows = await queryRows<AuditRecord>(
     database,
     sql`
       WITH records AS (
         SELECT audit_records.*, ${USER_LABEL} AS actor_name
         FROM audit_records JOIN users ON users.id = audit_records.actor_id
-        WHERE true ${buildOptionalFilter(subject, sql`subject = ${subject}`)}
-          ${buildNormalizedSearchFilter(search, sql`users.search_text`)}
-          ${buildOptionalFilter(cursor, sql`(audit_records.created_at, audit_records.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
+        WHERE audit_records.id IN (${buildNewestIdsQuery(sql`audit_records`, conditions, query)})
         ORDER BY audit_records.created_at DESC, audit_records.id DESC LIMIT ${limit + 1}
       )
       SELECT records.id, action, subject, actor_name AS "actorName", target_id AS "targetId",
         ${TARGET_NAME} AS "targetName", details ->> 'role' AS role, ${CONTEXT_NAME} AS "contextName",
         (details ->> 'amountPaise')::integer AS "amountPaise", details ->> 'method' AS "refundMethod",
-        records.created_at AS "createdAt"
+        entries.id AS "entryId", records.reason, old_name AS "oldName", records.created_at AS "createdAt"
       FROM records LEFT JOIN entries ON entries.id = ${TARGET_ENTRY_ID}
       ORDER BY records.created_at DESC, records.id DESC`,
   );
@@ -69,17 +69,22 @@ type AuditRecordDraft = {
   targetIds: string[];
   /** IDs, amounts, enum values and an event's UPI ID only: a personal field stored here would survive account deletion. */
   details?: Record<string, string | number | null>;
+  /** The actor's own words. Account deletion erases them for the user's own records. */
+  reason?: string | null;
+  /** For an edit of a club, district, event or circular. The old name is stored when the two differ. */
+  names?: { old: string; new: string };
   createdAt: Date;
 };
 
 /** Records a staff action. Call it in the transaction of that action. */
 export async function insertAuditRecords(database: Queryable, draft: AuditRecordDraft): Promise<void> {
-  const { actorId, action, targetIds, details = {}, createdAt } = draft;
+  const { actorId, action, targetIds, details = {}, reason, names, createdAt } = draft;
+  const oldName = names?.old === names?.new ? null : names?.old;
   await executeStatement(
     database,
     sql`
-      INSERT INTO audit_records (actor_id, action, target_id, details, created_at)
-      SELECT ${actorId}, ${action}, unnest(${targetIds}::uuid[]), ${details}, ${createdAt}`,
+      INSERT INTO audit_records (actor_id, action, target_id, details, reason, old_name, created_at)
+      SELECT ${actorId}, ${action}, unnest(${targetIds}::uuid[]), ${details}, ${reason}, ${oldName}, ${createdAt}`,
   );
 }
 

@@ -11,7 +11,7 @@ export function registerAuditRoutes(router: ApiRouter, dependencies: Dependencie
       operationId: 'listAuditRecords',
       method: 'get',
       path: '/audit-records',
-      summary: 'List staff actions, newest first; search matches the actor’s name',
+      summary: 'List staff actions, newest first; search matches the actor, the target or its old name',
       query: auditListQuerySchema,
       response: createPageSchema(auditRecordSchema),
     },

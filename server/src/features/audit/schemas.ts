@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema } from '../../http/fields.js';
+import { calendarDateSchema, idSchema, instantSchema } from '../../http/fields.js';
 import { instantPageQuerySchema } from '../../http/pagination.js';
 import { roleSchema } from '../users/schemas.js';
 import { auditActionSchema } from './actions.js';
@@ -24,11 +24,19 @@ export const auditRecordSchema = z
       .describe('The club or district of a role; the event of an entry or refund; an event’s new UPI ID'),
     amountPaise: z.int().nullable().describe('Of a refund or a cash payment'),
     refundMethod: z.enum(['provider', 'bank_transfer', 'cash']).nullable(),
+    entryId: idSchema.nullable().describe('The entry that is the target, or whose refund is'),
+    reason: z.string().nullable().describe('null also after the deletion of the account that it concerns'),
+    oldName: z.string().nullable().describe('The target’s name or title before this action changed it'),
     createdAt: instantSchema,
   })
   .meta({ id: 'AuditRecord' });
 
-export const auditListQuerySchema = instantPageQuerySchema.extend({ subject: auditSubjectSchema.optional() });
+export const auditListQuerySchema = instantPageQuerySchema.extend({
+  subject: auditSubjectSchema.optional(),
+  fromDate: calendarDateSchema.optional().describe('The first day, in the association’s time zone'),
+  toDate: calendarDateSchema.optional().describe('The last day'),
+});
 
+export type AuditSubject = z.infer<typeof auditSubjectSchema>;
 export type AuditRecord = z.infer<typeof auditRecordSchema>;
 export type AuditListQuery = z.infer<typeof auditListQuerySchema>;

@@ -2,6 +2,7 @@ import { assertStateAdmin } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
+import { buildLogConditions } from './conditionQueries.js';
 import { listAuditRecords } from './queries.js';
 import type { AuditListQuery, AuditRecord } from './schemas.js';
 
@@ -11,5 +12,5 @@ export function readAuditRecords(
   query: AuditListQuery,
 ): Promise<Page<AuditRecord>> {
   assertStateAdmin(user);
-  return listAuditRecords(pool, query);
+  return listAuditRecords(pool, buildLogConditions(query), query);
 }

@@ -83,6 +83,7 @@ export async function correctCircular(
       actorId: user.id,
       action: 'circular_corrected',
       targetIds: [circularId],
+      names: { old: storedCircular.title, new: circular.title },
       createdAt,
     });
   });

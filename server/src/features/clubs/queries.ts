@@ -66,7 +66,7 @@ export async function getClub(database: Queryable, clubId: string): Promise<Club
   const club = await queryRow<Omit<ClubDetail, 'formattedContactPhone'>>(
     database,
     sql`
-      SELECT ${CLUB_COLUMNS}, clubs.status_reason AS "statusReason",
+      SELECT ${CLUB_COLUMNS}, clubs.status_reason AS "statusReason", districts.active AS "isDistrictActive",
         (
           SELECT json_build_object('id', id, 'name', name, 'contact', coalesce(phone, email))
           FROM users WHERE id = clubs.applicant_user_id AND deleted_at IS NULL

@@ -33,6 +33,7 @@ export const clubSchema = z
 export const clubDetailSchema = clubSchema
   .extend({
     formattedContactPhone: z.string().nullable().describe('contactPhone, grouped for display'),
+    isDistrictActive: z.boolean(),
     statusReason: z.string().nullable(),
     applicant: z.object({ id: idSchema, name: z.string().nullable(), contact: z.string() }).nullable(),
   })

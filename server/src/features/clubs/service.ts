@@ -89,6 +89,7 @@ export function editClub(
       actorId: user.id,
       action: 'club_updated',
       targetIds: [clubId],
+      names: { old: storedClub.name, new: club.name },
       createdAt: clock.getCurrentTime(),
     });
     return readVisibleClub(client, user, clubId);

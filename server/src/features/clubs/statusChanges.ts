@@ -6,7 +6,9 @@ import type { Decision } from '../../http/fields.js';
 import { RequestError } from '../../http/RequestError.js';
 import { hasAuditRecord, insertAuditRecords } from '../audit/queries.js';
 import { insertNotifications } from '../notifications/outboxQueries.js';
+import { deleteOutOfScopeNotifications } from '../notifications/queries.js';
 import { getClub, lockClub, updateClubStatus } from './queries.js';
+import { reportReassignedRequests } from './reassignment.js';
 import type { ClubDetail, ClubStatus } from './schemas.js';
 
 type StatusChange = {
@@ -76,7 +78,11 @@ function changeClubStatus(
 
     const createdAt = clock.getCurrentTime();
     await updateClubStatus(client, clubId, to, reason ?? null);
-    await insertAuditRecords(client, { actorId: user.id, action, targetIds: [clubId], createdAt });
+    await insertAuditRecords(client, { actorId: user.id, action, targetIds: [clubId], reason, createdAt });
+    if (to === 'suspended' && club.adminUserIds.length > 0) {
+      for (const userId of club.adminUserIds) await deleteOutOfScopeNotifications(client, userId);
+      await reportReassignedRequests(client, [clubId], createdAt);
+    }
 
     const recipientIds = from === 'pending' && club.applicant ? [club.applicant.id] : club.adminUserIds;
     await insertNotifications(

@@ -17,6 +17,7 @@ const DISTRICT_SELECTION = sql`
       SELECT users.name FROM role_grants JOIN users ON users.id = role_grants.user_id
       WHERE role_grants.district_id = districts.id AND users.name IS NOT NULL ORDER BY users.normalized_name
     ) AS "officialNames",
+    (SELECT count(*) FROM role_grants WHERE role_grants.district_id = districts.id) AS "officialCount",
     (SELECT count(*) FROM clubs WHERE clubs.district_id = districts.id AND clubs.status = 'approved') AS "clubCount"
   FROM districts`;
 

@@ -14,6 +14,7 @@ export const districtSchema = z
     contactEmail: z.string().nullable(),
     active: z.boolean(),
     officialNames: z.array(z.string()),
+    officialCount: z.int().describe('Includes the officials who have not signed in, and so have no name'),
     clubCount: z.int().describe('Approved clubs'),
   })
   .meta({ id: 'District' });

@@ -65,6 +65,7 @@ export function editDistrict(
       actorId: user.id,
       action: getEditAction(storedDistrict, district),
       targetIds: [districtId],
+      names: { old: storedDistrict.name, new: district.name },
       createdAt: clock.getCurrentTime(),
     });
     return getDistrict(client, districtId);

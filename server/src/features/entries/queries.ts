@@ -110,12 +110,17 @@ export async function getEntryWithVisibility(
   return { entry: convertEntryRow(row), isVisible };
 }
 
-export function listEntryHistory(database: Queryable, entryId: string): Promise<EntryHistoryRow[]> {
+export function listEntryHistory(
+  database: Queryable,
+  entryId: string,
+  { hasActorNames }: { hasActorNames: boolean },
+): Promise<EntryHistoryRow[]> {
   return queryRows<EntryHistoryRow>(
     database,
     sql`
-      SELECT status, status_cause AS "statusCause", created_at AS "createdAt" FROM entry_history
-      WHERE entry_id = ${entryId} ORDER BY id`,
+      SELECT status, status_cause AS "statusCause", created_at AS "createdAt",
+        (SELECT name FROM users WHERE ${hasActorNames} AND users.id = actor_id) AS "actorName"
+      FROM entry_history WHERE entry_id = ${entryId} ORDER BY id`,
   );
 }
 

@@ -33,7 +33,10 @@ export async function readEntry(
 ): Promise<EntryDetail> {
   const { entry, isVisible } = await getEntryWithVisibility(pool, user, entryId);
   assertAllowed(isVisible);
-  return { ...entry, history: await listEntryHistory(pool, entryId) };
+  return {
+    ...entry,
+    history: await listEntryHistory(pool, entryId, { hasActorNames: entry.ownerUserId !== user.id }),
+  };
 }
 
 export async function readEligibility(

@@ -115,7 +115,15 @@ export const entrySchema = z
   .meta({ id: 'Entry' });
 
 const entryHistoryRowSchema = z
-  .object({ status: entryStatusSchema, statusCause: statusCauseSchema.nullable(), createdAt: instantSchema })
+  .object({
+    status: entryStatusSchema,
+    statusCause: statusCauseSchema.nullable(),
+    actorName: z
+      .string()
+      .nullable()
+      .describe('null for the owner as the reader, for a timeout and for a deleted account'),
+    createdAt: instantSchema,
+  })
   .meta({ id: 'EntryHistoryRow' });
 
 export const entryDetailSchema = entrySchema

@@ -41,6 +41,7 @@ export async function transitionEntries(
   }
   if (change.status === 'cancelled') await recordCancellation(client, entries, change);
   else await recordStatusChange(client, entries, change);
+  if (change.status === 'withdrawn') await notifyClubsOfWithdrawals(client, entries, change.changedAt);
 
   // An unread request to pay would read as a second fee once the entry is paid or has ended.
   const unpaidEntries = entries.filter((entry) => entry.status === 'pending_payment');
@@ -57,6 +58,24 @@ export async function recordStatusChange(
   const notifications = entries.flatMap((entry) => buildNotifications(entry, change));
   await insertHistoryRows(client, entryIds, change);
   await insertNotifications(client, notifications, change.changedAt);
+}
+
+/** A club has counted on a confirmed entry; an undecided one only leaves its queue. */
+function notifyClubsOfWithdrawals(
+  client: PoolClient,
+  entries: LockedEntry[],
+  createdAt: Date,
+): Promise<void> {
+  const notifications = entries
+    .filter((entry) => entry.status === 'confirmed')
+    .map(({ clubId, skaterId, eventTitle }): NotificationDraft => ({
+      recipient: { approversOfClubId: clubId },
+      type: 'confirmed_entry_withdrawn',
+      targetId: clubId,
+      skaterId,
+      parameters: { eventTitle },
+    }));
+  return insertNotifications(client, notifications, createdAt);
 }
 
 /** Notifies once per skater: of the active entry's cancellation or, without such an entry, of the event's. */

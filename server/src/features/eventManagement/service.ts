@@ -112,6 +112,7 @@ export function editEvent(
       actorId: user.id,
       action: 'event_updated',
       targetIds: [eventId],
+      names: { old: storedEvent.title, new: event.title },
       createdAt,
     });
     if (isPublic && hasChangedField(event, storedEvent, ['payee'])) {

@@ -85,6 +85,7 @@ export function cancelEvent(
       actorId: user.id,
       action: 'event_cancelled',
       targetIds: [eventId],
+      reason,
       createdAt: changedAt,
     });
   });

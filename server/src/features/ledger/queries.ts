@@ -94,7 +94,7 @@ export async function listReceivedPayments(
   eventId: string,
   { search, cursor, limit }: PageQuery,
 ): Promise<Page<ReceivedPayment>> {
-  const names = sql`concat_ws(' ', skaters.full_name, payers.name)`;
+  const names = sql`concat_ws(' ', skaters.search_text, payers.normalized_name)`;
   const rows = await queryRows<ReceivedPayment>(
     database,
     sql`

@@ -4,7 +4,11 @@ import sql from 'sql-template-tag';
 import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
 import type { MembershipRequest, NewMembershipRequest } from './schemas.js';
 
-type LockedMembershipRequest = MembershipRequest & { ownerUserId: string; clubName: string; decidedBy: string | null };
+type LockedMembershipRequest = MembershipRequest & {
+  ownerUserId: string;
+  clubName: string;
+  decidedBy: string | null;
+};
 
 const REQUEST_COLUMNS = sql`
   requests.id, requests.skater_id AS "skaterId", requests.club_id AS "clubId", requests.status,
@@ -54,6 +58,20 @@ export async function insertMembershipRequest(
   await executeStatement(
     client,
     sql`UPDATE skaters SET club_id = ${clubId}, membership_status = 'pending' WHERE id = ${skaterId}`,
+  );
+}
+
+/** Lists the clubs of those of the skaters who are approved members. */
+export function listApprovedMemberships(
+  client: PoolClient,
+  skaterIds: string[],
+): Promise<Record<'skaterId' | 'clubId' | 'clubName', string>[]> {
+  return queryRows(
+    client,
+    sql`
+      SELECT skaters.id AS "skaterId", clubs.id AS "clubId", clubs.name AS "clubName"
+      FROM skaters JOIN clubs ON clubs.id = skaters.club_id
+      WHERE skaters.id = ANY(${skaterIds}) AND skaters.membership_status = 'approved'`,
   );
 }
 

@@ -15,7 +15,12 @@ import { listCurrentEntries } from '../entries/currentEntries.js';
 import { insertNotifications } from '../notifications/outboxQueries.js';
 import { lockSkater } from '../skaters/queries.js';
 import type { Skater } from '../skaters/schemas.js';
-import { clearMemberships, getMembershipRequest, insertMembershipRequest } from './queries.js';
+import {
+  clearMemberships,
+  getMembershipRequest,
+  insertMembershipRequest,
+  listApprovedMemberships,
+} from './queries.js';
 import type { MembershipRequest, NewMembershipRequest } from './schemas.js';
 
 type Member = Pick<Skater, 'id' | 'clubId' | 'ownerUserId'>;
@@ -68,6 +73,7 @@ export function removeMember(
       action: 'membership_removed',
       targetIds: [skaterId],
       details: { clubId },
+      reason,
       createdAt,
     });
     await insertNotifications(
@@ -110,7 +116,24 @@ async function endMembership(client: PoolClient, skater: Member, now: Date): Pro
       parameters: { clubName: pendingEntries[0].clubName, eventTitles },
     });
   }
-  await clearMemberships(client, [skater.id], null);
+  await leaveClubs(client, [skater.id], now);
+}
+
+/** Ends the memberships and requests of the locked skaters, and tells each club that loses a member. */
+export async function leaveClubs(client: PoolClient, skaterIds: string[], now: Date): Promise<void> {
+  const memberships = await listApprovedMemberships(client, skaterIds);
+  await clearMemberships(client, skaterIds, null);
+  await insertNotifications(
+    client,
+    memberships.map(({ skaterId, clubId, clubName }) => ({
+      recipient: { approversOfClubId: clubId },
+      type: 'membership_left',
+      targetId: clubId,
+      skaterId,
+      parameters: { clubName },
+    })),
+    now,
+  );
 }
 
 async function openMembershipRequest(

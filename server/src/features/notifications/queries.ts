@@ -131,15 +131,16 @@ export async function updatePaymentRemindersAsRead(
   );
 }
 
-/** Deletes the user's notifications about the requests of clubs outside their roles, which name skaters. */
+/** Deletes the user's notifications about the requests of clubs that they cannot manage, which name skaters. */
 export async function deleteOutOfScopeNotifications(database: Queryable, userId: string): Promise<void> {
   await executeStatement(
     database,
     sql`
       DELETE FROM notifications
       WHERE user_id = ${userId} AND target_type IN ('club_memberships', 'club_entries') AND NOT EXISTS (
-        SELECT FROM role_grants
-        WHERE role_grants.user_id = ${userId} AND (role = 'state_admin' OR club_id = notifications.target_id)
+        SELECT FROM role_grants LEFT JOIN clubs ON clubs.id = role_grants.club_id
+        WHERE role_grants.user_id = ${userId}
+          AND (role = 'state_admin' OR (clubs.id = notifications.target_id AND clubs.status = 'approved'))
       )`,
   );
 }

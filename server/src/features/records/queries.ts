@@ -1,4 +1,4 @@
-import sql, { join, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import {
   buildOptionalFilter,
@@ -6,48 +6,74 @@ import {
   buildSubstringCondition,
 } from '../../database/filters.js';
 import { queryRowsByName } from '../../database/nameSearch.js';
+import { buildNewestIdsQuery } from '../../database/newestIds.js';
 import { type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { upiReferenceSchema } from '../../http/upiFields.js';
 import { ENTRY_TABLES, PAYMENT_REFERENCE_EXPRESSION } from '../entries/rowQueries.js';
 import { SKATER_COLUMNS, SKATER_TABLES, type SkaterRow } from '../skaters/queries.js';
-import type { EntryRecord, PaymentRecord } from './schemas.js';
+import { buildUserSearchFilter } from '../users/searchQueries.js';
+import type {
+  EntryRecord,
+  PaymentRecord,
+  PaymentRecordQuery,
+  SkaterRecord,
+  SkaterRecordQuery,
+} from './schemas.js';
+
+type SkaterRecordRow = SkaterRow & Pick<SkaterRecord, 'ownerName'>;
 
 const PAYMENT_SEARCH_TEXT = sql`(payments.order_id || ' ' || coalesce(payments.provider_txn_id, ''))`;
 
-/**
- * Selects the IDs of the newest rows of `table` that meet any of `searchConditions`. Each condition gets its
- * own limited subquery, so that PostgreSQL can read the trigram index for a rare text and the date index for a
- * common one. An OR across two tables would allow neither.
- */
-function buildNewestIdsQuery(table: Sql, searchConditions: Sql[], { search, cursor, limit }: PageQuery): Sql {
-  const subqueries = (search ? searchConditions : [sql`true`]).map(
-    (condition) => sql`(
-      SELECT id FROM ${table}
-      WHERE ${condition} ${buildOptionalFilter(cursor, sql`(created_at, id) < (${cursor?.sortKey}, ${cursor?.id})`)}
-      ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}
-    )`,
+// A shorter text would be found in many references and phone numbers.
+const MIN_IDENTIFIER_LENGTH = 4;
+
+/** Filters on `skaters`: by the name or registration number, and by the owner's name or contact. */
+function buildSkaterFilters(search: string): Sql[] {
+  const isShortNumber = !/\p{L}/u.test(search) && search.replace(/^0+/, '').length < MIN_IDENTIFIER_LENGTH;
+  const ownerFilter = sql`AND skaters.owner_user_id IN (SELECT id FROM users WHERE true ${buildUserSearchFilter(search)})`;
+  return [
+    buildNormalizedSearchFilter(search, sql`skaters.search_text`),
+    ...(isShortNumber ? [] : [ownerFilter]),
+  ];
+}
+
+/** Conditions on `entries`. */
+function buildSkaterConditions(search: string): Sql[] {
+  return buildSkaterFilters(search).map(
+    (filter) => sql`skater_id IN (SELECT id FROM skaters WHERE true ${filter})`,
   );
-  return join(subqueries, ' UNION ');
 }
 
-function buildSkaterCondition(search: string | undefined): Sql {
-  return sql`skater_id IN (SELECT id FROM skaters WHERE true ${buildNormalizedSearchFilter(search, sql`skaters.search_text`)})`;
-}
-
-function buildPaymentCondition(search = ''): Sql {
+function buildPaymentCondition(search: string): Sql {
+  if (search.length < MIN_IDENTIFIER_LENGTH) return sql`false`;
   // A UPI reference is searched as it is shown or pasted: in groups of four, or after a label such as "UTR:".
   return buildSubstringCondition(upiReferenceSchema.safeParse(search).data ?? search, PAYMENT_SEARCH_TEXT);
 }
 
-export async function listSkaterRecords(database: Queryable, query: PageQuery): Promise<Page<SkaterRow>> {
-  const rows = await queryRowsByName<SkaterRow>(
+/** A condition on `entries`. */
+function buildPaidEntryCondition(search: string): Sql {
+  return sql`entries.id IN (SELECT entry_id FROM payments WHERE ${buildPaymentCondition(search)})`;
+}
+
+export async function listSkaterRecords(
+  database: Queryable,
+  query: SkaterRecordQuery,
+): Promise<Page<SkaterRecordRow>> {
+  const { ownerUserId, search = '' } = query;
+  const rows = await queryRowsByName<SkaterRecordRow>(
     database,
     {
-      selection: sql`SELECT ${SKATER_COLUMNS} FROM ${SKATER_TABLES} WHERE skaters.deleted_at IS NULL`,
+      selection: sql`
+        SELECT ${SKATER_COLUMNS}, (SELECT name FROM users WHERE id = skaters.owner_user_id) AS "ownerName"
+        FROM ${SKATER_TABLES}
+        WHERE skaters.deleted_at IS NULL ${buildOptionalFilter(ownerUserId, sql`skaters.owner_user_id = ${ownerUserId}`)}`,
       sortKey: sql`skaters.normalized_name`,
       idColumn: sql`skaters.id`,
-      searchFilter: buildNormalizedSearchFilter(query.search, sql`skaters.search_text`),
+      searchFilters: [
+        ...buildSkaterFilters(search),
+        sql`AND skaters.id IN (SELECT skater_id FROM entries WHERE ${buildPaidEntryCondition(search)})`,
+      ],
     },
     query,
   );
@@ -56,10 +82,9 @@ export async function listSkaterRecords(database: Queryable, query: PageQuery): 
 
 export async function listEntryRecords(database: Queryable, query: PageQuery): Promise<Page<EntryRecord>> {
   const { search, limit } = query;
-  const searchConditions = [
-    buildSkaterCondition(search),
-    sql`id IN (SELECT entry_id FROM payments WHERE ${buildPaymentCondition(search)})`,
-  ];
+  const conditions = search
+    ? [...buildSkaterConditions(search), buildPaidEntryCondition(search)]
+    : [sql`true`];
   const rows = await queryRows<EntryRecord>(
     database,
     sql`
@@ -67,7 +92,7 @@ export async function listEntryRecords(database: Queryable, query: PageQuery): P
         clubs.name AS "clubName", events.title AS "eventTitle", entries.status,
         entries.status_cause AS "statusCause", entries.created_at AS "createdAt"
       FROM ${ENTRY_TABLES}
-      WHERE entries.id IN (${buildNewestIdsQuery(sql`entries`, searchConditions, query)})
+      WHERE entries.id IN (${buildNewestIdsQuery(sql`entries`, conditions, query)})
       ORDER BY entries.created_at DESC, entries.id DESC LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit, (entry) => entry.createdAt);
@@ -75,13 +100,20 @@ export async function listEntryRecords(database: Queryable, query: PageQuery): P
 
 export async function listPaymentRecords(
   database: Queryable,
-  query: PageQuery,
+  query: PaymentRecordQuery,
 ): Promise<Page<PaymentRecord>> {
-  const { search, limit } = query;
-  const searchConditions = [
-    sql`entry_id IN (SELECT id FROM entries WHERE ${buildSkaterCondition(search)})`,
-    buildPaymentCondition(search),
-  ];
+  const { entryId, search, limit } = query;
+  const searchConditions = search
+    ? [
+        ...buildSkaterConditions(search).map(
+          (condition) => sql`entry_id IN (SELECT id FROM entries WHERE ${condition})`,
+        ),
+        buildPaymentCondition(search),
+      ]
+    : [sql`true`];
+  const conditions = searchConditions.map(
+    (condition) => sql`${condition} ${buildOptionalFilter(entryId, sql`entry_id = ${entryId}`)}`,
+  );
   const rows = await queryRows<PaymentRecord>(
     database,
     sql`
@@ -91,7 +123,7 @@ export async function listPaymentRecords(
         EXISTS (SELECT FROM refunds WHERE payment_id = payments.id AND status <> 'refunded') AS "isRefundDue",
         payments.created_at AS "createdAt", skaters.full_name AS "skaterName", events.title AS "eventTitle"
       FROM ${ENTRY_TABLES} JOIN payments ON payments.entry_id = entries.id
-      WHERE payments.id IN (${buildNewestIdsQuery(sql`payments`, searchConditions, query)})
+      WHERE payments.id IN (${buildNewestIdsQuery(sql`payments`, conditions, query)})
       ORDER BY payments.created_at DESC, payments.id DESC LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit, (payment) => payment.createdAt);

@@ -1,8 +1,14 @@
 import { z } from 'zod';
 
 import { idSchema, instantSchema } from '../../http/fields.js';
+import { instantPageQuerySchema, textPageQuerySchema } from '../../http/pagination.js';
 import { entrySchema, paymentMethodSchema } from '../entries/schemas.js';
 import { paymentStatusSchema } from '../payments/schemas.js';
+import { skaterSchema } from '../skaters/schemas.js';
+
+export const skaterRecordSchema = skaterSchema
+  .extend({ ownerName: z.string().nullable() })
+  .meta({ id: 'SkaterRecord' });
 
 export const entryRecordSchema = entrySchema
   .pick({
@@ -34,5 +40,13 @@ export const paymentRecordSchema = entryRecordSchema
   })
   .meta({ id: 'PaymentRecord' });
 
+export const skaterRecordQuerySchema = textPageQuerySchema.extend({ ownerUserId: idSchema.optional() });
+export const paymentRecordQuerySchema = instantPageQuerySchema.extend({ entryId: idSchema.optional() });
+export const historyQuerySchema = instantPageQuerySchema.omit({ search: true });
+export const recordParamsSchema = z.object({ recordId: idSchema });
+
+export type SkaterRecord = z.infer<typeof skaterRecordSchema>;
+export type SkaterRecordQuery = z.infer<typeof skaterRecordQuerySchema>;
+export type PaymentRecordQuery = z.infer<typeof paymentRecordQuerySchema>;
 export type EntryRecord = z.infer<typeof entryRecordSchema>;
 export type PaymentRecord = z.infer<typeof paymentRecordSchema>;

@@ -2,7 +2,7 @@ import sql, { empty, join, type Sql } from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildEventManageability } from '../../authorization/visibility.js';
-import { buildOptionalFilter, buildSearchFilter } from '../../database/filters.js';
+import { buildNormalizedSearchFilter, buildOptionalFilter } from '../../database/filters.js';
 import { prepareStatement, type Queryable, queryExists, queryRow, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import { PAYMENT_REFERENCE_EXPRESSION, REFUND_REFERENCE_EXPRESSION } from '../entries/rowQueries.js';
@@ -57,13 +57,13 @@ function buildRefundCondition({ status, eventId }: RefundFilters): Sql {
     ${buildOptionalFilter(eventId, eventCondition)}`;
 }
 
-/** Matches `names` like any search, and `references` however their digits are grouped. */
+/** Matches the normalized `names` like any search, and `references` however their digits are grouped. */
 export function buildNameOrReferenceFilter(search: string | undefined, names: Sql, references: Sql[]): Sql {
   if (!search) return empty;
   const referenceConditions = references.map(
     (reference) => sql`OR strpos(normalize_reference(${reference}), normalize_reference(${search})) > 0`,
   );
-  return sql`AND (true ${buildSearchFilter(search, names)} ${join(referenceConditions, ' ')})`;
+  return sql`AND (true ${buildNormalizedSearchFilter(search, names)} ${join(referenceConditions, ' ')})`;
 }
 
 /** Unfinished refunds are a queue, oldest first. Finished ones are listed latest first. */
@@ -76,7 +76,7 @@ export async function listRefunds(
     status === 'due'
       ? [sql`refunds.created_at`, sql`ASC`, sql`>`]
       : [sql`refunds.refunded_at`, sql`DESC`, sql`<`];
-  const names = sql`concat_ws(' ', skaters.full_name, payers.name, events.title)`;
+  const names = sql`concat_ws(' ', skaters.search_text, payers.normalized_name, events.normalized_title)`;
   const rows = await queryRows<RefundRow>(
     database,
     sql`

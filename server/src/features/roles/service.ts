@@ -8,7 +8,8 @@ import type { Dependencies } from '../../dependencies.js';
 import { isEmail } from '../../http/contactFields.js';
 import { RequestError } from '../../http/RequestError.js';
 import { insertAuditRecords } from '../audit/queries.js';
-import { wasClubApproved } from '../clubs/queries.js';
+import { findApprovedClub, wasClubApproved } from '../clubs/queries.js';
+import { reportReassignedRequests } from '../clubs/reassignment.js';
 import { assertDistrictActive } from '../districts/service.js';
 import { insertNotifications } from '../notifications/outboxQueries.js';
 import { deleteOutOfScopeNotifications } from '../notifications/queries.js';
@@ -64,13 +65,18 @@ export function revokeRole(
     const scopedRole = await deleteStaffRoleGrant(client, userId, grantId);
     if (scopedRole.role === 'state_admin') assertNotLastStateAdmin(stateAdminIds, userId);
     await deleteOutOfScopeNotifications(client, userId);
+    const createdAt = clock.getCurrentTime();
+    // A suspended club's requests have passed to the state admins already.
+    if (scopedRole.clubId && (await findApprovedClub(client, scopedRole.clubId))) {
+      await reportReassignedRequests(client, [scopedRole.clubId], createdAt);
+    }
 
     await insertAuditRecords(client, {
       actorId: user.id,
       action: 'role_revoked',
       targetIds: [userId],
       details: scopedRole,
-      createdAt: clock.getCurrentTime(),
+      createdAt,
     });
     return getUser(client, userId);
   });

@@ -1,12 +1,14 @@
-import { assertClubOrDistrictScope } from '../../authorization/scopes.js';
+import { assertClubOrDistrictScope, assertDistrictScope } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Language } from '../../locales/language.js';
 import { buildCsv, type CsvColumns, formatContact, getLabel } from '../../spreadsheets/csv.js';
 import { getClub } from '../clubs/queries.js';
-import { listAllMembers, type MemberRow } from './queries.js';
+import { getDistrict } from '../districts/queries.js';
+import { listAllMembers } from './queries.js';
+import { type ExportedMember, listRegisterRows, type RegisterRow } from './registerQueries.js';
 
-const CSV_COLUMNS: CsvColumns<MemberRow> = {
+const ROSTER_COLUMNS: CsvColumns<ExportedMember> = {
   skater: (member) => member.fullName,
   registrationNo: (member) => member.registrationNo,
   dob: (member) => member.dob,
@@ -17,6 +19,14 @@ const CSV_COLUMNS: CsvColumns<MemberRow> = {
   email: ({ owner }) => owner.email,
 };
 
+// A club's name is unique only within its district, which can differ from its member's.
+const REGISTER_COLUMNS: CsvColumns<RegisterRow> = {
+  ...ROSTER_COLUMNS,
+  district: (member) => member.districtName,
+  club: (member) => member.clubName,
+  clubDistrict: (member) => member.clubDistrictName,
+};
+
 export async function exportRoster(
   { pool }: Dependencies,
   user: SessionUser,
@@ -24,5 +34,16 @@ export async function exportRoster(
   language: Language,
 ): Promise<string> {
   assertClubOrDistrictScope(user, await getClub(pool, clubId));
-  return buildCsv(await listAllMembers(pool, clubId), CSV_COLUMNS, language);
+  return buildCsv(await listAllMembers(pool, clubId), ROSTER_COLUMNS, language);
+}
+
+/** Without `districtId`, exports the whole state. */
+export async function exportRegister(
+  { pool }: Dependencies,
+  user: SessionUser,
+  districtId: string | undefined,
+  language: Language,
+): Promise<string> {
+  assertDistrictScope(user, districtId ? (await getDistrict(pool, districtId)).id : null);
+  return buildCsv(await listRegisterRows(pool, districtId), REGISTER_COLUMNS, language);
 }

@@ -6,7 +6,7 @@ import { buildNameCursorFilter } from '../../database/nameSearch.js';
 import { executeStatement, type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, mapPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { getAssociationDate } from '../../time/calendar.js';
-import { PENDING_ENTRY_CONDITION } from '../approvals/countQueries.js';
+import { PENDING_ENTRY_CONDITION } from '../clubs/queueQueries.js';
 import {
   SKATER_SEARCH_EXPRESSION,
   SKATER_SUMMARY_COLUMNS,
@@ -28,7 +28,7 @@ export type EntryCandidate = Pick<
 export type MemberRow = SkaterSummaryRow<Member>;
 export type OpenEventRow = Omit<OpenEvent, 'unenteredCount'> & Pick<EventRow, 'categories'>;
 
-const MEMBER_CONDITION = sql`skaters.membership_status = 'approved' AND skaters.deleted_at IS NULL`;
+export const MEMBER_CONDITION = sql`skaters.membership_status = 'approved' AND skaters.deleted_at IS NULL`;
 
 function buildMemberSelection(clubId: string): Sql {
   return sql`

@@ -21,6 +21,8 @@ export const clubEventParamsSchema = z.object({ clubId: idSchema, eventId: idSch
 
 export const openEventQuerySchema = textPageQuerySchema.extend({ eventId: idSchema.optional() });
 
+export const registerQuerySchema = z.object({ districtId: idSchema.optional() });
+
 export type Member = z.infer<typeof memberSchema>;
 export type OpenEvent = z.infer<typeof openEventSchema>;
 export type OpenEventQuery = z.infer<typeof openEventQuerySchema>;

@@ -8,7 +8,7 @@ import { lockEntries } from '../entries/lockQueries.js';
 import { listActiveEntriesOfSkaters } from '../entries/queries.js';
 import { transitionEntries } from '../entries/transitions.js';
 import { findWithdrawalRefusal } from '../entries/withdrawalRules.js';
-import { clearMemberships } from '../memberships/queries.js';
+import { leaveClubs } from '../memberships/service.js';
 import { deletePhotoFiles, lockSkater, lockSkaters, markSkatersDeleted } from '../skaters/queries.js';
 
 export function deleteSkater(
@@ -24,7 +24,8 @@ export function deleteSkater(
 }
 
 /**
- * Locks the skaters, withdraws those of their entries that the owner could withdraw, and ends their memberships.
+ * Locks the skaters, ends their memberships, and withdraws their unconfirmed entries and those that the owner could
+ * withdraw.
  * The rows stay for the entry history, without the photo and the ID number. `skaterIds` may hold deleted skaters.
  */
 export async function softDeleteSkaters(
@@ -35,7 +36,10 @@ export async function softDeleteSkaters(
   await lockSkaters(client, skaterIds);
   const entryIds = (await listActiveEntriesOfSkaters(client, skaterIds)).map((entry) => entry.id);
   const withdrawableEntries = (await lockEntries(client, entryIds)).filter(
-    (entry) => !findWithdrawalRefusal(entry, deletedAt),
+    (entry) =>
+      entry.status === 'pending_payment' ||
+      entry.status === 'pending_club' ||
+      !findWithdrawalRefusal(entry, deletedAt),
   );
 
   await transitionEntries(client, withdrawableEntries, {
@@ -43,7 +47,7 @@ export async function softDeleteSkaters(
     actorId,
     changedAt: deletedAt,
   });
-  await clearMemberships(client, skaterIds, null);
+  await leaveClubs(client, skaterIds, deletedAt);
   await deletePhotoFiles(client, skaterIds);
   await markSkatersDeleted(client, skaterIds, deletedAt);
 }

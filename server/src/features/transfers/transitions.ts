@@ -106,6 +106,7 @@ export async function markTransfersNotReceived(
     actorId: user.id,
     action: auditAction,
     targetIds: payments.map(({ entryId }) => entryId),
+    reason,
     createdAt: decidedAt,
   });
 }

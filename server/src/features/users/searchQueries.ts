@@ -18,8 +18,11 @@ const STAFF_CONDITION = sql`users.id IN (
 )`;
 
 /** `search` is a contact in any notation that sign-in accepts, or a part of a name or contact. */
-function buildUserSearchFilter(search = ''): Sql {
-  const text = contactSchema.safeParse(search).data ?? search;
+export function buildUserSearchFilter(search = ''): Sql {
+  const contact = contactSchema.safeParse(search).data;
+  if (contact && !isEmail(contact)) return sql`AND users.phone = ${contact}`;
+
+  const text = contact ?? search;
   // Leading zeros are a dialing prefix, which the stored E.164 number lacks.
   const digits = /[\p{L}@]/u.test(text) ? '' : parseDigits(text).replace(/^0+/, '');
   if (digits) return sql`AND ${buildSubstringCondition(digits, sql`users.phone`)}`;
@@ -43,7 +46,7 @@ export async function listUsers(database: Queryable, query: UserListQuery): Prom
       selection,
       sortKey: sql`users.normalized_name`,
       idColumn: sql`users.id`,
-      searchFilter: buildUserSearchFilter(search),
+      searchFilters: [buildUserSearchFilter(search)],
     },
     query,
   );

@@ -6,7 +6,21 @@ const queueReminder = {
   kn: { title: 'ನಿಮ್ಮ ನಿರ್ಧಾರಕ್ಕೆ ಕಾಯುತ್ತಿದೆ', body: '{clubName} ಬಳಿ ಬಾಕಿ ಇರುವ ವಿನಂತಿಗಳು: {requestCount}' },
 } as const;
 
+const queueReassignment = {
+  topic: 'approvals',
+  en: {
+    title: 'A club’s requests are now yours',
+    body: '{clubName} has nobody who can decide. Requests waiting: {requestCount}',
+  },
+  kn: {
+    title: 'ಕ್ಲಬ್‌ನ ವಿನಂತಿಗಳು ಈಗ ನಿಮ್ಮ ಬಳಿ ಇವೆ',
+    body: '{clubName} ಪರವಾಗಿ ನಿರ್ಧರಿಸುವವರು ಯಾರೂ ಇಲ್ಲ. ಬಾಕಿ ಇರುವ ವಿನಂತಿಗಳು: {requestCount}',
+  },
+} as const;
+
 export const approvalNotifications = {
+  entry_queue_reassigned: { ...queueReassignment, targetType: 'club_entries' },
+  membership_queue_reassigned: { ...queueReassignment, targetType: 'club_memberships' },
   entry_queue_reminder: { ...queueReminder, targetType: 'club_entries' },
   membership_queue_reminder: { ...queueReminder, targetType: 'club_memberships' },
   member_reminder: {

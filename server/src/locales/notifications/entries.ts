@@ -70,6 +70,15 @@ export const entryNotifications = {
       body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ {skaterName} ಅವರ ನೋಂದಣಿಯನ್ನು ಕ್ಲಬ್ ಸಕಾಲದಲ್ಲಿ ಅನುಮೋದಿಸಲಿಲ್ಲ.',
     },
   },
+  confirmed_entry_withdrawn: {
+    topic: 'approvals',
+    targetType: 'club_entries',
+    en: { title: 'Confirmed entry withdrawn', body: '{skaterName} has withdrawn from {eventTitle}.' },
+    kn: {
+      title: 'ದೃಢಪಟ್ಟ ನೋಂದಣಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ',
+      body: '{skaterName} ಅವರು {eventTitle} ಸ್ಪರ್ಧೆಯ ನೋಂದಣಿಯನ್ನು ಹಿಂಪಡೆದಿದ್ದಾರೆ.',
+    },
+  },
   entry_requested: {
     topic: 'approvals',
     targetType: 'club_entries',

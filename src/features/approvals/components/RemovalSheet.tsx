@@ -11,11 +11,11 @@ type Props = { member: Member; onClose: () => void };
 
 export function RemovalSheet({ member, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { id: skaterId, fullName: name } = member;
+  const { id: skaterId, fullName: name, registrationNo } = member;
 
   return (
     <ReasonSheet
-      title={t('approvals.removal.title', { name })}
+      title={t('approvals.removal.title', { name: `${name} (${registrationNo})` })}
       message={t('approvals.removal.message')}
       confirmLabel={t('common.remove')}
       commonReasons={Object.values(t('approvals.removal.commonReasons', { returnObjects: true }))}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/core/components/QueryContent';
+import { StaffActionsRow } from '@/core/components/StaffActionsRow';
 import { InlineAlert } from '@/shared/components/InlineAlert';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
@@ -37,6 +38,7 @@ export function CircularReaderScreen(): ReactElement {
                 audienceLabel={formatAudience(circular)}
                 refetchAttachments={async () => (await fetchCircular(circularId)).attachments}
               />
+              {circular.isManageable && <StaffActionsRow recordId={circularId} />}
             </ScrollContent>
             {circular.isManageable && !circular.retractedAt && (
               <CircularStaffActions circularId={circularId} />

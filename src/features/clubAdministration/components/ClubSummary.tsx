@@ -23,6 +23,13 @@ export function ClubSummary({ club }: { club: ClubDetail }): ReactElement {
       >
         <ClubStatusChip status={status} />
       </ProfileHeader>
+      {status === 'pending' && !club.isDistrictActive && (
+        <InlineAlert
+          tone="warning"
+          title={t('clubAdministration.inactiveDistrict.title', { districtName })}
+          message={t('clubAdministration.inactiveDistrict.message')}
+        />
+      )}
       {statusReason ? (
         <InlineAlert
           tone={status === 'rejected' ? 'danger' : 'warning'}

@@ -9,7 +9,7 @@ import type { Club } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
-import { useClubListQuery } from '@/features/clubs';
+import { ClubStatusChip, useClubListQuery } from '@/features/clubs';
 import { Avatar } from '@/shared/components/Avatar';
 import { Button } from '@/shared/components/Button';
 import { ChoiceChip } from '@/shared/components/ChoiceChip';
@@ -20,6 +20,7 @@ import { IconText } from '@/shared/components/IconText';
 import { ListRow } from '@/shared/components/ListRow';
 import { Screen } from '@/shared/components/Screen';
 import { SearchField } from '@/shared/components/SearchField';
+import { ChipRow } from '@/shared/components/StatusChip';
 import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
 import { formatDistrictName, joinDetails } from '@/shared/formatting/text';
 import { useSearchText } from '@/shared/hooks/useSearchText';
@@ -44,7 +45,7 @@ export function ManagedClubListScreen(): ReactElement {
   );
   const filterName = filterNames.find((name) => name === params.filter) ?? 'approved';
   const [search, setSearchText] = useSearchText();
-  const query = useClubListQuery({ ...FILTERS[filterName], search });
+  const query = useClubListQuery(search ? { status: 'any', scope: 'managed', search } : FILTERS[filterName]);
 
   return (
     <Screen
@@ -60,22 +61,24 @@ export function ManagedClubListScreen(): ReactElement {
       }
     >
       <SearchField placeholder={t('clubAdministration.searchPlaceholder')} onChangeText={setSearchText} />
-      <FilterBar>
-        {filterNames.map((name) => (
-          <ChoiceChip
-            key={name}
-            label={t(`clubAdministration.filters.${name}`)}
-            isSelected={name === filterName}
-            onPress={() => router.setParams({ filter: name })}
-          />
-        ))}
-      </FilterBar>
+      {!search && (
+        <FilterBar>
+          {filterNames.map((name) => (
+            <ChoiceChip
+              key={name}
+              label={t(`clubAdministration.filters.${name}`)}
+              isSelected={name === filterName}
+              onPress={() => router.setParams({ filter: name })}
+            />
+          ))}
+        </FilterBar>
+      )}
       <PagedList
         key={filterName}
         query={query}
         layout="rows"
         search={search}
-        renderItem={renderClub}
+        renderItem={search ? renderMatch : renderClub}
         emptyMessage={
           <EmptyListMessage
             icon={Building2}
@@ -97,7 +100,7 @@ export function ManagedClubListScreen(): ReactElement {
   );
 }
 
-function ManagedClubRow({ club }: { club: Club }): ReactElement {
+function ManagedClubRow({ club, hasStatusChip }: { club: Club; hasStatusChip: boolean }): ReactElement {
   const { t } = useTranslation();
   const isApplication = club.status === 'pending' || club.status === 'rejected';
 
@@ -116,10 +119,19 @@ function ManagedClubRow({ club }: { club: Club }): ReactElement {
       {club.status === 'approved' && club.adminUserIds.length === 0 && (
         <IconText icon={UserRoundX} color="warning" text={t('clubAdministration.filters.without_admin')} />
       )}
+      {hasStatusChip && (
+        <ChipRow>
+          <ClubStatusChip status={club.status} />
+        </ChipRow>
+      )}
     </ListRow>
   );
 }
 
 function renderClub(club: Club): ReactElement {
-  return <ManagedClubRow club={club} />;
+  return <ManagedClubRow club={club} hasStatusChip={false} />;
+}
+
+function renderMatch(club: Club): ReactElement {
+  return <ManagedClubRow club={club} hasStatusChip />;
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ContactGroup } from '@/core/components/ContactGroup';
 import { QueryContent } from '@/core/components/QueryContent';
 import { RecordSheet } from '@/core/components/RecordSheet';
+import { StaffActionsRow } from '@/core/components/StaffActionsRow';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { useClubQuery } from '@/features/clubs';
@@ -28,7 +29,7 @@ export function ManagedClubScreen(): ReactElement {
   const isStateAdmin = hasAnyRole(useCurrentUser(), ['state_admin']);
   const query = useClubQuery(clubId);
   const [sheetName, setSheetName] = useState<ClubSheetName>();
- const closeSheet = (): void => setSheetName(undefined);
+  const closeSheet = (): void => setSheetName(undefined);
 
   return (
     <Screen
@@ -59,10 +60,17 @@ export function ManagedClubScreen(): ReactElement {
                   onSuspend={() => setSheetName('suspend')}
                 />
               )}
+              <StaffActionsRow recordId={clubId} />
             </ScrollContent>
             <ClubActionBar club={club} isStateAdmin={isStateAdmin} onOpenSheet={setSheetName} />
             {sheetName && (
-              <RecordSheet record={club.status === REQUIRED_STATUSES[sheetName] ? club : undefined} notice={{ title: club.name }} onClose={closeSheet}>{() => <ClubStatusSheet name={sheetName} club={club} onClose={closeSheet} />}</RecordSheet>
+              <RecordSheet
+                record={club.status === REQUIRED_STATUSES[sheetName] ? club : undefined}
+                notice={{ title: club.name }}
+                onClose={closeSheet}
+              >
+                {() => <ClubStatusSheet name={sheetName} club={club} onClose={closeSheet} />}
+              </RecordSheet>
             )}
           </>
         )}

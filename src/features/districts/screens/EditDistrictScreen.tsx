@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { District } from '@/core/api/types';
 import { useRecordUpdate } from '@/core/api/useRecordUpdate';
+import { StaffActionsRow } from '@/core/components/StaffActionsRow';
 import { FormQueryContent } from '@/core/forms/FormQueryContent';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
@@ -54,6 +55,7 @@ function EditDistrictForm({ district }: { district: District }): ReactElement {
       {isStateAdmin && district.active && (
         <RoleHolderSection staffRole={{ role: 'district_official', districtId: district.id }} />
       )}
+      <StaffActionsRow recordId={district.id} />
       {isStateAdmin && <DistrictActivation district={district} />}
     </DistrictForm>
   );

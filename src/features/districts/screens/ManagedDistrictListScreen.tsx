@@ -29,7 +29,8 @@ export function ManagedDistrictListScreen(): ReactElement {
         title={formatDistrictName(district.name, district.kannadaName)}
         subtitle={joinDetails([
           t('districts.clubCount', { count: district.clubCount }),
-          district.officialNames.join(', ') || t('districts.noOfficial'),
+          district.officialNames.join(', ') ||
+            t(district.officialCount > 0 ? 'districts.officialNotSignedIn' : 'districts.noOfficial'),
         ])}
         trailing={!district.active && <StatusChip icon={Ban} label={t('districts.inactive')} />}
         hasChevron

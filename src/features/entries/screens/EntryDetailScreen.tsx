@@ -23,6 +23,7 @@ import { EnterAgainButton, NextSkaterButton, PayButton } from '../components/Ent
 import { EntryNotices } from '../components/EntryNotices';
 import { EntryProgress } from '../components/EntryProgress';
 import { EntryTicket } from '../components/EntryTicket';
+import { RelatedRecordsSection } from '../components/RelatedRecordsSection';
 import { WithdrawalSheet } from '../components/WithdrawalSheet';
 import { hasPass, isActiveEntry, isEntryReplaceable } from '../entryState';
 import { useEntryActions } from '../hooks/useEntryActions';
@@ -114,6 +115,7 @@ function EntryDetailContent({ entry, onRefresh }: ContentProps): ReactElement {
             />
           )}
         </ListGroup>
+        {!isOwner && <RelatedRecordsSection entry={entry} />}
       </ScrollContent>
       {primaryButton && (
         <ActionBar>

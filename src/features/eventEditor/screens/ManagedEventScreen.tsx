@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { Event } from '@/core/api/types';
 import { QueryContent, QuerySectionContent } from '@/core/components/QueryContent';
 import { RecordSheet } from '@/core/components/RecordSheet';
+import { StaffActionsRow } from '@/core/components/StaffActionsRow';
 import { translateReason } from '@/core/formatting/reasons';
 import { useEventQuery } from '@/features/events';
 import { InlineAlert } from '@/shared/components/InlineAlert';
@@ -81,6 +82,7 @@ export function ManagedEventScreen(): ReactElement {
                 </TitledSection>
               )}
               <EventActionList event={event} onOpenSheet={setSheetAction} />
+              <StaffActionsRow recordId={eventId} />
             </ScrollContent>
             <EventActionBar event={event} onOpenSheet={setSheetAction} />
             {sheetAction && (

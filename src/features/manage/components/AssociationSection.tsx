@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Overview, RoleGrant } from '@/core/api/types';
 import { formatGrantScope } from '@/features/people';
+import { RegisterExportRow } from '@/features/records';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { TitledSection } from '@/shared/components/SectionHeading';
@@ -93,6 +94,7 @@ export function AssociationSection({ grants, statistics, isStateAdmin }: Props):
                 onPress={() => router.push(`/districts/${grant.districtId}/edit`)}
               />
             ))}
+        <RegisterExportRow />
       </ListGroup>
     </TitledSection>
   );

@@ -4,10 +4,11 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findCurrentRow, RecordSheet } from '@/core/components/RecordSheet';
 import type { RoleGrant, User } from '@/core/api/types';
 import { ContactGroup } from '@/core/components/ContactGroup';
 import { QueryContent } from '@/core/components/QueryContent';
+import { findCurrentRow, RecordSheet } from '@/core/components/RecordSheet';
+import { StaffActionsRow } from '@/core/components/StaffActionsRow';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { ListGroup } from '@/shared/components/ListGroup';
@@ -22,6 +23,7 @@ import { joinDetails } from '@/shared/formatting/text';
 
 import { useUserQuery } from '../api';
 import { PersonAvatar } from '../components/PersonAvatar';
+import { PersonSkatersSection } from '../components/PersonSkatersSection';
 import { RevokeRoleSheet } from '../components/RevokeRoleSheet';
 import { formatPersonName } from '../personNames';
 import { formatGrantScope, isStaffGrant, isStaffRoleName } from '../roleGrants';
@@ -38,7 +40,9 @@ export function PersonScreen(): ReactElement {
           <>
             <ScrollContent onRefresh={query.refetch}>
               <PersonSummary person={person} />
+              <PersonSkatersSection userId={userId} />
               <RolesSection person={person} />
+              <StaffActionsRow recordId={userId} />
             </ScrollContent>
             <ActionBar>
               <Button
@@ -83,7 +87,7 @@ function RolesSection({ person }: { person: User }): ReactElement {
   const { t } = useTranslation();
   const [grantToRevoke, setGrantToRevoke] = useState<RoleGrant>();
   const grants = person.roleGrants.filter(isStaffGrant);
- const closeSheet = (): void => setGrantToRevoke(undefined);
+  const closeSheet = (): void => setGrantToRevoke(undefined);
 
   return (
     <TitledSection title={t('people.roles')}>
@@ -119,7 +123,13 @@ function RolesSection({ person }: { person: User }): ReactElement {
         )}
       </ListGroup>
       {grantToRevoke && (
-        <RecordSheet record={findCurrentRow<RoleGrant>(grants, grantToRevoke)} notice={{ title: t(`common.role.${grantToRevoke.role}`), message: t('people.revoke.done') }} onClose={closeSheet}>{(grant) => <RevokeRoleSheet person={person} grant={grant} onClose={closeSheet} />}</RecordSheet>
+        <RecordSheet
+          record={findCurrentRow<RoleGrant>(grants, grantToRevoke)}
+          notice={{ title: t(`common.role.${grantToRevoke.role}`), message: t('people.revoke.done') }}
+          onClose={closeSheet}
+        >
+          {(grant) => <RevokeRoleSheet person={person} grant={grant} onClose={closeSheet} />}
+        </RecordSheet>
       )}
     </TitledSection>
   );

@@ -26,9 +26,9 @@ const STATUS_APPEARANCES = {
   refunded: { icon: Undo2, color: 'secondaryText' },
 } as const;
 
-export function PaymentRecordList({ search }: { search: string | undefined }): ReactElement {
+export function PaymentRecordList({ search, entryId }: { search?: string; entryId?: string }): ReactElement {
   const { t } = useTranslation();
-  const query = usePaymentRecordsQuery(search);
+  const query = usePaymentRecordsQuery({ search, entryId });
 
   return (
     <PagedList

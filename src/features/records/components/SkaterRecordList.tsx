@@ -1,41 +1,24 @@
-import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Skater } from '@/core/api/types';
+import type { SkaterRecord } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
-import { Avatar } from '@/shared/components/Avatar';
+import { MatchingPeopleSection } from '@/features/people';
+import { SkaterRecordRow, useSkaterRecordsQuery } from '@/features/skaters';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
-import { ListRow } from '@/shared/components/ListRow';
-import { joinDetails } from '@/shared/formatting/text';
-
-import { useSkaterRecordsQuery } from '../api';
 
 export function SkaterRecordList({ search }: { search: string | undefined }): ReactElement {
   const { t } = useTranslation();
-  const query = useSkaterRecordsQuery(search);
-
-  const renderSkater = useCallback(
-    (skater: Skater) => (
-      <ListRow
-        leading={<Avatar name={skater.fullName} photoUrl={skater.thumbnailUrl} />}
-        title={skater.fullName}
-        subtitle={joinDetails([
-          skater.registrationNo,
-          skater.membershipStatus === 'approved' ? skater.clubName : t('records.skaters.noClub'),
-        ])}
-        onPress={() => router.push(`/skaters/${skater.id}`)}
-      />
-    ),
-    [t],
-  );
+  const query = useSkaterRecordsQuery({ search });
 
   return (
     <PagedList
       query={query}
       layout="rows"
       search={search}
+      header={search && <MatchingPeopleSection search={search} />}
+      getSectionKey={search ? () => t('records.skaters.title') : undefined}
       renderItem={renderSkater}
       emptyMessage={
         <EmptyListMessage
@@ -46,4 +29,8 @@ export function SkaterRecordList({ search }: { search: string | undefined }): Re
       }
     />
   );
+}
+
+function renderSkater(skater: SkaterRecord): ReactElement {
+  return <SkaterRecordRow skater={skater} ownerName={skater.ownerName} />;
 }

@@ -7,13 +7,17 @@ import { queryClient } from '@/core/api/queryClient';
 import type { Skater, SkaterDetail } from '@/core/api/types';
 import { ContactGroup } from '@/core/components/ContactGroup';
 import { QueryContent } from '@/core/components/QueryContent';
+import { StaffActionsRow } from '@/core/components/StaffActionsRow';
+import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { SkaterEntryHistory } from '@/features/entries';
+import { AccountRow } from '@/features/people';
 import { hasActiveMembership, isMinor, useOwnSkatersQuery, useSkaterQuery } from '@/features/skaters';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Avatar } from '@/shared/components/Avatar';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
+import { ListGroup } from '@/shared/components/ListGroup';
 import { ProfileHeader } from '@/shared/components/ProfileHeader';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
@@ -69,6 +73,7 @@ function SkaterProfile({
   isOwner: boolean;
 }): ReactElement {
   const { t } = useTranslation();
+  const isStateAdmin = hasAnyRole(useCurrentUser(), ['state_admin']);
   const { id, fullName, dob, gender, disciplines, owner } = skater;
 
   return (
@@ -96,11 +101,17 @@ function SkaterProfile({
               phone={owner.phone}
               email={owner.email}
             />
+            {isStateAdmin && (
+              <ListGroup>
+                <AccountRow userId={skater.ownerUserId} />
+              </ListGroup>
+            )}
           </TitledSection>
         )}
         <MembershipSection skater={skater} isOwner={isOwner} />
         <SkaterDetailsSection skater={skater} isOwner={isOwner} />
         <SkaterEntryHistory skaterId={id} />
+        {!isOwner && <StaffActionsRow recordId={id} />}
         {isOwner && <DeleteSkaterButton skater={skater} />}
       </ScrollContent>
       {isOwner && !hasActiveMembership(skater) && (

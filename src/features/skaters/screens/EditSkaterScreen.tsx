@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ignoreRefusal } from '@/core/api/ApiError';
 import type { SkaterDetail } from '@/core/api/types';
 import { useRecordUpdate } from '@/core/api/useRecordUpdate';
 import { FormQueryContent } from '@/core/forms/FormQueryContent';
@@ -10,7 +11,7 @@ import { Screen } from '@/shared/components/Screen';
 import { navigateBack } from '@/shared/navigation';
 import { showToast } from '@/shared/state/toastStore';
 
-import { updateSkater, useSkaterQuery } from '../api';
+import { requestMembership, updateSkater, useSkaterQuery } from '../api';
 import { SkaterForm } from '../components/SkaterForm';
 import { savePhoto } from '../savePhoto';
 import { buildSkaterBody, buildStoredSkaterValues, type SkaterFormValues } from '../skaterFormValues';
@@ -37,6 +38,11 @@ function EditSkaterForm({ skater }: { skater: SkaterDetail }): ReactElement {
   const onSubmit = useFormSubmission({
     mutationFn: async (values: SkaterFormValues) => {
       await saveChanges(buildSkaterBody(values));
+      const { clubId } = values;
+      // The server stores the rejecting club as the skater's, so choosing it again changes no field.
+      if (clubId && !initialValues.clubId && clubId === skater.clubId) {
+        await ignoreRefusal(requestMembership({ skaterId: skater.id, clubId }), 'membership_exists');
+      }
       return savePhoto(skater.id, values.photo, initialValues.photo);
     },
     onSuccess: (isPhotoSaved) => {

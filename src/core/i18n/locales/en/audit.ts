@@ -1,6 +1,6 @@
 export const audit = {
   title: 'Audit log',
-  searchPlaceholder: 'Name of an official or administrator',
+  searchPlaceholder: 'Skater, club, event or staff member',
   actorAndTime: 'By {{actorName}} at {{time}}',
   removedUser: 'Deleted account',
   removedTarget: 'Deleted record',
@@ -8,8 +8,17 @@ export const audit = {
     title: 'Nothing recorded yet',
     message: 'Decisions and changes by clubs, districts and the state show up here.',
   },
+  noMatches: { title: 'Nothing matches', message: 'Clear a filter to see more.' },
+  history: {
+    title: 'Staff actions',
+    emptyMessage: 'Decisions and changes by staff on this record show up here.',
+  },
+  oldName: 'Old name: {{oldName}}',
+  reason: 'Reason: {{reason}}',
+  fromDate: { label: 'From date', value: 'From {{date}}' },
+  toDate: { label: 'To date', value: 'To {{date}}' },
+  subject: 'Type',
   subjects: {
-    all: 'All',
     role: 'Roles',
     district: 'Districts',
     club: 'Clubs',

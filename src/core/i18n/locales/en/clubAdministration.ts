@@ -45,6 +45,11 @@ export const clubAdministration = {
     hint: 'The new name also shows on earlier entries and receipts.',
     done: 'Club renamed',
   },
+  inactiveDistrict: {
+    title: '{{districtName}} is deactivated',
+    message:
+      'If you approve this club, nobody can choose its district for a skater or an event until it is reactivated.',
+  },
   approve: { action: 'Approve', done: '{{clubName}} is approved' },
   reject: {
     action: 'Reject',

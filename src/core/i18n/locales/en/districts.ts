@@ -7,6 +7,7 @@ export const districts = {
   clubCount_one: '{{count}} club',
   clubCount_other: '{{count}} clubs',
   noOfficial: 'No official',
+  officialNotSignedIn: 'Official has not signed in yet',
   inactive: 'Inactive',
   inactiveMessage: 'Nobody can choose this district for a new skater, club or event.',
   empty: {

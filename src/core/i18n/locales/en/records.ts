@@ -1,6 +1,13 @@
 export const records = {
   title: 'All records',
-  searchPlaceholder: 'Name, RB number or reference',
+  searchPlaceholder: 'Name, phone, RB number or reference',
+  account: 'Family’s account',
+  export: {
+    title: 'Export the register',
+    hint: 'Club members, without ID numbers',
+    wholeState: 'Whole state',
+    fileTitle: 'Register {{scope}}',
+  },
   skaters: {
     title: 'Skaters',
     noClub: 'Not in a club',

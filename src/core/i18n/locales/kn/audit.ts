@@ -3,13 +3,22 @@ import type { Translations } from '../translations';
 
 export const audit: Translations<typeof englishAudit> = {
   title: 'ಚಟುವಟಿಕೆ ದಾಖಲೆ',
-  searchPlaceholder: 'ಅಧಿಕಾರಿ ಅಥವಾ ನಿರ್ವಾಹಕರು',
+  searchPlaceholder: 'ಸ್ಕೇಟರ್, ಕ್ಲಬ್, ಅಧಿಕಾರಿ',
   actorAndTime: '{{actorName}} · {{time}}',
   removedUser: 'ಅಳಿಸಿದ ಖಾತೆ',
   removedTarget: 'ಅಳಿಸಿದ ದಾಖಲೆ',
   empty: { title: 'ಇನ್ನೂ ಏನೂ ದಾಖಲಾಗಿಲ್ಲ', message: 'ಕ್ಲಬ್, ಜಿಲ್ಲೆ ಮತ್ತು ರಾಜ್ಯದ ನಿರ್ಧಾರಗಳು ಹಾಗೂ ಬದಲಾವಣೆಗಳು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತವೆ.' },
+  noMatches: { title: 'ಯಾವುದೂ ಹೊಂದುತ್ತಿಲ್ಲ', message: 'ಇನ್ನಷ್ಟು ನೋಡಲು ಒಂದು ಫಿಲ್ಟರ್ ತೆಗೆದುಹಾಕಿ.' },
+  history: {
+    title: 'ಸಿಬ್ಬಂದಿ ಕ್ರಮಗಳು',
+    emptyMessage: 'ಈ ದಾಖಲೆಯ ಕುರಿತು ಸಿಬ್ಬಂದಿಯ ನಿರ್ಧಾರಗಳು ಮತ್ತು ಬದಲಾವಣೆಗಳು ಇಲ್ಲಿ ಕಾಣಿಸುತ್ತವೆ.',
+  },
+  oldName: 'ಹಳೆಯ ಹೆಸರು: {{oldName}}',
+  reason: 'ಕಾರಣ: {{reason}}',
+  fromDate: { label: 'ಆರಂಭ', value: '{{date}} ರಿಂದ' },
+  toDate: { label: 'ಅಂತ್ಯ', value: '{{date}} ರವರೆಗೆ' },
+  subject: 'ಬಗೆ',
   subjects: {
-    all: 'ಎಲ್ಲಾ',
     role: 'ಪಾತ್ರಗಳು',
     district: 'ಜಿಲ್ಲೆಗಳು',
     club: 'ಕ್ಲಬ್‌ಗಳು',

@@ -39,6 +39,10 @@ export const clubAdministration: Translations<typeof englishClubAdministration> 
     hint: 'ಹಿಂದಿನ ನೋಂದಣಿ ಮತ್ತು ರಸೀದಿಗಳಲ್ಲೂ ಹೊಸ ಹೆಸರು ಕಾಣಿಸುತ್ತದೆ.',
     done: 'ಕ್ಲಬ್ ಹೆಸರು ಬದಲಿಸಲಾಗಿದೆ',
   },
+  inactiveDistrict: {
+    title: '{{districtName}} ನಿಷ್ಕ್ರಿಯವಾಗಿದೆ',
+    message: 'ಈ ಕ್ಲಬ್ ಅನುಮೋದಿಸಿದರೂ, ಜಿಲ್ಲೆ ಮತ್ತೆ ಸಕ್ರಿಯವಾಗುವವರೆಗೆ ಅದನ್ನು ಸ್ಕೇಟರ್ ಅಥವಾ ಸ್ಪರ್ಧೆಗೆ ಆರಿಸಲು ಆಗುವುದಿಲ್ಲ.',
+  },
   approve: { action: 'ಅನುಮೋದಿಸಿ', done: '{{clubName}} ಅನುಮೋದಿಸಲಾಗಿದೆ' },
   reject: {
     action: 'ತಿರಸ್ಕರಿಸಿ',

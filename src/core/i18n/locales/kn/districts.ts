@@ -10,6 +10,7 @@ export const districts: Translations<typeof englishDistricts> = {
   clubCount_one: '{{count}} ಕ್ಲಬ್',
   clubCount_other: '{{count}} ಕ್ಲಬ್‌ಗಳು',
   noOfficial: 'ಅಧಿಕಾರಿ ಇಲ್ಲ',
+  officialNotSignedIn: 'ಅಧಿಕಾರಿ ಇನ್ನೂ ಸೈನ್ ಇನ್ ಆಗಿಲ್ಲ',
   inactive: 'ನಿಷ್ಕ್ರಿಯ',
   inactiveMessage: 'ಹೊಸ ಸ್ಕೇಟರ್, ಕ್ಲಬ್ ಅಥವಾ ಸ್ಪರ್ಧೆಗೆ ಈ ಜಿಲ್ಲೆಯನ್ನು ಆರಿಸಲು ಆಗುವುದಿಲ್ಲ.',
   empty: { title: 'ಇನ್ನೂ ಜಿಲ್ಲೆಗಳಿಲ್ಲ', message: 'ಕುಟುಂಬಗಳು ಮತ್ತು ಕ್ಲಬ್‌ಗಳು ದಾಖಲಾಗಲು ಮೊದಲ ಜಿಲ್ಲೆಯನ್ನು ಸೇರಿಸಿ.' },

@@ -3,7 +3,14 @@ import type { Translations } from '../translations';
 
 export const records: Translations<typeof englishRecords> = {
   title: 'ಎಲ್ಲಾ ದಾಖಲೆಗಳು',
-  searchPlaceholder: 'ಹೆಸರು, RB ಸಂಖ್ಯೆ, ಉಲ್ಲೇಖ',
+  searchPlaceholder: 'ಹೆಸರು, ಫೋನ್, RB, ಉಲ್ಲೇಖ',
+  account: 'ಕುಟುಂಬದ ಖಾತೆ',
+  export: {
+    title: 'ಸದಸ್ಯರ ದಾಖಲೆ ರಫ್ತು ಮಾಡಿ',
+    hint: 'ಕ್ಲಬ್ ಸದಸ್ಯರು, ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ ಇಲ್ಲದೆ',
+    wholeState: 'ಇಡೀ ರಾಜ್ಯ',
+    fileTitle: 'ಸದಸ್ಯರ ದಾಖಲೆ {{scope}}',
+  },
   skaters: {
     title: 'ಸ್ಕೇಟರ್',
     noClub: 'ಕ್ಲಬ್‌ನಲ್ಲಿಲ್ಲ',

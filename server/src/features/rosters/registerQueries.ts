@@ -1,0 +1,33 @@
+import sql from 'sql-template-tag';
+
+import { buildOptionalFilter } from '../../database/filters.js';
+import { type Queryable, queryRows } from '../../database/query.js';
+import { MEMBER_CONDITION, type MemberRow } from './queries.js';
+
+export type ExportedMember = Pick<
+  MemberRow,
+  'fullName' | 'registrationNo' | 'dob' | 'gender' | 'disciplines' | 'owner'
+>;
+export type RegisterRow = ExportedMember & Record<'clubName' | 'clubDistrictName' | 'districtName', string>;
+
+/** Lists the members of all clubs, or of the clubs of `districtId`, by district, club and name. */
+export function listRegisterRows(
+  database: Queryable,
+  districtId: string | undefined,
+): Promise<RegisterRow[]> {
+  return queryRows<RegisterRow>(
+    database,
+    sql`
+      SELECT skaters.full_name AS "fullName", skaters.registration_no AS "registrationNo", skaters.dob, skaters.gender,
+        skaters.disciplines, districts.name AS "districtName", clubs.name AS "clubName",
+        club_districts.name AS "clubDistrictName",
+        json_build_object('name', owners.name, 'phone', owners.phone, 'email', owners.email) AS owner
+      FROM skaters
+      JOIN users AS owners ON owners.id = skaters.owner_user_id
+      JOIN districts ON districts.id = skaters.district_id
+      JOIN clubs ON clubs.id = skaters.club_id
+      JOIN districts AS club_districts ON club_districts.id = clubs.district_id
+      WHERE ${MEMBER_CONDITION} ${buildOptionalFilter(districtId, sql`clubs.district_id = ${districtId}`)}
+      ORDER BY club_districts.normalized_name, clubs.normalized_name, skaters.normalized_name, skaters.id`,
+  );
+}

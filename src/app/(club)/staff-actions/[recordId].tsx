@@ -1,0 +1,1 @@
+export { RecordHistoryScreen as default } from '@/features/audit/screens/RecordHistoryScreen';

@@ -1,0 +1,1 @@
+export { EntryPaymentsScreen as default } from '@/features/records/screens/EntryPaymentsScreen';

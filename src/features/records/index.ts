@@ -1,0 +1,1 @@
+export { RegisterExportRow } from './components/RegisterExportRow';

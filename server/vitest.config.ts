@@ -2,6 +2,11 @@ import { defineConfig } from 'vitest/config';
 
 const TIME_ZONES = ['UTC', 'Asia/Kolkata', 'America/Los_Angeles'];
 const TIME_ZONE_TEST_PATTERN = 'test/**/*.timeZone.test.ts';
+const PROJECT_OPTIONS = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  execArgv: ['--import', './dev/registerTsx.js'],
+};
 
 export default defineConfig({
   test: {
@@ -13,8 +18,7 @@ export default defineConfig({
           name: 'server',
           include: ['test/**/*.test.ts'],
           exclude: [TIME_ZONE_TEST_PATTERN],
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
+          ...PROJECT_OPTIONS,
         },
       },
       ...TIME_ZONES.map((timeZone) => ({
@@ -22,8 +26,7 @@ export default defineConfig({
           name: `TZ=${timeZone}`,
           include: [TIME_ZONE_TEST_PATTERN],
           env: { TZ: timeZone },
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
+          ...PROJECT_OPTIONS,
         },
       })),
     ],

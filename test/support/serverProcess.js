@@ -8,7 +8,7 @@ const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 async function startServerProcess() {
   const child = fork('test/support/serverProcess.ts', {
     cwd: SERVER_DIRECTORY,
-    execArgv: ['--import', 'tsx'],
+    execArgv: ['--import', './dev/registerTsx.js'],
   });
   const exitPromise = once(child, 'exit');
   const [message] = await Promise.race([once(child, 'message'), exitPromise]);

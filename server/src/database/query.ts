@@ -22,6 +22,11 @@ export function prepareStatement({ text, values }: Sql): QueryConfig {
   return { name, text, values };
 }
 
+/** The text of a search's statement varies with its words, so it has no fixed number of variants. */
+export function prepareUnlessSearching(statement: Sql, search: string | undefined): Statement {
+  return search ? statement : prepareStatement(statement);
+}
+
 /** For a prepared statement. PostgreSQL plans one anew on every call while it can see an array's length. */
 export function buildArrayParameter(values: string[] | Buffer[], elementType: 'uuid' | 'bytea'): Sql {
   const arrayType = raw(`${elementType}[]`);

@@ -46,7 +46,6 @@ async function runWorker(content: Buffer): Promise<WorkerResult> {
   const worker = new Worker(WORKER_URL, {
     workerData: content,
     resourceLimits: WORKER_RESOURCE_LIMITS,
-    execArgv: [],
   });
   try {
     const [result] = (await once(worker, 'message', { signal: AbortSignal.timeout(WORKER_TIMEOUT_MS) })) as [

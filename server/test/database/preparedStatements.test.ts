@@ -5,6 +5,8 @@ import { afterAll, expect, it } from 'vitest';
 
 import { buildArrayParameter, prepareStatement, queryRow, queryRows } from '../../src/database/query.js';
 import { runInTransaction } from '../../src/database/transaction.js';
+import { listEntries } from '../../src/features/entries/queries.js';
+import { listEvents } from '../../src/features/events/queries.js';
 import { closeContext, pool } from '../support/context.js';
 
 afterAll(closeContext);
@@ -40,15 +42,15 @@ it('reuses the plan of a statement with an array parameter', async () => {
   });
 });
 
-it('prepares a statement again after it followed a failed one in the same round trip', async () => {
-  const statement = prepareStatement(sql`SELECT ${'second'}::varchar AS value`);
-  await expect(
-    runInTransaction(pool, (client) =>
-      Promise.all([queryRow(client, sql`SELECT 1 / 0`), queryRow(client, statement)]),
-    ),
-  ).rejects.toThrow('division by zero');
+it.each([listEntries, listEvents])('leaves a search of $name unprepared', async (listRows) => {
+  await runInTransaction(pool, async (client) => {
+    await listRows(client, { id: randomUUID() }, { search: 'speed state', limit: 20 }, '2027-02-02');
 
-  const row = await runInTransaction(pool, (client) => queryRow(client, statement));
-
-  expect(row).toEqual({ value: 'second' });
+    expect(
+      await queryRows(
+        client,
+        sql`SELECT FROM pg_prepared_statements WHERE statement LIKE '%normalize_text%'`,
+      ),
+    ).toEqual([]);
+  });
 });

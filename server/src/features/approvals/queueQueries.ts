@@ -2,8 +2,8 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildSkaterVisibility } from '../../authorization/visibility.js';
-import { buildOptionalFilter, buildNormalizedSearchFilter } from '../../database/filters.js';
-import { prepareStatement, type Queryable, queryRows } from '../../database/query.js';
+import { buildNormalizedSearchFilter, buildOptionalFilter } from '../../database/filters.js';
+import { prepareUnlessSearching, type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import { ENTRY_CATEGORIES_EXPRESSION } from '../entries/rowQueries.js';
 import type { WithPhotoFileId } from '../files/signedUrls.js';
@@ -81,7 +81,6 @@ export async function listPendingEntries(
     LEFT JOIN skaters
       ON skaters.id = entries.skater_id AND skaters.deleted_at IS NULL AND ${buildSkaterVisibility(user)}
     ORDER BY entries.sort_key, entries.id`;
-  // The text of a search's statement varies with its words.
-  const rows = await queryRows<PendingEntryRow>(database, search ? statement : prepareStatement(statement));
+  const rows = await queryRows<PendingEntryRow>(database, prepareUnlessSearching(statement, search));
   return buildPage(rows, limit, (entry) => entry.sortKey);
 }

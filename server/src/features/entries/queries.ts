@@ -3,8 +3,14 @@ import sql from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildEntryVisibility } from '../../authorization/visibility.js';
-import { buildOptionalFilter, buildNormalizedSearchFilter } from '../../database/filters.js';
-import { prepareStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
+import { buildNormalizedSearchFilter, buildOptionalFilter } from '../../database/filters.js';
+import {
+  prepareStatement,
+  prepareUnlessSearching,
+  type Queryable,
+  queryRow,
+  queryRows,
+} from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import type { Skater } from '../skaters/schemas.js';
 import {
@@ -37,16 +43,14 @@ export async function listEntries(
   const scopeCondition = skaterId
     ? sql`entries.skater_id = ${skaterId} AND ${buildEntryVisibility(user)}`
     : sql`skaters.owner_user_id = ${user.id}`;
-  const rows = await queryRows<EntryRow>(
-    database,
-    prepareStatement(sql`
-      SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES}
-      WHERE ${scopeCondition}
-        ${buildOptionalFilter(period, period === 'past' ? sql`events.end_date < ${today}` : sql`events.end_date >= ${today}`)}
-        ${buildNormalizedSearchFilter(search, sql`concat_ws(' ', events.normalized_title, skaters.search_text)`)}
-        ${buildOptionalFilter(cursor, sql`(entries.created_at, entries.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
-      ORDER BY entries.created_at DESC, entries.id DESC LIMIT ${limit + 1}`),
-  );
+  const statement = sql`
+    SELECT ${ENTRY_COLUMNS} FROM ${ENTRY_TABLES}
+    WHERE ${scopeCondition}
+      ${buildOptionalFilter(period, period === 'past' ? sql`events.end_date < ${today}` : sql`events.end_date >= ${today}`)}
+      ${buildNormalizedSearchFilter(search, sql`concat_ws(' ', events.normalized_title, skaters.search_text)`)}
+      ${buildOptionalFilter(cursor, sql`(entries.created_at, entries.id) < (${cursor?.sortKey}, ${cursor?.id})`)}
+    ORDER BY entries.created_at DESC, entries.id DESC LIMIT ${limit + 1}`;
+  const rows = await queryRows<EntryRow>(database, prepareUnlessSearching(statement, search));
   return buildPage(rows.map(convertEntryRow), limit, (entry) => entry.createdAt);
 }
 

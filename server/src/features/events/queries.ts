@@ -3,10 +3,11 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { buildEventManageability } from '../../authorization/visibility.js';
-import { buildOptionalFilter, buildNormalizedSearchFilter } from '../../database/filters.js';
+import { buildNormalizedSearchFilter, buildOptionalFilter } from '../../database/filters.js';
 import {
   executeStatement,
   prepareStatement,
+  prepareUnlessSearching,
   type Queryable,
   queryOptionalRow,
   queryRow,
@@ -72,19 +73,17 @@ export async function listEvents(
 ): Promise<Page<EventSummary>> {
   const { period, level, districtId, discipline, search, cursor, limit } = query;
   const [direction, comparison] = period === 'past' ? [sql`DESC`, sql`<`] : [sql`ASC`, sql`>`];
-  const rows = await queryRows<EventSummary>(
-    database,
-    prepareStatement(sql`
-      SELECT ${EVENT_SUMMARY_COLUMNS}, events.fee_paise AS "feeInr"
-      FROM events LEFT JOIN districts ON districts.id = events.district_id
-      WHERE ${buildScopeCondition(user, query)} AND ${buildDateRangeCondition(query, today)}
-        ${buildOptionalFilter(level, sql`events.level = ${level}`)}
-        ${buildOptionalFilter(districtId, sql`events.district_id = ${districtId}`)}
-        ${buildOptionalFilter(discipline, sql`${discipline} = ANY(events.disciplines)`)}
-        ${buildNormalizedSearchFilter(search, sql`concat_ws(' ', events.normalized_title, events.normalized_venue, districts.search_text)`)}
-        ${buildOptionalFilter(cursor, sql`(events.start_date, events.id) ${comparison} (${cursor?.sortKey}, ${cursor?.id})`)}
-      ORDER BY events.start_date ${direction}, events.id ${direction} LIMIT ${limit + 1}`),
-  );
+  const statement = sql`
+    SELECT ${EVENT_SUMMARY_COLUMNS}, events.fee_paise AS "feeInr"
+    FROM events LEFT JOIN districts ON districts.id = events.district_id
+    WHERE ${buildScopeCondition(user, query)} AND ${buildDateRangeCondition(query, today)}
+      ${buildOptionalFilter(level, sql`events.level = ${level}`)}
+      ${buildOptionalFilter(districtId, sql`events.district_id = ${districtId}`)}
+      ${buildOptionalFilter(discipline, sql`${discipline} = ANY(events.disciplines)`)}
+      ${buildNormalizedSearchFilter(search, sql`concat_ws(' ', events.normalized_title, events.normalized_venue, districts.search_text)`)}
+      ${buildOptionalFilter(cursor, sql`(events.start_date, events.id) ${comparison} (${cursor?.sortKey}, ${cursor?.id})`)}
+    ORDER BY events.start_date ${direction}, events.id ${direction} LIMIT ${limit + 1}`;
+  const rows = await queryRows<EventSummary>(database, prepareUnlessSearching(statement, search));
   return buildPage(rows, limit, (event) => event.startDate);
 }
 

@@ -1,5 +1,5 @@
-/** @import { ErrorCode } from '../../locales/errors/index.js' */
-/** @import { Sheet, SheetRow } from '../reader.js' */
+import type { ErrorCode } from '../../locales/errors/index.js';
+import type { Sheet, SheetRow } from '../reader.js';
 
 export const MAX_ROW_COUNT = 10_000;
 // Title, header and footer rows, which only the caller can tell from data rows.
@@ -9,27 +9,19 @@ const MAX_CELL_COUNT = 1_000_000;
 const MAX_CHARACTER_COUNT = 10_000_000;
 
 export class RefusedFileError extends Error {
-  /** @param {ErrorCode} code */
-  constructor(code) {
+  constructor(readonly code: ErrorCode) {
     super(`File refused: code=${code}`);
-    this.code = code;
   }
 }
 
-/**
- * Trims the cells, drops empty rows and sheets, and enforces the size limits.
- *
- * @param {Iterable<SheetRow>[]} rawSheets
- * @returns {Sheet[]}
- */
-export function collectSheets(rawSheets) {
+/** Trims the cells, drops empty rows and sheets, and enforces the size limits. */
+export function collectSheets(rawSheets: Iterable<SheetRow>[]): Sheet[] {
   let rowCount = 0;
   let cellCount = 0;
   let characterCount = 0;
 
   const sheets = rawSheets.map((rawRows) => {
-    /** @type {Sheet} */
-    const rows = [];
+    const rows: Sheet = [];
     for (const { rowNumber, cells: rawCells } of rawRows) {
       const cells = rawCells.map((cell) => cell.trim());
       if (!cells.some(Boolean)) continue;

@@ -1,26 +1,18 @@
-/**
- * Entry point of the thread that parses one file. This directory is JavaScript, type-checked through JSDoc,
- * because Node 20 does not apply a TypeScript loader to worker threads.
- */
+/** Entry point of the thread that parses one file. */
 import { Buffer } from 'node:buffer';
 import { parentPort, workerData } from 'node:worker_threads';
 
 import { fileTypeFromBuffer } from 'file-type';
 
+import type { Sheet, WorkerResult } from '../reader.js';
 import { decodeText, parseDelimitedText } from './delimitedText.js';
 import { collectSheets, RefusedFileError } from './sheets.js';
 import { parseWorkbook, repackArchive } from './workbook.js';
 
-/** @import { Sheet, WorkerResult } from '../reader.js' */
-
 // Every control character except whitespace.
 const BINARY_CHARACTER_PATTERN = /(?!\s)[^ -\uffff]/;
 
-/**
- * @param {Buffer} content
- * @returns {Promise<Sheet[]>}
- */
-async function parseFile(content) {
+async function parseFile(content: Buffer): Promise<Sheet[]> {
   const text = decodeText(content);
   if (text.trimStart().startsWith('%PDF-')) throw new RefusedFileError('spreadsheet_is_pdf');
 
@@ -40,10 +32,11 @@ async function parseFile(content) {
   throw new RefusedFileError(isImage ? 'spreadsheet_is_image' : 'spreadsheet_unreadable');
 }
 
-/** @type {WorkerResult} */
-const result = await parseFile(Buffer.from(workerData)).then(
+const result: WorkerResult = await parseFile(Buffer.from(workerData as Uint8Array)).then(
   (sheets) => ({ sheets }),
   // The parsers throw plain errors for a damaged file.
-  (error) => ({ errorCode: error instanceof RefusedFileError ? error.code : 'spreadsheet_unreadable' }),
+  (error: unknown) => ({
+    errorCode: error instanceof RefusedFileError ? error.code : 'spreadsheet_unreadable',
+  }),
 );
 parentPort?.postMessage(result);

@@ -1,12 +1,10 @@
 import { Buffer } from 'node:buffer';
 
-import { CFB, read, SSF } from '@e965/xlsx';
+import { type CellObject, CFB, read, SSF, type WorkBook } from '@e965/xlsx';
 import yauzl from 'yauzl';
 
+import type { SheetRow } from '../reader.js';
 import { RefusedFileError } from './sheets.js';
-
-/** @import { CellObject, WorkBook } from '@e965/xlsx' */
-/** @import { SheetRow } from '../reader.js' */
 
 // 10,000 rows of 40 columns take about 18 MB.
 const MAX_EXPANDED_BYTE_COUNT = 24 * 1024 * 1024;
@@ -15,11 +13,8 @@ const MAX_ARCHIVE_ENTRY_COUNT = 500;
 /**
  * Returns the zip archive without compression. SheetJS would inflate it without a limit and outside the heap, and
  * the sizes that an archive declares can be false.
- *
- * @param {Buffer} content
- * @returns {Promise<Buffer>}
  */
-export async function repackArchive(content) {
+export async function repackArchive(content: Buffer): Promise<Buffer> {
   const archive = await yauzl.fromBufferPromise(content, { validateEntrySizes: false });
   if (archive.entryCount > MAX_ARCHIVE_ENTRY_COUNT) throw new RefusedFileError('spreadsheet_too_large');
 
@@ -27,8 +22,7 @@ export async function repackArchive(content) {
   let byteCount = 0;
   for await (const entry of archive.eachEntry()) {
     if (entry.isEncrypted()) throw new RefusedFileError('spreadsheet_encrypted');
-    /** @type {Buffer[]} */
-    const chunks = [];
+    const chunks: Buffer[] = [];
     for await (const chunk of await archive.openReadStreamPromise(entry)) {
       byteCount += chunk.length;
       if (byteCount > MAX_EXPANDED_BYTE_COUNT) throw new RefusedFileError('spreadsheet_too_large');
@@ -39,11 +33,8 @@ export async function repackArchive(content) {
   return CFB.write(container, { fileType: 'zip', type: 'buffer' });
 }
 
-/**
- * @param {Buffer | string} content
- * @returns {Iterable<SheetRow>[]} The visible sheets.
- */
-export function parseWorkbook(content) {
+/** Returns the visible sheets. */
+export function parseWorkbook(content: Buffer | string): Iterable<SheetRow>[] {
   const { SheetNames, Sheets, Workbook } = readWorkbook(content);
   const visibleNames = SheetNames.filter((_name, index) => !Workbook?.Sheets?.[index]?.Hidden);
   return visibleNames.map((name) =>
@@ -51,11 +42,7 @@ export function parseWorkbook(content) {
   );
 }
 
-/**
- * @param {Buffer | string} content
- * @returns {WorkBook}
- */
-function readWorkbook(content) {
+function readWorkbook(content: Buffer | string): WorkBook {
   try {
     return read(content, {
       type: typeof content === 'string' ? 'string' : 'buffer',
@@ -72,23 +59,14 @@ function readWorkbook(content) {
   }
 }
 
-/**
- * @param {(CellObject[] | undefined)[]} rows Sparse, like each row.
- * @param {boolean} date1904 Whether date serials count from 1904.
- * @returns {Iterable<SheetRow>}
- */
-function* convertRows(rows, date1904) {
+/** `rows` is sparse, like each row. With `date1904`, date serials count from 1904. */
+function* convertRows(rows: (CellObject[] | undefined)[], date1904: boolean): Iterable<SheetRow> {
   for (const [rowIndex, row] of rows.entries()) {
     if (row) yield { rowNumber: rowIndex + 1, cells: Array.from(row, (cell) => formatCell(cell, date1904)) };
   }
 }
 
-/**
- * @param {CellObject | undefined} cell
- * @param {boolean} date1904
- * @returns {string}
- */
-function formatCell(cell, date1904) {
+function formatCell(cell: CellObject | undefined, date1904: boolean): string {
   if (!cell || cell.t === 'e') return '';
   if (typeof cell.v !== 'number') return String(cell.v ?? '');
 

@@ -3,30 +3,20 @@ import { isUtf8 } from 'node:buffer';
 import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 
+import type { SheetRow } from '../reader.js';
 import { MAX_ROW_COUNT } from './sheets.js';
-
-/** @import { SheetRow } from '../reader.js' */
 
 const DELIMITERS = [',', '\t', ';', '|'];
 const SAMPLE_LENGTH = 32_768;
 
-/** @type {Record<string, string>} */
-const ENCODINGS_BY_BYTE_ORDER_MARK = { fffe: 'utf-16le', feff: 'utf-16be' };
+const ENCODINGS_BY_BYTE_ORDER_MARK: Record<string, string> = { fffe: 'utf-16le', feff: 'utf-16be' };
 
-/**
- * @param {Buffer} content
- * @returns {string}
- */
-export function decodeText(content) {
+export function decodeText(content: Buffer): string {
   const markedEncoding = ENCODINGS_BY_BYTE_ORDER_MARK[content.toString('hex', 0, 2)];
   return iconv.decode(content, markedEncoding ?? (isUtf8(content) ? 'utf-8' : 'windows-1252'));
 }
 
-/**
- * @param {string} fileText
- * @returns {SheetRow[]}
- */
-export function parseDelimitedText(fileText) {
+export function parseDelimitedText(fileText: string): SheetRow[] {
   const text = fileText.replace(/^sep=.\r?\n/i, '');
   const delimiter = detectDelimiter(text.slice(0, SAMPLE_LENGTH));
   // The parser takes a quote as one only at the very start of a cell, so not in ="1,200.00" or after padding.
@@ -37,11 +27,8 @@ export function parseDelimitedText(fileText) {
 /**
  * Chooses the delimiter that gives the most rows of one width, favoring wide rows: title rows and amounts hold
  * commas too.
- *
- * @param {string} sample
- * @returns {string}
  */
-function detectDelimiter(sample) {
+function detectDelimiter(sample: string): string {
   const lines = sample.replace(/"[^"\r\n]*"/g, '').split(/[\r\n]+/);
   const scores = DELIMITERS.map((delimiter) => {
     const counts = lines.map((line) => line.split(delimiter).length - 1);
@@ -54,14 +41,8 @@ function detectDelimiter(sample) {
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-/**
- * @param {string} text
- * @param {string} delimiter
- * @returns {SheetRow[]}
- */
-function parseRecords(text, delimiter) {
-  /** @type {SheetRow[]} */
-  const rows = [];
+function parseRecords(text: string, delimiter: string): SheetRow[] {
+  const rows: SheetRow[] = [];
   let rowNumber = 0;
   try {
     parse(text, {
@@ -69,7 +50,7 @@ function parseRecords(text, delimiter) {
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
-      on_record: (/** @type {string[]} */ record) => {
+      on_record: (record: string[]) => {
         rowNumber += 1;
         // Twice the limit is enough for collectSheets to refuse the file.
         if (record.some(Boolean) && rows.length < 2 * MAX_ROW_COUNT) {

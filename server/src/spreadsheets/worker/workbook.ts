@@ -6,6 +6,17 @@ import yauzl from 'yauzl';
 import type { SheetRow } from '../reader.js';
 import { RefusedFileError } from './sheets.js';
 
+// SheetJS declares these two exports as `any`.
+const containerApi = CFB as {
+  utils: { cfb_new: () => object; cfb_add: (container: object, name: string, content: Buffer) => void };
+  write: (container: object, options: { fileType: 'zip'; type: 'buffer' }) => Buffer;
+};
+const formatApi = SSF as {
+  is_date: (format: string) => boolean;
+  parse_date_code: (serial: number, options: { date1904: boolean }) => object | null;
+  format: (format: string, serial: number, options: { date1904: boolean }) => string;
+};
+
 // 10,000 rows of 40 columns take about 18 MB.
 const MAX_EXPANDED_BYTE_COUNT = 24 * 1024 * 1024;
 const MAX_ARCHIVE_ENTRY_COUNT = 500;
@@ -18,19 +29,19 @@ export async function repackArchive(content: Buffer): Promise<Buffer> {
   const archive = await yauzl.fromBufferPromise(content, { validateEntrySizes: false });
   if (archive.entryCount > MAX_ARCHIVE_ENTRY_COUNT) throw new RefusedFileError('spreadsheet_too_large');
 
-  const container = CFB.utils.cfb_new();
+  const container = containerApi.utils.cfb_new();
   let byteCount = 0;
   for await (const entry of archive.eachEntry()) {
     if (entry.isEncrypted()) throw new RefusedFileError('spreadsheet_encrypted');
     const chunks: Buffer[] = [];
-    for await (const chunk of await archive.openReadStreamPromise(entry)) {
+    for await (const chunk of (await archive.openReadStreamPromise(entry)) as AsyncIterable<Buffer>) {
       byteCount += chunk.length;
       if (byteCount > MAX_EXPANDED_BYTE_COUNT) throw new RefusedFileError('spreadsheet_too_large');
       chunks.push(chunk);
     }
-    if (chunks.length > 0) CFB.utils.cfb_add(container, entry.fileName, Buffer.concat(chunks));
+    if (chunks.length > 0) containerApi.utils.cfb_add(container, entry.fileName, Buffer.concat(chunks));
   }
-  return CFB.write(container, { fileType: 'zip', type: 'buffer' });
+  return containerApi.write(container, { fileType: 'zip', type: 'buffer' });
 }
 
 /** Returns the visible sheets. */
@@ -71,8 +82,8 @@ function formatCell(cell: CellObject | undefined, date1904: boolean): string {
   if (typeof cell.v !== 'number') return String(cell.v ?? '');
 
   const numberFormat = String(cell.z ?? '');
-  const date = SSF.is_date(numberFormat) && SSF.parse_date_code(cell.v, { date1904 });
-  if (date) return SSF.format('yyyy-mm-dd', cell.v, { date1904 });
+  const date = formatApi.is_date(numberFormat) && formatApi.parse_date_code(cell.v, { date1904 });
+  if (date) return formatApi.format('yyyy-mm-dd', cell.v, { date1904 });
   // A spreadsheet shows 15 significant digits, which hides the rounding error of a formula.
   const digits = String(Number.isInteger(cell.v) ? cell.v : Number(cell.v.toPrecision(15)));
   return /^0+$/.test(numberFormat) && /^\d+$/.test(digits)

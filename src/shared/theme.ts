@@ -13,6 +13,9 @@ export const colorTokens = {
   danger: '#FF7A75',
   blue: '#7CC4FF',
   violet: '#C9A7FF',
+  // For the light surface of what is read outdoors.
+  lightRaised: '#DAD8CE',
+  warningOnLight: '#8A3B00',
   backdrop: '#000000B3',
 } as const;
 
@@ -40,6 +43,7 @@ export const MAX_FONT_SCALE = 2;
 export const MAX_FIXED_FONT_SCALE = 1.4;
 
 export const textVariants = {
+  figure: { fontSize: 60, lineHeight: 64, weight: 'serif' },
   display: { fontSize: 40, lineHeight: 44, weight: 'serif' },
   title: { fontSize: 26, lineHeight: 32, weight: 'serif' },
   heading: { fontSize: 18, lineHeight: 24, weight: 'bold' },

@@ -57,8 +57,19 @@ describe('check-in desk', () => {
 
     await scanPass(entry);
 
-    expect(await screen.findByText('Born 15 Jun 2015')).toBeOnTheScreen();
+    expect(await screen.findByText('15 Jun 2015')).toBeOnTheScreen();
     expect(screen.getByText('No photo. Check the date of birth.')).toBeOnTheScreen();
+  });
+
+  it('shows a changed date of birth, and records the age proof', async () => {
+    const { owner, skater, entry } = await renderDesk();
+    await server.request(owner, 'PATCH', `/skaters/${skater.id}`, { dob: '2016-06-15' });
+    await scanPass(entry);
+    await screen.findByText('Changed on 2 Feb from 15 Jun 2015');
+
+    await press(/Age proof seen/, 'checkbox');
+
+    expect(await screen.findByRole('checkbox', { checked: true })).toBeOnTheScreen();
   });
 
   it('records a check-in', async () => {

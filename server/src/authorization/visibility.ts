@@ -35,6 +35,15 @@ export function buildSkaterStaffCondition(user: SessionUser): Sql {
   )`;
 }
 
+/** The skaters whose age `user` may verify and whose identity they may correct. No role covers the user's own. */
+export function buildSkaterVerifiability(user: SessionUser): Sql {
+  return sql`coalesce(
+    skaters.deleted_at IS NULL AND skaters.owner_user_id <> ${user.id}
+      AND ${buildSkaterVisibility({ ...user, adminClubIds: [] })},
+    false
+  )`;
+}
+
 /** Needs `events` and `skaters` joined to `entries`. */
 export function buildEntryVisibility(user: SessionUser): Sql {
   if (user.isStateAdmin) return sql`true`;

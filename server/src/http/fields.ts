@@ -68,6 +68,12 @@ export const decisionBodySchema = z
   ])
   .meta({ id: 'Decision' });
 
+export const categoryCodesSchema = z
+  .array(createTextSchema(1, 40))
+  .min(1, 'field_required')
+  .max(300)
+  .overwrite(removeDuplicates);
+
 export const reasonBodySchema = z.object({ reason: reasonSchema });
 
 export type Decision = z.infer<typeof decisionBodySchema>;

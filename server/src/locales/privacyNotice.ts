@@ -12,7 +12,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         heading: 'What we keep',
         paragraphs: [
           'About you: your name, your mobile number or e-mail address, your roles, language and notification choices, and a token that lets us send notifications to your phone.',
-          'About each skater: name, date of birth, gender, disciplines, district, club and registration number. A photo and an ID number are optional. The ID number is stored encrypted.',
+          'About each skater: name, date of birth, gender, disciplines, district, club and registration number. A photo, an RSFI ID and an ID number are optional. The ID number is stored encrypted. We also keep each earlier name, date of birth and gender, with who changed it and when, and whether an official has seen proof of age.',
           'About events: entries, the club’s decisions and reasons, chest numbers, check-in times, payments, refunds and the notifications we sent you. If you give a UPI ID for a refund, the event’s organizers see it, and it is deleted once the refund is made. Rollbook never sees your card, UPI or bank sign-in details.',
           'About a fee that you pay by UPI: its 12-digit reference, the amount, that you paid it, and the organizer’s decision and reason. The event’s organizers see these with your name and contact details, and the staff who can read the entry see them with it. An organizer’s bank statement is compared with the references and is not kept.',
         ],
@@ -26,7 +26,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
       {
         heading: 'Children',
         paragraphs: [
-          'A skater under 18 is added by a parent or guardian, and we record when they gave consent. They can correct or delete the child’s profile in the app.',
+          'A skater under 18 is added by a parent or guardian, and we record when they gave consent. They can correct or delete the child’s profile in the app. Once the age is verified, only an official can correct the name, date of birth or gender.',
         ],
       },
       {
@@ -54,7 +54,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         heading: 'Deleting your details',
         paragraphs: [
           'We keep your details until you delete your account, which you can do in Profile. Deleting one skater erases their photo and ID number and hides the profile. Their name, date of birth and gender stay with their entry history.',
-          'Deleting your account removes your name and contact details, and your skaters’ names, dates of birth, genders, photos, ID numbers and registration numbers. Entries, payments and refunds stay with their references but without names. The association’s backups hold a copy until they are replaced.',
+          'Deleting your account removes your name and contact details, and your skaters’ names, dates of birth, genders, photos, ID numbers, RSFI IDs and registration numbers, earlier ones included. Entries, payments and refunds stay with their references but without names. The association’s backups hold a copy until they are replaced.',
         ],
       },
       {
@@ -71,7 +71,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         heading: 'ನಾವು ಇಟ್ಟುಕೊಳ್ಳುವ ವಿವರಗಳು',
         paragraphs: [
           'ನಿಮ್ಮ ಬಗ್ಗೆ: ಹೆಸರು, ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಅಥವಾ ಇ-ಮೇಲ್ ವಿಳಾಸ, ಪಾತ್ರಗಳು, ಭಾಷೆ ಮತ್ತು ಅಧಿಸೂಚನೆಯ ಆಯ್ಕೆಗಳು, ಹಾಗೂ ನಿಮ್ಮ ಫೋನ್‌ಗೆ ಅಧಿಸೂಚನೆ ಕಳುಹಿಸಲು ಬೇಕಾದ ಟೋಕನ್.',
-          'ಪ್ರತಿ ಸ್ಕೇಟರ್ ಬಗ್ಗೆ: ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಲಿಂಗ, ಪ್ರಕಾರಗಳು, ಜಿಲ್ಲೆ, ಕ್ಲಬ್ ಮತ್ತು ಸಂಸ್ಥೆ ನೀಡುವ RB ಸಂಖ್ಯೆ. ಫೋಟೋ ಮತ್ತು ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ ಕಡ್ಡಾಯವಲ್ಲ. ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆಯನ್ನು ಎನ್‌ಕ್ರಿಪ್ಟ್ ಮಾಡಿ ಇಡಲಾಗುತ್ತದೆ.',
+          'ಪ್ರತಿ ಸ್ಕೇಟರ್ ಬಗ್ಗೆ: ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಲಿಂಗ, ಪ್ರಕಾರಗಳು, ಜಿಲ್ಲೆ, ಕ್ಲಬ್ ಮತ್ತು ಸಂಸ್ಥೆ ನೀಡುವ RB ಸಂಖ್ಯೆ. ಫೋಟೋ, RSFI ID ಮತ್ತು ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ ಕಡ್ಡಾಯವಲ್ಲ. ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆಯನ್ನು ಎನ್‌ಕ್ರಿಪ್ಟ್ ಮಾಡಿ ಇಡಲಾಗುತ್ತದೆ. ಹಿಂದಿನ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ ಮತ್ತು ಲಿಂಗ, ಅವನ್ನು ಯಾರು ಯಾವಾಗ ಬದಲಿಸಿದರು, ಹಾಗೂ ಅಧಿಕಾರಿ ವಯಸ್ಸಿನ ಪುರಾವೆ ನೋಡಿದ್ದಾರೆಯೇ ಎಂಬುದನ್ನೂ ಇಡುತ್ತೇವೆ.',
           'ಸ್ಪರ್ಧೆಗಳ ಬಗ್ಗೆ: ನೋಂದಣಿಗಳು, ಕ್ಲಬ್‌ನ ನಿರ್ಧಾರಗಳು ಮತ್ತು ಕಾರಣಗಳು, ಚೆಸ್ಟ್ ಸಂಖ್ಯೆಗಳು, ಹಾಜರಾತಿಯ ಸಮಯ, ಪಾವತಿಗಳು, ಮರುಪಾವತಿಗಳು ಹಾಗೂ ನಿಮಗೆ ಕಳುಹಿಸಿದ ಅಧಿಸೂಚನೆಗಳು. ಮರುಪಾವತಿಗೆ ನೀವು UPI ID ನೀಡಿದರೆ ಅದು ಸ್ಪರ್ಧೆಯ ಆಯೋಜಕರಿಗೆ ಕಾಣಿಸುತ್ತದೆ, ಮರುಪಾವತಿಯಾದ ನಂತರ ಅದನ್ನು ಅಳಿಸಲಾಗುತ್ತದೆ. ನಿಮ್ಮ ಕಾರ್ಡ್, UPI ಅಥವಾ ಬ್ಯಾಂಕ್ ಸೈನ್ ಇನ್ ವಿವರಗಳು Rollbook ಗೆ ಎಂದಿಗೂ ತಲುಪುವುದಿಲ್ಲ.',
           'ನೀವು UPI ಮೂಲಕ ಪಾವತಿಸುವ ಶುಲ್ಕದ ಬಗ್ಗೆ: ಅದರ 12 ಅಂಕಿಯ ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ, ಮೊತ್ತ, ಪಾವತಿಸಿದವರು ನೀವೇ ಎಂಬುದು, ಹಾಗೂ ಆಯೋಜಕರ ನಿರ್ಧಾರ ಮತ್ತು ಕಾರಣ. ಸ್ಪರ್ಧೆಯ ಆಯೋಜಕರು ಇವನ್ನು ನಿಮ್ಮ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕ ವಿವರಗಳೊಂದಿಗೆ ನೋಡುತ್ತಾರೆ; ನೋಂದಣಿಯನ್ನು ನೋಡಬಲ್ಲ ಸಿಬ್ಬಂದಿಗೆ ಇವು ಅದರೊಂದಿಗೆ ಕಾಣುತ್ತವೆ. ಆಯೋಜಕರ ಬ್ಯಾಂಕ್ ಸ್ಟೇಟ್‌ಮೆಂಟ್ ಅನ್ನು ಉಲ್ಲೇಖ ಸಂಖ್ಯೆಗಳೊಂದಿಗೆ ಹೋಲಿಸಲಾಗುತ್ತದೆ, ಇಟ್ಟುಕೊಳ್ಳುವುದಿಲ್ಲ.',
         ],
@@ -85,7 +85,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
       {
         heading: 'ಮಕ್ಕಳು',
         paragraphs: [
-          '18 ವರ್ಷದೊಳಗಿನ ಸ್ಕೇಟರ್‌ಗಳನ್ನು ಪೋಷಕರು ಸೇರಿಸುತ್ತಾರೆ. ಅವರು ಒಪ್ಪಿಗೆ ನೀಡಿದ ಸಮಯವನ್ನು ನಾವು ದಾಖಲಿಸುತ್ತೇವೆ. ಪೋಷಕರು ಮಗುವಿನ ಪ್ರೊಫೈಲ್ ಅನ್ನು ಆ್ಯಪ್‌ನಲ್ಲಿ ತಿದ್ದಬಹುದು ಅಥವಾ ಅಳಿಸಬಹುದು.',
+          '18 ವರ್ಷದೊಳಗಿನ ಸ್ಕೇಟರ್‌ಗಳನ್ನು ಪೋಷಕರು ಸೇರಿಸುತ್ತಾರೆ. ಅವರು ಒಪ್ಪಿಗೆ ನೀಡಿದ ಸಮಯವನ್ನು ನಾವು ದಾಖಲಿಸುತ್ತೇವೆ. ಪೋಷಕರು ಮಗುವಿನ ಪ್ರೊಫೈಲ್ ಅನ್ನು ಆ್ಯಪ್‌ನಲ್ಲಿ ತಿದ್ದಬಹುದು ಅಥವಾ ಅಳಿಸಬಹುದು. ವಯಸ್ಸು ಪರಿಶೀಲನೆಯ ನಂತರ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ ಅಥವಾ ಲಿಂಗವನ್ನು ಅಧಿಕಾರಿ ಮಾತ್ರ ತಿದ್ದಬಹುದು.',
         ],
       },
       {
@@ -113,7 +113,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         heading: 'ನಿಮ್ಮ ವಿವರಗಳನ್ನು ಅಳಿಸುವುದು',
         paragraphs: [
           'ನೀವು ಖಾತೆಯನ್ನು ಅಳಿಸುವವರೆಗೆ ನಿಮ್ಮ ವಿವರಗಳನ್ನು ಇಟ್ಟುಕೊಳ್ಳುತ್ತೇವೆ. ಖಾತೆಯನ್ನು ಪ್ರೊಫೈಲ್‌ನಲ್ಲಿ ಅಳಿಸಬಹುದು. ನೀವು ಒಂದು ಸ್ಕೇಟರ್ ಪ್ರೊಫೈಲ್ ಅಳಿಸಿದರೆ ಅದು ಮರೆಯಾಗುತ್ತದೆ, ಫೋಟೋ ಮತ್ತು ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ ಅಳಿಸಿಹೋಗುತ್ತವೆ. ಅವರ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ ಮತ್ತು ಲಿಂಗ ನೋಂದಣಿಗಳ ಇತಿಹಾಸದೊಂದಿಗೆ ಉಳಿಯುತ್ತವೆ.',
-          'ಖಾತೆಯನ್ನು ಅಳಿಸಿದರೆ ನಿಮ್ಮ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕ ವಿವರಗಳು ಹಾಗೂ ನಿಮ್ಮ ಸ್ಕೇಟರ್‌ಗಳ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಲಿಂಗ, ಫೋಟೋ, ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ ಮತ್ತು RB ಸಂಖ್ಯೆ ಅಳಿಸಿಹೋಗುತ್ತವೆ. ನೋಂದಣಿಗಳು, ಪಾವತಿಗಳು ಮತ್ತು ಮರುಪಾವತಿಗಳು ಉಲ್ಲೇಖ ಸಂಖ್ಯೆಗಳೊಂದಿಗೆ, ಆದರೆ ಹೆಸರಿಲ್ಲದೆ ಉಳಿಯುತ್ತವೆ. ಸಂಸ್ಥೆಯ ಬ್ಯಾಕಪ್‌ಗಳು ಬದಲಾಗುವವರೆಗೆ ಅವುಗಳಲ್ಲಿ ಒಂದು ಪ್ರತಿ ಇರುತ್ತದೆ.',
+          'ಖಾತೆಯನ್ನು ಅಳಿಸಿದರೆ ನಿಮ್ಮ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕ ವಿವರಗಳು ಹಾಗೂ ನಿಮ್ಮ ಸ್ಕೇಟರ್‌ಗಳ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಲಿಂಗ, ಫೋಟೋ, ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ, RSFI ID ಮತ್ತು RB ಸಂಖ್ಯೆ (ಹಿಂದಿನವೂ ಸೇರಿ) ಅಳಿಸಿಹೋಗುತ್ತವೆ. ನೋಂದಣಿಗಳು, ಪಾವತಿಗಳು ಮತ್ತು ಮರುಪಾವತಿಗಳು ಉಲ್ಲೇಖ ಸಂಖ್ಯೆಗಳೊಂದಿಗೆ, ಆದರೆ ಹೆಸರಿಲ್ಲದೆ ಉಳಿಯುತ್ತವೆ. ಸಂಸ್ಥೆಯ ಬ್ಯಾಕಪ್‌ಗಳು ಬದಲಾಗುವವರೆಗೆ ಅವುಗಳಲ್ಲಿ ಒಂದು ಪ್ರತಿ ಇರುತ್ತದೆ.',
         ],
       },
       {

@@ -21,6 +21,7 @@ import { getStoredStatuses } from '../support/storedPayments.js';
 const PARENT = { name: 'Lakshmi Rao', phone: '+918123456789', email: 'lakshmi@example.org' };
 const ID_NUMBER = '234567890123';
 const DOB = '2015-03-27';
+const OLD_DOB = '2018-03-27';
 
 function deleteAccount(user) {
   return createClient(user).delete('/me');
@@ -51,7 +52,22 @@ async function createFamilyFixture() {
     .expect(200);
 
   const childOptions = { districtId: district.id, clubId: club.id, dob: DOB, idNumber: ID_NUMBER };
-  const member = await createSkater(owner, { ...childOptions, fullName: 'Ananya Rao' });
+  const member = await createSkater(owner, {
+    ...childOptions,
+    fullName: 'Anagha Rao',
+    dob: OLD_DOB,
+    rsfiId: 'RSFI/4471',
+  });
+  const cancelledEntry = await submitEntry(owner, await createEvent(), member, ['U10']);
+  await createClient(stateAdmin)
+    .patch(`/skaters/${member.id}`)
+    .send({
+      fullName: 'Ananya Rao',
+      dob: DOB,
+      reason: 'Ananya’s birth certificate',
+      entryChanges: [{ entryId: cancelledEntry.id, categoryCodes: null }],
+    })
+    .expect(200);
   await addSkaterPhoto(owner, member);
   const rejectedEntry = await submitEntry(owner, await createEvent(), member);
   await adminClient
@@ -84,17 +100,26 @@ async function createFamilyFixture() {
 }
 
 describe('personal fields', () => {
-  it.each(['Lakshmi', 'Ananya', 'ಅರ್ಜುನ್', 'Meera', '8123456789', PARENT.email, DOB, 'RB-000002'])(
-    'leaves %s in no table',
-    async (text) => {
-      const { owner } = await createFamilyFixture();
-      expect(await searchTables(text)).not.toEqual([]);
+  it.each([
+    'Lakshmi',
+    'Ananya',
+    'ಅರ್ಜುನ್',
+    'Meera',
+    '8123456789',
+    PARENT.email,
+    DOB,
+    'RB-000002',
+    'Anagha',
+    OLD_DOB,
+    'RSFI/4471',
+  ])('leaves %s in no table', async (text) => {
+    const { owner } = await createFamilyFixture();
+    expect(await searchTables(text)).not.toEqual([]);
 
-      await deleteAccount(owner);
+    await deleteAccount(owner);
 
-      expect(await searchTables(text)).toEqual([]);
-    },
-  );
+    expect(await searchTables(text)).toEqual([]);
+  });
 
   it('leaves no ID number, plain or encrypted', async () => {
     const { owner } = await createFamilyFixture();

@@ -3,10 +3,12 @@ import { createImage } from '../support/images.js';
 import {
   createPendingEntry,
   createUnpaidEntry,
+  DISTRICT_SCOPE,
   OWNER,
   OWNER_AND_STAFF_IN_SCOPE,
   type PermissionFixture,
   type PermissionTable,
+  REASON_BODY,
   SIGNED_IN_USERS,
   STATE_ADMIN,
 } from './rows.js';
@@ -22,7 +24,17 @@ export const FAMILY_ROWS: PermissionTable = {
     buildRequest: ({ district }) => ({ body: buildSkaterBody({ districtId: district.id }) }),
   },
   getSkater: { allowedActors: OWNER_AND_STAFF_IN_SCOPE },
-  updateSkater: { allowedActors: OWNER, buildRequest: () => ({ body: { fullName: 'Ananya Rao' } }) },
+  updateSkater: {
+    allowedActors: [...OWNER, ...DISTRICT_SCOPE],
+    buildRequest: () => ({ body: { fullName: 'Ananya Rao', ...REASON_BODY } }),
+  },
+  listIdentityChanges: { allowedActors: OWNER_AND_STAFF_IN_SCOPE },
+  listAffectedEntries: {
+    allowedActors: DISTRICT_SCOPE,
+    buildRequest: () => ({ query: { dob: '2018-06-15', gender: 'female' } }),
+  },
+  verifyAge: { allowedActors: DISTRICT_SCOPE, buildRequest: ({ skater }) => ({ body: { dob: skater.dob } }) },
+  removeAgeVerification: { allowedActors: DISTRICT_SCOPE },
   deleteSkater: { allowedActors: OWNER },
   replaceSkaterPhoto: {
     allowedActors: OWNER,

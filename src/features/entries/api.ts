@@ -45,14 +45,20 @@ export function useEntryQuery(entryId: string): UseQueryResult<EntryDetail> {
 
 function findListedEntry(entryId: string): EntryDetail | undefined {
   const entry = findListedItem<Entry>(['entries'], entryId)?.item;
-  return entry && { ...entry, history: [] };
+  return entry && { ...entry, history: [], hasIdentityChange: false };
 }
 
 /** A list row has no history, so a status that came from a list is missing in it. */
 function completeHistory(entry: EntryDetail): EntryDetail {
   const { status, statusCause, updatedAt, history } = entry;
   if (history.at(-1)?.status === status) return entry;
-  return { ...entry, history: [...history, { status, statusCause, actorName: null, createdAt: updatedAt }] };
+  return {
+    ...entry,
+    history: [
+      ...history,
+      { status, statusCause, actorName: null, previousCategoryCodes: null, createdAt: updatedAt },
+    ],
+  };
 }
 
 export function createEntry(body: RequestBody<'createEntry'>): Promise<Entry> {

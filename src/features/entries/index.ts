@@ -1,4 +1,5 @@
 export { formatCategoryLines } from './categoryLines';
+export { CategoryField, filterOfferedCodes } from './components/CategoryField';
 export { EnterAgainButton, NextSkaterButton } from './components/EntryButtons';
 export { HomeEntriesSection } from './components/HomeEntriesSection';
 export { OfflineEntrySync } from './components/OfflineEntrySync';

@@ -46,7 +46,15 @@ function buildPaymentStep({ amountPaise, paidAt }: EntryPayment): PastStep {
   return { type: 'completed', label, time: paidAt };
 }
 
-function buildStatusSteps({ status, statusCause, actorName, createdAt: time }: EntryHistoryRow): PastStep[] {
+function buildStatusSteps({
+  status,
+  statusCause,
+  actorName,
+  previousCategoryCodes,
+  createdAt: time,
+}: EntryHistoryRow): PastStep[] {
+  if (previousCategoryCodes)
+    return [{ type: 'completed', label: i18n.t('entries.progress.categoriesChanged'), time, actorName }];
   // The steps of the entry's creation and payment already represent these two statuses.
   if (status === 'pending_payment' || status === 'pending_club') return [];
   if (status === 'confirmed')

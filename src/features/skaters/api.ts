@@ -47,6 +47,22 @@ export function updateSkater(skaterId: string, body: RequestBody<'updateSkater'>
   );
 }
 
+/** `identity` is what the user saw, so that a value changed meanwhile is not verified. */
+export function verifyAge(skaterId: string, identity: RequestBody<'verifyAge'>): Promise<void> {
+  return callApi((apiClient) =>
+    apiClient.POST('/skaters/{skaterId}/age-verification', {
+      params: { path: { skaterId } },
+      body: identity,
+    }),
+  );
+}
+
+export function removeAgeVerification(skaterId: string): Promise<void> {
+  return callApi((apiClient) =>
+    apiClient.DELETE('/skaters/{skaterId}/age-verification', { params: { path: { skaterId } } }),
+  );
+}
+
 export function uploadPhoto(skaterId: string, bytes: Uint8Array): Promise<SkaterDetail> {
   return uploadBytes(bytes, (apiClient, rawBody) =>
     apiClient.PUT('/skaters/{skaterId}/photo', { params: { path: { skaterId } }, ...rawBody }),

@@ -1,8 +1,12 @@
-export { useOwnSkatersQuery, useSkaterQuery, useSkaterRecordsQuery } from './api';
+export { updateSkater, useOwnSkatersQuery, useSkaterQuery, useSkaterRecordsQuery } from './api';
+export { AgeVerificationRow } from './components/AgeVerificationRow';
 export { EndMembershipButton } from './components/EndMembershipButton';
+export { IdentityChangeLabel } from './components/IdentityChangeLabel';
 export { MembershipStatusChip } from './components/MembershipStatusChip';
 export { OwnSkatersSection } from './components/OwnSkatersSection';
+export { PersonalFields } from './components/PersonalFields';
 export { SkaterRecordRow } from './components/SkaterRecordRow';
 export { useMembershipRequestMutation } from './hooks/useMembershipRequestMutation';
+export { formatIdentityValue, IDENTITY_FIELDS } from './identity';
 export { describeMembershipEnd, hasActiveMembership } from './membership';
 export { isMinor } from './skaterFormValues';

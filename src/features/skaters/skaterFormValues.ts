@@ -16,6 +16,7 @@ export type SkaterFormValues = {
   /** `bytes` is set for a photo that is not uploaded yet. */
   photo: { uri: string; bytes?: Uint8Array } | null;
   idNumber: string;
+  rsfiId: string;
   hasGuardianConsent: boolean;
 };
 
@@ -33,6 +34,7 @@ export const EMPTY_VALUES: SkaterFormValues = {
   clubName: null,
   photo: null,
   idNumber: '',
+  rsfiId: '',
   hasGuardianConsent: false,
 };
 
@@ -78,6 +80,7 @@ export function buildStoredSkaterValues(skater: SkaterDetail): SkaterFormValues 
     disciplines,
     hasGuardianConsent,
     idNumber: idNumber ?? '',
+    rsfiId: skater.rsfiId ?? '',
     photo: photoUrl ? { uri: photoUrl } : null,
   };
 }
@@ -93,6 +96,7 @@ export function buildSkaterBody(values: SkaterFormValues): SkaterBody {
     districtId,
     clubId,
     idNumber: idNumber.trim() || null,
+    rsfiId: values.rsfiId.trim() || null,
     hasGuardianConsent,
   };
 }

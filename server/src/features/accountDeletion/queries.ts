@@ -44,9 +44,12 @@ export async function closeClubApplications(client: PoolClient, userId: string):
   );
 }
 
-/** A rejection reason is free text, which can name the skater. */
+/** A reason is free text, which can name the skater. */
 export async function anonymizeEntries(client: PoolClient, entryIds: string[]): Promise<void> {
-  await executeStatement(client, sql`UPDATE entries SET reject_reason = NULL WHERE id = ANY(${entryIds})`);
+  await executeStatement(
+    client,
+    sql`UPDATE entries SET reject_reason = NULL, cancel_reason = NULL WHERE id = ANY(${entryIds})`,
+  );
 }
 
 /** The reference stays, like that of any payment. The reason is free text, which can name the payer. */
@@ -98,11 +101,12 @@ export async function listAdministeredClubIds(client: PoolClient, userId: string
 }
 
 export async function anonymizeSkaters(client: PoolClient, skaterIds: string[]): Promise<void> {
+  await executeStatement(client, sql`DELETE FROM skater_changes WHERE skater_id = ANY(${skaterIds})`);
   await executeStatement(
     client,
     sql`
       UPDATE skaters SET full_name = NULL, dob = NULL, gender = NULL, disciplines = '{}', registration_no = NULL,
-        guardian_consent_at = NULL
+        guardian_consent_at = NULL, rsfi_id = NULL, age_verified_at = NULL, has_identity_change = false
       WHERE id = ANY(${skaterIds})`,
   );
 }

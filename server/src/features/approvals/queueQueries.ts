@@ -76,7 +76,7 @@ export async function listPendingEntries(
       entries.title AS "eventTitle", entries.start_date AS "startDate", entries.full_name AS "skaterName",
       entries.event_entry_count AS "eventEntryCount", entries.sort_key AS "sortKey",
       skaters.id IS NOT NULL AS "isProfileVisible", skaters.dob, skaters.photo_file_id AS "photoFileId",
-      ${HAS_DUPLICATE_EXPRESSION} AS "hasDuplicate"
+      ${HAS_DUPLICATE_EXPRESSION} AS "hasDuplicate", coalesce(skaters.has_identity_change, false) AS "hasIdentityChange"
     FROM page AS entries
     LEFT JOIN skaters
       ON skaters.id = entries.skater_id AND skaters.deleted_at IS NULL AND ${buildSkaterVisibility(user)}

@@ -53,6 +53,7 @@ export async function readEntryQueue(
     isPaid: row.isPaid,
     isProfileVisible: row.isProfileVisible,
     hasDuplicate: row.hasDuplicate,
+    hasIdentityChange: row.hasIdentityChange,
     age: row.dob === null ? null : calculateCompetitionAge(row.dob, row),
     thumbnailUrl: row.photoFileId && buildFileUrl(dependencies, row.photoFileId, 'thumbnail'),
   }));

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { decisionBodySchema, idSchema, instantSchema, removeDuplicates } from '../../http/fields.js';
 import { instantPageQuerySchema, textPageQuerySchema } from '../../http/pagination.js';
-import { entrySchema } from '../entries/schemas.js';
+import { entrySchema, hasIdentityChangeSchema } from '../entries/schemas.js';
 import { skaterDetailSchema } from '../skaters/schemas.js';
 import { DECISION_OUTCOMES } from './decisionOutcomes.js';
 
@@ -52,6 +52,7 @@ export const pendingEntrySchema = entrySchema
     age: z.int().nullable().describe('On 1 January of the event’s year; null unless isProfileVisible'),
     thumbnailUrl: z.string().nullable(),
     hasDuplicate: hasDuplicateSchema,
+    hasIdentityChange: hasIdentityChangeSchema,
   })
   .meta({ id: 'PendingEntry' });
 
@@ -64,7 +65,16 @@ export const bulkDecisionSchema = z
 
 export const bulkDecisionResultSchema = z.object({
   results: z.array(
-    z.object({ id: idSchema, outcome: z.enum(DECISION_OUTCOMES), isDecidedByOtherUser: z.literal(true).optional().describe('Set with already_decided when another user approved or rejected the request') }).meta({ id: 'DecisionResult' }),
+    z
+      .object({
+        id: idSchema,
+        outcome: z.enum(DECISION_OUTCOMES),
+        isDecidedByOtherUser: z
+          .literal(true)
+          .optional()
+          .describe('Set with already_decided when another user approved or rejected the request'),
+      })
+      .meta({ id: 'DecisionResult' }),
   ),
 });
 

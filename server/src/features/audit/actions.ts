@@ -16,7 +16,9 @@ export const auditActionSchema = z
     'district_deactivated',
     'district_reactivated',
     'district_updated',
+    'entry_cancelled',
     'entry_cash_recorded',
+    'entry_categories_changed',
     'entry_check_in_undone',
     'entry_checked_in',
     'entry_confirmed',
@@ -42,6 +44,9 @@ export const auditActionSchema = z
     'refund_stopped',
     'role_granted',
     'role_revoked',
+    'skater_age_verification_removed',
+    'skater_age_verified',
+    'skater_corrected',
     'skater_id_number_viewed',
   ])
   .meta({ id: 'AuditAction' });

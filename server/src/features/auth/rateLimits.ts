@@ -29,6 +29,7 @@ export const RATE_LIMITS = {
   // Each of these actions notifies staff.
   clubApplicationPerUser: { maxHitCount: 5, windowSeconds: secondsInDay },
   membershipRequestPerUser: { maxHitCount: 30, windowSeconds: secondsInDay },
+  identityChangePerSkater: { maxHitCount: 10, windowSeconds: secondsInDay },
   reentryPerSkaterAndEvent: { maxHitCount: 5, windowSeconds: secondsInDay },
   reentryPerUser: { maxHitCount: 20, windowSeconds: secondsInDay },
 } as const;

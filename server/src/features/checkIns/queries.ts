@@ -1,6 +1,8 @@
 import type { PoolClient } from 'pg';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 
+import type { SessionUser } from '../../authorization/sessionUser.js';
+import { buildSkaterVerifiability } from '../../authorization/visibility.js';
 import { executeStatement, type Queryable, queryRow, queryRows } from '../../database/query.js';
 import { buildChangedCondition } from '../../database/snapshots.js';
 import { ENTRY_CATEGORIES_EXPRESSION, ENTRY_TABLES } from '../entries/rowQueries.js';
@@ -14,7 +16,7 @@ import {
   RECENT_CHECK_IN_COUNT,
 } from './schemas.js';
 
-type CheckInEntryRow = WithPhotoFileId<Omit<CheckInEntry, 'age' | 'categories'>> & {
+type CheckInEntryRow = WithPhotoFileId<Omit<CheckInEntry, 'age' | 'categories' | 'identityChanges'>> & {
   categories: EntryCategory[];
 };
 
@@ -60,6 +62,7 @@ export function countCheckIns(database: Queryable, eventId: string): Promise<Che
 
 export function getCheckInEntry(
   database: Queryable,
+  user: SessionUser,
   { eventId, entryId }: CheckInParams,
 ): Promise<CheckInEntryRow> {
   return queryRow<CheckInEntryRow>(
@@ -67,7 +70,8 @@ export function getCheckInEntry(
     sql`
       SELECT ${ENTRY_IDENTITY_COLUMNS}, skaters.dob, skaters.photo_file_id AS "photoFileId",
         ${ENTRY_CATEGORIES_EXPRESSION} AS categories, entries.checked_in_at AS "checkedInAt",
-        users.name AS "checkedInByName"
+        users.name AS "checkedInByName", entries.skater_id AS "skaterId", skaters.registration_no AS "registrationNo",
+        skaters.age_verified_at IS NOT NULL AS "isAgeVerified", ${buildSkaterVerifiability(user)} AS "canVerifyAge"
       FROM ${ENTRY_TABLES} LEFT JOIN users ON users.id = entries.checked_in_by
       WHERE entries.id = ${entryId} AND entries.event_id = ${eventId}`,
   );

@@ -4,6 +4,7 @@ import { snapshotSchema } from '../../database/snapshots.js';
 import { idSchema, instantSchema } from '../../http/fields.js';
 import { entrySchema } from '../entries/schemas.js';
 import { categorySchema, entryCategorySchema, eventSchema } from '../events/schemas.js';
+import { identityChangeSchema } from '../skaters/schemas.js';
 
 export const RECENT_CHECK_IN_COUNT = 50;
 
@@ -45,7 +46,14 @@ export const checkInCountsSchema = z
 export const checkInEntrySchema = entryIdentitySchema
   .extend({
     thumbnailUrl: z.string().nullable(),
+    skaterId: idSchema,
+    registrationNo: z.string().nullable(),
     dob: z.iso.date().nullable(),
+    isAgeVerified: z.boolean(),
+    canVerifyAge: z.boolean(),
+    identityChanges: z
+      .array(identityChangeSchema)
+      .describe('Those after the first club approval, newest first'),
     age: z.int().nullable().describe('On 1 January of the event’s year'),
     categories: z.array(categorySchema),
     checkedInAt: instantSchema.nullable(),

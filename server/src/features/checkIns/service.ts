@@ -11,6 +11,7 @@ import { hasEventEnded } from '../events/deadline.js';
 import { readManagedEvent } from '../events/managedEvents.js';
 import type { EventRow } from '../events/queries.js';
 import { addThumbnailUrl } from '../files/signedUrls.js';
+import { listChangesAfterApproval } from '../skaters/identityQueries.js';
 import { countCheckIns, getCheckInEntry, listCheckInRows, updateCheckIn } from './queries.js';
 import type { CheckInCounts, CheckInEntry, CheckInList, CheckInListQuery, CheckInParams } from './schemas.js';
 
@@ -49,9 +50,10 @@ export async function readCheckInEntry(
   params: CheckInParams,
 ): Promise<CheckInEntry> {
   const event = await readManagedEvent(dependencies.pool, user, params.eventId);
-  const entry = await getCheckInEntry(dependencies.pool, params);
+  const entry = await getCheckInEntry(dependencies.pool, user, params);
   return {
     ...addThumbnailUrl(dependencies, entry),
+    identityChanges: await listChangesAfterApproval(dependencies.pool, entry.skaterId),
     age: entry.dob ? calculateCompetitionAge(entry.dob, event) : null,
     categories: entry.categories.map((category) => addDobRange(category, event)),
   };
@@ -84,7 +86,7 @@ async function changeCheckIn(
     const now = dependencies.clock.getCurrentTime();
     assertCheckInOpen(await readManagedEvent(client, user, params.eventId), now);
     await lockEntry(client, params.entryId);
-    const entry = await getCheckInEntry(client, params);
+    const entry = await getCheckInEntry(client, user, params);
     if (isCheckedIn) assertAwaitingCheckIn(entry);
     else if (!entry.checkedInAt) return;
 

@@ -1,5 +1,7 @@
+import { RequestError } from '../../http/RequestError.js';
 import { matchesCategory } from '../events/categoryRules.js';
 import { isBeforeDeadline } from '../events/deadline.js';
+import type { EventRow } from '../events/queries.js';
 import type { EntryCategory, EventSummary } from '../events/schemas.js';
 import type { Skater } from '../skaters/schemas.js';
 import type { RefusalCode } from './schemas.js';
@@ -38,4 +40,20 @@ export function findRefusalCode({
   if (skater.isClubSuspended) return 'club_suspended';
   const hasMatchingCategory = event.categories.some((category) => matchesCategory(skater, category, event));
   return hasMatchingCategory ? null : 'no_eligible_category';
+}
+
+export function assertValidCategories(
+  categoryCodes: string[],
+  { maxCategoriesPerEntry }: EventRow,
+  eligibleCategories: EntryCategory[],
+): void {
+  if (!categoryCodes.every((code) => eligibleCategories.some((category) => category.code === code))) {
+    throw new RequestError('category_not_eligible', { field: 'categoryCodes' });
+  }
+  if (maxCategoriesPerEntry && categoryCodes.length > maxCategoriesPerEntry) {
+    throw new RequestError('too_many_categories', {
+      field: 'categoryCodes',
+      parameters: { limit: maxCategoriesPerEntry },
+    });
+  }
 }

@@ -12,6 +12,7 @@ import {
   queryRows,
 } from '../../database/query.js';
 import { buildPage, type Page } from '../../http/pagination.js';
+import { IDENTITY_CHANGE_COLUMN } from '../skaters/identityQueries.js';
 import type { Skater } from '../skaters/schemas.js';
 import {
   ACTIVE_ENTRY_CONDITION,
@@ -104,14 +105,16 @@ export async function getEntryWithVisibility(
   database: Queryable,
   user: SessionUser,
   entryId: string,
-): Promise<{ entry: Entry; isVisible: boolean }> {
-  const { isVisible, ...row } = await queryRow<EntryRow & { isVisible: boolean }>(
+): Promise<{ entry: Entry; isVisible: boolean; hasIdentityChange: boolean }> {
+  const { isVisible, hasIdentityChange, ...row } = await queryRow<
+    EntryRow & { isVisible: boolean; hasIdentityChange: boolean }
+  >(
     database,
     prepareStatement(sql`
-      SELECT ${ENTRY_COLUMNS}, ${buildEntryVisibility(user)} AS "isVisible" FROM ${ENTRY_TABLES}
-      WHERE entries.id = ${entryId}`),
+      SELECT ${ENTRY_COLUMNS}, ${buildEntryVisibility(user)} AS "isVisible", ${IDENTITY_CHANGE_COLUMN}
+      FROM ${ENTRY_TABLES} WHERE entries.id = ${entryId}`),
   );
-  return { entry: convertEntryRow(row), isVisible };
+  return { entry: convertEntryRow(row), isVisible, hasIdentityChange };
 }
 
 export function listEntryHistory(
@@ -123,6 +126,7 @@ export function listEntryHistory(
     database,
     sql`
       SELECT status, status_cause AS "statusCause", created_at AS "createdAt",
+        previous_category_codes AS "previousCategoryCodes",
         (SELECT name FROM users WHERE ${hasActorNames} AND users.id = actor_id) AS "actorName"
       FROM entry_history WHERE entry_id = ${entryId} ORDER BY id`,
   );

@@ -31,10 +31,11 @@ export async function readEntry(
   user: SessionUser,
   entryId: string,
 ): Promise<EntryDetail> {
-  const { entry, isVisible } = await getEntryWithVisibility(pool, user, entryId);
+  const { entry, isVisible, hasIdentityChange } = await getEntryWithVisibility(pool, user, entryId);
   assertAllowed(isVisible);
   return {
     ...entry,
+    hasIdentityChange,
     history: await listEntryHistory(pool, entryId, { hasActorNames: entry.ownerUserId !== user.id }),
   };
 }

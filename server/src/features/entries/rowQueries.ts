@@ -10,10 +10,11 @@ import type { Entry, EntryPayment } from './schemas.js';
 
 export type EntryRow = Omit<
   Entry,
-  'event' | 'payments' | 'refundStatus' | 'paymentState' | 'reportDeadline'
+  'event' | 'payments' | 'refundStatus' | 'paymentState' | 'reportDeadline' | 'cancelReason'
 > &
   Omit<Entry['event'], 'status'> & {
     eventStatus: EventStatus;
+    entryCancelReason: string | null;
     payments: EntryPayment[];
     hasOpenOrder: boolean;
     isReinstatable: boolean;
@@ -22,13 +23,13 @@ export type EntryRow = Omit<
 // Literals, not parameters, so that PostgreSQL can use the partial index entries_active_key.
 export const ACTIVE_ENTRY_CONDITION = sql`entries.status IN ('pending_payment', 'pending_club', 'confirmed')`;
 
-/** True for a cancelled entry that was rejected or withdrawn before its event was cancelled. */
+/** True for a cancelled entry that had ended before its event was cancelled. */
 export const ENDED_BEFORE_CANCELLATION_CONDITION = sql`
-  coalesce(entries.status_before_cancellation IN ('rejected', 'withdrawn'), false)`;
+  coalesce(entries.status_before_cancellation IN ('rejected', 'withdrawn', 'cancelled'), false)`;
 
 /** True for an entry that is active, or was when its event was cancelled. */
 export const ENTRANT_CONDITION = sql`
-  coalesce(entries.status_before_cancellation, entries.status) NOT IN ('rejected', 'withdrawn')`;
+  coalesce(entries.status_before_cancellation, entries.status) NOT IN ('rejected', 'withdrawn', 'cancelled')`;
 
 export const ENTRY_TABLES = sql`
   entries
@@ -104,7 +105,8 @@ const OPEN_ORDER_CONDITION = sql`
 export const ENTRY_COLUMNS = sql`
   entries.id, entries.event_id AS "eventId", entries.skater_id AS "skaterId", entries.club_id AS "clubId",
   entries.category_codes AS "categoryCodes", entries.status, entries.status_cause AS "statusCause",
-  entries.reject_reason AS "rejectReason", entries.fee_paise AS "feePaise",
+  entries.reject_reason AS "rejectReason", entries.cancel_reason AS "entryCancelReason",
+  entries.fee_paise AS "feePaise",
   entries.payment_deadline AS "paymentDeadline", entries.payment_id AS "paymentId",
   entries.chest_number AS "chestNumber", entries.checked_in_at AS "checkedInAt", entries.created_by AS "createdBy",
   entries.decided_by AS "decidedBy", entries.created_at AS "createdAt", entries.updated_at AS "updatedAt",
@@ -136,6 +138,7 @@ export function convertEntryRow(row: EntryRow): Entry {
     status: row.status,
     statusCause: row.statusCause,
     rejectReason: row.rejectReason,
+    cancelReason: row.entryCancelReason,
     feePaise: row.feePaise,
     paymentDeadline: row.paymentDeadline,
     paymentId: row.paymentId,

@@ -1,15 +1,13 @@
 import { z } from 'zod';
 
-import {
-  clientGeneratedIdSchema,
-  createTextSchema,
-  idSchema,
-  instantSchema,
-  removeDuplicates,
-} from '../../http/fields.js';
+import { categoryCodesSchema, clientGeneratedIdSchema, idSchema, instantSchema } from '../../http/fields.js';
 import { instantPageQuerySchema } from '../../http/pagination.js';
 import { categorySchema, entryCategorySchema, eventSchema } from '../events/schemas.js';
 import { entryStatusSchema, statusCauseSchema } from './statuses.js';
+
+export const hasIdentityChangeSchema = z
+  .boolean()
+  .describe('The skater’s name, date of birth or gender changed after the first club approval');
 
 const refundStatusSchema = z.enum(['due', 'refunded']);
 
@@ -93,6 +91,7 @@ export const entrySchema = z
     status: entryStatusSchema,
     statusCause: statusCauseSchema.nullable(),
     rejectReason: z.string().nullable(),
+    cancelReason: z.string().nullable().describe('Why staff cancelled this entry alone'),
     feePaise: z.int(),
     paymentState: paymentStateSchema,
     paymentDeadline: instantSchema
@@ -122,12 +121,16 @@ const entryHistoryRowSchema = z
       .string()
       .nullable()
       .describe('null for the owner as the reader, for a timeout and for a deleted account'),
+    previousCategoryCodes: z
+      .array(z.string())
+      .nullable()
+      .describe('Set for a change of categories, which keeps the status'),
     createdAt: instantSchema,
   })
   .meta({ id: 'EntryHistoryRow' });
 
 export const entryDetailSchema = entrySchema
-  .extend({ history: z.array(entryHistoryRowSchema) })
+  .extend({ history: z.array(entryHistoryRowSchema), hasIdentityChange: hasIdentityChangeSchema })
   .meta({ id: 'EntryDetail' });
 
 const refusalCodeSchema = z.enum([
@@ -160,11 +163,7 @@ export const newEntrySchema = z.object({
   id: clientGeneratedIdSchema,
   eventId: idSchema,
   skaterId: idSchema,
-  categoryCodes: z
-    .array(createTextSchema(1, 40))
-    .min(1, 'field_required')
-    .max(300)
-    .overwrite(removeDuplicates),
+  categoryCodes: categoryCodesSchema,
   expectedFeePaise: z
     .int()
     .optional()

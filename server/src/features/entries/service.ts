@@ -7,10 +7,9 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { buildRateLimit, consumeRateLimits } from '../auth/rateLimits.js';
-import { type EventRow, getEvent } from '../events/queries.js';
-import type { EntryCategory } from '../events/schemas.js';
+import { getEvent } from '../events/queries.js';
 import { lockSkater } from '../skaters/queries.js';
-import { evaluateEligibility } from './eligibility.js';
+import { assertValidCategories, evaluateEligibility } from './eligibility.js';
 import { expireOverdueEntries } from './expiry.js';
 import { lockEntriesOfSkaters, lockEntry } from './lockQueries.js';
 import { getEntry, insertEntry } from './queries.js';
@@ -46,7 +45,9 @@ export function createEntry(
       now,
     });
     if (refusalCode || !skater.clubId) throw new RequestError(refusalCode ?? 'club_required');
-    assertValidChoices(newEntry, event, categories);
+    assertValidCategories(newEntry.categoryCodes, event, categories);
+    if ((newEntry.expectedFeePaise ?? event.feePaise) !== event.feePaise)
+      throw new RequestError('fee_changed');
     // First entries need no limit: there is one per approved skater and event.
     if (storedEntries.length > 0) {
       const limits = [
@@ -91,21 +92,4 @@ export function withdrawEntry(
     await transitionEntries(client, [entry], { status: 'withdrawn', actorId: user.id, changedAt });
     return getEntry(client, entryId);
   });
-}
-
-function assertValidChoices(
-  { categoryCodes, expectedFeePaise }: NewEntry,
-  { feePaise, maxCategoriesPerEntry }: EventRow,
-  eligibleCategories: EntryCategory[],
-): void {
-  if (!categoryCodes.every((code) => eligibleCategories.some((category) => category.code === code))) {
-    throw new RequestError('category_not_eligible', { field: 'categoryCodes' });
-  }
-  if (maxCategoriesPerEntry && categoryCodes.length > maxCategoriesPerEntry) {
-    throw new RequestError('too_many_categories', {
-      field: 'categoryCodes',
-      parameters: { limit: maxCategoriesPerEntry },
-    });
-  }
-  if (expectedFeePaise !== undefined && expectedFeePaise !== feePaise) throw new RequestError('fee_changed');
 }

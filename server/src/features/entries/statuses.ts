@@ -17,7 +17,8 @@ export const ALLOWED_TRANSITIONS: Record<EntryStatus, EntryStatus[]> = {
   rejected: ['cancelled'],
   // Only an entry that expired unpaid becomes active again; see reinstatement.ts.
   withdrawn: ['pending_payment', 'pending_club', 'cancelled'],
-  cancelled: [],
+  // An entry that was cancelled alone is cancelled again with its event.
+  cancelled: ['cancelled'],
 };
 
 export function isActiveStatus(status: EntryStatus): boolean {

@@ -11,8 +11,10 @@ export type StatusChange = {
   actorId: string | null;
   changedAt: Date;
   cause?: StatusCause;
-  /** Why the club rejected the entry, or why the event was cancelled. */
+  /** Why the club rejected the entry, or why it or its event was cancelled. */
   reason?: string;
+  /** For a change to `cancelled` that leaves the event open. */
+  isEntryOnly?: boolean;
   /** The payment that funds each entry, in the order of the entries, for a change to `pending_club`. */
   paymentIds?: string[];
   /** Replaces the owner's usual notification of `status`. */
@@ -24,13 +26,14 @@ export async function updateEntryStatuses(
   entryIds: string[],
   change: StatusChange,
 ): Promise<void> {
-  const { status, actorId, changedAt, cause, reason, paymentIds = [] } = change;
+  const { status, actorId, changedAt, cause, reason, isEntryOnly, paymentIds = [] } = change;
   const isDecision = status === 'confirmed' || status === 'rejected';
   await executeStatement(
     client,
     sql`
       UPDATE entries SET status = ${status}, status_cause = ${cause}, updated_at = ${changedAt},
-        status_before_cancellation = CASE WHEN ${status === 'cancelled'} THEN status END,
+        status_before_cancellation = CASE WHEN ${status === 'cancelled' && !isEntryOnly} THEN status END,
+        cancel_reason = coalesce(${isEntryOnly ? reason : null}, cancel_reason),
         reject_reason = coalesce(${status === 'rejected' ? reason : null}, reject_reason),
         decided_by = coalesce(${isDecision ? actorId : null}, decided_by),
         payment_id = coalesce(changes.payment_id, entries.payment_id)
@@ -49,6 +52,24 @@ export async function insertHistoryRows(
     prepareStatement(sql`
       INSERT INTO entry_history (entry_id, status, status_cause, actor_id, created_at)
       SELECT unnest(${entryIds}::uuid[]), ${change.status}, ${change.cause}, ${change.actorId}, ${change.changedAt}`),
+  );
+}
+
+/** Also writes the history row, which keeps the replaced codes. */
+export async function updateCategoryCodes(
+  client: PoolClient,
+  entryId: string,
+  categoryCodes: string[],
+  { actorId, changedAt }: Pick<StatusChange, 'actorId' | 'changedAt'>,
+): Promise<void> {
+  await executeStatement(
+    client,
+    sql`
+      WITH history_rows AS (
+        INSERT INTO entry_history (entry_id, status, previous_category_codes, actor_id, created_at)
+        SELECT id, status, category_codes, ${actorId}, ${changedAt} FROM entries WHERE id = ${entryId}
+      )
+      UPDATE entries SET category_codes = ${categoryCodes}, updated_at = ${changedAt} WHERE id = ${entryId}`,
   );
 }
 

@@ -39,7 +39,7 @@ export async function transitionEntries(
     const eventIds = entries.map((entry) => entry.eventId);
     await assignNextChestNumbers(client, eventIds);
   }
-  if (change.status === 'cancelled') await recordCancellation(client, entries, change);
+  if (change.status === 'cancelled' && !change.isEntryOnly) await recordCancellation(client, entries, change);
   else await recordStatusChange(client, entries, change);
   if (change.status === 'withdrawn') await notifyClubsOfWithdrawals(client, entries, change.changedAt);
 

@@ -7,6 +7,7 @@ import { buildOptionalFilter, buildNormalizedSearchFilter } from '../../database
 import { type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, mapPage, type Page } from '../../http/pagination.js';
 import { ACTIVE_ENTRY_CONDITION, ENDED_BEFORE_CANCELLATION_CONDITION } from '../entries/rowQueries.js';
+import { IDENTITY_CHANGE_COLUMN } from '../skaters/identityQueries.js';
 import type { Skater } from '../skaters/schemas.js';
 import type { EntryFilters, EntryListStatus, EventEntriesQuery, ListedEntry, Starter } from './schemas.js';
 
@@ -22,7 +23,7 @@ export const LISTED_ENTRY_CONDITION = sql`NOT ${ENDED_BEFORE_CANCELLATION_CONDIT
 
 const ENTRY_SUMMARY_COLUMNS = sql`
   skaters.full_name AS "skaterName", clubs.name AS "clubName", entries.category_codes AS "categoryCodes",
-  entries.status, entries.chest_number AS "chestNumber",
+  entries.status, entries.chest_number AS "chestNumber", ${IDENTITY_CHANGE_COLUMN},
   entries.status = 'confirmed' AND entries.checked_in_at IS NOT NULL AS "isCheckedIn"`;
 
 const LISTED_ENTRY_TABLES = sql`

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema, idSchema } from '../../http/fields.js';
 import { textPageQuerySchema } from '../../http/pagination.js';
-import { entrySchema } from '../entries/schemas.js';
+import { entrySchema, hasIdentityChangeSchema } from '../entries/schemas.js';
 import { entryStatusSchema } from '../entries/statuses.js';
 import { entryCategorySchema, eventSchema } from '../events/schemas.js';
 
@@ -38,6 +38,7 @@ export const listedEntrySchema = entrySchema
     isTransferReported: z
       .boolean()
       .describe('The entry is pending_payment, and its transfer awaits an organizer'),
+    hasIdentityChange: hasIdentityChangeSchema,
   })
   .meta({ id: 'ListedEntry' });
 

@@ -1,30 +1,27 @@
 import type { PoolClient } from 'pg';
 
-import { assertSkaterOwner } from '../../authorization/scopes.js';
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { assertNotCreated } from '../../database/idempotency.js';
-import { lockEventsShared } from '../../database/locks.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies, Settings } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
 import { encryptText } from '../../security/encryption.js';
+import { buildRateLimit, consumeRateLimits } from '../auth/rateLimits.js';
 import { assertDistrictActive } from '../districts/service.js';
-import { listCurrentEntries } from '../entries/currentEntries.js';
-import { listActiveEntriesOfSkaters } from '../entries/queries.js';
-import { matchesCategory } from '../events/categoryRules.js';
 import { changeClub } from '../memberships/service.js';
 import { assertAgeInRange, assertGuardianConsent, isMinor } from '../skaters/ageRules.js';
+import { listChangedFields, recordIdentityChanges } from '../skaters/identity.js';
 import {
   insertSkater,
   listSkatersByOwner,
   lockSkater,
-  type SkaterRow,
   updateEncryptedIdNumber,
   updateSkater,
 } from '../skaters/queries.js';
 import { readSkater } from '../skaters/reads.js';
 import type { NewSkater, SkaterChanges, SkaterDetail } from '../skaters/schemas.js';
 import { lockActiveUser } from '../users/queries.js';
+import { assertNoIneligibleEntries, correctSkater, lockIneligibleEntries } from './corrections.js';
 
 const MAX_SKATERS_PER_OWNER = 10;
 
@@ -71,41 +68,35 @@ export async function editSkater(
 ): Promise<SkaterDetail> {
   await runInTransaction(dependencies.pool, async (client) => {
     const storedSkater = await lockSkater(client, skaterId);
-    assertSkaterOwner(user, storedSkater.ownerUserId);
-    const skater = { ...storedSkater, ...changes };
     const now = dependencies.clock.getCurrentTime();
+    if (storedSkater.ownerUserId !== user.id) return correctSkater(client, user, storedSkater, changes, now);
 
+    const skater = { ...storedSkater, ...changes };
+    const [field] = listChangedFields(storedSkater, changes);
+    if (field && storedSkater.ageVerifiedAt) throw new RequestError('identity_locked', { field });
     // A skater who has since passed MAX_SKATER_AGE can still change the other fields.
     if (skater.dob !== storedSkater.dob) assertAgeInRange(skater.dob, now);
     assertGuardianConsent(skater, now);
     if (skater.districtId !== storedSkater.districtId) await assertDistrictActive(client, skater.districtId);
     if (skater.dob !== storedSkater.dob || skater.gender !== storedSkater.gender) {
-      await assertEntriesStayEligible(client, skater, now);
+      assertNoIneligibleEntries(await lockIneligibleEntries(client, skater, now));
     }
 
     // A skater who has come of age keeps the consent; one whose dob is corrected to an adult's never needed it.
     const hasGuardianConsent =
       isMinor(skater.dob, now) || (storedSkater.hasGuardianConsent && skater.dob === storedSkater.dob);
     await updateSkater(client, { ...skater, hasGuardianConsent }, now);
+    await recordIdentityChanges(client, storedSkater, skater, {
+      actorId: user.id,
+      reason: null,
+      createdAt: now,
+    });
     if (changes.idNumber !== undefined)
       await storeIdNumber(client, dependencies.settings, skaterId, changes.idNumber);
     if (skater.clubId !== storedSkater.clubId) await changeClub(client, storedSkater, skater.clubId, now);
+    if (field) await consumeRateLimits(client, [buildRateLimit('identityChangePerSkater', skaterId)], now);
   });
   return readSkater(dependencies, user, skaterId);
-}
-
-async function assertEntriesStayEligible(client: PoolClient, skater: SkaterRow, now: Date): Promise<void> {
-  const eventIds = (await listActiveEntriesOfSkaters(client, [skater.id])).map((entry) => entry.eventId);
-  await lockEventsShared(client, eventIds);
-
-  // Read again, because an event can change until its lock is held.
-  const ineligibleEntries = (await listCurrentEntries(client, skater.id, now)).filter(
-    ({ event, categories }) => !categories.every((category) => matchesCategory(skater, category, event)),
-  );
-  if (ineligibleEntries.length > 0) {
-    const eventTitles = ineligibleEntries.map((entry) => entry.event.title).join(', ');
-    throw new RequestError('skater_edit_breaks_entries', { parameters: { eventTitles } });
-  }
 }
 
 function storeIdNumber(

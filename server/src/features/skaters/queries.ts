@@ -2,7 +2,7 @@ import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
-import { buildSkaterVisibility } from '../../authorization/visibility.js';
+import { buildSkaterVerifiability, buildSkaterVisibility } from '../../authorization/visibility.js';
 import {
   executeStatement,
   prepareStatement,
@@ -15,10 +15,10 @@ import type { NewSkater, Skater, SkaterDetail } from './schemas.js';
 
 export type SkaterRow = WithPhotoFileId<Skater>;
 type SkaterDetailRow = SkaterRow &
-  Pick<SkaterDetail, 'owner'> & { encryptedIdNumber: Buffer | null; isVisible: boolean };
+  Pick<SkaterDetail, 'owner' | 'canVerifyAge'> & { encryptedIdNumber: Buffer | null; isVisible: boolean };
 type SkaterProfile = Pick<
   NewSkater,
-  'id' | 'fullName' | 'dob' | 'gender' | 'disciplines' | 'districtId' | 'hasGuardianConsent'
+  'id' | 'fullName' | 'dob' | 'gender' | 'disciplines' | 'districtId' | 'rsfiId' | 'hasGuardianConsent'
 >;
 
 export const SKATER_COLUMNS = sql`
@@ -29,7 +29,7 @@ export const SKATER_COLUMNS = sql`
   skaters.membership_reason AS "membershipReason", skaters.registration_no AS "registrationNo",
   skaters.guardian_consent_at IS NOT NULL AS "hasGuardianConsent",
   skaters.encrypted_id_number IS NOT NULL AS "hasIdNumber", skaters.photo_file_id AS "photoFileId",
-  skaters.created_at AS "createdAt"`;
+  skaters.rsfi_id AS "rsfiId", skaters.age_verified_at AS "ageVerifiedAt", skaters.created_at AS "createdAt"`;
 
 export const SKATER_TABLES = sql`
   skaters JOIN districts ON districts.id = skaters.district_id LEFT JOIN clubs ON clubs.id = skaters.club_id`;
@@ -54,7 +54,7 @@ export function getSkaterDetail(
     sql`
       SELECT ${SKATER_COLUMNS}, skaters.encrypted_id_number AS "encryptedIdNumber",
         json_build_object('name', users.name, 'phone', users.phone, 'email', users.email) AS owner,
-        ${buildSkaterVisibility(user)} AS "isVisible"
+        ${buildSkaterVisibility(user)} AS "isVisible", ${buildSkaterVerifiability(user)} AS "canVerifyAge"
       FROM ${SKATER_TABLES} JOIN users ON users.id = skaters.owner_user_id
       WHERE skaters.id = ${skaterId} AND skaters.deleted_at IS NULL`,
   );
@@ -95,10 +95,12 @@ export async function insertSkater(
   await executeStatement(
     database,
     sql`
-      INSERT INTO skaters (id, owner_user_id, full_name, dob, gender, disciplines, district_id, guardian_consent_at, created_at)
+      INSERT INTO skaters (
+        id, owner_user_id, full_name, dob, gender, disciplines, district_id, rsfi_id, guardian_consent_at, created_at
+      )
       VALUES (
         ${skater.id}, ${ownerUserId}, ${skater.fullName}, ${skater.dob}, ${skater.gender}, ${skater.disciplines},
-        ${skater.districtId}, ${skater.hasGuardianConsent ? now : null}, ${now}
+        ${skater.districtId}, ${skater.rsfiId}, ${skater.hasGuardianConsent ? now : null}, ${now}
       )`,
   );
 }
@@ -108,7 +110,7 @@ export async function updateSkater(database: Queryable, skater: SkaterProfile, n
     database,
     sql`
       UPDATE skaters SET full_name = ${skater.fullName}, dob = ${skater.dob}, gender = ${skater.gender},
-        disciplines = ${skater.disciplines}, district_id = ${skater.districtId},
+        disciplines = ${skater.disciplines}, district_id = ${skater.districtId}, rsfi_id = ${skater.rsfiId},
         guardian_consent_at = CASE WHEN ${skater.hasGuardianConsent} THEN coalesce(guardian_consent_at, ${now}) END
       WHERE id = ${skater.id}`,
   );

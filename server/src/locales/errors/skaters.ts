@@ -36,4 +36,15 @@ export const skaterErrors = {
     en: 'With this change the skater would no longer fit their categories in: {eventTitles}',
     kn: 'ಈ ಬದಲಾವಣೆಯಿಂದ ಸ್ಕೇಟರ್ ಈ ಸ್ಪರ್ಧೆಗಳ ವಿಭಾಗಗಳಿಗೆ ಅರ್ಹರಾಗಿರುವುದಿಲ್ಲ: {eventTitles}',
   },
+  identity_locked: {
+    status: 409,
+    en: 'An official has verified this. Ask your district’s official to correct it.',
+    kn: 'ಇದನ್ನು ಅಧಿಕಾರಿ ಪರಿಶೀಲಿಸಿದ್ದಾರೆ. ತಿದ್ದಲು ನಿಮ್ಮ ಜಿಲ್ಲೆಯ ಅಧಿಕಾರಿಯನ್ನು ಕೇಳಿ.',
+  },
+  identity_changed: {
+    status: 409,
+    en: 'The skater’s details have just changed. Check them again.',
+    kn: 'ಸ್ಕೇಟರ್ ವಿವರಗಳು ಈಗಷ್ಟೇ ಬದಲಾಗಿವೆ. ಮತ್ತೆ ಪರಿಶೀಲಿಸಿ.',
+  },
+  correction_reason_required: { status: 400, en: 'Give a reason for the correction', kn: 'ತಿದ್ದುಪಡಿಗೆ ಕಾರಣ ನೀಡಿ' },
 } satisfies Record<string, ErrorDefinition>;

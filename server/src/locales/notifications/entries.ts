@@ -49,6 +49,18 @@ export const entryNotifications = {
       body: '{eventTitle} ರದ್ದಾಗಿರುವುದರಿಂದ {skaterName} ಅವರ ನೋಂದಣಿಯೂ ರದ್ದಾಗಿದೆ. ಕಾರಣ: {reason}',
     },
   },
+  entry_cancelled_by_staff: {
+    topic: 'skaters',
+    targetType: 'entry',
+    en: { title: 'Entry cancelled', body: '{skaterName}’s entry for {eventTitle} was cancelled: {reason}' },
+    kn: { title: 'ನೋಂದಣಿ ರದ್ದಾಗಿದೆ', body: '{eventTitle} ಸ್ಪರ್ಧೆಗೆ {skaterName} ಅವರ ನೋಂದಣಿ ರದ್ದಾಗಿದೆ: {reason}' },
+  },
+  entry_categories_changed: {
+    topic: 'skaters',
+    targetType: 'entry',
+    en: { title: 'Categories changed', body: '{skaterName}’s categories in {eventTitle} were changed.' },
+    kn: { title: 'ವಿಭಾಗಗಳು ಬದಲಾಗಿವೆ', body: '{eventTitle} ಸ್ಪರ್ಧೆಯಲ್ಲಿ {skaterName} ಅವರ ವಿಭಾಗಗಳು ಬದಲಾಗಿವೆ.' },
+  },
   entry_payment_expired: {
     topic: 'skaters',
     targetType: 'entry',

@@ -5,6 +5,7 @@ import { entryNotifications } from './entries.js';
 import { eventNotifications } from './events.js';
 import { membershipNotifications } from './memberships.js';
 import { paymentNotifications } from './payments.js';
+import { registerNotifications } from './register.js';
 import { transferNotifications } from './transfers.js';
 
 /** Every notification type. `{skaterName}` is filled from the row's skater, the rest from its parameters. */
@@ -16,6 +17,7 @@ export const NOTIFICATION_CATALOG = {
   ...eventNotifications,
   ...membershipNotifications,
   ...paymentNotifications,
+  ...registerNotifications,
   ...transferNotifications,
 };
 

@@ -57,6 +57,7 @@ export function EntryQueue({ clubId, search, selectionStore }: Props): ReactElem
         ])}
         thumbnailUrl={entry.thumbnailUrl}
         hasDuplicate={entry.hasDuplicate}
+        hasIdentityChange={entry.hasIdentityChange}
         trailing={entry.isPaid && <StatusChip color="success" label={t('approvals.entries.paid')} />}
         onOpenDetails={() => setOpenEntry(entry)}
       />

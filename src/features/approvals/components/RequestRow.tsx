@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { SelectableRow } from '@/core/selection/SelectableRow';
+import { IdentityChangeLabel } from '@/features/skaters';
 import { Avatar } from '@/shared/components/Avatar';
 
 import { DuplicateLabel } from './DuplicateLabel';
@@ -17,6 +18,7 @@ type Props = {
   subtitle: string;
   thumbnailUrl: string | null;
   hasDuplicate: boolean;
+  hasIdentityChange?: boolean;
   trailing?: ReactNode;
   onOpenDetails: () => void;
 };
@@ -42,6 +44,7 @@ export function RequestRow(props: Props): ReactElement {
       onOpenDetails={onOpenDetails}
     >
       {hasDuplicate && <DuplicateLabel />}
+      {props.hasIdentityChange && <IdentityChangeLabel />}
     </SelectableRow>
   );
 }

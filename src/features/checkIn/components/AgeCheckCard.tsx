@@ -1,17 +1,20 @@
-import Cake from 'lucide-react-native/icons/cake';
-import Flag from 'lucide-react-native/icons/flag';
-import type { ReactElement } from 'react';
+import { Image } from 'expo-image';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CheckInEntry, CheckInList, CheckInListRow } from '@/core/api/types';
+import type { CheckInEntry, CheckInList, CheckInListRow, IdentityChange } from '@/core/api/types';
 import { formatDobRange, getCategoryName } from '@/core/formatting/categories';
-import { Avatar } from '@/shared/components/Avatar';
-import { ListGroup } from '@/shared/components/ListGroup';
-import { ListRow } from '@/shared/components/ListRow';
+import { formatIdentityValue } from '@/features/skaters';
+import { DashedLine } from '@/shared/components/DashedLine';
+import { IconText } from '@/shared/components/IconText';
 import { Typography } from '@/shared/components/Typography';
-import { formatFullDate } from '@/shared/formatting/dates';
-import { spacingScale } from '@/shared/theme';
+import { formatFullDate, formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
+import { getInitials, joinDetails } from '@/shared/formatting/text';
+import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
+
+const PHOTO_SIZE = 96;
 
 type Props = {
   row: CheckInListRow;
@@ -20,9 +23,11 @@ type Props = {
   list: Pick<CheckInList, 'categories'>;
 };
 
+/** Dark, large text on the light surface, because a desk reads it outdoors. */
 export function AgeCheckCard({ row, entry, list }: Props): ReactElement {
   const { t } = useTranslation();
   const skaterName = row.skaterName ?? t('common.removedSkater');
+  const changes = entry?.identityChanges ?? [];
   const categories = entry
     ? entry.categories.map((category) => ({ ...category, dobRange: formatDobRange(category) }))
     : list.categories
@@ -30,53 +35,102 @@ export function AgeCheckCard({ row, entry, list }: Props): ReactElement {
         .map((category) => ({ ...category, dobRange: null }));
 
   return (
-    <ListGroup>
-      <View style={styles.identity}>
-        <View style={styles.photoRow}>
-          <Avatar name={skaterName} photoUrl={entry?.thumbnailUrl} size={88} />
-          {row.chestNumber === null ? (
-            <Typography variant="small" color="secondaryText" align="right" style={styles.chestNumber}>
-              {t('entryList.noChestNumber')}
-            </Typography>
-          ) : (
-            <View accessible style={styles.chestNumber}>
-              <Typography variant="caption" color="secondaryText">
-                {t('checkIn.chestNumber')}
-              </Typography>
-              <Typography variant="display" color="accent">
-                {row.chestNumber}
-              </Typography>
-            </View>
+    <View style={styles.card}>
+      <View style={styles.photoRow}>
+        <View aria-hidden style={styles.photo}>
+          <Typography variant="title" weight="bold" color="onAccent" allowFontScaling={false}>
+            {getInitials(skaterName)}
+          </Typography>
+          {entry?.thumbnailUrl && (
+            <Image
+              source={entry.thumbnailUrl}
+              cachePolicy="memory"
+              accessibilityLabel=""
+              style={StyleSheet.absoluteFill}
+            />
           )}
         </View>
-        <View>
-          <Typography variant="heading">{skaterName}</Typography>
-          <Typography variant="small" color="secondaryText">
-            {row.clubName}
-          </Typography>
+        <View accessible style={styles.chestNumber}>
+          <Overline>
+            {t(row.chestNumber === null ? 'entryList.noChestNumber' : 'checkIn.chestNumber')}
+          </Overline>
+          {row.chestNumber !== null && (
+            <Typography variant="figure" color="onAccent">
+              {row.chestNumber}
+            </Typography>
+          )}
         </View>
       </View>
+      <View>
+        <Typography variant="title" color="onAccent">
+          {skaterName}
+        </Typography>
+        <Typography color="onAccent">{joinDetails([row.clubName, entry?.registrationNo])}</Typography>
+        <ChangeLines changes={changes.filter(({ field }) => field !== 'dob')} />
+      </View>
+      <DashedLine />
       {entry?.dob && entry.age !== null && (
-        <ListRow
-          icon={Cake}
-          title={t('checkIn.born', { date: formatFullDate(entry.dob) })}
-          subtitle={t('checkIn.competitionAge', { age: entry.age })}
-        />
+        <View>
+          <Overline>{t('skaters.form.dob')}</Overline>
+          <Typography variant="display" color="onAccent">
+            {formatFullDate(entry.dob)}
+          </Typography>
+          <Typography color="onAccent">{t('checkIn.competitionAge', { age: entry.age })}</Typography>
+          <ChangeLines changes={changes.filter(({ field }) => field === 'dob')} />
+        </View>
       )}
       {categories.map((category) => (
-        <ListRow
-          key={category.code}
-          icon={Flag}
-          title={getCategoryName(category)}
-          subtitle={category.dobRange}
-        />
+        <View key={category.code}>
+          <Typography weight="semibold" color="onAccent">
+            {getCategoryName(category)}
+          </Typography>
+          {category.dobRange && (
+            <Typography variant="small" color="onAccent">
+              {category.dobRange}
+            </Typography>
+          )}
+        </View>
       ))}
-    </ListGroup>
+    </View>
   );
 }
 
+function Overline({ children }: { children: string }): ReactElement {
+  return (
+    <Typography variant="caption" color="onAccent" style={styles.overline}>
+      {children}
+    </Typography>
+  );
+}
+
+function ChangeLines({ changes }: { changes: IdentityChange[] }): ReactNode {
+  const { t } = useTranslation();
+  return changes.map(({ id, field, oldValue, createdAt }) => (
+    <IconText
+      key={id}
+      icon={TriangleAlert}
+      color="warningOnLight"
+      weight="semibold"
+      text={t('checkIn.changed', {
+        date: formatShortDate(getAssociationDate(createdAt)),
+        value: formatIdentityValue(field, oldValue),
+      })}
+    />
+  ));
+}
+
 const styles = StyleSheet.create({
-  identity: { gap: spacingScale.sm, padding: spacingScale.lg },
-  photoRow: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.lg },
-  chestNumber: { flex: 1, alignItems: 'flex-end' },
+  card: { gap: spacingScale.md, padding: spacingScale.lg, backgroundColor: colorTokens.text },
+  photoRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacingScale.sm },
+  photo: {
+    width: PHOTO_SIZE,
+    height: PHOTO_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: borderRadii.large,
+    backgroundColor: colorTokens.lightRaised,
+  },
+  chestNumber: { marginLeft: 'auto', alignItems: 'flex-end' },
+  overline: { textTransform: 'uppercase' },
 });

@@ -7,6 +7,7 @@ import { getErrorMessage } from '@/core/api/queryClient';
 import type { CheckInEntry, CheckInListRow } from '@/core/api/types';
 import { QueryContent, RetryAlert } from '@/core/components/QueryContent';
 import { i18n } from '@/core/i18n/i18n';
+import { AgeVerificationRow } from '@/features/skaters';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { ButtonRow } from '@/shared/components/ButtonRow';
@@ -57,12 +58,20 @@ export function EntryResult({ pass, list, onOpenSearch, onClose }: Props): React
   return (
     <>
       <ScrollContent>
-        <ResultBanner type={type} message={formatResultMessage(type, row, entry)} />
         {mutation.error && !hasErrorCode(mutation.error, 'already_checked_in') && (
           <InlineAlert message={getErrorMessage(mutation.error)} />
         )}
         {!entry && error && !isOffline && <RetryAlert error={error} onRetry={entryQuery.refetch} />}
-        <AgeCheckCard row={row} entry={entry} list={list} />
+        <ResultBanner type={type} message={formatResultMessage(type, row, entry)}>
+          <AgeCheckCard row={row} entry={entry} list={list} />
+        </ResultBanner>
+        {entry?.canVerifyAge && entry.skaterName && entry.dob && (
+          <AgeVerificationRow
+            skaterId={entry.skaterId}
+            identity={{ fullName: entry.skaterName, dob: entry.dob }}
+            isVerified={entry.isAgeVerified}
+          />
+        )}
       </ScrollContent>
       <ActionBar>
         <ButtonRow>

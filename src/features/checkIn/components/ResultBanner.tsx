@@ -8,13 +8,13 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/shared/components/Typography';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
-import { borderRadii, type ColorToken, colorTokens, getTint, spacingScale } from '@/shared/theme';
+import { borderRadii, type ColorToken, colorTokens, spacingScale } from '@/shared/theme';
 
 export type ResultType =
   | 'checking'
@@ -35,9 +35,10 @@ const FEEDBACK_BY_TYPE: Record<ResultType, Feedback> = {
     color: 'success',
     playHaptic: () => notificationAsync(NotificationFeedbackType.Success),
   },
+  // Its own color distinguishes a recorded check-in from a valid entry that still needs one.
   checked_in: {
     icon: UserRoundCheck,
-    color: 'success',
+    color: 'blue',
     playHaptic: () => notificationAsync(NotificationFeedbackType.Success),
   },
   already_checked_in: {
@@ -56,44 +57,55 @@ const FEEDBACK_BY_TYPE: Record<ResultType, Feedback> = {
     playHaptic: () => notificationAsync(NotificationFeedbackType.Error),
   },
   other_event: { icon: CalendarX, color: 'violet', playHaptic: () => impactAsync(ImpactFeedbackStyle.Heavy) },
-  unreadable: { icon: ScanSearch, color: 'blue', playHaptic: () => impactAsync(ImpactFeedbackStyle.Light) },
+  unreadable: {
+    icon: ScanSearch,
+    color: 'secondaryText',
+    playHaptic: () => impactAsync(ImpactFeedbackStyle.Light),
+  },
 };
 
-type Props = { type: ResultType; message: string };
+type Props = {
+  type: ResultType;
+  message: string;
+  /** Joins the banner from below. */
+  children?: ReactNode;
+};
 
 /** Reports each new `type` by color, icon, text, haptic and screen reader announcement. */
-export function ResultBanner({ type, message }: Props): ReactElement {
+export function ResultBanner({ type, message, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { icon: Icon, color, playHaptic } = FEEDBACK_BY_TYPE[type];
   const title = t(`checkIn.result.${type}`);
-  // A solid background distinguishes a recorded check-in from a valid entry that still needs one.
-  const isSolid = type === 'checked_in';
 
   useAnnouncement(title);
   useEffect(() => void playHaptic?.(), [playHaptic]);
 
   return (
-    <View style={[styles.banner, { backgroundColor: isSolid ? colorTokens[color] : getTint(color) }]}>
-      <Icon size={32} color={colorTokens[isSolid ? 'onAccent' : color]} />
-      <View style={styles.text}>
-        <Typography role="heading" variant="heading" color={isSolid ? 'onAccent' : color}>
-          {title}
-        </Typography>
-        <Typography variant="small" color={isSolid ? 'onAccent' : 'text'}>
-          {message}
-        </Typography>
+    <View style={styles.result}>
+      <View style={[styles.banner, { backgroundColor: colorTokens[color] }]}>
+        <Icon size={32} color={colorTokens.onAccent} />
+        <View style={styles.text}>
+          <Typography role="heading" variant="title" color="onAccent">
+            {title}
+          </Typography>
+          <Typography variant="small" color="onAccent">
+            {message}
+          </Typography>
+        </View>
       </View>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  result: { overflow: 'hidden', borderRadius: borderRadii.large },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacingScale.md,
-    padding: spacingScale.lg,
-    borderRadius: borderRadii.large,
+    paddingHorizontal: spacingScale.lg,
+    paddingVertical: spacingScale.md,
   },
   text: { flex: 1 },
 });

@@ -32,6 +32,8 @@ function EndReasonNotice({ entry }: { entry: Entry }): ReactElement | null {
   if (statusCause) return <InlineAlert tone="warning" message={t(`entries.detail.${statusCause}`)} />;
   if (status === 'rejected' && rejectReason)
     return <InlineAlert title={t('entries.detail.rejected')} message={translateReason(rejectReason)} />;
+  if (entry.cancelReason)
+    return <InlineAlert title={t('entries.detail.cancelledByStaff')} message={entry.cancelReason} />;
   if (status === 'cancelled' && event.cancelReason)
     return (
       <>

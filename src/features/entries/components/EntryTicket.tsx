@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import Svg, { Line } from 'react-native-svg';
 
 import type { Entry } from '@/core/api/types';
 import { getEntryStatusAppearance } from '@/core/components/EntryStatusChip';
 import { getEntryStatusKey } from '@/core/formatting/entryStatus';
 import { encodePass } from '@/features/checkIn';
+import { useOwnSkatersQuery } from '@/features/skaters';
+import { DashedLine } from '@/shared/components/DashedLine';
 import { IconText } from '@/shared/components/IconText';
 import { RinkIllustration } from '@/shared/components/RinkIllustration';
 import { Typography } from '@/shared/components/Typography';
-import { formatDateRange } from '@/shared/formatting/dates';
+import { formatDateRange, formatFullDate } from '@/shared/formatting/dates';
 import { getLongestWordLength, joinDetails } from '@/shared/formatting/text';
 import { useFontScale } from '@/shared/hooks/useFontScale';
 import { borderRadii, colorTokens, spacingScale } from '@/shared/theme';
@@ -28,6 +29,7 @@ export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation();
   const { fontScale, isLargeText } = useFontScale();
   const skaterName = getSkaterName(entry);
+  const dob = useOwnSkatersQuery().data?.find(({ id }) => id === entry.skaterId)?.dob;
   // The chest number moves below a name whose longest word does not fit beside it.
   const nameWidth = getLongestWordLength(skaterName) * NAME_CHARACTER_WIDTH * fontScale;
   return (
@@ -60,6 +62,11 @@ export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
               {entry.registrationNo}
             </Typography>
           ) : null}
+          {dob && (
+            <Typography weight="bold" color="onAccent">
+              {t('checkIn.born', { date: formatFullDate(dob) })}
+            </Typography>
+          )}
         </View>
         {entry.status === 'confirmed' && entry.chestNumber !== null && (
           <View accessible style={styles.chestNumber}>
@@ -72,17 +79,7 @@ export function EntryTicket({ entry }: { entry: Entry }): ReactElement {
           </View>
         )}
       </View>
-      {/* iOS cannot draw a dashed border on one side of a view. */}
-      <Svg aria-hidden width="100%" height={2}>
-        <Line
-          x2="100%"
-          y1={1}
-          y2={1}
-          stroke={colorTokens.secondaryText}
-          strokeWidth={1.5}
-          strokeDasharray="6 4"
-        />
-      </Svg>
+      <DashedLine />
       <View style={[styles.section, hasPass(entry) && styles.codeSection]}>
         {hasPass(entry) && (
           <View accessible role="img" aria-label={t('entries.pass.qrCode')}>

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { EntryDetail } from '@/core/api/types';
 import { QueryContent } from '@/core/components/QueryContent';
 import { hasReceipt, useReceiptSharing } from '@/features/receipts';
-import { useOwnSkatersQuery } from '@/features/skaters';
+import { IdentityChangeLabel, useOwnSkatersQuery } from '@/features/skaters';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListGroup } from '@/shared/components/ListGroup';
@@ -95,6 +95,7 @@ function EntryDetailContent({ entry, onRefresh }: ContentProps): ReactElement {
             {t('entries.pass.hint')}
           </Typography>
         )}
+        {!isOwner && entry.hasIdentityChange && <IdentityChangeLabel />}
         <EntryNotices entry={entry} isOwner={isOwner} />
         <EntryProgress entry={entry} />
         <ListGroup>

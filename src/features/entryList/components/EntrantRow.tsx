@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { CheckInListRow, ListedEntry } from '@/core/api/types';
 import { EntryStatusChip } from '@/core/components/EntryStatusChip';
+import { IdentityChangeLabel } from '@/features/skaters';
 import { ListRow } from '@/shared/components/ListRow';
 import { StatusChip } from '@/shared/components/StatusChip';
 import { Typography } from '@/shared/components/Typography';
@@ -12,7 +13,8 @@ import { Typography } from '@/shared/components/Typography';
 const NO_NUMBER_MARK = '–';
 
 type Props = {
-  entry: CheckInListRow & Partial<Pick<ListedEntry, 'statusCause' | 'isTransferReported'>>;
+  entry: CheckInListRow &
+    Partial<Pick<ListedEntry, 'statusCause' | 'hasIdentityChange' | 'isTransferReported'>>;
   subtitle: string;
   hasChestNumbers: boolean;
   hasCheckInStarted: boolean;
@@ -31,7 +33,9 @@ export const EntrantRow = memo(function EntrantRow(props: Props): ReactElement {
       leading={hasChestNumbers && <ChestNumber entry={entry} />}
       trailing={<EntrantStatusChip entry={entry} hasCheckInStarted={hasCheckInStarted} />}
       onPress={() => onOpen(entry.id)}
-    />
+    >
+      {entry.hasIdentityChange && <IdentityChangeLabel />}
+    </ListRow>
   );
 });
 

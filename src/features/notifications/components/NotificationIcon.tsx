@@ -21,6 +21,7 @@ const TYPE_APPEARANCES: Partial<Record<string, { icon: LucideIcon; color: ColorT
   entry_withdrawn: ENTRY_STATUS_APPEARANCES.withdrawn,
   entry_payment_expired: ENTRY_STATUS_APPEARANCES.withdrawn,
   entry_cancelled: ENTRY_STATUS_APPEARANCES.cancelled,
+  entry_cancelled_by_staff: ENTRY_STATUS_APPEARANCES.cancelled,
   membership_approved: ENTRY_STATUS_APPEARANCES.confirmed,
   membership_rejected: ENTRY_STATUS_APPEARANCES.rejected,
   club_approved: ENTRY_STATUS_APPEARANCES.confirmed,

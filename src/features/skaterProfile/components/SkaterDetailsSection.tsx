@@ -30,6 +30,7 @@ export function SkaterDetailsSection({ skater, isOwner }: Props): ReactElement {
           titleColor={skater.registrationNo ? undefined : 'secondaryText'}
           subtitle={t('skaters.profile.registrationNo')}
         />
+        {skater.rsfiId && <ListRow icon={Hash} title={skater.rsfiId} subtitle={t('skaters.form.rsfiId')} />}
         <ListRow icon={Cake} title={formatFullDate(skater.dob)} subtitle={t('skaters.form.dob')} />
         <ListRow
           icon={MapPin}

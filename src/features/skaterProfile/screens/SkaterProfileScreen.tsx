@@ -28,10 +28,11 @@ import { joinDetails } from '@/shared/formatting/text';
 import { disciplineColors } from '@/shared/theme';
 
 import { DeleteSkaterButton } from '../components/DeleteSkaterButton';
+import { IdentitySection } from '../components/IdentitySection';
 import { MembershipSection } from '../components/MembershipSection';
 import { SkaterDetailsSection } from '../components/SkaterDetailsSection';
 
-/** The owner manages the skater here; staff see the same screen read-only, with the owner's contact. */
+/** The owner manages the skater here; staff see the same screen with the owner's contact. */
 export function SkaterProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { skaterId } = useLocalSearchParams<{ skaterId: string }>();
@@ -110,6 +111,7 @@ function SkaterProfile({
         )}
         <MembershipSection skater={skater} isOwner={isOwner} />
         <SkaterDetailsSection skater={skater} isOwner={isOwner} />
+        <IdentitySection skater={skater} />
         <SkaterEntryHistory skaterId={id} />
         {!isOwner && <StaffActionsRow recordId={id} />}
         {isOwner && <DeleteSkaterButton skater={skater} />}

@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Gender } from '@/core/api/types';
-import { withForm } from '@/core/forms/useAppForm';
+import { withFieldGroup } from '@/core/forms/useAppForm';
 import { validateName, validateRequired } from '@/core/forms/validators';
 import { getAssociationDate } from '@/shared/formatting/dates';
 
-import { EMPTY_VALUES, isMinor } from '../skaterFormValues';
+import { isMinor } from '../skaterFormValues';
 
 const GENDERS: Gender[] = ['female', 'male', 'other'];
 // The date picker opens near a typical date of birth, not at today.
 const TYPICAL_AGES = { child: 10, adult: 25 };
 
-export const PersonalFields = withForm({
-  defaultValues: EMPTY_VALUES,
+export const PersonalFields = withFieldGroup({
+  defaultValues: { fullName: '', dob: '', gender: '' as Gender | '' },
   props: { isAdultOnly: false },
-  render: function PersonalFields({ form, isAdultOnly }): ReactElement {
+  render: function PersonalFields({ group, isAdultOnly }): ReactElement {
     const { t } = useTranslation();
     const today = getAssociationDate();
     const typicalBirthYear = Number(today.slice(0, 4)) - TYPICAL_AGES[isAdultOnly ? 'adult' : 'child'];
@@ -25,7 +25,7 @@ export const PersonalFields = withForm({
 
     return (
       <>
-        <form.AppField name="fullName" validators={{ onDynamic: validateName }}>
+        <group.AppField name="fullName" validators={{ onDynamic: validateName }}>
           {(field) => (
             <field.FormTextInput
               label={t('skaters.form.fullName')}
@@ -35,8 +35,8 @@ export const PersonalFields = withForm({
               autoCorrect={false}
             />
           )}
-        </form.AppField>
-        <form.AppField name="dob" validators={{ onChange: validateDob }}>
+        </group.AppField>
+        <group.AppField name="dob" validators={{ onChange: validateDob }}>
           {(field) => (
             <field.FormDateInput
               label={t('skaters.form.dob')}
@@ -45,15 +45,15 @@ export const PersonalFields = withForm({
               initialValue={`${typicalBirthYear}-01-01`}
             />
           )}
-        </form.AppField>
-        <form.AppField name="gender" validators={{ onDynamic: validateRequired }}>
+        </group.AppField>
+        <group.AppField name="gender" validators={{ onDynamic: validateRequired }}>
           {(field) => (
             <field.FormChoiceChips
               label={t('skaters.form.gender')}
               options={GENDERS.map((value) => ({ value, label: t(`common.gender.${value}`) }))}
             />
           )}
-        </form.AppField>
+        </group.AppField>
       </>
     );
   },

@@ -14,9 +14,12 @@ import { TitledSection } from '@/shared/components/SectionHeading';
 import { PersonalFields } from './PersonalFields';
 import { PhotoField } from './PhotoField';
 import { SkatingFields } from './SkatingFields';
+import { VerifiedIdentity } from './VerifiedIdentity';
+import { IDENTITY_FIELDS } from '../identity';
 import { isMinor, type SkaterFormValues } from '../skaterFormValues';
 
 const validateIdNumber = createLengthValidator(6, 30, { isOptional: true });
+const validateRsfiId = createLengthValidator(1, 30, { isOptional: true });
 
 type Props = {
   /** Read once, so that a refetch does not replace what the user has typed. */
@@ -38,7 +41,11 @@ export function SkaterForm({ initialValues, storedSkater, onSubmit }: Props): Re
     <>
       <ScrollContent>
         <TitledSection hasFields title={t('skaters.form.aboutSection')}>
-          <PersonalFields form={form} isAdultOnly={isAdultOnly} />
+          {storedSkater?.ageVerifiedAt ? (
+            <VerifiedIdentity skater={storedSkater} />
+          ) : (
+            <PersonalFields form={form} fields={IDENTITY_FIELDS} isAdultOnly={isAdultOnly} />
+          )}
           {isSkaterMinor && !isAdultOnly && !hasStoredConsent && (
             <form.AppField
               name="hasGuardianConsent"
@@ -54,6 +61,18 @@ export function SkaterForm({ initialValues, storedSkater, onSubmit }: Props): Re
         </TitledSection>
         <TitledSection hasFields title={t('skaters.form.skatingSection')}>
           <SkatingFields form={form} storedSkater={storedSkater} />
+          <form.AppField name="rsfiId" validators={{ onDynamic: validateRsfiId }}>
+            {(field) => (
+              <field.FormTextInput
+                label={t('skaters.form.rsfiId')}
+                hint={t('skaters.form.rsfiIdHint')}
+                isOptional
+                autoCapitalize="characters"
+                autoComplete="off"
+                autoCorrect={false}
+              />
+            )}
+          </form.AppField>
         </TitledSection>
         <TitledSection hasFields title={t('skaters.form.identitySection')}>
           <form.AppField name="photo">{() => <PhotoField isNewSkater={!storedSkater} />}</form.AppField>

@@ -9,6 +9,7 @@ export const checkIn = {
   scanAgain: 'Scan again',
   chestNumber: 'Chest no.',
   born: 'Born {{date}}',
+  changed: 'Changed on {{date}} from {{value}}',
   competitionAge: 'Age {{age}} on 1 January',
   formerOfficial: 'a former official',
   camera: {

@@ -103,6 +103,7 @@ export const entries = {
     payBy: 'Pay by {{time}} IST, or the entry is withdrawn.',
     waiting: '{{clubName}} needs to approve this entry. You will get a notification.',
     rejected: 'Why it was rejected',
+    cancelledByStaff: 'An official cancelled this entry',
     rejectedEarlier: 'This entry was rejected earlier',
     cancelled: 'The event was cancelled',
     reportBy: 'Enter a reference by {{deadline}}, or the entry is withdrawn.',
@@ -125,6 +126,7 @@ export const entries = {
   },
   progress: {
     title: 'Progress',
+    categoriesChanged: 'Categories changed',
     entered: 'Entered',
     paid: 'Paid {{amount}}',
     confirmed: 'Approved by club',

@@ -17,7 +17,7 @@ export const refunds = {
   reasons: {
     rejected: 'Entry rejected',
     withdrawn: 'Entry withdrawn',
-    cancelled: 'Event cancelled',
+    cancelled: 'Event or entry cancelled',
     expired: 'Entry expired',
     late_payment: 'Paid too late',
     duplicate_payment: 'Paid twice',

@@ -24,6 +24,8 @@ export const skaters = {
     clubHint: 'A club must approve a skater before they can enter events.',
     idNumber: 'ID document number',
     idNumberHint: 'Stored encrypted. Clubs and district officials see only the last 4 characters.',
+    rsfiId: 'RSFI ID',
+    rsfiIdHint: 'The number from the Roller Skating Federation of India.',
     consent: 'I am this child’s parent or guardian',
     consentHint:
       'I agree that the association keeps these details and shows them to the child’s club and to event officials.',
@@ -90,6 +92,30 @@ export const skaters = {
     consentGiven: 'Given',
     contact: 'Contact',
     accountHolder: 'Account holder',
+  },
+  verification: {
+    action: 'Age proof seen',
+    consequence: 'Locks the name, date of birth and gender',
+    done: 'Age verified',
+    locked: 'An official has verified these. To correct one, ask your district’s official.',
+  },
+  history: {
+    title: 'Change history',
+    subtitle: 'Name, date of birth and gender',
+    mark: 'Details changed after approval',
+    oldValue: 'Was {{value}}',
+    empty: { title: 'No changes', message: 'A change of the name, date of birth or gender shows up here.' },
+  },
+  correction: {
+    title: 'Correct details',
+    consequence:
+      'The old details stay in the history. The family is told your reason, and the club is told of the change.',
+    ineligible: 'This entry no longer fits: {{categories}}',
+    choiceRequired: 'Choose a category, or cancel the entry',
+    cancellationRequired: 'No category fits, so this entry must be cancelled',
+    cancel: 'Cancel this entry',
+    cancelHint: 'A paid fee is refunded. This cannot be undone.',
+    submit: 'Save correction',
   },
   reveal: {
     action: 'Show',

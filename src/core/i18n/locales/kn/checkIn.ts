@@ -12,6 +12,7 @@ export const checkIn: Translations<typeof englishCheckIn> = {
   scanAgain: 'ಮತ್ತೆ ಸ್ಕ್ಯಾನ್ ಮಾಡಿ',
   chestNumber: 'ಚೆಸ್ಟ್ ಸಂಖ್ಯೆ',
   born: 'ಜನನ {{date}}',
+  changed: '{{date}} ರಂದು ಬದಲಾಗಿದೆ. ಮೊದಲು: {{value}}',
   competitionAge: 'ಜನವರಿ 1 ರಂದು ವಯಸ್ಸು {{age}}',
   formerOfficial: 'ಹಿಂದಿನ ಅಧಿಕಾರಿ',
   camera: {

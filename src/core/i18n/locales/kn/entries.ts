@@ -106,6 +106,7 @@ export const entries: Translations<typeof englishEntries> = {
     payBy: '{{time}} IST ಒಳಗೆ ಪಾವತಿಸಿ, ಇಲ್ಲದಿದ್ದರೆ ನೋಂದಣಿಯನ್ನು ಹಿಂಪಡೆಯಲಾಗುತ್ತದೆ.',
     waiting: 'ಈ ನೋಂದಣಿಯನ್ನು {{clubName}} ಅನುಮೋದಿಸಬೇಕು. ನಿಮಗೆ ಅಧಿಸೂಚನೆ ಬರುತ್ತದೆ.',
     rejected: 'ತಿರಸ್ಕಾರದ ಕಾರಣ',
+    cancelledByStaff: 'ಅಧಿಕಾರಿ ಈ ನೋಂದಣಿಯನ್ನು ರದ್ದುಮಾಡಿದ್ದಾರೆ',
     rejectedEarlier: 'ಈ ನೋಂದಣಿ ಮೊದಲೇ ತಿರಸ್ಕೃತವಾಗಿತ್ತು',
     cancelled: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ',
     reportBy: '{{deadline}} ಒಳಗೆ ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ ನಮೂದಿಸಿ, ಇಲ್ಲದಿದ್ದರೆ ನೋಂದಣಿಯನ್ನು ಹಿಂಪಡೆಯಲಾಗುತ್ತದೆ.',
@@ -126,6 +127,7 @@ export const entries: Translations<typeof englishEntries> = {
   },
   progress: {
     title: 'ಪ್ರಗತಿ',
+    categoriesChanged: 'ವಿಭಾಗಗಳು ಬದಲಾಗಿವೆ',
     entered: 'ನೋಂದಾಯಿಸಲಾಗಿದೆ',
     paid: '{{amount}} ಪಾವತಿಯಾಗಿದೆ',
     confirmed: 'ಕ್ಲಬ್ ಅನುಮೋದಿಸಿದೆ',

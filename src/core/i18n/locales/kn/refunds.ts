@@ -20,7 +20,7 @@ export const refunds: Translations<typeof englishRefunds> = {
   reasons: {
     rejected: 'ನೋಂದಣಿ ತಿರಸ್ಕೃತ',
     withdrawn: 'ಹಿಂಪಡೆಯಲಾಗಿದೆ',
-    cancelled: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ',
+    cancelled: 'ಸ್ಪರ್ಧೆ ಅಥವಾ ನೋಂದಣಿ ರದ್ದಾಗಿದೆ',
     expired: 'ನೋಂದಣಿಯ ಅವಧಿ ಮುಗಿದಿದೆ',
     late_payment: 'ತಡವಾದ ಪಾವತಿ',
     duplicate_payment: 'ಎರಡು ಬಾರಿ ಪಾವತಿ',

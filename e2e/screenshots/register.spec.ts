@@ -1,0 +1,54 @@
+import { test } from '../support/screenshotFixtures';
+
+async function createChangedSkater(server) {
+  const fixture = await server.call('createCheckInFixture', { event: { title: 'Mysuru District Trials' } });
+  await server.request(fixture.owner, 'PATCH', `/skaters/${fixture.skater.id}`, {
+    dob: '2016-06-15',
+    rsfiId: 'KA/0417',
+  });
+  return { ...fixture, path: `/skaters/${fixture.skater.id}` };
+}
+
+test('age verification', async ({ page, server, openApp, capture, t }) => {
+  const { owner, official, event, entry, path } = await createChangedSkater(server);
+  await openApp(`/events/${event.id}/entry-list`, official);
+  await capture('entry-list-changed-skater');
+  await openApp(`/events/${event.id}/check-in`, official);
+  await page.getByRole('tab', { name: t('checkIn.tabs.search') }).click();
+  await page.getByText('Ananya Rao').click();
+  await page.getByRole('checkbox').click();
+  await page.getByRole('checkbox', { checked: true }).waitFor();
+  await capture('check-in-changed-skater');
+
+  await openApp(path, official);
+  await capture('skater-verified', { height: 1400 });
+  await openApp(`${path}/edit`, owner);
+  await capture('skater-edit-verified', { height: 1200 });
+  await openApp(`/entries/${entry.id}`, owner);
+  await capture('entry-pass-date-of-birth');
+});
+
+test('correction', async ({ page, server, openApp, capture, captureStates, t }) => {
+  const { official, path } = await createChangedSkater(server);
+  await openApp(`${path}/correct`, official);
+  await page.getByRole('button', { name: t('skaters.form.dob') }).click();
+  await page.locator('input[type=date]').fill('2018-06-15');
+  await page.getByRole('button', { name: t('common.done') }).click();
+  await page.getByRole('checkbox', { name: 'U10' }).click();
+  await page.getByLabel(t('common.form.reason')).fill('As on the birth certificate');
+  await capture('skater-correction', { height: 1200 });
+  await page.getByRole('button', { name: t('skaters.correction.submit') }).click();
+  await page.getByText(t('common.saved')).waitFor();
+
+  await openApp(`${path}/history`, official);
+  await capture('skater-history');
+  await captureStates('skater-history', {
+    path: `${path}/history`,
+    user: official,
+    apiPath: `${path}/history`,
+  });
+
+  const { owner, skater } = await server.call('createMembershipFixture');
+  await openApp(`/skaters/${skater.id}/history`, owner);
+  await capture('skater-history-empty');
+});

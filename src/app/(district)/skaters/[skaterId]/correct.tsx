@@ -1,0 +1,1 @@
+export { CorrectSkaterScreen as default } from '@/features/skaterProfile/screens/CorrectSkaterScreen';

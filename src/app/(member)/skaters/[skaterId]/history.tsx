@@ -1,0 +1,1 @@
+export { IdentityHistoryScreen as default } from '@/features/skaterProfile/screens/IdentityHistoryScreen';

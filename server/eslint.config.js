@@ -7,11 +7,12 @@ import typescriptEslint from 'typescript-eslint';
 /** A feature imports only the features that precede it here, so no cycle can form. */
 const FEATURE_LAYERS = {
   foundation: ['users', 'auth', 'audit', 'files', 'notifications'],
-  registry: ['districts', 'clubs', 'roles', 'skaters'],
+  registry: ['districts', 'clubs', 'roles', 'clubRegistration', 'skaters'],
   competition: ['events', 'entries', 'refunds', 'payments', 'transfers', 'broadcasts'],
   workflows: [
     'memberships',
     'skaterManagement',
+    'claims',
     'eventManagement',
     'circulars',
     'approvals',

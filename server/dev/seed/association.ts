@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { SessionUser } from '../../src/authorization/sessionUser.js';
 import { applyForClub } from '../../src/features/clubs/service.js';
 import { decideClub } from '../../src/features/clubs/statusChanges.js';
+import { KARNATAKA_DISTRICTS } from '../../src/features/districts/karnatakaDistricts.js';
 import { insertDistrict } from '../../src/features/districts/queries.js';
 import { getRequiredValue, type SeedContext, seedUser } from './context.js';
-import { DISTRICT_NAMES } from './districtNames.js';
 import { TEST_LOGINS } from './testLogins.js';
 
 export type SeededClub = { id: string; districtId: string; approver: SessionUser };
@@ -63,7 +63,7 @@ const COACH_NAMES = [
 export async function seedAssociation(context: SeedContext): Promise<SeededAssociation> {
   context.setDaysAgo(150);
   const districtIdsByName = new Map<string, string>();
-  for (const names of DISTRICT_NAMES) {
+  for (const names of KARNATAKA_DISTRICTS) {
     const id = randomUUID();
     await insertDistrict(context.pool, {
       ...names,

@@ -16,15 +16,18 @@ type NameList = {
 };
 
 /**
- * The SQL condition that two rows hold spellings of one name. Each has the columns `normalized_name` and `name_key`,
- * the results of normalize_text() and build_name_key().
+ * Two rows hold spellings of one name when either of these keys is equal. `row` has the columns `normalized_name` and
+ * `name_key`, the results of normalize_text() and build_name_key().
  */
+export function buildNameKeys(row: Sql): { sortedKey: Sql; unspacedKey: Sql } {
+  // The first key ignores word order, and the second spaces, as in "Sai Kumar" and "Saikumar".
+  return { sortedKey: sql`${row}.name_key`, unspacedKey: sql`replace(${row}.normalized_name, ' ', '')` };
+}
+
 export function buildSameNameCondition(left: Sql, right: Sql): Sql {
-  // The first comparison ignores word order, and the second spaces, as in "Sai Kumar" and "Saikumar".
-  return sql`(
-    ${left}.name_key = ${right}.name_key
-    OR replace(${left}.normalized_name, ' ', '') = replace(${right}.normalized_name, ' ', '')
-  )`;
+  const leftKeys = buildNameKeys(left);
+  const rightKeys = buildNameKeys(right);
+  return sql`(${leftKeys.sortedKey} = ${rightKeys.sortedKey} OR ${leftKeys.unspacedKey} = ${rightKeys.unspacedKey})`;
 }
 
 /** The cursor of a list that is ordered by `sortKey, idColumn` holds the last row's name as it is shown. */

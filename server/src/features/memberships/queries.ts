@@ -10,6 +10,8 @@ type LockedMembershipRequest = MembershipRequest & {
   decidedBy: string | null;
 };
 
+export const NEXT_REGISTRATION_NO = sql`'RB-' || to_char(nextval('registration_numbers'), 'FM999000000')`;
+
 const REQUEST_COLUMNS = sql`
   requests.id, requests.skater_id AS "skaterId", requests.club_id AS "clubId", requests.status,
   requests.created_at AS "createdAt"`;
@@ -113,7 +115,7 @@ export async function updateMembershipDecisions(
       UPDATE skaters SET membership_status = ${status}, membership_reason = ${reason},
         registration_no = CASE
           WHEN registration_no IS NULL AND ${status === 'approved'}
-            THEN 'RB-' || to_char(nextval('registration_numbers'), 'FM999000000')
+            THEN ${NEXT_REGISTRATION_NO}
           ELSE registration_no
         END
       WHERE id IN (SELECT skater_id FROM decided_requests)`,

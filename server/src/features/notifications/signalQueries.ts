@@ -42,7 +42,9 @@ export async function publishSignals(database: Queryable): Promise<void> {
       ),
       signals AS (
         SELECT scope_id AS "userId", notification_id AS "notificationId", subject, record_id AS "recordId"
-        FROM deleted_signals WHERE audience <> 'staff'
+        FROM deleted_signals
+        -- An unclaimed skater's owner is NULL, which in a published signal means every user.
+        WHERE audience = 'everyone' OR (audience = 'user' AND scope_id IS NOT NULL)
         UNION
         SELECT user_id, NULL, subject, record_id FROM staff_scopes, role_grants
         WHERE role = 'state_admin' OR club_id = ANY(ids) OR district_id = ANY(ids)

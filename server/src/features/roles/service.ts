@@ -41,15 +41,17 @@ export function grantRoleToContact(
   { contact, staffRole }: ContactRole,
 ): Promise<User> {
   assertStateAdmin(user);
-  if (!isEmail(contact) && !codeSender.isSmsEnabled) {
-    throw new RequestError('sms_unavailable', { field: 'contact' });
-  }
+  if (!canSignIn(codeSender, contact)) throw new RequestError('sms_unavailable', { field: 'contact' });
 
   return runInTransaction(pool, async (client) => {
     const createdAt = clock.getCurrentTime();
     const userId = await findOrInsertUser(client, { contact, language: 'en', createdAt });
     return applyGrant(client, { actorId: user.id, userId, staffRole, createdAt });
   });
+}
+
+export function canSignIn({ isSmsEnabled }: Dependencies['codeSender'], contact: string): boolean {
+  return isEmail(contact) || isSmsEnabled;
 }
 
 export function revokeRole(
@@ -108,7 +110,7 @@ export function assertNotLastStateAdmin(stateAdminIds: string[], userId: string)
 }
 
 /** The caller holds the lock on the user's row. Repeating a grant changes nothing. */
-async function applyGrant(
+export async function applyGrant(
   client: PoolClient,
   { actorId, userId, staffRole, createdAt }: Grant,
 ): Promise<User> {

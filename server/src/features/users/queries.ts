@@ -91,6 +91,13 @@ export async function updateUser(
   );
 }
 
+export async function updateMissingName(database: Queryable, userId: string, name: string): Promise<void> {
+  await executeStatement(
+    database,
+    sql`UPDATE users SET name = ${name} WHERE id = ${userId} AND name IS NULL`,
+  );
+}
+
 export async function updateMutedTopic(
   database: Queryable,
   userId: string,

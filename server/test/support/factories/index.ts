@@ -3,6 +3,7 @@ export * from './approvals.js';
 export * from './association.js';
 export * from './checkIns.js';
 export * from './circulars.js';
+export * from './claims.js';
 export * from './entries.js';
 export * from './entryLists.js';
 export * from './events.js';

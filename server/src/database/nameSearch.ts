@@ -63,11 +63,17 @@ export async function queryRowsByName<Row extends QueryResultRow>(
   );
   if (!search || prefixMatches.length > limit) return prefixMatches;
 
+  // Several words match few names, which can all sort late. An expression as the key keeps the planner from reading
+  // the name index up to them, and so makes it read the trigram index.
+  const hasSeveralWords = /\S{3} .*\S{3}/.test(search);
+  const matchOrdering = hasSeveralWords
+    ? sql`ORDER BY ${sortKey} || '', ${idColumn} LIMIT ${limit + 1}`
+    : ordering;
   const idQueries = searchFilters.map(
     (searchFilter) => sql`
       SELECT id FROM (
         ${selection} ${searchFilter} AND NOT ${isPrefixMatch}
-        ${buildOptionalFilter(cursor, sql`(${isCursorPrefixMatch} OR ${isAfterCursor})`)} ${ordering}
+        ${buildOptionalFilter(cursor, sql`(${isCursorPrefixMatch} OR ${isAfterCursor})`)} ${matchOrdering}
       ) AS matches`,
   );
   const otherMatches = await queryRows<Row>(

@@ -41,6 +41,20 @@ describe('by hand', () => {
     expect(await screen.findByText('₹750 · Kiran Gowda')).toBeOnTheScreen();
   });
 
+  it('opens from the daily reminder', async () => {
+    const { organizer, event } = await createQueue('Kiran Gowda');
+    await server.call('createNotification', organizer, {
+      type: 'transfer_queue_reminder',
+      targetId: event.id,
+      parameters: { eventTitle: event.title, transferCount: '1' },
+    });
+    await renderApp({ user: organizer, path: '/notifications' });
+
+    await press(/Payments to verify/);
+
+    expect(await screen.findByText('₹750 · Kiran Gowda')).toBeOnTheScreen();
+  });
+
   it('marks a transfer that a search found received', async () => {
     const fixture = await createQueue('Kiran Gowda', 'Nisha Patil');
     await openQueue(fixture);

@@ -68,6 +68,10 @@ describe('readSpreadsheet', () => {
     ]);
   });
 
+  it('ignores any number of empty rows at the end', async () => {
+    expect(await readCells(`a,b,\r\n${',,\r\n'.repeat(1_000_000)}`)).toEqual([['a', 'b', '']]);
+  });
+
   it('unwraps cells that are written as a text formula', async () => {
     expect(await readCells('="1,200.00","=""012""",x')).toEqual([['1,200.00', '012', 'x']]);
   });
@@ -146,6 +150,7 @@ describe('a file that readSpreadsheet refuses', () => {
     ['a zip that expands beyond the limit', buildZipBomb, 'spreadsheet_too_large'],
     ['a zip that understates its expanded size', buildUnderstatedZipBomb, 'spreadsheet_too_large'],
     ['one long string in many cells', buildRepeatedString, 'spreadsheet_too_large'],
+    ['a million line breaks', () => Buffer.from(`${'\n'.repeat(1_000_000)}a`), 'spreadsheet_too_many_rows'],
     ['too many rows', () => Buffer.from('a,b\n'.repeat(10_201)), 'spreadsheet_too_many_rows'],
   ])('names the cause for %s', async (_description, buildContent, code) => {
     await expect(readSpreadsheet(await buildContent())).rejects.toMatchObject({ code });

@@ -14,8 +14,8 @@ function buildTransfers(references: string[]) {
   return references.map((reference) => ({ id: reference, reference, amountPaise: 120_000 }));
 }
 
-function listOutcomes(rows: string[][], references = [REFERENCE], receivedReferences: string[] = []) {
-  const credits = parseCredits([rows.map((cells, index) => ({ rowNumber: index + 1, cells }))]);
+async function listOutcomes(rows: string[][], references = [REFERENCE], receivedReferences: string[] = []) {
+  const credits = await parseCredits([rows.map((cells, index) => ({ rowNumber: index + 1, cells }))]);
   return matchTransfers(buildTransfers(references), credits, new Set(receivedReferences)).map(
     (match) => match.outcome,
   );
@@ -24,7 +24,7 @@ function listOutcomes(rows: string[][], references = [REFERENCE], receivedRefere
 it.each(Object.entries(BANK_FILES))('matches the layout of %s', async (_bankName, content) => {
   const transfers = buildTransfers([REFERENCE, '412345678902', '412345678903', '412345678904']);
 
-  const matches = matchTransfers(transfers, parseCredits(await readSpreadsheet(content)), new Set());
+  const matches = matchTransfers(transfers, await parseCredits(await readSpreadsheet(content)), new Set());
 
   expect(matches.map((match) => [match.outcome, match.bankAmountPaise])).toEqual([
     ['matched', 120_000],
@@ -49,18 +49,18 @@ describe('a transfer of ₹1,200', () => {
     ['a run with a digit after it', [`UPI/CR/${REFERENCE}0/`, '', '', '1200', '0'], 'not_found'],
     ['a UPI ID of the same digits', [`UPI/${REFERENCE}@ybl`, '', '', '1200', '0'], 'not_found'],
     ['a balance of the same digits', ['Interest', '', '', '1200', REFERENCE], 'not_found'],
-  ])('against %s', (_description, row, outcome) => {
-    expect(listOutcomes([HEADER, row])).toEqual([outcome]);
+  ])('against %s', async (_description, row, outcome) => {
+    expect(await listOutcomes([HEADER, row])).toEqual([outcome]);
   });
 
-  it('matches a row that overlapping statements repeat', () => {
+  it('matches a row that overlapping statements repeat', async () => {
     const row = [`UPI/${REFERENCE}/`, '', '', '1200', '0'];
 
-    expect(listOutcomes([HEADER, row, HEADER, row])).toEqual(['matched']);
+    expect(await listOutcomes([HEADER, row, HEADER, row])).toEqual(['matched']);
   });
 
-  it('is not found in a statement without transactions', () => {
-    expect(listOutcomes([HEADER])).toEqual(['not_found']);
+  it('is not found in a statement without transactions', async () => {
+    expect(await listOutcomes([HEADER])).toEqual(['not_found']);
   });
 });
 
@@ -70,12 +70,12 @@ describe('a credit that holds two 12-digit numbers', () => {
     [`UPI-${OTHER_REFERENCE}`, `UPI/MEERA/${REFERENCE}/Fee`, '1200'],
   ];
 
-  it('matches only the transfer of its description when both were reported', () => {
-    expect(listOutcomes(rows, [OTHER_REFERENCE, REFERENCE])).toEqual(['not_found', 'matched']);
+  it('matches only the transfer of its description when both were reported', async () => {
+    expect(await listOutcomes(rows, [OTHER_REFERENCE, REFERENCE])).toEqual(['not_found', 'matched']);
   });
 
-  it('matches nothing once one of them was received', () => {
-    expect(listOutcomes(rows, [OTHER_REFERENCE], [REFERENCE])).toEqual(['not_found']);
+  it('matches nothing once one of them was received', async () => {
+    expect(await listOutcomes(rows, [OTHER_REFERENCE], [REFERENCE])).toEqual(['not_found']);
   });
 });
 
@@ -126,14 +126,14 @@ describe('a statement that cannot be matched safely', () => {
       [HEADER, ...Array(10_001).fill(['Fee', '', '', '1', '1'])],
       'spreadsheet_too_many_rows',
     ],
-  ])('is refused when it %s', (_description, rows, code) => {
-    expect(() => listOutcomes(rows)).toThrow(`code=${code}`);
+  ])('is refused when it %s', async (_description, rows, code) => {
+    await expect(listOutcomes(rows)).rejects.toThrow(`code=${code}`);
   });
 
-  it('is accepted when its unreadable row concerns no reported transfer', () => {
+  it('is accepted when its unreadable row concerns no reported transfer', async () => {
     const rows = [HEADER, [`UPI/${OTHER_REFERENCE}`, '', '', '###', '0'], [REFERENCE, '', '', '1200', '0']];
 
-    expect(listOutcomes(rows)).toEqual(['matched']);
+    expect(await listOutcomes(rows)).toEqual(['matched']);
   });
 });
 

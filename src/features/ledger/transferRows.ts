@@ -2,7 +2,7 @@ import type { StatementMatch, Transfer } from '@/core/api/types';
 import { i18n } from '@/core/i18n/i18n';
 import { formatShortDate, getAssociationDate } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
-import { formatUpiReference, joinDetails } from '@/shared/formatting/text';
+import { formatUpiReference, joinDetails, preventLineBreaks } from '@/shared/formatting/text';
 
 /** `id` includes the reference, so a transfer leaves the selection when its payer corrects it. */
 export type QueueRow = {
@@ -40,10 +40,13 @@ export function formatTransferTitle({ amountPaise, entries }: Transfer): string 
   const name = entries[0]?.skaterName ?? i18n.t('common.removedSkater');
   return joinDetails([
     formatRupees(amountPaise),
-    entries.length > 1 ? `${name} +${entries.length - 1}` : name,
+    entries.length > 1 ? `${name}\u00a0+${entries.length - 1}` : name,
   ]);
 }
 
 export function formatTransferSubtitle({ reference, createdAt }: Transfer): string {
-  return joinDetails([formatUpiReference(reference), formatShortDate(getAssociationDate(createdAt))]);
+  return joinDetails([
+    formatUpiReference(reference),
+    preventLineBreaks(formatShortDate(getAssociationDate(createdAt))),
+  ]);
 }

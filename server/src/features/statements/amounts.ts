@@ -18,6 +18,7 @@ export function parseDirection(text: string): Direction | undefined {
 
 /** An empty cell or a placeholder is zero. Returns `undefined` for any other text that is not an amount. */
 export function parseAmount(cell: string): Amount | undefined {
+  if (!cell) return { paise: 0 };
   const text = cell.toLowerCase().replace(/[\s'’₹\p{Cf}]|inr|rs\.?|\/-$/gu, '');
   if (/^([-–—]*|n\/?a|nil|null)$/.test(text)) return { paise: 0 };
   if (text.length > MAX_AMOUNT_LENGTH) return undefined;

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { RequestError } from '../../http/RequestError.js';
 import { assertDataRowCount, type Sheet, type SheetRow } from '../../spreadsheets/reader.js';
 import { type Amount, parseAmount, parseDirection } from './amounts.js';
@@ -16,30 +18,35 @@ type TableRow = SheetRow & { layout: Layout };
 // A whole run of 12 digits after any padding zeros. Before an @ it is a UPI ID.
 const REFERENCE_PATTERN = /(?<!\d)0{0,20}(\d{12})(?![\d@])/g;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d[.,]\d+E\+1[01]$/i;
+const ROWS_PER_EVENT_LOOP_TURN = 500;
 
 /** Returns the rows of a bank statement that are, or could be, credits. */
-export function parseCredits(sheets: Sheet[]): Credit[] {
+export async function parseCredits(sheets: Sheet[]): Promise<Credit[]> {
   const tables = sheets.map(listTableRows).filter((rows) => rows !== undefined);
-  const transactions = tables
-    .flat()
-    .map((row) => ({ row, amount: readAmount(row) }))
-    .filter(({ amount }) => amount?.paise !== 0);
-  const readableCount = transactions.filter(({ amount }) => amount?.direction).length;
-  const hasUndirectedAmount = transactions.some(({ amount }) => amount && !amount.direction);
-  if (tables.length === 0 || (readableCount === 0 && hasUndirectedAmount)) {
+  const credits: Credit[] = [];
+  let transactionCount = 0;
+  let hasUndirectedAmount = false;
+
+  for (const [index, row] of tables.flat().entries()) {
+    if (index % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+    const amount = readAmount(row);
+    if (amount?.paise === 0) continue;
+    if (amount?.direction) transactionCount += 1;
+    else if (amount) hasUndirectedAmount = true;
+    if (amount?.direction === 'debit') continue;
+    credits.push({
+      rowNumber: row.rowNumber,
+      references: listReferences(amount ? listTextCells(row) : row.cells),
+      amountPaise: amount?.direction ? amount.paise : null,
+    });
+  }
+
+  if (tables.length === 0 || (transactionCount === 0 && hasUndirectedAmount)) {
     throw new RequestError('statement_columns_missing');
   }
-  assertDataRowCount(readableCount);
-
-  const creditRows = transactions.filter(({ amount }) => amount?.direction !== 'debit');
-  const credits = creditRows.map(({ row, amount }) => ({
-    rowNumber: row.rowNumber,
-    references: listReferences(amount ? listTextCells(row) : row.cells),
-    amountPaise: amount?.direction ? amount.paise : null,
-  }));
-  if (credits.every((credit) => credit.references.length === 0)) {
-    for (const { row } of creditRows) assertNoScientificNotation(row);
-  }
+  assertDataRowCount(transactionCount);
+  if (credits.every((credit) => credit.references.length === 0))
+    tables.flat().forEach(assertNoScientificNotation);
   return credits;
 }
 
@@ -50,7 +57,7 @@ function listTableRows(sheet: Sheet): TableRow[] | undefined {
   for (const row of sheet) {
     const headerLayout = parseLayout(row.cells);
     if (headerLayout) layout = headerLayout;
-    else if (layout) appendRow(rows, { ...row, layout });
+    else if (layout) appendRow(rows, { rowNumber: row.rowNumber, cells: row.cells, layout });
   }
   return layout && rows;
 }

@@ -15,7 +15,7 @@ export async function matchStatement(
   content: Buffer,
 ): Promise<StatementMatches> {
   await readManagedEvent(pool, user, eventId);
-  const credits = parseCredits(await readSpreadsheet(content));
+  const credits = await parseCredits(await readSpreadsheet(content));
 
   const transfers = await listReportedTransfers(pool, eventId);
   const ambiguousReferences = credits.flatMap(({ references }) => (references.length > 1 ? references : []));

@@ -4,10 +4,12 @@ import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 
 import type { SheetRow } from '../reader.js';
-import { MAX_ROW_COUNT } from './sheets.js';
+import { MAX_ROW_COUNT, RefusedFileError } from './sheets.js';
 
 const DELIMITERS = [',', '\t', ';', '|'];
 const SAMPLE_LENGTH = 32_768;
+// Counts empty rows too, so that a file of line breaks is refused without being parsed to its end.
+const MAX_ROW_NUMBER = 5 * MAX_ROW_COUNT;
 
 const ENCODINGS_BY_BYTE_ORDER_MARK: Record<string, string> = { fffe: 'utf-16le', feff: 'utf-16be' };
 
@@ -17,11 +19,17 @@ export function decodeText(content: Buffer): string {
 }
 
 export function parseDelimitedText(fileText: string): SheetRow[] {
-  const text = fileText.replace(/^sep=.\r?\n/i, '');
+  const text = removeTrailingEmptyRows(fileText).replace(/^sep=.\r?\n/i, '');
   const delimiter = detectDelimiter(text.slice(0, SAMPLE_LENGTH));
   // The parser takes a quote as one only at the very start of a cell, so not in ="1,200.00" or after padding.
   const quotePrefixPattern = new RegExp(`(?<=^|[${delimiter}])(?: *=| +)(?=")`, 'gm');
   return parseRecords(text.replace(quotePrefixPattern, ''), delimiter);
+}
+
+/** Excel saves a formatted but empty row as a line of delimiters, and a sheet can end in a million of them. */
+function removeTrailingEmptyRows(text: string): string {
+  const endIndex = text.indexOf('\n', text.search(/(?<![\s,;|])[\s,;|]*$/));
+  return endIndex === -1 ? text : text.slice(0, endIndex + 1);
 }
 
 /**
@@ -52,8 +60,8 @@ function parseRecords(text: string, delimiter: string): SheetRow[] {
       relax_quotes: true,
       on_record: (record: string[]) => {
         rowNumber += 1;
-        // Twice the limit is enough for collectSheets to refuse the file.
-        if (record.some(Boolean) && rows.length < 2 * MAX_ROW_COUNT) {
+        if (rowNumber > MAX_ROW_NUMBER) throw new RefusedFileError('spreadsheet_too_many_rows');
+        if (record.some(Boolean)) {
           rows.push({ rowNumber, cells: record.map((cell) => cell.replace(/^="(.*)"$/, '$1')) });
         }
         return null;

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginRight: -spacingScale.md,
+    gap: spacingScale.sm,
     marginBottom: -spacingScale.sm,
   },
   title: { flex: 1 },

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QuerySectionContent } from '@/core/components/QueryContent';
@@ -32,8 +32,7 @@ function getFinancialYearToDate(): DateRange {
 export function PaymentTotalsScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const [defaultValues] = useState(getFinancialYearToDate);
-  const form = useAppForm({ ...FORM_OPTIONS, defaultValues });
+  const form = useAppForm({ ...FORM_OPTIONS, defaultValues: getFinancialYearToDate() });
   const dateRange = useStore(form.store, (state) => state.values);
   const query = useDateRangeTotalsQuery(dateRange);
   const exportMutation = useMutation({ mutationFn: shareDateRangePaymentsCsv });

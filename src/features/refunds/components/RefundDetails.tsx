@@ -1,19 +1,24 @@
+import { setStringAsync } from 'expo-clipboard';
 import Contact from 'lucide-react-native/icons/contact';
+import Copy from 'lucide-react-native/icons/copy';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Refund } from '@/core/api/types';
 import { formatRefundMethod } from '@/core/formatting/refunds';
+import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { IconText } from '@/shared/components/IconText';
 import { Typography } from '@/shared/components/Typography';
 import { formatDateTime } from '@/shared/formatting/dates';
-import { formatContact, formatUpiReference, joinDetails } from '@/shared/formatting/text';
+import { formatContact, formatUpiReference, joinDetails, preventLineBreaks } from '@/shared/formatting/text';
+import { showToast } from '@/shared/state/toastStore';
+import { spacingScale } from '@/shared/theme';
 
 export function RefundDetails({ refund }: { refund: Refund }): ReactElement {
   const { t } = useTranslation();
@@ -39,19 +44,35 @@ export function RefundDetails({ refund }: { refund: Refund }): ReactElement {
         <IconText
           icon={Undo2}
           color="success"
-          text={joinDetails([formatRefundMethod({ method, reference }), formatDateTime(refundedAt)])}
+          text={joinDetails([
+            formatRefundMethod({ method, reference }),
+            preventLineBreaks(formatDateTime(refundedAt)),
+          ])}
         />
       )}
-      {payerUpiId && (
-        <View>
-          <Typography variant="caption" color="secondaryText">
-            {t('refunds.upiId.label')}
-          </Typography>
-          <Typography weight="semibold" selectable>
-            {payerUpiId}
-          </Typography>
-        </View>
-      )}
+      {payerUpiId && <PayerUpiId upiId={payerUpiId} />}
     </Card>
   );
 }
+
+function PayerUpiId({ upiId }: { upiId: string }): ReactElement {
+  const { t } = useTranslation();
+  const copyUpiId = (): void =>
+    void setStringAsync(upiId).then(() => showToast(t('payments.transfer.copied')));
+  return (
+    <View style={styles.upiIdRow}>
+      <View style={styles.upiIdText}>
+        <Typography variant="caption" color="secondaryText">
+          {t('refunds.upiId.label')}
+        </Typography>
+        <Typography weight="semibold">{upiId}</Typography>
+      </View>
+      <Button variant="link" isCompact icon={Copy} label={t('payments.transfer.copy')} onPress={copyUpiId} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  upiIdRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacingScale.sm },
+  upiIdText: { flexGrow: 1, flexShrink: 1 },
+});

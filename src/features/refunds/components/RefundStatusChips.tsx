@@ -35,5 +35,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: spacingScale.sm,
     paddingHorizontal: spacingScale.lg,
+    paddingBottom: spacingScale.xs,
   },
 });

@@ -32,6 +32,7 @@ export const EXPORT_LABELS = {
   refundDueAmount: { en: 'Refund due (₹)', kn: 'ಮರುಪಾವತಿ ಬಾಕಿ (₹)' },
   refundedAmount: { en: 'Refunded (₹)', kn: 'ಮರುಪಾವತಿಯಾದ ಮೊತ್ತ (₹)' },
   registrationNo: { en: 'Registration number', kn: 'RB ಸಂಖ್ಯೆ' },
+  rsfiId: { en: 'RSFI ID', kn: 'RSFI ಸಂಖ್ಯೆ' },
   skater: { en: 'Skater', kn: 'ಸ್ಕೇಟರ್' },
   status: { en: 'Status', kn: 'ಸ್ಥಿತಿ' },
   type: { en: 'Type', kn: 'ಬಗೆ' },

@@ -28,12 +28,13 @@ it('exports a member with the parent’s contact, and without the ID number', as
     clubId: club.id,
     districtId: (await createDistrict({ name: 'Mandya' })).id,
     disciplines: ['speed', 'artistic'],
+    rsfiId: '004512',
     idNumber: '234567890123',
   });
 
   expect(await exportLines(await createStateAdmin())).toEqual([
-    'Skater,Registration number,Date of birth,Gender,Discipline,Account holder,Mobile,E-mail,District,Club,Club’s district',
-    'Ananya Rao,RB-000001,2015-06-15,Female,"Speed, Artistic",Lakshmi Rao,81234 56789,,Mandya,Wheelers,Mysuru',
+    'Skater,Registration number,Date of birth,Gender,Discipline,Account holder,Mobile,E-mail,District,Club,Club’s district,RSFI ID',
+    'Ananya Rao,RB-000001,2015-06-15,Female,"Speed, Artistic",Lakshmi Rao,81234 56789,,Mandya,Wheelers,Mysuru,"=""004512"""',
   ]);
 });
 

@@ -2,7 +2,13 @@ import { assertClubOrDistrictScope, assertDistrictScope } from '../../authorizat
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Language } from '../../locales/language.js';
-import { buildCsv, type CsvColumns, formatContact, getLabel } from '../../spreadsheets/csv.js';
+import {
+  buildCsv,
+  type CsvColumns,
+  formatContact,
+  formatIdentifier,
+  getLabel,
+} from '../../spreadsheets/csv.js';
 import { getClub } from '../clubs/queries.js';
 import { getDistrict } from '../districts/queries.js';
 import { listAllMembers } from './queries.js';
@@ -25,6 +31,7 @@ const REGISTER_COLUMNS: CsvColumns<RegisterRow> = {
   district: (member) => member.districtName,
   club: (member) => member.clubName,
   clubDistrict: (member) => member.clubDistrictName,
+  rsfiId: (member) => formatIdentifier(member.rsfiId),
 };
 
 export async function exportRoster(

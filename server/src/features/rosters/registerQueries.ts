@@ -8,7 +8,8 @@ export type ExportedMember = Pick<
   MemberRow,
   'fullName' | 'registrationNo' | 'dob' | 'gender' | 'disciplines' | 'owner'
 >;
-export type RegisterRow = ExportedMember & Record<'clubName' | 'clubDistrictName' | 'districtName', string>;
+export type RegisterRow = ExportedMember &
+  Record<'clubName' | 'clubDistrictName' | 'districtName', string> & { rsfiId: string | null };
 
 /** Lists the members of all clubs, or of the clubs of `districtId`, by district, club and name. */
 export function listRegisterRows(
@@ -20,7 +21,7 @@ export function listRegisterRows(
     sql`
       SELECT skaters.full_name AS "fullName", skaters.registration_no AS "registrationNo", skaters.dob, skaters.gender,
         skaters.disciplines, districts.name AS "districtName", clubs.name AS "clubName",
-        club_districts.name AS "clubDistrictName",
+        club_districts.name AS "clubDistrictName", skaters.rsfi_id AS "rsfiId",
         json_build_object('name', owners.name, 'phone', owners.phone, 'email', owners.email) AS owner
       FROM skaters
       JOIN users AS owners ON owners.id = skaters.owner_user_id

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { formatPublicContact } from './http/contactFields.js';
+
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ''));
 
 export const databaseConfigurationSchema = z.object({
@@ -14,7 +16,7 @@ export const serverConfigurationSchema = databaseConfigurationSchema
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string(),
     ASSOCIATION_NAME: z.string(),
-    SUPPORT_CONTACT: z.string(),
+    SUPPORT_CONTACT: z.string().overwrite(formatPublicContact),
     // No default is safe: with too few proxies all users share one rate limit, with too many a client evades it.
     TRUSTED_PROXY_COUNT: z.string().regex(/^\d+$/, 'must be a whole number').transform(Number),
     SMS_GATEWAY_URL: httpUrlSchema.optional(),

@@ -60,13 +60,17 @@ export const publicPhoneSchema = createNormalizingSchema(
   'phone_invalid',
 );
 
-/** Adds the display form of a published number: `+91 98450 12345` for a mobile, `0821 242 3800` for a landline. */
+/** `+91 98450 12345` for a mobile number, `0821 242 3800` for a landline. Any other text is returned unchanged. */
+export function formatPublicContact(contact: string): string {
+  const phoneNumber = parseIndianPhoneNumber(contact);
+  const format = phoneNumber?.getType()?.includes('MOBILE') ? 'INTERNATIONAL' : 'NATIONAL';
+  return phoneNumber?.format(format) ?? contact;
+}
+
 export function addFormattedPhone<Row extends { contactPhone: string | null }>(
   row: Row,
 ): Row & { formattedContactPhone: string | null } {
-  const phoneNumber = parseIndianPhoneNumber(row.contactPhone ?? '');
-  const format = phoneNumber?.getType()?.includes('MOBILE') ? 'INTERNATIONAL' : 'NATIONAL';
-  return { ...row, formattedContactPhone: phoneNumber?.format(format) ?? row.contactPhone };
+  return { ...row, formattedContactPhone: row.contactPhone && formatPublicContact(row.contactPhone) };
 }
 
 export const emailSchema = createNormalizingSchema(normalizeEmail, 'email_invalid');

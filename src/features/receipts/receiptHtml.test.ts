@@ -2,7 +2,7 @@ import { i18n } from '@/core/i18n/i18n';
 
 import { buildReceiptHtml } from './receiptHtml';
 
-const ASSOCIATION = { associationName: 'Skating Association', supportContact: '+918123456789' };
+const ASSOCIATION = { associationName: 'Skating Association', supportContact: '+91 81234 56789' };
 const PAYMENT = {
   id: 'payment',
   receiptNumber: 417,

@@ -9,7 +9,7 @@ import {
   getAssociationDate,
 } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
-import { formatContact, joinDetails } from '@/shared/formatting/text';
+import { joinDetails } from '@/shared/formatting/text';
 import { html, type Markup } from '@/shared/printing/markup';
 
 import { RECEIPT_STYLES } from './receiptStyles';
@@ -19,7 +19,7 @@ type Association = Pick<PublicConfig, 'associationName' | 'supportContact'>;
 /** `association` is undefined on a phone that went offline before it loaded the configuration. */
 export function buildReceiptHtml(entry: Entry, association: Association | undefined): string {
   const supportLine =
-    association && i18n.t('receipts.support', { supportContact: formatContact(association.supportContact) });
+    association && i18n.t('receipts.support', { supportContact: association.supportContact });
 
   return html`<!doctype html>
     <html lang="${i18n.language}">

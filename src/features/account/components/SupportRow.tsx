@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { openExternalUrl } from '@/core/device/openExternalUrl';
 import { ListRow } from '@/shared/components/ListRow';
-import { formatContact } from '@/shared/formatting/text';
 
 import { buildSupportUrl } from '../buildSupportUrl';
 
@@ -16,7 +15,7 @@ export function SupportRow({ title, supportContact }: Props): ReactElement {
     <ListRow
       icon={LifeBuoy}
       title={title}
-      subtitle={formatContact(supportContact)}
+      subtitle={supportContact}
       onPress={url ? () => void openExternalUrl(url) : undefined}
     />
   );

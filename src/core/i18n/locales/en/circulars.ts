@@ -65,7 +65,7 @@ export const circulars = {
     action: 'Retract',
     title: 'Retract this circular?',
     message:
-      'Readers will no longer be able to open it, though its title stays in their notifications. Nobody is notified again. This cannot be undone.',
+      'Readers will no longer be able to open it, and it leaves their inbox. Nobody is notified again. This cannot be undone.',
     success: 'Circular retracted',
     notice: 'Hidden from readers since {{time}}.',
   },

@@ -107,6 +107,36 @@ it('combines a circular’s correction with another official’s text and attach
   });
 });
 
+describe('an event’s edit whose response was lost', () => {
+  async function editAndLoseResponse() {
+    const user = await server.call('createStateAdmin');
+    const { id } = await server.call('createEvent', { feeInr: 50_000 });
+    const phone = await renderApp({ user, path: `/manage-events/${id}/edit` });
+    await enterText('Fee per skater', '900');
+    await pressAndLoseResponse(phone, 'Save changes');
+    await enterText('Fee per skater', '500');
+    return { user, path: `/events/${id}` };
+  }
+
+  it('is no conflict for the user’s next edit', async () => {
+    const { user, path } = await editAndLoseResponse();
+
+    await saveForm('Save changes');
+
+    expect((await server.request(user, 'GET', path)).feeInr).toBe(50_000);
+  });
+
+  it('does not hide another organizer’s later edit', async () => {
+    const { user, path } = await editAndLoseResponse();
+    await server.request(await server.call('createStateAdmin'), 'PATCH', path, { venue: 'Lake Rink' });
+
+    await press('Save changes');
+
+    await screen.findByRole('button', { name: 'Combine' });
+    expect((await server.request(user, 'GET', path)).venue).toBe('Lake Rink');
+  });
+});
+
 describe('an account', () => {
   it('keeps a notification topic that another phone muted', async () => {
     const user = await server.call('createUser');

@@ -1,13 +1,13 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
-import { hasErrorCode } from '../api/ApiError';
+import { hasErrorCode, isOutcomeUnknown } from '../api/ApiError';
 
 type Options<Stored, Values> = {
   /** The server's current version. */
   latestRecord: Stored;
   /** Must be the same function in every render. */
   buildValues: (record: Stored) => Values;
-  updateRecord: (values: Values, version: number) => Promise<unknown>;
+  updateRecord: (values: Values, version: number) => Promise<{ version: number }>;
   staleErrorCode: string;
 };
 
@@ -35,11 +35,28 @@ export function useVersionedUpdate<Stored extends { version: number }, Values>(
   const [isVersionStale, setIsVersionStale] = useState(false);
   // The form compares each field with its default on every keystroke: by reference first, then item by item.
   const baseValues = useMemo(() => buildValues(baseRecord), [buildValues, baseRecord]);
+  const lostAttemptsRef = useRef<Values[]>([]);
 
+  // A stale save succeeds only if it changes nothing, so repeating a lost attempt tells whether it is the stored version.
+  const findOwnVersion = async (): Promise<number | undefined> => {
+    for (const values of lostAttemptsRef.current) {
+      try {
+        return (await updateRecord(values, baseRecord.version)).version;
+      } catch (error) {
+        if (isOutcomeUnknown(error)) throw error;
+      }
+    }
+    return undefined;
+  };
   const saveValues = async (values: Values): Promise<void> => {
     try {
-      await updateRecord(values, baseRecord.version);
+      await updateRecord(values, baseRecord.version).catch(async (error: unknown) => {
+        const ownVersion = hasErrorCode(error, staleErrorCode) ? await findOwnVersion() : undefined;
+        if (ownVersion === undefined) throw error;
+        await updateRecord(values, ownVersion);
+      });
     } catch (error) {
+      if (isOutcomeUnknown(error)) lostAttemptsRef.current.push(values);
       setIsVersionStale(hasErrorCode(error, staleErrorCode));
       throw error;
     }

@@ -114,3 +114,48 @@ it('does not turn a deactivation into a reactivation', async () => {
 
   expect(await screen.findByText(CHANGE_NOTICE)).toBeOnTheScreen();
 });
+
+it('does not offer to remove a role that another admin has removed', async () => {
+  const { clubAdmin } = await server.call('createClubFixture');
+  const [grant] = (await server.request(clubAdmin, 'GET', '/me')).roleGrants;
+  await renderAsStateAdmin(`/people/${clubAdmin.id}`);
+  await press(/^Remove role: /);
+  await screen.findByText('Remove this role?');
+
+  await sendAsStateAdmin('DELETE', `/users/${clubAdmin.id}/roles/${grant.id}`);
+  await queryClient.invalidateQueries();
+
+  expect(await screen.findByText('Role removed')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Remove role' })).toBeNull();
+});
+
+it('does not report another organizer’s cancellation as the user’s', async () => {
+  const event = await server.call('createEvent');
+  const path = `/events/${event.id}/cancel`;
+  const user = await server.call('createStateAdmin');
+  const phone = await renderApp({ user, path: `/manage-events/${event.id}` });
+  await press('Cancel event');
+  await press('Bad weather', 'radio');
+  phone.interceptPost(path, () => sendAsStateAdmin('POST', path, { reason: 'The rink is flooded' }));
+
+  await press('Cancel event');
+
+  expect(await screen.findByText(CHANGE_NOTICE)).toBeOnTheScreen();
+  expect(screen.queryByText('Event cancelled')).toBeNull();
+});
+
+it('does not report another admin’s removal of a member as the user’s', async () => {
+  const fixture = await server.call('createClubFixture');
+  const member = await server.call('createMember', fixture.club, { fullName: 'Meera Rao' });
+  const path = `/skaters/${member.id}/membership/removal`;
+  const phone = await renderConsole(fixture, 'roster');
+  await press(/^Edit/);
+  await press('Remove Meera Rao from the club');
+  await press('Registered twice', 'radio');
+  phone.interceptPost(path, () => sendAsStateAdmin('POST', path, { reason: 'Moved away' }));
+
+  await press('Remove');
+
+  expect(await screen.findByText('This skater is no longer in the club.')).toBeOnTheScreen();
+  expect(screen.queryByText(/was removed/)).toBeNull();
+});

@@ -1,11 +1,13 @@
 import { expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
+import { clock } from '../support/context.js';
 import {
   createClub,
   createClubAdmin,
   createClubApplicationFixture,
   createDistrictOfficial,
+  createStateAdmin,
   createUser,
 } from '../support/factories/index.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
@@ -70,4 +72,24 @@ it.each(['suspend', 'reinstate'])('refuses to %s a pending club', async (action)
   const response = await createClient(official).post(`/clubs/${club.id}/${action}`).send({ reason: REASON });
 
   expect(response.body.code).toBe('club_not_approved');
+});
+
+it('accepts the retry of a suspension, and notifies once', async () => {
+  const { club, clubAdmin, official } = await createSuspendedClubFixture();
+
+  await createClient(official).post(`/clubs/${club.id}/suspend`).send({ reason: REASON }).expect(200);
+
+  expect(await listNotificationTypes(clubAdmin)).toEqual(['club_suspended']);
+});
+
+it('refuses to repeat another user’s suspension, also for the author of an earlier one', async () => {
+  const { club, official } = await createSuspendedClubFixture();
+  const stateAdminClient = createClient(await createStateAdmin());
+  clock.advanceMinutes(1);
+  await stateAdminClient.post(`/clubs/${club.id}/reinstate`).expect(200);
+  await stateAdminClient.post(`/clubs/${club.id}/suspend`).send({ reason: 'Under inquiry' }).expect(200);
+
+  const response = await createClient(official).post(`/clubs/${club.id}/suspend`).send({ reason: REASON });
+
+  expect(response.body.code).toBe('club_already_suspended');
 });

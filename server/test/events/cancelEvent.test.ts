@@ -236,12 +236,22 @@ it('flags a payment that succeeds after the cancellation', async () => {
 
 it('notifies an owner once and keeps the first reason when repeated', async () => {
   const { event, owner } = await createSubmittedEntryFixture();
+  const client = createClient(await createStateAdmin());
+  await client.post(`/events/${event.id}/cancel`).send({ reason: 'First reason' });
+
+  const response = await client.post(`/events/${event.id}/cancel`).send({ reason: 'Second reason' });
+
+  expect(response.body.cancelReason).toBe('First reason');
+  expect(await listNotificationTypes(owner)).toEqual(['entry_cancelled', 'entry_pending_club']);
+});
+
+it('refuses to repeat another organizer’s cancellation', async () => {
+  const event = await createEvent();
   await cancelEvent(event, 'First reason');
 
   const response = await cancelEvent(event, 'Second reason');
 
-  expect(response.body.cancelReason).toBe('First reason');
-  expect(await listNotificationTypes(owner)).toEqual(['entry_cancelled', 'entry_pending_club']);
+  expect(response.body.code).toBe('event_cancelled');
 });
 
 it.each([4, 301])('refuses a reason of %i characters', async (characterCount) => {

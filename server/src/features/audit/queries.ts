@@ -88,13 +88,18 @@ export async function insertAuditRecords(database: Queryable, draft: AuditRecord
   );
 }
 
-export async function hasAuditRecord(
+/** Returns the user who last performed `action` on the target, which tells a retry from a second user's attempt. */
+export async function findLatestActorId(
   database: Queryable,
-  { actorId, action, targetId }: { actorId: string; action: AuditAction; targetId: string },
-): Promise<boolean> {
-  const rows = await queryRows(
+  action: AuditAction,
+  targetId: string,
+): Promise<string | undefined> {
+  const [record] = await queryRows<{ actorId: string }>(
     database,
-    sql`SELECT FROM audit_records WHERE actor_id = ${actorId} AND action = ${action} AND target_id = ${targetId} LIMIT 1`,
+    sql`
+      SELECT actor_id AS "actorId" FROM audit_records
+      WHERE subject = split_part(${action}, '_', 1) AND action = ${action} AND target_id = ${targetId}
+      ORDER BY created_at DESC LIMIT 1`,
   );
-  return rows.length > 0;
+  return record?.actorId;
 }

@@ -4,7 +4,7 @@ import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Decision } from '../../http/fields.js';
 import { RequestError } from '../../http/RequestError.js';
-import { hasAuditRecord, insertAuditRecords } from '../audit/queries.js';
+import { findLatestActorId, insertAuditRecords } from '../audit/queries.js';
 import { insertNotifications } from '../notifications/outboxQueries.js';
 import { deleteOutOfScopeNotifications } from '../notifications/queries.js';
 import { getClub, lockClub, updateClubStatus } from './queries.js';
@@ -68,9 +68,9 @@ function changeClubStatus(
     const club = await lockClub(client, clubId);
     assertDistrictScope(user, club.districtId);
     if (club.status === to) {
-      // Only the user's own decision on an application can be repeated.
-      const auditRecord = { actorId: user.id, action, targetId: clubId };
-      if (from !== 'pending' || (await hasAuditRecord(client, auditRecord))) return club;
+      // Only the user's own decision or suspension can be repeated: another user's has its own reason.
+      if (from === 'suspended' || (await findLatestActorId(client, action, clubId)) === user.id) return club;
+      if (to === 'suspended') throw new RequestError('club_already_suspended');
     }
     if (club.status !== from) {
       throw new RequestError(from === 'pending' ? 'already_decided' : 'club_not_approved');

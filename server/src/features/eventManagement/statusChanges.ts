@@ -1,7 +1,7 @@
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
-import { insertAuditRecords } from '../audit/queries.js';
+import { findLatestActorId, insertAuditRecords } from '../audit/queries.js';
 import { cancelBroadcast, insertBroadcast } from '../broadcasts/queries.js';
 import { lockEntriesOfEvent } from '../entries/lockQueries.js';
 import { transitionEntries } from '../entries/transitions.js';
@@ -64,7 +64,10 @@ export function cancelEvent(
   { reason, isEndedEventConfirmed }: Cancellation,
 ): Promise<Event> {
   return changeManagedEvent(dependencies, user, eventId, async (client, event) => {
-    if (event.status === 'cancelled') return;
+    if (event.status === 'cancelled') {
+      if ((await findLatestActorId(client, 'event_cancelled', eventId)) === user.id) return;
+      throw new RequestError('event_cancelled');
+    }
     // A cancelled event is public, so cancelling a draft would disclose it.
     if (event.status === 'draft') throw new RequestError('event_not_published');
     const changedAt = dependencies.clock.getCurrentTime();

@@ -8,7 +8,7 @@ import { assertNotCreated } from '../../database/idempotency.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { RequestError } from '../../http/RequestError.js';
-import { insertAuditRecords } from '../audit/queries.js';
+import { findLatestActorId, insertAuditRecords } from '../audit/queries.js';
 import { buildRateLimit, consumeRateLimits } from '../auth/rateLimits.js';
 import { findApprovedClub } from '../clubs/queries.js';
 import { listCurrentEntries } from '../entries/currentEntries.js';
@@ -64,7 +64,11 @@ export function removeMember(
     const { clubId, clubName, membershipStatus, ownerUserId } = await lockSkater(client, skaterId);
     if (clubId) assertClubScope(user, clubId);
     else assertApprover(user);
-    if (membershipStatus !== 'approved') throw new RequestError('not_found');
+    if (membershipStatus !== 'approved') {
+      // A client reads not_found as the success of its retry, which another user's removal is not.
+      const removerId = await findLatestActorId(client, 'membership_removed', skaterId);
+      throw new RequestError(removerId && removerId !== user.id ? 'member_already_removed' : 'not_found');
+    }
 
     const createdAt = clock.getCurrentTime();
     await clearMemberships(client, [skaterId], reason);

@@ -13,6 +13,16 @@ export const associationErrors = {
     kn: 'ಈ ಜಿಲ್ಲೆಯಲ್ಲಿ ಈ ಹೆಸರಿನ ಕ್ಲಬ್ ಈಗಾಗಲೇ ಇದೆ',
   },
   club_not_approved: { status: 409, en: 'This club is not approved', kn: 'ಈ ಕ್ಲಬ್‌ಗೆ ಅನುಮೋದನೆ ಸಿಕ್ಕಿಲ್ಲ' },
+  club_already_suspended: {
+    status: 409,
+    en: 'Someone else has already suspended this club',
+    kn: 'ಈ ಕ್ಲಬ್ ಅನ್ನು ಬೇರೊಬ್ಬರು ಈಗಾಗಲೇ ಅಮಾನತುಗೊಳಿಸಿದ್ದಾರೆ',
+  },
+  member_already_removed: {
+    status: 409,
+    en: 'This skater is no longer in the club',
+    kn: 'ಈ ಸ್ಕೇಟರ್ ಈಗ ಕ್ಲಬ್‌ನಲ್ಲಿ ಇಲ್ಲ',
+  },
   last_state_admin: {
     status: 409,
     en: 'Make someone else a state administrator first',

@@ -70,6 +70,18 @@ it.each([
   expect(screen.queryByRole('button', { name: 'Keep entry' })).toBeNull();
 });
 
+it('does not offer to withdraw a skater who has just checked in', async () => {
+  const { owner, official, checkInPath } = await server.call('createCheckInFixture');
+  await renderApp({ user: owner, path: '/entries' });
+  await press('Withdraw');
+  await screen.findByRole('button', { name: 'Keep entry' });
+
+  await server.request(official, 'POST', checkInPath);
+
+  expect(await screen.findByText('Not possible after check-in')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Keep entry' })).toBeNull();
+});
+
 it('does not offer to remove a member who has left', async () => {
   const fixture = await server.call('createClubFixture');
   const member = await server.call('createMember', fixture.club, { fullName: 'Meera Rao' });

@@ -13,6 +13,7 @@ import { showToast } from '@/shared/state/toastStore';
 
 import { withdrawEntry } from '../api';
 import { getSkaterName, isActiveEntry } from '../entryState';
+import { useEntryActions } from '../hooks/useEntryActions';
 
 type Props = { entry: Entry; onClose: () => void };
 
@@ -20,11 +21,15 @@ type Props = { entry: Entry; onClose: () => void };
 export function WithdrawalSheet({ entry, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const status = t(`common.entryStatus.${entry.statusCause ?? entry.status}`);
+  const { canWithdraw } = useEntryActions(entry, false);
+  const message = isActiveEntry(entry)
+    ? t(`entries.withdrawal.${entry.checkedInAt ? 'checkedIn' : 'closed'}`)
+    : t('entries.withdrawal.notActive', { status });
 
   return (
     <RecordSheet
-      record={isActiveEntry(entry) ? entry : undefined}
-      notice={{ title: getSkaterName(entry), message: t('entries.withdrawal.notActive', { status }) }}
+      record={canWithdraw ? entry : undefined}
+      notice={{ title: getSkaterName(entry), message }}
       onClose={onClose}
     >
       {(activeEntry) => <WithdrawalConfirmation entry={activeEntry} onClose={onClose} />}

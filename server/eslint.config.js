@@ -21,6 +21,7 @@ const FEATURE_LAYERS = {
     'checkIns',
     'statements',
     'accountDeletion',
+    'recovery',
   ],
   reports: ['overview', 'ledger', 'records', 'system', 'webPages'],
 };

@@ -52,3 +52,43 @@ test('correction', async ({ page, server, openApp, capture, captureStates, t }) 
   await openApp(`/skaters/${skater.id}/history`, owner);
   await capture('skater-history-empty');
 });
+
+test('move and merge', async ({ page, server, openApp, capture, captureStates, t }) => {
+  const { stateAdmin, skater } = await server.call('createDuplicateSkaterFixture');
+  const path = `/skaters/${skater.id}`;
+  await openApp(path, stateAdmin);
+  await capture('skater-duplicate', { height: 1500 });
+  await openApp(`${path}/move`, stateAdmin);
+  await capture('skater-move');
+  await page.getByText('Suresh Rao').click();
+  await capture('skater-move-confirm');
+
+  await captureStates('skater-merge', {
+    path: `${path}/merge`,
+    user: stateAdmin,
+    apiPath: `${path}/merge-candidates`,
+  });
+  await openApp(`${path}/merge`, stateAdmin);
+  await capture('skater-merge');
+  await page.getByRole('button', { name: t('skaters.merge.title') }).click();
+  await capture('skater-merge-confirm');
+  await page.getByRole('button', { name: t('skaters.merge.confirm'), exact: true }).click();
+  await page.getByText(t('skaters.merge.done')).waitFor();
+  await openApp(`${path}/merge`, stateAdmin);
+  await capture('skater-merge-empty');
+});
+
+test('contacts and recovery', async ({ page, server, openApp, capture, t }) => {
+  await openApp('/settings/contact?contactType=phone', await server.call('createUserWithBothContacts'));
+  await capture('contact-change-or-remove');
+  await page.getByRole('button', { name: t('account.phone.remove') }).click();
+  await capture('contact-remove');
+
+  const user = await server.call('createParentWithoutSms');
+  await openApp('/settings/contact?contactType=email', user);
+  await capture('contact-change');
+  await openApp('/settings/phone-to-call', user);
+  await capture('phone-to-call');
+  await openApp(`/people/recover?userId=${user.id}`, await server.call('createStateAdmin'));
+  await capture('account-recovery');
+});

@@ -4,10 +4,12 @@ import type { Dependencies, Settings } from '../src/dependencies.js';
 import { deriveSecretKeys } from '../src/security/secretKeys.js';
 import { createFakePaymentProvider, type FakePaymentProvider } from '../test/support/fakePaymentProvider.js';
 import { createFakeCodeSender, type FakeCodeSender } from './fakeCodeSender.js';
+import { createFakeMailSender, type FakeMailSender } from './fakeMailSender.js';
 import { createFakePushSender, type FakePushSender } from './fakePushSender.js';
 
 type FakeProviders = {
   codeSender: FakeCodeSender;
+  mailSender: FakeMailSender;
   pushSender: FakePushSender;
   paymentProvider: FakePaymentProvider;
 };
@@ -17,6 +19,7 @@ export type FakeDependencies = Dependencies & FakeProviders;
 export function createFakeProviders(logger: Logger): FakeProviders {
   return {
     codeSender: createFakeCodeSender(logger),
+    mailSender: createFakeMailSender(logger),
     pushSender: createFakePushSender(),
     paymentProvider: createFakePaymentProvider(),
   };

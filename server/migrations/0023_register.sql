@@ -26,3 +26,14 @@ ALTER TABLE entries ADD COLUMN cancel_reason text;
 
 -- Set in a row that records a change of categories, which repeats the entry's status.
 ALTER TABLE entry_history ADD COLUMN previous_category_codes text[];
+
+-- A merged record stays, deleted, with the owner of the remaining one, so that account deletion erases both.
+ALTER TABLE skaters ADD COLUMN merged_into_id uuid REFERENCES skaters;
+CREATE INDEX ON skaters (merged_into_id) WHERE merged_into_id IS NOT NULL;
+
+-- A number for staff to call while SMS is off. It is not unique, and signs nobody in.
+ALTER TABLE users ADD COLUMN unverified_phone text;
+
+-- Set by the push job for a notification that goes out by e-mail instead.
+ALTER TABLE notification_outbox ADD COLUMN is_email boolean NOT NULL DEFAULT false;
+CREATE INDEX ON notification_outbox (available_at) WHERE is_email;

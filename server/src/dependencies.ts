@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 
 import type { DatabasePool } from './database/pool.js';
 import type { CodeSender } from './integrations/codeSender.js';
+import type { MailSender } from './integrations/mailSender.js';
 import type { PaymentProvider } from './integrations/paymentProvider.js';
 import type { PushSender } from './integrations/pushSender.js';
 import type { SecretKeys } from './security/secretKeys.js';
@@ -23,6 +24,7 @@ export type Dependencies = {
   clock: Clock;
   settings: Settings;
   codeSender: CodeSender;
+  mailSender: MailSender;
   /** `null` turns push off; the inbox and live updates still work. */
   pushSender: PushSender | null;
   /** `null` turns payments off; an event with a fee cannot be published. */

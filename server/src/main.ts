@@ -7,6 +7,7 @@ import type { Queryable } from './database/query.js';
 import { pingDatabase } from './features/system/queries.js';
 import { createCodeSender } from './integrations/codeSender.js';
 import { createGateway, type Gateway } from './integrations/gateway.js';
+import { createMailSender } from './integrations/mailSender.js';
 import { createPaymentProvider } from './integrations/paymentProvider.js';
 import { createPushSender } from './integrations/pushSender.js';
 import { createLogger } from './logger.js';
@@ -38,6 +39,7 @@ const pool = createPool(configuration.DATABASE_URL, logger, { verifyConnection }
 // The server also starts without a reachable database. Its first connection is then verified before any use.
 await pingDatabase(pool).catch((error: unknown) => logger.warn({ err: error }, 'Database is unreachable'));
 
+const mailOptions = { smtpUrl: configuration.SMTP_URL, mailFrom: configuration.MAIL_FROM };
 const pushGateway = createOptionalGateway(configuration.PUSH_GATEWAY_URL);
 const paymentGateway = createOptionalGateway(configuration.PAYMENT_GATEWAY_URL);
 
@@ -55,10 +57,10 @@ const server = await startServer(
       secretKeys,
     },
     codeSender: createCodeSender({
-      smtpUrl: configuration.SMTP_URL,
-      mailFrom: configuration.MAIL_FROM,
+      ...mailOptions,
       smsGateway: createOptionalGateway(configuration.SMS_GATEWAY_URL),
     }),
+    mailSender: createMailSender(mailOptions),
     pushSender: pushGateway && createPushSender(pushGateway),
     paymentProvider: paymentGateway && createPaymentProvider(paymentGateway),
   },

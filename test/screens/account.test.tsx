@@ -54,6 +54,19 @@ it('adds an e-mail address by verifying it', async () => {
   expect(await screen.findByText('lakshmi@example.org')).toBeOnTheScreen();
 });
 
+it('removes one of two contacts after stating the consequences', async () => {
+  const { user } = await renderProfile();
+  await verifyEmail('lakshmi@example.org');
+  await screen.findByText('lakshmi@example.org');
+  await press(/^Mobile number/);
+  await press('Remove this number');
+  await screen.findByText(/You will sign in with lakshmi@example.org/);
+
+  await press('Remove');
+
+  await waitForAccount(user, { phone: null });
+});
+
 it('returns from the code to a mistyped e-mail address', async () => {
   await renderProfile();
   await press('Add an e-mail address');

@@ -21,6 +21,7 @@ import { registerNotificationRoutes } from '../features/notifications/routes.js'
 import { registerOverviewRoutes } from '../features/overview/routes.js';
 import { registerPaymentRoutes } from '../features/payments/routes.js';
 import { registerRecordRoutes } from '../features/records/routes.js';
+import { registerRecoveryRoutes } from '../features/recovery/routes.js';
 import { registerRefundRoutes } from '../features/refunds/routes.js';
 import { registerRoleRoutes } from '../features/roles/routes.js';
 import { registerRosterRoutes } from '../features/rosters/routes.js';
@@ -57,6 +58,7 @@ export function registerRoutes(expressRouter: Router, dependencies: Dependencies
   registerOverviewRoutes(router, dependencies);
   registerPaymentRoutes(router, dependencies);
   registerRecordRoutes(router, dependencies);
+  registerRecoveryRoutes(router, dependencies);
   registerRefundRoutes(router, dependencies);
   registerRoleRoutes(router, dependencies);
   registerRosterRoutes(router, dependencies);

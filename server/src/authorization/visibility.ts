@@ -38,7 +38,7 @@ export function buildSkaterStaffCondition(user: SessionUser): Sql {
 /** The skaters whose age `user` may verify and whose identity they may correct. No role covers the user's own. */
 export function buildSkaterVerifiability(user: SessionUser): Sql {
   return sql`coalesce(
-    skaters.deleted_at IS NULL AND skaters.owner_user_id <> ${user.id}
+    skaters.deleted_at IS NULL AND skaters.owner_user_id IS DISTINCT FROM ${user.id}
       AND ${buildSkaterVisibility({ ...user, adminClubIds: [] })},
     false
   )`;

@@ -5,6 +5,7 @@
  *   9. refund  10. chest number sequence  11. rate limit
  *
  * A transfer is guarded by the locks of all its entries, which are taken in one call.
+ * An entry's skater and owner change only under the exclusive lock of its event.
  * Row locks are FOR NO KEY UPDATE, which does not block the foreign key checks of other transactions.
  */
 import type { PoolClient } from 'pg';

@@ -48,6 +48,13 @@ export function isEmail(contact: string): boolean {
   return contact.includes('@');
 }
 
+export const contactTypeSchema = z.enum(['phone', 'email']).meta({ id: 'ContactType' });
+export type ContactType = z.infer<typeof contactTypeSchema>;
+
+export function getContactType(contact: string): ContactType {
+  return isEmail(contact) ? 'email' : 'phone';
+}
+
 /** A sign-in contact: an Indian mobile number, normalized to E.164, or an e-mail address, in lower case. */
 export const contactSchema = createNormalizingSchema(
   (text) => (isEmail(text) ? normalizeEmail(text) : normalizeMobileNumber(text)),

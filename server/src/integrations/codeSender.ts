@@ -1,11 +1,9 @@
-import { createTransport } from 'nodemailer';
-
 import { isEmail } from '../http/contactFields.js';
 import { CODE_EMAIL } from '../locales/labels.js';
 import { type Language, renderTemplate } from '../locales/language.js';
 import { type Gateway, GatewayStatusError } from './gateway.js';
+import { createMailSender, type MailOptions } from './mailSender.js';
 
-const DEFAULT_SMTP_TIMEOUT_MS = 8000;
 const GATEWAY_TIMEOUT_STATUS = 504;
 const LOST_REPLY_CODES = ['ETIMEDOUT', 'ECONNRESET', 'UND_ERR_SOCKET'];
 
@@ -16,25 +14,15 @@ export type CodeSender = {
   send: (message: CodeMessage) => Promise<void>;
 };
 
-type Options = { smtpUrl: string; smtpTimeoutMs?: number; mailFrom: string; smsGateway: Gateway | null };
-
 export function createCodeSender({
-  smtpUrl,
-  smtpTimeoutMs = DEFAULT_SMTP_TIMEOUT_MS,
-  mailFrom,
   smsGateway,
-}: Options): CodeSender {
-  const transport = createTransport({
-    url: smtpUrl,
-    connectionTimeout: smtpTimeoutMs,
-    greetingTimeout: smtpTimeoutMs,
-    socketTimeout: smtpTimeoutMs,
-  });
+  ...mailOptions
+}: MailOptions & { smsGateway: Gateway | null }): CodeSender {
+  const mailSender = createMailSender(mailOptions);
 
   async function sendEmail({ contact, code, language }: CodeMessage): Promise<void> {
     const { subject, body } = CODE_EMAIL[language];
-    await transport.sendMail({
-      from: mailFrom,
+    await mailSender.send({
       to: contact,
       subject: renderTemplate(subject, { code }),
       text: renderTemplate(body, { code }),

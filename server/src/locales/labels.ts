@@ -27,3 +27,8 @@ export const CODE_EMAIL: Localized<{ subject: string; body: string }> = {
     body: 'ನಿಮ್ಮ Rollbook ಕೋಡ್ {code}. ಇದನ್ನು 10 ನಿಮಿಷದೊಳಗೆ ಬಳಸಿ.\n\nನೀವು ಕೋಡ್ ಕೇಳಿರದಿದ್ದರೆ ಈ ಇ-ಮೇಲ್ ಅನ್ನು ನಿರ್ಲಕ್ಷಿಸಿ.',
   },
 };
+
+export const NOTIFICATION_EMAIL_BODY: Localized<string> = {
+  en: '{body}\n\nOpen Rollbook for the details. You can choose these e-mails under Profile, Notifications.\n\n{associationName}\n{supportContact}',
+  kn: '{body}\n\nವಿವರಗಳಿಗೆ Rollbook ತೆರೆಯಿರಿ. ಯಾವ ಇ-ಮೇಲ್ ಬೇಕೆಂದು ಪ್ರೊಫೈಲ್‌ನ ಅಧಿಸೂಚನೆಗಳಲ್ಲಿ ಆರಿಸಬಹುದು.\n\n{associationName}\n{supportContact}',
+};

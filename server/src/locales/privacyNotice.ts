@@ -11,7 +11,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
       {
         heading: 'What we keep',
         paragraphs: [
-          'About you: your name, your mobile number or e-mail address, your roles, language and notification choices, and a token that lets us send notifications to your phone.',
+          'About you: your name, your mobile number or e-mail address, any number that you give for staff to call, your roles, language and notification choices, and a token that lets us send notifications to your phone.',
           'About each skater: name, date of birth, gender, disciplines, district, club and registration number. A photo, an RSFI ID and an ID number are optional. The ID number is stored encrypted. We also keep each earlier name, date of birth and gender, with who changed it and when, and whether an official has seen proof of age.',
           'About events: entries, the club’s decisions and reasons, chest numbers, check-in times, payments, refunds and the notifications we sent you. If you give a UPI ID for a refund, the event’s organizers see it, and it is deleted once the refund is made. Rollbook never sees your card, UPI or bank sign-in details.',
           'About a fee that you pay by UPI: its 12-digit reference, the amount, that you paid it, and the organizer’s decision and reason. The event’s organizers see these with your name and contact details, and the staff who can read the entry see them with it. An organizer’s bank statement is compared with the references and is not kept.',
@@ -39,7 +39,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
       {
         heading: 'Services we use',
         paragraphs: [
-          'The SMS or e-mail service gets your mobile number or e-mail address and your sign-in code. The notification service gets your phone’s token and the text of each notification, which can name a skater. The payment service gets an order number and the amount.',
+          'The SMS or e-mail service gets your mobile number or e-mail address and your sign-in code. If notifications cannot reach your phone, the e-mail service also gets those about your skaters, entries and payments. The notification service gets your phone’s token and the text of each notification, which can name a skater. The payment service gets an order number and the amount.',
           'If the app crashes, a report goes to Google’s Firebase Crashlytics. It holds the phone’s model, an installation ID and the error, without names or contact details.',
         ],
       },
@@ -70,7 +70,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
       {
         heading: 'ನಾವು ಇಟ್ಟುಕೊಳ್ಳುವ ವಿವರಗಳು',
         paragraphs: [
-          'ನಿಮ್ಮ ಬಗ್ಗೆ: ಹೆಸರು, ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಅಥವಾ ಇ-ಮೇಲ್ ವಿಳಾಸ, ಪಾತ್ರಗಳು, ಭಾಷೆ ಮತ್ತು ಅಧಿಸೂಚನೆಯ ಆಯ್ಕೆಗಳು, ಹಾಗೂ ನಿಮ್ಮ ಫೋನ್‌ಗೆ ಅಧಿಸೂಚನೆ ಕಳುಹಿಸಲು ಬೇಕಾದ ಟೋಕನ್.',
+          'ನಿಮ್ಮ ಬಗ್ಗೆ: ಹೆಸರು, ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಅಥವಾ ಇ-ಮೇಲ್ ವಿಳಾಸ, ಸಿಬ್ಬಂದಿ ಕರೆ ಮಾಡಲು ನೀವು ನೀಡಿದ ಸಂಖ್ಯೆ, ಪಾತ್ರಗಳು, ಭಾಷೆ ಮತ್ತು ಅಧಿಸೂಚನೆಯ ಆಯ್ಕೆಗಳು, ಹಾಗೂ ನಿಮ್ಮ ಫೋನ್‌ಗೆ ಅಧಿಸೂಚನೆ ಕಳುಹಿಸಲು ಬೇಕಾದ ಟೋಕನ್.',
           'ಪ್ರತಿ ಸ್ಕೇಟರ್ ಬಗ್ಗೆ: ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ, ಲಿಂಗ, ಪ್ರಕಾರಗಳು, ಜಿಲ್ಲೆ, ಕ್ಲಬ್ ಮತ್ತು ಸಂಸ್ಥೆ ನೀಡುವ RB ಸಂಖ್ಯೆ. ಫೋಟೋ, RSFI ID ಮತ್ತು ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ ಕಡ್ಡಾಯವಲ್ಲ. ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆಯನ್ನು ಎನ್‌ಕ್ರಿಪ್ಟ್ ಮಾಡಿ ಇಡಲಾಗುತ್ತದೆ. ಹಿಂದಿನ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ ಮತ್ತು ಲಿಂಗ, ಅವನ್ನು ಯಾರು ಯಾವಾಗ ಬದಲಿಸಿದರು, ಹಾಗೂ ಅಧಿಕಾರಿ ವಯಸ್ಸಿನ ಪುರಾವೆ ನೋಡಿದ್ದಾರೆಯೇ ಎಂಬುದನ್ನೂ ಇಡುತ್ತೇವೆ.',
           'ಸ್ಪರ್ಧೆಗಳ ಬಗ್ಗೆ: ನೋಂದಣಿಗಳು, ಕ್ಲಬ್‌ನ ನಿರ್ಧಾರಗಳು ಮತ್ತು ಕಾರಣಗಳು, ಚೆಸ್ಟ್ ಸಂಖ್ಯೆಗಳು, ಹಾಜರಾತಿಯ ಸಮಯ, ಪಾವತಿಗಳು, ಮರುಪಾವತಿಗಳು ಹಾಗೂ ನಿಮಗೆ ಕಳುಹಿಸಿದ ಅಧಿಸೂಚನೆಗಳು. ಮರುಪಾವತಿಗೆ ನೀವು UPI ID ನೀಡಿದರೆ ಅದು ಸ್ಪರ್ಧೆಯ ಆಯೋಜಕರಿಗೆ ಕಾಣಿಸುತ್ತದೆ, ಮರುಪಾವತಿಯಾದ ನಂತರ ಅದನ್ನು ಅಳಿಸಲಾಗುತ್ತದೆ. ನಿಮ್ಮ ಕಾರ್ಡ್, UPI ಅಥವಾ ಬ್ಯಾಂಕ್ ಸೈನ್ ಇನ್ ವಿವರಗಳು Rollbook ಗೆ ಎಂದಿಗೂ ತಲುಪುವುದಿಲ್ಲ.',
           'ನೀವು UPI ಮೂಲಕ ಪಾವತಿಸುವ ಶುಲ್ಕದ ಬಗ್ಗೆ: ಅದರ 12 ಅಂಕಿಯ ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ, ಮೊತ್ತ, ಪಾವತಿಸಿದವರು ನೀವೇ ಎಂಬುದು, ಹಾಗೂ ಆಯೋಜಕರ ನಿರ್ಧಾರ ಮತ್ತು ಕಾರಣ. ಸ್ಪರ್ಧೆಯ ಆಯೋಜಕರು ಇವನ್ನು ನಿಮ್ಮ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕ ವಿವರಗಳೊಂದಿಗೆ ನೋಡುತ್ತಾರೆ; ನೋಂದಣಿಯನ್ನು ನೋಡಬಲ್ಲ ಸಿಬ್ಬಂದಿಗೆ ಇವು ಅದರೊಂದಿಗೆ ಕಾಣುತ್ತವೆ. ಆಯೋಜಕರ ಬ್ಯಾಂಕ್ ಸ್ಟೇಟ್‌ಮೆಂಟ್ ಅನ್ನು ಉಲ್ಲೇಖ ಸಂಖ್ಯೆಗಳೊಂದಿಗೆ ಹೋಲಿಸಲಾಗುತ್ತದೆ, ಇಟ್ಟುಕೊಳ್ಳುವುದಿಲ್ಲ.',
@@ -98,7 +98,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
       {
         heading: 'ನಾವು ಬಳಸುವ ಸೇವೆಗಳು',
         paragraphs: [
-          'SMS ಅಥವಾ ಇ-ಮೇಲ್ ಸೇವೆಗೆ ನಿಮ್ಮ ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಅಥವಾ ಇ-ಮೇಲ್ ವಿಳಾಸ ಮತ್ತು ಸೈನ್ ಇನ್ ಕೋಡ್ ಹೋಗುತ್ತದೆ. ಅಧಿಸೂಚನೆ ಸೇವೆಗೆ ನಿಮ್ಮ ಫೋನ್‌ನ ಟೋಕನ್ ಮತ್ತು ಅಧಿಸೂಚನೆಯ ಪಠ್ಯ ಹೋಗುತ್ತದೆ; ಅದರಲ್ಲಿ ಸ್ಕೇಟರ್ ಹೆಸರು ಇರಬಹುದು. ಪಾವತಿ ಸೇವೆಗೆ ಆರ್ಡರ್ ಸಂಖ್ಯೆ ಮತ್ತು ಮೊತ್ತ ಹೋಗುತ್ತದೆ.',
+          'SMS ಅಥವಾ ಇ-ಮೇಲ್ ಸೇವೆಗೆ ನಿಮ್ಮ ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಅಥವಾ ಇ-ಮೇಲ್ ವಿಳಾಸ ಮತ್ತು ಸೈನ್ ಇನ್ ಕೋಡ್ ಹೋಗುತ್ತದೆ. ಅಧಿಸೂಚನೆಗಳು ನಿಮ್ಮ ಫೋನ್‌ಗೆ ತಲುಪದಿದ್ದರೆ, ಸ್ಕೇಟರ್, ನೋಂದಣಿ ಮತ್ತು ಪಾವತಿಯ ಅಧಿಸೂಚನೆಗಳೂ ಇ-ಮೇಲ್ ಸೇವೆಗೆ ಹೋಗುತ್ತವೆ. ಅಧಿಸೂಚನೆ ಸೇವೆಗೆ ನಿಮ್ಮ ಫೋನ್‌ನ ಟೋಕನ್ ಮತ್ತು ಅಧಿಸೂಚನೆಯ ಪಠ್ಯ ಹೋಗುತ್ತದೆ; ಅದರಲ್ಲಿ ಸ್ಕೇಟರ್ ಹೆಸರು ಇರಬಹುದು. ಪಾವತಿ ಸೇವೆಗೆ ಆರ್ಡರ್ ಸಂಖ್ಯೆ ಮತ್ತು ಮೊತ್ತ ಹೋಗುತ್ತದೆ.',
           'ಆ್ಯಪ್ ಕ್ರ್ಯಾಶ್ ಆದರೆ Google ನ Firebase Crashlytics ಗೆ ವರದಿ ಹೋಗುತ್ತದೆ. ಅದರಲ್ಲಿ ಫೋನ್ ಮಾದರಿ, ಇನ್‌ಸ್ಟಾಲೇಶನ್ ಗುರುತು ಮತ್ತು ದೋಷದ ವಿವರ ಇರುತ್ತದೆ; ಹೆಸರು ಅಥವಾ ಸಂಪರ್ಕ ವಿವರ ಇರುವುದಿಲ್ಲ.',
         ],
       },

@@ -42,6 +42,8 @@ const SHARED_COMMANDS = [
   createCommandArbitrary(16, 'refund', ['success', 'failed', 'timeout', 'bank_transfer']),
   createCommandArbitrary(4, 'expire'),
   createCommandArbitrary(3, 'cancel'),
+  createCommandArbitrary(6, 'move'),
+  createCommandArbitrary(6, 'merge'),
   createCommandArbitrary(1, 'deleteSkater'),
   createCommandArbitrary(1, 'deleteAccount'),
 ];
@@ -168,6 +170,30 @@ export const COMMANDS = {
       .post(`/events/${target.event.id}/cancel`)
       .send({ reason: 'Heavy rain' }),
   ],
+  move: async ({ target }) => {
+    const owner = await createUser();
+    const response = await createClient(target.stateAdmin)
+      .post(`/skaters/${target.skater.id}/move`)
+      .send({ ownerUserId: owner.id });
+    if (response.ok) target.owner = owner;
+    return [response];
+  },
+  // The new record enters the target's event while it receives the entries of the old one.
+  merge: async ({ target }) => {
+    const owner = await createUser();
+    const skater = await createSkater(owner, {
+      districtId: target.skater.districtId,
+      clubId: target.skater.clubId,
+    });
+    const responses = await Promise.all([
+      createClient(target.stateAdmin)
+        .post(`/skaters/${skater.id}/merge`)
+        .send({ duplicateId: target.skater.id, ownerUserId: owner.id }),
+      createClient(owner).post('/entries').send(buildEntryBody(target.event, skater)),
+    ]);
+    if (responses[0].ok) Object.assign(target, { owner, skater });
+    return responses;
+  },
   deleteSkater: async ({ target }) => [
     await createClient(target.owner).delete(`/skaters/${target.skater.id}`),
   ],

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createClient } from '../support/api.js';
 import { dependencies, pool } from '../support/context.js';
 import { createAttachment, createNotification, createStateAdmin } from '../support/factories/index.js';
-import { EVERYONE, OWNER, type PermissionTable, SIGNED_IN_USERS } from './rows.js';
+import { EVERYONE, OWNER, type PermissionTable, REASON_BODY, SIGNED_IN_USERS, STATE_ADMIN } from './rows.js';
 
 const CONTACT = 'new@example.org';
 
@@ -30,6 +30,14 @@ export const ACCOUNT_ROWS: PermissionTable = {
   getAccount: { allowedActors: SIGNED_IN_USERS },
   updateAccount: { allowedActors: SIGNED_IN_USERS, buildRequest: () => ({ body: { name: 'Lakshmi Rao' } }) },
   addContact: { allowedActors: SIGNED_IN_USERS, buildRequest: buildVerificationRequest },
+  removeContact: {
+    allowedActors: SIGNED_IN_USERS,
+    buildRequest: () => ({ params: { contactType: 'email' } }),
+  },
+  recoverAccount: {
+    allowedActors: STATE_ADMIN,
+    buildRequest: () => ({ body: { contact: CONTACT, ...REASON_BODY } }),
+  },
   deleteAccount: {
     allowedActors: SIGNED_IN_USERS,
     buildRequest: async () => {

@@ -49,6 +49,17 @@ export const FAMILY_ROWS: PermissionTable = {
       return {};
     },
   },
+  moveSkater: {
+    allowedActors: STATE_ADMIN,
+    buildRequest: ({ otherParent }) => ({ body: { ownerUserId: otherParent.id } }),
+  },
+  listMergeCandidates: { allowedActors: STATE_ADMIN },
+  mergeSkaters: {
+    allowedActors: STATE_ADMIN,
+    buildRequest: async ({ owner }) => ({
+      body: { duplicateId: (await createSkater(owner)).id, ownerUserId: owner.id },
+    }),
+  },
   revealSkaterIdNumber: { allowedActors: STATE_ADMIN },
 
   requestMembership: {

@@ -24,7 +24,8 @@ function assertResponseMatchesContract(response: supertest.Response) {
   const path = new URL(url).pathname.replace(/[0-9a-f]{8}-[0-9a-f-]{27}/gi, '{}');
   const operation = OPERATIONS.find(
     (candidate) =>
-      candidate.method === method.toLowerCase() && candidate.path.replace(/\{\w+\}/g, '{}') === path,
+      candidate.method === method.toLowerCase() &&
+      new RegExp(`^${candidate.path.replace(/\{\w+Id\}/g, '[{]}').replace(/\{\w+\}/g, '[^/]+')}$`).test(path),
   );
 
   expect(response.status).toBe(operation?.response ? (operation.status ?? 200) : 204);

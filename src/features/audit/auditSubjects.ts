@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import IdCard from 'lucide-react-native/icons/id-card';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MapIcon from 'lucide-react-native/icons/map';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -17,6 +18,7 @@ export const AUDIT_SUBJECTS: Record<
   { icon: LucideIcon; getPath: (targetId: string) => string }
 > = {
   role: { icon: ShieldCheck, getPath: (userId) => `/people/${userId}` },
+  user: { icon: KeyRound, getPath: (userId) => `/people/${userId}` },
   district: { icon: MapIcon, getPath: (districtId) => `/districts/${districtId}/edit` },
   club: { icon: Building2, getPath: (clubId) => `/manage-clubs/${clubId}` },
   membership: { icon: UserPlus, getPath: (skaterId) => `/skaters/${skaterId}` },

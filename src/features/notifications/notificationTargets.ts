@@ -6,6 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 
@@ -45,6 +46,7 @@ const NOTIFICATION_TARGETS: Record<NotificationTargetType, NotificationTarget> =
     buildPath: (clubId) => `/manage-clubs/${clubId}`,
     isAllowed: (user) => hasAnyRole(user, ['district_official', 'state_admin']),
   },
+  account: { icon: UserRound, buildPath: () => '/profile' },
   user: { icon: ShieldCheck, buildPath: () => '/manage', isAllowed: isStaff },
 };
 

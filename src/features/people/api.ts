@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import { ignoreRefusal } from '@/core/api/ApiError';
-import type { operations, StaffRole, User } from '@/core/api/types';
+import type { operations, RequestBody, StaffRole, User } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 import { useScreenQuery } from '@/core/api/useScreenQuery';
 
@@ -42,5 +42,11 @@ export function revokeRole(userId: string, grantId: string): Promise<User | unde
       apiClient.DELETE('/users/{userId}/roles/{grantId}', { params: { path: { userId, grantId } } }),
     ),
     'not_found',
+  );
+}
+
+export function recoverAccount(userId: string, body: RequestBody<'recoverAccount'>): Promise<User> {
+  return callApi((apiClient) =>
+    apiClient.PUT('/users/{userId}/contact', { params: { path: { userId } }, body }),
   );
 }

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
 import { ignoreRefusal } from '@/core/api/ApiError';
-import type { AffectedEntry, IdentityChange, Skater } from '@/core/api/types';
+import type { AffectedEntry, IdentityChange, MergeCandidate, RequestBody, Skater } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 import { useScreenQuery } from '@/core/api/useScreenQuery';
 
@@ -40,5 +40,30 @@ export function deleteSkater(skaterId: string): Promise<void> {
 export function revealIdNumber(skaterId: string): Promise<{ idNumber: string | null }> {
   return callApi((apiClient) =>
     apiClient.POST('/skaters/{skaterId}/id-number/reveal', { params: { path: { skaterId } } }),
+  );
+}
+
+/** The skater, then its duplicates. */
+export function useMergeCandidatesQuery(skaterId: string): UseQueryResult<MergeCandidate[]> {
+  return useScreenQuery({
+    queryKey: ['mergeCandidates', skaterId],
+    queryFn: () =>
+      callApi((apiClient) =>
+        apiClient.GET('/skaters/{skaterId}/merge-candidates', { params: { path: { skaterId } } }),
+      ),
+    select: (page) => page.items,
+    meta: { subjects: ['skaters'] },
+  });
+}
+
+export function mergeSkaters(skaterId: string, body: RequestBody<'mergeSkaters'>): Promise<void> {
+  return callApi((apiClient) =>
+    apiClient.POST('/skaters/{skaterId}/merge', { params: { path: { skaterId } }, body }),
+  );
+}
+
+export function moveSkater(skaterId: string, ownerUserId: string): Promise<void> {
+  return callApi((apiClient) =>
+    apiClient.POST('/skaters/{skaterId}/move', { params: { path: { skaterId } }, body: { ownerUserId } }),
   );
 }

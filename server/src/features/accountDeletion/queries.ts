@@ -52,11 +52,18 @@ export async function anonymizeEntries(client: PoolClient, entryIds: string[]): 
   );
 }
 
-/** The reference stays, like that of any payment. The reason is free text, which can name the payer. */
+/** The reference stays, like that of any payment. The reason is free text, which can name the payer or a skater. */
 export async function anonymizeTransfers(client: PoolClient, userId: string): Promise<void> {
   await executeStatement(
     client,
-    sql`UPDATE transfers SET reject_reason = NULL WHERE payer_user_id = ${userId} AND reject_reason IS NOT NULL`,
+    sql`
+      UPDATE transfers SET reject_reason = NULL
+      WHERE reject_reason IS NOT NULL AND id IN (
+        SELECT id FROM transfers WHERE payer_user_id = ${userId}
+        UNION ALL
+        SELECT transfer_id FROM payments JOIN entries ON entries.id = payments.entry_id
+        JOIN skaters ON skaters.id = entries.skater_id WHERE owner_user_id = ${userId}
+      )`,
   );
 }
 
@@ -118,7 +125,8 @@ export async function anonymizeUser(client: PoolClient, userId: string, deletedA
   await executeStatement(
     client,
     sql`
-      UPDATE users SET name = NULL, phone = NULL, email = NULL, muted_topics = '{}', deleted_at = ${deletedAt}
+      UPDATE users SET name = NULL, phone = NULL, email = NULL, unverified_phone = NULL, muted_topics = '{}',
+        deleted_at = ${deletedAt}
       WHERE id = ${userId}`,
   );
 }

@@ -1,3 +1,5 @@
+import type { PoolClient } from 'pg';
+
 import type { SessionUser } from '../../authorization/sessionUser.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -27,25 +29,33 @@ export function deleteAccount({ pool, clock }: Dependencies, user: Pick<SessionU
   return runInTransaction(pool, async (client) => {
     assertNotLastStateAdmin(await lockStateAdmins(client), user.id);
     await lockActiveUser(client, user.id);
-    await closeClubApplications(client, user.id);
-    await clearPublishedContacts(client, await getUser(client, user.id));
-
-    const skaterIds = await listOwnedSkaterIds(client, user.id);
-    await lockSkaters(client, skaterIds);
-    // Inactive entries are written too, so all are locked in one call to keep the lock order.
-    const entryIds = await listOwnedEntryIds(client, user.id);
-    await lockEntries(client, entryIds);
-
-    const deletedAt = clock.getCurrentTime();
-    await softDeleteSkaters(client, skaterIds, { actorId: user.id, deletedAt });
-    await anonymizeEntries(client, entryIds);
-    await anonymizeTransfers(client, user.id);
-    await clearPayerUpiIds(client, user.id);
-    await anonymizeAuditRecords(client, user.id);
-    await anonymizeSkaters(client, skaterIds);
-    await deleteUserSessions(client, user.id);
-    const clubIds = await listAdministeredClubIds(client, user.id);
-    await anonymizeUser(client, user.id, deletedAt);
-    await reportReassignedRequests(client, clubIds, deletedAt);
+    await eraseAccount(client, user, clock.getCurrentTime());
   });
+}
+
+/** The caller holds the user's lock. */
+export async function eraseAccount(
+  client: PoolClient,
+  user: Pick<SessionUser, 'id'>,
+  deletedAt: Date,
+): Promise<void> {
+  await closeClubApplications(client, user.id);
+  await clearPublishedContacts(client, await getUser(client, user.id));
+
+  const skaterIds = await listOwnedSkaterIds(client, user.id);
+  await lockSkaters(client, skaterIds);
+  // Inactive entries are written too, so all are locked in one call to keep the lock order.
+  const entryIds = await listOwnedEntryIds(client, user.id);
+  await lockEntries(client, entryIds);
+
+  await softDeleteSkaters(client, skaterIds, { actorId: user.id, deletedAt });
+  await anonymizeEntries(client, entryIds);
+  await anonymizeTransfers(client, user.id);
+  await clearPayerUpiIds(client, user.id);
+  await anonymizeAuditRecords(client, user.id);
+  await anonymizeSkaters(client, skaterIds);
+  await deleteUserSessions(client, user.id);
+  const clubIds = await listAdministeredClubIds(client, user.id);
+  await anonymizeUser(client, user.id, deletedAt);
+  await reportReassignedRequests(client, clubIds, deletedAt);
 }

@@ -18,7 +18,7 @@ export const HAS_DUPLICATE_EXPRESSION = sql`
 export const SKATER_SUMMARY_COLUMNS = sql`
   skaters.full_name AS "fullName", skaters.dob, skaters.gender, skaters.disciplines,
   skaters.registration_no AS "registrationNo", skaters.photo_file_id AS "photoFileId",
-  json_build_object('name', owners.name, 'phone', owners.phone, 'email', owners.email) AS owner,
+  json_build_object('name', owners.name, 'phone', coalesce(owners.phone, owners.unverified_phone), 'email', owners.email) AS owner,
   ${HAS_DUPLICATE_EXPRESSION} AS "hasDuplicate"`;
 
 export const SKATER_SUMMARY_TABLES = sql`skaters JOIN users AS owners ON owners.id = skaters.owner_user_id`;

@@ -48,6 +48,9 @@ export const auditActionSchema = z
     'skater_age_verified',
     'skater_corrected',
     'skater_id_number_viewed',
+    'skater_merged',
+    'skater_moved',
+    'user_recovered',
   ])
   .meta({ id: 'AuditAction' });
 

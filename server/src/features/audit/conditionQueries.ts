@@ -12,10 +12,12 @@ import type { AuditListQuery, AuditSubject } from './schemas.js';
 function buildTargetQueries(search: string): Record<AuditSubject, Sql> {
   const selectIds = (table: Sql, normalizedText: Sql): Sql =>
     sql`SELECT id FROM ${table} WHERE true ${buildNormalizedSearchFilter(search, normalizedText)}`;
+  const userIds = sql`SELECT id FROM users WHERE true ${buildUserSearchFilter(search)}`;
   const skaterIds = selectIds(sql`skaters`, sql`search_text`);
   const entryIds = sql`SELECT id FROM entries WHERE skater_id IN (${skaterIds})`;
   return {
-    role: sql`SELECT id FROM users WHERE true ${buildUserSearchFilter(search)}`,
+    role: userIds,
+    user: userIds,
     district: selectIds(sql`districts`, sql`search_text`),
     club: selectIds(sql`clubs`, sql`normalized_name`),
     membership: skaterIds,

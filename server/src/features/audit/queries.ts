@@ -19,7 +19,7 @@ const TARGET_ENTRY_ID = sql`
 
 const TARGET_NAME = sql`
   CASE
-    WHEN subject = 'role' THEN (SELECT ${USER_LABEL} FROM users WHERE id = target_id)
+    WHEN subject IN ('role', 'user') THEN (SELECT ${USER_LABEL} FROM users WHERE id = target_id)
     WHEN subject = 'district' THEN (SELECT name FROM districts WHERE id = target_id)
     WHEN subject = 'club' THEN (SELECT name FROM clubs WHERE id = target_id)
     WHEN subject = 'event' THEN coalesce((SELECT title FROM events WHERE id = target_id), details ->> 'title')

@@ -6,7 +6,7 @@ import { roleSchema } from '../users/schemas.js';
 import { auditActionSchema } from './actions.js';
 
 export const auditSubjectSchema = z
-  .enum(['role', 'district', 'club', 'membership', 'skater', 'event', 'entry', 'refund', 'circular'])
+  .enum(['role', 'user', 'district', 'club', 'membership', 'skater', 'event', 'entry', 'refund', 'circular'])
   .meta({ id: 'AuditSubject', description: 'The first word of an AuditAction' });
 
 export const auditRecordSchema = z

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { contactSchema, verificationCodeSchema } from '../../http/contactFields.js';
+import { contactSchema, contactTypeSchema, verificationCodeSchema } from '../../http/contactFields.js';
 import { userSchema } from '../users/schemas.js';
 
 export const codeRequestBodySchema = z.object({ contact: contactSchema });
 export const codeVerificationBodySchema = z.object({ contact: contactSchema, code: verificationCodeSchema });
+export const contactParamsSchema = z.object({ contactType: contactTypeSchema });
 
 export const sentCodeSchema = z.object({
   contact: z.string().describe('The normalized contact'),

@@ -7,6 +7,7 @@ import {
   executeStatement,
   prepareStatement,
   type Queryable,
+  queryExists,
   queryRows,
 } from '../../database/query.js';
 import type { Language } from '../../locales/language.js';
@@ -72,6 +73,17 @@ export async function deleteSession(database: Queryable, sessionId: string): Pro
 
 export async function deleteUserSessions(database: Queryable, userId: string): Promise<void> {
   await executeStatement(database, sql`DELETE FROM sessions WHERE user_id = ${userId}`);
+}
+
+export async function deleteOtherSessions(database: Queryable, user: SessionUser): Promise<void> {
+  await executeStatement(
+    database,
+    sql`DELETE FROM sessions WHERE user_id = ${user.id} AND id <> ${user.sessionId}`,
+  );
+}
+
+export function hasSession(database: Queryable, sessionId: string): Promise<boolean> {
+  return queryExists(database, sql`SELECT FROM sessions WHERE id = ${sessionId}`);
 }
 
 export async function deleteExpiredSessions(database: Queryable, now: Date): Promise<void> {

@@ -19,7 +19,7 @@ import type { Entry } from './schemas.js';
 export async function lockEntriesForPayment(
   client: PoolClient,
   eventId: string,
-  entries: Pick<Entry, 'id' | 'skaterId'>[],
+  entries: Pick<Entry, 'id' | 'skaterId' | 'ownerUserId'>[],
   now: Date,
 ): Promise<(Entry & LockedEntry)[]> {
   const skaterIds = entries.map((entry) => entry.skaterId);
@@ -32,6 +32,12 @@ export async function lockEntriesForPayment(
     entries.map((entry) => entry.id),
   );
   return currentEntries.map((entry) => {
+    // The caller read `entries` without a lock, so a move or merge can have followed.
+    const isUnchanged = entries.some(
+      ({ id, skaterId, ownerUserId }) =>
+        id === entry.id && skaterId === entry.skaterId && ownerUserId === entry.ownerUserId,
+    );
+    if (!isUnchanged) throw new RequestError('identity_changed');
     const { title: eventTitle, regDeadline, endDate } = entry.event;
     return { ...entry, eventTitle, regDeadline, endDate };
   });

@@ -2,6 +2,7 @@ import { subYears } from 'date-fns';
 
 import type { Dependencies } from '../../dependencies.js';
 import type { Job } from '../../job.js';
+import { deliverEmails } from './emailDelivery.js';
 import { deliverBroadcastPushes, deliverDirectPushes } from './pushDelivery.js';
 import { deleteReadNotifications } from './queries.js';
 
@@ -19,5 +20,6 @@ async function purgeReadNotifications({ pool, clock }: Dependencies): Promise<vo
 export const notificationJobs: Job[] = [
   { pattern: '* * * * * *', run: deliverDirectPushes },
   { pattern: '* * * * * *', run: deliverBroadcastPushes },
+  { pattern: '* * * * * *', run: deliverEmails },
   { pattern: '0 35 * * * *', run: purgeReadNotifications },
 ];

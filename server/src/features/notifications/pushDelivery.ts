@@ -5,6 +5,7 @@ import {
   type PushSender,
   type PushToken,
 } from '../../integrations/pushSender.js';
+import { queueEmails } from './emailDelivery.js';
 import {
   claimOutboxRows,
   clearPushTokens,
@@ -26,12 +27,12 @@ const MAX_ATTEMPT_COUNT = 10;
 type PushGroup = { payload: PushPayload; tokens: PushToken[]; outboxRows: Set<OutboxRow> };
 
 export function deliverDirectPushes(dependencies: Dependencies): Promise<void> {
-  return deliverPushes(dependencies, { isBroadcast: false, batchSize: DIRECT_BATCH_SIZE });
+  return deliverPushes(dependencies, { queue: 'direct', batchSize: DIRECT_BATCH_SIZE });
 }
 
 /** A job of its own, so that a status change never waits for a large circular. */
 export function deliverBroadcastPushes(dependencies: Dependencies): Promise<void> {
-  return deliverPushes(dependencies, { isBroadcast: true, batchSize: MAX_TOKENS_PER_PUSH });
+  return deliverPushes(dependencies, { queue: 'broadcast', batchSize: MAX_TOKENS_PER_PUSH });
 }
 
 async function deliverPushes(dependencies: Dependencies, partition: OutboxPartition): Promise<void> {
@@ -39,7 +40,7 @@ async function deliverPushes(dependencies: Dependencies, partition: OutboxPartit
   for (let batchIndex = 0; batchIndex < MAX_BATCHES_PER_RUN; batchIndex += 1) {
     const outboxRows = await claimOutboxRows(pool, partition, clock.getCurrentTime());
     if (outboxRows.length === 0) return;
-    const isDelivered = await deliverBatch(dependencies, outboxRows);
+    const isDelivered = await deliverBatch(dependencies, await queueEmails(dependencies, outboxRows));
     if (!isDelivered) return;
   }
 }

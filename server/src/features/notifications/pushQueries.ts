@@ -9,8 +9,17 @@ import { buildKeyQuery, type NotificationKey } from './queries.js';
 // Longer than the gateway timeout, so that no second instance sends a row that is still being sent.
 const INITIAL_LEASE_SECONDS = 30;
 
+// An e-mail is retried without a limit, so its backoff stops growing at about an hour.
+const BACKOFF_EXPONENT = sql`CASE WHEN is_email THEN least(attempt_count, 7) ELSE attempt_count END`;
+
+const QUEUE_CONDITIONS = {
+  direct: sql`NOT is_broadcast AND NOT is_email`,
+  broadcast: sql`is_broadcast AND NOT is_email`,
+  email: sql`is_email`,
+};
+
 export type SessionPushToken = PushToken & { language: Language };
-export type OutboxPartition = { isBroadcast: boolean; batchSize: number };
+export type OutboxPartition = { queue: keyof typeof QUEUE_CONDITIONS; batchSize: number };
 export type OutboxRow = NotificationKey & { attemptCount: number };
 
 /**
@@ -19,7 +28,7 @@ export type OutboxRow = NotificationKey & { attemptCount: number };
  */
 export function claimOutboxRows(
   database: Queryable,
-  { isBroadcast, batchSize }: OutboxPartition,
+  { queue, batchSize }: OutboxPartition,
   now: Date,
 ): Promise<OutboxRow[]> {
   return queryRows<OutboxRow>(
@@ -27,11 +36,11 @@ export function claimOutboxRows(
     sql`
       WITH available_rows AS MATERIALIZED (
         SELECT notification_id, user_id FROM notification_outbox
-        WHERE is_broadcast = ${isBroadcast} AND available_at <= ${now}
+        WHERE ${QUEUE_CONDITIONS[queue]} AND available_at <= ${now}
         ORDER BY available_at LIMIT ${batchSize} FOR UPDATE SKIP LOCKED
       )
       UPDATE notification_outbox SET attempt_count = attempt_count + 1,
-        available_at = ${now}::timestamptz + make_interval(secs => ${INITIAL_LEASE_SECONDS} * 2 ^ attempt_count)
+        available_at = ${now}::timestamptz + make_interval(secs => ${INITIAL_LEASE_SECONDS} * 2 ^ ${BACKOFF_EXPONENT})
       WHERE (notification_id, user_id) IN (SELECT * FROM available_rows)
       RETURNING notification_id AS id, user_id AS "userId", attempt_count AS "attemptCount"`,
   );
@@ -41,6 +50,25 @@ export async function deleteOutboxRows(database: Queryable, keys: NotificationKe
   await executeStatement(
     database,
     sql`DELETE FROM notification_outbox WHERE (notification_id, user_id) IN (${buildKeyQuery(keys)})`,
+  );
+}
+
+/** Moves the rows of `types` whose user has an e-mail address to the e-mail queue, and returns their keys. */
+export function updateRowsAsEmail(
+  database: Queryable,
+  keys: NotificationKey[],
+  types: string[],
+  now: Date,
+): Promise<NotificationKey[]> {
+  return queryRows<NotificationKey>(
+    database,
+    sql`
+      UPDATE notification_outbox AS outbox SET is_email = true, attempt_count = 0, available_at = ${now}
+      FROM notifications JOIN users ON users.id = notifications.user_id
+      WHERE (notifications.id, notifications.user_id) IN (${buildKeyQuery(keys)})
+        AND (outbox.notification_id, outbox.user_id) = (notifications.id, notifications.user_id)
+        AND type = ANY(${types}) AND users.email IS NOT NULL
+      RETURNING notifications.id, notifications.user_id AS "userId"`,
   );
 }
 

@@ -23,6 +23,7 @@ export type NotificationRow = NotificationKey &
     /** `null` also after the owner's account is deleted. */
     skaterName: string | null;
     userLanguage: Language;
+    userEmail: string | null;
     mutedTopics: string[];
   };
 
@@ -47,7 +48,7 @@ const NOTIFICATION_SELECTION = sql`
   SELECT notifications.id, user_id AS "userId", type, target_type AS "targetType", target_id AS "targetId",
     ${PARAMETERS_EXPRESSION} AS parameters, read, notifications.created_at AS "createdAt",
     skaters.full_name AS "skaterName",
-    users.language AS "userLanguage", users.muted_topics AS "mutedTopics"
+    users.language AS "userLanguage", users.email AS "userEmail", users.muted_topics AS "mutedTopics"
   FROM notifications
   JOIN users ON users.id = notifications.user_id
   LEFT JOIN skaters ON skaters.id = notifications.skater_id`;

@@ -37,9 +37,7 @@ export async function createSkater(
     assertAgeInRange(newSkater.dob, now);
     assertGuardianConsent(newSkater, now);
     await assertDistrictActive(client, newSkater.districtId);
-    if ((await listSkatersByOwner(client, user.id)).length >= MAX_SKATERS_PER_OWNER) {
-      throw new RequestError('skater_limit_reached', { parameters: { limit: MAX_SKATERS_PER_OWNER } });
-    }
+    await assertBelowSkaterLimit(client, user.id);
 
     await insertSkater(
       client,
@@ -97,6 +95,13 @@ export async function editSkater(
     if (field) await consumeRateLimits(client, [buildRateLimit('identityChangePerSkater', skaterId)], now);
   });
   return readSkater(dependencies, user, skaterId);
+}
+
+/** The caller holds the owner's lock. */
+export async function assertBelowSkaterLimit(client: PoolClient, ownerUserId: string): Promise<void> {
+  if ((await listSkatersByOwner(client, ownerUserId)).length >= MAX_SKATERS_PER_OWNER) {
+    throw new RequestError('skater_limit_reached', { parameters: { limit: MAX_SKATERS_PER_OWNER } });
+  }
 }
 
 function storeIdNumber(

@@ -53,7 +53,7 @@ export function getSkaterDetail(
     database,
     sql`
       SELECT ${SKATER_COLUMNS}, skaters.encrypted_id_number AS "encryptedIdNumber",
-        json_build_object('name', users.name, 'phone', users.phone, 'email', users.email) AS owner,
+        json_build_object('name', users.name, 'phone', coalesce(users.phone, users.unverified_phone), 'email', users.email) AS owner,
         ${buildSkaterVisibility(user)} AS "isVisible", ${buildSkaterVerifiability(user)} AS "canVerifyAge"
       FROM ${SKATER_TABLES} JOIN users ON users.id = skaters.owner_user_id
       WHERE skaters.id = ${skaterId} AND skaters.deleted_at IS NULL`,

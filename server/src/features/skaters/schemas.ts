@@ -56,7 +56,7 @@ export const skaterDetailSchema = skaterSchema
     idNumber: z.string().nullable().describe('In full for the owner; the last 4 characters for staff'),
     owner: z.object({
       name: z.string().nullable(),
-      phone: z.string().nullable(),
+      phone: z.string().nullable().describe('The sign-in number or, without one, the unverified number'),
       email: z.string().nullable(),
     }),
   })

@@ -9,7 +9,7 @@ import type { AccountChanges, User } from './schemas.js';
 /** Selects `User` rows; append a WHERE clause on `users`. */
 export const USER_SELECTION = sql`
   SELECT users.id, users.name, users.phone, users.email, users.language, users.muted_topics AS "mutedTopics",
-    users.created_at AS "createdAt", grants.*
+    users.unverified_phone AS "unverifiedPhone", users.created_at AS "createdAt", grants.*
   FROM users, LATERAL (
     SELECT
       coalesce(array_agg(DISTINCT role), '{}') AS roles,
@@ -58,6 +58,10 @@ export async function lockActiveUser(client: PoolClient, userId: string): Promis
   );
 }
 
+export async function lockActiveUsers(client: PoolClient, userIds: string[]): Promise<void> {
+  for (const userId of userIds.toSorted()) await lockActiveUser(client, userId);
+}
+
 /** Returns the ID of the user with `contact`. `language` and `createdAt` apply to a new user only. */
 export async function findOrInsertUser(
   database: Queryable,
@@ -86,6 +90,7 @@ export async function updateUser(
       UPDATE users SET
         name = coalesce(${changes.name}, name),
         language = coalesce(${changes.language}, language),
+        unverified_phone = CASE WHEN ${changes.unverifiedPhone === undefined} THEN unverified_phone ELSE ${changes.unverifiedPhone} END,
         muted_topics = coalesce(${changes.mutedTopics}, muted_topics)
       WHERE id = ${userId}`,
   );
@@ -111,18 +116,18 @@ export async function updateMutedTopic(
   );
 }
 
-/** Returns false when the user already has a contact of that type. */
-export async function updateMissingContact(
+export async function updateContacts(
   database: Queryable,
   userId: string,
-  contact: string,
-): Promise<boolean> {
-  const contactColumn = getContactColumn(contact);
-  const updatedCount = await executeStatement(
+  { phone, email }: Pick<User, 'phone' | 'email'>,
+): Promise<void> {
+  await executeStatement(
     database,
-    sql`UPDATE users SET ${contactColumn} = ${contact} WHERE id = ${userId} AND ${contactColumn} IS NULL`,
+    sql`
+      UPDATE users SET phone = ${phone}, email = ${email},
+        unverified_phone = CASE WHEN ${phone === null} THEN unverified_phone END
+      WHERE id = ${userId}`,
   );
-  return updatedCount > 0;
 }
 
 export async function updateSessionLanguage(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { publicPhoneSchema } from '../../http/contactFields.js';
 import { idSchema, instantSchema, nameSchema, removeDuplicates } from '../../http/fields.js';
 import { textPageQuerySchema } from '../../http/pagination.js';
 import { languageSchema } from '../../locales/language.js';
@@ -30,6 +31,7 @@ export const userSchema = z
     name: z.string().nullable().describe('null until Role Setup is complete'),
     phone: z.string().nullable(),
     email: z.string().nullable(),
+    unverifiedPhone: z.string().nullable().describe('For staff to call; it signs nobody in'),
     language: languageSchema,
     mutedTopics: z.array(notificationTopicSchema),
     roles: z.array(roleSchema),
@@ -43,6 +45,7 @@ export const userSchema = z
 export const accountChangesSchema = z
   .object({
     name: nameSchema,
+    unverifiedPhone: publicPhoneSchema.nullable().describe('Accepted while SMS is off'),
     roles: z
       .array(selfServiceRoleSchema)
       .max(10)

@@ -3,6 +3,7 @@ import type { SessionUser } from '../../authorization/sessionUser.js';
 import { runInTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Page } from '../../http/pagination.js';
+import { RequestError } from '../../http/RequestError.js';
 import { getUser, lockActiveUser, updateMutedTopic, updateSessionLanguage, updateUser } from './queries.js';
 import { insertRoleGrant, replaceSelfServiceRoles } from './roleQueries.js';
 import type { AccountChanges, User, UserListQuery } from './schemas.js';
@@ -13,10 +14,12 @@ export function readAccount({ pool }: Dependencies, user: SessionUser): Promise<
 }
 
 export function updateAccount(
-  { pool }: Dependencies,
+  { pool, codeSender }: Dependencies,
   user: SessionUser,
   changes: AccountChanges,
 ): Promise<User> {
+  if (changes.unverifiedPhone && codeSender.isSmsEnabled)
+    throw new RequestError('phone_verification_required', { field: 'unverifiedPhone' });
   return runInTransaction(pool, async (client) => {
     await lockActiveUser(client, user.id);
     await updateUser(client, user.id, changes);

@@ -41,14 +41,19 @@ export const accountErrors = {
     en: 'Another Rollbook account already signs in with this. Use a different one.',
     kn: 'ಇದನ್ನು ಈಗಾಗಲೇ ಬೇರೊಂದು Rollbook ಖಾತೆ ಬಳಸುತ್ತಿದೆ. ಬೇರೆಯದನ್ನು ನಮೂದಿಸಿ.',
   },
-  phone_already_added: {
+  last_contact: {
     status: 409,
-    en: 'Your account already has a mobile number',
-    kn: 'ನಿಮ್ಮ ಖಾತೆಯಲ್ಲಿ ಈಗಾಗಲೇ ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಇದೆ',
+    en: 'This is your only way to sign in, so it cannot be removed',
+    kn: 'ಸೈನ್ ಇನ್ ಮಾಡಲು ನಿಮಗಿರುವ ದಾರಿ ಇದೊಂದೇ, ಆದ್ದರಿಂದ ತೆಗೆದುಹಾಕಲು ಆಗುವುದಿಲ್ಲ',
   },
-  email_already_added: {
+  recovery_contact_in_use: {
     status: 409,
-    en: 'Your account already has an e-mail address',
-    kn: 'ನಿಮ್ಮ ಖಾತೆಯಲ್ಲಿ ಈಗಾಗಲೇ ಇ-ಮೇಲ್ ವಿಳಾಸ ಇದೆ',
+    en: 'The account with this contact has skaters or a staff role. Move the skaters to it instead.',
+    kn: 'ಈ ಸಂಪರ್ಕದ ಖಾತೆಯಲ್ಲಿ ಸ್ಕೇಟರ್‌ಗಳು ಅಥವಾ ಸಿಬ್ಬಂದಿ ಪಾತ್ರ ಇದೆ. ಬದಲಿಗೆ ಸ್ಕೇಟರ್‌ಗಳನ್ನು ಆ ಖಾತೆಗೆ ವರ್ಗಾಯಿಸಿ.',
+  },
+  phone_verification_required: {
+    status: 409,
+    en: 'Add your mobile number with a code instead',
+    kn: 'ಬದಲಿಗೆ ಕೋಡ್ ಮೂಲಕ ನಿಮ್ಮ ಮೊಬೈಲ್ ಸಂಖ್ಯೆ ಸೇರಿಸಿ',
   },
 } satisfies Record<string, ErrorDefinition>;

@@ -47,4 +47,9 @@ export const skaterErrors = {
     kn: 'ಸ್ಕೇಟರ್ ವಿವರಗಳು ಈಗಷ್ಟೇ ಬದಲಾಗಿವೆ. ಮತ್ತೆ ಪರಿಶೀಲಿಸಿ.',
   },
   correction_reason_required: { status: 400, en: 'Give a reason for the correction', kn: 'ತಿದ್ದುಪಡಿಗೆ ಕಾರಣ ನೀಡಿ' },
+  merge_entries_overlap: {
+    status: 409,
+    en: 'Both records have an entry in: {eventTitles}. One must be withdrawn or rejected first.',
+    kn: 'ಎರಡೂ ದಾಖಲೆಗಳಿಗೆ ಈ ಸ್ಪರ್ಧೆಗಳಲ್ಲಿ ನೋಂದಣಿ ಇದೆ: {eventTitles}. ಮೊದಲು ಒಂದನ್ನು ಹಿಂಪಡೆಯಬೇಕು ಅಥವಾ ತಿರಸ್ಕರಿಸಬೇಕು.',
+  },
 } satisfies Record<string, ErrorDefinition>;

@@ -20,6 +20,7 @@ export const notificationTargetTypeSchema = z
     'club_entries',
     'club_application',
     'user',
+    'account',
   ])
   .meta({ id: 'NotificationTargetType' });
 

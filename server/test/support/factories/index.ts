@@ -10,6 +10,7 @@ export * from './events.js';
 export * from './notifications.js';
 export * from './payments.js';
 export * from './refunds.js';
+export * from './recovery.js';
 export * from './skaters.js';
 export * from './transfers.js';
 export * from './users.js';

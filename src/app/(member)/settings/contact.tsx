@@ -1,1 +1,1 @@
-export { AddContactScreen as default } from '@/features/account/screens/AddContactScreen';
+export { ContactScreen as default } from '@/features/account/screens/ContactScreen';

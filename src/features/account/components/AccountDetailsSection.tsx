@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfigQuery } from '@/core/api/referenceQueries';
-import type { User } from '@/core/api/types';
+import type { ContactType, User } from '@/core/api/types';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { TitledSection } from '@/shared/components/SectionHeading';
@@ -29,6 +30,19 @@ export function AccountDetailsSection({ user }: { user: User }): ReactElement {
           onPress={() => router.push('/settings/name')}
         />
         {(user.phone !== null || isSmsEnabled) && <ContactRow contactType="phone" contact={user.phone} />}
+        {!user.phone && (isSmsEnabled === false || user.unverifiedPhone) && (
+          <ListRow
+            icon={Phone}
+            title={t('account.unverifiedPhone.title')}
+            subtitle={
+              user.unverifiedPhone
+                ? formatContact(user.unverifiedPhone)
+                : t('account.unverifiedPhone.benefit')
+            }
+            requiresConnection
+            onPress={() => router.push('/settings/phone-to-call')}
+          />
+        )}
         <ContactRow contactType="email" contact={user.email} />
         {SELF_SERVICE_ROLES.filter((role) => !user.roles.includes(role)).map((role) => (
           <AddRoleRow key={role} role={role} />
@@ -42,23 +56,17 @@ function ContactRow({
   contactType,
   contact,
 }: {
-  contactType: 'phone' | 'email';
+  contactType: ContactType;
   contact: string | null;
 }): ReactElement {
   const { t } = useTranslation();
-  const icon = contactType === 'phone' ? Smartphone : Mail;
-  if (contact)
-    return (
-      <ListRow icon={icon} title={t(`account.${contactType}.label`)} subtitle={formatContact(contact)} />
-    );
-
   return (
     <ListRow
-      icon={icon}
-      title={t(`account.${contactType}.add`)}
-      subtitle={t('account.contact.benefit')}
+      icon={contactType === 'phone' ? Smartphone : Mail}
+      title={t(`account.${contactType}.${contact ? 'label' : 'add'}`)}
+      subtitle={contact ? formatContact(contact) : t('account.contact.benefit')}
       requiresConnection
-      onPress={() => router.push('/settings/contact')}
+      onPress={() => router.push(`/settings/contact?contactType=${contactType}`)}
     />
   );
 }

@@ -9,6 +9,9 @@ import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { ReceivedCodeLink, requestCode, type SentCode } from '@/features/auth';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { Typography } from '@/shared/components/Typography';
+import { formatContact } from '@/shared/formatting/text';
+
+import { RemoveContactButton } from './RemoveContactButton';
 
 const INPUT_PROPS = {
   phone: { icon: Smartphone, inputMode: 'tel', autoComplete: 'tel' },
@@ -17,11 +20,18 @@ const INPUT_PROPS = {
 
 type Props = {
   contactType: keyof typeof INPUT_PROPS;
+  /** The contact that the new one replaces. */
+  currentContact: string | null;
   initialContact: string;
   onCodeSent: (sentCode: SentCode) => void;
 };
 
-export function ContactForm({ contactType, initialContact, onCodeSent }: Props): ReactElement {
+export function ContactForm({
+  contactType,
+  currentContact,
+  initialContact,
+  onCodeSent,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const onSubmit = useFormSubmission({
     mutationFn: ({ contact }: { contact: string }) => requestCode(contact),
@@ -40,13 +50,17 @@ export function ContactForm({ contactType, initialContact, onCodeSent }: Props):
   return (
     <>
       <ScrollContent>
-        <Typography color="secondaryText">{t('account.contact.explanation')}</Typography>
+        <Typography color="secondaryText">
+          {currentContact
+            ? t('account.contact.replacement', { contact: formatContact(currentContact) })
+            : t('account.contact.explanation')}
+        </Typography>
         <form.AppField name="contact" validators={{ onDynamic: validateContactType }}>
           {(field) => (
             <field.FormTextInput
               {...INPUT_PROPS[contactType]}
-              label={t(`account.${contactType}.label`)}
-              autoFocus
+              label={t(`account.${contactType}.${currentContact ? 'newLabel' : 'label'}`)}
+              autoFocus={!currentContact}
               autoCapitalize="none"
               autoCorrect={false}
               enterKeyHint="send"
@@ -57,6 +71,7 @@ export function ContactForm({ contactType, initialContact, onCodeSent }: Props):
         {(hasSubmitted || initialContact !== '') && (
           <ReceivedCodeLink contact={contact} onOpenCodeForm={onCodeSent} />
         )}
+        <RemoveContactButton contactType={contactType} />
       </ScrollContent>
       <form.AppForm>
         <form.SubmitBar label={t('auth.sendCode')} hint={t('auth.codeExplanation')} hasErrorSummary={false} />

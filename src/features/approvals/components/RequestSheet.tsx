@@ -1,11 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
+import Merge from 'lucide-react-native/icons/merge';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, INLINE_ERROR } from '@/core/api/queryClient';
+import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { InlineAlert } from '@/shared/components/InlineAlert';
@@ -44,9 +46,11 @@ export function RequestSheet({
     meta: INLINE_ERROR,
   });
 
-  const openProfile = (): void => {
+  const isStateAdmin = useCurrentUser().roles.includes('state_admin');
+
+  const openScreen = (path: Href): void => {
     onClose();
-    router.push(`/skaters/${skaterId}`);
+    router.push(path);
   };
 
   if (isRejecting) {
@@ -72,7 +76,18 @@ export function RequestSheet({
           <InlineAlert tone="warning" message={t('approvals.details.formerMember')} />
         ) : (
           <ListGroup>
-            <ListRow icon={UserRound} title={t('approvals.details.openProfile')} onPress={openProfile} />
+            <ListRow
+              icon={UserRound}
+              title={t('approvals.details.openProfile')}
+              onPress={() => openScreen(`/skaters/${skaterId}`)}
+            />
+            {hasDuplicate && isStateAdmin && (
+              <ListRow
+                icon={Merge}
+                title={t('skaters.merge.title')}
+                onPress={() => openScreen(`/skaters/${skaterId}/merge`)}
+              />
+            )}
           </ListGroup>
         )}
       </ScrollContent>

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
@@ -78,7 +79,16 @@ function PersonSummary({ person }: { person: User }): ReactElement {
         {selfServiceRoles.length > 0 &&
           selfServiceRoles.map((role) => <StatusChip key={role} label={t(`common.role.${role}`)} />)}
       </ProfileHeader>
-      <ContactGroup phone={phone} email={email} />
+      <ContactGroup phone={phone ?? person.unverifiedPhone} email={email} />
+      <ListGroup>
+        <ListRow
+          icon={KeyRound}
+          title={t('people.recovery.title')}
+          subtitle={t('people.recovery.hint')}
+          requiresConnection
+          onPress={() => router.push(`/people/recover?userId=${person.id}`)}
+        />
+      </ListGroup>
     </>
   );
 }

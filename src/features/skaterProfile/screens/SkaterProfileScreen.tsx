@@ -30,6 +30,7 @@ import { disciplineColors } from '@/shared/theme';
 import { DeleteSkaterButton } from '../components/DeleteSkaterButton';
 import { IdentitySection } from '../components/IdentitySection';
 import { MembershipSection } from '../components/MembershipSection';
+import { RecordSection } from '../components/RecordSection';
 import { SkaterDetailsSection } from '../components/SkaterDetailsSection';
 
 /** The owner manages the skater here; staff see the same screen with the owner's contact. */
@@ -112,6 +113,7 @@ function SkaterProfile({
         <MembershipSection skater={skater} isOwner={isOwner} />
         <SkaterDetailsSection skater={skater} isOwner={isOwner} />
         <IdentitySection skater={skater} />
+        {isStateAdmin && !isOwner && <RecordSection skaterId={id} />}
         <SkaterEntryHistory skaterId={id} />
         {!isOwner && <StaffActionsRow recordId={id} />}
         {isOwner && <DeleteSkaterButton skater={skater} />}

@@ -6,6 +6,8 @@ export const account = {
     label: 'Mobile number',
     add: 'Add a mobile number',
     change: 'Change the number',
+    newLabel: 'New mobile number',
+    remove: 'Remove this number',
     invalid: 'Enter a 10-digit mobile number',
     success: 'Mobile number added',
   },
@@ -13,13 +15,26 @@ export const account = {
     label: 'E-mail address',
     add: 'Add an e-mail address',
     change: 'Change the address',
+    newLabel: 'New e-mail address',
+    remove: 'Remove this address',
     invalid: 'Enter a valid e-mail address',
     success: 'E-mail address added',
   },
   contact: {
     benefit: 'A second way to sign in',
     explanation: 'You will be able to sign in with either your mobile number or your e-mail address.',
+    replacement:
+      'The new one replaces {{contact}}, which will no longer open your account. Your other phones are signed out.',
+    removal:
+      '{{contact}} will no longer open your account, and your other phones are signed out. You will sign in with {{otherContact}}.',
+    removed: 'Removed from your account',
     verify: 'Verify',
+  },
+  unverifiedPhone: {
+    title: 'Number to call',
+    benefit: 'So that your club can reach you',
+    explanation:
+      'Your club and the officials of your events can call this number. You cannot sign in with it.',
   },
   addRole: {
     confirm: 'Add role',
@@ -38,9 +53,10 @@ export const account = {
   notifications: {
     title: 'Notifications',
     subtitle: 'Choose what alerts you',
-    explanation: 'Choose what alerts you on your phone. Everything still arrives in your inbox in Rollbook.',
+    explanation:
+      'Choose what alerts you on your phone. If notifications cannot reach it, news of your skaters and entries comes by e-mail. Everything still arrives in your inbox in Rollbook.',
     pushDisabled:
-      'The association has not set up phone notifications yet. Your choices will apply once it does.',
+      'The association has not set up phone notifications yet. Until it does, your choices apply to e-mails.',
     topic: {
       skaters: { title: 'Your skaters', subtitle: 'Membership, entries, payments and refunds' },
       events: { title: 'Events', subtitle: 'New events, changes and reminders' },

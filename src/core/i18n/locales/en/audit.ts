@@ -20,10 +20,11 @@ export const audit = {
   subject: 'Type',
   subjects: {
     role: 'Roles',
+    user: 'Accounts',
     district: 'Districts',
     club: 'Clubs',
     membership: 'Memberships',
-    skater: 'ID numbers',
+    skater: 'Skaters',
     event: 'Events',
     entry: 'Entries',
     refund: 'Refunds',
@@ -75,5 +76,8 @@ export const audit = {
     skater_age_verified: 'Age verified',
     skater_corrected: 'Skater’s details corrected',
     skater_id_number_viewed: 'ID number viewed',
+    skater_merged: 'Records merged',
+    skater_moved: 'Skater moved to another account',
+    user_recovered: 'Account recovered',
   },
 } as const;

@@ -29,6 +29,18 @@ export const people = {
     submit: 'Give this role',
     done: '{{name}} now has this role',
   },
+  recovery: {
+    title: 'Recover account',
+    hint: 'When they have lost their number or e-mail',
+    consequence:
+      'Make sure who is asking. The new contact opens this account, with its children’s details. Every phone is signed out, and the old contact stops working.',
+    contact: 'New mobile number or e-mail',
+    replaces: 'It replaces {{contact}}.',
+    replacesSameType: 'A number replaces their number, and an address their address.',
+    reasonHint: 'They are told this, and the audit log keeps it.',
+    submit: 'Replace contact',
+    done: 'They can now sign in with the new contact',
+  },
   revoke: {
     label: 'Remove role: {{role}}',
     title: 'Remove this role?',

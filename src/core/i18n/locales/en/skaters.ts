@@ -117,6 +117,29 @@ export const skaters = {
     cancelHint: 'A paid fee is refunded. This cannot be undone.',
     submit: 'Save correction',
   },
+  move: {
+    title: 'Move to another account',
+    hint: 'Choose the account that will manage {{name}}.',
+    unknownPerson: 'The new parent must sign in to Rollbook once first.',
+    confirmTitle: 'Move {{name}}?',
+    consequence:
+      '{{ownerName}} ({{contact}}) gets the profile, ID number, entries and receipts. The present account loses them. Both are told.',
+    confirm: 'Move skater',
+    done: '{{name}} was moved',
+  },
+  merge: {
+    title: 'Merge records',
+    hint: 'These records have the same name and date of birth. Merge them only if they are the same skater.',
+    duplicate: 'Merge with',
+    record: 'Record to keep',
+    account: 'Account to keep',
+    confirmTitle: 'Merge the two records?',
+    consequence:
+      '{{name}} stays in the account of {{ownerName}}, with every entry and the older registration number. The other record is deleted, with its club membership, photo and ID number. The account holders are told. This cannot be undone.',
+    confirm: 'Merge',
+    done: 'Records merged',
+    empty: { title: 'No duplicate', message: 'No other record has this name and date of birth.' },
+  },
   reveal: {
     action: 'Show',
     title: 'Show the full ID number?',

@@ -20,10 +20,11 @@ export const audit: Translations<typeof englishAudit> = {
   subject: 'ಬಗೆ',
   subjects: {
     role: 'ಪಾತ್ರಗಳು',
+    user: 'ಖಾತೆಗಳು',
     district: 'ಜಿಲ್ಲೆಗಳು',
     club: 'ಕ್ಲಬ್‌ಗಳು',
     membership: 'ಸದಸ್ಯತ್ವ',
-    skater: 'ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆಗಳು',
+    skater: 'ಸ್ಕೇಟರ್‌ಗಳು',
     event: 'ಸ್ಪರ್ಧೆಗಳು',
     entry: 'ನೋಂದಣಿಗಳು',
     refund: 'ಮರುಪಾವತಿಗಳು',
@@ -75,5 +76,8 @@ export const audit: Translations<typeof englishAudit> = {
     skater_age_verified: 'ವಯಸ್ಸು ಪರಿಶೀಲಿಸಲಾಗಿದೆ',
     skater_corrected: 'ಸ್ಕೇಟರ್ ವಿವರ ತಿದ್ದಲಾಗಿದೆ',
     skater_id_number_viewed: 'ಗುರುತಿನ ಚೀಟಿ ಸಂಖ್ಯೆ ನೋಡಲಾಗಿದೆ',
+    skater_merged: 'ದಾಖಲೆಗಳನ್ನು ವಿಲೀನಗೊಳಿಸಲಾಗಿದೆ',
+    skater_moved: 'ಸ್ಕೇಟರ್ ಬೇರೆ ಖಾತೆಗೆ ವರ್ಗಾವಣೆ',
+    user_recovered: 'ಖಾತೆ ಮರಳಿ ನೀಡಲಾಗಿದೆ',
   },
 };

@@ -1,7 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ContactType } from '@/core/api/types';
 import { updateCurrentUser } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { CodeForm, type SentCode } from '@/features/auth';
@@ -13,11 +15,12 @@ import { showToast } from '@/shared/state/toastStore';
 import { addContact } from '../api';
 import { ContactForm } from '../components/ContactForm';
 
-export function AddContactScreen(): ReactElement {
+/** Adds, replaces or removes the contact of one type. */
+export function ContactScreen(): ReactElement {
   const { t } = useTranslation();
-  const { phone } = useCurrentUser();
-  // Fixed at mount, because the user has both types while the screen closes.
-  const [contactType] = useState<'phone' | 'email'>(phone ? 'email' : 'phone');
+  const { contactType = 'email' } = useLocalSearchParams<{ contactType?: ContactType }>();
+  // Fixed at mount, because the user has the new contact while the screen closes.
+  const [currentContact] = useState(useCurrentUser()[contactType]);
   const [sentCode, setSentCode] = useState<SentCode>();
   const [initialContact, setInitialContact] = useState('');
 
@@ -28,7 +31,7 @@ export function AddContactScreen(): ReactElement {
 
   return (
     <Screen
-      title={t(`account.${contactType}.add`)}
+      title={t(`account.${contactType}.${currentContact ? 'label' : 'add'}`)}
       action={
         sentCode && (
           <IconButton
@@ -46,12 +49,17 @@ export function AddContactScreen(): ReactElement {
           verifyCode={(code) => addContact(sentCode.contact, code)}
           onSuccess={(user) => {
             updateCurrentUser(user);
-            showToast(t(`account.${contactType}.success`));
+            showToast(t(currentContact ? 'common.saved' : `account.${contactType}.success`));
             navigateBack();
           }}
         />
       ) : (
-        <ContactForm contactType={contactType} initialContact={initialContact} onCodeSent={setSentCode} />
+        <ContactForm
+          contactType={contactType}
+          currentContact={currentContact}
+          initialContact={initialContact}
+          onCodeSent={setSentCode}
+        />
       )}
     </Screen>
   );

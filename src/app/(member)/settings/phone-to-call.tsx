@@ -1,0 +1,1 @@
+export { UnverifiedPhoneScreen as default } from '@/features/account/screens/UnverifiedPhoneScreen';

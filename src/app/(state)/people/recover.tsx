@@ -1,0 +1,1 @@
+export { RecoverAccountScreen as default } from '@/features/people/screens/RecoverAccountScreen';

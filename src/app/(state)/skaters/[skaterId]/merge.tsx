@@ -1,0 +1,1 @@
+export { MergeSkatersScreen as default } from '@/features/skaterProfile/screens/MergeSkatersScreen';

@@ -1,0 +1,1 @@
+export { MoveSkaterScreen as default } from '@/features/skaterProfile/screens/MoveSkaterScreen';

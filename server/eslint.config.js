@@ -20,6 +20,7 @@ const FEATURE_LAYERS = {
     'entryLists',
     'checkIns',
     'statements',
+    'imports',
     'accountDeletion',
     'recovery',
   ],

@@ -15,6 +15,7 @@ import { registerEntryListRoutes } from '../features/entryLists/routes.js';
 import { registerEventManagementRoutes } from '../features/eventManagement/routes.js';
 import { registerEventRoutes } from '../features/events/routes.js';
 import { registerFileRoutes } from '../features/files/routes.js';
+import { registerImportRoutes } from '../features/imports/routes.js';
 import { registerLedgerRoutes } from '../features/ledger/routes.js';
 import { registerMembershipRoutes } from '../features/memberships/routes.js';
 import { registerNotificationRoutes } from '../features/notifications/routes.js';
@@ -52,6 +53,7 @@ export function registerRoutes(expressRouter: Router, dependencies: Dependencies
   registerEventManagementRoutes(router, dependencies);
   registerEventRoutes(router, dependencies);
   registerFileRoutes(router, dependencies);
+  registerImportRoutes(router, dependencies);
   registerLedgerRoutes(router, dependencies);
   registerMembershipRoutes(router, dependencies);
   registerNotificationRoutes(router, dependencies);

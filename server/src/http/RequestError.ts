@@ -18,7 +18,10 @@ export class RequestError extends Error {
     super(`Request refused: code=${code}`);
   }
 
-  getLocalizedMessage(language: Language): string {
-    return renderTemplate(ERROR_CATALOG[this.code][language], this.options.parameters ?? {});
+  getLocalizedMessage(language: Language, extraParameters: TemplateParameters = {}): string {
+    return renderTemplate(ERROR_CATALOG[this.code][language], {
+      ...extraParameters,
+      ...this.options.parameters,
+    });
   }
 }

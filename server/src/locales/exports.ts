@@ -2,6 +2,9 @@
 import type { Localized } from './language.js';
 
 export const EXPORT_LABELS = {
+  address: { en: 'Address', kn: 'ವಿಳಾಸ' },
+  adminContact: { en: 'Admin’s mobile or e-mail', kn: 'ನಿರ್ವಾಹಕರ ಸಂಪರ್ಕ' },
+  adminName: { en: 'Admin’s name', kn: 'ನಿರ್ವಾಹಕರ ಹೆಸರು' },
   ageGroup: { en: 'Age group', kn: 'ವಯೋಮಾನ' },
   amount: { en: 'Amount (₹)', kn: 'ಮೊತ್ತ (₹)' },
   category: { en: 'Category', kn: 'ವಿಭಾಗ' },
@@ -20,11 +23,16 @@ export const EXPORT_LABELS = {
   event: { en: 'Event', kn: 'ಸ್ಪರ್ಧೆ' },
   gender: { en: 'Gender', kn: 'ಲಿಂಗ' },
   method: { en: 'Method', kn: 'ವಿಧಾನ' },
+  oldRegistrationNo: { en: 'Old registration number', kn: 'ಹಳೆಯ ನೋಂದಣಿ ಸಂಖ್ಯೆ' },
   owner: { en: 'Account holder', kn: 'ಖಾತೆದಾರರು' },
+  parentName: { en: 'Parent’s name', kn: 'ಪೋಷಕರ ಹೆಸರು' },
   payer: { en: 'Paid by', kn: 'ಪಾವತಿಸಿದವರು' },
   payerUpiId: { en: 'UPI ID for the refund', kn: 'ಮರುಪಾವತಿಗೆ UPI ID' },
   paymentReference: { en: 'Payment reference', kn: 'ಪಾವತಿ ಉಲ್ಲೇಖ ಸಂಖ್ಯೆ' },
   phone: { en: 'Mobile', kn: 'ಮೊಬೈಲ್' },
+  problem: { en: 'To correct', kn: 'ತಿದ್ದಬೇಕಾದದ್ದು' },
+  publicEmail: { en: 'Public e-mail', kn: 'ಸಾರ್ವಜನಿಕ ಇ-ಮೇಲ್' },
+  publicPhone: { en: 'Public phone', kn: 'ಸಾರ್ವಜನಿಕ ದೂರವಾಣಿ' },
   reason: { en: 'Reason', kn: 'ಕಾರಣ' },
   receiptNumber: { en: 'Receipt number', kn: 'ರಸೀದಿ ಸಂಖ್ಯೆ' },
   receivedAmount: { en: 'Received (₹)', kn: 'ಬಂದ ಮೊತ್ತ (₹)' },
@@ -32,9 +40,11 @@ export const EXPORT_LABELS = {
   refundDueAmount: { en: 'Refund due (₹)', kn: 'ಮರುಪಾವತಿ ಬಾಕಿ (₹)' },
   refundedAmount: { en: 'Refunded (₹)', kn: 'ಮರುಪಾವತಿಯಾದ ಮೊತ್ತ (₹)' },
   registrationNo: { en: 'Registration number', kn: 'RB ಸಂಖ್ಯೆ' },
+  rowNumber: { en: 'Row', kn: 'ಸಾಲು' },
   rsfiId: { en: 'RSFI ID', kn: 'RSFI ಸಂಖ್ಯೆ' },
   skater: { en: 'Skater', kn: 'ಸ್ಕೇಟರ್' },
   status: { en: 'Status', kn: 'ಸ್ಥಿತಿ' },
+  surname: { en: 'Surname', kn: 'ಉಪನಾಮ' },
   type: { en: 'Type', kn: 'ಬಗೆ' },
 
   years: { en: 'years', kn: 'ವರ್ಷ' },

@@ -32,3 +32,9 @@ export const NOTIFICATION_EMAIL_BODY: Localized<string> = {
   en: '{body}\n\nOpen Rollbook for the details. You can choose these e-mails under Profile, Notifications.\n\n{associationName}\n{supportContact}',
   kn: '{body}\n\nವಿವರಗಳಿಗೆ Rollbook ತೆರೆಯಿರಿ. ಯಾವ ಇ-ಮೇಲ್ ಬೇಕೆಂದು ಪ್ರೊಫೈಲ್‌ನ ಅಧಿಸೂಚನೆಗಳಲ್ಲಿ ಆರಿಸಬಹುದು.\n\n{associationName}\n{supportContact}',
 };
+
+/** Puts the address of a spreadsheet's cell before the cause of its error. */
+export const CELL_ADDRESS_TEXT: Localized<{ cell: string; cellOfSheet: string }> = {
+  en: { cell: 'Cell {address}: {cause}', cellOfSheet: 'Sheet {sheetNumber}, cell {address}: {cause}' },
+  kn: { cell: 'ಸೆಲ್ {address}: {cause}', cellOfSheet: 'ಶೀಟ್ {sheetNumber}, ಸೆಲ್ {address}: {cause}' },
+};

@@ -11,6 +11,7 @@ import { CHECK_IN_ROWS } from './checkInRows.js';
 import { CLUB_ROWS } from './clubRows.js';
 import { ENTRY_LIST_ROWS } from './entryListRows.js';
 import { FAMILY_ROWS } from './familyRows.js';
+import { IMPORT_ROWS } from './importRows.js';
 import { LEDGER_ROWS } from './ledgerRows.js';
 import { ORGANIZER_ROWS } from './organizerRows.js';
 import { PAYMENT_ROWS } from './paymentRows.js';
@@ -23,6 +24,7 @@ export const PERMISSION_ROWS = {
   ...CLUB_ROWS,
   ...ENTRY_LIST_ROWS,
   ...FAMILY_ROWS,
+  ...IMPORT_ROWS,
   ...LEDGER_ROWS,
   ...ORGANIZER_ROWS,
   ...PAYMENT_ROWS,

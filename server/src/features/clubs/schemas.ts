@@ -42,9 +42,11 @@ export const clubDetailSchema = clubSchema
     description: 'statusReason and applicant are null for a reader outside the club’s staff',
   });
 
+export const clubAddressSchema = createTextSchema(2, 200);
+
 const clubFieldsSchema = z.object({
   name: nameSchema,
-  address: createTextSchema(2, 200).nullish(),
+  address: clubAddressSchema.nullish(),
   contactPhone: publicPhoneSchema.nullish(),
   contactEmail: emailSchema.nullish(),
 });

@@ -8,6 +8,7 @@ import { entryListErrors } from './entryLists.js';
 import { eventErrors } from './events.js';
 import { fieldErrors } from './fields.js';
 import { fileErrors } from './files.js';
+import { importErrors } from './imports.js';
 import { paymentErrors } from './payments.js';
 import { requestErrors } from './requests.js';
 import { skaterErrors } from './skaters.js';
@@ -26,6 +27,7 @@ export const ERROR_CATALOG = {
   ...eventErrors,
   ...fieldErrors,
   ...fileErrors,
+  ...importErrors,
   ...paymentErrors,
   ...requestErrors,
   ...skaterErrors,

@@ -7,6 +7,7 @@ export * from './claims.js';
 export * from './entries.js';
 export * from './entryLists.js';
 export * from './events.js';
+export * from './imports.js';
 export * from './notifications.js';
 export * from './payments.js';
 export * from './refunds.js';

@@ -193,7 +193,7 @@ describe('the payer’s UPI ID', () => {
 
     const response = await createClient(owner).put(`/refunds/${refund.id}/upi-id`).send({ upiId: UPI_ID });
 
-    expect(response.body.code).toBe('refund_already_processed');
+    expect(response.body.code).toBe('refund_finished');
   });
 
   it('is refused for a refund through the provider', async () => {

@@ -82,12 +82,62 @@ describe.each(METHODS)('with method=%s', (method, body) => {
     expect((await postRefund(refund, body)).body.code).toBe('refund_in_progress');
   });
 
-  it('refuses a refund that is finished', async () => {
+  it('names the user who has finished the refund', async () => {
     const { refund } = await createRefundFixture();
-    await postRefund(refund);
+    const stateAdmin = await createStateAdmin();
+    await postRefund(refund, body, stateAdmin);
 
-    expect((await postRefund(refund, body)).body.code).toBe('refund_already_processed');
+    expect((await postRefund(refund, body)).body).toEqual({
+      code: 'refund_already_processed',
+      message: `${stateAdmin.name} has already refunded this payment`,
+    });
   });
+
+  it('answers the same user’s repeat with the refund, and notifies once', async () => {
+    const { owner, refund } = await createRefundFixture();
+    const stateAdmin = await createStateAdmin();
+    const firstResponse = await postRefund(refund, body, stateAdmin);
+
+    const response = await postRefund(refund, body, stateAdmin);
+
+    expect(response.body).toEqual(firstResponse.body);
+    expect((await listNotificationTypes(owner)).filter((type) => type === 'refund_completed')).toHaveLength(
+      1,
+    );
+  });
+});
+
+it('makes no second provider call for the same user’s repeat while the refund is processing', async () => {
+  const { refund } = await createRefundFixture();
+  const stateAdmin = await createStateAdmin();
+  setNextRefundResult('timeout');
+  await postRefund(refund, {}, stateAdmin);
+
+  const response = await postRefund(refund, {}, stateAdmin);
+
+  expect(response.body.status).toBe('processing');
+  expect(dependencies.paymentProvider.refundedOrders).toHaveLength(1);
+});
+
+it('does not count a refund’s own reference as used', async () => {
+  const { refund } = await createRefundFixture();
+  await postRefund(refund, BANK_TRANSFER);
+
+  const response = await createClient(await createStateAdmin())
+    .get(`/refunds/${refund.id}/reference-usage`)
+    .query(BANK_TRANSFER);
+
+  expect(response.body).toEqual({ refundCount: 0 });
+});
+
+it('refuses the same user’s second request with another reference', async () => {
+  const { refund } = await createRefundFixture();
+  const stateAdmin = await createStateAdmin();
+  await postRefund(refund, BANK_TRANSFER, stateAdmin);
+
+  const response = await postRefund(refund, { bankReference: '612345678901' }, stateAdmin);
+
+  expect(response.body.code).toBe('refund_already_processed');
 });
 
 it('makes one provider call when two state admins process a refund at once', async () => {

@@ -29,7 +29,7 @@ export function setPayerUpiId(
     await lockActiveUser(client, user.id);
     const { refund } = await lockRefund(client, refundId);
     assertAllowed(refund.payerUserId === user.id);
-    if (refund.status === 'refunded') throw new RequestError('refund_already_processed');
+    if (refund.status === 'refunded') throw new RequestError('refund_finished');
     if (refund.paymentMethod === 'gateway' && !refund.isRefusedByProvider) {
       throw new RequestError('refund_upi_id_not_needed');
     }

@@ -10,7 +10,13 @@ import { GatewayStatusError } from '../../integrations/gateway.js';
 import type { PaymentProvider } from '../../integrations/paymentProvider.js';
 import { PROVIDER_LEASE_SECONDS } from '../../integrations/providerCalls.js';
 import { getRefund, type RefundRow } from './queries.js';
-import { convertRefundRow, isStalled, STALLED_CALL_COUNT } from './rules.js';
+import {
+  assertUnfinished,
+  convertRefundRow,
+  isRepeatedRequest,
+  isStalled,
+  STALLED_CALL_COUNT,
+} from './rules.js';
 import type { Refund, RefundStop } from './schemas.js';
 import { completeRefund, lockRefund, returnRefundToQueue } from './transitions.js';
 import { claimProcessingRefunds, markCallFailed } from './writeQueries.js';
@@ -69,13 +75,16 @@ export function stopRefund(
   return runInTransaction(dependencies.pool, async (client) => {
     const { entry, refund } = await lockRefund(client, refundId);
     const changedAt = dependencies.clock.getCurrentTime();
-    if (refund.status === 'refunded') throw new RequestError('refund_already_processed');
+    const result = providerRefundId ? { method: 'provider' as const, providerRefundId } : undefined;
+    if (result && isRepeatedRequest(user, refund, result))
+      return convertRefundRow(dependencies, user, refund);
+    assertUnfinished(refund);
     if (refund.status === 'pending') throw new RequestError('refund_not_processing');
     const hasOpenCall = refund.callLeaseEndsAt !== null && isAfter(refund.callLeaseEndsAt, changedAt);
     if (hasOpenCall || !isStalled(dependencies, refund)) throw new RequestError('refund_awaiting_answer');
 
     const change = { entry, refund, actorId: user.id, changedAt };
-    if (providerRefundId) await completeRefund(client, change, { method: 'provider', providerRefundId });
+    if (result) await completeRefund(client, change, result);
     else await returnRefundToQueue(client, change, 'refund_stopped');
     return convertRefundRow(dependencies, user, await getRefund(client, refundId));
   });

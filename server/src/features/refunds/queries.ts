@@ -11,6 +11,7 @@ import type { EventRefundQueue, Refund, RefundListQuery, RefundQueue } from './s
 export type RefundRow = Omit<Refund, 'allowedMethods' | 'canStop'> & {
   districtId: string | null;
   payerUserId: string;
+  /** Who sent the refund to the provider, or recorded it. */
   requestedBy: string | null;
   /** When the lease of the open provider call ends, or `null` without such a call. */
   callLeaseEndsAt: string | null;
@@ -27,6 +28,7 @@ export const REFUND_COLUMNS = sql`
   events.title AS "eventTitle", skaters.full_name AS "skaterName", payers.id AS "payerUserId",
   payers.name AS "ownerName", coalesce(payers.phone, payers.email) AS "ownerContact",
   refunds.payer_upi_id AS "payerUpiId", refunds.requested_by AS "requestedBy",
+  (SELECT name FROM users WHERE id = refunds.requested_by) AS "processorName",
   refunds.failed_call_count AS "failedCallCount", refunds.last_failure_at AS "lastFailureAt",
   refunds.last_failure_http_status AS "lastFailureHttpStatus",
   CASE WHEN refunds.is_call_open THEN refunds.reconcile_at END AS "callLeaseEndsAt",
@@ -142,15 +144,18 @@ export function getRefund(database: Queryable, refundId: string): Promise<Refund
   );
 }
 
+/** Counts the refunds other than `refundId`. */
 export function getReferenceUsage(
   database: Queryable,
+  refundId: string,
   bankReference: string,
 ): Promise<{ refundCount: number }> {
   return queryRow(
     database,
     sql`
       SELECT count(*) AS "refundCount" FROM refunds
-      WHERE bank_reference IS NOT NULL AND normalize_reference(bank_reference) = normalize_reference(${bankReference})`,
+      WHERE id <> ${refundId} AND bank_reference IS NOT NULL
+        AND normalize_reference(bank_reference) = normalize_reference(${bankReference})`,
   );
 }
 

@@ -28,5 +28,5 @@ export async function readReferenceUsage(
   bankReference: string,
 ): Promise<{ refundCount: number }> {
   assertAllowed(canProcessRefund(user, await getRefund(pool, refundId)));
-  return getReferenceUsage(pool, bankReference);
+  return getReferenceUsage(pool, refundId, bankReference);
 }

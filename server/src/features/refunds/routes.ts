@@ -83,7 +83,7 @@ export function registerRefundRoutes(router: ApiRouter, dependencies: Dependenci
       operationId: 'getRefundReferenceUsage',
       method: 'get',
       path: '/refunds/{refundId}/reference-usage',
-      summary: 'Count the finished refunds with a reference, before recording it for this one',
+      summary: 'Count the other refunds with a reference, before recording it for this one',
       params: refundParamsSchema,
       query: referenceQuerySchema,
       response: referenceUsageSchema,

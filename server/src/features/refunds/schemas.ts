@@ -35,6 +35,7 @@ export const refundSchema = z
     lastFailureHttpStatus: z.int().nullable().describe('null when the provider gave no error status'),
     canStop: z.boolean().describe('The user can stop the provider calls'),
     method: refundMethodSchema.nullable().describe('null until refunded'),
+    processorName: z.string().nullable().describe('Who sent the refund to the provider, or recorded it'),
     providerRefundId: z.string().nullable(),
     bankReference: z.string().nullable(),
     isReferenceRepeated: z.boolean().describe('Another refund has the same bankReference'),

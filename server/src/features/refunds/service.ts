@@ -6,11 +6,18 @@ import { RequestError } from '../../http/RequestError.js';
 import { getPaymentProvider } from '../../integrations/providerCalls.js';
 import { submitRefund } from './providerRefunds.js';
 import { getRefund, isTransferReference } from './queries.js';
-import { canProcessRefund, convertRefundRow, findMethodRefusal } from './rules.js';
+import {
+  assertUnfinished,
+  canProcessRefund,
+  convertRefundRow,
+  findMethodRefusal,
+  isRepeatedRequest,
+} from './rules.js';
 import type { Refund, RefundRequest } from './schemas.js';
 import { completeRefund, lockRefund } from './transitions.js';
 import { markRefundProcessing, type RefundResult } from './writeQueries.js';
 
+/** The same user's repeat changes nothing. */
 export async function processRefund(
   dependencies: Dependencies,
   user: SessionUser,
@@ -21,9 +28,11 @@ export async function processRefund(
   assertOrganizer(user);
   const recordedResult = getRecordedResult(request);
 
-  const refund = await runInTransaction(pool, async (client) => {
+  const startedRefund = await runInTransaction(pool, async (client) => {
     const { entry, refund } = await lockRefund(client, refundId);
     assertAllowed(canProcessRefund(user, refund));
+    if (isRepeatedRequest(user, refund, recordedResult)) return undefined;
+    assertUnfinished(refund);
     const errorCode = findMethodRefusal(dependencies, refund, recordedResult?.method ?? 'provider');
     if (errorCode) throw new RequestError(errorCode);
     if (request.bankReference && (await isTransferReference(client, request.bankReference))) {
@@ -36,7 +45,9 @@ export async function processRefund(
     return refund;
   });
 
-  if (!recordedResult) await submitRefund(dependencies, getPaymentProvider(dependencies), refund);
+  if (startedRefund && !recordedResult) {
+    await submitRefund(dependencies, getPaymentProvider(dependencies), startedRefund);
+  }
   const processedRefund = await getRefund(pool, refundId);
   if (processedRefund.status === 'pending') throw new RequestError('refund_refused');
   return convertRefundRow(dependencies, user, processedRefund);

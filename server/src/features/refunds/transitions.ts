@@ -44,8 +44,8 @@ export async function completeRefund(
   change: RefundChange,
   result: RefundResult,
 ): Promise<void> {
-  const { entry, refund, changedAt } = change;
-  await markRefunded(client, refund, result, changedAt);
+  const { entry, refund, actorId, changedAt } = change;
+  await markRefunded(client, refund, result, actorId, changedAt);
   await insertNotifications(
     client,
     [buildNotification('refund_completed', entry, refund.amountPaise)],

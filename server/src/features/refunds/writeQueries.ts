@@ -59,6 +59,7 @@ export async function markRefunded(
   client: PoolClient,
   { id, paymentId }: RefundRow,
   { method, providerRefundId, bankReference }: RefundResult,
+  actorId: string | null,
   refundedAt: Date,
 ): Promise<void> {
   await executeStatement(client, sql`UPDATE payments SET status = 'refunded' WHERE id = ${paymentId}`);
@@ -67,7 +68,7 @@ export async function markRefunded(
     sql`
       UPDATE refunds SET status = 'refunded', method = ${method}, provider_refund_id = ${providerRefundId},
         bank_reference = ${bankReference}, payer_upi_id = NULL, is_call_open = false, reconcile_at = NULL,
-        refunded_at = ${refundedAt}
+        requested_by = ${actorId}, refunded_at = ${refundedAt}
       WHERE id = ${id}`,
   );
 }

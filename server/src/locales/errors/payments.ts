@@ -29,6 +29,11 @@ export const paymentErrors = {
   },
   refund_already_processed: {
     status: 409,
+    en: '{name} has already refunded this payment',
+    kn: '{name} ಈ ಮೊತ್ತವನ್ನು ಈಗಾಗಲೇ ಮರುಪಾವತಿಸಿದ್ದಾರೆ',
+  },
+  refund_finished: {
+    status: 409,
     en: 'This payment was already refunded',
     kn: 'ಈ ಮೊತ್ತ ಈಗಾಗಲೇ ಮರುಪಾವತಿಯಾಗಿದೆ',
   },

@@ -47,6 +47,7 @@ export function RefundDetails({ refund }: { refund: Refund }): ReactElement {
           text={joinDetails([
             formatRefundMethod({ method, reference }),
             preventLineBreaks(formatDateTime(refundedAt)),
+            refund.processorName,
           ])}
         />
       )}

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Refund } from '@/core/api/types';
 import { PagedList } from '@/core/components/PagedList';
-import { findCurrentRow, RecordSheet } from '@/core/components/RecordSheet';
 import { EmptyListMessage } from '@/shared/components/EmptyListMessage';
-import { formatRupees } from '@/shared/formatting/numbers';
 
+import { CurrentRefundSheet } from './CurrentRefundSheet';
 import { RefundRow } from './RefundRow';
-import { RefundSheet } from './RefundSheet';
 import { RefundTotalCard } from './RefundTotalCard';
 import { type RefundFilters, useRefundListQuery, useRefundTotalQuery } from '../api';
 
@@ -52,16 +50,7 @@ export function RefundList(filters: RefundFilters): ReactElement {
         }
       />
       {openRefund && (
-        <RecordSheet
-          record={findCurrentRow(query.data, openRefund)}
-          notice={{
-            title: t('refunds.sheetTitle', { amount: formatRupees(openRefund.amountPaise) }),
-            message: t('refunds.noLongerDue'),
-          }}
-          onClose={closeSheet}
-        >
-          {(refund) => <RefundSheet refund={refund} onClose={closeSheet} />}
-        </RecordSheet>
+        <CurrentRefundSheet openedRefund={openRefund} refunds={query.data} onClose={closeSheet} />
       )}
     </>
   );

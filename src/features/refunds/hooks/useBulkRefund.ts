@@ -59,7 +59,7 @@ async function sendRefund(refundId: string): Promise<Outcome> {
     return status === 'processing' ? 'unconfirmed' : 'completed';
   } catch (error) {
     if (hasErrorCode(error, 'refund_refused')) return 'refused';
-    // Another admin, or an earlier request that timed out, has already sent it.
+    // Another admin has already sent it.
     if (hasErrorCode(error, 'refund_already_processed') || hasErrorCode(error, 'refund_in_progress'))
       return 'completed';
     throw error;

@@ -25,7 +25,7 @@ export const refunds = {
   explanations: {
     rejected: 'The entry was rejected.',
     withdrawn: 'The entry was withdrawn.',
-    cancelled: 'The event was cancelled.',
+    cancelled: 'The event or this entry was cancelled.',
     expired: 'The entry expired before this payment was verified.',
     late_payment: 'This payment arrived after the entry had ended.',
     duplicate_payment: 'The fee was paid twice, and this is the extra payment.',
@@ -86,6 +86,7 @@ export const refunds = {
     done: 'Refunds sent',
   },
   sheetTitle: 'Refund {{amount}}',
+  alreadyRefunded: '{{name}} has refunded this payment. Do not send the money again.',
   noLongerDue: 'This refund is no longer due. Do not send the money again.',
   accountDeleted: 'Account deleted',
   paidBy: 'Paid: {{method}}',

@@ -28,7 +28,7 @@ export const refunds: Translations<typeof englishRefunds> = {
   explanations: {
     rejected: 'ನೋಂದಣಿಯನ್ನು ತಿರಸ್ಕರಿಸಲಾಗಿದೆ.',
     withdrawn: 'ನೋಂದಣಿಯನ್ನು ಹಿಂಪಡೆಯಲಾಗಿದೆ.',
-    cancelled: 'ಸ್ಪರ್ಧೆ ರದ್ದಾಗಿದೆ.',
+    cancelled: 'ಸ್ಪರ್ಧೆ ಅಥವಾ ಈ ನೋಂದಣಿ ರದ್ದಾಗಿದೆ.',
     expired: 'ಈ ಪಾವತಿಯ ಪರಿಶೀಲನೆಗೆ ಮೊದಲೇ ನೋಂದಣಿಯ ಅವಧಿ ಮುಗಿಯಿತು.',
     late_payment: 'ನೋಂದಣಿ ಮುಗಿದ ನಂತರ ಈ ಪಾವತಿ ಬಂತು.',
     duplicate_payment: 'ಶುಲ್ಕ ಎರಡು ಬಾರಿ ಪಾವತಿಯಾಗಿದೆ, ಇದು ಹೆಚ್ಚುವರಿ ಪಾವತಿ.',
@@ -82,6 +82,7 @@ export const refunds: Translations<typeof englishRefunds> = {
     done: 'ಮರುಪಾವತಿಗಳನ್ನು ಕಳುಹಿಸಲಾಗಿದೆ',
   },
   sheetTitle: '{{amount}} ಮರುಪಾವತಿ',
+  alreadyRefunded: '{{name}} ಈ ಮೊತ್ತವನ್ನು ಮರುಪಾವತಿಸಿದ್ದಾರೆ. ಹಣವನ್ನು ಮತ್ತೆ ಕಳುಹಿಸಬೇಡಿ.',
   noLongerDue: 'ಈ ಮರುಪಾವತಿ ಈಗ ಬಾಕಿ ಇಲ್ಲ. ಹಣವನ್ನು ಮತ್ತೆ ಕಳುಹಿಸಬೇಡಿ.',
   accountDeleted: 'ಖಾತೆ ಅಳಿಸಲಾಗಿದೆ',
   paidBy: 'ಪಾವತಿ: {{method}}',

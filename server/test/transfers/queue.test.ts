@@ -91,7 +91,15 @@ describe('Manage', () => {
 
     const { body } = await createClient(fixture.organizer).get(`/events/${fixture.event.id}/entries`);
 
-    expect(body.items.map((entry) => entry.isTransferReported)).toEqual([true, false]);
+    expect(body.items.map((entry) => entry.paymentState)).toEqual(['verifying', 'due']);
+  });
+
+  it('marks an entry with a reported transfer in all records', async () => {
+    await createTransferFixture();
+
+    const { body } = await createClient(await createStateAdmin()).get('/records/entries');
+
+    expect(body.items).toMatchObject([{ status: 'pending_payment', paymentState: 'verifying' }]);
   });
 
   it('counts the reported transfers of the organizer’s events', async () => {

@@ -5,7 +5,7 @@ import type { Entry, PaymentState } from './schemas.js';
 /** How long a payer has to report a transfer after the entry expired, or after a transfer was not received. */
 const REPORT_WINDOW_HOURS = 24;
 
-type PaymentFacts = Pick<Entry, 'status' | 'statusCause' | 'feePaise' | 'transfer'> & {
+export type PaymentFacts = Pick<Entry, 'status' | 'statusCause' | 'feePaise' | 'transfer'> & {
   /** The successful payments. */
   payments: unknown[];
   hasOpenOrder: boolean;
@@ -24,6 +24,14 @@ export function getPaymentState(facts: PaymentFacts): PaymentState {
   if (payments.length > 0) return 'paid';
   if (statusCause !== 'payment_expired') return 'none';
   return hasOpenOrder ? 'checking' : 'expired';
+}
+
+/** Replaces the `PAYMENT_FACT_COLUMNS` of a list's row with their result. */
+export function convertPaymentFacts<Row extends PaymentFacts>(
+  row: Row,
+): Omit<Row, 'feePaise' | 'payments' | 'transfer' | 'hasOpenOrder'> & Pick<Entry, 'paymentState'> {
+  const { feePaise, payments, transfer, hasOpenOrder, ...otherFields } = row;
+  return { ...otherFields, paymentState: getPaymentState(row) };
 }
 
 /** True when the entry awaits its fee with no transfer reported, or expired less than the report window ago. */

@@ -101,12 +101,16 @@ const OPEN_ORDER_CONDITION = sql`
     )
   )`;
 
+/** What `getPaymentState` reads besides the status and its cause. */
+export const PAYMENT_FACT_COLUMNS = sql`
+  entries.fee_paise AS "feePaise", ${PAYMENTS_EXPRESSION} AS payments, ${TRANSFER_EXPRESSION} AS transfer,
+  ${OPEN_ORDER_CONDITION} AS "hasOpenOrder"`;
+
 /** Needs `ENTRY_TABLES`. */
 export const ENTRY_COLUMNS = sql`
   entries.id, entries.event_id AS "eventId", entries.skater_id AS "skaterId", entries.club_id AS "clubId",
   entries.category_codes AS "categoryCodes", entries.status, entries.status_cause AS "statusCause",
   entries.reject_reason AS "rejectReason", entries.cancel_reason AS "entryCancelReason",
-  entries.fee_paise AS "feePaise",
   entries.payment_deadline AS "paymentDeadline", entries.payment_id AS "paymentId",
   entries.chest_number AS "chestNumber", entries.checked_in_at AS "checkedInAt", entries.created_by AS "createdBy",
   entries.decided_by AS "decidedBy", entries.created_at AS "createdAt", entries.updated_at AS "updatedAt",
@@ -114,8 +118,7 @@ export const ENTRY_COLUMNS = sql`
   events.reg_deadline AS "regDeadline", events.status AS "eventStatus", events.cancel_reason AS "cancelReason",
   skaters.full_name AS "skaterName", skaters.registration_no AS "registrationNo",
   skaters.owner_user_id AS "ownerUserId", clubs.name AS "clubName",
-  ${ENTRY_CATEGORIES_EXPRESSION} AS categories, ${PAYMENTS_EXPRESSION} AS payments,
-  ${PAYEE_EXPRESSION} AS payee, ${TRANSFER_EXPRESSION} AS transfer, ${OPEN_ORDER_CONDITION} AS "hasOpenOrder",
+  ${ENTRY_CATEGORIES_EXPRESSION} AS categories, ${PAYEE_EXPRESSION} AS payee, ${PAYMENT_FACT_COLUMNS},
   ${REINSTATABLE_ENTRY_CONDITION} AS "isReinstatable"`;
 
 /** Names each field, because a rest pattern over this many slows My Entries measurably. */

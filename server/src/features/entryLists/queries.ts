@@ -6,7 +6,12 @@ import { buildSkaterVisibility } from '../../authorization/visibility.js';
 import { buildOptionalFilter, buildNormalizedSearchFilter } from '../../database/filters.js';
 import { type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, mapPage, type Page } from '../../http/pagination.js';
-import { ACTIVE_ENTRY_CONDITION, ENDED_BEFORE_CANCELLATION_CONDITION } from '../entries/rowQueries.js';
+import { convertPaymentFacts, type PaymentFacts } from '../entries/paymentState.js';
+import {
+  ACTIVE_ENTRY_CONDITION,
+  ENDED_BEFORE_CANCELLATION_CONDITION,
+  PAYMENT_FACT_COLUMNS,
+} from '../entries/rowQueries.js';
 import { IDENTITY_CHANGE_COLUMN } from '../skaters/identityQueries.js';
 import type { Skater } from '../skaters/schemas.js';
 import type { EntryFilters, EntryListStatus, EventEntriesQuery, ListedEntry, Starter } from './schemas.js';
@@ -64,12 +69,11 @@ export async function listEventEntries(
   scope: EntryListScope,
   { search, cursor, limit, ...filters }: EventEntriesQuery,
 ): Promise<Page<ListedEntry>> {
-  const rows = await queryRows<ListedEntry & { sortKey: string }>(
+  const rows = await queryRows<Omit<ListedEntry, 'paymentState'> & PaymentFacts & { sortKey: string }>(
     database,
     sql`
       SELECT entries.id, entries.skater_id AS "skaterId", entries.club_id AS "clubId", ${ENTRY_SUMMARY_COLUMNS},
-        entries.status_cause AS "statusCause", ${SORT_KEY_EXPRESSION} AS "sortKey",
-        entries.status = 'pending_payment' AND entries.payment_deadline IS NULL AS "isTransferReported"
+        entries.status_cause AS "statusCause", ${SORT_KEY_EXPRESSION} AS "sortKey", ${PAYMENT_FACT_COLUMNS}
       FROM ${LISTED_ENTRY_TABLES}
       WHERE ${scope.condition} ${buildEntryFilters(filters)}
         ${buildEntrySearchFilter(search)}
@@ -77,7 +81,7 @@ export async function listEventEntries(
       ORDER BY "sortKey", entries.id LIMIT ${limit + 1}`,
   );
   const page = buildPage(rows, limit, (row) => row.sortKey);
-  return mapPage(page, ({ sortKey: _sortKey, ...entry }) => entry);
+  return mapPage(page, ({ sortKey: _sortKey, ...entry }) => convertPaymentFacts(entry));
 }
 
 /** Lists by chest number, club and name. Without `status` it lists the active entries. */

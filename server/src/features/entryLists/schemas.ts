@@ -31,13 +31,11 @@ export const listedEntrySchema = entrySchema
     categoryCodes: true,
     status: true,
     statusCause: true,
+    paymentState: true,
   })
   .extend({
     chestNumber: z.int().nullable(),
     isCheckedIn: z.boolean(),
-    isTransferReported: z
-      .boolean()
-      .describe('The entry is pending_payment, and its transfer awaits an organizer'),
     hasIdentityChange: hasIdentityChangeSchema,
   })
   .meta({ id: 'ListedEntry' });

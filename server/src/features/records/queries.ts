@@ -10,7 +10,8 @@ import { buildNewestIdsQuery } from '../../database/newestIds.js';
 import { type Queryable, queryRows } from '../../database/query.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { upiReferenceSchema } from '../../http/upiFields.js';
-import { ENTRY_TABLES, PAYMENT_REFERENCE_EXPRESSION } from '../entries/rowQueries.js';
+import { convertPaymentFacts, type PaymentFacts } from '../entries/paymentState.js';
+import { ENTRY_TABLES, PAYMENT_FACT_COLUMNS, PAYMENT_REFERENCE_EXPRESSION } from '../entries/rowQueries.js';
 import { SKATER_COLUMNS, SKATER_TABLES, type SkaterRow } from '../skaters/queries.js';
 import { buildUserSearchFilter } from '../users/searchQueries.js';
 import type {
@@ -85,17 +86,17 @@ export async function listEntryRecords(database: Queryable, query: PageQuery): P
   const conditions = search
     ? [...buildSkaterConditions(search), buildPaidEntryCondition(search)]
     : [sql`true`];
-  const rows = await queryRows<EntryRecord>(
+  const rows = await queryRows<Omit<EntryRecord, 'paymentState'> & PaymentFacts>(
     database,
     sql`
       SELECT entries.id, skaters.full_name AS "skaterName", skaters.registration_no AS "registrationNo",
         clubs.name AS "clubName", events.title AS "eventTitle", entries.status,
-        entries.status_cause AS "statusCause", entries.created_at AS "createdAt"
+        entries.status_cause AS "statusCause", entries.created_at AS "createdAt", ${PAYMENT_FACT_COLUMNS}
       FROM ${ENTRY_TABLES}
       WHERE entries.id IN (${buildNewestIdsQuery(sql`entries`, conditions, query)})
       ORDER BY entries.created_at DESC, entries.id DESC LIMIT ${limit + 1}`,
   );
-  return buildPage(rows, limit, (entry) => entry.createdAt);
+  return buildPage(rows.map(convertPaymentFacts), limit, (entry) => entry.createdAt);
 }
 
 export async function listPaymentRecords(

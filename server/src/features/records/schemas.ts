@@ -18,6 +18,7 @@ export const entryRecordSchema = entrySchema
     clubName: true,
     status: true,
     statusCause: true,
+    paymentState: true,
     createdAt: true,
   })
   .extend({ eventTitle: z.string() })

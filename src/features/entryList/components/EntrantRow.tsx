@@ -13,8 +13,7 @@ import { Typography } from '@/shared/components/Typography';
 const NO_NUMBER_MARK = '–';
 
 type Props = {
-  entry: CheckInListRow &
-    Partial<Pick<ListedEntry, 'statusCause' | 'hasIdentityChange' | 'isTransferReported'>>;
+  entry: CheckInListRow & Partial<Pick<ListedEntry, 'statusCause' | 'hasIdentityChange' | 'paymentState'>>;
   subtitle: string;
   hasChestNumbers: boolean;
   hasCheckInStarted: boolean;
@@ -62,13 +61,7 @@ function EntrantStatusChip({
 }: Pick<Props, 'entry' | 'hasCheckInStarted'>): ReactElement {
   const { t } = useTranslation();
   if (entry.status !== 'confirmed' || !(entry.isCheckedIn || hasCheckInStarted)) {
-    return (
-      <EntryStatusChip
-        status={entry.status}
-        statusCause={entry.statusCause}
-        paymentState={entry.isTransferReported ? 'verifying' : undefined}
-      />
-    );
+    return <EntryStatusChip {...entry} />;
   }
   return entry.isCheckedIn ? (
     <StatusChip icon={Check} color="success" label={t('entryList.checkedIn')} />

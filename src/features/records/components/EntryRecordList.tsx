@@ -26,7 +26,7 @@ export function EntryRecordList({ search }: { search: string | undefined }): Rea
         onPress={() => router.push(`/entries/${entry.id}`)}
       >
         <ChipRow>
-          <EntryStatusChip status={entry.status} statusCause={entry.statusCause} />
+          <EntryStatusChip {...entry} />
         </ChipRow>
       </ListRow>
     ),

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
+import { fillRequiredFields, saveDraft } from '../support/eventForm';
 import { enterText, press } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { server } from '../support/server';
@@ -12,25 +13,28 @@ async function createAssociation() {
   await server.call('disablePayments');
   const fixture = await server.call('createMembershipFixture', { fullName: 'Ananya Rao' });
   await server.call('createSkater', fixture.owner, { fullName: 'Arjun Rao', clubId: fixture.club.id });
-  const event = await server.call('createEvent', { status: 'draft', districtId: fixture.district.id });
-  return { ...fixture, event, official: await server.call('createDistrictOfficial', fixture.district) };
+  return { ...fixture, official: await server.call('createDistrictOfficial', fixture.district) };
 }
 
-async function publishPaidEvent({ official, event }) {
-  await renderApp({ user: official, path: `/manage-events/${event.id}` });
-  await press(/^Edit event/);
+async function publishPaidEvent({ official }) {
+  await renderApp({ user: official, path: '/manage-events/new' });
+  await fillRequiredFields();
+  await press('Add one category');
+  await enterText('Category name', 'Open');
+  await enterText('From age', '6');
+  await press('Done');
   await enterText(/^Fee per skater/, '750');
   await enterText('Account name', 'Mysuru Association');
   await enterText('UPI ID', 'mysuru@examplebank');
-  await press('Save changes');
-  await screen.findByText('Saved');
+  const event = await saveDraft(official);
   await press('Publish');
   await screen.findByRole('button', { name: 'Not now' });
   await press('Publish');
   await screen.findByText('Open for entries');
+  return event;
 }
 
-async function payForSiblings({ owner, event, skater }) {
+async function payForSiblings({ owner, skater }, event) {
   await renderApp({ user: owner, path: `/events/${event.id}/enter?skaterId=${skater.id}` });
   await press('Continue to pay ₹750');
   await press(/Enter Arjun.* too/);
@@ -80,10 +84,10 @@ async function recordRefund({ official }) {
 
 it('takes the fees of two siblings by UPI and refunds one, without a gateway', async () => {
   const fixture = await createAssociation();
-  const { owner, official, event } = fixture;
+  const { owner, official } = fixture;
 
-  await publishPaidEvent(fixture);
-  await payForSiblings(fixture);
+  const event = await publishPaidEvent(fixture);
+  await payForSiblings(fixture, event);
   await confirmStatementMatches(fixture);
   await approveEntries(fixture);
 

@@ -117,6 +117,12 @@ describe('paying by UPI', () => {
     expect(screen.queryByRole('button', { name: 'Save reference' })).toBeNull();
   });
 
+  it('groups the digits of a received reference', async () => {
+    await renderPayment(await server.call('createReceivedTransferFixture', { reference: REFERENCE }));
+
+    expect(await screen.findByText('Reference 4123 4567 8901')).toBeOnTheScreen();
+  });
+
   it('keeps the UPI ID and disables the report while offline', async () => {
     const phone = await renderPayment(await server.call('createUpiEntryFixture'));
     await screen.findByText('association@examplebank');
@@ -125,6 +131,27 @@ describe('paying by UPI', () => {
 
     expect(screen.getByRole('button', { name: 'Copy' })).toBeEnabled();
     expect(screen.getByRole('button', { name: 'I have paid' })).toBeDisabled();
+  });
+});
+
+describe('the entry’s progress', () => {
+  it('lists a reinstatement', async () => {
+    const { owner, entry } = await server.call('createUpiEntryFixture');
+    await server.call('expirePaymentWindows');
+    await server.call('submitTransfer', owner, [entry]);
+
+    await renderApp({ user: owner, path: `/entries/${entry.id}` });
+
+    expect(await screen.findByText('Entry reinstated')).toBeOnTheScreen();
+  });
+
+  it('lists a reversal', async () => {
+    const { owner, organizer, entry, transfer } = await server.call('createReceivedTransferFixture');
+    await server.call('undoTransfer', organizer, transfer);
+
+    await renderApp({ user: owner, path: `/entries/${entry.id}` });
+
+    expect(await screen.findByText('Payment reversed')).toBeOnTheScreen();
   });
 });
 

@@ -26,7 +26,7 @@ export function buildProgressSteps(entry: EntryDetail): ProgressStep[] {
       actorName: entry.history[0]?.actorName,
     },
     ...entry.payments.map(buildPaymentStep),
-    ...entry.history.flatMap(buildStatusSteps),
+    ...entry.history.flatMap((row, index) => buildStatusSteps(row, entry.history[index - 1]?.status)),
     ...buildCheckInSteps(entry),
     ...entry.payments.flatMap(buildRefundedSteps),
   ];
@@ -46,15 +46,16 @@ function buildPaymentStep({ amountPaise, paidAt }: EntryPayment): PastStep {
   return { type: 'completed', label, time: paidAt };
 }
 
-function buildStatusSteps({
-  status,
-  statusCause,
-  actorName,
-  previousCategoryCodes,
-  createdAt: time,
-}: EntryHistoryRow): PastStep[] {
+function buildStatusSteps(
+  { status, statusCause, actorName, previousCategoryCodes, createdAt: time }: EntryHistoryRow,
+  previousStatus: EntryHistoryRow['status'] | undefined,
+): PastStep[] {
   if (previousCategoryCodes)
     return [{ type: 'completed', label: i18n.t('entries.progress.categoriesChanged'), time, actorName }];
+  if (previousStatus === 'withdrawn' && (status === 'pending_payment' || status === 'pending_club'))
+    return [{ type: 'completed', label: i18n.t('entries.progress.reinstated'), time, actorName }];
+  if ((previousStatus === 'pending_club' || previousStatus === 'confirmed') && status === 'pending_payment')
+    return [{ type: 'rejected', label: i18n.t('entries.progress.reversed'), time, actorName }];
   // The steps of the entry's creation and payment already represent these two statuses.
   if (status === 'pending_payment' || status === 'pending_club') return [];
   if (status === 'confirmed')

@@ -70,7 +70,7 @@ it('prints the payment’s amount, time in IST and reference', () => {
 it('prints the receipt number, method and reference of a UPI payment', () => {
   const entry = buildEntry({ payments: [{ ...PAYMENT, method: 'upi', reference: '012345678901' }] });
 
-  expect(buildReceiptHtml(entry, ASSOCIATION)).toMatch(/Receipt no\..*417.*Paid by.*UPI.*012345678901/s);
+  expect(buildReceiptHtml(entry, ASSOCIATION)).toMatch(/Receipt no\..*417.*Paid by.*UPI.*0123 4567 8901/s);
 });
 
 it('prints no reference for cash', () => {
@@ -85,6 +85,7 @@ it('prints no reference for cash', () => {
 it.each([
   [{ status: 'due', reason: 'withdrawn', refundedAt: null }, 'Refund due: ₹1,800'],
   [{ status: 'due', reason: 'duplicate_payment' }, 'The fee was paid twice'],
+  [{ status: 'due', reason: 'cancelled' }, 'The event or this entry was cancelled'],
   [{ reason: 'withdrawn', method: 'bank_transfer', reference: 'UTR1234' }, 'Bank transfer · UTR1234'],
   [
     { status: 'refunded', reason: 'withdrawn', refundedAt: '2027-02-04T06:30:00.000Z' },

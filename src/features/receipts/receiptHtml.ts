@@ -1,5 +1,6 @@
 import type { Entry, EntryPayment, PublicConfig } from '@/core/api/types';
 import { getCategoryName } from '@/core/formatting/categories';
+import { getEntryStatusKey } from '@/core/formatting/entryStatus';
 import { formatRefundMethod } from '@/core/formatting/refunds';
 import { i18n } from '@/core/i18n/i18n';
 import {
@@ -9,7 +10,7 @@ import {
   getAssociationDate,
 } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
-import { joinDetails } from '@/shared/formatting/text';
+import { formatUpiReference, joinDetails } from '@/shared/formatting/text';
 import { html, type Markup } from '@/shared/printing/markup';
 
 import { RECEIPT_STYLES } from './receiptStyles';
@@ -46,7 +47,7 @@ function buildEntrySection(entry: Entry): Markup {
   const { title, venue } = entry.event;
   const categoryLines = entry.categories.map((category) => html`<div>${getCategoryName(category)}</div>`);
   const rows = [
-    buildRow(i18n.t('receipts.status'), i18n.t(`common.entryStatus.${entry.statusCause ?? entry.status}`)),
+    buildRow(i18n.t('receipts.status'), i18n.t(`common.entryStatus.${getEntryStatusKey(entry)}`)),
     buildRow(i18n.t('receipts.skater'), entry.skaterName ?? i18n.t('common.removedSkater')),
     entry.registrationNo && buildRow(i18n.t('receipts.registrationNo'), entry.registrationNo),
     buildRow(i18n.t('receipts.club'), entry.clubName),
@@ -77,7 +78,7 @@ function buildPaymentSection(payment: EntryPayment): Markup {
     buildRow(i18n.t('receipts.amountPaid'), amount),
     buildRow(i18n.t('receipts.paidOn'), formatFullInstant(paidAt)),
     buildRow(i18n.t('receipts.method'), i18n.t(`common.paymentMethods.${method}`)),
-    reference && buildRow(i18n.t('receipts.reference'), reference),
+    reference && buildRow(i18n.t('receipts.reference'), formatUpiReference(reference)),
     refund && buildRow(i18n.t('receipts.refund'), refundState),
     refund && buildRow(i18n.t('receipts.refundReason'), i18n.t(`refunds.explanations.${refund.reason}`)),
     refund?.method &&

@@ -11,7 +11,7 @@ import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatDateRange } from '@/shared/formatting/dates';
 import { formatRupees } from '@/shared/formatting/numbers';
-import { joinDetails } from '@/shared/formatting/text';
+import { formatUpiReference, joinDetails } from '@/shared/formatting/text';
 
 import { ReportedTransferRow } from './ReportedTransferRow';
 import type { PaymentStep } from '../paymentStep';
@@ -41,7 +41,10 @@ export function PaymentSummary({ step, checkout: { entry, payment } }: Props): R
         <ListRow
           icon={ReceiptIndianRupee}
           title={joinDetails([t('payments.entryFee'), formatRupees(entry.feePaise)])}
-          subtitle={payment?.providerTxnId && t('payments.reference', { reference: payment.providerTxnId })}
+          subtitle={
+            payment?.providerTxnId &&
+            t('payments.reference', { reference: formatUpiReference(payment.providerTxnId) })
+          }
         />
       )}
     </ListGroup>

@@ -128,6 +128,8 @@ export const entries = {
     title: 'Progress',
     categoriesChanged: 'Categories changed',
     entered: 'Entered',
+    reinstated: 'Entry reinstated',
+    reversed: 'Payment reversed',
     paid: 'Paid {{amount}}',
     confirmed: 'Approved by club',
     payment: 'Payment of {{amount}}',

@@ -127,6 +127,8 @@ export const entries: Translations<typeof englishEntries> = {
   },
   progress: {
     title: 'ಪ್ರಗತಿ',
+    reinstated: 'ನೋಂದಣಿಯನ್ನು ಮರುಸ್ಥಾಪಿಸಲಾಗಿದೆ',
+    reversed: 'ಪಾವತಿಯನ್ನು ಹಿಂತೆಗೆಯಲಾಗಿದೆ',
     categoriesChanged: 'ವಿಭಾಗಗಳು ಬದಲಾಗಿವೆ',
     entered: 'ನೋಂದಾಯಿಸಲಾಗಿದೆ',
     paid: '{{amount}} ಪಾವತಿಯಾಗಿದೆ',

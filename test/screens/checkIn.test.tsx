@@ -121,6 +121,15 @@ describe('check-in desk', () => {
     await waitFor(() => expect(notificationAsync).toHaveBeenLastCalledWith('error'));
   });
 
+  it('does not call a fee due while its transfer is being verified', async () => {
+    const { organizer, event, entry } = await server.call('createTransferFixture');
+    await renderDesk({ official: organizer, event });
+
+    await scanPass(entry);
+
+    expect(await screen.findByText(/unpaid or not verified yet/)).toBeOnTheScreen();
+  });
+
   it('names the event of another event’s pass', async () => {
     await renderDesk();
     const { entry } = await server.call('createCheckInFixture', { event: { title: 'Udupi Open' } });

@@ -117,6 +117,8 @@ function getResultType(
 function formatResultMessage(type: ResultType, row: CheckInListRow, entry: CheckInEntry | undefined): string {
   if (type === 'checking') return i18n.t('checkIn.message.checking');
   if (type === 'not_confirmed') {
+    // The desk has no payment details, and "Payment due" would make a family with a reported transfer pay twice.
+    if (row.status === 'pending_payment') return i18n.t('checkIn.message.paymentUnconfirmed');
     return i18n.t('checkIn.message.notConfirmed', { status: i18n.t(`common.entryStatus.${row.status}`) });
   }
   if (!entry) return i18n.t('checkIn.message.fromSavedList');

@@ -46,6 +46,7 @@ export const checkIn = {
     validWithoutPhoto: 'No photo. Check the date of birth.',
     checkedIn: '{{time}}, by {{name}}',
     notConfirmed: '{{status}}. This entry cannot be checked in.',
+    paymentUnconfirmed: 'The fee is unpaid or not verified yet. This entry cannot be checked in.',
     fromSavedList: 'From the list saved on this phone, which has no photo or date of birth.',
     notListed: 'This event has no entry for this pass. Search by name.',
     notSaved: 'The entry may be newer than the list saved on this phone. Scan again when you are online.',

@@ -45,6 +45,15 @@ describe('paying by UPI', () => {
     expect(await listTransfers(fixture)).toMatchObject([{ reference: REFERENCE, amountPaise: 150_000 }]);
   });
 
+  it('names every skater of the transfer that is being verified', async () => {
+    await renderPayment(await createSiblingFixture());
+
+    await report();
+
+    await screen.findByRole('heading', { name: 'Verifying payment' });
+    expect(screen.getByText('Ananya Rao and Arjun Rao')).toBeOnTheScreen();
+  });
+
   it('copies the UPI ID, and links to the amount of the chosen entries', async () => {
     await renderPayment(await createSiblingFixture());
     await press(/Arjun Rao/, 'checkbox');

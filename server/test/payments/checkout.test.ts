@@ -11,7 +11,12 @@ function getCheckout(user, entry) {
 it('returns the entry without a payment before the first attempt', async () => {
   const { owner, entry } = await createUnpaidEntryFixture();
 
-  expect((await getCheckout(owner, entry)).body).toEqual({ entry, payment: null, siblingEntries: [] });
+  expect((await getCheckout(owner, entry)).body).toEqual({
+    entry,
+    payment: null,
+    siblingEntries: [],
+    coveredEntries: [],
+  });
 });
 
 it('returns the latest attempt while the entry is unpaid', async () => {

@@ -1,6 +1,6 @@
 import type { RefundMethod } from '@/core/api/types';
 import { i18n } from '@/core/i18n/i18n';
-import { formatUpiReference, joinDetails } from '@/shared/formatting/text';
+import { formatUpiReference, joinDetails, preventLineBreaks } from '@/shared/formatting/text';
 
 /** `Bank transfer · 6123 4567 8901` */
 export function formatRefundMethod({
@@ -10,5 +10,8 @@ export function formatRefundMethod({
   method: RefundMethod;
   reference: string | null;
 }): string {
-  return joinDetails([i18n.t(`refunds.methods.${method}.title`), reference && formatUpiReference(reference)]);
+  return joinDetails([
+    i18n.t(`refunds.methods.${method}.title`),
+    reference && preventLineBreaks(formatUpiReference(reference)),
+  ]);
 }

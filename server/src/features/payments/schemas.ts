@@ -33,6 +33,7 @@ export const checkoutSchema = z
       .describe(
         'The user’s entries of other skaters in the event that the same transfer can pay, one per skater',
       ),
+    coveredEntries: z.array(entrySchema).describe('The user’s other entries in the entry’s latest transfer'),
   })
   .meta({ id: 'Checkout' });
 

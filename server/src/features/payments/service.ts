@@ -29,7 +29,10 @@ export async function readCheckout(
   const siblingEntries = ownEntries.filter(
     (other) => other.skaterId !== entry.skaterId && isReportable(other, now),
   );
-  return { entry, payment: payment ?? null, siblingEntries };
+  const coveredEntries = ownEntries.filter(
+    (other) => other.id !== entry.id && other.transfer !== null && other.transfer.id === entry.transfer?.id,
+  );
+  return { entry, payment: payment ?? null, siblingEntries, coveredEntries };
 }
 
 export async function createPayment(

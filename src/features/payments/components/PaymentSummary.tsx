@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Checkout } from '@/core/api/types';
-import { formatCategoryLines, getSkaterName } from '@/features/entries';
+import { formatCategoryLines, formatSkaterNames } from '@/features/entries';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatDateRange } from '@/shared/formatting/dates';
@@ -19,11 +19,13 @@ import type { PaymentStep } from '../paymentStep';
 type Props = { step: PaymentStep; checkout: Checkout };
 
 /** What the payment is for. */
-export function PaymentSummary({ step, checkout: { entry, payment } }: Props): ReactElement {
+export function PaymentSummary({ step, checkout: { entry, payment, coveredEntries } }: Props): ReactElement {
   const { t } = useTranslation();
+  const entries = step === 'verifying' ? [entry, ...coveredEntries] : [entry];
+  const clubNames = new Set(entries.map(({ clubName }) => clubName));
   return (
     <ListGroup>
-      <ListRow icon={UserRound} title={getSkaterName(entry)} subtitle={entry.clubName} />
+      <ListRow icon={UserRound} title={formatSkaterNames(entries)} subtitle={joinDetails([...clubNames])} />
       <ListRow
         icon={Trophy}
         title={entry.event.title}

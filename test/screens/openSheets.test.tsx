@@ -22,7 +22,7 @@ it('stops asking for a refund that another admin has paid', async () => {
 
   await sendAsStateAdmin('POST', `/refunds/${refund.id}/process`, { bankReference: 'UTR123456789012' });
 
-  expect(await screen.findByText(/^This refund is no longer due/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Do not send the money again/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Refund ₹750' })).toBeNull();
 });
 

@@ -17,6 +17,7 @@ const FEATURE_LAYERS = {
     'ledger',
     'records',
     'audit',
+    'imports',
   ],
   overview: ['onboarding', 'skaterProfile', 'account', 'home', 'manage'],
 };

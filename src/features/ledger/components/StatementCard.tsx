@@ -1,18 +1,14 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/core/api/queryClient';
+import { SpreadsheetSummary } from '@/core/components/SpreadsheetSummary';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
-import { FigureRow } from '@/shared/components/FigureRow';
-import { IconText } from '@/shared/components/IconText';
 import { InlineAlert } from '@/shared/components/InlineAlert';
-import { ProportionBar } from '@/shared/components/ProportionBar';
 import { Typography } from '@/shared/components/Typography';
 import { formatCount } from '@/shared/formatting/numbers';
-import { spacingScale } from '@/shared/theme';
 
 import type { TransferQueueState } from '../hooks/useTransferQueue';
 import type { QueueRow } from '../transferRows';
@@ -42,22 +38,14 @@ export function StatementCard({ queue: { statement, upload }, rows }: Props): Re
   return (
     <>
       {statement ? (
-        <Card style={styles.resultCard}>
-          <View style={styles.heading}>
-            <View style={styles.title}>
-              <IconText
-                icon={FileSpreadsheet}
-                text={t('ledger.statement.title', {
-                  count: statement.creditCount,
-                  formattedCount: formatCount(statement.creditCount),
-                })}
-              />
-            </View>
-            <Button variant="link" isCompact label={t('ledger.statement.change')} {...buttonProps} />
-          </View>
-          <FigureRow figures={figures} />
-          <ProportionBar segments={figures} />
-        </Card>
+        <SpreadsheetSummary
+          title={t('ledger.statement.title', {
+            count: statement.creditCount,
+            formattedCount: formatCount(statement.creditCount),
+          })}
+          action={<Button variant="link" isCompact label={t('ledger.statement.change')} {...buttonProps} />}
+          figures={figures}
+        />
       ) : (
         <Card>
           <Typography variant="small" color="secondaryText">
@@ -75,14 +63,3 @@ export function StatementCard({ queue: { statement, upload }, rows }: Props): Re
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  resultCard: { paddingTop: spacingScale.xs },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacingScale.sm,
-    marginBottom: -spacingScale.sm,
-  },
-  title: { flex: 1 },
-});

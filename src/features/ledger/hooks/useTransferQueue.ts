@@ -3,18 +3,15 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@/core/api/ApiError';
+import { pickSpreadsheet } from '@/core/api/pickSpreadsheet';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import type { Decision, Transfer } from '@/core/api/types';
-import { getServices } from '@/core/device/services';
 import { createSelectionStore, type SelectionStore } from '@/core/selection/selectionStore';
 import { formatCount } from '@/shared/formatting/numbers';
 import { showToast } from '@/shared/state/toastStore';
 
 import { matchStatement, sendTransferDecisions } from '../api';
 import { buildQueueRows, isMatched, type QueueRow, type Statement } from '../transferRows';
-
-const MAX_STATEMENT_BYTE_COUNT = 5 * 1024 * 1024;
 
 export type TransferQueueState = {
   eventId: string;
@@ -37,15 +34,10 @@ export function useTransferQueue(eventId: string): TransferQueueState {
   const { selectRows, deselectRows } = selectionStore.getState();
 
   const uploadStatement = async (): Promise<void> => {
-    const result = await getServices().fileService.pickSpreadsheet({
-      maxByteCount: MAX_STATEMENT_BYTE_COUNT,
-    });
-    if (result.status === 'too_large') {
-      throw new ApiError(0, { code: 'body_too_large', message: t('ledger.statement.tooLarge') });
-    }
-    if (result.status !== 'picked') return;
+    const bytes = await pickSpreadsheet(t('ledger.statement.tooLarge'));
+    if (!bytes) return;
 
-    const { items, creditCount, transfers } = await matchStatement(eventId, result.file.bytes);
+    const { items, creditCount, transfers } = await matchStatement(eventId, bytes);
     const newStatement = {
       matchesByTransferId: new Map(items.map((match) => [match.transferId, match])),
       creditCount,

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import Building2 from 'lucide-react-native/icons/building-2';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import MapIcon from 'lucide-react-native/icons/map';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Phone from 'lucide-react-native/icons/phone';
@@ -25,6 +26,8 @@ type Statistics = Overview['statistics'];
 type Subtitles = Record<'events' | 'circulars' | 'clubs' | 'districts', string>;
 
 type Props = { grants: RoleGrant[]; statistics: Statistics | undefined; isStateAdmin: boolean };
+
+const IMPORT_TYPES = ['clubs', 'skaters'] as const;
 
 const STATE_LINKS = [
   { name: 'people', icon: UserRoundCog, path: '/people' },
@@ -61,6 +64,15 @@ export function AssociationSection({ grants, statistics, isStateAdmin }: Props):
           subtitle={subtitles?.clubs}
           onPress={() => router.push('/manage-clubs')}
         />
+        {IMPORT_TYPES.map((type) => (
+          <ListRow
+            key={type}
+            icon={FileSpreadsheet}
+            title={t(`imports.${type}.title`)}
+            subtitle={t(`imports.${type}.hint`)}
+            onPress={() => router.push(`/imports/${type}`)}
+          />
+        ))}
         <ListRow
           icon={Wallet}
           title={t('ledger.totals.title')}

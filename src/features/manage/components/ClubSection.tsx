@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Phone from 'lucide-react-native/icons/phone';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -30,6 +31,12 @@ export function ClubSection({ clubId, clubName }: { clubId: string; clubName: st
           title={t('manage.club.roster')}
           subtitle={t('manage.club.rosterHint')}
           onPress={() => router.push(`/clubs/${clubId}/console?tab=roster`)}
+        />
+        <ListRow
+          icon={FileSpreadsheet}
+          title={t('imports.skaters.title')}
+          subtitle={t('imports.skaters.hint')}
+          onPress={() => router.push(`/imports/skaters?clubId=${clubId}`)}
         />
         <ListRow
           icon={Phone}

@@ -14,6 +14,7 @@ import { entryList } from './entryList';
 import { eventEditor } from './eventEditor';
 import { events } from './events';
 import { home } from './home';
+import { imports } from './imports';
 import { ledger } from './ledger';
 import { manage } from './manage';
 import { notifications } from './notifications';
@@ -42,6 +43,7 @@ export const kn = {
   eventEditor,
   events,
   home,
+  imports,
   ledger,
   manage,
   notifications,

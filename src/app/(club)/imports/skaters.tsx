@@ -1,0 +1,1 @@
+export { SkaterImportScreen as default } from '@/features/imports/screens/SkaterImportScreen';

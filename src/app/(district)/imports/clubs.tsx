@@ -1,0 +1,1 @@
+export { ClubImportScreen as default } from '@/features/imports/screens/ClubImportScreen';

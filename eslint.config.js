@@ -6,7 +6,7 @@ const expoConfig = require('eslint-config-expo/flat');
 /** A feature imports only the features that precede it in this list, so no cycle is possible. */
 const FEATURE_LAYERS = {
   foundation: ['auth', 'attachments', 'notifications', 'receipts'],
-  registry: ['clubs', 'skaters', 'directory', 'people'],
+  registry: ['clubs', 'skaters', 'claims', 'directory', 'people'],
   competition: ['events', 'circulars', 'entryList', 'checkIn', 'entries', 'payments'],
   administration: [
     'approvals',

@@ -8,6 +8,8 @@ import { createAuthenticationMiddleware } from '../features/auth/middleware.js';
 import { registerAuthRoutes } from '../features/auth/routes.js';
 import { registerCheckInRoutes } from '../features/checkIns/routes.js';
 import { registerCircularRoutes } from '../features/circulars/routes.js';
+import { registerClaimRoutes } from '../features/claims/routes.js';
+import { registerClubRegistrationRoutes } from '../features/clubRegistration/routes.js';
 import { registerClubRoutes } from '../features/clubs/routes.js';
 import { registerDistrictRoutes } from '../features/districts/routes.js';
 import { registerEntryRoutes } from '../features/entries/routes.js';
@@ -46,6 +48,8 @@ export function registerRoutes(expressRouter: Router, dependencies: Dependencies
   registerAuthRoutes(router, dependencies);
   registerCheckInRoutes(router, dependencies);
   registerCircularRoutes(router, dependencies);
+  registerClaimRoutes(router, dependencies);
+  registerClubRegistrationRoutes(router, dependencies);
   registerClubRoutes(router, dependencies);
   registerDistrictRoutes(router, dependencies);
   registerEntryListRoutes(router, dependencies);

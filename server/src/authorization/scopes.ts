@@ -45,6 +45,6 @@ export function assertClubOrDistrictScope(user: SessionUser, club: { id: string;
   assertAllowed(hasClubScope(user, club.id) || hasDistrictScope(user, club.districtId));
 }
 
-export function assertSkaterOwner(user: SessionUser, ownerUserId: string): void {
+export function assertSkaterOwner(user: SessionUser, ownerUserId: string | null): void {
   assertAllowed(user.id === ownerUserId);
 }

@@ -44,6 +44,11 @@ export function buildSkaterVerifiability(user: SessionUser): Sql {
   )`;
 }
 
+export function buildClaimManageability(user: SessionUser): Sql {
+  const isClubStaff = user.isStateAdmin ? sql`true` : buildClubStaffCondition(user, sql`skaters.club_id`);
+  return sql`(skaters.owner_user_id IS NULL AND ${isClubStaff})`;
+}
+
 /** Needs `events` and `skaters` joined to `entries`. */
 export function buildEntryVisibility(user: SessionUser): Sql {
   if (user.isStateAdmin) return sql`true`;

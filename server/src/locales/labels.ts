@@ -38,3 +38,9 @@ export const CELL_ADDRESS_TEXT: Localized<{ cell: string; cellOfSheet: string }>
   en: { cell: 'Cell {address}: {cause}', cellOfSheet: 'Sheet {sheetNumber}, cell {address}: {cause}' },
   kn: { cell: 'ಸೆಲ್ {address}: {cause}', cellOfSheet: 'ಶೀಟ್ {sheetNumber}, ಸೆಲ್ {address}: {cause}' },
 };
+
+/** An appointed person may never have heard of Rollbook. */
+export const APPOINTMENT_EMAIL_BODY: Localized<string> = {
+  en: '{associationName} has given you a staff role in Rollbook, its app for members and events.\n\nTo sign in, install Rollbook on your phone, enter {email}, and type the 6-digit code that is sent to this address. There is no password. {body}\n\n{associationName}\n{supportContact}',
+  kn: '{associationName} ತನ್ನ ಸದಸ್ಯರು ಮತ್ತು ಸ್ಪರ್ಧೆಗಳ ಆ್ಯಪ್ Rollbook ನಲ್ಲಿ ನಿಮಗೆ ಸಿಬ್ಬಂದಿ ಪಾತ್ರ ನೀಡಿದೆ.\n\nಸೈನ್ ಇನ್ ಆಗಲು ಫೋನ್‌ನಲ್ಲಿ Rollbook ಇನ್‌ಸ್ಟಾಲ್ ಮಾಡಿ, {email} ನಮೂದಿಸಿ, ಈ ವಿಳಾಸಕ್ಕೆ ಬರುವ 6 ಅಂಕಿಯ ಕೋಡ್ ಟೈಪ್ ಮಾಡಿ. ಪಾಸ್‌ವರ್ಡ್ ಬೇಕಿಲ್ಲ. {body}\n\n{associationName}\n{supportContact}',
+};

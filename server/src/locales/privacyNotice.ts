@@ -27,6 +27,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         heading: 'Children',
         paragraphs: [
           'A skater under 18 is added by a parent or guardian, and we record when they gave consent. They can correct or delete the child’s profile in the app. Once the age is verified, only an official can correct the name, date of birth or gender.',
+          'A club or the association can also add a member from its own records, after declaring that it holds the guardian’s consent. We then keep the earlier registration number, the parent’s name and contact, and the number of wrong dates given. Nothing is sent to that contact. Whoever signs in with it sees only the club and the skater’s initials, until they give the date of birth. The parent’s name and contact are erased when the skater is claimed or deleted, or when the account with that contact is deleted. Ask the club to delete a skater whom you have not claimed.',
         ],
       },
       {
@@ -86,6 +87,7 @@ const PRIVACY_NOTICE: Localized<PrivacyNotice> = {
         heading: 'ಮಕ್ಕಳು',
         paragraphs: [
           '18 ವರ್ಷದೊಳಗಿನ ಸ್ಕೇಟರ್‌ಗಳನ್ನು ಪೋಷಕರು ಸೇರಿಸುತ್ತಾರೆ. ಅವರು ಒಪ್ಪಿಗೆ ನೀಡಿದ ಸಮಯವನ್ನು ನಾವು ದಾಖಲಿಸುತ್ತೇವೆ. ಪೋಷಕರು ಮಗುವಿನ ಪ್ರೊಫೈಲ್ ಅನ್ನು ಆ್ಯಪ್‌ನಲ್ಲಿ ತಿದ್ದಬಹುದು ಅಥವಾ ಅಳಿಸಬಹುದು. ವಯಸ್ಸು ಪರಿಶೀಲನೆಯ ನಂತರ ಹೆಸರು, ಹುಟ್ಟಿದ ದಿನಾಂಕ ಅಥವಾ ಲಿಂಗವನ್ನು ಅಧಿಕಾರಿ ಮಾತ್ರ ತಿದ್ದಬಹುದು.',
+          'ಪೋಷಕರ ಒಪ್ಪಿಗೆ ತಮ್ಮ ಬಳಿ ಇದೆ ಎಂದು ಘೋಷಿಸಿ, ಕ್ಲಬ್ ಅಥವಾ ಸಂಸ್ಥೆ ತನ್ನ ದಾಖಲೆಗಳಿಂದಲೂ ಸದಸ್ಯರನ್ನು ಸೇರಿಸಬಹುದು. ಆಗ ಹಳೆಯ ಸದಸ್ಯತ್ವ ಸಂಖ್ಯೆ, ಪೋಷಕರ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕ ಹಾಗೂ ತಪ್ಪಾಗಿ ನೀಡಿದ ದಿನಾಂಕಗಳ ಎಣಿಕೆಯನ್ನು ಇಟ್ಟುಕೊಳ್ಳುತ್ತೇವೆ. ಆ ಸಂಪರ್ಕಕ್ಕೆ ಏನನ್ನೂ ಕಳುಹಿಸುವುದಿಲ್ಲ. ಅದರಿಂದ ಸೈನ್ ಇನ್ ಆದವರಿಗೆ, ಹುಟ್ಟಿದ ದಿನಾಂಕ ನೀಡುವವರೆಗೆ, ಕ್ಲಬ್ ಮತ್ತು ಸ್ಕೇಟರ್ ಹೆಸರಿನ ಮೊದಲ ಅಕ್ಷರಗಳು ಮಾತ್ರ ಕಾಣುತ್ತವೆ. ಸ್ಕೇಟರ್ ಅನ್ನು ಖಾತೆಗೆ ಸೇರಿಸಿದಾಗ ಅಥವಾ ಅಳಿಸಿದಾಗ, ಅಥವಾ ಆ ಸಂಪರ್ಕದ ಖಾತೆಯನ್ನು ಅಳಿಸಿದಾಗ ಪೋಷಕರ ಹೆಸರು ಮತ್ತು ಸಂಪರ್ಕ ಅಳಿಸಿಹೋಗುತ್ತವೆ. ನೀವು ಖಾತೆಗೆ ಸೇರಿಸದ ಸ್ಕೇಟರ್ ಅನ್ನು ಅಳಿಸಲು ಕ್ಲಬ್ ಅನ್ನು ಕೇಳಿ.',
         ],
       },
       {

@@ -18,6 +18,7 @@ export const ASSOCIATION_ROWS: PermissionTable = {
   listDistricts: { allowedActors: SIGNED_IN_USERS },
   getDistrict: { allowedActors: SIGNED_IN_USERS },
   createDistrict: { allowedActors: STATE_ADMIN, buildRequest: () => ({ body: { name: 'Mysuru' } }) },
+  addKarnatakaDistricts: { allowedActors: STATE_ADMIN },
   updateDistrict: {
     allowedActors: DISTRICT_SCOPE,
     buildRequest: () => ({ body: { contactEmail: 'office@example.org' } }),

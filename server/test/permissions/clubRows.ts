@@ -26,6 +26,10 @@ export const CLUB_ROWS: PermissionTable = {
     allowedActors: SIGNED_IN_USERS,
     buildRequest: ({ district }) => ({ body: { name: 'Mysuru Wheelers', districtId: district.id } }),
   },
+  appointClubAdmin: {
+    allowedActors: DISTRICT_SCOPE,
+    buildRequest: () => ({ body: { adminContact: 'coach@example.org' } }),
+  },
   // Every user reads an approved club, so these two rows read the owner's pending application.
   listClubs: {
     allowedActors: ['owner', ...DISTRICT_SCOPE],

@@ -8,6 +8,7 @@ import { httpServer } from '../support/api.js';
 import { ACCOUNT_ROWS } from './accountRows.js';
 import { ASSOCIATION_ROWS } from './associationRows.js';
 import { CHECK_IN_ROWS } from './checkInRows.js';
+import { CLAIM_ROWS } from './claimRows.js';
 import { CLUB_ROWS } from './clubRows.js';
 import { ENTRY_LIST_ROWS } from './entryListRows.js';
 import { FAMILY_ROWS } from './familyRows.js';
@@ -21,6 +22,7 @@ export const PERMISSION_ROWS = {
   ...ACCOUNT_ROWS,
   ...ASSOCIATION_ROWS,
   ...CHECK_IN_ROWS,
+  ...CLAIM_ROWS,
   ...CLUB_ROWS,
   ...ENTRY_LIST_ROWS,
   ...FAMILY_ROWS,

@@ -37,7 +37,7 @@ export function findCurrentRow<Row extends { id: string }>(
   return rows ? rows.find(({ id }) => id === openedRow.id) : openedRow;
 }
 
-function NoticeSheet(props: Props<unknown>['notice'] & { onClose: () => void }): ReactElement {
+export function NoticeSheet(props: Props<unknown>['notice'] & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { title, message = t('common.recordChanged'), onClose } = props;
   useAnnouncement(message);

@@ -22,5 +22,7 @@ export function createLengthValidator(
 
 export const validateName = createLengthValidator(2, 80);
 
+export const validateOptionalName = createLengthValidator(2, 80, { isOptional: true });
+
 export const validateReason: Validator<string> = (field) =>
   createLengthValidator(5, 300)(field) && i18n.t('common.form.reasonRequired');

@@ -48,11 +48,16 @@ export function useEntryQueueQuery(filters: ClubListFilters): PagedQuery<Pending
   });
 }
 
-export function useRosterQuery({ clubId, search }: ClubListFilters): PagedQuery<Member> {
+export function useRosterQuery(
+  { clubId, search }: ClubListFilters,
+  scope: 'all' | 'unclaimed',
+): PagedQuery<Member> {
   return usePagedQuery({
-    queryKey: ['roster', clubId, search],
+    queryKey: ['roster', clubId, search, scope],
     requestPage: (apiClient, page) =>
-      apiClient.GET('/clubs/{clubId}/members', { params: { path: { clubId }, query: { search, ...page } } }),
+      apiClient.GET('/clubs/{clubId}/members', {
+        params: { path: { clubId }, query: { search, scope, ...page } },
+      }),
     meta: { subjects: ['skaters'] },
   });
 }

@@ -1,5 +1,5 @@
 import { callApi } from '@/core/api/apiClient';
-import type { ClubDetail, Decision } from '@/core/api/types';
+import type { ClubDetail, Decision, RequestBody } from '@/core/api/types';
 
 export function decideClub(clubId: string, decision: Decision): Promise<ClubDetail> {
   return callApi((apiClient) =>
@@ -16,5 +16,11 @@ export function suspendClub(clubId: string, reason: string): Promise<ClubDetail>
 export function reinstateClub(clubId: string): Promise<ClubDetail> {
   return callApi((apiClient) =>
     apiClient.POST('/clubs/{clubId}/reinstate', { params: { path: { clubId } } }),
+  );
+}
+
+export function appointClubAdmin(clubId: string, body: RequestBody<'appointClubAdmin'>): Promise<ClubDetail> {
+  return callApi((apiClient) =>
+    apiClient.POST('/clubs/{clubId}/admins', { params: { path: { clubId } }, body }),
   );
 }

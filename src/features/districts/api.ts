@@ -13,3 +13,7 @@ export function updateDistrict(
 export function createDistrict(body: RequestBody<'createDistrict'>): Promise<District> {
   return callApi((apiClient) => apiClient.POST('/districts', { body }));
 }
+
+export function addKarnatakaDistricts(): Promise<void> {
+  return callApi((apiClient) => apiClient.POST('/districts/karnataka'));
+}

@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/core/api/apiClient';
-import { ignoreRefusal } from '@/core/api/ApiError';
 import type { AffectedEntry, IdentityChange, MergeCandidate, RequestBody, Skater } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
 import { useScreenQuery } from '@/core/api/useScreenQuery';
@@ -28,13 +27,6 @@ export function useAffectedEntriesQuery(
     select: (page) => page.items,
     meta: { subjects: ['skaters', 'entries', 'events'] },
   });
-}
-
-export function deleteSkater(skaterId: string): Promise<void> {
-  return ignoreRefusal(
-    callApi((apiClient) => apiClient.DELETE('/skaters/{skaterId}', { params: { path: { skaterId } } })),
-    'not_found',
-  );
 }
 
 export function revealIdNumber(skaterId: string): Promise<{ idNumber: string | null }> {

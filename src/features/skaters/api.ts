@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { callApi, uploadBytes } from '@/core/api/apiClient';
+import { ignoreRefusal } from '@/core/api/ApiError';
 import { OFFLINE_CACHE } from '@/core/api/queryClient';
 import type { MembershipRequest, RequestBody, Skater, SkaterDetail, SkaterRecord } from '@/core/api/types';
 import { type PagedQuery, usePagedQuery } from '@/core/api/usePagedQuery';
@@ -60,6 +61,13 @@ export function verifyAge(skaterId: string, identity: RequestBody<'verifyAge'>):
 export function removeAgeVerification(skaterId: string): Promise<void> {
   return callApi((apiClient) =>
     apiClient.DELETE('/skaters/{skaterId}/age-verification', { params: { path: { skaterId } } }),
+  );
+}
+
+export function deleteSkater(skaterId: string): Promise<void> {
+  return ignoreRefusal(
+    callApi((apiClient) => apiClient.DELETE('/skaters/{skaterId}', { params: { path: { skaterId } } })),
+    'not_found',
   );
 }
 

@@ -1,11 +1,14 @@
 export { updateSkater, useOwnSkatersQuery, useSkaterQuery, useSkaterRecordsQuery } from './api';
 export { AgeVerificationRow } from './components/AgeVerificationRow';
+export { DeleteSkaterSheet } from './components/DeleteSkaterSheet';
+export { DobInput } from './components/DobInput';
 export { EndMembershipButton } from './components/EndMembershipButton';
 export { IdentityChangeLabel } from './components/IdentityChangeLabel';
 export { MembershipStatusChip } from './components/MembershipStatusChip';
 export { OwnSkatersSection } from './components/OwnSkatersSection';
 export { PersonalFields } from './components/PersonalFields';
 export { SkaterRecordRow } from './components/SkaterRecordRow';
+export { UnclaimedLabel } from './components/UnclaimedLabel';
 export { useMembershipRequestMutation } from './hooks/useMembershipRequestMutation';
 export { formatIdentityValue, IDENTITY_FIELDS } from './identity';
 export { describeMembershipEnd, hasActiveMembership } from './membership';

@@ -113,6 +113,7 @@ export async function anonymizeSkaters(client: PoolClient, skaterIds: string[]):
     client,
     sql`
       UPDATE skaters SET full_name = NULL, dob = NULL, gender = NULL, disciplines = '{}', registration_no = NULL,
+        old_registration_no = NULL,
         guardian_consent_at = NULL, rsfi_id = NULL, age_verified_at = NULL, has_identity_change = false
       WHERE id = ANY(${skaterIds})`,
   );

@@ -31,7 +31,11 @@ export const skaterSummarySchema = skaterDetailSchema
     thumbnailUrl: true,
     owner: true,
   })
-  .extend({ age: z.int().describe('Completed years today'), hasDuplicate: hasDuplicateSchema });
+  .extend({
+    age: z.int().describe('Completed years today'),
+    hasDuplicate: hasDuplicateSchema,
+    isClaimed: z.boolean().describe('While false, owner is the unverified contact that staff recorded'),
+  });
 
 export const pendingMembershipSchema = skaterSummarySchema
   .extend({

@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 
 import { buildSameNameCondition } from '../../database/nameSearch.js';
 import type { WithPhotoFileId } from '../files/signedUrls.js';
+import { OWNER_EXPRESSION, OWNER_JOIN } from '../skaters/queries.js';
 import type { SkaterSummary } from './schemas.js';
 
 /** The database row of a response `Item` that extends `SkaterSummary`. */
@@ -18,9 +19,13 @@ export const HAS_DUPLICATE_EXPRESSION = sql`
 export const SKATER_SUMMARY_COLUMNS = sql`
   skaters.full_name AS "fullName", skaters.dob, skaters.gender, skaters.disciplines,
   skaters.registration_no AS "registrationNo", skaters.photo_file_id AS "photoFileId",
-  json_build_object('name', owners.name, 'phone', coalesce(owners.phone, owners.unverified_phone), 'email', owners.email) AS owner,
+  ${OWNER_EXPRESSION} AS owner, skaters.owner_user_id IS NOT NULL AS "isClaimed",
   ${HAS_DUPLICATE_EXPRESSION} AS "hasDuplicate"`;
 
-export const SKATER_SUMMARY_TABLES = sql`skaters JOIN users AS owners ON owners.id = skaters.owner_user_id`;
+export const SKATER_SUMMARY_TABLES = sql`skaters ${OWNER_JOIN}`;
 
-export const SKATER_SEARCH_EXPRESSION = sql`concat_ws(' ', skaters.search_text, owners.normalized_name)`;
+export const SKATER_SEARCH_EXPRESSION = sql`
+  concat_ws(
+    ' ', skaters.search_text, owners.normalized_name,
+    CASE WHEN skaters.parent_name IS NOT NULL THEN normalize_text(skaters.parent_name) END
+  )`;

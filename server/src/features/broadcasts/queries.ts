@@ -22,7 +22,8 @@ function buildAudienceQuery({ districtId, eventId }: Audience): Sql {
   }
   if (districtId) {
     return sql`
-      SELECT owner_user_id AS user_id FROM skaters WHERE district_id = ${districtId} AND deleted_at IS NULL
+      SELECT owner_user_id AS user_id FROM skaters
+      WHERE district_id = ${districtId} AND deleted_at IS NULL AND owner_user_id IS NOT NULL
       UNION
       SELECT user_id FROM role_grants LEFT JOIN clubs ON clubs.id = role_grants.club_id
       WHERE ${districtId} IN (role_grants.district_id, clubs.district_id)`;

@@ -65,6 +65,26 @@ export async function insertDistrict(database: Queryable, district: NewDistrict)
   );
 }
 
+/** Skips a district that is stored under any of its names, and returns the IDs of the others. */
+export async function insertMissingDistricts(
+  database: Queryable,
+  districts: { name: string; kannadaName: string; aliases: string[] }[],
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    database,
+    sql`
+      INSERT INTO districts (name, kannada_name)
+      SELECT name, "kannadaName"
+      FROM json_to_recordset(${JSON.stringify(districts)}) AS listed (name text, "kannadaName" text, aliases text[])
+      WHERE NOT EXISTS (
+        SELECT FROM districts, unnest(aliases || ARRAY[listed.name, "kannadaName"]) AS spelling
+        WHERE normalize_text(spelling) IN (districts.normalized_name, normalize_text(districts.kannada_name))
+      )
+      ON CONFLICT DO NOTHING RETURNING id`,
+  );
+  return rows.map((row) => row.id);
+}
+
 export async function updateDistrict(database: Queryable, district: District): Promise<void> {
   await executeStatement(
     database,

@@ -8,9 +8,11 @@ import type { Page } from '../../http/pagination.js';
 import { RequestError } from '../../http/RequestError.js';
 import type { AuditAction } from '../audit/actions.js';
 import { insertAuditRecords } from '../audit/queries.js';
+import { KARNATAKA_DISTRICTS } from './karnatakaDistricts.js';
 import {
   getDistrict,
   insertDistrict,
+  insertMissingDistricts,
   isDistrictActive,
   listDistricts,
   lockDistrict,
@@ -43,6 +45,20 @@ export function createDistrict(
       createdAt: clock.getCurrentTime(),
     });
     return getDistrict(client, newDistrict.id);
+  });
+}
+
+/** A repeated request changes nothing. */
+export function addKarnatakaDistricts({ pool, clock }: Dependencies, user: SessionUser): Promise<void> {
+  assertStateAdmin(user);
+
+  return runInTransaction(pool, async (client) => {
+    await insertAuditRecords(client, {
+      actorId: user.id,
+      action: 'district_created',
+      targetIds: await insertMissingDistricts(client, KARNATAKA_DISTRICTS),
+      createdAt: clock.getCurrentTime(),
+    });
   });
 }
 

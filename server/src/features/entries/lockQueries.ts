@@ -11,7 +11,7 @@ export type LockedEntry = Pick<
   Entry,
   'id' | 'eventId' | 'skaterId' | 'clubId' | 'status' | 'feePaise' | 'paymentDeadline' | 'checkedInAt'
 > & {
-  ownerUserId: string;
+  ownerUserId: string | null;
   decidedBy: string | null;
   eventTitle: string;
   regDeadline: string;

@@ -83,7 +83,7 @@ export const entrySchema = z
     skaterId: idSchema,
     skaterName: z.string().nullable().describe('null after the owner deleted their account'),
     registrationNo: z.string().nullable(),
-    ownerUserId: idSchema.describe('The skater’s owner'),
+    ownerUserId: idSchema.nullable().describe('The skater’s owner; null while the skater is unclaimed'),
     clubId: idSchema,
     clubName: z.string(),
     categoryCodes: z.array(z.string()),

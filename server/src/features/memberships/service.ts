@@ -23,7 +23,7 @@ import {
 } from './queries.js';
 import type { MembershipRequest, NewMembershipRequest } from './schemas.js';
 
-type Member = Pick<Skater, 'id' | 'clubId' | 'ownerUserId'>;
+type Member = Pick<Skater, 'id' | 'clubId'> & { ownerUserId: string };
 
 export function requestMembership(
   { pool, clock }: Dependencies,
@@ -40,7 +40,7 @@ export function requestMembership(
 
     const now = clock.getCurrentTime();
     await endMembership(client, skater, now);
-    await openMembershipRequest(client, skater, request, now);
+    await openMembershipRequest(client, user.id, request, now);
     return getMembershipRequest(client, request.id);
   });
 }
@@ -69,6 +69,7 @@ export function removeMember(
       const removerId = await findLatestActorId(client, 'membership_removed', skaterId);
       throw new RequestError(removerId && removerId !== user.id ? 'member_already_removed' : 'not_found');
     }
+    if (!ownerUserId) throw new RequestError('member_unclaimed');
 
     const createdAt = clock.getCurrentTime();
     await clearMemberships(client, [skaterId], reason);
@@ -105,11 +106,20 @@ export async function changeClub(
 ): Promise<void> {
   await endMembership(client, skater, now);
   if (clubId)
-    await openMembershipRequest(client, skater, { id: randomUUID(), skaterId: skater.id, clubId }, now);
+    await openMembershipRequest(
+      client,
+      skater.ownerUserId,
+      { id: randomUUID(), skaterId: skater.id, clubId },
+      now,
+    );
 }
 
 /** A pending entry of a club that has removed the skater does not block the change. */
-async function endMembership(client: PoolClient, skater: Member, now: Date): Promise<void> {
+async function endMembership(
+  client: PoolClient,
+  skater: Pick<Skater, 'id' | 'clubId'>,
+  now: Date,
+): Promise<void> {
   const pendingEntries = (await listCurrentEntries(client, skater.id, now)).filter(
     (entry) => entry.clubId === skater.clubId && entry.status !== 'confirmed',
   );
@@ -142,7 +152,7 @@ export async function leaveClubs(client: PoolClient, skaterIds: string[], now: D
 
 async function openMembershipRequest(
   client: PoolClient,
-  { ownerUserId }: Member,
+  ownerUserId: string,
   request: NewMembershipRequest,
   now: Date,
 ): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../dependencies.js';
-import { NOTIFICATION_EMAIL_BODY } from '../../locales/labels.js';
+import { APPOINTMENT_EMAIL_BODY, NOTIFICATION_EMAIL_BODY } from '../../locales/labels.js';
 import { renderTemplate } from '../../locales/language.js';
 import { NOTIFICATION_CATALOG } from '../../locales/notifications/index.js';
 import {
@@ -18,10 +18,11 @@ const MIN_PERMANENT_REPLY_CODE = 550;
 
 type SmtpError = { code?: string; command?: string; responseCode?: number };
 
-/** Status changes, payment results and the changes of an entered event. */
+/** Status changes, payment results, the changes of an entered event, and appointments. */
 const EMAIL_TYPES = Object.entries(NOTIFICATION_CATALOG)
   .filter(
-    ([type, { topic }]) => topic === 'skaters' || type === 'event_changed' || type === 'event_cancelled',
+    ([type, { topic }]) =>
+      topic === 'skaters' || ['event_changed', 'event_cancelled', 'role_granted'].includes(type),
   )
   .map(([type]) => type);
 
@@ -63,8 +64,10 @@ async function deliverEmail(
   if (notification?.userEmail && (!isMuted(notification) || notification.type === 'account_recovered')) {
     const { title, body } = renderNotification(notification);
     const { associationName, supportContact } = settings;
-    const text = renderTemplate(NOTIFICATION_EMAIL_BODY[notification.userLanguage], {
+    const template = notification.type === 'role_granted' ? APPOINTMENT_EMAIL_BODY : NOTIFICATION_EMAIL_BODY;
+    const text = renderTemplate(template[notification.userLanguage], {
       body,
+      email: notification.userEmail,
       associationName,
       supportContact,
     });

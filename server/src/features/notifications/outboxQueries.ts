@@ -15,7 +15,8 @@ export type NotificationContent = {
 };
 
 export type NotificationDraft = NotificationContent & {
-  recipient: { userId: string } | { approversOfClubId: string };
+  /** `userId` is `null` for the owner of an unclaimed skater, and then nobody is notified. */
+  recipient: { userId: string | null } | { approversOfClubId: string };
   /** Supplies `{skaterName}` when the notification is read. */
   skaterId?: string;
 };

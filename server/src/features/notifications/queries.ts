@@ -118,7 +118,7 @@ export async function updateNotificationsAsRead(database: Queryable, userId: str
 /** Skips locked rows, because their owner's request is already marking them as read or deleting them. */
 export async function updatePaymentRemindersAsRead(
   database: Queryable,
-  entries: { id: string; ownerUserId: string }[],
+  entries: { id: string; ownerUserId: string | null }[],
 ): Promise<void> {
   await executeStatement(
     database,

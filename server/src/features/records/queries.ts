@@ -8,6 +8,7 @@ import {
 import { queryRowsByName } from '../../database/nameSearch.js';
 import { buildNewestIdsQuery } from '../../database/newestIds.js';
 import { type Queryable, queryRows } from '../../database/query.js';
+import { contactSchema } from '../../http/contactFields.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { upiReferenceSchema } from '../../http/upiFields.js';
 import { convertPaymentFacts, type PaymentFacts } from '../entries/paymentState.js';
@@ -29,13 +30,15 @@ const PAYMENT_SEARCH_TEXT = sql`(payments.order_id || ' ' || coalesce(payments.p
 // A shorter text would be found in many references and phone numbers.
 const MIN_IDENTIFIER_LENGTH = 4;
 
-/** Filters on `skaters`: by the name or registration number, and by the owner's name or contact. */
+/** Filters on `skaters`: by the name or registration number, by the owner's name or contact, and by the claim contact. */
 function buildSkaterFilters(search: string): Sql[] {
   const isShortNumber = !/\p{L}/u.test(search) && search.replace(/^0+/, '').length < MIN_IDENTIFIER_LENGTH;
   const ownerFilter = sql`AND skaters.owner_user_id IN (SELECT id FROM users WHERE true ${buildUserSearchFilter(search)})`;
+  const contact = contactSchema.safeParse(search).data;
   return [
     buildNormalizedSearchFilter(search, sql`skaters.search_text`),
     ...(isShortNumber ? [] : [ownerFilter]),
+    ...(contact ? [sql`AND skaters.claim_contact = ${contact}`] : []),
   ];
 }
 
@@ -66,7 +69,8 @@ export async function listSkaterRecords(
     database,
     {
       selection: sql`
-        SELECT ${SKATER_COLUMNS}, (SELECT name FROM users WHERE id = skaters.owner_user_id) AS "ownerName"
+        SELECT ${SKATER_COLUMNS},
+          coalesce((SELECT name FROM users WHERE id = skaters.owner_user_id), skaters.parent_name) AS "ownerName"
         FROM ${SKATER_TABLES}
         WHERE skaters.deleted_at IS NULL ${buildOptionalFilter(ownerUserId, sql`skaters.owner_user_id = ${ownerUserId}`)}`,
       sortKey: sql`skaters.normalized_name`,

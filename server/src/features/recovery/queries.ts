@@ -16,7 +16,7 @@ export function listMergeCandidates(database: Queryable, skaterId: string): Prom
         users.name AS "ownerName", coalesce(users.phone, users.email) AS "ownerContact"
       FROM skaters AS originals
       JOIN skaters ON skaters.dob = originals.dob AND ${buildSameNameCondition(sql`skaters`, sql`originals`)}
-      JOIN users ON users.id = skaters.owner_user_id
+      LEFT JOIN users ON users.id = skaters.owner_user_id
       LEFT JOIN clubs ON clubs.id = skaters.club_id AND skaters.membership_status <> 'rejected'
       WHERE originals.id = ${skaterId} AND originals.deleted_at IS NULL AND skaters.deleted_at IS NULL
       ORDER BY skaters.id <> originals.id, skaters.created_at, skaters.id`,
@@ -45,7 +45,8 @@ export async function updateOwner(client: PoolClient, skater: SkaterRow, ownerUs
     client,
     sql`
       WITH moved_skaters AS (
-        UPDATE skaters SET owner_user_id = ${ownerUserId} WHERE id = ${skater.id} OR merged_into_id = ${skater.id}
+        UPDATE skaters SET owner_user_id = ${ownerUserId}, claim_contact = NULL, parent_name = NULL
+        WHERE id = ${skater.id} OR merged_into_id = ${skater.id}
         RETURNING id
       )
       UPDATE notifications SET user_id = ${ownerUserId}
@@ -91,6 +92,7 @@ export async function updateMergedRecords(
     client,
     sql`
       UPDATE skaters SET rsfi_id = coalesce(skaters.rsfi_id, duplicates.rsfi_id),
+        old_registration_no = coalesce(skaters.old_registration_no, duplicates.old_registration_no),
         has_identity_change = skaters.has_identity_change OR duplicates.has_identity_change,
         age_verified_at = coalesce(
           skaters.age_verified_at,

@@ -10,7 +10,9 @@ export const moveSchema = z.object({ ownerUserId: idSchema });
 
 export const mergeSchema = z.object({
   duplicateId: idSchema.describe('The record that is deleted'),
-  ownerUserId: idSchema.describe('The owner of either record, who keeps the remaining one'),
+  ownerUserId: idSchema
+    .nullable()
+    .describe('The owner of either record, who keeps the remaining one; null if both are unclaimed'),
 });
 
 export const mergeCandidateSchema = skaterSchema
@@ -22,7 +24,7 @@ export const mergeCandidateSchema = skaterSchema
     registrationNo: true,
     ageVerifiedAt: true,
   })
-  .extend({ ownerName: z.string().nullable(), ownerContact: z.string() })
+  .extend({ ownerName: z.string().nullable(), ownerContact: z.string().nullable() })
   .meta({ id: 'MergeCandidate' });
 
 export type Recovery = z.infer<typeof recoverySchema>;

@@ -82,12 +82,13 @@ export function mergeSkaters(
     const skater = await getSkater(client, skaterId);
     const duplicate = await getSkater(client, duplicateId);
     const records = [skater, duplicate];
-    if (records.every((record) => record.ownerUserId !== ownerUserId))
+    const ownerIds = listOwnerIds(records);
+    if (ownerUserId ? !ownerIds.includes(ownerUserId) : ownerIds.length > 0)
       throw new RequestError('field_invalid', { field: 'ownerUserId' });
     await assertNoCommonEvent(client, skaterId, duplicateId);
 
     const now = clock.getCurrentTime();
-    for (const record of records) await updateOwner(client, record, ownerUserId);
+    if (ownerUserId) for (const record of records) await updateOwner(client, record, ownerUserId);
     await updateMergedRecords(client, skater, duplicate);
     assertNoIneligibleEntries(await lockIneligibleEntries(client, skater, now));
     // The duplicate's entries now show the remaining record's values.
@@ -116,10 +117,17 @@ export function mergeSkaters(
  * Locks the old and new owners, the skaters and their events. An entry write reads the owner after taking its event's
  * shared lock, so the exclusive one makes it see either the old owner throughout or the new one.
  */
-async function lockOwnership(client: PoolClient, skaterIds: string[], newOwnerId: string): Promise<void> {
+async function lockOwnership(
+  client: PoolClient,
+  skaterIds: string[],
+  newOwnerId: string | null,
+): Promise<void> {
   const ownerIds = [newOwnerId];
   for (const skaterId of skaterIds) ownerIds.push((await getSkater(client, skaterId)).ownerUserId);
-  await lockActiveUsers(client, ownerIds);
+  await lockActiveUsers(
+    client,
+    ownerIds.filter((ownerId) => ownerId !== null),
+  );
   await lockSkaters(client, skaterIds);
   for (const skaterId of skaterIds) {
     const { ownerUserId } = await getSkater(client, skaterId);
@@ -138,18 +146,21 @@ async function assertNoCommonEvent(client: PoolClient, skaterId: string, duplica
   if (eventTitles) throw new RequestError('merge_entries_overlap', { parameters: { eventTitles } });
 }
 
+function listOwnerIds(records: SkaterRow[]): string[] {
+  return records.flatMap((record) => record.ownerUserId ?? []);
+}
+
 /** `records` hold the owners before the change. */
 function buildOwnerNotifications(
   type: NotificationDraft['type'],
   skaterId: string,
-  ownerUserId: string,
+  ownerUserId: string | null,
   records: SkaterRow[],
 ): NotificationDraft[] {
   const content = { skaterId, parameters: {} };
   return [
     { ...content, type, recipient: { userId: ownerUserId }, targetId: skaterId },
-    ...records
-      .map((record) => record.ownerUserId)
+    ...listOwnerIds(records)
       .filter((userId) => userId !== ownerUserId)
       .map((userId): NotificationDraft => ({
         ...content,

@@ -10,7 +10,7 @@ import type { EventRefundQueue, Refund, RefundListQuery, RefundQueue } from './s
 
 export type RefundRow = Omit<Refund, 'allowedMethods' | 'canStop'> & {
   districtId: string | null;
-  payerUserId: string;
+  payerUserId: string | null;
   /** Who sent the refund to the provider, or recorded it. */
   requestedBy: string | null;
   /** When the lease of the open provider call ends, or `null` without such a call. */
@@ -26,7 +26,8 @@ export const REFUND_COLUMNS = sql`
   payments.order_id AS "orderId", payments.provider_txn_id AS "providerTxnId", payments.amount_paise AS "amountPaise",
   refunds.status, refunds.refused_at IS NOT NULL AS "isRefusedByProvider", refunds.reason,
   events.title AS "eventTitle", skaters.full_name AS "skaterName", payers.id AS "payerUserId",
-  payers.name AS "ownerName", coalesce(payers.phone, payers.email) AS "ownerContact",
+  CASE WHEN payers.id IS NULL THEN skaters.parent_name ELSE payers.name END AS "ownerName",
+  CASE WHEN payers.id IS NULL THEN skaters.claim_contact ELSE coalesce(payers.phone, payers.email) END AS "ownerContact",
   refunds.payer_upi_id AS "payerUpiId", refunds.requested_by AS "requestedBy",
   (SELECT name FROM users WHERE id = refunds.requested_by) AS "processorName",
   refunds.failed_call_count AS "failedCallCount", refunds.last_failure_at AS "lastFailureAt",
@@ -40,13 +41,13 @@ export const REFUND_COLUMNS = sql`
   ) AS "isReferenceRepeated",
   refunds.created_at AS "createdAt", refunds.refunded_at AS "refundedAt"`;
 
-/** Follows `payments` in a FROM clause. The payer of a gateway or cash payment is the skater's owner. */
+/** Follows `payments` in a FROM clause. The payer of a gateway or cash payment is the skater's owner, if it has one. */
 export const PAYMENT_JOINS = sql`
   JOIN entries ON entries.id = payments.entry_id
   JOIN events ON events.id = entries.event_id
   JOIN skaters ON skaters.id = entries.skater_id
   LEFT JOIN transfers ON transfers.id = payments.transfer_id
-  JOIN users AS payers ON payers.id = coalesce(transfers.payer_user_id, skaters.owner_user_id)`;
+  LEFT JOIN users AS payers ON payers.id = coalesce(transfers.payer_user_id, skaters.owner_user_id)`;
 
 export const REFUND_TABLES = sql`refunds JOIN payments ON payments.id = refunds.payment_id ${PAYMENT_JOINS}`;
 

@@ -1,5 +1,5 @@
 import type { PoolClient } from 'pg';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 
 import { buildNormalizedSearchFilter, buildOptionalFilter } from '../../database/filters.js';
 import { buildNameCursorFilter } from '../../database/nameSearch.js';
@@ -17,7 +17,7 @@ import { ACTIVE_ENTRY_CONDITION } from '../entries/rowQueries.js';
 import { buildCategoriesExpression } from '../events/categoryQueries.js';
 import type { EventRow } from '../events/queries.js';
 import type { Skater } from '../skaters/schemas.js';
-import type { ClubEventParams, Member, OpenEvent, OpenEventQuery } from './schemas.js';
+import type { ClubEventParams, Member, OpenEvent, OpenEventQuery, RosterQuery } from './schemas.js';
 
 /** A member with the fields that decide eligibility. */
 export type EntryCandidate = Pick<
@@ -26,7 +26,8 @@ export type EntryCandidate = Pick<
 > & { enteredEventIds: string[] };
 
 export type MemberRow = SkaterSummaryRow<Member>;
-export type OpenEventRow = Omit<OpenEvent, 'unenteredCount'> & Pick<EventRow, 'categories'>;
+export type OpenEventRow = Omit<OpenEvent, 'unenteredCount' | 'remindableCount'> &
+  Pick<EventRow, 'categories'>;
 
 export const MEMBER_CONDITION = sql`skaters.membership_status = 'approved' AND skaters.deleted_at IS NULL`;
 
@@ -39,12 +40,18 @@ function buildMemberSelection(clubId: string): Sql {
 export async function listMembers(
   database: Queryable,
   clubId: string,
-  { skaterIds, search, cursor, limit }: PageQuery & { skaterIds?: string[] },
+  {
+    scope,
+    skaterIds,
+    search,
+    cursor,
+    limit,
+  }: PageQuery & { scope?: RosterQuery['scope']; skaterIds?: string[] },
 ): Promise<Page<MemberRow>> {
   const rows = await queryRows<MemberRow>(
     database,
     sql`
-      ${buildMemberSelection(clubId)}
+      ${buildMemberSelection(clubId)} ${scope === 'unclaimed' ? sql`AND skaters.owner_user_id IS NULL` : empty}
         ${buildOptionalFilter(skaterIds, sql`skaters.id = ANY(${skaterIds})`)}
         ${buildNormalizedSearchFilter(search, SKATER_SEARCH_EXPRESSION)}
         ${buildNameCursorFilter(cursor, sql`skaters.normalized_name`, sql`skaters.id`)}

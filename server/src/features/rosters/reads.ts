@@ -13,13 +13,13 @@ import {
   listOpenEvents,
   type OpenEventRow,
 } from './queries.js';
-import type { ClubEventParams, Member, OpenEvent, OpenEventQuery } from './schemas.js';
+import type { ClubEventParams, Member, OpenEvent, OpenEventQuery, RosterQuery } from './schemas.js';
 
 export async function readRoster(
   dependencies: Dependencies,
   user: SessionUser,
   clubId: string,
-  query: PageQuery,
+  query: RosterQuery,
 ): Promise<Page<Member>> {
   assertClubOrDistrictScope(user, await getClub(dependencies.pool, clubId));
   const page = await listMembers(dependencies.pool, clubId, query);
@@ -38,10 +38,10 @@ export async function readOpenEvents(
   const eventIds = page.items.map((event) => event.id);
   const candidates = await listEntryCandidates(pool, clubId, eventIds);
 
-  return mapPage(page, ({ categories, ...event }) => ({
-    ...event,
-    unenteredCount: filterUnenteredMembers(candidates, { ...event, categories }, now).length,
-  }));
+  return mapPage(page, ({ categories, ...event }) => {
+    const members = filterUnenteredMembers(candidates, { ...event, categories }, now);
+    return { ...event, unenteredCount: members.length, remindableCount: members.filter(isRemindable).length };
+  });
 }
 
 export async function readUnenteredMembers(
@@ -58,6 +58,10 @@ export async function readUnenteredMembers(
 
   const page = await listMembers(pool, clubId, { ...query, skaterIds });
   return mapPage(page, (member) => buildSkaterSummary(dependencies, member));
+}
+
+export function isRemindable({ ownerUserId }: EntryCandidate): boolean {
+  return ownerUserId !== null;
 }
 
 /** Returns the `candidates` whose entry in `event` would be accepted at `now`. */

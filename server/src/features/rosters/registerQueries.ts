@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 
 import { buildOptionalFilter } from '../../database/filters.js';
 import { type Queryable, queryRows } from '../../database/query.js';
+import { OWNER_EXPRESSION, OWNER_JOIN } from '../skaters/queries.js';
 import { MEMBER_CONDITION, type MemberRow } from './queries.js';
 
 export type ExportedMember = Pick<
@@ -22,9 +23,9 @@ export function listRegisterRows(
       SELECT skaters.full_name AS "fullName", skaters.registration_no AS "registrationNo", skaters.dob, skaters.gender,
         skaters.disciplines, districts.name AS "districtName", clubs.name AS "clubName",
         club_districts.name AS "clubDistrictName", skaters.rsfi_id AS "rsfiId",
-        json_build_object('name', owners.name, 'phone', owners.phone, 'email', owners.email) AS owner
+        ${OWNER_EXPRESSION} AS owner
       FROM skaters
-      JOIN users AS owners ON owners.id = skaters.owner_user_id
+      ${OWNER_JOIN}
       JOIN districts ON districts.id = skaters.district_id
       JOIN clubs ON clubs.id = skaters.club_id
       JOIN districts AS club_districts ON club_districts.id = clubs.district_id

@@ -9,7 +9,7 @@ import { getClub } from '../clubs/queries.js';
 import { readVisibleEvent } from '../events/reads.js';
 import { insertNotifications } from '../notifications/outboxQueries.js';
 import { claimMemberReminder, listEntryCandidates } from './queries.js';
-import { filterUnenteredMembers } from './reads.js';
+import { filterUnenteredMembers, isRemindable } from './reads.js';
 import type { ClubEventParams, ReminderResult } from './schemas.js';
 
 /** Notifies the owners of the members who can enter the event and have not, at most once a calendar day. */
@@ -23,7 +23,8 @@ export function remindMembers(
     const now = clock.getCurrentTime();
     const club = await getClub(client, clubId);
     const event = await readVisibleEvent(client, user, eventId);
-    const members = filterUnenteredMembers(await listEntryCandidates(client, clubId, [eventId]), event, now);
+    const candidates = await listEntryCandidates(client, clubId, [eventId]);
+    const members = filterUnenteredMembers(candidates, event, now).filter(isRemindable);
     if (members.length === 0) throw new RequestError('no_members_to_remind');
 
     const isClaimed = await claimMemberReminder(client, { clubId, eventId }, getAssociationDate(now));

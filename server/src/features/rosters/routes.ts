@@ -13,6 +13,7 @@ import {
   openEventSchema,
   registerQuerySchema,
   reminderResultSchema,
+  rosterQuerySchema,
 } from './schemas.js';
 
 export function registerRosterRoutes(router: ApiRouter, dependencies: Dependencies): void {
@@ -24,7 +25,7 @@ export function registerRosterRoutes(router: ApiRouter, dependencies: Dependenci
       path: '/clubs/{clubId}/members',
       summary: 'List a club’s roster by name, with each owner’s contact',
       params: clubParamsSchema,
-      query: textPageQuerySchema,
+      query: rosterQuerySchema,
       response: createPageSchema(memberSchema),
     },
     ({ user, params, query }) => readRoster(dependencies, user, params.clubId, query),

@@ -91,7 +91,8 @@ export async function editSkater(
     });
     if (changes.idNumber !== undefined)
       await storeIdNumber(client, dependencies.settings, skaterId, changes.idNumber);
-    if (skater.clubId !== storedSkater.clubId) await changeClub(client, storedSkater, skater.clubId, now);
+    if (skater.clubId !== storedSkater.clubId)
+      await changeClub(client, { ...storedSkater, ownerUserId: user.id }, skater.clubId, now);
     if (field) await consumeRateLimits(client, [buildRateLimit('identityChangePerSkater', skaterId)], now);
   });
   return readSkater(dependencies, user, skaterId);

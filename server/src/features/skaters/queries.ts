@@ -2,7 +2,11 @@ import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 
 import type { SessionUser } from '../../authorization/sessionUser.js';
-import { buildSkaterVerifiability, buildSkaterVisibility } from '../../authorization/visibility.js';
+import {
+  buildClaimManageability,
+  buildSkaterVerifiability,
+  buildSkaterVisibility,
+} from '../../authorization/visibility.js';
 import {
   executeStatement,
   prepareStatement,
@@ -15,7 +19,10 @@ import type { NewSkater, Skater, SkaterDetail } from './schemas.js';
 
 export type SkaterRow = WithPhotoFileId<Skater>;
 type SkaterDetailRow = SkaterRow &
-  Pick<SkaterDetail, 'owner' | 'canVerifyAge'> & { encryptedIdNumber: Buffer | null; isVisible: boolean };
+  Pick<SkaterDetail, 'owner' | 'canVerifyAge' | 'canManageClaim' | 'oldRegistrationNo'> & {
+    encryptedIdNumber: Buffer | null;
+    isVisible: boolean;
+  };
 type SkaterProfile = Pick<
   NewSkater,
   'id' | 'fullName' | 'dob' | 'gender' | 'disciplines' | 'districtId' | 'rsfiId' | 'hasGuardianConsent'
@@ -33,6 +40,18 @@ export const SKATER_COLUMNS = sql`
 
 export const SKATER_TABLES = sql`
   skaters JOIN districts ON districts.id = skaters.district_id LEFT JOIN clubs ON clubs.id = skaters.club_id`;
+
+export const OWNER_JOIN = sql`LEFT JOIN users AS owners ON owners.id = skaters.owner_user_id`;
+
+/** Whom staff contact about a skater: the owner or, until the claim, the parent that they recorded. Needs `OWNER_JOIN`. */
+export const OWNER_EXPRESSION = sql`
+  json_build_object(
+    'name', coalesce(owners.name, skaters.parent_name),
+    'phone', coalesce(
+      owners.phone, owners.unverified_phone, CASE WHEN skaters.claim_contact NOT LIKE '%@%' THEN skaters.claim_contact END
+    ),
+    'email', coalesce(owners.email, CASE WHEN skaters.claim_contact LIKE '%@%' THEN skaters.claim_contact END)
+  )`;
 
 export function listSkatersByOwner(database: Queryable, ownerUserId: string): Promise<SkaterRow[]> {
   return queryRows<SkaterRow>(
@@ -53,9 +72,10 @@ export function getSkaterDetail(
     database,
     sql`
       SELECT ${SKATER_COLUMNS}, skaters.encrypted_id_number AS "encryptedIdNumber",
-        json_build_object('name', users.name, 'phone', coalesce(users.phone, users.unverified_phone), 'email', users.email) AS owner,
-        ${buildSkaterVisibility(user)} AS "isVisible", ${buildSkaterVerifiability(user)} AS "canVerifyAge"
-      FROM ${SKATER_TABLES} JOIN users ON users.id = skaters.owner_user_id
+        skaters.old_registration_no AS "oldRegistrationNo", ${OWNER_EXPRESSION} AS owner,
+        ${buildSkaterVisibility(user)} AS "isVisible", ${buildSkaterVerifiability(user)} AS "canVerifyAge",
+        ${buildClaimManageability(user)} AS "canManageClaim"
+      FROM ${SKATER_TABLES} ${OWNER_JOIN}
       WHERE skaters.id = ${skaterId} AND skaters.deleted_at IS NULL`,
   );
 }
@@ -151,7 +171,8 @@ export async function markSkatersDeleted(
   await executeStatement(
     database,
     sql`
-      UPDATE skaters SET deleted_at = coalesce(deleted_at, ${deletedAt}), encrypted_id_number = NULL
+      UPDATE skaters SET deleted_at = coalesce(deleted_at, ${deletedAt}), encrypted_id_number = NULL,
+        claim_contact = NULL, parent_name = NULL
       WHERE id = ANY(${skaterIds})`,
   );
 }

@@ -24,7 +24,7 @@ const membershipStatusSchema = z
 export const skaterSchema = z
   .object({
     id: idSchema,
-    ownerUserId: idSchema,
+    ownerUserId: idSchema.nullable().describe('Null until a parent claims a skater that staff added'),
     fullName: z.string(),
     dob: calendarDateSchema,
     gender: genderSchema,
@@ -52,6 +52,10 @@ export const skaterSchema = z
 export const skaterDetailSchema = skaterSchema
   .extend({
     photoUrl: z.string().nullable(),
+    canManageClaim: z
+      .boolean()
+      .describe('The skater is unclaimed, and the user can delete it or correct its contact'),
+    oldRegistrationNo: z.string().nullable().describe('The number from before Rollbook'),
     canVerifyAge: z.boolean().describe('Whether the user may verify the age and correct the identity'),
     idNumber: z.string().nullable().describe('In full for the owner; the last 4 characters for staff'),
     owner: z.object({

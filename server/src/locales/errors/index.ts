@@ -3,6 +3,7 @@ import { approvalErrors } from './approvals.js';
 import { associationErrors } from './association.js';
 import { checkInErrors } from './checkIns.js';
 import { circularErrors } from './circulars.js';
+import { claimErrors } from './claims.js';
 import { entryErrors } from './entries.js';
 import { entryListErrors } from './entryLists.js';
 import { eventErrors } from './events.js';
@@ -22,6 +23,7 @@ export const ERROR_CATALOG = {
   ...associationErrors,
   ...checkInErrors,
   ...circularErrors,
+  ...claimErrors,
   ...entryErrors,
   ...entryListErrors,
   ...eventErrors,

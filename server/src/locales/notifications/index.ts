@@ -1,6 +1,7 @@
 import { approvalNotifications } from './approvals.js';
 import { associationNotifications } from './association.js';
 import { circularNotifications } from './circulars.js';
+import { claimNotifications } from './claims.js';
 import { entryNotifications } from './entries.js';
 import { eventNotifications } from './events.js';
 import { membershipNotifications } from './memberships.js';
@@ -13,6 +14,7 @@ export const NOTIFICATION_CATALOG = {
   ...approvalNotifications,
   ...associationNotifications,
   ...circularNotifications,
+  ...claimNotifications,
   ...entryNotifications,
   ...eventNotifications,
   ...membershipNotifications,

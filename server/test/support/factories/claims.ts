@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { insertUnclaimedMembers, type UnclaimedMember } from '../../../src/features/claims/memberQueries.js';
-import { clock, pool } from '../context.js';
+import { claimSkater } from '../../../src/features/claims/service.js';
+import { clock, dependencies, pool } from '../context.js';
 import { createClub, createDistrict } from './association.js';
-import { createClubAdmin, createUser } from './users.js';
+import { createClubAdmin, createUser, getSessionUser } from './users.js';
 
 type Club = { id: string; districtId: string };
 
@@ -39,4 +40,20 @@ export async function createClaimFixture(options: Partial<UnclaimedMember> = {})
   const parent = await createUser();
   const skater = await createUnclaimedSkater(club, { contact: parent.contact, ...options });
   return { district, club, clubAdmin, parent, skater };
+}
+
+/** Turns an owned skater into an unclaimed one, which keeps its entries and payments. */
+export async function clearSkaterOwner(skater: { id: string }, contact: string) {
+  await pool.query(
+    `UPDATE skaters SET owner_user_id = NULL, claim_contact = $2, parent_name = 'Lakshmi Rao' WHERE id = $1`,
+    [skater.id, contact],
+  );
+}
+
+export async function sendWrongDobs(user: { token: string }, skater: { id: string }, count: number) {
+  const sessionUser = await getSessionUser(user);
+  const body = { dob: '2001-01-01' };
+  await Promise.allSettled(
+    Array.from({ length: count }, () => claimSkater(dependencies, sessionUser, skater.id, body)),
+  );
 }

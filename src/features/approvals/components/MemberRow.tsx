@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Member } from '@/core/api/types';
+import { UnclaimedLabel } from '@/features/skaters';
 import { Avatar } from '@/shared/components/Avatar';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListRow } from '@/shared/components/ListRow';
@@ -23,6 +24,7 @@ type Props = {
 export function MemberRow({ member, onRemove }: Props): ReactElement {
   const { t } = useTranslation();
   const { icon, label, openContact } = getContactAction(member.owner);
+  const hasContact = Boolean(member.owner.phone ?? member.owner.email);
 
   return (
     <ListRow
@@ -41,11 +43,12 @@ export function MemberRow({ member, onRemove }: Props): ReactElement {
               onPress={onRemove}
             />
           ) : (
-            <IconButton icon={icon} color="secondaryText" label={label} onPress={openContact} />
+            hasContact && <IconButton icon={icon} color="secondaryText" label={label} onPress={openContact} />
           )}
         </View>
       }
     >
+      {!member.isClaimed && <UnclaimedLabel hasContact={hasContact} />}
       {member.hasDuplicate && <DuplicateLabel />}
     </ListRow>
   );

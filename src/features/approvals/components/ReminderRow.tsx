@@ -33,7 +33,7 @@ export function ReminderRow({ clubId, event, hasEventTitle }: Props): ReactEleme
       title={hasEventTitle ? event.title : countLabel}
       subtitle={hasEventTitle ? countLabel : closingLabel}
       onPress={hasUnenteredMembers ? () => router.push(`/clubs/${clubId}/unentered/${event.id}`) : undefined}
-      action={hasUnenteredMembers && <ReminderAction clubId={clubId} event={event} />}
+      action={event.remindableCount > 0 && <ReminderAction clubId={clubId} event={event} />}
     >
       {hasEventTitle && (
         <Typography variant="small" color={color}>

@@ -40,13 +40,13 @@ export function UnenteredMembersScreen(): ReactElement {
           </EmptyListMessage>
         }
       />
-      {event && event.unenteredCount > 0 && (
+      {event && event.remindableCount > 0 && (
         <ActionBar
           hint={t(event.isRemindedToday ? 'approvals.reminders.sentTodayHint' : 'approvals.reminders.hint')}
         >
           <Button
             icon={BellRing}
-            label={t('approvals.reminders.remindCounted', { count: event.unenteredCount })}
+            label={t('approvals.reminders.remindCounted', { count: event.remindableCount })}
             requiresConnection
             disabled={event.isRemindedToday}
             isLoading={reminder.isPending}

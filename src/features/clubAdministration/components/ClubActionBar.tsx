@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
@@ -11,6 +11,7 @@ import { useCurrentUser } from '@/core/session/useCurrentUser';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { Button } from '@/shared/components/Button';
 import { ButtonRow } from '@/shared/components/ButtonRow';
+import { formatContact } from '@/shared/formatting/text';
 import { showToast } from '@/shared/state/toastStore';
 
 import type { ClubSheetName } from './ClubStatusSheet';
@@ -63,11 +64,19 @@ export function ClubActionBar({ club, isStateAdmin, onOpenSheet }: Props): React
       </ActionBar>
     );
   }
-  if (club.status === 'rejected' || club.adminUserIds.length > 0 || !isStateAdmin) return null;
+  if (club.status === 'rejected' || club.adminUserIds.length > 0) return null;
 
-  // A state admin who registered the club did so for someone else.
+  // Staff who applied for the club did so for someone else.
   const applicant = club.applicant?.id === user.id ? null : club.applicant;
-  const params = { role: 'club_admin', clubId: club.id, ...(applicant && { userId: applicant.id }) };
+  const appointmentPath: Href = isStateAdmin
+    ? {
+        pathname: '/people/grant',
+        params: { role: 'club_admin', clubId: club.id, ...(applicant && { userId: applicant.id }) },
+      }
+    : {
+        pathname: `/clubs/${club.id}/appoint-admin`,
+        params: { adminContact: formatContact(applicant?.contact ?? ''), adminName: applicant?.name ?? '' },
+      };
   return (
     <ActionBar
       hint={
@@ -80,7 +89,7 @@ export function ClubActionBar({ club, isStateAdmin, onOpenSheet }: Props): React
         icon={UserPlus}
         label={t('clubAdministration.withoutAdmin.action')}
         requiresConnection
-        onPress={() => router.push({ pathname: '/people/grant', params })}
+        onPress={() => router.push(appointmentPath)}
       />
     </ActionBar>
   );

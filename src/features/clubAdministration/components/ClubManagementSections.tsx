@@ -3,6 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -71,6 +72,15 @@ export function ClubManagementSections({ club, isStateAdmin, onSuspend }: Props)
             icon={ShieldCheck}
             title={t('people.holders.club_admin.title')}
             subtitle={club.adminNames.join(', ')}
+          />
+        )}
+        {!isStateAdmin && !isAppointmentOffered && (
+          <ListRow
+            icon={UserPlus}
+            titleColor="accent"
+            requiresConnection
+            title={t('people.holders.club_admin.add')}
+            onPress={() => router.push(`/clubs/${club.id}/appoint-admin`)}
           />
         )}
       </ListGroup>

@@ -18,6 +18,8 @@ import { StatusChip } from '@/shared/components/StatusChip';
 import { formatDistrictName, joinDetails } from '@/shared/formatting/text';
 import { useSearchText } from '@/shared/hooks/useSearchText';
 
+import { KarnatakaDistrictsButton } from '../components/KarnatakaDistrictsButton';
+
 export function ManagedDistrictListScreen(): ReactElement {
   const { t } = useTranslation();
   const [search, setSearchText] = useSearchText();
@@ -54,7 +56,9 @@ export function ManagedDistrictListScreen(): ReactElement {
             icon={MapIcon}
             title={t('districts.empty.title')}
             message={t('districts.empty.message')}
-          />
+          >
+            <KarnatakaDistrictsButton variant="secondary" />
+          </EmptyListMessage>
         }
       />
       <ActionBar>

@@ -33,7 +33,7 @@ export function RelatedRecordsSection({ entry }: { entry: Entry }): ReactElement
               onPress={() => router.push(`/skaters/${skaterId}`)}
             />
           )}
-          {skaterName !== null && isStateAdmin && <AccountRow userId={ownerUserId} />}
+          {skaterName !== null && isStateAdmin && ownerUserId && <AccountRow userId={ownerUserId} />}
           {hasPaymentsRow && (
             <ListRow
               icon={Wallet}

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { queryClient } from '@/core/api/queryClient';
 import { usePendingCount } from '@/core/session/usePendingCount';
 import { LatestCircularSection } from '@/features/circulars';
+import { ClaimOfferRow } from '@/features/claims';
 import { HomeEntriesSection, PaymentDueCards } from '@/features/entries';
 import { UpcomingEventsSection, useEventListQuery } from '@/features/events';
 import { PushPermissionTip } from '@/features/notifications';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactElement {
             />
           </ListGroup>
         )}
+        <ClaimOfferRow />
         <PushPermissionTip />
         <FirstStepsSection />
         <UpcomingEventsSection />

@@ -75,7 +75,9 @@ export function PaymentSheet({ eventId, payment, onClose }: Props): ReactElement
             ])}
           />
           <IconText icon={Clock} text={formatDateTime(paidAt)} />
-          <IconText icon={UserRound} text={payerName ?? t('refunds.accountDeleted')} />
+          {(payerName !== null || skaterName === null) && (
+            <IconText icon={UserRound} text={payerName ?? t('refunds.accountDeleted')} />
+          )}
         </Card>
         <ListGroup>
           <ListRow icon={Ticket} title={t('ledger.openEntry')} onPress={openEntry} />

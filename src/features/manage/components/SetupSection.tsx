@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Overview } from '@/core/api/types';
+import { KarnatakaDistrictsButton } from '@/features/districts';
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { TitledSection } from '@/shared/components/SectionHeading';
@@ -40,6 +41,7 @@ export function SetupSection({ statistics }: { statistics: Overview['statistics'
 
   return (
     <TitledSection title={t('manage.setup.title')} action={{ label: t('manage.setup.progress', progress) }}>
+      {activeDistrictCount === 0 && <KarnatakaDistrictsButton variant="primary" />}
       <ListGroup>
         {steps.map((step) => {
           const isBlocked = activeDistrictCount === 0 && (step.name === 'officials' || step.name === 'clubs');

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Skater } from '@/core/api/types';
 import { isStaff, useSessionStore } from '@/core/session/sessionStore';
+import { useClaimsQuery } from '@/features/claims';
 import { hasActiveMembership, useOwnSkatersQuery } from '@/features/skaters';
 import { IconTile } from '@/shared/components/IconTile';
 import { ListGroup } from '@/shared/components/ListGroup';
@@ -19,10 +20,12 @@ export function FirstStepsSection(): ReactElement | null {
   const { t } = useTranslation();
   const isStaffUser = useSessionStore((state) => isStaff(state.user));
   const { data: skaters } = useOwnSkatersQuery();
+  const { data: claims = [] } = useClaimsQuery();
 
   if (!skaters) return null;
   const nonMembers = skaters.filter(({ membershipStatus }) => membershipStatus !== 'approved');
-  const needsSkater = skaters.length === 0 && !isStaffUser;
+  // Adding a skater who is offered would create a duplicate.
+  const needsSkater = skaters.length === 0 && claims.length === 0 && !isStaffUser;
   if (!needsSkater && nonMembers.length === 0) return null;
 
   return (

@@ -1,17 +1,17 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 
-let isPromptScheduled = false;
+let scheduledPath: Href | undefined;
 
-/** Add Skater's route guard passes only after Role Setup, so it can be shown only once the tabs are mounted. */
-export function scheduleAddSkaterPrompt(): void {
-  isPromptScheduled = true;
+/** The route guards pass only after Role Setup, so the screen can be shown only once the tabs are mounted. */
+export function scheduleAddSkaterPrompt({ hasClaims }: { hasClaims: boolean }): void {
+  scheduledPath = hasClaims ? '/claims' : '/skaters/new?source=onboarding';
 }
 
 export function useAddSkaterPrompt(): void {
   useEffect(() => {
-    if (!isPromptScheduled) return;
-    isPromptScheduled = false;
-    router.push('/skaters/new?source=onboarding');
+    const path = scheduledPath;
+    scheduledPath = undefined;
+    if (path) router.push(path);
   }, []);
 }

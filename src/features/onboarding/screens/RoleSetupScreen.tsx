@@ -10,6 +10,7 @@ import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { validateName } from '@/core/forms/validators';
 import { updateCurrentUser } from '@/core/session/sessionStore';
 import { signOut } from '@/core/session/signOut';
+import { fetchClaims } from '@/features/claims';
 import { BrandMark } from '@/shared/components/BrandMark';
 import { Button } from '@/shared/components/Button';
 import { IconTile } from '@/shared/components/IconTile';
@@ -36,9 +37,9 @@ const DEFAULT_VALUES: Values = { name: '', roles: [] };
 export function RoleSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const onSubmit = useFormSubmission({
-    mutationFn: (body: Values) => saveRoleSetup(body),
-    onSuccess: (user) => {
-      scheduleAddSkaterPrompt();
+    mutationFn: async (body: Values) => ({ claims: await fetchClaims(), user: await saveRoleSetup(body) }),
+    onSuccess: ({ claims, user }) => {
+      scheduleAddSkaterPrompt({ hasClaims: claims.length > 0 });
       updateCurrentUser(user);
     },
   });

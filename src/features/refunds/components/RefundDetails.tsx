@@ -31,7 +31,9 @@ export function RefundDetails({ refund }: { refund: Refund }): ReactElement {
         icon={Trophy}
         text={joinDetails([refund.eventTitle, t(`refunds.reasons.${refund.reason}`)])}
       />
-      <IconText icon={UserRound} text={ownerName ?? t('refunds.accountDeleted')} />
+      {(ownerName !== null || refund.skaterName === null) && (
+        <IconText icon={UserRound} text={ownerName ?? t('refunds.accountDeleted')} />
+      )}
       {ownerContact && <IconText icon={Contact} text={formatContact(ownerContact)} />}
       <IconText
         icon={ReceiptIndianRupee}

@@ -21,14 +21,16 @@ export function MergeChoice({ subject, candidates, selection, onSelect }: Props)
 
   const describeCandidate = (candidate: MergeCandidate): { title: string; subtitle: string } => {
     const { fullName, registrationNo, clubName, ageVerifiedAt, ownerName } = candidate;
-    const contact = formatContact(candidate.ownerContact);
+    const contact = candidate.ownerContact
+      ? formatContact(candidate.ownerContact)
+      : t('claims.unclaimed.label');
     if (subject === 'account') return { title: ownerName ?? contact, subtitle: contact };
     return {
       title: fullName,
       subtitle: joinDetails([
         registrationNo,
         clubName ?? t('skaters.membership.status.none'),
-        ownerName,
+        candidate.ownerUserId ? ownerName : t('claims.unclaimed.label'),
         ageVerifiedAt && t('skaters.verification.done'),
       ]),
     };

@@ -31,6 +31,13 @@ export function SkaterDetailsSection({ skater, isOwner }: Props): ReactElement {
           subtitle={t('skaters.profile.registrationNo')}
         />
         {skater.rsfiId && <ListRow icon={Hash} title={skater.rsfiId} subtitle={t('skaters.form.rsfiId')} />}
+        {skater.oldRegistrationNo && (
+          <ListRow
+            icon={Hash}
+            title={skater.oldRegistrationNo}
+            subtitle={t('skaters.profile.oldRegistrationNo')}
+          />
+        )}
         <ListRow icon={Cake} title={formatFullDate(skater.dob)} subtitle={t('skaters.form.dob')} />
         <ListRow
           icon={MapPin}

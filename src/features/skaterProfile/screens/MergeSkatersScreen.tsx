@@ -40,7 +40,7 @@ function MergeForm({ candidates: [skater, ...duplicates] }: { candidates: MergeC
   const [accountRecordId, setAccountRecordId] = useState<string>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const mutation = useMutation({
-    mutationFn: ({ id, ...body }: { id: string; duplicateId: string; ownerUserId: string }) =>
+    mutationFn: ({ id, ...body }: { id: string; duplicateId: string; ownerUserId: string | null }) =>
       mergeSkaters(id, body),
     onSuccess: (_result, { id }) => {
       setIsSheetOpen(false);
@@ -63,7 +63,9 @@ function MergeForm({ candidates: [skater, ...duplicates] }: { candidates: MergeC
     );
   }
   const [keptRecord, deletedRecord] = recordId === duplicate.id ? [duplicate, skater] : [skater, duplicate];
-  const accountRecord = [skater, duplicate].find(({ id }) => id === accountRecordId) ?? keptRecord;
+  const claimedRecords = [keptRecord, deletedRecord].filter(({ ownerUserId }) => ownerUserId !== null);
+  const accountRecord =
+    claimedRecords.find(({ id }) => id === accountRecordId) ?? claimedRecords[0] ?? keptRecord;
 
   return (
     <>
@@ -83,7 +85,7 @@ function MergeForm({ candidates: [skater, ...duplicates] }: { candidates: MergeC
           selection={keptRecord}
           onSelect={setRecordId}
         />
-        {skater.ownerUserId !== duplicate.ownerUserId && (
+        {claimedRecords.length > 1 && skater.ownerUserId !== duplicate.ownerUserId && (
           <MergeChoice
             subject="account"
             candidates={[skater, duplicate]}
@@ -98,10 +100,13 @@ function MergeForm({ candidates: [skater, ...duplicates] }: { candidates: MergeC
       {isSheetOpen && (
         <ConfirmationSheet
           title={t('skaters.merge.confirmTitle')}
-          message={t('skaters.merge.consequence', {
-            name: keptRecord.fullName,
-            ownerName: accountRecord.ownerName ?? accountRecord.ownerContact,
-          })}
+          message={t(
+            accountRecord.ownerUserId ? 'skaters.merge.consequence' : 'claims.unclaimed.mergeConsequence',
+            {
+              name: keptRecord.fullName,
+              ownerName: accountRecord.ownerName ?? accountRecord.ownerContact ?? '',
+            },
+          )}
           confirmLabel={t('skaters.merge.confirm')}
           isDestructive
           mutation={mutation}

@@ -10,6 +10,7 @@ import { QueryContent } from '@/core/components/QueryContent';
 import { StaffActionsRow } from '@/core/components/StaffActionsRow';
 import { hasAnyRole } from '@/core/session/sessionStore';
 import { useCurrentUser } from '@/core/session/useCurrentUser';
+import { UnclaimedSection } from '@/features/claims';
 import { SkaterEntryHistory } from '@/features/entries';
 import { AccountRow } from '@/features/people';
 import { hasActiveMembership, isMinor, useOwnSkatersQuery, useSkaterQuery } from '@/features/skaters';
@@ -76,7 +77,7 @@ function SkaterProfile({
 }): ReactElement {
   const { t } = useTranslation();
   const isStateAdmin = hasAnyRole(useCurrentUser(), ['state_admin']);
-  const { id, fullName, dob, gender, disciplines, owner } = skater;
+  const { id, fullName, dob, gender, disciplines, owner, canManageClaim = false } = skater;
 
   return (
     <>
@@ -103,7 +104,10 @@ function SkaterProfile({
               phone={owner.phone}
               email={owner.email}
             />
-            {isStateAdmin && (
+            {!skater.ownerUserId && (
+              <UnclaimedSection skaterId={id} parent={owner} canCorrect={canManageClaim} />
+            )}
+            {isStateAdmin && skater.ownerUserId && (
               <ListGroup>
                 <AccountRow userId={skater.ownerUserId} />
               </ListGroup>
@@ -116,7 +120,7 @@ function SkaterProfile({
         {isStateAdmin && !isOwner && <RecordSection skaterId={id} />}
         <SkaterEntryHistory skaterId={id} />
         {!isOwner && <StaffActionsRow recordId={id} />}
-        {isOwner && <DeleteSkaterButton skater={skater} />}
+        {(isOwner || canManageClaim) && <DeleteSkaterButton skater={skater} />}
       </ScrollContent>
       {isOwner && !hasActiveMembership(skater) && (
         <ActionBar>

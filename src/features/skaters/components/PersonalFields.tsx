@@ -4,21 +4,17 @@ import { useTranslation } from 'react-i18next';
 import type { Gender } from '@/core/api/types';
 import { withFieldGroup } from '@/core/forms/useAppForm';
 import { validateName, validateRequired } from '@/core/forms/validators';
-import { getAssociationDate } from '@/shared/formatting/dates';
 
+import { DobInput } from './DobInput';
 import { isMinor } from '../skaterFormValues';
 
 const GENDERS: Gender[] = ['female', 'male', 'other'];
-// The date picker opens near a typical date of birth, not at today.
-const TYPICAL_AGES = { child: 10, adult: 25 };
 
 export const PersonalFields = withFieldGroup({
   defaultValues: { fullName: '', dob: '', gender: '' as Gender | '' },
   props: { isAdultOnly: false },
   render: function PersonalFields({ group, isAdultOnly }): ReactElement {
     const { t } = useTranslation();
-    const today = getAssociationDate();
-    const typicalBirthYear = Number(today.slice(0, 4)) - TYPICAL_AGES[isAdultOnly ? 'adult' : 'child'];
 
     const validateDob = (field: { value: string }): string | undefined =>
       isAdultOnly && isMinor(field.value) ? t('skaters.form.askParent') : validateRequired(field);
@@ -37,14 +33,7 @@ export const PersonalFields = withFieldGroup({
           )}
         </group.AppField>
         <group.AppField name="dob" validators={{ onChange: validateDob }}>
-          {(field) => (
-            <field.FormDateInput
-              label={t('skaters.form.dob')}
-              hint={t('skaters.form.dobHint')}
-              maximumDate={today}
-              initialValue={`${typicalBirthYear}-01-01`}
-            />
-          )}
+          {() => <DobInput hint={t('skaters.form.dobHint')} isAdult={isAdultOnly} />}
         </group.AppField>
         <group.AppField name="gender" validators={{ onDynamic: validateRequired }}>
           {(field) => (

@@ -12,6 +12,7 @@ import { joinDetails } from '@/shared/formatting/text';
 
 import { hasActiveMembership } from '../membership';
 import { MembershipStatusChip } from './MembershipStatusChip';
+import { UnclaimedLabel } from './UnclaimedLabel';
 
 type Props = { skater: Skater; ownerName?: string | null };
 
@@ -31,9 +32,10 @@ export function SkaterRecordRow({ skater, ownerName = null }: Props): ReactEleme
       ])}
       onPress={() => router.push(`/skaters/${skater.id}`)}
     >
-      {(hasOwnerName || isPending) && (
+      {(hasOwnerName || isPending || !skater.ownerUserId) && (
         <ChipRow>
           {hasOwnerName && <IconText icon={UserRound} text={ownerName} />}
+          {!skater.ownerUserId && <UnclaimedLabel />}
           {isPending && <MembershipStatusChip skater={skater} />}
         </ChipRow>
       )}

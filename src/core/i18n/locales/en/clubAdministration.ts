@@ -36,9 +36,14 @@ export const clubAdministration = {
   },
   withoutAdmin: {
     stateMessage: 'Its membership and entry requests come to you until you appoint one.',
-    districtMessage: 'The state administrator appoints one, and decides the club’s requests until then.',
+    districtMessage: 'The state administrator decides the club’s requests until you appoint one.',
     applicantHint: '{{name}} applied for this club.',
     action: 'Appoint administrator',
+  },
+  appointment: {
+    introduction:
+      'The administrator approves the club’s members and entries. Check the contact: only a state administrator can take the role back.',
+    done: 'Administrator appointed for {{clubName}}',
   },
   rename: {
     action: 'Rename club',

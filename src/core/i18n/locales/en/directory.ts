@@ -55,10 +55,16 @@ export const directory = {
     confirm: 'Send request',
   },
   district: { title: 'District' },
+  admin: {
+    section: 'Club administrator',
+    name: 'Administrator’s name',
+    contactHint:
+      'They sign in with it, and then see the club’s members. An e-mail address gets instructions.',
+  },
   registration: {
     title: 'Register a club',
     introduction:
-      'The district association reviews each application. Once it is approved, the club is listed in the directory and the state association appoints its administrator.',
+      'The district association reviews each application. Once it is approved, the club is listed in the directory and the association appoints its administrator.',
     name: 'Club name',
     district: 'District',
     phone: 'Public phone number',
@@ -66,5 +72,7 @@ export const directory = {
     publicHint: 'Everyone who uses Rollbook can see this.',
     submit: 'Send application',
     sent: 'Application sent',
+    staffIntroduction: 'A club that you register is approved at once.',
+    staffSubmit: 'Register club',
   },
 } as const;

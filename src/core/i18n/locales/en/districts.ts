@@ -10,6 +10,7 @@ export const districts = {
   officialNotSignedIn: 'Official has not signed in yet',
   inactive: 'Inactive',
   inactiveMessage: 'Nobody can choose this district for a new skater, club or event.',
+  karnataka: { action: 'Add Karnataka’s 31 districts', done: 'The districts were added' },
   empty: {
     title: 'No districts yet',
     message: 'Add the first one, so that families and clubs can register.',

@@ -5,6 +5,7 @@ import { audit } from './audit';
 import { auth } from './auth';
 import { checkIn } from './checkIn';
 import { circulars } from './circulars';
+import { claims } from './claims';
 import { clubAdministration } from './clubAdministration';
 import { common } from './common';
 import { directory } from './directory';
@@ -34,6 +35,7 @@ export const en = {
   auth,
   checkIn,
   circulars,
+  claims,
   clubAdministration,
   common,
   directory,

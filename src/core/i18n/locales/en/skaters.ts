@@ -86,6 +86,7 @@ export const skaters = {
     title: 'Skater',
     details: 'Details',
     registrationNo: 'Registration number',
+    oldRegistrationNo: 'Earlier registration number',
     registrationNoPending: 'Given at the first club approval',
     idNumberHidden: 'Shown when you are online',
     consent: 'Guardian’s consent',

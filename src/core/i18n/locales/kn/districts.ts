@@ -13,6 +13,7 @@ export const districts: Translations<typeof englishDistricts> = {
   officialNotSignedIn: 'ಅಧಿಕಾರಿ ಇನ್ನೂ ಸೈನ್ ಇನ್ ಆಗಿಲ್ಲ',
   inactive: 'ನಿಷ್ಕ್ರಿಯ',
   inactiveMessage: 'ಹೊಸ ಸ್ಕೇಟರ್, ಕ್ಲಬ್ ಅಥವಾ ಸ್ಪರ್ಧೆಗೆ ಈ ಜಿಲ್ಲೆಯನ್ನು ಆರಿಸಲು ಆಗುವುದಿಲ್ಲ.',
+  karnataka: { action: 'ಕರ್ನಾಟಕದ 31 ಜಿಲ್ಲೆಗಳನ್ನು ಸೇರಿಸಿ', done: 'ಜಿಲ್ಲೆಗಳನ್ನು ಸೇರಿಸಲಾಗಿದೆ' },
   empty: { title: 'ಇನ್ನೂ ಜಿಲ್ಲೆಗಳಿಲ್ಲ', message: 'ಕುಟುಂಬಗಳು ಮತ್ತು ಕ್ಲಬ್‌ಗಳು ದಾಖಲಾಗಲು ಮೊದಲ ಜಿಲ್ಲೆಯನ್ನು ಸೇರಿಸಿ.' },
   name: 'ಇಂಗ್ಲಿಷ್ ಹೆಸರು',
   kannadaName: 'ಕನ್ನಡ ಹೆಸರು',

@@ -88,6 +88,7 @@ export const skaters: Translations<typeof englishSkaters> = {
     title: 'ಸ್ಕೇಟರ್',
     details: 'ವಿವರಗಳು',
     registrationNo: 'RB ಸಂಖ್ಯೆ',
+    oldRegistrationNo: 'ಹಳೆಯ ಸದಸ್ಯತ್ವ ಸಂಖ್ಯೆ',
     registrationNoPending: 'ಕ್ಲಬ್‌ನ ಮೊದಲ ಅನುಮೋದನೆಯ ನಂತರ ಸಿಗುತ್ತದೆ',
     idNumberHidden: 'ಇಂಟರ್ನೆಟ್ ಇದ್ದಾಗ ಕಾಣುತ್ತದೆ',
     consent: 'ಪೋಷಕರ ಒಪ್ಪಿಗೆ',

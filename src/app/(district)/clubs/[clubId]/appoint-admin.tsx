@@ -1,0 +1,1 @@
+export { AppointAdminScreen as default } from '@/features/clubAdministration/screens/AppointAdminScreen';

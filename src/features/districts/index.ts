@@ -1,0 +1,1 @@
+export { KarnatakaDistrictsButton } from './components/KarnatakaDistrictsButton';

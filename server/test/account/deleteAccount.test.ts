@@ -95,6 +95,16 @@ async function createFamilyFixture() {
     .expect(201);
   await adminClient.patch(`/clubs/${club.id}`).send(publicContacts).expect(200);
   await createClient(stateAdmin).patch(`/districts/${district.id}`).send(publicContacts).expect(200);
+
+  const { event } = await createConfirmedEntryFixture();
+  await createClient(stateAdmin)
+    .post(`/events/${event.id}/cancel`)
+    .send({ reason: 'Anagha Rao’s fall damaged the rink' })
+    .expect(200);
+  await createClient(stateAdmin)
+    .post(`/clubs/${(await createMembershipFixture()).club.id}/suspend`)
+    .send({ reason: 'A complaint by Lakshmi Rao' })
+    .expect(200);
   await runJobs();
   return { owner, clubAdmin, stateAdmin, member, entryIds: [rejectedEntry.id, pendingEntry.id] };
 }
@@ -119,6 +129,17 @@ describe('personal fields', () => {
     await deleteAccount(owner);
 
     expect(await searchTables(text)).toEqual([]);
+  });
+
+  it('keeps a reason in which the name is only part of a word', async () => {
+    const event = await createEvent();
+    await createClient(await createStateAdmin())
+      .post(`/events/${event.id}/cancel`)
+      .send({ reason: 'Heavy rain' });
+
+    await deleteAccount(await createUser({ name: 'Rai' })).expect(204);
+
+    expect(await searchTables('Heavy rain')).toEqual(expect.arrayContaining(['audit_records', 'events']));
   });
 
   it('leaves no ID number, plain or encrypted', async () => {

@@ -6,9 +6,14 @@ import {
   createSkater,
   createStateAdmin,
   createSubmittedEntryFixture,
+  createUpiEntryFixture,
+  createUpiRefundFixture,
   createUser,
+  payInCash,
   submitEntry,
+  withdrawPaidEntry,
 } from '../support/factories/index.js';
+import { fetchSkater } from '../support/requests.js';
 import { listNotificationTypes } from '../support/storedNotifications.js';
 
 async function postAsStateAdmin(path, body) {
@@ -30,6 +35,29 @@ describe('move', () => {
     await createClient(newOwner).get(`/entries/${entry.id}`).expect(200);
     expect(await listNotificationTypes(owner)).toEqual(['skater_moved_out']);
     expect(await listNotificationTypes(newOwner)).toEqual(['entry_pending_club', 'skater_moved_in']);
+  });
+
+  async function createCashRefundFixture() {
+    const fixture = await createUpiEntryFixture();
+    await payInCash(fixture.organizer, fixture.entry);
+    return { ...fixture, refund: await withdrawPaidEntry(fixture.owner, fixture.entry) };
+  }
+
+  it.each([
+    ['clears the UPI ID for the refund of cash', createCashRefundFixture, null],
+    ['keeps the payer’s UPI ID for the refund of a transfer', createUpiRefundFixture, 'lakshmi@okbank'],
+  ])('%s', async (_name, createFixture, expectedUpiId) => {
+    const { owner, skater, refund } = await createFixture();
+    await createClient(owner)
+      .put(`/refunds/${refund.id}/upi-id`)
+      .send({ upiId: 'lakshmi@okbank' })
+      .expect(200);
+
+    await postAsStateAdmin(`/skaters/${skater.id}/move`, { ownerUserId: (await createUser()).id });
+
+    expect((await pool.query('SELECT payer_upi_id FROM refunds')).rows).toEqual([
+      { payer_upi_id: expectedUpiId },
+    ]);
   });
 
   it('refuses an account with 10 skaters', async () => {
@@ -75,6 +103,18 @@ describe('merge', () => {
     ]);
     expect(await listNotificationTypes(owner)).toContain('skater_merged');
     expect(await listNotificationTypes(newOwner)).toEqual(['skater_moved_out']);
+  });
+
+  it.each([
+    ['carries the age verification over to the same identity', {}, true],
+    ['drops the age verification of another date of birth', { dob: '2015-06-16' }, false],
+  ])('%s', async (_name, options, isVerificationExpected) => {
+    const { skater, newOwner, newSkater, mergeInto } = await createDuplicateFixture(options);
+    expect((await postAsStateAdmin(`/skaters/${skater.id}/age-verification`, {})).status).toBe(204);
+
+    expect((await mergeInto(newOwner)).status).toBe(204);
+
+    expect((await fetchSkater(newOwner, newSkater)).ageVerifiedAt !== null).toBe(isVerificationExpected);
   });
 
   it('is refused while both records have an active entry in one event', async () => {

@@ -67,7 +67,6 @@ export async function anonymizeTransfers(client: PoolClient, userId: string): Pr
   );
 }
 
-/** Call it before the names are removed. A reason for a club or an event is erased when it holds one of them. */
 export async function anonymizeAuditRecords(client: PoolClient, userId: string): Promise<void> {
   const entryIds = sql`
     SELECT entries.id FROM entries JOIN skaters ON skaters.id = entries.skater_id WHERE owner_user_id = ${userId}
@@ -85,16 +84,42 @@ export async function anonymizeAuditRecords(client: PoolClient, userId: string):
         UNION ALL ${buildRefundIdsQuery(entryIds)}
       ))`,
   );
-  await executeStatement(
+}
+
+/**
+ * Erases each reason for a club or an event that holds a present or former name of the user or their skaters, in all
+ * its copies. Call it before the names are removed.
+ */
+export async function eraseReasonsWithNames(client: PoolClient, userId: string): Promise<void> {
+  // A name matches as whole words, with an optional possessive or Kannada suffix: "Rai" must not erase "Heavy rain".
+  const rows = await queryRows<{ reason: string }>(
     client,
     sql`
-      UPDATE audit_records SET reason = NULL
-      WHERE subject IN ('club', 'event') AND reason IS NOT NULL AND normalize_text(reason) LIKE ANY(ARRAY(
-        SELECT '%' || normalized_name || '%' FROM skaters WHERE owner_user_id = ${userId} AND normalized_name <> ''
-        UNION ALL
-        SELECT '%' || normalized_name || '%' FROM users WHERE id = ${userId} AND normalized_name <> ''
+      SELECT reason FROM (
+        SELECT reason FROM audit_records WHERE subject IN ('club', 'event') AND reason IS NOT NULL
+        UNION SELECT status_reason FROM clubs WHERE status_reason IS NOT NULL
+        UNION SELECT cancel_reason FROM events WHERE cancel_reason IS NOT NULL
+      ) AS reasons
+      WHERE normalize_text(reason) ~ ANY(ARRAY(
+        SELECT '(^| )' || name || 's?($|[^a-z])' FROM (
+          SELECT normalized_name FROM users WHERE id = ${userId}
+          UNION SELECT normalized_name FROM skaters WHERE owner_user_id = ${userId}
+          UNION SELECT normalize_text(old_value) FROM skater_changes JOIN skaters ON skaters.id = skater_id
+            WHERE owner_user_id = ${userId} AND field = 'fullName'
+        ) AS names (name) WHERE name <> ''
       ))`,
   );
+  const reasons = rows.map((row) => row.reason);
+  if (reasons.length === 0) return;
+
+  for (const statement of [
+    sql`UPDATE events SET cancel_reason = NULL WHERE cancel_reason = ANY(${reasons})`,
+    sql`UPDATE clubs SET status_reason = NULL WHERE status_reason = ANY(${reasons})`,
+    sql`UPDATE audit_records SET reason = NULL WHERE subject IN ('club', 'event') AND reason = ANY(${reasons})`,
+    // A notification's text has a placeholder for the reason, which needs a value.
+    sql`UPDATE notifications SET parameters = parameters || '{"reason": "—"}' WHERE parameters ->> 'reason' = ANY(${reasons})`,
+  ])
+    await executeStatement(client, statement);
 }
 
 export async function listAdministeredClubIds(client: PoolClient, userId: string): Promise<string[]> {

@@ -21,6 +21,7 @@ import {
   anonymizeUser,
   clearPublishedContacts,
   closeClubApplications,
+  eraseReasonsWithNames,
   listAdministeredClubIds,
   listOwnedEntryIds,
   listOwnedSkaterIds,
@@ -56,6 +57,7 @@ export async function eraseAccount(
   await anonymizeTransfers(client, user.id);
   await clearPayerUpiIds(client, user.id);
   await anonymizeAuditRecords(client, user.id);
+  await eraseReasonsWithNames(client, user.id);
   await anonymizeSkaters(client, skaterIds);
   await eraseClaims(client, user.id, offeredSkaterIds, deletedAt);
   await deleteUserSessions(client, user.id);

@@ -19,6 +19,19 @@ it('merges two records from the duplicate warning', async () => {
   expect((await server.request(otherOwner, 'GET', '/skaters')).items).toMatchObject([{ id: skater.id }]);
 });
 
+it('reports a merge whose response was lost', async () => {
+  const { stateAdmin, skater } = await server.call('createDuplicateSkaterFixture');
+  const phone = await renderApp({ user: stateAdmin, path: `/skaters/${skater.id}` });
+  await press(/^Merge records/);
+  await press(/^Rao Ananya/, 'radio');
+  await press('Merge records');
+  phone.loseNextWriteResponse();
+
+  await press('Merge');
+
+  expect(await screen.findByText('Records merged')).toBeOnTheScreen();
+});
+
 it('moves a skater, also when repeated after a lost response', async () => {
   const { stateAdmin, skater, otherOwner } = await server.call('createDuplicateSkaterFixture');
   const phone = await renderApp({ user: stateAdmin, path: `/skaters/${skater.id}` });

@@ -25,6 +25,11 @@ export function isOutcomeUnknown(error: unknown): boolean {
   return !(error instanceof ApiError) || error.status === 0 || error.status >= 500;
 }
 
+/** Whether `error` means that the record is deleted or outside the user's scope. */
+export function isRecordUnavailable(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'forbidden');
+}
+
 /** Resolves to `undefined` on the refusal `code`, which means that the request's result is already stored. */
 export async function ignoreRefusal<Result>(
   request: Promise<Result>,

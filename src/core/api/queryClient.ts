@@ -2,7 +2,7 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { showToast } from '@/shared/state/toastStore';
 
-import { ApiError, hasErrorCode } from './ApiError';
+import { ApiError, hasErrorCode, isOutcomeUnknown } from './ApiError';
 import { updateRecordCopies } from './recordCopies';
 import type { ChangeSubject } from './types';
 import { getServices } from '../device/services';
@@ -26,6 +26,15 @@ export const OFFLINE_CACHE = { isCachedOffline: true };
 
 /** The `meta` of a mutation whose screen shows the error itself, instead of a toast. */
 export const INLINE_ERROR = { hasInlineError: true };
+
+/**
+ * The options of an idempotent mutation that deletes the record of its screen. After a lost response, the refetch
+ * unmounts the sheet before the user can retry, so the mutation repeats the request once.
+ */
+export const RETRY_UNKNOWN_OUTCOME = {
+  retry: (failureCount: number, error: Error): boolean => failureCount < 1 && isOutcomeUnknown(error),
+  retryDelay: 0,
+};
 
 export const ACCOUNT_QUERY_KEY = ['account'];
 

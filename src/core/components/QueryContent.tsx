@@ -12,7 +12,7 @@ import { LoadingPlaceholder, type PlaceholderShape } from '@/shared/components/L
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { navigateBack } from '@/shared/navigation';
 
-import { hasErrorCode } from '../api/ApiError';
+import { isRecordUnavailable } from '../api/ApiError';
 import { getErrorMessage } from '../api/queryClient';
 
 export type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'isFetching'> & {
@@ -27,7 +27,7 @@ type Props<Data> = {
 
 /** The body of a screen: the query's data, or its loading, offline, unavailable or error state. */
 export function QueryContent<Data>({ query, placeholder, children }: Props<Data>): ReactNode {
-  const isUnavailable = hasErrorCode(query.error, 'not_found') || hasErrorCode(query.error, 'forbidden');
+  const isUnavailable = isRecordUnavailable(query.error);
   if (query.data !== undefined && !isUnavailable) return children(query.data);
 
   return (

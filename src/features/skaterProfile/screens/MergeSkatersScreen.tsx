@@ -4,7 +4,7 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { INLINE_ERROR } from '@/core/api/queryClient';
+import { INLINE_ERROR, RETRY_UNKNOWN_OUTCOME } from '@/core/api/queryClient';
 import type { MergeCandidate } from '@/core/api/types';
 import { QueryContent } from '@/core/components/QueryContent';
 import { ActionBar } from '@/shared/components/ActionBar';
@@ -40,6 +40,7 @@ function MergeForm({ candidates: [skater, ...duplicates] }: { candidates: MergeC
   const [accountRecordId, setAccountRecordId] = useState<string>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const mutation = useMutation({
+    ...RETRY_UNKNOWN_OUTCOME,
     mutationFn: ({ id, ...body }: { id: string; duplicateId: string; ownerUserId: string | null }) =>
       mergeSkaters(id, body),
     onSuccess: (_result, { id }) => {

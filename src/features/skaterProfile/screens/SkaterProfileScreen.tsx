@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isRecordUnavailable } from '@/core/api/ApiError';
 import { queryClient } from '@/core/api/queryClient';
 import type { Skater, SkaterDetail } from '@/core/api/types';
 import { ContactGroup } from '@/core/components/ContactGroup';
@@ -51,7 +52,8 @@ export function SkaterProfileScreen(): ReactElement {
       title={t('skaters.profile.title')}
       updatedAt={detailQuery.dataUpdatedAt || (skater && ownSkatersQuery.dataUpdatedAt)}
       action={
-        isOwner && (
+        isOwner &&
+        !isRecordUnavailable(detailQuery.error) && (
           <IconButton
             icon={Pencil}
             requiresConnection

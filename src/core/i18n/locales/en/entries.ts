@@ -131,7 +131,7 @@ export const entries = {
     reinstated: 'Entry reinstated',
     reversed: 'Payment reversed',
     paid: 'Paid {{amount}}',
-    confirmed: 'Approved by club',
+    confirmed: 'Approved',
     payment: 'Payment of {{amount}}',
     approval: 'Club approval',
     checkIn: 'Check in at the venue',

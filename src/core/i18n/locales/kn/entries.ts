@@ -132,7 +132,7 @@ export const entries: Translations<typeof englishEntries> = {
     categoriesChanged: 'ವಿಭಾಗಗಳು ಬದಲಾಗಿವೆ',
     entered: 'ನೋಂದಾಯಿಸಲಾಗಿದೆ',
     paid: '{{amount}} ಪಾವತಿಯಾಗಿದೆ',
-    confirmed: 'ಕ್ಲಬ್ ಅನುಮೋದಿಸಿದೆ',
+    confirmed: 'ಅನುಮೋದಿಸಲಾಗಿದೆ',
     payment: '{{amount}} ಪಾವತಿ',
     approval: 'ಕ್ಲಬ್ ಅನುಮೋದನೆ',
     checkIn: 'ಸ್ಥಳದಲ್ಲಿ ಹಾಜರಾತಿ',

@@ -160,6 +160,16 @@ describe('Entry', () => {
     expect(await screen.findByText(decision.reason)).toBeOnTheScreen();
   });
 
+  it('does not attribute a state admin’s approval to the club', async () => {
+    const { owner, entry } = await server.call('createSubmittedEntryFixture');
+    const stateAdmin = await server.call('createStateAdmin');
+    await server.request(stateAdmin, 'POST', `/entries/${entry.id}/decision`, { decision: 'approve' });
+
+    await renderApp({ user: owner, path: `/entries/${entry.id}` });
+
+    expect(await screen.findByText('Approved')).toBeOnTheScreen();
+  });
+
   it('lists the steps of a refunded entry in order', async () => {
     const { owner, entry, refund } = await server.call('createRefundFixture');
     await server.request(await server.call('createStateAdmin'), 'POST', `/refunds/${refund.id}/process`, {});

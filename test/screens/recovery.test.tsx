@@ -45,6 +45,15 @@ it('moves a skater, also when repeated after a lost response', async () => {
   expect((await server.request(otherOwner, 'GET', '/skaters')).items).toHaveLength(2);
 });
 
+it('does not offer a move to the present account', async () => {
+  const { stateAdmin, skater, owner } = await server.call('createDuplicateSkaterFixture');
+
+  await renderApp({ user: stateAdmin, path: `/skaters/${skater.id}/move` });
+
+  await screen.findByText(/Present account$/);
+  expect(screen.queryByRole('button', { name: new RegExp(`^${owner.name}\\b`) })).toBeNull();
+});
+
 it('recovers an account after a refused contact', async () => {
   const { stateAdmin, owner, otherOwner } = await server.call('createDuplicateSkaterFixture');
   await renderApp({ user: stateAdmin, path: `/people/${owner.id}` });
@@ -69,3 +78,17 @@ it('saves a number to call while SMS is off', async () => {
 
   expect(await screen.findByText(/91234.56789/)).toBeOnTheScreen();
 });
+
+it.each(['person', 'skater'])(
+  'marks the number to call as unverified on the screen of a %s',
+  async (subject) => {
+    const owner = await server.call('createParentWithoutSms');
+    await server.request(owner, 'PATCH', '/me', { unverifiedPhone: '9123456789' });
+    const skater = await server.call('createSkater', owner);
+    const path = subject === 'person' ? `/people/${owner.id}` : `/skaters/${skater.id}`;
+
+    await renderApp({ user: await server.call('createStateAdmin'), path });
+
+    expect(await screen.findByText('Call · Unverified number')).toBeOnTheScreen();
+  },
+);

@@ -43,8 +43,9 @@ describe('the retry of an action whose response was lost', () => {
     const phone = await renderApp({ user: owner, path: `/skaters/${skater.id}` });
     await press('Delete skater');
     await screen.findByRole('button', { name: 'Not now' });
+    phone.loseNextWriteResponse();
 
-    await pressTwice(phone, 'Delete skater');
+    await press('Delete skater');
 
     expect(await screen.findByText(/was deleted$/)).toBeOnTheScreen();
   });
@@ -57,8 +58,9 @@ describe('the retry of an action whose response was lost', () => {
     });
     await press('Delete draft');
     await screen.findByText('Delete this draft?');
+    phone.loseNextWriteResponse();
 
-    await pressTwice(phone, 'Delete draft');
+    await press('Delete draft');
 
     expect(await screen.findByText('Draft deleted')).toBeOnTheScreen();
   });

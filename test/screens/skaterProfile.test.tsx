@@ -60,6 +60,18 @@ it('deletes the skater after a confirmation', async () => {
   expect((await server.request(owner, 'GET', '/skaters')).items).toEqual([]);
 });
 
+it('offers no edit of a skater that was deleted on another phone', async () => {
+  const { owner, skater } = await createFamily();
+  await renderApp({ user: owner, path: `/skaters/${skater.id}` });
+  await screen.findByRole('button', { name: 'Delete skater' });
+  await screen.findByText('No entries yet');
+
+  await server.request(owner, 'DELETE', `/skaters/${skater.id}`);
+
+  await screen.findByText('Not available');
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
 it('opens offline after a cold start, without the ID number on the phone', async () => {
   const { owner, skater } = await createFamily({ idNumber: 'AB123456' });
   const phone = createPhone();

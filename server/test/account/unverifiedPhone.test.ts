@@ -2,7 +2,12 @@ import { expect, it } from 'vitest';
 
 import { createClient } from '../support/api.js';
 import { dependencies, pool } from '../support/context.js';
-import { createMembershipFixture, createSkater, createUser } from '../support/factories/index.js';
+import {
+  createMembershipFixture,
+  createSkater,
+  createStateAdmin,
+  createUser,
+} from '../support/factories/index.js';
 
 const PHONE = '+919123456789';
 
@@ -17,8 +22,21 @@ it('is the number that the club sees', async () => {
   const { club, clubAdmin } = await createMembershipFixture();
   const skater = await createSkater(await createCallableParent(), { clubId: club.id });
 
-  expect((await createClient(clubAdmin).get(`/skaters/${skater.id}`)).body.owner.phone).toBe(PHONE);
+  expect((await createClient(clubAdmin).get(`/skaters/${skater.id}`)).body.owner).toMatchObject({
+    phone: PHONE,
+    isPhoneVerified: false,
+  });
   expect((await createClient(clubAdmin).get(`/clubs/${club.id}/members`)).text).toContain(PHONE);
+});
+
+it('finds the skaters in all records', async () => {
+  const skater = await createSkater(await createCallableParent());
+
+  const response = await createClient(await createStateAdmin())
+    .get('/records/skaters')
+    .query({ search: '091234 56789' });
+
+  expect(response.body.items).toMatchObject([{ id: skater.id }]);
 });
 
 it('opens another account when it signs in', async () => {

@@ -114,7 +114,12 @@ describe('correcting the contact', () => {
 
     const { body } = await putContact(clubAdmin, skater, otherParent.contact).expect(200);
 
-    expect(body.owner).toEqual({ name: 'Lakshmi Rao', phone: otherParent.contact, email: null });
+    expect(body.owner).toEqual({
+      name: 'Lakshmi Rao',
+      phone: otherParent.contact,
+      isPhoneVerified: false,
+      email: null,
+    });
     await sendWrongDob(parent, skater).expect(404);
     expect((await sendWrongDob(otherParent, skater)).body.message).toContain('Tries left: 4');
     expect(await listAuditActions(skater)).toEqual(['membership_contact_corrected']);

@@ -37,6 +37,17 @@ describe('move', () => {
     expect(await listNotificationTypes(newOwner)).toEqual(['entry_pending_club', 'skater_moved_in']);
   });
 
+  it('names both accounts in the audit log', async () => {
+    const { owner, skater } = await createSubmittedEntryFixture();
+    const newOwner = await createUser();
+
+    await postAsStateAdmin(`/skaters/${skater.id}/move`, { ownerUserId: newOwner.id });
+
+    expect((await createClient(await createStateAdmin()).get('/audit-records')).body.items).toMatchObject([
+      { action: 'skater_moved', contextName: `${owner.name} → ${newOwner.name}` },
+    ]);
+  });
+
   async function createCashRefundFixture() {
     const fixture = await createUpiEntryFixture();
     await payInCash(fixture.organizer, fixture.entry);

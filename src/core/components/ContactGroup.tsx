@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/shared/components/ListGroup';
 import { ListRow } from '@/shared/components/ListRow';
-import { formatContact } from '@/shared/formatting/text';
+import { formatContact, joinDetails } from '@/shared/formatting/text';
 
 import { openExternalUrl } from '../device/openExternalUrl';
 
@@ -17,10 +17,13 @@ type Props = {
   phone: string | null;
   /** Defaults to the grouping of a mobile number. */
   formattedPhone?: string | null;
+  /** Marks a number that nobody has confirmed with a code. */
+  isPhoneUnverified?: boolean;
   email: string | null;
 };
 
-export function ContactGroup({ names = [], roleLabel, phone, formattedPhone, email }: Props): ReactElement {
+export function ContactGroup(props: Props): ReactElement {
+  const { names = [], roleLabel, phone, formattedPhone, isPhoneUnverified, email } = props;
   const { t } = useTranslation();
 
   return (
@@ -33,7 +36,10 @@ export function ContactGroup({ names = [], roleLabel, phone, formattedPhone, ema
           icon={Phone}
           iconColor="accent"
           title={formattedPhone ?? formatContact(phone)}
-          subtitle={t('directory.contact.call')}
+          subtitle={joinDetails([
+            t('directory.contact.call'),
+            isPhoneUnverified && t('directory.contact.unverified'),
+          ])}
           onPress={() => void openExternalUrl(`tel:${phone}`)}
         />
       )}

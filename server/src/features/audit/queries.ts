@@ -9,6 +9,11 @@ import type { AuditRecord } from './schemas.js';
 // A user who has not completed Role Setup has no name yet.
 const USER_LABEL = sql`coalesce(users.name, users.phone, users.email)`;
 
+/** Yields a dash for a deleted account. */
+function buildUserLabel(userId: Sql): Sql {
+  return sql`coalesce((SELECT ${USER_LABEL} FROM users WHERE id = (${userId})::uuid), '—')`;
+}
+
 const TARGET_ENTRY_ID = sql`
   CASE subject
     WHEN 'entry' THEN target_id
@@ -33,7 +38,10 @@ const CONTEXT_NAME = sql`
     (SELECT title FROM events WHERE id = entries.event_id),
     (SELECT name FROM clubs WHERE id = (details ->> 'clubId')::uuid),
     (SELECT name FROM districts WHERE id = (details ->> 'districtId')::uuid),
-    details ->> 'upiId'
+    details ->> 'upiId',
+    CASE WHEN action = 'skater_moved' THEN
+      ${buildUserLabel(sql`details ->> 'fromUserId'`)} || ' → ' || ${buildUserLabel(sql`details ->> 'toUserId'`)}
+    END
   )`;
 
 /** Lists the newest records that meet any of `conditions`. */

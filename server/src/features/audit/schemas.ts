@@ -21,7 +21,9 @@ export const auditRecordSchema = z
     contextName: z
       .string()
       .nullable()
-      .describe('The club or district of a role; the event of an entry or refund; an event’s new UPI ID'),
+      .describe(
+        'The club or district of a role; the event of an entry or refund; an event’s new UPI ID; the accounts of a move',
+      ),
     amountPaise: z.int().nullable().describe('Of a refund or a cash payment'),
     refundMethod: z.enum(['provider', 'bank_transfer', 'cash']).nullable(),
     entryId: idSchema.nullable().describe('The entry that is the target, or whose refund is'),

@@ -8,7 +8,7 @@ import {
 import { queryRowsByName } from '../../database/nameSearch.js';
 import { buildNewestIdsQuery } from '../../database/newestIds.js';
 import { type Queryable, queryRows } from '../../database/query.js';
-import { contactSchema } from '../../http/contactFields.js';
+import { contactSchema, isEmail } from '../../http/contactFields.js';
 import { buildPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { upiReferenceSchema } from '../../http/upiFields.js';
 import { convertPaymentFacts, type PaymentFacts } from '../entries/paymentState.js';
@@ -39,7 +39,16 @@ function buildSkaterFilters(search: string): Sql[] {
     buildNormalizedSearchFilter(search, sql`skaters.search_text`),
     ...(isShortNumber ? [] : [ownerFilter]),
     ...(contact ? [sql`AND skaters.claim_contact = ${contact}`] : []),
+    ...(contact && !isEmail(contact) ? [buildUnverifiedPhoneFilter(contact)] : []),
   ];
+}
+
+/** A filter on `skaters`. Anyone can enter any unverified number, so it matches only while no user signs in with it. */
+function buildUnverifiedPhoneFilter(phone: string): Sql {
+  return sql`
+    AND skaters.owner_user_id = ANY(ARRAY(
+      SELECT id FROM users WHERE unverified_phone = ${phone} AND NOT EXISTS (SELECT FROM users WHERE phone = ${phone})
+    ))`;
 }
 
 /** Conditions on `entries`. */

@@ -50,6 +50,7 @@ export const OWNER_EXPRESSION = sql`
     'phone', coalesce(
       owners.phone, owners.unverified_phone, CASE WHEN skaters.claim_contact NOT LIKE '%@%' THEN skaters.claim_contact END
     ),
+    'isPhoneVerified', owners.phone IS NOT NULL,
     'email', coalesce(owners.email, CASE WHEN skaters.claim_contact LIKE '%@%' THEN skaters.claim_contact END)
   )`;
 

@@ -61,6 +61,7 @@ export const skaterDetailSchema = skaterSchema
     owner: z.object({
       name: z.string().nullable(),
       phone: z.string().nullable().describe('The sign-in number or, without one, the unverified number'),
+      isPhoneVerified: z.boolean().describe('Whether phone is the sign-in number'),
       email: z.string().nullable(),
     }),
   })

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { INLINE_ERROR } from '@/core/api/queryClient';
+import { INLINE_ERROR, RETRY_UNKNOWN_OUTCOME } from '@/core/api/queryClient';
 import type { Event } from '@/core/api/types';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { formatDeadline } from '@/shared/formatting/dates';
@@ -24,6 +24,7 @@ function sendAction(action: ConfirmedAction, eventId: string): Promise<unknown> 
 export function EventConfirmationSheet({ event, action, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const mutation = useMutation({
+    ...(action === 'delete' && RETRY_UNKNOWN_OUTCOME),
     mutationFn: () => sendAction(action, event.id),
     meta: INLINE_ERROR,
     onSuccess: () => {

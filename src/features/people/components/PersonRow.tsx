@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import type { User } from '@/core/api/types';
 import { IconText } from '@/shared/components/IconText';
 import { ListRow } from '@/shared/components/ListRow';
+import { joinDetails } from '@/shared/formatting/text';
 
 import { formatPrimaryContact } from '../personNames';
 import { formatGrantScope, isStaffGrant } from '../roleGrants';
 import { PersonAvatar } from './PersonAvatar';
 
-type Props = { person: User; hasRoles?: boolean; onPress: () => void };
+type Props = { person: User; hasRoles?: boolean; note?: string; onPress?: () => void };
 
-export function PersonRow({ person, hasRoles = true, onPress }: Props): ReactElement {
+export function PersonRow({ person, hasRoles = true, note, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const grants = hasRoles ? person.roleGrants.filter(isStaffGrant) : [];
 
@@ -20,7 +21,7 @@ export function PersonRow({ person, hasRoles = true, onPress }: Props): ReactEle
     <ListRow
       leading={<PersonAvatar name={person.name} />}
       title={person.name ?? t('people.notSignedUp')}
-      subtitle={formatPrimaryContact(person)}
+      subtitle={joinDetails([formatPrimaryContact(person), note])}
       onPress={onPress}
     >
       {grants.map((grant) => (

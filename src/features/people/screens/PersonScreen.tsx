@@ -79,7 +79,7 @@ function PersonSummary({ person }: { person: User }): ReactElement {
         {selfServiceRoles.length > 0 &&
           selfServiceRoles.map((role) => <StatusChip key={role} label={t(`common.role.${role}`)} />)}
       </ProfileHeader>
-      <ContactGroup phone={phone ?? person.unverifiedPhone} email={email} />
+      <ContactGroup phone={phone ?? person.unverifiedPhone} isPhoneUnverified={!phone} email={email} />
       <ListGroup>
         <ListRow
           icon={KeyRound}

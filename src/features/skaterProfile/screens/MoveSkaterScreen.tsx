@@ -35,7 +35,11 @@ export function MoveSkaterScreen(): ReactElement {
   );
 }
 
-function OwnerPicker({ skater: { id, fullName: name } }: { skater: Skater }): ReactElement {
+function OwnerPicker({
+  skater: { id, fullName: name, ownerUserId: currentOwnerId },
+}: {
+  skater: Skater;
+}): ReactElement {
   const { t } = useTranslation();
   const [search, setSearchText] = useSearchText();
   const query = useUserListQuery({ search });
@@ -50,8 +54,13 @@ function OwnerPicker({ skater: { id, fullName: name } }: { skater: Skater }): Re
     meta: INLINE_ERROR,
   });
   const renderPerson = useCallback(
-    (person: User) => <PersonRow person={person} onPress={() => setNewOwner(person)} />,
-    [],
+    (person: User) =>
+      person.id === currentOwnerId ? (
+        <PersonRow person={person} note={t('skaters.move.currentOwner')} />
+      ) : (
+        <PersonRow person={person} onPress={() => setNewOwner(person)} />
+      ),
+    [currentOwnerId, t],
   );
 
   return (

@@ -104,6 +104,7 @@ function SkaterProfile({
               names={owner.name ? [owner.name] : []}
               roleLabel={t(isMinor(dob) ? 'common.role.parent' : 'skaters.profile.accountHolder')}
               phone={owner.phone}
+              isPhoneUnverified={!owner.isPhoneVerified}
               email={owner.email}
             />
             {!skater.ownerUserId && (

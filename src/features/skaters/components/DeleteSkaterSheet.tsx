@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { INLINE_ERROR } from '@/core/api/queryClient';
+import { INLINE_ERROR, RETRY_UNKNOWN_OUTCOME } from '@/core/api/queryClient';
 import type { Skater } from '@/core/api/types';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { showToast } from '@/shared/state/toastStore';
@@ -15,6 +15,7 @@ export function DeleteSkaterSheet({ skater, onClose, onDeleted }: Props): ReactE
   const { t } = useTranslation();
   const name = skater.fullName;
   const mutation = useMutation({
+    ...RETRY_UNKNOWN_OUTCOME,
     mutationFn: () => deleteSkater(skater.id),
     onSuccess: () => {
       onClose();

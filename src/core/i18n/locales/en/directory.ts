@@ -30,6 +30,7 @@ export const directory = {
   contact: {
     title: 'Contact',
     call: 'Call',
+    unverified: 'Unverified number',
     email: 'Send an e-mail',
     none: 'No contact details yet',
   },

@@ -31,7 +31,7 @@ export const people = {
   },
   recovery: {
     title: 'Recover account',
-    hint: 'When they have lost their number or e-mail',
+    hint: 'For a lost number or e-mail',
     consequence:
       'Make sure who is asking. The new contact opens this account, with its children’s details. Every phone is signed out, and the old contact stops working.',
     contact: 'New mobile number or e-mail',

@@ -121,6 +121,7 @@ export const skaters = {
   move: {
     title: 'Move to another account',
     hint: 'Choose the account that will manage {{name}}.',
+    currentOwner: 'Present account',
     unknownPerson: 'The new parent must sign in to Rollbook once first.',
     confirmTitle: 'Move {{name}}?',
     consequence:

@@ -28,6 +28,7 @@ export const directory: Translations<typeof englishDirectory> = {
   contact: {
     title: 'ಸಂಪರ್ಕ',
     call: 'ಕರೆ ಮಾಡಿ',
+    unverified: 'ದೃಢೀಕರಿಸದ ಸಂಖ್ಯೆ',
     email: 'ಇ-ಮೇಲ್ ಕಳುಹಿಸಿ',
     none: 'ಇನ್ನೂ ಸಂಪರ್ಕ ವಿವರಗಳಿಲ್ಲ',
   },

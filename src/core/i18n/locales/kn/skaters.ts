@@ -122,6 +122,7 @@ export const skaters: Translations<typeof englishSkaters> = {
   move: {
     title: 'ಬೇರೆ ಖಾತೆಗೆ ವರ್ಗಾಯಿಸಿ',
     hint: '{{name}} ಅವರನ್ನು ನಿರ್ವಹಿಸುವ ಖಾತೆಯನ್ನು ಆರಿಸಿ.',
+    currentOwner: 'ಈಗಿನ ಖಾತೆ',
     unknownPerson: 'ಹೊಸ ಪೋಷಕರು ಮೊದಲು ಒಮ್ಮೆ Rollbook ಗೆ ಸೈನ್ ಇನ್ ಆಗಬೇಕು.',
     confirmTitle: '{{name}} ಅವರನ್ನು ವರ್ಗಾಯಿಸಬೇಕೇ?',
     consequence:

@@ -42,7 +42,7 @@ it('merges an unclaimed record into the one that its parent added, which cannot 
   const skater = await createSkater(parent, { fullName: FULL_NAME });
   const { body } = await createClient(await createStateAdmin()).get(`/skaters/${skater.id}/merge-candidates`);
   expect(body.items).toMatchObject([{ id: skater.id }, { id: duplicate.id, ownerUserId: null }]);
-  expect((await mergeSkaters(skater, duplicate, null)).status).toBe(400);
+  expect((await mergeSkaters(skater, duplicate, null)).status).toBe(409);
 
   await mergeSkaters(skater, duplicate, parent.id);
 

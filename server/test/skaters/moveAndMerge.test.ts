@@ -128,6 +128,13 @@ describe('merge', () => {
     expect((await fetchSkater(newOwner, newSkater)).ageVerifiedAt !== null).toBe(isVerificationExpected);
   });
 
+  it('is refused when another admin has moved the record out of the chosen account', async () => {
+    const { owner, skater, mergeInto } = await createDuplicateFixture();
+    await postAsStateAdmin(`/skaters/${skater.id}/move`, { ownerUserId: (await createUser()).id });
+
+    expect((await mergeInto(owner)).body.code).toBe('identity_changed');
+  });
+
   it('is refused while both records have an active entry in one event', async () => {
     const { newOwner, newSkater, event, mergeInto } = await createDuplicateFixture();
     await submitEntry(newOwner, event, newSkater);

@@ -84,7 +84,7 @@ export function mergeSkaters(
     const records = [skater, duplicate];
     const ownerIds = listOwnerIds(records);
     if (ownerUserId ? !ownerIds.includes(ownerUserId) : ownerIds.length > 0)
-      throw new RequestError('field_invalid', { field: 'ownerUserId' });
+      throw new RequestError('identity_changed');
     await assertNoCommonEvent(client, skaterId, duplicateId);
 
     const now = clock.getCurrentTime();

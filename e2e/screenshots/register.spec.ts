@@ -89,6 +89,10 @@ test('contacts and recovery', async ({ page, server, openApp, capture, t }) => {
   await capture('contact-change');
   await openApp('/settings/phone-to-call', user);
   await capture('phone-to-call');
-  await openApp(`/people/recover?userId=${user.id}`, await server.call('createStateAdmin'));
+  await server.request(user, 'PATCH', '/me', { unverifiedPhone: '9123456789' });
+  const stateAdmin = await server.call('createStateAdmin');
+  await openApp(`/people/${user.id}`, stateAdmin);
+  await capture('person-unverified-phone');
+  await openApp(`/people/recover?userId=${user.id}`, stateAdmin);
   await capture('account-recovery');
 });

@@ -59,12 +59,17 @@ async function deliverBatch(dependencies: Dependencies, outboxRows: OutboxRow[])
     pool,
     outboxRows.filter((row) => !rowsToSend.has(row)),
   );
-  const results = await Promise.all(groups.map((group) => deliverGroup(dependencies, pushSender, group)));
-  // The row of a user with phones in both languages is in two groups, and stays if either fails.
-  const failedRows = new Set(groups.flatMap((group, index) => (results[index] ? [] : [...group.outboxRows])));
-  await deleteOutboxRows(
-    pool,
-    [...rowsToSend].filter((row) => !failedRows.has(row)),
+  const undeliveredGroups = new Set(groups);
+  const results = await Promise.all(
+    groups.map(async (group) => {
+      if (!(await deliverGroup(dependencies, pushSender, group))) return false;
+      undeliveredGroups.delete(group);
+      // The row of a user with phones in both languages is in two groups, and stays until both are delivered.
+      const isDelivered = (row: OutboxRow): boolean =>
+        ![...undeliveredGroups].some(({ outboxRows }) => outboxRows.has(row));
+      await deleteOutboxRows(pool, [...group.outboxRows].filter(isDelivered));
+      return true;
+    }),
   );
   return results.every(Boolean);
 }

@@ -25,7 +25,7 @@ describe('migrate', () => {
     await releaseLocks();
 
     expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining('such as pg_dump') });
-    expect(await applyMigrations(url)).toContain('0014_entry_owner');
+    expect(await applyMigrations(url)).toContain('0014_live_updates_and_safeguards');
   });
 });
 

@@ -146,7 +146,9 @@ it('accepts a repeated decision without a second notification', async () => {
 
 it('refuses a decision that another official has already made', async () => {
   const { official, club } = await createClubApplicationFixture();
-  await createClient(await createStateAdmin()).post(`/clubs/${club.id}/decision`).send(APPROVAL);
+  await createClient(await createStateAdmin())
+    .post(`/clubs/${club.id}/decision`)
+    .send(APPROVAL);
 
   const response = await createClient(official).post(`/clubs/${club.id}/decision`).send(APPROVAL);
 

@@ -25,6 +25,8 @@ it('reports the successful payment with its reference and time, and no failed on
   expect(payments).toEqual([
     {
       id: payment.id,
+      method: 'gateway',
+      receiptNumber: expect.any(Number),
       reference: payment.providerTxnId,
       amountPaise: 75_000,
       paidAt: '2027-02-02T04:05:00.000Z',

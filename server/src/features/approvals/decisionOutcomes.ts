@@ -11,7 +11,11 @@ export const DECISION_OUTCOMES = [
   'not_found',
 ] as const;
 
-export type DecisionResult = { id: string; outcome: (typeof DECISION_OUTCOMES)[number]; isDecidedByOtherUser?: true };
+export type DecisionResult = {
+  id: string;
+  outcome: (typeof DECISION_OUTCOMES)[number];
+  isDecidedByOtherUser?: true;
+};
 
 type ClubRequest = { id: string; clubId: string; status: string; decidedBy: string | null };
 /** `decidedStatus` is the result of this decision, and `decisionStatuses` holds the results of an approval and a rejection. */

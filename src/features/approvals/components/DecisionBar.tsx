@@ -51,8 +51,18 @@ export function DecisionBar({ queue, hasRows, hasSearch }: Props): ReactElement 
           />
         </ActionBar>
       )}
-      {isSheetOpen && (<RecordSheet record={count > 0 ? selectedRequests : undefined} notice={{ title: t('approvals.reject'), message: t('approvals.noLongerWaiting') }} onClose={closeSheet}>
-{(requests) => (<BottomSheet title={formatRejectionTitle(queue, requests)} onClose={closeSheet}><RejectionForm queue={queue} requests={requests} onClose={closeSheet} /></BottomSheet>)}</RecordSheet>
+      {isSheetOpen && (
+        <RecordSheet
+          record={count > 0 ? selectedRequests : undefined}
+          notice={{ title: t('approvals.reject'), message: t('approvals.noLongerWaiting') }}
+          onClose={closeSheet}
+        >
+          {(requests) => (
+            <BottomSheet title={formatRejectionTitle(queue, requests)} onClose={closeSheet}>
+              <RejectionForm queue={queue} requests={requests} onClose={closeSheet} />
+            </BottomSheet>
+          )}
+        </RecordSheet>
       )}
     </>
   );

@@ -19,7 +19,9 @@ export function DecisionFailureAlert({ failures, successMessage, onDismiss }: Pr
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const outcomes = [...new Set(failures.map(({ outcome }) => outcome))];
   const isDecidedByOtherUsers = outcomes.every((outcome) => outcome === 'decided_by_other_user');
-  const summary = t(`approvals.failures.${isDecidedByOtherUsers ? 'decidedByOtherUsers' : 'summary'}`, { count: failures.length });
+  const summary = t(`approvals.failures.${isDecidedByOtherUsers ? 'decidedByOtherUsers' : 'summary'}`, {
+    count: failures.length,
+  });
 
   return (
     <View style={styles.container}>

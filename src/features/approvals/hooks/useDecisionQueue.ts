@@ -41,7 +41,10 @@ export function useDecisionQueue(name: QueueName, selectionStore: RequestSelecti
     const failures = results.flatMap(({ id, outcome, isDecidedByOtherUser }): DecisionFailure | [] =>
       outcome === 'decided' || outcome === 'unchanged'
         ? []
-        : { outcome: isDecidedByOtherUser ? 'decided_by_other_user' : outcome, skaterName: namesById.get(id) ?? '' },
+        : {
+            outcome: isDecidedByOtherUser ? 'decided_by_other_user' : outcome,
+            skaterName: namesById.get(id) ?? '',
+          },
     );
     const count = results.length - failures.length;
     const successMessage = t(`approvals.${name}.decided.${decision.decision}`, { count });

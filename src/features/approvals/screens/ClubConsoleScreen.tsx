@@ -85,7 +85,9 @@ function ClubConsole({ clubId }: { clubId: string }): ReactElement {
       )}
       {tab === 'memberships' && (
         <MembershipQueue
-clubId={clubId} search={search} selectionStore={membershipSelection}
+          clubId={clubId}
+          search={search}
+          selectionStore={membershipSelection}
           requestCount={counts?.membershipCount}
           onOpenRoster={() => openTab('roster')}
         />

@@ -18,15 +18,15 @@ import { updateDistrict } from '../api';
 export function DistrictActivation({ district }: { district: District }): ReactElement {
   const { t } = useTranslation();
   const [sheetAction, setSheetAction] = useState<'deactivate' | 'reactivate'>();
- const closeSheet = (): void => setSheetAction(undefined);
- const availableAction = district.active ? 'deactivate' : 'reactivate';
- const textKey = `districts.${sheetAction ?? availableAction}` as const;
+  const closeSheet = (): void => setSheetAction(undefined);
+  const availableAction = district.active ? 'deactivate' : 'reactivate';
+  const textKey = `districts.${sheetAction ?? availableAction}` as const;
   const name = formatDistrictName(district.name, district.kannadaName);
   const mutation = useMutation({
     mutationFn: () => updateDistrict(district.id, { active: sheetAction === 'reactivate' }),
     meta: INLINE_ERROR,
     onSuccess: () => {
-closeSheet();
+      closeSheet();
       showToast(t(`${textKey}.done`, { name }));
     },
   });
@@ -47,15 +47,24 @@ closeSheet();
         requiresConnection
         onPress={() => setSheetAction(availableAction)}
       />
-      {sheetAction && (<RecordSheet record={sheetAction === availableAction ? district : undefined} notice={{ title: name }} onClose={closeSheet}>{() => (
-        <ConfirmationSheet
-          title={t(`${textKey}.title`, { name })}
-          message={t(`${textKey}.message`)}
-          confirmLabel={t(`${textKey}.confirm`)}
-          isDestructive={sheetAction === 'deactivate'}
-          mutation={mutation}
-          onConfirm={() => mutation.mutate()}
-          onClose={closeSheet} />)}</RecordSheet>
+      {sheetAction && (
+        <RecordSheet
+          record={sheetAction === availableAction ? district : undefined}
+          notice={{ title: name }}
+          onClose={closeSheet}
+        >
+          {() => (
+            <ConfirmationSheet
+              title={t(`${textKey}.title`, { name })}
+              message={t(`${textKey}.message`)}
+              confirmLabel={t(`${textKey}.confirm`)}
+              isDestructive={sheetAction === 'deactivate'}
+              mutation={mutation}
+              onConfirm={() => mutation.mutate()}
+              onClose={closeSheet}
+            />
+          )}
+        </RecordSheet>
       )}
     </>
   );

@@ -23,7 +23,7 @@ export function MyEntriesScreen(): ReactElement {
   const query = useMyEntriesQuery();
   const receiptSharing = useReceiptSharing();
   const [withdrawalEntryId, setWithdrawalEntryId] = useState<string>();
- const withdrawalRow = query.data?.find(({ id }) => id === withdrawalEntryId);
+  const withdrawalRow = query.data?.find(({ id }) => id === withdrawalEntryId);
 
   const renderRow = useCallback(
     (row: MyEntriesRow): ReactElement => {

@@ -77,7 +77,7 @@ export const approvals = {
     open: 'See why',
     outcome: {
       decided_by_other_user: 'Decided by someone else',
- already_decided: 'Withdrawn, cancelled or decided earlier',
+      already_decided: 'Withdrawn, cancelled or decided earlier',
       forbidden: 'You can no longer decide for this club',
       not_found: 'No longer available',
     },

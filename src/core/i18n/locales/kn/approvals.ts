@@ -80,7 +80,7 @@ export const approvals: Translations<typeof englishApprovals> = {
     open: 'ಕಾರಣ ನೋಡಿ',
     outcome: {
       decided_by_other_user: 'ಬೇರೆಯವರು ನಿರ್ಧರಿಸಿದ್ದಾರೆ',
- already_decided: 'ಹಿಂಪಡೆಯಲಾಗಿದೆ, ರದ್ದಾಗಿದೆ ಅಥವಾ ಮೊದಲೇ ನಿರ್ಧರಿಸಲಾಗಿದೆ',
+      already_decided: 'ಹಿಂಪಡೆಯಲಾಗಿದೆ, ರದ್ದಾಗಿದೆ ಅಥವಾ ಮೊದಲೇ ನಿರ್ಧರಿಸಲಾಗಿದೆ',
       forbidden: 'ಈ ಕ್ಲಬ್‌ಗಾಗಿ ನಿರ್ಧರಿಸಲು ನಿಮಗೆ ಈಗ ಅನುಮತಿ ಇಲ್ಲ',
       not_found: 'ಈಗ ಲಭ್ಯವಿಲ್ಲ',
     },

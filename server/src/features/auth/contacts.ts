@@ -46,7 +46,7 @@ export function removeContact(
     const account = await lockOwnAccount(client, user);
     if (!account[contactType]) return account;
     const contacts = { ...account, [contactType]: null };
-    if (!canSignIn(contacts, codeSender)) throw new RequestError('last_contact');
+    if (!hasSignInContact(contacts, codeSender)) throw new RequestError('last_contact');
 
     await updateContacts(client, user.id, contacts);
     await deleteOtherSessions(client, user);
@@ -54,7 +54,7 @@ export function removeContact(
   });
 }
 
-export function canSignIn(
+export function hasSignInContact(
   { phone, email }: Pick<User, ContactType>,
   { isSmsEnabled }: Dependencies['codeSender'],
 ): boolean {

@@ -8,7 +8,7 @@ import { type ContactType, getContactType } from '../../http/contactFields.js';
 import { RequestError } from '../../http/RequestError.js';
 import { eraseAccount } from '../accountDeletion/service.js';
 import { insertAuditRecords } from '../audit/queries.js';
-import { canSignIn } from '../auth/contacts.js';
+import { hasSignInContact } from '../auth/contacts.js';
 import { deleteUserSessions } from '../auth/sessionQueries.js';
 import { insertNotifications } from '../notifications/outboxQueries.js';
 import { listSkatersByOwner } from '../skaters/queries.js';
@@ -34,7 +34,8 @@ export function recoverAccount(
 
     const keptContacts = account.phone && account.email ? account : { phone: null, email: null };
     const contacts = { ...keptContacts, [contactType]: contact };
-    if (!canSignIn(contacts, codeSender)) throw new RequestError('sms_unavailable', { field: 'contact' });
+    if (!hasSignInContact(contacts, codeSender))
+      throw new RequestError('sms_unavailable', { field: 'contact' });
 
     const now = clock.getCurrentTime();
     const holderAccount = holder && (await getUser(client, holder.id));

@@ -3,9 +3,9 @@ import Ban from 'lucide-react-native/icons/ban';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordSheet } from '@/core/components/RecordSheet';
 import { INLINE_ERROR } from '@/core/api/queryClient';
 import type { District } from '@/core/api/types';
+import { RecordSheet } from '@/core/components/RecordSheet';
 import { Button } from '@/shared/components/Button';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { InlineAlert } from '@/shared/components/InlineAlert';

@@ -138,6 +138,8 @@ async function enterAndPay(phone) {
 async function cancelEvent(phone) {
   await openTab(phone, 'Manage');
   await press(/^Events/);
+  // Home's card has the same title, and only the list's card shows the age groups.
+  await screen.findByText('10–11');
   await press(/Dasara Open/);
   await press('Cancel event');
   await screen.findByText('₹750 in fees will be due for refund.');

@@ -84,7 +84,7 @@ it('finds a district by its Kannada name and shows its official', async () => {
   await screen.findByText('Udupi');
 
   await enterText('Search districts', 'ಮೈಸೂ');
-  await waitFor(() => expect(screen.queryByText('Udupi')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Udupi')).not.toBeOnTheScreen());
   await press('Mysuru');
 
   expect(await screen.findByText(official.name)).toBeOnTheScreen();

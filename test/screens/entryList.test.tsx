@@ -51,7 +51,7 @@ it('finds a skater by chest number', async () => {
 
   await enterText('Name, club or chest number', '214');
 
-  await waitFor(() => expect(screen.queryByText('Esha Murthy')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Esha Murthy')).not.toBeOnTheScreen());
   expect(await screen.findByText('Ananya Rao')).toBeOnTheScreen();
 });
 

@@ -76,7 +76,7 @@ describe('new event', () => {
     await screen.findByText('This is required');
 
     await press('State', 'radio');
-    await waitFor(() => expect(screen.queryByRole('button', { name: 'District' })).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'District' })).not.toBeOnTheScreen());
 
     expect(await saveDraft(user)).toMatchObject({ level: 'state', districtId: null });
   });

@@ -57,7 +57,7 @@ describe('a field without validators', () => {
     await screen.findByText(PHONE_ERROR);
 
     await FIELD_CASES[componentName].changeValue();
-    await waitFor(() => expect(screen.queryByText(PHONE_ERROR)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(PHONE_ERROR)).not.toBeOnTheScreen());
     await press('Send');
 
     expect(await screen.findByText('Stored')).toBeOnTheScreen();

@@ -85,6 +85,6 @@ it('undoes an earlier import', async () => {
   await press('Delete skaters');
 
   await screen.findByText('1 skater deleted');
-  await waitFor(() => expect(screen.queryByText('Earlier imports')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Earlier imports')).not.toBeOnTheScreen());
   expect(await listImportedCounts({ user })).toEqual([]);
 });

@@ -106,6 +106,6 @@ it('follows the correction and the retraction of a circular', async () => {
   await screen.findByText('Helmet rules');
   await server.request(author, 'POST', `/circulars/${id}/retract`);
 
-  await waitFor(() => expect(screen.queryByText('Helmet rules')).toBeNull());
-  await waitFor(() => expect(screen.queryByText('1 unread')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Helmet rules')).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText('1 unread')).not.toBeOnTheScreen());
 });

@@ -74,7 +74,7 @@ it('closes the console and removes the tab on the first request after a revocati
 
   await press('All records');
 
-  await waitFor(() => expect(screen.queryByText('All records')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('All records')).not.toBeOnTheScreen());
   await waitFor(() => expect(screen.getAllByRole('tab')).toHaveLength(4));
   expect(screen.queryByRole('tab', { name: /Manage/ })).toBeNull();
 });

@@ -94,6 +94,6 @@ it('opens the queue from a banner without the search, and keeps the selection', 
   fireEvent.press(within(await screen.findByTestId('notification-banner')).getAllByRole('button')[0]);
 
   expect(await screen.findByRole('checkbox', { name: /^Kavya Gowda/ })).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByLabelText('Skater or event')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Skater or event')).not.toBeOnTheScreen());
   expect(screen.getByText('Approve 3')).toBeOnTheScreen();
 });

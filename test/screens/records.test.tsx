@@ -15,7 +15,7 @@ describe('All records', () => {
 
     await enterText('Name, phone, RB number or reference', payment.orderId);
 
-    await waitFor(() => expect(screen.queryByText(/Dhruv Shetty/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/Dhruv Shetty/)).not.toBeOnTheScreen());
     expect(await screen.findByText('₹750 · Ananya Rao')).toBeOnTheScreen();
   });
 

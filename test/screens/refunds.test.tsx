@@ -160,7 +160,7 @@ describe('one refund', () => {
     await press('Refunded');
     await enterText('Name, event or reference', '6123 4567');
 
-    await waitFor(() => expect(screen.queryByText('Returned')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Returned')).not.toBeOnTheScreen());
     expect(await screen.findByText(/Bank transfer · 6123 4567 8901/)).toBeOnTheScreen();
   });
 
@@ -284,7 +284,7 @@ describe('all refunds', () => {
     await press('Refund all');
     await press('Refund ₹1,500');
 
-    await waitFor(() => expect(screen.queryByText(/^Each goes back/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^Each goes back/)).not.toBeOnTheScreen());
     await waitFor(() => expect(queryClient.isMutating()).toBe(0));
     expect(await listStatuses([firstRefund, secondRefund])).toEqual(['refunded', 'pending']);
   });

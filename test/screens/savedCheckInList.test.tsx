@@ -96,7 +96,7 @@ describe('without a network', () => {
 
     await press('Next skater');
 
-    await waitFor(() => expect(screen.queryByText('Ananya Rao')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Ananya Rao')).not.toBeOnTheScreen());
   });
 
   it('shows a scan result after a cold start, with check-in disabled', async () => {
